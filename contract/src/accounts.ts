@@ -1,0 +1,107 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { z } from 'zod';
+import { chosenId, optionalText, text, Timestamp } from './common.ts';
+import { NATION, UnitRef } from './places.ts';
+
+export const Role = z.enum(['volunteer', 'coordinator', 'groupLeader', 'officer', 'admin']);
+export type Role = z.infer<typeof Role>;
+
+/** Those with a coordinator's tools. An admin has them nationwide. */
+export const ORGANISERS: readonly Role[] = ['coordinator', 'admin'];
+
+/** Stored with each consent. Raise it whenever the notice changes in meaning. */
+export const CONSENT_VERSION = 1;
+export const CONSENT_NOTICE =
+  'Townbell keeps your name, phone number, email, polling unit and what you do in the app, ' +
+  'to run the volunteer network. Being a member can reveal your political opinion. Your details ' +
+  'are encrypted and never sold, and you can download or delete them at any time.';
+
+const PHONE_ADVICE = 'Enter a Nigerian number, like 0803 123 4567.';
+
+export const Phone = z
+  .string(PHONE_ADVICE)
+  .trim()
+  .max(40, PHONE_ADVICE)
+  .transform((typed) => parsePhoneNumberFromString(typed, 'NG')?.number.toString() ?? '')
+  // A number one digit short keeps its leading 0, and would otherwise pass as ten digits.
+  .pipe(z.string().regex(/^\+234[1-9]\d{9}$/, PHONE_ADVICE));
+
+export const Email = text('your email', 254)
+  .toLowerCase()
+  .pipe(z.email('Enter an email like amina@example.com.'));
+
+export const FullName = text('a full name', 100)
+  .normalize('NFC')
+  .overwrite((name) => name.replace(/\s+/g, ' '))
+  .regex(/\p{L}/u, 'Enter a full name.');
+
+const boundedPassword = z.string('Enter a password.').max(200, 'Use 200 characters or fewer.');
+export const Password = boundedPassword.min(1, 'Enter your password.');
+export const NewPassword = boundedPassword.min(8, 'Use at least 8 characters.');
+
+/** A form sends an untouched field as empty text. */
+const unlessBlank = (
+  schema: z.ZodType<string, string>,
+): z.ZodOptional<z.ZodType<string | undefined, string>> =>
+  z
+    .string()
+    .transform((typed) => typed.trim() || undefined)
+    .pipe(schema.optional())
+    .optional();
+
+export const Registration = z.object({
+  fullName: FullName,
+  phone: Phone,
+  email: Email,
+  password: NewPassword,
+  referralCode: unlessBlank(optionalText('a referral code', 20)),
+  consent: z.boolean('Tick the box to join.').refine(Boolean, 'Tick the box to join.'),
+});
+export type Registration = z.infer<typeof Registration>;
+
+export const Credentials = z
+  .object({ phone: unlessBlank(Phone), email: unlessBlank(Email), password: Password })
+  .refine(({ phone, email }) => phone ?? email, {
+    path: ['phone'],
+    error: 'Enter your phone number or your email.',
+  });
+export type Credentials = z.infer<typeof Credentials>;
+
+export const RefreshRequest = z.object({ refreshToken: text('a refresh token', 200) });
+
+export const HomeUnitChoice = z.object({ unitId: chosenId('Choose your polling unit.') });
+
+export const DAYS_BETWEEN_MOVES = 30;
+
+export const User = z.object({
+  id: z.string(),
+  fullName: z.string(),
+  /** Null once an admin has freed the number for its rightful owner. */
+  phone: z.string().nullable(),
+  email: z.string(),
+  role: Role,
+  scopeUnitId: z.string().nullable(),
+  scopeUnit: UnitRef.nullable(),
+  homeUnitId: z.string().nullable(),
+  homeUnit: UnitRef.nullable(),
+  homeUnitChangedAt: Timestamp.nullable(),
+  /** When the home unit can next be changed; null when it can be now. */
+  homeUnitLockedUntil: Timestamp.nullable(),
+  points: z.number(),
+  referralCode: z.string(),
+  referredBy: z.string().nullable(),
+  lastLoginAwardDate: z.string().nullable(),
+  consentAt: Timestamp,
+  createdAt: Timestamp,
+});
+export type User = z.infer<typeof User>;
+
+/** The area in which a member has a coordinator's tools, if any. */
+export const organisedArea = (user: User): UnitRef | null =>
+  user.role === 'admin' ? NATION : user.scopeUnit;
+
+export const Tokens = z.object({ accessToken: z.string(), refreshToken: z.string() });
+export type Tokens = z.infer<typeof Tokens>;
+
+export const SignedIn = Tokens.extend({ user: User });
+export type SignedIn = z.infer<typeof SignedIn>;

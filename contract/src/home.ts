@@ -1,0 +1,12 @@
+import { z } from 'zod';
+import { UnitRef } from './places.ts';
+import { TaskSummary } from './tasks.ts';
+
+export const Home = z.object({
+  points: z.number(),
+  pointsToday: z.number(),
+  wardRank: z.number(),
+  ward: UnitRef,
+  tasks: z.array(TaskSummary),
+});
+export type Home = z.infer<typeof Home>;

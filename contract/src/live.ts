@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { Scope, type Standing } from './leaderboard.ts';
+
+/** What a phone sends on the socket. A socket watches one board at a time. */
+export const LiveRequest = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('leaderboard.watch'), scope: Scope }),
+  z.object({ type: z.literal('leaderboard.unwatch') }),
+  z.object({ type: z.literal('ping') }),
+]);
+export type LiveRequest = z.infer<typeof LiveRequest>;
+
+/** What the server sends. Events about reports carry ids alone, and never name a reporter. */
+export type LiveEvent =
+  | { type: 'leaderboard.updated'; scope: Scope; items: Standing[]; me?: Standing }
+  | { type: 'incident.created' | 'result.created'; id: string }
+  | { type: 'incident.status' | 'result.status'; id: string; status: string }
+  /** Something of this member's changed. Each topic is the first part of a query key. */
+  | { type: 'changed'; topics: string[] }
+  | { type: 'error'; message: string }
+  | { type: 'pong' };

@@ -1,0 +1,13 @@
+import { expect, test } from 'vitest';
+import { readUnitCode } from './places.ts';
+
+test.each(['24/11/01/002', '24-11-01-002', '24 11 1 2', '241101002', ' 24.11.01.002 '])(
+  '%s is the code 24/11/01/002',
+  (typed) => {
+    expect(readUnitCode(typed)).toBe('24/11/01/002');
+  },
+);
+
+test.each(['', 'Ikeja', '24/11/01/002/1', '2411010'])('"%s" is not a code', (typed) => {
+  expect(readUnitCode(typed)).toBeNull();
+});

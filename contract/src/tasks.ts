@@ -1,0 +1,121 @@
+import { z } from 'zod';
+import {
+  chosenId,
+  ClientId,
+  instant,
+  optionalText,
+  PageQuery,
+  text,
+  Timestamp,
+  wholeNumber,
+} from './common.ts';
+import { Level, UnitRef } from './places.ts';
+
+export const MAX_ACCEPTED_TASKS = 5;
+export const MAX_COMPLETION_PHOTOS = 3;
+
+export const TaskStatus = z.enum(['open', 'full', 'closed']);
+export type TaskStatus = z.infer<typeof TaskStatus>;
+
+export const AssignmentStatus = z.enum([
+  'accepted',
+  'submitted',
+  'approved',
+  'rejected',
+  'expired',
+]);
+export type AssignmentStatus = z.infer<typeof AssignmentStatus>;
+
+export const TaskDetails = z.object({
+  title: text('a title', 120),
+  description: text('a description', 4000),
+  points: wholeNumber(1, 500),
+  deadline: instant('Choose a deadline.'),
+  slots: wholeNumber(1, 100_000),
+});
+export type TaskDetails = z.infer<typeof TaskDetails>;
+
+export const NewTask = TaskDetails.extend({
+  clientId: ClientId,
+  unitId: chosenId('Choose an area.'),
+});
+export type NewTask = z.infer<typeof NewTask>;
+
+export const Completion = z.object({
+  clientId: ClientId,
+  note: text('a note on what you did', 2000),
+  photoCount: wholeNumber(0, MAX_COMPLETION_PHOTOS).default(0),
+});
+export type Completion = z.infer<typeof Completion>;
+
+export const CompletionReview = z
+  .object({
+    status: z.enum(['approved', 'rejected']),
+    reason: optionalText('a reason', 500).optional(),
+  })
+  .refine(({ status, reason }) => status === 'approved' || reason, {
+    path: ['reason'],
+    error: 'Say why, so that the volunteer can put it right.',
+  });
+export type CompletionReview = z.infer<typeof CompletionReview>;
+
+export const TasksQuery = PageQuery.extend({
+  level: Level.optional(),
+  /** Without it, a list by area leaves out closed tasks. */
+  status: TaskStatus.optional(),
+  /**
+   * `nearby`: the home unit and above. `managed`: a coordinator's scope and below. `all`: both.
+   * `mine`: accepted or awaiting review. `finished`: approved, rejected or expired.
+   */
+  view: z.enum(['all', 'nearby', 'managed', 'mine', 'finished']).default('all'),
+});
+export type TasksQuery = z.infer<typeof TasksQuery>;
+
+export const Assignment = z.object({
+  id: z.string(),
+  taskId: z.string(),
+  userId: z.string(),
+  status: AssignmentStatus,
+  note: z.string().nullable(),
+  /** How many photos to expect. `photoUrls` holds those that have arrived. */
+  photoCount: z.number(),
+  photoUrls: z.array(z.string()),
+  /** Made before the deadline, but reached the server after it. */
+  arrivedLate: z.boolean(),
+  reviewerId: z.string().nullable(),
+  reason: z.string().nullable(),
+  updatedAt: Timestamp,
+});
+export type Assignment = z.infer<typeof Assignment>;
+
+/** What a task's card shows. */
+export const TaskSummary = z.object({
+  id: z.string(),
+  level: Level,
+  title: z.string(),
+  points: z.number(),
+  deadline: Timestamp,
+  slots: z.number(),
+  acceptedCount: z.number(),
+  status: TaskStatus,
+  /** The status of the reader's latest assignment. */
+  myStatus: AssignmentStatus.nullable(),
+});
+export type TaskSummary = z.infer<typeof TaskSummary>;
+
+export const Task = TaskSummary.extend({
+  unitId: z.string(),
+  unit: UnitRef,
+  description: z.string(),
+  createdBy: z.string().nullable(),
+  /** The reviewer's words on the reader's latest assignment. */
+  myReason: z.string().nullable(),
+});
+export type Task = z.infer<typeof Task>;
+
+export const WaitingCompletion = Assignment.extend({
+  volunteerName: z.string(),
+  taskTitle: z.string(),
+  points: z.number(),
+});
+export type WaitingCompletion = z.infer<typeof WaitingCompletion>;
