@@ -1,0 +1,11 @@
+import { randomInt } from 'node:crypto';
+
+/** Without 0, O, 1, I and L, which people mistake for one another. */
+const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+
+/** A random code for a person to read out or type. */
+export const makeCode = (length: number): string =>
+  Array.from({ length }, () => ALPHABET.charAt(randomInt(ALPHABET.length))).join('');
+
+/** Undoes the letter case, spaces and hyphens that people add when they type a code. */
+export const tidyCode = (typed: string): string => typed.replace(/[\s-]/g, '').toUpperCase();

@@ -1,0 +1,108 @@
+import pg from 'pg';
+import { SetupError } from './errors.ts';
+import type { Logger } from './log.ts';
+
+// Rows arrive in the contract's shapes: times as ISO text, dates as they are, bigint ids as text.
+pg.types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (value) => new Date(value).toISOString());
+pg.types.setTypeParser(pg.types.builtins.DATE, (value) => value);
+
+const statementNames = new Map<string, string>();
+
+/** A named statement is parsed and planned once per connection. */
+function statementName(sql: string): string {
+  const name = statementNames.get(sql) ?? `s${statementNames.size}`;
+  statementNames.set(sql, name);
+  return name;
+}
+
+/** Runs SQL, on the pool or inside a transaction. Values always go in as parameters. */
+export class Sql {
+  constructor(private readonly connection: pg.Pool | pg.PoolClient) {}
+
+  /** Gives the number of rows changed. */
+  async run(text: string, values: unknown[] = []): Promise<number> {
+    const result = await this.connection.query({ name: statementName(text), text, values });
+    return result.rowCount ?? 0;
+  }
+
+  async rows<Row extends object>(text: string, values: unknown[] = []): Promise<Row[]> {
+    const result = await this.connection.query<Row>({ name: statementName(text), text, values });
+    return result.rows;
+  }
+
+  /** Like `rows`, but planned for these very values: for optional filters, where no one plan suits. */
+  async search<Row extends object>(text: string, values: unknown[]): Promise<Row[]> {
+    const result = await this.connection.query<Row>(text, values);
+    return result.rows;
+  }
+
+  async first<Row extends object>(text: string, values: unknown[] = []): Promise<Row | undefined> {
+    const [row] = await this.rows<Row>(text, values);
+    return row;
+  }
+
+  /** For a statement that always gives a row. */
+  async one<Row extends object>(text: string, values: unknown[] = []): Promise<Row> {
+    const row = await this.first<Row>(text, values);
+    if (!row) throw new Error(`Expected a row from: ${text}`);
+    return row;
+  }
+}
+
+export class Transaction extends Sql {
+  readonly onCommit: (() => void)[] = [];
+
+  /** Makes transactions that ask for the same name take turns. */
+  async lock(name: string): Promise<void> {
+    await this.run('select pg_advisory_xact_lock(hashtextextended($1, 0))', [name]);
+  }
+}
+
+export class Database extends Sql {
+  constructor(readonly pool: pg.Pool) {
+    super(pool);
+  }
+
+  /** Use only `tx` inside `work`: waiting there for a second connection can starve the pool. */
+  async transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
+    const client = await this.pool.connect();
+    const tx = new Transaction(client);
+    let result: Result;
+    try {
+      await client.query('begin');
+      result = await work(tx);
+      await client.query('commit');
+    } catch (error) {
+      // A connection that cannot roll back is broken, and releasing it with an error discards it.
+      await client.query('rollback').then(
+        () => client.release(),
+        () => client.release(true),
+      );
+      throw error;
+    }
+    client.release();
+    for (const action of tx.onCommit) action();
+    return result;
+  }
+}
+
+export async function connect(url: string, log: Logger): Promise<Database> {
+  const pool = new pg.Pool({ connectionString: url, max: 16, connectionTimeoutMillis: 10_000 });
+  const noteLoss = (err: Error): void => log.warn({ err }, 'database connection lost');
+  pool.on('error', noteLoss);
+  pool.on('connect', (client) => client.on('error', noteLoss));
+  try {
+    await pool.query('select');
+  } catch (cause) {
+    await pool.end();
+    const why = cause instanceof pg.DatabaseError ? cause.message : 'no answer';
+    throw new SetupError(`Cannot reach PostgreSQL (${why}). Start it, or check DATABASE_URL.`, {
+      cause,
+    });
+  }
+  return new Database(pool);
+}
+
+/** The name of the unique constraint that `error` broke, if that is what it is. */
+export const brokenUniqueKey = (error: unknown): string | undefined =>
+  error instanceof pg.DatabaseError && error.code === '23505' ? error.constraint : undefined;

@@ -1,0 +1,42 @@
+import type { IncomingMessage, Server, ServerResponse } from 'node:http';
+import type { ParentKind } from '@townbell/contract/media';
+import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { Actor } from './access.ts';
+import type { Sql, Transaction } from './database.ts';
+import type { Job } from './jobs.ts';
+import type { Parts } from './parts.ts';
+
+export type App = FastifyInstance<
+  Server,
+  IncomingMessage,
+  ServerResponse,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+/** How one kind of record takes files, and who may see them. */
+export interface MediaParent {
+  kind: ParentKind;
+  acceptsPdf?: boolean;
+  /** How many files the record takes in all. Undefined when it is not the actor's to add to. */
+  fileLimit: (sql: Sql, actor: Actor, id: string) => Promise<number | undefined>;
+  mayRead: (sql: Sql, actor: Actor, id: string) => Promise<boolean>;
+  /** Lowers the number of files that the record waits for. */
+  expectFewer?: (sql: Sql, id: string, count: number) => Promise<void>;
+  /** Runs in the transaction that attaches a file. */
+  onAttached?: (parts: Parts, tx: Transaction, id: string) => Promise<void>;
+}
+
+/** What a folder under `domains/` adds to the server. */
+export interface Domain {
+  routes: (app: App, parts: Parts, domains: readonly Domain[]) => void;
+  jobs?: Job[];
+  mediaParent?: MediaParent;
+  /** Runs in the register's import, to put right whatever is derived from the tree of places. */
+  onPlacesChanged?: (tx: Transaction) => Promise<void>;
+  /** This domain's sections of "Download my data". */
+  exportMember?: (parts: Parts, userId: string) => Promise<Record<string, unknown>>;
+  /** Runs just before a member's row is deleted, for whatever foreign keys cannot do. */
+  eraseMember?: (parts: Parts, tx: Transaction, userId: string) => Promise<void>;
+}

@@ -1,0 +1,81 @@
+import compress from '@fastify/compress';
+import etag from '@fastify/etag';
+import helmet from '@fastify/helmet';
+import jwt from '@fastify/jwt';
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
+import { SERVER_HEADER } from '@townbell/contract/common';
+import { MAX_FILE_BYTES } from '@townbell/contract/media';
+import { MINUTE, SECOND } from '@townbell/contract/time';
+import { fastify, LogController, type FastifyBaseLogger, type FastifyRequest } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import type { App } from './domain.ts';
+import { replyToErrors } from './error-replies.ts';
+import { tooMany } from './errors.ts';
+import type { Parts } from './parts.ts';
+
+const MAX_BODY_BYTES = 256 * 1024;
+const MAX_SOCKET_MESSAGE_BYTES = 1024;
+/** A carrier puts thousands of phones behind one address. */
+const MEMBERS_PER_ADDRESS = 20;
+
+const isPublic = (request: FastifyRequest): boolean =>
+  request.routeOptions.config.access === 'public';
+
+/** A Fastify instance with everything that is common to all routes, and no routes yet. */
+export async function createHttp({ settings, log }: Parts): Promise<App> {
+  const loggerInstance: FastifyBaseLogger = log;
+  const app = fastify({
+    loggerInstance,
+    // An access log would record which address reported, and when.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.TRUSTED_PROXIES,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 30 * MINUTE,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  replyToErrors(app);
+
+  app.addHook('onRequest', (_request, reply, done) => {
+    // The phone's own HTTP cache is not encrypted, so nothing may be kept there.
+    reply.header(SERVER_HEADER, '1').header('cache-control', 'no-store');
+    done();
+  });
+
+  await app.register(helmet);
+  await app.register(etag, { weak: true });
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  // Expiry is checked where tokens are read, against the server's own clock.
+  await app.register(jwt, { secret: settings.TOKEN_SECRET, verify: { ignoreExpiration: true } });
+  await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
+  await app.register(multipart, {
+    limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 10, fieldSize: 1024 },
+  });
+  await app.register(rateLimit, {
+    timeWindow: MINUTE,
+    cache: 50_000,
+    keyGenerator: (request) => (isPublic(request) ? request.ip : request.actor.id),
+    max: (request) =>
+      settings.RATE_LIMIT_PER_MINUTE * (isPublic(request) ? MEMBERS_PER_ADDRESS : 1),
+    errorResponseBuilder: (_request, { ttl }) =>
+      tooMany('That is too many requests. Wait a minute and try again.', Math.ceil(ttl / SECOND)),
+  });
+  await app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      info: { title: 'Townbell', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+      security: [{ bearer: [] }],
+    },
+  });
+  return app;
+}

@@ -1,0 +1,44 @@
+import type { MultipartFile } from '@fastify/multipart';
+import { MAX_FILE_MEGABYTES } from '@townbell/contract/media';
+import type { FastifyRequest } from 'fastify';
+import type { z } from 'zod';
+import { invalid, tooLarge, unsupported } from './errors.ts';
+
+function refuseAsUnreadable(): never {
+  throw invalid({ file: 'The upload was cut off or is not valid form data.' });
+}
+
+async function readBytes(part: MultipartFile): Promise<Buffer> {
+  const chunks = (await part.file.toArray().catch(refuseAsUnreadable)) as Buffer[];
+  if (part.file.truncated) throw tooLarge(`A file can be ${MAX_FILE_MEGABYTES} MB at most.`);
+  return Buffer.concat(chunks);
+}
+
+/** Hands `receive` an upload's text fields, which come before its one file, and a way to read it. */
+export async function withUpload<Fields, Result>(
+  request: FastifyRequest,
+  schema: z.ZodType<Fields>,
+  receive: (fields: Fields, readBytes: () => Promise<Buffer>) => Promise<Result>,
+): Promise<Result> {
+  if (!request.isMultipart()) throw unsupported('Send the file as multipart form data.');
+  const part = await request.file().catch(refuseAsUnreadable);
+  if (!part) throw invalid({ file: 'Attach a file.' });
+  try {
+    const sent = Object.entries(part.fields).map(([name, field]) => [
+      name,
+      field && 'value' in field ? field.value : undefined,
+    ]);
+    const fields = schema.safeParse(Object.fromEntries(sent));
+    if (!fields.success) {
+      throw invalid(
+        Object.fromEntries(
+          fields.error.issues.map((issue) => [issue.path.join('.'), issue.message]),
+        ),
+      );
+    }
+    return await receive(fields.data, () => readBytes(part));
+  } finally {
+    // A phone reads our reply only once it has sent everything, so take in what was not read.
+    part.file.resume();
+  }
+}

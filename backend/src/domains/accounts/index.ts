@@ -1,0 +1,16 @@
+import type { Domain } from '../../core/domain.ts';
+import { forgetOldGuesses } from '../../core/guesses.ts';
+import { routes } from './routes.ts';
+import { deleteExpiredSessions } from './session-queries.ts';
+
+export const accounts: Domain = {
+  routes,
+  jobs: [
+    { name: 'forgetOldGuesses', schedule: '7 * * * *', run: forgetOldGuesses },
+    {
+      name: 'endIdleSessions',
+      schedule: '17 2 * * *',
+      run: ({ db, now }) => deleteExpiredSessions(db, now()),
+    },
+  ],
+};

@@ -1,0 +1,20 @@
+import type { Home } from '@townbell/contract/home';
+import type { Actor } from '../../core/access.ts';
+import type { Parts } from '../../core/parts.ts';
+import { boardOf, readOwnStanding } from '../leaderboard/service.ts';
+import { chosenUnit } from '../places/service.ts';
+import { readTotals } from '../points/queries.ts';
+import { listSuggestedTasks } from '../tasks/queries.ts';
+
+/** All that Home shows, in one reply: on 2G each round trip costs more than its bytes. */
+export async function readHome(parts: Parts, actor: Actor): Promise<Home> {
+  const { db, now } = parts;
+  const wardBoard = boardOf(actor, 'ward');
+  const [totals, standing, ward, tasks] = await Promise.all([
+    readTotals(db, actor.id, now()),
+    readOwnStanding(parts, wardBoard, actor.id),
+    chosenUnit(db, wardBoard.unitId),
+    listSuggestedTasks(db, actor, now()),
+  ]);
+  return { ...totals, wardRank: standing.rank, ward, tasks };
+}

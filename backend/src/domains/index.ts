@@ -1,0 +1,20 @@
+import type { Domain } from '../core/domain.ts';
+import { accounts } from './accounts/index.ts';
+import { home } from './home/index.ts';
+import { leaderboard } from './leaderboard/index.ts';
+import { media } from './media/index.ts';
+import { places } from './places/index.ts';
+import { points } from './points/index.ts';
+import { sockets } from './sockets/index.ts';
+import { tasks } from './tasks/index.ts';
+
+export const DOMAINS: readonly Domain[] = [
+  accounts,
+  home,
+  leaderboard,
+  media,
+  places,
+  points,
+  sockets,
+  tasks,
+];

@@ -1,0 +1,89 @@
+import {
+  givenVolunteer,
+  givenVolunteers,
+  IN_OTHER_LGA,
+  IN_OTHER_STATE,
+  IN_OTHER_WARD,
+} from '@townbell/tests/members';
+import { listenAs } from '@townbell/tests/sockets';
+import { earnPoints } from '@townbell/tests/tasks';
+import { world } from '@townbell/tests/world';
+import { expect, test } from 'vitest';
+
+const boardFor = async (member, scope = 'ward') =>
+  (await member.get(`/leaderboard?scope=${scope}`)).body;
+
+test('a board shows rank, first name and initial, and points, and nothing else', async () => {
+  const member = await givenVolunteer({ fullName: 'Amina Bello' });
+
+  const row = { rank: 1, name: 'Amina B.', points: 2 };
+  expect(await boardFor(member)).toEqual({ items: [row], me: row });
+});
+
+test('of two members with equal points, the one who got there first is ahead', async () => {
+  const slower = await givenVolunteer({ fullName: 'Sani Dogo' });
+  const quicker = await givenVolunteer({ fullName: 'Ini Etuk' });
+
+  await earnPoints(quicker, 50);
+  await earnPoints(slower, 50);
+
+  expect((await boardFor(slower)).items.map((row) => row.name)).toEqual(['Ini E.', 'Sani D.']);
+});
+
+test.each([
+  ['ward', 1],
+  ['lga', 2],
+  ['state', 3],
+  ['national', 4],
+])('the %s board holds the %i who live there', async (scope, count) => {
+  const member = await givenVolunteer();
+  for (const home of [IN_OTHER_WARD, IN_OTHER_LGA, IN_OTHER_STATE]) await givenVolunteer({ home });
+
+  expect((await boardFor(member, scope)).items).toHaveLength(count);
+});
+
+test.each(['ward', 'national'])(
+  'a member below the top 100 of the %s board still gets their own row',
+  async (scope) => {
+    await givenVolunteers(102);
+    const latest = await givenVolunteer({ fullName: 'Terna Gbor' });
+
+    const board = await boardFor(latest, scope);
+
+    expect(board.items).toHaveLength(100);
+    expect(board.me).toEqual({ rank: 103, name: 'Terna G.', points: 2 });
+  },
+);
+
+test('a member with no polling unit is asked to choose one', async () => {
+  const member = await givenVolunteer({ home: null });
+
+  expect((await boardFor(member, 'national')).error.code).toBe('noHomeUnit');
+});
+
+test('those watching a board are sent it when an award reorders it', async () => {
+  const watcher = await givenVolunteer({ fullName: 'Sani Dogo' });
+  const climber = await givenVolunteer({ fullName: 'Ini Etuk' });
+  const socket = await listenAs(watcher);
+  await socket.watch('ward');
+
+  await earnPoints(climber, 50);
+
+  const event = await socket.hears('leaderboard.updated', ({ items }) => items[0].points === 52);
+  expect(event).toMatchObject({
+    scope: 'ward',
+    items: [{ name: 'Ini E.' }, { name: 'Sani D.' }],
+    me: { rank: 2 },
+  });
+});
+
+test('an award on one server reaches a socket on another', async () => {
+  const member = await givenVolunteer();
+  const socket = await listenAs(member, (await world().addServer()).url);
+  await socket.watch('national');
+
+  await earnPoints(member, 50);
+
+  const event = await socket.hears('leaderboard.updated', ({ me }) => me.points > 2);
+  expect(event.me.points).toBe(52);
+});

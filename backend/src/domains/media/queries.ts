@@ -1,0 +1,78 @@
+import type { ParentKind, ParentRef, Upload, UploadFields } from '@townbell/contract/media';
+import type { Sql } from '../../core/database.ts';
+
+export interface MediaRow extends ParentRef {
+  contentType: string;
+}
+
+interface NewMedia extends UploadFields {
+  id: string;
+  ownerId: string;
+  contentType: string;
+  sha256: string;
+}
+
+const URL = `'/media/' || media.id`;
+
+/** SQL for the URLs of a record's files, in order of arrival. `idColumn` is the record's id. */
+export const mediaUrls = (kind: ParentKind, idColumn: string): string =>
+  `array(select ${URL} from media where parent_kind = '${kind}' and parent_id = ${idColumn} order by position)`;
+
+export const findMedia = (sql: Sql, id: string): Promise<MediaRow | undefined> =>
+  sql.first(
+    `select parent_kind as "parentKind", parent_id as "parentId", content_type as "contentType"
+     from media where id = $1`,
+    [id],
+  );
+
+export const findUpload = (
+  sql: Sql,
+  ownerId: string,
+  clientId: string,
+): Promise<Upload | undefined> =>
+  sql.first(`select ${URL} as url, sha256 from media where owner_id = $1 and client_id = $2`, [
+    ownerId,
+    clientId,
+  ]);
+
+/** Undefined when the record already has `limit` files. */
+export const insertMedia = (
+  sql: Sql,
+  file: NewMedia,
+  limit: number,
+  now: Date,
+): Promise<Upload | undefined> =>
+  sql.first(
+    `insert into media (id, parent_kind, parent_id, owner_id, client_id, content_type, sha256, created_at)
+     select $1, $2, $3, $4, $5, $6, $7, $8
+     where (select count(*) from media where parent_kind = $2 and parent_id = $3) < $9
+     returning ${URL} as url, sha256`,
+    [
+      file.id,
+      file.parentKind,
+      file.parentId,
+      file.ownerId,
+      file.clientId,
+      file.contentType,
+      file.sha256,
+      now,
+      limit,
+    ],
+  );
+
+export const deleteMedia = (
+  sql: Sql,
+  kind: ParentKind,
+  parentIds: string[],
+  keptUrls: string[],
+): Promise<{ id: string }[]> =>
+  sql.rows(
+    `delete from media where parent_kind = $1 and parent_id = any($2) and ${URL} <> all($3) returning id`,
+    [kind, parentIds, keptUrls],
+  );
+
+export async function disownMedia(sql: Sql, ownerId: string): Promise<void> {
+  await sql.run('update media set owner_id = null, client_id = null where owner_id = $1', [
+    ownerId,
+  ]);
+}

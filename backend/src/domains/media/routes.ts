@@ -1,0 +1,50 @@
+import { DONE, Done } from '@townbell/contract/common';
+import {
+  ExpectedFiles,
+  MediaParams,
+  MediaQuery,
+  Upload,
+  UploadFields,
+} from '@townbell/contract/media';
+import type { App, Domain } from '../../core/domain.ts';
+import { withUpload } from '../../core/multipart.ts';
+import type { Parts } from '../../core/parts.ts';
+import { expectFewerFiles, readFile, receiveFile } from './service.ts';
+
+export function routes(app: App, parts: Parts, domains: readonly Domain[]): void {
+  app.post(
+    '/media',
+    {
+      schema: {
+        description: 'Multipart form data: clientId, parentKind, parentId, then file.',
+        consumes: ['multipart/form-data'],
+        response: { 200: Upload },
+      },
+    },
+    (request) =>
+      withUpload(request, UploadFields, (fields, readBytes) =>
+        receiveFile(parts, domains, request.actor, { ...fields, readBytes }),
+      ),
+  );
+
+  app.put(
+    '/media/expected',
+    { schema: { body: ExpectedFiles, response: { 200: Done } } },
+    async ({ actor, body }) => {
+      await expectFewerFiles(parts, domains, actor, body);
+      return DONE;
+    },
+  );
+
+  app.get(
+    '/media/:id',
+    { schema: { params: MediaParams, querystring: MediaQuery } },
+    async ({ actor, params, query }, reply) => {
+      const file = await readFile(parts, domains, actor, {
+        id: params.id.toLowerCase(),
+        size: query.size,
+      });
+      return reply.type(file.contentType).send(file.bytes);
+    },
+  );
+}

@@ -1,0 +1,121 @@
+import { createHash, randomUUID } from 'node:crypto';
+import type { ExpectedFiles, ParentKind, Upload, UploadFields } from '@townbell/contract/media';
+import type { Actor } from '../../core/access.ts';
+import type { Transaction } from '../../core/database.ts';
+import type { Domain, MediaParent } from '../../core/domain.ts';
+import { conflict, found, notFound } from '../../core/errors.ts';
+import { once, wasRefused } from '../../core/once.ts';
+import type { Parts } from '../../core/parts.ts';
+import { cleanFile, makeThumbnail, type StoredFile } from './cleaning.ts';
+import { deleteMedia, findMedia, findUpload, insertMedia } from './queries.ts';
+
+export interface IncomingFile extends UploadFields {
+  /** Called only once the member is known to own the record. */
+  readBytes: () => Promise<Buffer>;
+}
+
+const thumbnailName = (id: string): string => `${id}.thumbnail`;
+
+const parentOf = (domains: readonly Domain[], kind: ParentKind): MediaParent =>
+  found(domains.find((domain) => domain.mediaParent?.kind === kind)?.mediaParent, 'record');
+
+async function attach(
+  parts: Parts,
+  parent: MediaParent,
+  actor: Actor,
+  incoming: IncomingFile,
+): Promise<Upload> {
+  const limit = found(
+    await parent.fileLimit(parts.db, actor, incoming.parentId),
+    'record of yours',
+  );
+  const { bytes, contentType } = await cleanFile(await incoming.readBytes(), parent.acceptsPdf);
+  const sha256 = createHash('sha256').update(bytes).digest('hex');
+  const file = { ...incoming, id: randomUUID(), ownerId: actor.id, contentType, sha256 };
+
+  await parts.files.save(file.id, bytes);
+  try {
+    return await parts.db.transaction(async (tx) => {
+      await tx.lock(`media:${parent.kind}:${file.parentId}`);
+      const upload = await insertMedia(tx, file, limit, parts.now());
+      if (!upload) throw conflict('tooManyFiles', 'This already has all of its files.');
+      await parent.onAttached?.(parts, tx, file.parentId);
+      return upload;
+    });
+  } catch (error) {
+    // After any other failure the commit may have gone through, and its row would need the file.
+    if (wasRefused(error)) await parts.files.remove(file.id);
+    throw error;
+  }
+}
+
+export function receiveFile(
+  parts: Parts,
+  domains: readonly Domain[],
+  actor: Actor,
+  incoming: IncomingFile,
+): Promise<Upload> {
+  return once(
+    () => attach(parts, parentOf(domains, incoming.parentKind), actor, incoming),
+    () => findUpload(parts.db, actor.id, incoming.clientId),
+  );
+}
+
+export async function expectFewerFiles(
+  { db }: Parts,
+  domains: readonly Domain[],
+  actor: Actor,
+  expected: ExpectedFiles,
+): Promise<void> {
+  const parent = parentOf(domains, expected.parentKind);
+  const limit = found(await parent.fileLimit(db, actor, expected.parentId), 'record of yours');
+  if (expected.count < limit) await parent.expectFewer?.(db, expected.parentId, expected.count);
+}
+
+/** The bytes of a file that the database lists. */
+export async function readStored({ files }: Parts, id: string): Promise<Buffer> {
+  const bytes = await files.read(id);
+  if (!bytes) throw new Error(`File ${id} is missing from MEDIA_DIR.`);
+  return bytes;
+}
+
+/** A thumbnail is made when it is first asked for, which keeps uploads quick. */
+async function readThumbnail(parts: Parts, id: string): Promise<StoredFile> {
+  let bytes = await parts.files.read(thumbnailName(id));
+  if (!bytes) {
+    bytes = await makeThumbnail(await readStored(parts, id));
+    await parts.files.save(thumbnailName(id), bytes);
+  }
+  return { bytes, contentType: 'image/jpeg' };
+}
+
+export async function readFile(
+  parts: Parts,
+  domains: readonly Domain[],
+  actor: Actor,
+  { id, size }: { id: string; size: 'full' | 'thumbnail' },
+): Promise<StoredFile> {
+  const { parentKind, parentId, contentType } = found(await findMedia(parts.db, id), 'file');
+  if (!(await parentOf(domains, parentKind).mayRead(parts.db, actor, parentId)))
+    throw notFound('file');
+  if (size === 'thumbnail' && contentType.startsWith('image/')) return readThumbnail(parts, id);
+  return { bytes: await readStored(parts, id), contentType };
+}
+
+/** Deletes the files of these records, but for `keptUrls`. The bytes go once `tx` commits. */
+export async function removeFiles(
+  { files, log }: Parts,
+  tx: Transaction,
+  kind: ParentKind,
+  parentIds: string[],
+  keptUrls: string[] = [],
+): Promise<void> {
+  const removed = await deleteMedia(tx, kind, parentIds, keptUrls);
+  tx.onCommit.push(async () => {
+    for (const name of removed.flatMap(({ id }) => [id, thumbnailName(id)])) {
+      await files
+        .remove(name)
+        .catch((err: unknown) => log.error({ err, file: name }, 'a deleted file is still on disk'));
+    }
+  });
+}

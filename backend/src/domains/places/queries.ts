@@ -1,0 +1,28 @@
+import type { Unit } from '@townbell/contract/places';
+import type { Sql } from '../../core/database.ts';
+
+export interface UnitRow extends Unit {
+  /** Ids from the nation down to this unit. */
+  path: string[];
+}
+
+const UNITS =
+  'select id, level, name, code, trail, parent_id as "parentId", lat, lng, path from units';
+
+export const findUnit = (sql: Sql, id: string): Promise<UnitRow | undefined> =>
+  sql.first(`${UNITS} where id = $1`, [id]);
+
+export const findUnitByCode = (sql: Sql, code: string): Promise<UnitRow | undefined> =>
+  sql.first(`${UNITS} where code = $1`, [code]);
+
+export const listChildren = (sql: Sql, parentId: string): Promise<UnitRow[]> =>
+  sql.rows(`${UNITS} where parent_id = $1 order by code`, [parentId]);
+
+/** The states, the LGAs of the path's state, and every ward and polling unit of its LGA. */
+export const listAround = (sql: Sql, path: string[]): Promise<UnitRow[]> =>
+  sql.rows(
+    `${UNITS}
+     where parent_id = any(($1::bigint[])[1:3] || array(select id from units where parent_id = ($1::bigint[])[3]))
+     order by code`,
+    [path],
+  );

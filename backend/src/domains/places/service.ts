@@ -1,0 +1,23 @@
+import { NATION, type Unit, type UnitsQuery } from '@townbell/contract/places';
+import type { Sql } from '../../core/database.ts';
+import { invalid } from '../../core/errors.ts';
+import { findUnit, findUnitByCode, listChildren, type UnitRow } from './queries.ts';
+
+/** The unit that a request names in `field`. */
+export async function chosenUnit(sql: Sql, id: string, field = 'unitId'): Promise<UnitRow> {
+  const unit = await findUnit(sql, id);
+  if (!unit) throw invalid({ [field]: 'That place is not in the register.' });
+  return unit;
+}
+
+export async function chosenPollingUnit(sql: Sql, id: string, field = 'unitId'): Promise<UnitRow> {
+  const unit = await chosenUnit(sql, id, field);
+  if (unit.level !== 'pu') throw invalid({ [field]: 'Choose a polling unit.' });
+  return unit;
+}
+
+export async function listUnits(sql: Sql, { code, parentId }: UnitsQuery): Promise<Unit[]> {
+  if (code === undefined) return listChildren(sql, parentId ?? NATION.id);
+  const unit = await findUnitByCode(sql, code);
+  return unit ? [unit] : [];
+}

@@ -1,0 +1,74 @@
+import { setImmediate as yieldToOthers } from 'node:timers/promises';
+import type { WebSocket } from '@fastify/websocket';
+import type { LiveEvent } from '@townbell/contract/live';
+import type { Parts } from '../../core/parts.ts';
+import type { BoardRef } from '../leaderboard/queries.ts';
+import { readTop } from '../leaderboard/service.ts';
+
+const SOCKETS_PER_TURN = 250;
+
+interface WatchedBoard extends BoardRef {
+  /** Each socket, with its member's id. */
+  watchers: Map<WebSocket, string>;
+  changed: boolean;
+  lastSent?: string;
+}
+
+/** Sends a changed board to those looking at it, so that thousands need not refetch at once. */
+export class BoardWatchers {
+  private readonly boards = new Map<string, WatchedBoard>();
+  private sending = false;
+
+  constructor(private readonly parts: Parts) {}
+
+  /** Gives the function that stops watching. */
+  watch(ref: BoardRef, socket: WebSocket, userId: string): () => void {
+    const board = this.boards.get(ref.unitId) ?? { ...ref, watchers: new Map(), changed: false };
+    this.boards.set(ref.unitId, board);
+    board.watchers.set(socket, userId);
+    return () => {
+      const wasLast = board.watchers.delete(socket) && board.watchers.size === 0;
+      if (wasLast) this.boards.delete(ref.unitId);
+    };
+  }
+
+  markChanged(unitId: string): void {
+    const board = this.boards.get(unitId);
+    if (board) board.changed = true;
+  }
+
+  async sendChanged(): Promise<void> {
+    if (this.sending) return;
+    this.sending = true;
+    for (const board of this.boards.values()) {
+      if (!board.changed) continue;
+      board.changed = false;
+      await this.send(board).catch((err: unknown) => {
+        board.changed = true;
+        this.parts.log.warn({ err }, 'a leaderboard could not be sent');
+      });
+    }
+    this.sending = false;
+  }
+
+  private async send(board: WatchedBoard): Promise<void> {
+    const top = await readTop(this.parts, board);
+    const event = {
+      type: 'leaderboard.updated',
+      scope: board.scope,
+      items: [...top.values()],
+    } satisfies LiveEvent;
+    const message = JSON.stringify(event);
+    // Most awards leave the top of a large board as it was, and members pay for each byte.
+    if (message === board.lastSent) return;
+    board.lastSent = message;
+
+    let sent = 0;
+    for (const [socket, userId] of board.watchers) {
+      const me = top.get(userId);
+      socket.send(me ? JSON.stringify({ ...event, me }) : message);
+      sent += 1;
+      if (sent % SOCKETS_PER_TURN === 0) await yieldToOthers();
+    }
+  }
+}

@@ -1,0 +1,54 @@
+import type { WebSocket } from '@fastify/websocket';
+import { LiveRequest, type LiveEvent } from '@townbell/contract/live';
+import { MINUTE } from '@townbell/contract/time';
+import type { Actor } from '../../core/access.ts';
+import type { App } from '../../core/domain.ts';
+import { Refusal } from '../../core/errors.ts';
+import type { Parts } from '../../core/parts.ts';
+import { boardOf } from '../leaderboard/service.ts';
+import { BoardWatchers } from './board-watchers.ts';
+
+const SEND_BOARDS_EVERY_MS = 750;
+/** After this much silence the system probes a socket, and drops it if the phone has gone. */
+const PROBE_AFTER = 2 * MINUTE;
+
+function serve(socket: WebSocket, actor: Actor, watchers: BoardWatchers): void {
+  const reply = (event: LiveEvent): void => socket.send(JSON.stringify(event));
+  let stopWatching: (() => void) | undefined;
+
+  function handle(request: LiveRequest): void {
+    if (request.type === 'ping') {
+      reply({ type: 'pong' });
+      return;
+    }
+    stopWatching?.();
+    if (request.type === 'leaderboard.watch') {
+      stopWatching = watchers.watch(boardOf(actor, request.scope), socket, actor.id);
+    }
+  }
+
+  socket.on('close', () => stopWatching?.());
+  socket.on('message', (data: Buffer) => {
+    try {
+      handle(LiveRequest.parse(JSON.parse(data.toString())));
+    } catch (error) {
+      reply({
+        type: 'error',
+        message: error instanceof Refusal ? error.message : 'We could not read that message.',
+      });
+    }
+  });
+}
+
+export function routes(app: App, parts: Parts): void {
+  const watchers = new BoardWatchers(parts);
+  parts.live.onBoardChanged = (unitId) => watchers.markChanged(unitId);
+  const timer = setInterval(() => void watchers.sendChanged(), SEND_BOARDS_EVERY_MS);
+  app.addHook('onClose', () => clearInterval(timer));
+
+  app.get('/live', { websocket: true }, (socket, request) => {
+    request.socket.setKeepAlive(true, PROBE_AFTER);
+    parts.live.join(socket, request.actor);
+    serve(socket, request.actor, watchers);
+  });
+}

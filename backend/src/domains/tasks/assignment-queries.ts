@@ -1,0 +1,132 @@
+import type {
+  Assignment,
+  Completion,
+  CompletionReview,
+  WaitingCompletion,
+} from '@townbell/contract/tasks';
+import { managedCode, type Actor } from '../../core/access.ts';
+import type { Sql } from '../../core/database.ts';
+import { after, PAGE_LIMIT } from '../../core/paging.ts';
+import { mediaUrls } from '../media/queries.ts';
+
+export interface AssignmentRow extends Assignment {
+  dueAt: string;
+}
+
+export interface WaitingRow extends Omit<WaitingCompletion, 'volunteerName'> {
+  sealedName: Buffer;
+}
+
+/** An assignment `a` at time $1. */
+const COLUMNS = `a.id, a.task_id as "taskId", a.user_id as "userId",
+  assignment_status(a, $1) as status, a.note, a.photo_count as "photoCount",
+  ${mediaUrls('assignment', 'a.id')} as "photoUrls", a.arrived_late as "arrivedLate",
+  a.reviewer_id as "reviewerId", a.reason, a.updated_at as "updatedAt", a.due_at as "dueAt"`;
+
+export const findAssignment = (
+  sql: Sql,
+  now: Date,
+  id: string | null,
+): Promise<AssignmentRow | undefined> =>
+  sql.first(`select ${COLUMNS} from assignments a where a.id = $2`, [now, id]);
+
+export const findCompletion = (
+  sql: Sql,
+  now: Date,
+  userId: string,
+  clientId: string,
+): Promise<Assignment | undefined> =>
+  sql.first(`select ${COLUMNS} from assignments a where a.user_id = $2 and a.client_id = $3`, [
+    now,
+    userId,
+    clientId,
+  ]);
+
+export const listAssignmentsOf = (sql: Sql, now: Date, userId: string): Promise<Assignment[]> =>
+  sql.rows(`select ${COLUMNS} from assignments a where a.user_id = $2 order by a.id`, [
+    now,
+    userId,
+  ]);
+
+/** Other members' completions in the actor's area, oldest assignment first. */
+export const listWaiting = (
+  sql: Sql,
+  now: Date,
+  actor: Actor,
+  cursor?: string,
+): Promise<WaitingRow[]> =>
+  sql.search(
+    `select ${COLUMNS}, m.sealed_name as "sealedName", t.title as "taskTitle", t.points
+     from assignments a
+     join tasks t on t.id = a.task_id
+     join units u on u.id = t.unit_id
+     join users m on m.id = a.user_id
+     where a.status = 'submitted' and a.user_id <> $2 and starts_with(u.code, $3) and a.id > $4
+     order by a.id limit ${PAGE_LIMIT}`,
+    [now, actor.id, managedCode(actor), after(cursor)],
+  );
+
+export const findPhotoAccess = (
+  sql: Sql,
+  id: string,
+): Promise<{ userId: string; photoCount: number; code: string } | undefined> =>
+  sql.first(
+    `select a.user_id as "userId", a.photo_count as "photoCount", u.code
+     from assignments a join tasks t on t.id = a.task_id join units u on u.id = t.unit_id
+     where a.id = $1`,
+    [id],
+  );
+
+export async function countAccepted(sql: Sql, now: Date, userId: string): Promise<number> {
+  const { count } = await sql.one<{ count: number }>(
+    `select count(*)::int from assignments a where a.user_id = $2 and assignment_status(a, $1) = 'accepted'`,
+    [now, userId],
+  );
+  return count;
+}
+
+export const insertAssignment = (
+  sql: Sql,
+  now: Date,
+  taskId: string,
+  userId: string,
+): Promise<Assignment> =>
+  sql.one(
+    `insert into assignments as a (updated_at, task_id, user_id, status, due_at)
+     select $1, id, $3, 'accepted', deadline from tasks where id = $2 returning ${COLUMNS}`,
+    [now, taskId, userId],
+  );
+
+export async function deleteAssignment(sql: Sql, id: string | null): Promise<void> {
+  await sql.run('delete from assignments where id = $1', [id]);
+}
+
+export const saveCompletion = (
+  sql: Sql,
+  now: Date,
+  id: string,
+  completion: Completion,
+): Promise<Assignment> =>
+  sql.one(
+    `update assignments a set status = 'submitted', updated_at = $1, arrived_late = due_at < $1,
+       client_id = $3, note = $4, photo_count = $5
+     where id = $2 returning ${COLUMNS}`,
+    [now, id, completion.clientId, completion.note, completion.photoCount],
+  );
+
+export const saveReview = (
+  sql: Sql,
+  now: Date,
+  id: string,
+  reviewerId: string,
+  review: CompletionReview,
+): Promise<Assignment> =>
+  sql.one(
+    `update assignments a set updated_at = $1, reviewer_id = $3, status = $4, reason = nullif($5, '')
+     where id = $2 returning ${COLUMNS}`,
+    [now, id, reviewerId, review.status, review.reason],
+  );
+
+export async function updatePhotoCount(sql: Sql, id: string, count: number): Promise<void> {
+  await sql.run('update assignments set photo_count = $2 where id = $1', [id, count]);
+}

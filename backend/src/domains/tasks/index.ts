@@ -1,0 +1,39 @@
+import { mayManage } from '../../core/access.ts';
+import type { Domain } from '../../core/domain.ts';
+import { removeFiles } from '../media/service.ts';
+import { findPhotoAccess, listAssignmentsOf, updatePhotoCount } from './assignment-queries.ts';
+import { freeSlotsOf } from './queries.ts';
+import { routes } from './routes.ts';
+
+export const tasks: Domain = {
+  routes,
+
+  mediaParent: {
+    kind: 'assignment',
+    async fileLimit(sql, actor, id) {
+      const assignment = await findPhotoAccess(sql, id);
+      return assignment?.userId === actor.id ? assignment.photoCount : undefined;
+    },
+    async mayRead(sql, actor, id) {
+      const assignment = await findPhotoAccess(sql, id);
+      if (!assignment) return false;
+      return assignment.userId === actor.id || mayManage(actor, assignment);
+    },
+    expectFewer: updatePhotoCount,
+  },
+
+  exportMember: async ({ db, now }, userId) => ({
+    assignments: await listAssignmentsOf(db, now(), userId),
+  }),
+
+  async eraseMember(parts, tx, userId) {
+    const assignments = await listAssignmentsOf(tx, parts.now(), userId);
+    await removeFiles(
+      parts,
+      tx,
+      'assignment',
+      assignments.map(({ id }) => id),
+    );
+    await freeSlotsOf(tx, userId);
+  },
+};

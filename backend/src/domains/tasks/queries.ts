@@ -1,0 +1,156 @@
+import type { NewTask, Task, TaskDetails, TasksQuery } from '@townbell/contract/tasks';
+import { managedCode, type Actor } from '../../core/access.ts';
+import type { Sql, Transaction } from '../../core/database.ts';
+import { before, PAGE_LIMIT } from '../../core/paging.ts';
+
+export interface TaskRow extends Task {
+  closedAt: string | null;
+  myAssignmentId: string | null;
+}
+
+/** Tasks as member $1 sees them at time $2. Past the deadline, unfinished work holds no slot. */
+const TASKS = `
+  select t.id, t.unit_id as "unitId", unit_ref(u) as unit, u.level, t.title, t.description,
+    t.points, t.deadline, t.slots, task_status(t, $2) as status,
+    t.created_by as "createdBy", t.closed_at as "closedAt",
+    case when t.deadline >= $2 then t.accepted_count else (
+      select count(*)::int from assignments where task_id = t.id and status in ('submitted', 'approved')
+    ) end as "acceptedCount",
+    mine.id as "myAssignmentId", mine.status as "myStatus", mine.reason as "myReason"
+  from tasks t
+  join units u on u.id = t.unit_id
+  left join lateral (
+    select a.id, assignment_status(a, $2) as status, a.reason from assignments a
+    where a.user_id = $1 and a.task_id = t.id order by a.id desc limit 1
+  ) mine on true`;
+
+export const findTask = (
+  sql: Sql,
+  userId: string,
+  now: Date,
+  id: string,
+): Promise<TaskRow | undefined> => sql.first(`${TASKS} where t.id = $3`, [userId, now, id]);
+
+export const findTaskByClientId = (
+  sql: Sql,
+  userId: string,
+  now: Date,
+  clientId: string,
+): Promise<TaskRow | undefined> =>
+  sql.first(`${TASKS} where t.created_by = $1 and t.client_id = $3`, [userId, now, clientId]);
+
+/** A page of the tasks that meet `condition`, whose own values start at $6. */
+const pageWhere = (condition: string): string =>
+  `${TASKS}
+   where t.id < $3 and ($4::text is null or u.level = $4)
+     and ($5::text is null or task_status(t, $2) = $5) and ${condition}
+   order by t.id desc limit ${PAGE_LIMIT}`;
+
+const STILL_LISTED = `($5 = 'closed' or (t.closed_at is null and t.deadline >= $2))`;
+const TAKEN_BY_ME = 't.id in (select task_id from assignments where user_id = $1)';
+
+export function listTasks(
+  sql: Sql,
+  actor: Actor,
+  now: Date,
+  query: TasksQuery,
+): Promise<TaskRow[]> {
+  const values = [actor.id, now, before(query.cursor), query.level, query.status];
+  if (query.view === 'mine' || query.view === 'finished') {
+    const statuses =
+      query.view === 'mine' ? ['accepted', 'submitted'] : ['approved', 'rejected', 'expired'];
+    return sql.rows(pageWhere(`${TAKEN_BY_ME} and mine.status = any($6)`), [...values, statuses]);
+  }
+  const homePath = query.view === 'managed' ? [] : actor.homePath;
+  const managed = query.view === 'nearby' ? null : managedCode(actor);
+  if (!managed)
+    return sql.rows(pageWhere(`${STILL_LISTED} and t.unit_id = any($6)`), [...values, homePath]);
+  return sql.search(pageWhere(`${STILL_LISTED} and (u.id = any($6) or starts_with(u.code, $7))`), [
+    ...values,
+    homePath,
+    managed,
+  ]);
+}
+
+/** The nearest open tasks that the member has not taken. */
+export const listSuggestedTasks = (sql: Sql, actor: Actor, now: Date): Promise<TaskRow[]> =>
+  sql.rows(
+    `${TASKS}
+     where t.unit_id = any($3) and t.deadline >= $2 and task_status(t, $2) = 'open'
+       and (mine.status is null or mine.status in ('rejected', 'expired'))
+     order by cardinality(u.path) desc, t.deadline, t.id limit 3`,
+    [actor.id, now, actor.homePath],
+  );
+
+/** Every write to a task or its assignments takes this lock first, so none can race or deadlock. */
+export async function lockTask(tx: Transaction, id: string): Promise<void> {
+  await tx.run('select from tasks where id = $1 for no key update', [id]);
+}
+
+export const insertTask = (sql: Sql, createdBy: string, task: NewTask): Promise<{ id: string }> =>
+  sql.one(
+    `insert into tasks (created_by, client_id, unit_id, title, description, points, deadline, slots)
+     values ($1, $2, $3, $4, $5, $6, $7, $8) returning id`,
+    [
+      createdBy,
+      task.clientId,
+      task.unitId,
+      task.title,
+      task.description,
+      task.points,
+      task.deadline,
+      task.slots,
+    ],
+  );
+
+export async function updateTask(sql: Sql, id: string, task: TaskDetails): Promise<void> {
+  await sql.run(
+    `with moved as (update assignments set due_at = $5 where task_id = $1 and status = 'accepted')
+     update tasks set title = $2, description = $3, points = $4, deadline = $5, slots = $6 where id = $1`,
+    [id, task.title, task.description, task.points, task.deadline, task.slots],
+  );
+}
+
+export async function markClosed(sql: Sql, id: string, now: Date): Promise<void> {
+  await sql.run('update tasks set closed_at = $2 where id = $1', [id, now]);
+}
+
+/** Ends the unfinished assignments that are overdue or whose task is closed, and frees their slots. */
+export async function expireAssignments(sql: Sql, id: string, now: Date): Promise<void> {
+  await sql.run(
+    `with expired as (
+       update assignments a set status = 'expired', updated_at = $2 from tasks t
+       where t.id = $1 and a.task_id = $1 and a.status = 'accepted' and task_status(t, $2) = 'closed'
+       returning a.id
+     )
+     update tasks set accepted_count = accepted_count - (select count(*) from expired) where id = $1`,
+    [id, now],
+  );
+}
+
+export async function takeSlot(sql: Sql, id: string): Promise<void> {
+  await sql.run('update tasks set accepted_count = accepted_count + 1 where id = $1', [id]);
+}
+
+/** Takes a slot, adding one if another member has taken the last. */
+export async function reclaimSlot(sql: Sql, id: string): Promise<void> {
+  await sql.run(
+    `update tasks set accepted_count = accepted_count + 1, slots = greatest(slots, accepted_count + 1)
+     where id = $1`,
+    [id],
+  );
+}
+
+export async function freeSlot(sql: Sql, id: string): Promise<void> {
+  await sql.run('update tasks set accepted_count = accepted_count - 1 where id = $1', [id]);
+}
+
+/** Frees the slots of work that a departing member will never finish or be paid for. */
+export async function freeSlotsOf(sql: Sql, userId: string): Promise<void> {
+  await sql.run(
+    `update tasks set accepted_count = accepted_count - 1 where id in (
+       select task_id from assignments where user_id = $1 and status in ('accepted', 'submitted')
+     )`,
+    [userId],
+  );
+}

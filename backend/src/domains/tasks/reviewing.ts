@@ -1,0 +1,67 @@
+import type { Page } from '@townbell/contract/common';
+import { shortName } from '@townbell/contract/names';
+import type { Assignment, CompletionReview, WaitingCompletion } from '@townbell/contract/tasks';
+import { mustManage, type Actor } from '../../core/access.ts';
+import { conflict, forbidden, found } from '../../core/errors.ts';
+import { toPage } from '../../core/paging.ts';
+import type { Parts } from '../../core/parts.ts';
+import { rewardReferrer } from '../accounts/service.ts';
+import { audit } from '../audit/service.ts';
+import { award } from '../points/service.ts';
+import { findAssignment, listWaiting, saveReview } from './assignment-queries.ts';
+import { freeSlot } from './queries.ts';
+import { lockAndReadTask } from './service.ts';
+
+export async function readReviewQueue(
+  { db, vault, now }: Parts,
+  actor: Actor,
+  cursor?: string,
+): Promise<Page<WaitingCompletion>> {
+  const rows = await listWaiting(db, now(), actor, cursor);
+  return toPage(
+    rows.map((row) => ({ ...row, volunteerName: shortName(vault.open(row.sealedName)) })),
+  );
+}
+
+export function reviewCompletion(
+  parts: Parts,
+  actor: Actor,
+  id: string,
+  review: CompletionReview,
+): Promise<Assignment> {
+  return parts.db.transaction(async (tx) => {
+    const { taskId, userId } = found(await findAssignment(tx, parts.now(), id), 'completion');
+    const task = await lockAndReadTask(parts, tx, actor, taskId);
+    mustManage(actor, task.unit);
+    if (userId === actor.id) throw forbidden('Another coordinator must review your own work.');
+
+    // Read again under the lock: another coordinator may have just decided.
+    const current = found(await findAssignment(tx, parts.now(), id), 'completion');
+    if (current.reviewerId === actor.id && current.status === review.status) return current;
+    if (current.status === 'approved' || current.status === 'rejected') {
+      throw conflict('alreadyDecided', `This completion has already been ${current.status}.`);
+    }
+    if (current.status !== 'submitted')
+      throw conflict('notSubmitted', 'The volunteer has not sent this in.');
+
+    if (review.status === 'approved') {
+      await award(parts, tx, {
+        userId,
+        amount: task.points,
+        reason: 'task',
+        refId: taskId,
+        title: task.title,
+      });
+      await rewardReferrer(parts, tx, userId);
+    } else {
+      await freeSlot(tx, taskId);
+    }
+    await audit(parts, tx, actor, {
+      action: 'assignment.review',
+      subjectId: id,
+      detail: { status: review.status },
+    });
+    parts.live.refresh(tx, userId, ['tasks']);
+    return saveReview(tx, parts.now(), id, actor.id, review);
+  });
+}

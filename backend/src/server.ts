@@ -1,0 +1,84 @@
+import { buildApp, type Extension } from './app.ts';
+import { connect, type Database } from './core/database.ts';
+import type { App } from './core/domain.ts';
+import { SetupError } from './core/errors.ts';
+import { FileStore } from './core/file-store.ts';
+import { startJobs } from './core/jobs.ts';
+import { Live } from './core/live.ts';
+import { createLogger, type Logger } from './core/log.ts';
+import type { Parts } from './core/parts.ts';
+import type { Settings } from './core/settings.ts';
+import { Vault } from './core/vault.ts';
+import { DOMAINS } from './domains/index.ts';
+import { pendingMigrations } from './migrations.ts';
+
+export interface ServerOptions {
+  settings: Settings;
+  now?: () => Date;
+  log?: Logger;
+  extend?: Extension;
+  /** False when the caller runs each job itself. */
+  scheduleJobs?: boolean;
+}
+
+export interface Server {
+  app: App;
+  parts: Parts;
+  url: string;
+  /** Finishes the requests and jobs in flight, then lets go of the database. */
+  stop: () => Promise<void>;
+}
+
+export async function requireMigrated(db: Database): Promise<void> {
+  const [pending] = await pendingMigrations(db);
+  if (pending) throw new SetupError(`Migration ${pending} is pending. Run: npm run migrate`);
+}
+
+/** The first key that a database meets is its key. Any other could open nothing in it. */
+async function requireSameKey(db: Database, vault: Vault): Promise<void> {
+  const ours = vault.fingerprint('data key check');
+  await db.run('insert into data_key_check (fingerprint) values ($1) on conflict do nothing', [
+    ours,
+  ]);
+  const stored = await db.one<{ fingerprint: Buffer }>('select fingerprint from data_key_check');
+  if (!stored.fingerprint.equals(ours)) {
+    throw new SetupError('DATA_KEY is not the key that this database was encrypted with.');
+  }
+}
+
+export async function openParts(options: ServerOptions): Promise<Parts> {
+  const {
+    settings,
+    now = (): Date => new Date(),
+    log = createLogger(settings.LOG_LEVEL),
+  } = options;
+  const db = await connect(settings.DATABASE_URL, log);
+  const vault = new Vault(settings.DATA_KEY);
+  try {
+    await requireMigrated(db);
+    await requireSameKey(db, vault);
+  } catch (error) {
+    await db.pool.end();
+    throw error;
+  }
+  const files = new FileStore(settings.MEDIA_DIR, vault);
+  return { settings, db, now, log, vault, files, live: new Live(db, log) };
+}
+
+export async function startServer(options: ServerOptions): Promise<Server> {
+  const { settings, extend, scheduleJobs = true } = options;
+  const parts = await openParts(options);
+  const app = await buildApp(parts, extend);
+  await parts.live.relay.start();
+  const url = await app.listen({ host: settings.HOST, port: settings.PORT });
+  const jobs = DOMAINS.flatMap((domain) => domain.jobs ?? []);
+  const runner = scheduleJobs ? await startJobs(parts, jobs) : undefined;
+
+  async function stop(): Promise<void> {
+    await app.close();
+    await runner?.stop();
+    await parts.live.relay.stop();
+    await parts.db.pool.end();
+  }
+  return { app, parts, url, stop };
+}

@@ -1,0 +1,72 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import path from 'node:path';
+import { createLogger } from '@townbell/backend/core/log';
+import { readSettings, Settings } from '@townbell/backend/core/settings';
+import { assignRole } from '@townbell/backend/domains/accounts/service';
+import { DOMAINS } from '@townbell/backend/domains/index';
+import { startServer } from '@townbell/backend/server';
+import { Caller, register, signIn } from '@townbell/dev/server/caller';
+import sharp from 'sharp';
+import { WebSocket } from 'ws';
+import { freshDatabase, scratchFolder } from './databases.ts';
+
+/**
+ * The real server on a fresh database, with a clock that tests can move. Journeys run inside
+ * Jest's sandbox, so whatever needs Node's own network or native code is reached through here.
+ */
+export async function startWorld() {
+  const env = {
+    DATABASE_URL: await freshDatabase(),
+    PORT: '0',
+    TOKEN_SECRET: randomBytes(32).toString('base64'),
+    DATA_KEY: randomBytes(32).toString('base64'),
+    MEDIA_DIR: path.join(scratchFolder(), randomUUID()),
+    RATE_LIMIT_PER_MINUTE: '100000',
+    OPERATOR_NAME: 'The Test Movement',
+    OPERATOR_EMAIL: 'privacy@example.org',
+  };
+  const logLines = [];
+  const log = createLogger('info', { write: (line) => logLines.push(line) });
+  const servers = [];
+  let stoppedClock;
+  const now = () => new Date(stoppedClock ?? Date.now());
+
+  /** Starts another server on the same database and files. */
+  async function addServer(overrides = {}, extend = undefined) {
+    const settings = readSettings(Settings, { ...env, ...overrides });
+    const server = await startServer({ settings, now, log, extend, scheduleJobs: false });
+    servers.push(server);
+    return server;
+  }
+
+  const { app, parts, url } = await addServer();
+
+  return {
+    app,
+    parts,
+    url,
+    env,
+    logLines,
+    now,
+    addServer,
+    sharp,
+    WebSocket,
+    visitor: new Caller(url),
+    register: (registration, homeCode) => register(url, registration, homeCode),
+    signIn: (credentials) => signIn(url, credentials),
+    setRole: (userId, role, scopeUnitId) =>
+      parts.db.transaction((tx) => assignRole(parts, tx, userId, role, scopeUnitId)),
+    /** Stops the server's clock at that time. */
+    setTime(time) {
+      stoppedClock = new Date(time).getTime();
+    },
+    runJob: (name) =>
+      DOMAINS.flatMap((domain) => domain.jobs ?? [])
+        .find((job) => job.name === name)
+        .run(parts),
+    async stop() {
+      for (const server of servers) server.app.server.closeAllConnections();
+      await Promise.all(servers.map((server) => server.stop()));
+    },
+  };
+}

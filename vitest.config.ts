@@ -1,0 +1,29 @@
+import { defineConfig } from 'vitest/config';
+
+// Far from Lagos, so that code which leans on the machine's zone fails.
+process.env.TZ = 'America/Los_Angeles';
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'rules',
+          include: ['{contract,mobile}/src/**/*.test.ts'],
+          testTimeout: 60_000,
+        },
+      },
+      {
+        test: {
+          name: 'api',
+          include: ['backend/src/**/*.test.ts', 'tests/api/*.test.ts'],
+          globalSetup: 'tests/harness/databases.ts',
+          setupFiles: 'tests/harness/vitest-setup.ts',
+          isolate: false,
+          testTimeout: 60_000,
+          hookTimeout: 60_000,
+        },
+      },
+    ],
+  },
+});
