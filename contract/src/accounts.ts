@@ -1,7 +1,7 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { z } from 'zod';
 import { chosenId, optionalText, text, Timestamp } from './common.ts';
-import { NATION, UnitRef } from './places.ts';
+import { isWithin, NATION, UnitRef } from './places.ts';
 
 export const Role = z.enum(['volunteer', 'coordinator', 'groupLeader', 'officer', 'admin']);
 export type Role = z.infer<typeof Role>;
@@ -99,6 +99,11 @@ export type User = z.infer<typeof User>;
 /** The area in which a member has a coordinator's tools, if any. */
 export const organisedArea = (user: User): UnitRef | null =>
   user.role === 'admin' ? NATION : user.scopeUnit;
+
+export function organises(user: User, unit: UnitRef): boolean {
+  const area = organisedArea(user);
+  return area !== null && isWithin(unit, area);
+}
 
 export const Tokens = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type Tokens = z.infer<typeof Tokens>;

@@ -35,6 +35,9 @@ export const optionalText = (noun: string, max: number): z.ZodString =>
 export const text = (noun: string, max: number): z.ZodString =>
   optionalText(noun, max).min(1, `Enter ${noun}.`);
 
+/** A reviewer's words on a decision. */
+export const Reason = optionalText('a reason', 500);
+
 /** Written by hand because number formats differ from phone to phone. */
 export const formatNumber = (value: number): string =>
   String(value).replace(/\B(?=(\d{3})+$)/g, ',');

@@ -9,12 +9,33 @@ export const LiveRequest = z.discriminatedUnion('type', [
 ]);
 export type LiveRequest = z.infer<typeof LiveRequest>;
 
+/** A family of reads that go stale together. On the phone, the first part of a query's key. */
+export type Topic =
+  | 'admin'
+  | 'badges'
+  | 'contests'
+  | 'donations'
+  | 'events'
+  | 'feed'
+  | 'groups'
+  | 'home'
+  | 'incidents'
+  | 'leaderboard'
+  | 'me'
+  | 'modules'
+  | 'myReports'
+  | 'news'
+  | 'places'
+  | 'points'
+  | 'results'
+  | 'tasks';
+
 /** What the server sends. Events about reports carry ids alone, and never name a reporter. */
 export type LiveEvent =
   | { type: 'leaderboard.updated'; scope: Scope; items: Standing[]; me?: Standing }
   | { type: 'incident.created' | 'result.created'; id: string }
   | { type: 'incident.status' | 'result.status'; id: string; status: string }
-  /** Something of this member's changed. Each topic is the first part of a query key. */
-  | { type: 'changed'; topics: string[] }
+  /** Something of this member's own has changed. */
+  | { type: 'changed'; topics: Topic[] }
   | { type: 'error'; message: string }
   | { type: 'pong' };

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { initials, shortName } from './names.ts';
+import { initials, matchesSearch, shortName } from './names.ts';
 
 test.each([
   ['Amina Bello', 'Amina B.'],
@@ -12,4 +12,8 @@ test.each([
 
 test('initials keep their marks', () => {
   expect(initials('Ẹ̀bùn Ọ̀ṣun')).toBe('Ẹ̀Ọ̀');
+});
+
+test('a search needs neither tone marks nor the order of the words', () => {
+  expect(matchesSearch('Ẹ̀bùn Ọ̀ṣun', 'osun EBUN')).toBe(true);
 });

@@ -17,3 +17,14 @@ export function shortName(fullName: string): string {
 
 export const initials = (fullName: string): string =>
   firstAndLast(fullName).map(firstLetter).join('');
+
+const withoutMarksOrCase = (words: string): string =>
+  words.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+
+/** True when each word of `search` is in `name`. Most keyboards have no tone marks, so those are ignored. */
+export function matchesSearch(name: string, search: string): boolean {
+  const plainName = withoutMarksOrCase(name);
+  return withoutMarksOrCase(search)
+    .split(/\s+/)
+    .every((word) => plainName.includes(word));
+}

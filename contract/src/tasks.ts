@@ -3,8 +3,8 @@ import {
   chosenId,
   ClientId,
   instant,
-  optionalText,
   PageQuery,
+  Reason,
   text,
   Timestamp,
   wholeNumber,
@@ -51,7 +51,7 @@ export type Completion = z.infer<typeof Completion>;
 export const CompletionReview = z
   .object({
     status: z.enum(['approved', 'rejected']),
-    reason: optionalText('a reason', 500).optional(),
+    reason: Reason.optional(),
   })
   .refine(({ status, reason }) => status === 'approved' || reason, {
     path: ['reason'],
@@ -108,6 +108,8 @@ export const Task = TaskSummary.extend({
   unit: UnitRef,
   description: z.string(),
   createdBy: z.string().nullable(),
+  /** Set when a coordinator closed it. A task past its deadline is closed too, but can be extended. */
+  closedAt: Timestamp.nullable(),
   /** The reviewer's words on the reader's latest assignment. */
   myReason: z.string().nullable(),
 });

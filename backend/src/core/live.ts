@@ -1,5 +1,5 @@
 import type { WebSocket } from '@fastify/websocket';
-import type { LiveEvent } from '@townbell/contract/live';
+import type { LiveEvent, Topic } from '@townbell/contract/live';
 import type { Actor } from './access.ts';
 import type { Database, Transaction } from './database.ts';
 import type { Logger } from './log.ts';
@@ -34,7 +34,7 @@ export class Live {
   }
 
   /** Has a member's phone refetch the queries under these topics. */
-  refresh(tx: Transaction, userId: string, topics: string[]): void {
+  refresh(tx: Transaction, userId: string, topics: Topic[]): void {
     this.publish(tx, [`member:${userId}`], { type: 'changed', topics });
   }
 

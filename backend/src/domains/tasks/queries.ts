@@ -4,7 +4,6 @@ import type { Sql, Transaction } from '../../core/database.ts';
 import { before, PAGE_LIMIT } from '../../core/paging.ts';
 
 export interface TaskRow extends Task {
-  closedAt: string | null;
   myAssignmentId: string | null;
 }
 

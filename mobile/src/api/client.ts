@@ -1,0 +1,180 @@
+import type { Tokens } from '@townbell/contract/accounts';
+import { RefusalBody, SERVER_HEADER } from '@townbell/contract/common';
+import { MINUTE, SECOND } from '@townbell/contract/time';
+import { create, type AxiosInstance, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import type { KeptFile, Network } from '../device/device';
+import { ApiError, unreachable } from './api-error';
+
+const REQUEST_TIMEOUT = 30 * SECOND;
+/** On Android a timeout covers the whole upload, and 10 MB takes this long at 50 kbit/s. */
+const UPLOAD_TIMEOUT = 30 * MINUTE;
+/** An upload that has made no progress for this long is on a dead link. */
+const UPLOAD_STALL = 3 * MINUTE;
+const REMEMBERED_REPLIES = 100;
+const WORTH_RETRYING = [408, 429];
+
+export type WriteMethod = 'post' | 'put' | 'delete';
+
+export interface ApiOptions {
+  network: Network;
+  tokens?: Tokens;
+  /** Told after each request whether our server answered. */
+  onReach?: (reached: boolean) => void;
+  onRenewed?: (tokens: Tokens) => Promise<void>;
+  /** The server has refused to renew this sign-in. */
+  onEnded?: () => void;
+}
+
+/** The one way to the server. It resolves with a reply's body, or rejects with an ApiError. */
+export class Api {
+  tokens: Tokens | undefined;
+  private readonly http: AxiosInstance;
+  private readonly closing = new AbortController();
+  private readonly lastReplies = new Map<string, { etag: string; data: unknown }>();
+  private renewal: Promise<void> | undefined;
+
+  constructor(private readonly options: ApiOptions) {
+    this.tokens = options.tokens;
+    this.http = create({
+      baseURL: options.network.serverUrl,
+      allowAbsoluteUrls: false,
+      adapter: options.network.adapter,
+      timeout: REQUEST_TIMEOUT,
+      signal: this.closing.signal,
+      validateStatus: null,
+      // A body that was cut off must fail, not pass as text.
+      responseType: 'json',
+      transitional: { silentJSONParsing: false },
+    });
+  }
+
+  get accessToken(): string {
+    return this.tokens?.accessToken ?? '';
+  }
+
+  /** For what a native module fetches. The address is always our server's, whatever `path` is. */
+  signed(path: string): { url: string; headers: Record<string, string> } {
+    return {
+      url: this.http.getUri({ url: path }),
+      headers: { Authorization: `Bearer ${this.accessToken}` },
+    };
+  }
+
+  /** A reply that has not changed since last time costs only its headers. */
+  async get<Body>(path: string, params?: object): Promise<Body> {
+    const key = this.http.getUri({ url: path, params });
+    const last = this.lastReplies.get(key);
+    const reply = await this.request({
+      url: path,
+      params,
+      headers: { 'If-None-Match': last?.etag },
+    });
+    if (reply.status === 304) return last?.data as Body;
+
+    if (this.lastReplies.size >= REMEMBERED_REPLIES) this.lastReplies.clear();
+    const etag: unknown = reply.headers.etag;
+    if (typeof etag === 'string') this.lastReplies.set(key, { etag, data: reply.data });
+    return reply.data as Body;
+  }
+
+  async send<Body>(
+    method: WriteMethod,
+    path: string,
+    data: object = {},
+    headers?: Record<string, string>,
+  ): Promise<Body> {
+    return (await this.request({ method, url: path, data, headers })).data as Body;
+  }
+
+  async upload<Body>(
+    path: string,
+    fields: Record<string, string>,
+    file: KeptFile & { uri: string },
+    onProgress?: (fraction: number) => void,
+  ): Promise<Body> {
+    const data = await this.options.network.formWithFile(fields, file);
+    const giveUp = new AbortController();
+    const abort = (): void => giveUp.abort();
+    let stall = setTimeout(abort, UPLOAD_STALL);
+    this.closing.signal.addEventListener('abort', abort);
+    try {
+      const reply = await this.request({
+        method: 'post',
+        url: path,
+        data,
+        timeout: UPLOAD_TIMEOUT,
+        signal: giveUp.signal,
+        onUploadProgress({ progress = 0 }) {
+          if (giveUp.signal.aborted) return;
+          clearTimeout(stall);
+          stall = setTimeout(abort, UPLOAD_STALL);
+          onProgress?.(progress);
+        },
+      });
+      return reply.data as Body;
+    } finally {
+      abort();
+      clearTimeout(stall);
+      this.closing.signal.removeEventListener('abort', abort);
+    }
+  }
+
+  /** Ends what is in flight, and fails whatever is asked later. */
+  close(): void {
+    this.closing.abort();
+  }
+
+  private async request(config: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
+    const sentWith = this.tokens;
+    let reply = await this.attempt(config);
+    if (reply.status === 401 && sentWith) {
+      if (this.tokens === sentWith) await this.renewOnce(sentWith);
+      reply = await this.attempt(config);
+    }
+    if (reply.status >= 400) throw this.errorFor(reply);
+    return reply;
+  }
+
+  private async attempt(config: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
+    this.http.defaults.headers.common.Authorization = this.tokens && `Bearer ${this.accessToken}`;
+    try {
+      const reply = await this.http.request<unknown>(config);
+      if (!reply.headers[SERVER_HEADER])
+        throw new Error('The reply came from a carrier or a proxy.');
+      this.options.onReach?.(true);
+      return reply;
+    } catch (cause) {
+      if (!this.closing.signal.aborted) this.options.onReach?.(false);
+      throw unreachable(cause);
+    }
+  }
+
+  private errorFor({ status, data }: AxiosResponse<unknown>): ApiError {
+    const body = RefusalBody.safeParse(data);
+    if (!body.success) return unreachable(body.error);
+    // With a sign-in, a 401 is about the token and says nothing of the request.
+    const isPassing =
+      status >= 500 || WORTH_RETRYING.includes(status) || (status === 401 && this.tokens);
+    return new ApiError(isPassing ? 'busy' : 'refused', body.data.error);
+  }
+
+  /** Requests that meet an expired token together share one renewal. */
+  private renewOnce(expired: Tokens): Promise<void> {
+    this.renewal ??= this.renew(expired).finally(() => {
+      this.renewal = undefined;
+    });
+    return this.renewal;
+  }
+
+  private async renew({ refreshToken }: Tokens): Promise<void> {
+    const reply = await this.attempt({
+      method: 'post',
+      url: '/auth/refresh',
+      data: { refreshToken },
+    });
+    if (reply.status === 401) this.options.onEnded?.();
+    if (reply.status >= 400) throw this.errorFor(reply);
+    await this.options.onRenewed?.(reply.data as Tokens);
+    this.tokens = reply.data as Tokens;
+  }
+}

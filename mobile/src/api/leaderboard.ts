@@ -1,0 +1,43 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { BOARD_SIZE, type Board, type Scope } from '@townbell/contract/leaderboard';
+import { SECOND } from '@townbell/contract/time';
+import { useCallback } from 'react';
+import { useWorkspace } from '../store/context';
+import { useLiveEvents } from './live';
+import { keyOf, useRead, type Read, type Source } from './reading';
+
+/** The socket carries only the top 100, so a member below it asks for their own rank this often. */
+const OWN_RANK_INTERVAL = 30 * SECOND;
+
+const boardOf = (scope: Scope): Source => ({
+  topic: 'leaderboard',
+  path: '/leaderboard',
+  params: { scope },
+});
+
+/** A board that stays current for as long as its screen is in view. */
+export function useLiveBoard(scope: Scope): Read<Board> {
+  const { live, queryClient } = useWorkspace();
+
+  useFocusEffect(
+    useCallback(() => {
+      live.watchBoard(scope);
+      return () => live.watchBoard(undefined);
+    }, [live, scope]),
+  );
+
+  useLiveEvents((event) => {
+    if (event.type !== 'leaderboard.updated') return;
+    const queryKey = keyOf(boardOf(event.scope));
+    const me = event.me ?? queryClient.getQueryData<Board>(queryKey)?.me;
+    const hasJustLeftTop = !event.me && me !== undefined && me.rank <= BOARD_SIZE;
+    if (hasJustLeftTop) void queryClient.invalidateQueries({ queryKey });
+    else if (me) queryClient.setQueryData<Board>(queryKey, { items: event.items, me });
+  });
+
+  return useRead<Board>(boardOf(scope), {
+    staleTime: 0,
+    refetchInterval: ({ state }) =>
+      state.data && state.data.me.rank > BOARD_SIZE ? OWN_RANK_INTERVAL : false,
+  });
+}

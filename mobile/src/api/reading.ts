@@ -1,0 +1,112 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+import type { Page } from '@townbell/contract/common';
+import type { Topic } from '@townbell/contract/live';
+import { useMemo } from 'react';
+import { useWorkspace } from '../store/context';
+import type { Api } from './client';
+
+/** One thing to read from the server. */
+export interface Source {
+  topic: Topic;
+  path: string;
+  params?: object;
+  /** Needed for field work with no signal, and so the last to leave the phone's cache. */
+  essential?: boolean;
+}
+
+/** A read as screens see it. After a failed refetch it has both the last `data` and an `error`. */
+export interface Read<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch: () => Promise<unknown>;
+}
+
+export interface PagedRead<Item> extends Read<Item[]> {
+  hasMore: boolean;
+  loadMore: () => Promise<unknown>;
+}
+
+export const keyOf = ({ topic, path, params = {} }: Source): QueryKey => [topic, path, params];
+
+type ReadOptions<Data> = Partial<UseQueryOptions<Data>>;
+
+export const queryFor = <Data>(api: Api, source: Source): UseQueryOptions<Data> => ({
+  queryKey: keyOf(source),
+  queryFn: () => api.get<Data>(source.path, source.params),
+  meta: { keep: source.essential ? 'essential' : 'ordinary' },
+});
+
+/** A screen that is out of sight does not refetch, since the member pays for each byte. */
+export function useRead<Data>(source: Source, options?: ReadOptions<Data>): Read<Data> {
+  const { api } = useWorkspace();
+  const { data, error, refetch } = useQuery({
+    ...queryFor<Data>(api, source),
+    subscribed: useIsFocused(),
+    ...options,
+  });
+  return { data, error, refetch };
+}
+
+/** For a list that the server sends whole. */
+export function useListRead<Item>(source: Source, options?: ReadOptions<Page<Item>>): Read<Item[]> {
+  const read = useRead(source, options);
+  return { ...read, data: read.data?.items };
+}
+
+export function usePagedRead<Item>(
+  source: Source,
+  options?: { staleTime: number },
+): PagedRead<Item> {
+  const { api } = useWorkspace();
+  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey: keyOf(source),
+    queryFn: ({ pageParam }) =>
+      api.get<Page<Item>>(source.path, { ...source.params, cursor: pageParam }),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    meta: { keep: 'ordinary' },
+    subscribed: useIsFocused(),
+    ...options,
+  });
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
+  return {
+    data: items,
+    error,
+    refetch,
+    hasMore: hasNextPage,
+    loadMore: () => fetchNextPage({ cancelRefetch: false }),
+  };
+}
+
+/**
+ * One record of the paged list at `path`. Whichever is newer shows, the record as last read or its
+ * row in a list, so anything that was listed opens with no signal.
+ */
+export function useRecordRead<Item extends { id: string }>(
+  topic: Topic,
+  path: string,
+  id: string,
+): Read<Item> {
+  const { queryClient } = useWorkspace();
+  const source = { topic, path: `${path}/${id}` };
+  const read = useRead<Item>(source);
+
+  let newest = {
+    data: read.data,
+    at: read.data ? (queryClient.getQueryState(keyOf(source))?.dataUpdatedAt ?? 0) : -1,
+  };
+  for (const { state } of queryClient.getQueryCache().findAll({ queryKey: [topic, path] })) {
+    const pages = (state.data as InfiniteData<Page<Item>> | undefined)?.pages ?? [];
+    const listed = pages.flatMap((page) => page.items).find((item) => item.id === id);
+    if (listed && state.dataUpdatedAt > newest.at)
+      newest = { data: listed, at: state.dataUpdatedAt };
+  }
+  return { ...read, data: newest.data };
+}

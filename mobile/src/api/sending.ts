@@ -1,0 +1,31 @@
+import type { Topic } from '@townbell/contract/live';
+import type { Download } from '../device/device';
+import { useDevice, useWorkspace } from '../store/context';
+import type { WriteMethod } from './client';
+import { refreshTopics } from './topics';
+
+type Send = <Reply>(method: WriteMethod, path: string, body?: object) => Promise<Reply>;
+
+/** For writes that make no sense later, and so skip the outbox. `topics` are refetched after each. */
+export function useSend(...topics: Topic[]): Send {
+  const { api, queryClient } = useWorkspace();
+  return async <Reply>(method: WriteMethod, path: string, body?: object) => {
+    const reply = await api.send<Reply>(method, path, body);
+    await refreshTopics(queryClient, topics);
+    return reply;
+  };
+}
+
+/** Downloads a file from our server and offers it on the share sheet. */
+export function useShareFile(): (
+  path: string,
+  as: Pick<Download, 'fileName' | 'mimeType'>,
+) => Promise<void> {
+  const { api } = useWorkspace();
+  const { handoff } = useDevice();
+  return async (path, as) => {
+    // The download cannot renew an expired token, so an ordinary request goes first.
+    await api.get('/me');
+    await handoff.shareDownload({ ...api.signed(path), ...as });
+  };
+}

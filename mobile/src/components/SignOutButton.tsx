@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useQueued } from '../api/queued';
+import { countOf } from '../format/words';
+import { useSession } from '../store/context';
+import type { ButtonProps } from './ui/Button';
+import { LogOutIcon } from './ui/icons';
+import { ConfirmButton } from './ui/SheetButton';
+
+export function SignOutButton({ variant }: Pick<ButtonProps, 'variant'>): ReactNode {
+  const session = useSession();
+  const unsent = useQueued().length;
+  const consequence =
+    unsent > 0
+      ? `You have ${countOf(unsent, 'unsent item')}. What is unsent stays on this phone, and goes only when you sign in here again.`
+      : 'You will need signal and your password to sign in again.';
+  return (
+    <ConfirmButton
+      title="Sign out"
+      variant={variant}
+      icon={LogOutIcon}
+      question="Sign out?"
+      consequence={consequence}
+      answer="Yes, sign out"
+      onPress={() => session.signOut()}
+    />
+  );
+}

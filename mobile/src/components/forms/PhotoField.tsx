@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+import { z } from 'zod';
+import type { KeptFile } from '../../device/device';
+import { useDevice, useWorkspace } from '../../store/context';
+import { colors } from '../../theme/theme';
+import { PhotoTile } from '../photos/PhotoTile';
+import { takePhoto } from '../photos/take-photo';
+import { Button, ButtonRow } from '../ui/Button';
+import { CameraIcon, ImageIcon, XIcon } from '../ui/icons';
+import { Labelled } from '../ui/Labelled';
+import { Touch } from '../ui/Touch';
+import { useField, type FieldProps } from './field';
+import { useFormAddress } from './use-draft-form';
+
+/** A form's rule for a photo field. */
+export const KeptFiles = z.array(z.custom<KeptFile>());
+
+interface Props<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
+  max: number;
+}
+
+export function PhotoField<Values extends FieldValues, Output>(
+  props: Props<Values, Output>,
+): ReactNode {
+  const { camera } = useDevice();
+  const { drafts } = useWorkspace();
+  const form = useFormAddress();
+  const { value: photos, onChange, error } = useField<KeptFile[], Values, Output>(props);
+  const room = props.max - photos.length;
+
+  async function addFrom(visit: () => Promise<KeptFile[]>): Promise<void> {
+    const added = await drafts.whileAtCamera({ form, field: props.name, photos, room }, visit);
+    onChange([...photos, ...added.slice(0, room)]);
+  }
+
+  return (
+    <Labelled
+      label={props.max > 1 ? `${props.label} (up to ${props.max})` : props.label}
+      hint={props.hint}
+      error={error}
+    >
+      {photos.length > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          {photos.map((photo, index) => (
+            <View key={photo.name}>
+              <PhotoTile source={photo} label={`photo ${index + 1}`} />
+              <Touch
+                aria-label={`Remove photo ${index + 1}`}
+                className="absolute right-0 top-0 h-12 w-12 items-end p-1"
+                onPress={() => onChange(photos.filter((other) => other !== photo))}
+              >
+                <View className="rounded-full bg-ink p-1">
+                  <XIcon size={16} color={colors.card} />
+                </View>
+              </Touch>
+            </View>
+          ))}
+        </View>
+      )}
+      {room > 0 && (
+        <ButtonRow>
+          <Button
+            grow
+            title="Take photo"
+            variant="outline"
+            icon={CameraIcon}
+            onPress={() => addFrom(() => takePhoto(camera, room))}
+          />
+          <Button
+            grow
+            title="Gallery"
+            variant="outline"
+            icon={ImageIcon}
+            onPress={() => addFrom(() => camera.chooseFromGallery(room))}
+          />
+        </ButtonRow>
+      )}
+    </Labelled>
+  );
+}

@@ -1,0 +1,22 @@
+import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+
+export interface FieldProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: Path<Values>;
+  label: string;
+  hint?: string;
+}
+
+interface Field<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+  error: string | undefined;
+}
+
+export function useField<Value, Values extends FieldValues, Output>({
+  control,
+  name,
+}: FieldProps<Values, Output>): Field<Value> {
+  const { field, fieldState } = useController({ control, name });
+  return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
+}

@@ -1,0 +1,74 @@
+import { useRoute } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
+import type { DefaultValues, FieldValues } from 'react-hook-form';
+import type { z } from 'zod';
+import type { Write } from '../../outbox/item';
+import { useWorkspace } from '../../store/context';
+import type { FormAddress } from '../../store/drafts';
+import { tell } from '../ui/toast';
+import { usePlainForm, type Form } from './use-submit';
+
+export interface DraftForm<Values extends FieldValues, Output> {
+  form: Form<Values, Output>;
+  /** The form opened with what was typed earlier, and can be emptied with `startAgain`. */
+  wasRestored: boolean;
+  /** Why the server refused the item that this form is mending. */
+  refusal: string | undefined;
+  save: () => Promise<void>;
+  startAgain: () => Promise<void>;
+  forget: () => Promise<void>;
+  /** Puts the write in the outbox, with all that is needed to mend it if it is refused. */
+  enqueue: (write: Write) => Promise<void>;
+}
+
+export type DraftOf<Schema extends z.ZodType<unknown, FieldValues>> = DraftForm<
+  z.input<Schema>,
+  z.output<Schema>
+>;
+
+/** Where the current screen's draft is kept. Mending an item has a draft of its own. */
+export function useFormAddress(): FormAddress {
+  const { name, params } = useRoute();
+  return useMemo(() => ({ name, params }), [name, params]);
+}
+
+/** A form that is saved as it is typed, and so survives Back and the app being ended. */
+export function useDraftForm<Values extends FieldValues, Output>(
+  schema: z.ZodType<Output, Values>,
+  blank: NoInfer<DefaultValues<Values>>,
+): DraftForm<Values, Output> {
+  const { drafts, outbox } = useWorkspace();
+  const address = useFormAddress();
+  const mendingId = (address.params as { mending?: string } | undefined)?.mending;
+  const mending = mendingId ? outbox.queue.find(mendingId) : undefined;
+
+  const start = { ...blank, ...mending?.form?.values };
+  const [wasRestored, setRestored] = useState(drafts.get(address) !== undefined);
+  const form = usePlainForm(schema, { ...start, ...drafts.get(address) });
+
+  const { subscribe } = form;
+  useEffect(() => {
+    const warn = (): void => tell('Your phone could not save this draft. Free some space.');
+    return subscribe({
+      formState: { values: true },
+      callback: ({ values }) => void drafts.save(address, values).catch(warn),
+    });
+  }, [address, drafts, subscribe]);
+
+  return {
+    form,
+    wasRestored,
+    refusal: mending?.lastError,
+    save: () => drafts.save(address, form.getValues()),
+    forget: () => drafts.forget(address),
+    startAgain() {
+      form.reset(start);
+      setRestored(false);
+      return drafts.forget(address);
+    },
+    enqueue(write) {
+      const mendable = { ...write, form: { ...address, values: form.getValues() } };
+      return mending ? outbox.mend(mending.clientId, mendable) : outbox.add(mendable);
+    },
+  };
+}

@@ -1,0 +1,130 @@
+import { CommonActions } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useUploadFraction } from '../../api/queued';
+import type { KeptFile } from '../../device/device';
+import { formatRecent } from '../../format/times';
+import { countOf, dotted } from '../../format/words';
+import { useAppNavigation } from '../../navigation/routes';
+import type { OutboxItem, QueuedFile } from '../../outbox/item';
+import { useDevice, useWorkspace } from '../../store/context';
+import { takePhoto } from '../photos/take-photo';
+import { Button, ButtonRow } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { CloudUploadIcon } from '../ui/icons';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Row } from '../ui/Row';
+import { ConfirmButton } from '../ui/SheetButton';
+import { Text } from '../ui/Text';
+import { QueuedPill } from './QueuedPill';
+
+function UploadProgress({ item }: { item: OutboxItem }): ReactNode {
+  const fraction = useUploadFraction(item.clientId) ?? 0;
+  const sent = item.files.filter(({ state }) => state === 'sent').length;
+  return (
+    <>
+      <ProgressBar label="Upload" fraction={(sent + fraction) / item.files.length} />
+      <Text variant="caption">
+        Your words are in. {sent} of {countOf(item.files.length, 'file')} sent.
+      </Text>
+    </>
+  );
+}
+
+function RefusedWords({ item: { clientId, form, lastError } }: { item: OutboxItem }): ReactNode {
+  const { outbox, drafts } = useWorkspace();
+  const navigation = useAppNavigation();
+  if (!form) {
+    return (
+      <>
+        <Text color="bad">{lastError}</Text>
+        <Button title="Dismiss" variant="outline" onPress={() => outbox.discard(clientId)} />
+      </>
+    );
+  }
+
+  const address = { name: form.name, params: { ...form.params, mending: clientId } };
+  const discard = (): Promise<unknown> =>
+    Promise.all([outbox.discard(clientId), drafts.forget(address)]);
+  return (
+    <>
+      <Text color="bad">{lastError}</Text>
+      <Button
+        title="Edit and send again"
+        variant="outline"
+        onPress={() => navigation.dispatch(CommonActions.navigate(address.name, address.params))}
+      />
+      <ConfirmButton
+        title="Discard"
+        question="Discard this?"
+        consequence="Its words and photos will be deleted from this phone."
+        answer="Yes, discard it"
+        onPress={discard}
+      />
+    </>
+  );
+}
+
+function RefusedFile({ item, file }: { item: OutboxItem; file: QueuedFile }): ReactNode {
+  const { outbox } = useWorkspace();
+  const { camera } = useDevice();
+
+  async function replace(choose: Promise<KeptFile[]>): Promise<void> {
+    const [photo] = await choose;
+    if (photo) await outbox.replaceFile(item.clientId, file, photo);
+  }
+
+  return (
+    <>
+      <Text color="bad">
+        File {item.files.indexOf(file) + 1}: {file.refusal}
+      </Text>
+      <ButtonRow>
+        <Button
+          grow
+          title="Take another"
+          variant="outline"
+          onPress={() => replace(takePhoto(camera, 1))}
+        />
+        <Button
+          grow
+          title="Choose another"
+          variant="outline"
+          onPress={() => replace(camera.chooseFromGallery(1))}
+        />
+      </ButtonRow>
+      <ConfirmButton
+        title="Send without it"
+        question="Leave this file out?"
+        consequence="It cannot be added later."
+        answer="Yes, leave it out"
+        onPress={() => outbox.replaceFile(item.clientId, file)}
+      />
+    </>
+  );
+}
+
+/** An item in the outbox: how far it has got and, if it was refused, the ways to mend it. */
+export function QueuedCard({ item }: { item: OutboxItem }): ReactNode {
+  const { title, madeAt, files, words } = item;
+  const fileCount =
+    files.length > 0 && countOf(files.length, item.parentKind === 'group' ? 'document' : 'photo');
+  return (
+    <Card>
+      <Row icon={CloudUploadIcon} title={title} caption={dotted(formatRecent(madeAt), fileCount)}>
+        <QueuedPill item={item} />
+      </Row>
+      {words === 'sent' && files.length > 0 && <UploadProgress item={item} />}
+      {item.attempts > 0 && !item.wasUnreachable && <Text variant="caption">{item.lastError}</Text>}
+      {words === 'refused' && <RefusedWords item={item} />}
+      {files
+        .filter(({ state }) => state === 'refused')
+        .map((file) => (
+          <RefusedFile key={file.clientId} item={item} file={file} />
+        ))}
+    </Card>
+  );
+}
+
+export function QueuedCards({ items }: { items: OutboxItem[] }): ReactNode {
+  return items.map((item) => <QueuedCard key={item.clientId} item={item} />);
+}

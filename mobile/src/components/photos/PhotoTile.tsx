@@ -1,0 +1,40 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Pill } from '../ui/Pill';
+import { Touch } from '../ui/Touch';
+import { Photo, type PhotoSource } from './Photo';
+import { PhotoViewer } from './PhotoViewer';
+
+interface Props {
+  source: PhotoSource;
+  label: string;
+  /** The whole photo, as wide as the screen, in place of a small square of it. */
+  large?: boolean;
+}
+
+/** A photo that opens on the whole screen when tapped. */
+export function PhotoTile({ source, label, large }: Props): ReactNode {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Touch
+        aria-label={`Open ${label}`}
+        className={`overflow-hidden ${large ? 'h-64 rounded-lg bg-ink' : 'h-[88px] w-[88px] rounded-md bg-well'}`}
+        onPress={() => setOpen(true)}
+      >
+        <Photo
+          source={source}
+          label={label}
+          size={large ? 'full' : 'thumbnail'}
+          fit={large ? 'contain' : 'cover'}
+        />
+        {large && (
+          <View className="absolute bottom-2 right-2">
+            <Pill tone="plain" label="Tap to zoom" />
+          </View>
+        )}
+      </Touch>
+      {isOpen && <PhotoViewer source={source} label={label} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

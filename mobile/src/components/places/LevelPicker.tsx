@@ -1,0 +1,104 @@
+import { Picker } from '@react-native-picker/picker';
+import { formatNumber } from '@townbell/contract/common';
+import { matchesSearch } from '@townbell/contract/names';
+import type { Unit } from '@townbell/contract/places';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { messageOf } from '../../api/api-error';
+import type { Read } from '../../api/reading';
+import { nameOf } from '../../format/places';
+import { dotted } from '../../format/words';
+import { colors, fonts } from '../../theme/theme';
+import { PencilIcon } from '../ui/icons';
+import { Input } from '../ui/Input';
+import { Notice } from '../ui/Notice';
+import { RowCard } from '../ui/Row';
+import { Selector } from '../ui/Selector';
+import { Skeleton } from '../ui/Skeleton';
+
+const MATCHES_SHOWN = 6;
+
+interface Props {
+  label: string;
+  places: Read<Unit[]>;
+  chosen: Unit | undefined;
+  onChoose: (unit: Unit | undefined) => void;
+}
+
+/** Names repeat within a ward, so a polling unit goes by its number too. */
+const labelOf = (unit: Unit): string =>
+  dotted(unit.level === 'pu' && unit.code.slice(-3), nameOf(unit));
+
+/** One step of the cascade: a list with a search until a place is chosen, and then that place. */
+export function LevelPicker({ label, places, chosen, onChoose }: Props): ReactNode {
+  const [search, setSearch] = useState('');
+
+  function choose(unit: Unit | undefined): void {
+    setSearch('');
+    onChoose(unit);
+  }
+
+  if (chosen)
+    return (
+      <Selector
+        label={label}
+        value={labelOf(chosen)}
+        icon={PencilIcon}
+        onPress={() => choose(undefined)}
+      />
+    );
+
+  const units = places.data;
+  if (!units) {
+    if (!places.error) return <Skeleton cards={1} />;
+    return (
+      <Notice
+        tone="caution"
+        text={messageOf(places.error)}
+        link={{ title: 'Retry', onPress: () => places.refetch() }}
+      />
+    );
+  }
+
+  const matches = units.filter((unit) => matchesSearch(labelOf(unit), search));
+  return (
+    <View className="gap-2">
+      <Input
+        kind="search"
+        label={label}
+        placeholder="Search by name"
+        value={search}
+        onChangeText={setSearch}
+        hint={matches.length === 0 ? 'Nothing here has that name. Try fewer letters.' : undefined}
+      />
+      {search !== '' &&
+        matches
+          .slice(0, MATCHES_SHOWN)
+          .map((unit) => (
+            <RowCard key={unit.id} title={labelOf(unit)} onPress={() => choose(unit)} />
+          ))}
+      <View className="overflow-hidden rounded-md border border-field bg-card px-1.5">
+        <Picker
+          accessibilityLabel={`${label} list`}
+          prompt={label}
+          selectedValue=""
+          onValueChange={(id) => choose(units.find((unit) => unit.id === id))}
+          style={styles.picker}
+          itemStyle={styles.item}
+          dropdownIconColor={colors.muted}
+        >
+          <Picker.Item value="" label={`Or choose from ${formatNumber(matches.length)}`} />
+          {matches.map((unit) => (
+            <Picker.Item key={unit.id} value={unit.id} label={labelOf(unit)} />
+          ))}
+        </Picker>
+      </View>
+    </View>
+  );
+}
+
+const item = { color: colors.ink, fontFamily: fonts.body, fontSize: 16 };
+const styles = StyleSheet.create({
+  item,
+  picker: { ...item, minHeight: 50, borderWidth: 0, backgroundColor: colors.card },
+});

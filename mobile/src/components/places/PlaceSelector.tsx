@@ -1,0 +1,76 @@
+import { Level, NATION, UnitRef } from '@townbell/contract/places';
+import { useState, type ReactNode } from 'react';
+import { nameOf, whereIs } from '../../format/places';
+import { Button } from '../ui/Button';
+import { MapPinIcon } from '../ui/icons';
+import type { LabelProps } from '../ui/Labelled';
+import { Selector } from '../ui/Selector';
+import { Sheet } from '../ui/Sheet';
+import { PlaceChooser, usePlaceChoice } from './PlaceChooser';
+
+export interface PlaceLimits {
+  /** Only this place and those inside it are offered. */
+  within?: UnitRef;
+  /** The levels that may be chosen, widest first. Any, unless given. */
+  levels?: readonly Level[];
+}
+
+interface Props extends PlaceLimits, LabelProps {
+  value: UnitRef | null | undefined;
+  onChange: (unit: UnitRef) => unknown;
+}
+
+function PlaceSheetContent({
+  within = NATION,
+  levels = Level.options,
+  value,
+  onChange,
+}: Props): ReactNode {
+  const deepest = levels.at(-1) ?? 'pu';
+  const choice = usePlaceChoice(within, deepest, value?.code);
+  const isAllowed = levels.includes(choice.unit.level);
+  return (
+    <>
+      <PlaceChooser choice={choice} byCode={levels[0] === 'pu'} />
+      <Button
+        title={
+          isAllowed && choice.unit.level !== 'pu'
+            ? `Use all of ${nameOf(choice.unit)}`
+            : 'Use this place'
+        }
+        disabled={!isAllowed}
+        onPress={() => onChange(UnitRef.parse(choice.unit))}
+      />
+    </>
+  );
+}
+
+/** Shows a place, and opens the cascade to change it. */
+export function PlaceSelector(props: Props): ReactNode {
+  const { label, hint, error, value, onChange } = props;
+  const [isOpen, setOpen] = useState(false);
+
+  async function choose(unit: UnitRef): Promise<void> {
+    await onChange(unit);
+    setOpen(false);
+  }
+
+  return (
+    <>
+      <Selector
+        label={label}
+        hint={hint}
+        error={error}
+        icon={MapPinIcon}
+        value={value ? nameOf(value) : undefined}
+        caption={value ? whereIs(value) : undefined}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={label} onClose={() => setOpen(false)}>
+          <PlaceSheetContent {...props} onChange={choose} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import type { TaskSummary } from '@townbell/contract/tasks';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useQueuedFor } from '../../api/queued';
+import { taskSubject } from '../../api/tasks';
+import { LEVEL_LABELS } from '../../format/places';
+import { daysFromToday, formatSoon } from '../../format/times';
+import { dotted, formatSigned } from '../../format/words';
+import { useAppNavigation } from '../../navigation/routes';
+import { QueuedPill } from '../outbox/QueuedPill';
+import { Card } from '../ui/Card';
+import { Pill, type PillProps } from '../ui/Pill';
+import { Text } from '../ui/Text';
+import { ASSIGNMENT_PILLS, slotsLeft, TASK_PILLS } from './labels';
+
+function pillFor({ myStatus, status, deadline }: TaskSummary): PillProps | undefined {
+  if (myStatus) return ASSIGNMENT_PILLS[myStatus];
+  if (status !== 'open') return TASK_PILLS[status];
+  return daysFromToday(deadline) === 0 ? { tone: 'caution', label: 'Due today' } : undefined;
+}
+
+export function TaskCard({ task }: { task: TaskSummary }): ReactNode {
+  const navigation = useAppNavigation();
+  const queued = useQueuedFor(taskSubject(task.id)).at(-1);
+  const pill = pillFor(task);
+  return (
+    <Card className="gap-1.5" onPress={() => navigation.navigate('TaskDetail', { id: task.id })}>
+      <View className="flex-row gap-3">
+        <Text variant="strong" className="flex-1">
+          {task.title}
+        </Text>
+        <Pill tone="accent" label={formatSigned(task.points)} />
+      </View>
+      <View className="flex-row items-center gap-3">
+        <Text variant="caption" className="flex-1">
+          {dotted(
+            LEVEL_LABELS[task.level],
+            task.status === 'open' && slotsLeft(task),
+            `due ${formatSoon(task.deadline)}`,
+          )}
+        </Text>
+        {queued ? <QueuedPill item={queued} /> : pill && <Pill {...pill} />}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './Button';
+import { XIcon } from './icons';
+import { Text } from './Text';
+import { Toasts } from './toast';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet, open for as long as it is mounted. */
+export function Sheet({ title, onClose, children }: Props): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View className="flex-1 bg-ink/50" style={{ paddingTop: insets.top }}>
+          <Pressable accessible={false} className="min-h-6 flex-1" onPress={onClose} />
+          <View className="shrink rounded-t-xl bg-canvas" style={{ paddingBottom: insets.bottom }}>
+            <View className="flex-row items-center pl-4 pr-1 pt-2">
+              <Text role="heading" variant="heading" className="flex-1">
+                {title}
+              </Text>
+              <IconButton label="Close" icon={XIcon} onPress={onClose} />
+            </View>
+            <ScrollView keyboardShouldPersistTaps="handled">
+              <View className="gap-3 p-4 pt-1">{children}</View>
+            </ScrollView>
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+      {/* A modal covers the app's own toasts. */}
+      <Toasts />
+    </Modal>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { Pressable, type PressableProps } from 'react-native';
+import { useDevice } from '../../store/context';
+import { usePress, type PressHandler } from './use-press';
+
+interface Props extends Omit<PressableProps, 'onPress'> {
+  onPress: PressHandler;
+}
+
+/** The base of everything that can be tapped: it dims, and gives a light haptic. */
+export function Touch({ onPress, className = '', role = 'button', ...props }: Props): ReactNode {
+  const { tapFeedback } = useDevice();
+  const { press } = usePress(onPress);
+  return (
+    <Pressable
+      role={role}
+      className={`active:opacity-70 ${className}`}
+      onPress={() => {
+        tapFeedback();
+        press();
+      }}
+      {...props}
+    />
+  );
+}

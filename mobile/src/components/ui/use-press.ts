@@ -1,0 +1,32 @@
+import { useRef, useState } from 'react';
+import { failureOf, messageOf } from '../../api/api-error';
+import { noteFault } from '../../store/faults';
+import { tell } from './toast';
+
+export type PressHandler = () => unknown;
+
+/** Runs an action once at a time, so that a double tap does nothing, and shows its failure. */
+export function usePress(action: PressHandler | undefined): { press: () => void; isBusy: boolean } {
+  const isRunning = useRef(false);
+  const [isBusy, setBusy] = useState(false);
+
+  async function run(): Promise<void> {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    try {
+      const result = action?.();
+      if (result instanceof Promise) {
+        setBusy(true);
+        await result;
+      }
+    } catch (error) {
+      if (!failureOf(error)) noteFault(error);
+      tell(messageOf(error));
+    } finally {
+      isRunning.current = false;
+      setBusy(false);
+    }
+  }
+
+  return { press: () => void run(), isBusy };
+}

@@ -1,0 +1,132 @@
+import type { AxiosRequestConfig } from 'axios';
+import type { ComponentType } from 'react';
+
+/** A photo or document in the app's own folder. Only its name is stored, as the folder can move. */
+export interface KeptFile {
+  name: string;
+  type: string;
+  /** The name that a picked document had. */
+  label?: string;
+}
+
+export interface Storage {
+  get: (key: string) => Promise<string | null>;
+  set: (key: string, value: string) => Promise<void>;
+  remove: (keys: string[]) => Promise<void>;
+  keys: () => Promise<readonly string[]>;
+}
+
+export interface Files {
+  uriOf: (name: string) => string;
+  exists: (name: string) => boolean;
+  remove: (name: string) => void;
+  names: () => string[];
+  /** Removes downloaded photos, shared exports and the pickers' copies. */
+  clearCaches: () => Promise<void>;
+}
+
+/** Each photo comes back kept: a JPEG within 1600 px, with no metadata. None means cancelled. */
+export interface Camera {
+  take: () => Promise<KeptFile[] | 'refused'>;
+  chooseFromGallery: (limit: number) => Promise<KeptFile[]>;
+  /** What the camera or gallery gave after Android ended the app that was waiting for it. */
+  recover: () => Promise<KeptFile[]>;
+}
+
+export type Permission = 'granted' | 'refused' | 'unasked';
+
+export interface Fix {
+  lat: number;
+  lng: number;
+  /** In metres. */
+  accuracy: number;
+  mocked: boolean;
+}
+
+export interface Locator {
+  permission: () => Promise<Permission>;
+  /** Asks for permission if need be, and gives up after some seconds. */
+  locate: () => Promise<Fix | 'refused' | 'unavailable'>;
+}
+
+export interface Reminder {
+  eventId: string;
+  at: Date;
+  title: string;
+  body: string;
+}
+
+export interface Notifier {
+  schedule: (eventId: string, at: Date, words: Pick<Reminder, 'title' | 'body'>) => Promise<void>;
+  cancel: (eventId: string) => Promise<void>;
+  scheduled: () => Promise<Reminder[]>;
+  permission: () => Promise<Permission>;
+  askPermission: () => Promise<Permission>;
+  /** Hears of each tap on a reminder, including the one that started the app. */
+  onOpened: (listener: (eventId: string) => void) => () => void;
+}
+
+export interface Download {
+  url: string;
+  headers: Record<string, string>;
+  fileName: string;
+  mimeType: string;
+}
+
+/** Ways out of the app. */
+export interface Handoff {
+  shareText: (message: string) => Promise<void>;
+  shareDownload: (download: Download) => Promise<void>;
+  copy: (text: string) => Promise<void>;
+  /** Shows a web page or a checkout. How it closed says nothing about what happened there. */
+  openPage: (url: string) => Promise<void>;
+  openDirections: (place: { lat: number; lng: number }) => Promise<void>;
+  openSettings: () => Promise<void>;
+}
+
+export interface DatePickerProps {
+  value: Date;
+  mode: 'date' | 'datetime';
+  /** With the choice, or with nothing when the member cancelled. */
+  onClose: (picked?: Date) => void;
+}
+
+export interface ScannerProps {
+  /** Called once. Mount the scanner again for another code. */
+  onScan: (text: string) => void;
+  onRefused: () => void;
+}
+
+/** All that the app asks of the phone. Screens reach native modules only through this. */
+export interface Device {
+  storage: Storage;
+  files: Files;
+  camera: Camera;
+  locator: Locator;
+  notifier: Notifier;
+  handoff: Handoff;
+  /** Undefined when the member cancelled. */
+  pickDocument: (types: string[]) => Promise<KeptFile | 'tooLarge' | undefined>;
+  /** Only a hint: a phone with signal may still have no data. */
+  watchSignal: (listener: (hasSignal: boolean) => void) => () => void;
+  watchForeground: (listener: (inFront: boolean) => void) => () => void;
+  tapFeedback: () => void;
+  hideSplash: () => void;
+  /** Opens when mounted, and works in Lagos time. */
+  DatePicker: ComponentType<DatePickerProps>;
+  Scanner: ComponentType<ScannerProps>;
+  VideoPlayer: ComponentType<{ url: string }>;
+}
+
+export type Socket = Pick<WebSocket, 'onopen' | 'onmessage' | 'onclose' | 'send' | 'close'>;
+
+/** How the app reaches its server. */
+export interface Network {
+  serverUrl: string;
+  adapter: AxiosRequestConfig['adapter'];
+  openSocket: (url: string, accessToken: string) => Socket;
+  formWithFile: (
+    fields: Record<string, string>,
+    file: KeptFile & { uri: string },
+  ) => Promise<FormData>;
+}

@@ -1,0 +1,17 @@
+import { MAX_FILE_BYTES } from '@townbell/contract/media';
+import { getDocumentAsync } from 'expo-document-picker';
+import type { Device } from './device';
+import { keep } from './files';
+
+export const pickDocument: Device['pickDocument'] = async (types) => {
+  const { assets } = await getDocumentAsync({ type: types, copyToCacheDirectory: true });
+  const picked = assets?.[0];
+  if (!picked) return undefined;
+  if ((picked.size ?? 0) > MAX_FILE_BYTES) return 'tooLarge';
+  // Android fails an upload whose part has no type.
+  return {
+    name: await keep(picked.uri),
+    type: picked.mimeType ?? 'application/octet-stream',
+    label: picked.name,
+  };
+};

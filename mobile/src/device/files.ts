@@ -1,0 +1,43 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+import type { Files } from './device';
+
+/** In the documents folder, because the system may empty the cache folder at any time. */
+function keptFolder(): Directory {
+  const folder = new Directory(Paths.document, 'kept');
+  folder.create({ idempotent: true });
+  return folder;
+}
+
+const keptFile = (name: string): File => new File(keptFolder(), name);
+
+export const SHARED_FOLDER = 'shared';
+const CACHE_FOLDERS = [SHARED_FOLDER, 'ImagePicker', 'ImageManipulator', 'DocumentPicker'];
+
+export function removeIfThere(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+/** Moves a file out of the cache folder, and gives its new name. */
+export async function keep(uri: string): Promise<string> {
+  const file = new File(uri);
+  const name = randomUUID() + file.extension;
+  await file.move(keptFile(name));
+  return name;
+}
+
+export const files: Files = {
+  uriOf: (name) => keptFile(name).uri,
+  exists: (name) => keptFile(name).exists,
+  remove: (name) => removeIfThere(keptFile(name)),
+  names: () =>
+    keptFolder()
+      .list()
+      .map((file) => file.name),
+
+  async clearCaches() {
+    for (const name of CACHE_FOLDERS) removeIfThere(new Directory(Paths.cache, name));
+    await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+  },
+};

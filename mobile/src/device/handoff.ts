@@ -1,0 +1,40 @@
+import { setStringAsync } from 'expo-clipboard';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { openBrowserAsync } from 'expo-web-browser';
+import { Linking, Platform, Share } from 'react-native';
+import { colors } from '../theme/theme';
+import type { Handoff } from './device';
+import { SHARED_FOLDER } from './files';
+
+export const handoff: Handoff = {
+  async shareText(message) {
+    await Share.share({ message });
+  },
+
+  async shareDownload({ url, headers, fileName, mimeType }) {
+    const folder = new Directory(Paths.cache, SHARED_FOLDER);
+    folder.create({ idempotent: true });
+    const file = await File.downloadFileAsync(url, new File(folder, fileName), {
+      headers,
+      idempotent: true,
+    });
+    await shareAsync(file.uri, { mimeType });
+  },
+
+  async copy(text) {
+    await setStringAsync(text);
+  },
+
+  async openPage(url) {
+    await openBrowserAsync(url, { controlsColor: colors.brand });
+  },
+
+  async openDirections({ lat, lng }) {
+    await Linking.openURL(
+      Platform.OS === 'ios' ? `maps://?daddr=${lat},${lng}` : `geo:${lat},${lng}?q=${lat},${lng}`,
+    );
+  },
+
+  openSettings: () => Linking.openSettings(),
+};

@@ -1,0 +1,49 @@
+import { MINUTE, SECOND } from '@townbell/contract/time';
+import * as Location from 'expo-location';
+import { noteFault } from '../store/faults';
+import type { Locator } from './device';
+import { toPermission } from './permission';
+
+const PATIENCE = 12 * SECOND;
+const OLDEST_USABLE_FIX = 2 * MINUTE;
+/** About how far off a position is when the member allowed only an approximate one. */
+const APPROXIMATE_METRES = 3000;
+
+/** The module has no time limit of its own, and on some Android phones it never answers. */
+function freshPosition(): Promise<Location.LocationObject | undefined> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, PATIENCE, undefined);
+    void Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
+      .catch(noteFault)
+      .then((position) => {
+        clearTimeout(timer);
+        resolve(position);
+      });
+  });
+}
+
+export const locator: Locator = {
+  permission: async () => toPermission(await Location.getForegroundPermissionsAsync()),
+
+  async locate() {
+    // Asking when an approximate location is already allowed would prompt for an exact one each time.
+    const current = await Location.getForegroundPermissionsAsync();
+    const { granted, android, ios } = current.granted
+      ? current
+      : await Location.requestForegroundPermissionsAsync();
+    if (!granted) return 'refused';
+    const position =
+      (await freshPosition()) ??
+      (await Location.getLastKnownPositionAsync({ maxAge: OLDEST_USABLE_FIX }));
+    if (!position) return 'unavailable';
+
+    const { latitude, longitude, accuracy } = position.coords;
+    const isApproximate = android?.accuracy === 'coarse' || ios?.accuracy === 'reduced';
+    return {
+      lat: latitude,
+      lng: longitude,
+      accuracy: isApproximate || accuracy === null ? APPROXIMATE_METRES : accuracy,
+      mocked: position.mocked ?? false,
+    };
+  },
+};

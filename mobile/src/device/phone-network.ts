@@ -1,0 +1,28 @@
+import type { Network } from './device';
+
+/** React Native's WebSocket takes headers, which the DOM's type for it does not show. */
+type PhoneWebSocket = new (
+  url: string,
+  protocols: undefined,
+  options: { headers: Record<string, string> },
+) => WebSocket;
+
+export const phoneNetwork = (serverUrl: string): Network => ({
+  serverUrl: serverUrl.replace(/\/+$/, ''),
+
+  // Expo's fetch cannot send a file that is given by its URI.
+  adapter: 'xhr',
+
+  openSocket: (url, accessToken) =>
+    new (WebSocket as PhoneWebSocket)(url, undefined, {
+      headers: { Authorization: `Bearer ${accessToken}` },
+    }),
+
+  formWithFile(fields, { uri, name, type }) {
+    const form = new FormData();
+    for (const [field, value] of Object.entries(fields)) form.append(field, value);
+    // React Native streams a part of this shape from disk.
+    form.append('file', { uri, name, type } as unknown as Blob);
+    return Promise.resolve(form);
+  },
+});

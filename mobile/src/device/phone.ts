@@ -1,0 +1,55 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { hide } from 'expo-splash-screen';
+import { AppState } from 'react-native';
+import { noteFault } from '../store/faults';
+import { camera } from './camera';
+import { DatePicker } from './DatePicker';
+import type { Device } from './device';
+import { pickDocument } from './documents';
+import { files } from './files';
+import { handoff } from './handoff';
+import { locator } from './locator';
+import { notifier } from './notifier';
+import { Scanner } from './Scanner';
+import { sealedStorage } from './sealed-storage';
+import { VideoPlayer } from './VideoPlayer';
+
+function watchForeground(listener: (inFront: boolean) => void): () => void {
+  const subscription = AppState.addEventListener('change', (state) => {
+    // iOS is "inactive" behind a permission prompt or the control centre, which is not leaving.
+    if (state !== 'inactive') listener(state === 'active');
+  });
+  return () => subscription.remove();
+}
+
+function watchSignal(listener: (hasSignal: boolean) => void): () => void {
+  const tell = ({ isConnected }: NetworkState): void => listener(isConnected !== false);
+  const check = (): void => void getNetworkStateAsync().then(tell, noteFault);
+  const subscription = addNetworkStateListener(tell);
+  // No changes are reported while the app is in the background.
+  const stopRechecking = watchForeground(check);
+  check();
+  return () => {
+    subscription.remove();
+    stopRechecking();
+  };
+}
+
+/** The real device. */
+export const phone: Device = {
+  storage: sealedStorage(),
+  files,
+  camera,
+  locator,
+  notifier,
+  handoff,
+  pickDocument,
+  watchSignal,
+  watchForeground,
+  tapFeedback: () => void impactAsync(ImpactFeedbackStyle.Light).catch(noteFault),
+  hideSplash: hide,
+  DatePicker,
+  Scanner,
+  VideoPlayer,
+};

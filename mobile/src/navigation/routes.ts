@@ -1,0 +1,52 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+type ById = { id: string };
+
+export type TabRoutes = {
+  Home: undefined;
+  Tasks: undefined;
+  Ranking: undefined;
+  Menu: undefined;
+};
+
+export type GuestRoutes = {
+  Welcome: undefined;
+  Register: undefined;
+};
+
+export type NewcomerRoutes = {
+  LocationPicker: undefined;
+};
+
+export type MemberRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes>;
+  Profile: undefined;
+  ChangeHomeUnit: undefined;
+  Outbox: undefined;
+
+  TaskDetail: ById;
+  SubmitCompletion: ById;
+  NewTask: undefined;
+  EditTask: ById;
+  ManageTasks: undefined;
+  ReviewQueue: undefined;
+};
+
+export type Routes = GuestRoutes & NewcomerRoutes & MemberRoutes;
+
+/** A screen that opens with no parameters. */
+export type PlainRoute = {
+  [Name in keyof Routes]: undefined extends Routes[Name] ? Name : never;
+}[keyof Routes];
+
+export type RouteProps<Name extends keyof Routes> = Pick<
+  NativeStackScreenProps<Routes, Name>,
+  'route'
+>;
+
+export const useAppNavigation = (): NativeStackNavigationProp<Routes> =>
+  useNavigation<NativeStackNavigationProp<Routes>>();

@@ -1,0 +1,40 @@
+import type { ComponentType } from 'react';
+import { RegisterScreen } from '../screens/auth/RegisterScreen';
+import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { OutboxScreen } from '../screens/outbox/OutboxScreen';
+import { LocationPickerScreen } from '../screens/profile/LocationPickerScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { ManageTasksScreen } from '../screens/tasks/ManageTasksScreen';
+import { ReviewQueueScreen } from '../screens/tasks/ReviewQueueScreen';
+import { SubmitCompletionScreen } from '../screens/tasks/SubmitCompletionScreen';
+import { TaskDetailScreen } from '../screens/tasks/TaskDetailScreen';
+import { EditTaskScreen, NewTaskScreen } from '../screens/tasks/TaskFormScreens';
+import type { GuestRoutes, MemberRoutes, NewcomerRoutes, RouteProps, Routes } from './routes';
+import { Tabs } from './Tabs';
+
+/** A component for each of those routes. The first is where the stack starts. */
+type Screens<Some> = { [Name in keyof Some & keyof Routes]: ComponentType<RouteProps<Name>> };
+
+export const GUEST_SCREENS: Screens<GuestRoutes> = {
+  Welcome: WelcomeScreen,
+  Register: RegisterScreen,
+};
+
+/** For a member who has yet to pick a polling unit. */
+export const NEWCOMER_SCREENS: Screens<NewcomerRoutes> = {
+  LocationPicker: LocationPickerScreen,
+};
+
+export const MEMBER_SCREENS: Screens<MemberRoutes> = {
+  Tabs,
+  Profile: ProfileScreen,
+  ChangeHomeUnit: LocationPickerScreen,
+  Outbox: OutboxScreen,
+
+  TaskDetail: TaskDetailScreen,
+  SubmitCompletion: SubmitCompletionScreen,
+  NewTask: NewTaskScreen,
+  EditTask: EditTaskScreen,
+  ManageTasks: ManageTasksScreen,
+  ReviewQueue: ReviewQueueScreen,
+};

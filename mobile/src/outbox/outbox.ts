@@ -1,0 +1,116 @@
+import uuid from 'react-native-uuid';
+import type { Files, KeptFile, Storage } from '../device/device';
+import { noteFault } from '../store/faults';
+import type { Courier } from './courier';
+import { isDelivered, type OutboxItem, type QueuedFile, type Write } from './item';
+import { Queue } from './queue';
+import { FRESH_START, Sender, swapFile } from './sender';
+
+interface OutboxOptions {
+  storage: Storage;
+  files: Pick<Files, 'remove'>;
+  memberId: string;
+  courier: Courier;
+  /** The server has taken or refused part of this item. */
+  onAnswered: (item: OutboxItem) => Promise<void>;
+}
+
+const toQueuedFile = (file: KeptFile): QueuedFile => ({
+  ...file,
+  clientId: uuid.v4(),
+  state: 'waiting',
+});
+
+/** One member's field work. Each item stays on the phone until the server has all of it. */
+export class Outbox {
+  readonly queue: Queue;
+  private readonly sender: Sender;
+
+  constructor(private readonly options: OutboxOptions) {
+    this.queue = new Queue(options.storage, options.memberId);
+    this.sender = new Sender(
+      this.queue,
+      options.courier,
+      (item) => void this.settle(item).catch(noteFault),
+    );
+  }
+
+  async open(): Promise<void> {
+    await this.queue.open();
+    for (const item of this.queue.items.filter(isDelivered)) await this.erase(item);
+  }
+
+  close(): void {
+    this.sender.close();
+  }
+
+  sendNow(): void {
+    this.sender.sendNow();
+  }
+
+  /** Resolves once the write is safely on the phone. */
+  async add(write: Write): Promise<void> {
+    // Trying a simple action again, such as a check-in, clears the refusal of the last try.
+    const superseded = this.queue.items.filter(
+      ({ kind, subject, words, form }) =>
+        words === 'refused' && !form && kind === write.kind && subject === write.subject,
+    );
+    await this.enqueue(write, uuid.v4(), Date.now());
+    for (const item of superseded) await this.erase(item);
+  }
+
+  /** Sends a refused item again with new words. It keeps its id and the time it was first made. */
+  async mend(clientId: string, write: Write): Promise<void> {
+    await this.enqueue(write, clientId, this.refusedItem(clientId).madeAt);
+  }
+
+  async discard(clientId: string): Promise<void> {
+    await this.erase(this.refusedItem(clientId));
+  }
+
+  /** Puts another file in the place of a refused one, or with none drops it. */
+  async replaceFile(clientId: string, refused: QueuedFile, replacement?: KeptFile): Promise<void> {
+    const file: QueuedFile = replacement
+      ? toQueuedFile(replacement)
+      : { ...refused, state: 'dropped' };
+    await this.queue.update(clientId, swapFile(refused.clientId, file));
+    this.options.files.remove(refused.name);
+    this.sendNow();
+  }
+
+  /** The server may already have an item that is waiting, so only a refused one can be changed. */
+  private refusedItem(clientId: string): OutboxItem {
+    const item = this.queue.find(clientId);
+    if (item?.words !== 'refused') throw new Error('Only an item that was refused can be changed.');
+    return item;
+  }
+
+  private async enqueue(
+    { attach, ...write }: Write,
+    clientId: string,
+    madeAt: number,
+  ): Promise<void> {
+    await this.queue.put({
+      ...write,
+      ...FRESH_START,
+      clientId,
+      madeAt,
+      sequence: this.queue.nextSequence(),
+      words: 'waiting',
+      parentKind: attach?.parentKind,
+      files: attach?.files.map(toQueuedFile) ?? [],
+    });
+    this.sendNow();
+  }
+
+  /** A delivered item leaves only after the refetch, so that no screen flashes its old state. */
+  private async settle(item: OutboxItem): Promise<void> {
+    await this.options.onAnswered(item);
+    if (isDelivered(item)) await this.erase(item);
+  }
+
+  private async erase({ clientId, files }: OutboxItem): Promise<void> {
+    await this.queue.remove(clientId);
+    for (const { name } of files) this.options.files.remove(name);
+  }
+}

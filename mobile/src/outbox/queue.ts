@@ -1,0 +1,69 @@
+import { createStore } from 'zustand/vanilla';
+import type { Storage } from '../device/device';
+import { Shelf } from '../store/shelf';
+import type { OutboxItem } from './item';
+
+export const OUTBOX_PREFIX = 'outbox:';
+
+export interface QueueState {
+  /** In the order they were made. */
+  items: OutboxItem[];
+  /** The item whose file is going up, and how much of that file has gone. */
+  upload?: { clientId: string; fraction: number };
+}
+
+const inOrder = (items: OutboxItem[]): OutboxItem[] =>
+  items.sort((a, b) => a.sequence - b.sequence);
+
+/** One member's queued items: in memory for screens, and on the phone under one key each. */
+export class Queue {
+  readonly state = createStore<QueueState>(() => ({ items: [] }));
+  private readonly shelf: Shelf<OutboxItem>;
+  private lastSequence = 0;
+
+  constructor(storage: Storage, memberId: string) {
+    this.shelf = new Shelf(storage, `${OUTBOX_PREFIX}${memberId}:`);
+  }
+
+  get items(): OutboxItem[] {
+    return this.state.getState().items;
+  }
+
+  async open(): Promise<void> {
+    this.state.setState({ items: inOrder([...(await this.shelf.all()).values()]) });
+    this.lastSequence = this.items.at(-1)?.sequence ?? 0;
+  }
+
+  nextSequence(): number {
+    this.lastSequence += 1;
+    return this.lastSequence;
+  }
+
+  find(clientId: string): OutboxItem | undefined {
+    return this.items.find((item) => item.clientId === clientId);
+  }
+
+  /** Adds or replaces an item. It shows as waiting only once it is safely stored. */
+  async put(item: OutboxItem): Promise<void> {
+    await this.shelf.put(item.clientId, item);
+    this.state.setState({ items: inOrder([...this.without(item.clientId), item]) });
+  }
+
+  /** Records progress. If the app ends before this is stored, a request is merely repeated. */
+  async update(clientId: string, change: (item: OutboxItem) => Partial<OutboxItem>): Promise<void> {
+    const current = this.find(clientId);
+    if (!current) return;
+    const changed = { ...current, ...change(current) };
+    this.state.setState({ items: this.items.map((item) => (item === current ? changed : item)) });
+    await this.shelf.put(clientId, changed);
+  }
+
+  async remove(clientId: string): Promise<void> {
+    this.state.setState({ items: this.without(clientId) });
+    await this.shelf.remove(clientId);
+  }
+
+  private without(clientId: string): OutboxItem[] {
+    return this.items.filter((item) => item.clientId !== clientId);
+  }
+}

@@ -1,0 +1,109 @@
+import { failureOf, messageOf } from '../api/api-error';
+import type { Courier } from './courier';
+import { fileToSend, wordsToSend, type OutboxItem, type QueuedFile } from './item';
+import { Lane, waitAfter } from './lane';
+import type { Queue } from './queue';
+
+type Change = (item: OutboxItem) => Partial<OutboxItem>;
+
+export const FRESH_START = {
+  attempts: 0,
+  nextAttemptAt: 0,
+  lastError: undefined,
+  wasUnreachable: false,
+};
+
+/** Swaps one of an item's files for others, or for none. */
+export const swapFile =
+  (clientId: string, ...replacements: QueuedFile[]): Change =>
+  ({ files }) => ({
+    ...FRESH_START,
+    files: files.flatMap((file) => (file.clientId === clientId ? replacements : file)),
+  });
+
+const tryLater =
+  (error: unknown): Change =>
+  ({ attempts }) => ({
+    attempts: attempts + 1,
+    nextAttemptAt: Date.now() + waitAfter(attempts + 1),
+    lastError: messageOf(error),
+    wasUnreachable: failureOf(error) === 'unreachable',
+  });
+
+/** Sends words and files in separate lanes, so that an urgent report never waits behind photos. */
+export class Sender {
+  private readonly wordsLane: Lane;
+  private readonly filesLane: Lane;
+  private isClosed = false;
+
+  constructor(
+    private readonly queue: Queue,
+    private readonly courier: Courier,
+    private readonly onAnswered: (item: OutboxItem) => void,
+  ) {
+    this.wordsLane = new Lane(
+      () => queue.items.filter(wordsToSend),
+      async (item) => this.record(item, await this.sendWords(item)),
+    );
+    this.filesLane = new Lane(
+      // Fewest failures first: a large file that keeps failing must not hold up all the others.
+      () => queue.items.filter(fileToSend).sort((a, b) => a.attempts - b.attempts),
+      async (item) => this.record(item, await this.sendFile(item)),
+    );
+  }
+
+  sendNow(): void {
+    this.wordsLane.hurry();
+    this.filesLane.hurry();
+  }
+
+  close(): void {
+    this.isClosed = true;
+    this.wordsLane.close();
+    this.filesLane.close();
+  }
+
+  private async sendWords(item: OutboxItem): Promise<Change> {
+    try {
+      const { id } = await this.courier.sendWords(item);
+      return () => ({ ...FRESH_START, words: 'sent', parentId: id });
+    } catch (error) {
+      if (failureOf(error) !== 'refused') return tryLater(error);
+      return () => ({ ...FRESH_START, words: 'refused', lastError: messageOf(error) });
+    }
+  }
+
+  private async sendFile(item: OutboxItem): Promise<Change> {
+    const file = fileToSend(item);
+    if (!file) return () => FRESH_START;
+    const showProgress = (fraction: number): void =>
+      this.queue.state.setState({ upload: { clientId: item.clientId, fraction } });
+    try {
+      if (file.state === 'dropped') {
+        await this.courier.expectFiles(item, item.files.length - 1);
+        return swapFile(file.clientId);
+      }
+      showProgress(0);
+      await this.courier.sendFile(item, file, showProgress);
+      return swapFile(file.clientId, { ...file, state: 'sent' });
+    } catch (error) {
+      if (failureOf(error) !== 'refused') return tryLater(error);
+      if (file.state === 'dropped') return swapFile(file.clientId);
+      return swapFile(file.clientId, { ...file, state: 'refused', refusal: messageOf(error) });
+    } finally {
+      this.queue.state.setState({ upload: undefined });
+    }
+  }
+
+  private async record({ clientId }: OutboxItem, change: Change): Promise<void> {
+    // Once closed, the stored item may be in the hands of this member's next sign-in.
+    if (this.isClosed) return;
+    const stored = this.queue.update(clientId, change);
+    const item = this.queue.find(clientId);
+    if (item?.attempts === 0) {
+      this.onAnswered(item);
+      void this.filesLane.run();
+    }
+    await stored;
+  }
+}

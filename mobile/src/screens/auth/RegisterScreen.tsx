@@ -1,0 +1,82 @@
+import { CONSENT_NOTICE, Registration } from '@townbell/contract/accounts';
+import type { ReactNode } from 'react';
+import { useRegister } from '../../api/accounts';
+import { CheckField } from '../../components/forms/CheckField';
+import { SubmitButton } from '../../components/forms/SubmitButton';
+import { TextField } from '../../components/forms/TextField';
+import { usePlainForm, useSubmit } from '../../components/forms/use-submit';
+import { Body } from '../../components/layout/Body';
+import { Screen } from '../../components/layout/Screen';
+import { Card } from '../../components/ui/Card';
+import { Text } from '../../components/ui/Text';
+import { LeaveGuard } from './LeaveGuard';
+
+const BLANK = {
+  fullName: '',
+  phone: '',
+  email: '',
+  password: '',
+  referralCode: '',
+  consent: false,
+};
+
+export function RegisterScreen(): ReactNode {
+  const form = usePlainForm(Registration, BLANK);
+  const submission = useSubmit(form, useRegister());
+  const { control, setFocus, formState } = form;
+
+  return (
+    <Screen
+      title="Create account"
+      footer={<SubmitButton title="Join Townbell" submission={submission} />}
+    >
+      <Body>
+        <TextField
+          control={control}
+          name="fullName"
+          label="Full name"
+          kind="name"
+          hint="The leaderboard shows only your first name and initial."
+          onNext={() => setFocus('phone')}
+        />
+        <TextField
+          control={control}
+          name="phone"
+          label="Phone number"
+          kind="phone"
+          onNext={() => setFocus('email')}
+        />
+        <TextField
+          control={control}
+          name="email"
+          label="Email"
+          kind="email"
+          onNext={() => setFocus('password')}
+        />
+        <TextField
+          control={control}
+          name="password"
+          label="Password"
+          kind="newPassword"
+          hint="At least 8 characters."
+          onNext={() => setFocus('referralCode')}
+        />
+        <TextField
+          control={control}
+          name="referralCode"
+          label="Referral code (optional)"
+          kind="code"
+        />
+        <Card>
+          <Text variant="caption">{CONSENT_NOTICE}</Text>
+          <CheckField
+            control={control}
+            name="consent"
+            label="I am 18 or over, and I agree to this use of my data"
+          />
+        </Card>
+      </Body>
+      <LeaveGuard when={formState.isDirty} />
+    </Screen>
+  );
+}

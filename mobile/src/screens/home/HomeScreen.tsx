@@ -1,0 +1,60 @@
+import type { Home } from '@townbell/contract/home';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHome } from '../../api/home';
+import { LightStatusBar } from '../../components/layout/LightStatusBar';
+import { Loaded } from '../../components/layout/Loaded';
+import { OfflineBanner } from '../../components/layout/OfflineBanner';
+import { usePullToRefresh } from '../../components/layout/use-pull-to-refresh';
+import { TaskCard } from '../../components/tasks/TaskCard';
+import { Heading } from '../../components/ui/Heading';
+import { ListChecksIcon } from '../../components/ui/icons';
+import { RowCard } from '../../components/ui/Row';
+import { useAppNavigation } from '../../navigation/routes';
+import { HomeHeader } from './HomeHeader';
+import { StandingCard } from './StandingCard';
+import { UnsentNotice } from './UnsentNotice';
+
+function Sections({ home }: { home: Home }): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <>
+      <Heading
+        title="Open tasks near you"
+        link={{
+          title: 'All tasks',
+          onPress: () => navigation.navigate('Tabs', { screen: 'Tasks' }),
+        }}
+      />
+      {home.tasks.map((task) => (
+        <TaskCard key={task.id} task={task} />
+      ))}
+      {home.tasks.length === 0 && (
+        <RowCard
+          icon={ListChecksIcon}
+          title="No tasks in your area yet"
+          caption="New ones that you can take appear here."
+        />
+      )}
+    </>
+  );
+}
+
+export function HomeScreen(): ReactNode {
+  const home = useHome();
+  return (
+    <View className="flex-1 bg-brand-deep" style={{ paddingTop: useSafeAreaInsets().top }}>
+      <LightStatusBar />
+      <OfflineBanner />
+      <ScrollView className="bg-canvas" refreshControl={usePullToRefresh(home.refetch)}>
+        <HomeHeader />
+        <View className="gap-3 p-4">
+          {home.data && <StandingCard home={home.data} />}
+          <UnsentNotice />
+          <Loaded read={home}>{(data) => <Sections home={data} />}</Loaded>
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import { formatNumber } from '@townbell/contract/common';
+import type { Home } from '@townbell/contract/home';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { MapPinIcon } from '../../components/ui/icons';
+import { Pill } from '../../components/ui/Pill';
+import { Text } from '../../components/ui/Text';
+import { fullNameOf } from '../../format/places';
+import { countOf, formatSigned } from '../../format/words';
+import { colors, shadows } from '../../theme/theme';
+
+export function StandingCard({
+  home: { points, pointsToday, wardRank, ward },
+}: {
+  home: Home;
+}): ReactNode {
+  return (
+    <View className="-mt-16 gap-2 rounded-lg bg-card p-4" style={shadows.raised}>
+      <View className="flex-row flex-wrap items-center justify-between gap-3">
+        <View accessible aria-label={countOf(points, 'point')}>
+          <Text variant="figure" color="brand">
+            {formatNumber(points)}
+          </Text>
+          <Text variant="caption">points</Text>
+        </View>
+        <View accessible aria-label={`Number ${wardRank} in your ward`}>
+          <Text variant="figure" color="accent-text">
+            #{formatNumber(wardRank)}
+          </Text>
+          <Text variant="caption">in your ward</Text>
+        </View>
+        <View>
+          <Pill tone="accent" label={`${formatSigned(pointsToday)} today`} />
+        </View>
+      </View>
+      <View className="flex-row items-center gap-1.5">
+        <MapPinIcon size={16} color={colors.muted} />
+        <Text variant="caption" className="flex-1">
+          {fullNameOf(ward)}
+        </Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import { DAYS_BETWEEN_MOVES } from '@townbell/contract/accounts';
+import { NATION } from '@townbell/contract/places';
+import type { ReactNode } from 'react';
+import { useChooseHomeUnit, useMe } from '../../api/accounts';
+import { Body } from '../../components/layout/Body';
+import { Screen } from '../../components/layout/Screen';
+import { PlaceChooser, usePlaceChoice } from '../../components/places/PlaceChooser';
+import { SignOutButton } from '../../components/SignOutButton';
+import { Button } from '../../components/ui/Button';
+import { ConfirmButton } from '../../components/ui/SheetButton';
+import { Text } from '../../components/ui/Text';
+import { useAppNavigation } from '../../navigation/routes';
+
+/** The first pick after joining, and each later change from Profile. */
+export function LocationPickerScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  const { homeUnit } = useMe();
+  const chooseHomeUnit = useChooseHomeUnit();
+  const choice = usePlaceChoice(NATION, 'pu', homeUnit?.code);
+  const button = {
+    title: 'Save polling unit',
+    disabled: choice.unit.level !== 'pu' || choice.unit.id === homeUnit?.id,
+  };
+
+  async function move(): Promise<void> {
+    await chooseHomeUnit(choice.unit.id);
+    navigation.goBack();
+  }
+
+  const footer = homeUnit ? (
+    <ConfirmButton
+      {...button}
+      variant="primary"
+      question="Change your polling unit?"
+      consequence={`You cannot change it again for ${DAYS_BETWEEN_MOVES} days.`}
+      answer="Yes, change it"
+      onPress={move}
+    />
+  ) : (
+    <Button {...button} onPress={() => chooseHomeUnit(choice.unit.id)} />
+  );
+
+  return (
+    <Screen title="Your polling unit" footer={footer}>
+      <Body>
+        <Text color="muted">This sets the tasks, events and rankings that you see.</Text>
+        <PlaceChooser choice={choice} byCode />
+        {!homeUnit && <SignOutButton variant="quiet" />}
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import type { CompletionReview, WaitingCompletion } from '@townbell/contract/tasks';
+import type { ReactNode } from 'react';
+import { useEnqueue, usePendingAction, useQueued } from '../../api/queued';
+import { assignmentSubject, reviewCompletion, useReviewQueue } from '../../api/tasks';
+import { ReasonButton } from '../../components/forms/ReasonButton';
+import { List } from '../../components/layout/List';
+import { Screen } from '../../components/layout/Screen';
+import { QueuedCards } from '../../components/outbox/QueuedCard';
+import { QueuedPill } from '../../components/outbox/QueuedPill';
+import { PhotoStrip } from '../../components/photos/PhotoStrip';
+import { Avatar } from '../../components/ui/Avatar';
+import { ButtonRow } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { ClipboardCheckIcon } from '../../components/ui/icons';
+import { Pill } from '../../components/ui/Pill';
+import { Row } from '../../components/ui/Row';
+import { ConfirmButton } from '../../components/ui/SheetButton';
+import { Text } from '../../components/ui/Text';
+import { formatRecent } from '../../format/times';
+import { countOf, dotted, formatSigned } from '../../format/words';
+import { isRefused } from '../../outbox/item';
+
+function CompletionCard({ completion }: { completion: WaitingCompletion }): ReactNode {
+  const enqueue = useEnqueue();
+  const decided = usePendingAction(assignmentSubject(completion.id));
+  const decide = (review: CompletionReview): Promise<void> =>
+    enqueue(reviewCompletion(completion, review));
+  const { volunteerName, taskTitle, points, updatedAt } = completion;
+
+  return (
+    <Card className="gap-3">
+      <Row
+        lead={<Avatar name={volunteerName} />}
+        title={volunteerName}
+        caption={dotted(taskTitle, formatRecent(updatedAt))}
+        tail={<Pill tone="accent" label={formatSigned(points)} />}
+      />
+      {completion.arrivedLate && <Pill tone="caution" label="Made in time, but arrived late" />}
+      <Text>{completion.note}</Text>
+      <PhotoStrip {...completion} />
+      {decided ? (
+        <QueuedPill item={decided} />
+      ) : (
+        <ButtonRow>
+          <ReasonButton
+            title="Reject"
+            hint="The volunteer will read this."
+            answer="Reject completion"
+            onSubmit={(reason) => decide({ status: 'rejected', reason })}
+          />
+          <ConfirmButton
+            grow
+            title="Approve"
+            variant="primary"
+            question="Approve this completion?"
+            consequence={`${volunteerName} gets ${countOf(points, 'point')}.`}
+            answer="Yes, approve"
+            onPress={() => decide({ status: 'approved' })}
+          />
+        </ButtonRow>
+      )}
+    </Card>
+  );
+}
+
+export function ReviewQueueScreen(): ReactNode {
+  const refused = useQueued((item) => item.kind === 'assignment.review' && isRefused(item));
+  return (
+    <Screen title="Review completions">
+      <List
+        read={useReviewQueue()}
+        header={refused.length > 0 && <QueuedCards items={refused} />}
+        empty={{
+          icon: ClipboardCheckIcon,
+          title: 'Nothing to review',
+          hint: 'Completions from your area appear here.',
+        }}
+        renderItem={(completion) => <CompletionCard completion={completion} />}
+      />
+    </Screen>
+  );
+}

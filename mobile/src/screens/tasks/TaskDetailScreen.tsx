@@ -1,0 +1,81 @@
+import { organises } from '@townbell/contract/accounts';
+import { formatNumber } from '@townbell/contract/common';
+import type { Task } from '@townbell/contract/tasks';
+import type { ReactNode } from 'react';
+import { useMe } from '../../api/accounts';
+import { useQueuedFor } from '../../api/queued';
+import { taskSubject, useCloseTask, useTask } from '../../api/tasks';
+import { DetailScreen } from '../../components/layout/DetailScreen';
+import { QueuedCards } from '../../components/outbox/QueuedCard';
+import { ASSIGNMENT_PILLS, slotsLeft, TASK_PILLS } from '../../components/tasks/labels';
+import { Button, ButtonRow } from '../../components/ui/Button';
+import { Facts } from '../../components/ui/Facts';
+import { PencilIcon } from '../../components/ui/icons';
+import { Notice } from '../../components/ui/Notice';
+import { Pill, PillRow } from '../../components/ui/Pill';
+import { ConfirmButton } from '../../components/ui/SheetButton';
+import { Text } from '../../components/ui/Text';
+import { fullNameOf } from '../../format/places';
+import { formatMoment } from '../../format/times';
+import { countOf } from '../../format/words';
+import { useAppNavigation, type RouteProps } from '../../navigation/routes';
+import { TaskActions } from './TaskActions';
+
+function CoordinatorTools({ task }: { task: Task }): ReactNode {
+  const navigation = useAppNavigation();
+  const closeTask = useCloseTask(task.id);
+  if (!organises(useMe(), task.unit) || task.closedAt) return null;
+  return (
+    <ButtonRow>
+      <Button
+        grow
+        title="Edit task"
+        variant="outline"
+        icon={PencilIcon}
+        onPress={() => navigation.navigate('EditTask', { id: task.id })}
+      />
+      <ConfirmButton
+        grow
+        title="Close task"
+        question="Close this task?"
+        consequence="Nobody can accept or finish it after this. You can still review completions that are already in."
+        answer="Yes, close it"
+        onPress={closeTask}
+      />
+    </ButtonRow>
+  );
+}
+
+export function TaskDetailScreen({ route }: RouteProps<'TaskDetail'>): ReactNode {
+  const { id } = route.params;
+  const queued = useQueuedFor(taskSubject(id));
+  return (
+    <DetailScreen title="Task" read={useTask(id)} footer={(task) => <TaskActions task={task} />}>
+      {(task) => (
+        <>
+          <PillRow>
+            <Pill tone="accent" label={countOf(task.points, 'point')} />
+            <Pill {...TASK_PILLS[task.status]} />
+            {task.myStatus && <Pill {...ASSIGNMENT_PILLS[task.myStatus]} />}
+          </PillRow>
+          <Text role="heading" variant="headline">
+            {task.title}
+          </Text>
+          <QueuedCards items={queued} />
+          {task.myReason ? (
+            <Notice tone="caution" text={`Your coordinator says: ${task.myReason}`} />
+          ) : null}
+          <Text selectable>{task.description}</Text>
+          <Facts
+            facts={{
+              Deadline: formatMoment(task.deadline),
+              Slots: `${slotsLeft(task)} of ${formatNumber(task.slots)}`,
+              Area: fullNameOf(task.unit),
+            }}
+          />
+          <CoordinatorTools task={task} />
+        </>
+      )}
+    </DetailScreen>
+  );
+}

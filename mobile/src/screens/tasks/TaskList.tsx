@@ -1,0 +1,72 @@
+import type { Level } from '@townbell/contract/places';
+import type { TasksQuery, TaskStatus } from '@townbell/contract/tasks';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTasks } from '../../api/tasks';
+import { List } from '../../components/layout/List';
+import { TaskCard } from '../../components/tasks/TaskCard';
+import { LinkButton } from '../../components/ui/Button';
+import { Chips } from '../../components/ui/Chips';
+import { unlessAll, type Choices } from '../../components/ui/choices';
+import type { EmptyStateProps } from '../../components/ui/EmptyState';
+import { ListChecksIcon } from '../../components/ui/icons';
+import { Text } from '../../components/ui/Text';
+
+const LEVELS: Choices<Level | 'all'> = {
+  all: 'All',
+  state: 'State',
+  lga: 'LGA',
+  ward: 'Ward',
+  pu: 'PU',
+};
+const STATUSES: Record<TaskStatus | 'all', string> = {
+  all: 'Open and full',
+  open: 'Open only',
+  full: 'Full only',
+  closed: 'Closed only',
+};
+
+interface Props {
+  view: TasksQuery['view'];
+  empty: Pick<EmptyStateProps, 'title' | 'hint'>;
+  /** Shown above the filters. */
+  children: ReactNode;
+}
+
+/** Tasks with their filters. A member's own tasks are already sorted by status, so have no such filter. */
+export function TaskList({ view, empty, children }: Props): ReactNode {
+  const [level, setLevel] = useState<Level | 'all'>('all');
+  const [status, setStatus] = useState<TaskStatus | 'all'>('all');
+  const [isChoosingStatus, setChoosingStatus] = useState(false);
+  const isByArea = view === 'nearby' || view === 'managed';
+  const filters = { level: unlessAll(level), status: isByArea ? unlessAll(status) : undefined };
+  const nothing =
+    (filters.level ?? filters.status)
+      ? { title: 'No tasks match', hint: 'Try another level or status.' }
+      : empty;
+
+  const header = (
+    <>
+      {children}
+      <Chips choices={LEVELS} value={level} onChange={setLevel} />
+      {isByArea &&
+        (isChoosingStatus ? (
+          <Chips choices={STATUSES} value={status} onChange={setStatus} />
+        ) : (
+          <View className="-my-3 flex-row items-center justify-between">
+            <Text variant="caption">{STATUSES[status]}</Text>
+            <LinkButton title="Filter by status" onPress={() => setChoosingStatus(true)} />
+          </View>
+        ))}
+    </>
+  );
+
+  return (
+    <List
+      read={useTasks({ view, ...filters })}
+      header={header}
+      empty={{ icon: ListChecksIcon, ...nothing }}
+      renderItem={(task) => <TaskCard task={task} />}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import type { Camera, KeptFile, Storage } from '../device/device';
+import { noteFault } from './faults';
+import { Shelf } from './shelf';
+
+export const DRAFTS_PREFIX = 'draft:';
+
+type Values = Record<string, unknown>;
+
+/** A screen and its parameters: enough to open a form again. */
+export interface FormAddress {
+  name: string;
+  params?: object;
+}
+
+/** The photo field that is waiting for the camera. */
+interface CameraTrip {
+  form: FormAddress;
+  field: string;
+  photos: KeptFile[];
+  /** How many more the field takes. */
+  room: number;
+}
+
+const keyOf = ({ name, params = {} }: FormAddress): string => `${name}${JSON.stringify(params)}`;
+
+/** What one member has typed and not yet sent. Read from memory, and saved as it changes. */
+export class Drafts {
+  private readonly shelf: Shelf<Values>;
+  private readonly trips: Shelf<CameraTrip>;
+  private values = new Map<string, Values>();
+
+  constructor(storage: Storage, memberId: string) {
+    this.shelf = new Shelf(storage, `${DRAFTS_PREFIX}${memberId}:form:`);
+    this.trips = new Shelf(storage, `${DRAFTS_PREFIX}${memberId}:camera:`);
+  }
+
+  async open(): Promise<void> {
+    this.values = await this.shelf.all();
+  }
+
+  get(form: FormAddress): Values | undefined {
+    return this.values.get(keyOf(form));
+  }
+
+  save(form: FormAddress, values: Values): Promise<void> {
+    this.values.set(keyOf(form), values);
+    return this.shelf.put(keyOf(form), values);
+  }
+
+  forget(form: FormAddress): Promise<void> {
+    this.values.delete(keyOf(form));
+    return this.shelf.remove(keyOf(form));
+  }
+
+  /** Android may end the app while the camera is open, so where the photo belongs is saved first. */
+  async whileAtCamera<Result>(trip: CameraTrip, visit: () => Promise<Result>): Promise<Result> {
+    await this.trips.put('trip', trip);
+    try {
+      return await visit();
+    } finally {
+      await this.trips.remove('trip');
+    }
+  }
+
+  /** After such an ending: adds the photo to its draft, and gives the form to open again. */
+  async resumeFromCamera(camera: Camera): Promise<FormAddress | undefined> {
+    const trip = (await this.trips.all()).get('trip');
+    if (!trip) return undefined;
+    const recovered = (await camera.recover().catch(noteFault)) ?? [];
+    await this.save(trip.form, {
+      ...this.get(trip.form),
+      [trip.field]: [...trip.photos, ...recovered.slice(0, trip.room)],
+    });
+    await this.trips.remove('trip');
+    return trip.form;
+  }
+}

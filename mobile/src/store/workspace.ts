@@ -1,0 +1,115 @@
+import { QueryClient } from '@tanstack/react-query';
+import type { SignedIn, User } from '@townbell/contract/accounts';
+import { SECOND } from '@townbell/contract/time';
+import { Api, type ApiOptions } from '../api/client';
+import { LiveLink } from '../api/live-link';
+import { refreshTopics, topicsChangedBy } from '../api/topics';
+import type { Device, Network } from '../device/device';
+import { httpCourier } from '../outbox/courier';
+import { Outbox } from '../outbox/outbox';
+import { Drafts, type FormAddress } from './drafts';
+import { ReplyCache } from './reply-cache';
+
+export const ME_KEY = ['me'];
+
+/** All that belongs to one sign-in. Nothing in it outlives the sign-in or meets another's token. */
+export interface Workspace {
+  api: Api;
+  queryClient: QueryClient;
+  cache: ReplyCache;
+  outbox: Outbox;
+  drafts: Drafts;
+  live: LiveLink;
+  /** The profile as it was when the app started. */
+  savedUser: User;
+  /** The form that was waiting for the camera when Android ended the app. */
+  interruptedForm: FormAddress | undefined;
+  /** Catches up, on coming to the front or regaining signal. */
+  wake: () => void;
+  close: () => void;
+}
+
+interface WorkspaceOptions extends Pick<ApiOptions, 'onReach' | 'onRenewed' | 'onEnded'> {
+  device: Device;
+  network: Network;
+  signedIn: SignedIn;
+  onProfile: (user: User) => void;
+}
+
+export async function openWorkspace({
+  device,
+  network,
+  signedIn,
+  onProfile,
+  ...listeners
+}: WorkspaceOptions): Promise<Workspace> {
+  const { user, ...tokens } = signedIn;
+  const api = new Api({ network, tokens, ...listeners });
+
+  // The phone's word on its signal is only a hint, so a request is always tried.
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, staleTime: 30 * SECOND, gcTime: Infinity },
+    },
+  });
+  queryClient.getQueryCache().subscribe((event) => {
+    const isProfile = event.query === queryClient.getQueryCache().get(JSON.stringify(ME_KEY));
+    if (isProfile && event.type === 'updated' && event.action.type === 'success')
+      onProfile(event.action.data as User);
+  });
+
+  const cache = new ReplyCache(device.storage, user.id, queryClient);
+  const drafts = new Drafts(device.storage, user.id);
+  const outbox = new Outbox({
+    storage: device.storage,
+    files: device.files,
+    memberId: user.id,
+    courier: httpCourier(api, device.files),
+    onAnswered: (item) => refreshTopics(queryClient, item.topics),
+  });
+  await Promise.all([cache.open(), drafts.open(), outbox.open()]);
+  const interruptedForm = await drafts.resumeFromCamera(device.camera);
+
+  const live = new LiveLink(network, {
+    // The visit earns the daily points, and renews an expired token before the socket needs it.
+    async prepare() {
+      queryClient.setQueryData(ME_KEY, await api.send<User>('post', '/me/visit'));
+      return api.accessToken;
+    },
+    onOpen() {
+      outbox.sendNow();
+      // No live event is ever about places, and theirs is the largest reply.
+      void queryClient.invalidateQueries(
+        { predicate: ({ queryKey }) => queryKey[0] !== 'places' },
+        { cancelRefetch: false },
+      );
+    },
+  });
+  live.subscribe((event) => void refreshTopics(queryClient, topicsChangedBy(event)));
+
+  function wake(): void {
+    outbox.sendNow();
+    live.connect();
+    void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+  }
+
+  function close(): void {
+    live.disconnect();
+    outbox.close();
+    cache.close();
+    api.close();
+  }
+
+  return {
+    api,
+    queryClient,
+    cache,
+    outbox,
+    drafts,
+    live,
+    savedUser: user,
+    interruptedForm,
+    wake,
+    close,
+  };
+}
