@@ -1,0 +1,9 @@
+import type { Server } from '@townbell/backend/server';
+import { registerCast } from './cast.ts';
+import { seedTasks } from './tasks.ts';
+
+/** Fills a new database by acting as its members would, over HTTP. */
+export async function seedDemo(server: Server): Promise<void> {
+  const cast = await registerCast(server);
+  await seedTasks(cast);
+}

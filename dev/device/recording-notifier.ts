@@ -1,0 +1,46 @@
+import { type Notifier, type Permission, type Reminder } from '@townbell/mobile/device/device';
+import { later } from './later.ts';
+import { Listeners } from './listeners.ts';
+
+/** A Notifier that shows nothing, and records what it is asked. */
+export class RecordingNotifier implements Notifier {
+  readonly calls: (['schedule', string, Date] | ['cancel', string])[] = [];
+  readonly taps = new Listeners<string>();
+  reminders: Reminder[] = [];
+  /** What the member will answer when they are asked. */
+  answer: Permission = 'granted';
+  /** The event whose reminder was tapped to start the app. */
+  launchedBy: string | undefined;
+  private wasAsked = false;
+
+  schedule(eventId: string, at: Date, words: Pick<Reminder, 'title' | 'body'>): Promise<void> {
+    this.calls.push(['schedule', eventId, at]);
+    return later(() => void this.reminders.push({ eventId, at, ...words }));
+  }
+
+  cancel(eventId: string): Promise<void> {
+    this.calls.push(['cancel', eventId]);
+    return later(() => {
+      this.reminders = this.reminders.filter((reminder) => reminder.eventId !== eventId);
+    });
+  }
+
+  scheduled(): Promise<Reminder[]> {
+    return later(() => [...this.reminders]);
+  }
+
+  permission(): Promise<Permission> {
+    return later(() => (this.wasAsked ? this.answer : 'unasked'));
+  }
+
+  askPermission(): Promise<Permission> {
+    this.wasAsked = true;
+    return this.permission();
+  }
+
+  onOpened(listener: (eventId: string) => void): () => void {
+    if (this.launchedBy) listener(this.launchedBy);
+    this.launchedBy = undefined;
+    return this.taps.add(listener);
+  }
+}

@@ -1,0 +1,28 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { runCommand } from '@townbell/backend/commands/run-command';
+import { SetupError } from '@townbell/backend/core/errors';
+import { SECOND } from '@townbell/contract/time';
+import { nth, signInCast } from '../demo/cast.ts';
+import { playTask } from '../demo/tasks.ts';
+
+const rounds = Number(process.argv[2] ?? 60);
+const url = `http://127.0.0.1:${process.env.PORT ?? 3000}`;
+
+async function narrate(step: string): Promise<void> {
+  console.log(step);
+  await sleep(2 * SECOND);
+}
+
+await runCommand(async () => {
+  const cast = await signInCast(url).catch((cause: unknown) => {
+    throw new SetupError(`No dev server answered at ${url}. Start one with: npm run dev`, {
+      cause,
+    });
+  });
+
+  for (let round = 0; round < rounds; round += 1) {
+    const member = nth(cast.neighbours, round * 3);
+    await playTask(cast, [member], round);
+    await narrate(`${member.user.fullName} had a task approved`);
+  }
+});

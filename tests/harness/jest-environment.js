@@ -1,0 +1,12 @@
+import 'tsx/esm';
+import ReactNativeEnvironment from '@react-native/jest-preset/jest/react-native-env.js';
+import axios from 'axios';
+
+/** Jest's sandbox has no network, so the server and Node's own HTTP parts are handed in from here. */
+export default class extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    const { startWorld } = await import('./start-world.ts');
+    this.global.outside = { startWorld, httpAdapter: axios.getAdapter('http'), FormData, fetch };
+  }
+}

@@ -1,0 +1,4 @@
+module.exports = async () => {
+  await import('tsx/esm');
+  await (await import('./databases.ts')).setup();
+};

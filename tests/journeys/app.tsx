@@ -1,0 +1,112 @@
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native/pure';
+import { formatInLagos } from '@townbell/contract/time';
+import { memoryStorage } from '@townbell/dev/device/memory-storage';
+import { StandInPhone } from '@townbell/dev/device/stand-in-phone';
+import { App } from '@townbell/mobile/App.tsx';
+import { aPhoto } from '../support/files.ts';
+import { ok, world } from '../support/world.ts';
+import { networkOf } from './network.ts';
+
+// Importing this file gives each test a fresh server and a fresh phone.
+
+configure({ asyncUtilTimeout: 20_000 });
+
+export { screen, waitFor };
+
+export let phone;
+
+export const dataUri = (bytes) =>
+  `data:application/octet-stream;base64,${Buffer.from(bytes).toString('base64')}`;
+
+beforeEach(async () => {
+  globalThis.world = await globalThis.outside.startWorld();
+  phone = new StandInPhone(memoryStorage(), async () => dataUri(await aPhoto()));
+  // Replies and live events arrive when they will, as on a phone, and not inside `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+afterEach(async () => {
+  endApp();
+  await world().stop();
+});
+
+export const see = async (text, options = undefined) =>
+  (await screen.findAllByText(text, {}, options)).at(-1);
+
+export const seeLabel = (label, options = undefined) => screen.findByLabelText(label, {}, options);
+
+export const seeNoMore = (text) =>
+  waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+
+/** Presses the control of that name once it is enabled. With several, the topmost. */
+export async function tap(name) {
+  const controls = await screen.findAllByRole(/^(button|tab|radio|checkbox|link)$/, {
+    name,
+    disabled: false,
+    busy: false,
+  });
+  fireEvent.press(controls.at(-1));
+}
+
+/** Types into each field, by its label. */
+export async function fill(fields) {
+  for (const [label, text] of Object.entries(fields)) {
+    fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
+  }
+}
+
+export async function pickTime(label, time) {
+  await tap(label);
+  await fill({ 'Lagos date and time': formatInLagos(time, 'yyyy-MM-dd HH:mm') });
+  await tap('Done');
+}
+
+export async function takePhotos(count) {
+  for (let taken = 1; taken <= count; taken += 1) {
+    await tap('Take photo');
+    await seeLabel(`Remove photo ${taken}`);
+  }
+}
+
+export async function openMenu(entry) {
+  await tap('Menu');
+  await tap(entry);
+}
+
+let running;
+
+function endApp() {
+  running?.unmount();
+  running = undefined;
+}
+
+export function openApp() {
+  running = render(<App device={phone.device} network={networkOf(phone)} />);
+}
+
+/** Ends the app without warning and starts it again. */
+export function restartApp() {
+  endApp();
+  openApp();
+}
+
+/** Opens the app on a phone where that member signed in earlier, and waits for Home. */
+export async function openAppAs(member) {
+  endApp();
+  const user = await ok(member.get('/me'));
+  await phone.device.storage.set('session:current', JSON.stringify({ ...member.tokens, user }));
+  openApp();
+  await see('in your ward');
+  return member;
+}
+
+/** Waits until the phone has saved the reply to that path. */
+export const phoneHasCached = (path) =>
+  waitFor(async () => expect((await phone.device.storage.keys()).join()).toContain(`"${path}"`));
+
+export const handedOff = (how) =>
+  waitFor(() => {
+    const handoff = phone.handedOff.findLast((each) => each.how === how);
+    expect(handoff).toBeDefined();
+    return handoff.what;
+  });

@@ -1,0 +1,35 @@
+import { world } from '../support/world.ts';
+
+const { outside } = globalThis;
+
+/** The real server over real sockets, for as long as the phone has signal. */
+export function networkOf(phone) {
+  const sockets = new Set();
+  phone.device.watchSignal((hasSignal) => {
+    if (!hasSignal) for (const socket of sockets) socket.terminate();
+  });
+
+  return {
+    serverUrl: world().url,
+
+    async adapter(config) {
+      if (!phone.hasSignal) throw new Error('Network Error');
+      return outside.httpAdapter(config);
+    },
+
+    openSocket(url, accessToken) {
+      const socket = new (world().WebSocket)(url, {
+        headers: { Authorization: `Bearer ${accessToken}` },
+      });
+      sockets.add(socket.on('error', () => sockets.delete(socket)));
+      return socket;
+    },
+
+    async formWithFile(fields, { uri, name }) {
+      const form = new outside.FormData();
+      for (const [field, value] of Object.entries(fields)) form.append(field, value);
+      form.append('file', await (await outside.fetch(uri)).blob(), name);
+      return form;
+    },
+  };
+}
