@@ -33,7 +33,7 @@ export type Topic =
 /** What the server sends. Events about reports carry ids alone, and never name a reporter. */
 export type LiveEvent =
   | { type: 'leaderboard.updated'; scope: Scope; items: Standing[]; me?: Standing }
-  | { type: 'incident.created' | 'result.created'; id: string }
+  | { type: 'incident.created' | 'result.created' | 'report.photo'; id: string }
   | { type: 'incident.status' | 'result.status'; id: string; status: string }
   /** Something of this member's own has changed. */
   | { type: 'changed'; topics: Topic[] }

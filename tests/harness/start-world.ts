@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import path from 'node:path';
 import { createLogger } from '@townbell/backend/core/log';
 import { readSettings, Settings } from '@townbell/backend/core/settings';
-import { assignRole } from '@townbell/backend/domains/accounts/service';
+import { updateRole } from '@townbell/backend/domains/accounts/queries';
 import { DOMAINS } from '@townbell/backend/domains/index';
 import { startServer } from '@townbell/backend/server';
 import { Caller, register, signIn } from '@townbell/dev/server/caller';
@@ -54,8 +54,7 @@ export async function startWorld() {
     visitor: new Caller(url),
     register: (registration, homeCode) => register(url, registration, homeCode),
     signIn: (credentials) => signIn(url, credentials),
-    setRole: (userId, role, scopeUnitId) =>
-      parts.db.transaction((tx) => assignRole(parts, tx, userId, role, scopeUnitId)),
+    setRole: (userId, role, scopeUnitId) => updateRole(parts.db, userId, role, scopeUnitId),
     /** Stops the server's clock at that time. */
     setTime(time) {
       stoppedClock = new Date(time).getTime();

@@ -1,7 +1,11 @@
+import { parseArgs } from 'node:util';
+import type { z } from 'zod';
 import { connect, type Database } from '../core/database.ts';
 import { Refusal, SetupError } from '../core/errors.ts';
 import { createLogger, type Logger } from '../core/log.ts';
+import type { Parts } from '../core/parts.ts';
 import { readSettings, Settings } from '../core/settings.ts';
+import { openParts } from '../server.ts';
 
 /** What the operator can put right is printed plainly. A bug keeps its stack trace. */
 export async function runCommand(command: () => Promise<void>): Promise<void> {
@@ -32,3 +36,26 @@ export async function withDatabase<Result>(
 /** For commands that need the database but none of the secrets. */
 export const databaseUrl = (): string =>
   readSettings(Settings.pick({ DATABASE_URL: true }), process.env).DATABASE_URL;
+
+export async function withParts(work: (parts: Parts) => Promise<void>): Promise<void> {
+  const parts = await openParts({ settings: readSettings(Settings, process.env) });
+  try {
+    await work(parts);
+  } finally {
+    await parts.db.pool.end();
+  }
+}
+
+/** Reads a `--name value` option for each field of `schema`. */
+export function readOptions<Schema extends z.ZodObject>(
+  usage: string,
+  schema: Schema,
+): z.output<Schema> {
+  const options = Object.fromEntries(
+    Object.keys(schema.shape).map((name) => [name, { type: 'string' as const }]),
+  );
+  const result = schema.safeParse(parseArgs({ options, strict: false }).values);
+  if (result.success) return result.data;
+  const problems = result.error.issues.map((issue) => `--${issue.path.join()}: ${issue.message}`);
+  throw new SetupError([...problems, `Usage: ${usage}`].join('\n'));
+}

@@ -25,7 +25,7 @@ export interface MediaParent {
   /** Lowers the number of files that the record waits for. */
   expectFewer?: (sql: Sql, id: string, count: number) => Promise<void>;
   /** Runs in the transaction that attaches a file. */
-  onAttached?: (parts: Parts, tx: Transaction, id: string) => Promise<void>;
+  onAttached?: (parts: Parts, tx: Transaction, id: string) => Promise<void> | void;
 }
 
 /** What a folder under `domains/` adds to the server. */

@@ -21,3 +21,16 @@ export function toPage<Item extends { id: string }>(rows: Item[]): Page<Item> {
 
 /** For a list that is short by nature. */
 export const wholeList = <Item>(items: Item[]): Page<Item> => ({ items, nextCursor: null });
+
+const BATCH_SIZE = 2000;
+
+/** Walks a list of any length, holding only one batch of it at a time. */
+export async function* everyRow<Row extends { id: string }>(
+  readBatch: (cursor: string | undefined, limit: number) => Promise<Row[]>,
+): AsyncGenerator<Row> {
+  let batch: Row[] = [];
+  do {
+    batch = await readBatch(batch.at(-1)?.id, BATCH_SIZE);
+    yield* batch;
+  } while (batch.length === BATCH_SIZE);
+}

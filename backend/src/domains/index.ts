@@ -1,11 +1,16 @@
 import type { Domain } from '../core/domain.ts';
 import { accounts } from './accounts/index.ts';
+import { contests } from './contests/index.ts';
 import { home } from './home/index.ts';
+import { incidents } from './incidents/index.ts';
 import { leaderboard } from './leaderboard/index.ts';
 import { media } from './media/index.ts';
 import { places } from './places/index.ts';
 import { points } from './points/index.ts';
+import { reports } from './reports/index.ts';
+import { results } from './results/index.ts';
 import { sockets } from './sockets/index.ts';
+import { tally } from './tally/index.ts';
 import { tasks } from './tasks/index.ts';
 
 export const DOMAINS: readonly Domain[] = [
@@ -17,4 +22,9 @@ export const DOMAINS: readonly Domain[] = [
   points,
   sockets,
   tasks,
+  reports,
+  incidents,
+  contests,
+  results,
+  tally,
 ];

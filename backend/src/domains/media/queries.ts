@@ -25,6 +25,17 @@ export const findMedia = (sql: Sql, id: string): Promise<MediaRow | undefined> =
     [id],
   );
 
+export const listMedia = (
+  sql: Sql,
+  kind: ParentKind,
+  parentId: string,
+): Promise<{ id: string; contentType: string; sha256: string }[]> =>
+  sql.rows(
+    `select id, content_type as "contentType", sha256 from media
+     where parent_kind = $1 and parent_id = $2 order by position`,
+    [kind, parentId],
+  );
+
 export const findUpload = (
   sql: Sql,
   ownerId: string,

@@ -4,13 +4,17 @@ import type { Sql } from '../../core/database.ts';
 export interface UnitRow extends Unit {
   /** Ids from the nation down to this unit. */
   path: string[];
+  puCount: number;
 }
 
 const UNITS =
-  'select id, level, name, code, trail, parent_id as "parentId", lat, lng, path from units';
+  'select id, level, name, code, trail, parent_id as "parentId", lat, lng, path, pu_count as "puCount" from units';
 
 export const findUnit = (sql: Sql, id: string): Promise<UnitRow | undefined> =>
   sql.first(`${UNITS} where id = $1`, [id]);
+
+export const findUnits = (sql: Sql, ids: string[]): Promise<UnitRow[]> =>
+  sql.rows(`${UNITS} where id = any($1)`, [ids]);
 
 export const findUnitByCode = (sql: Sql, code: string): Promise<UnitRow | undefined> =>
   sql.first(`${UNITS} where code = $1`, [code]);

@@ -1,12 +1,15 @@
 import { NATION, type Unit, type UnitsQuery } from '@townbell/contract/places';
 import type { Sql } from '../../core/database.ts';
-import { invalid } from '../../core/errors.ts';
+import { invalid, type Refusal } from '../../core/errors.ts';
 import { findUnit, findUnitByCode, listChildren, type UnitRow } from './queries.ts';
+
+export const unknownPlace = (field: string): Refusal =>
+  invalid({ [field]: 'That place is not in the register.' });
 
 /** The unit that a request names in `field`. */
 export async function chosenUnit(sql: Sql, id: string, field = 'unitId'): Promise<UnitRow> {
   const unit = await findUnit(sql, id);
-  if (!unit) throw invalid({ [field]: 'That place is not in the register.' });
+  if (!unit) throw unknownPlace(field);
   return unit;
 }
 
@@ -15,6 +18,10 @@ export async function chosenPollingUnit(sql: Sql, id: string, field = 'unitId'):
   if (unit.level !== 'pu') throw invalid({ [field]: 'Choose a polling unit.' });
   return unit;
 }
+
+/** The code of the area that a filter names: every code in it starts with this. No area is the nation. */
+export const areaCode = async (sql: Sql, id: string | undefined): Promise<string> =>
+  id ? (await chosenUnit(sql, id)).code : NATION.code;
 
 export async function listUnits(sql: Sql, { code, parentId }: UnitsQuery): Promise<Unit[]> {
   if (code === undefined) return listChildren(sql, parentId ?? NATION.id);

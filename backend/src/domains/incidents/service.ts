@@ -1,0 +1,100 @@
+import type { Page } from '@townbell/contract/common';
+import type { Incident, IncidentsQuery, NewIncident } from '@townbell/contract/incidents';
+import { CivicStatus, type ReportReview } from '@townbell/contract/reports';
+import { managedCode, mustManage, type Actor } from '../../core/access.ts';
+import type { Sql, Transaction } from '../../core/database.ts';
+import { found, invalid, notFound } from '../../core/errors.ts';
+import { once } from '../../core/once.ts';
+import { toPage } from '../../core/paging.ts';
+import type { Parts } from '../../core/parts.ts';
+import type { Timing } from '../../core/queued.ts';
+import { areaCode, chosenUnit, unknownPlace } from '../places/service.ts';
+import {
+  decide,
+  isRepeat,
+  mustAwaitVerdict,
+  mustNotBeOwn,
+  officerView,
+} from '../reports/service.ts';
+import {
+  findIncident,
+  findIncidentByClientId,
+  insertIncident,
+  listIncidents,
+  lockIncident,
+  type IncidentRow,
+} from './queries.ts';
+import { asSeenBy, sightOf } from './visibility.ts';
+
+export async function reportIncident(
+  { db, vault, live }: Parts,
+  actor: Actor,
+  incident: NewIncident,
+  timing: Timing,
+): Promise<Incident> {
+  const sealedAddress = incident.addressText ? vault.seal(incident.addressText) : null;
+  const create = async (tx: Transaction): Promise<IncidentRow> => {
+    const added = await insertIncident(tx, actor.id, incident, sealedAddress, timing);
+    if (!added) throw unknownPlace('unitId');
+    live.publish(tx, ['officers'], { type: 'incident.created', id: added.id });
+    return added;
+  };
+  const saved = await once(
+    () => db.transaction(create),
+    () => findIncidentByClientId(db, actor.id, incident.clientId),
+  );
+  return asSeenBy(vault, actor, saved);
+}
+
+export async function readIncident(parts: Parts, actor: Actor, id: string): Promise<Incident> {
+  const incident = found(await findIncident(parts.db, id), 'report');
+  return {
+    ...asSeenBy(parts.vault, actor, incident),
+    ...(await officerView(parts, parts.db, actor, incident)),
+  };
+}
+
+/** The code of the area whose incidents the actor may list, given the one that they asked for. */
+async function listedArea(sql: Sql, actor: Actor, unitId: string | undefined): Promise<string> {
+  const managed = managedCode(actor);
+  if (managed === null) return areaCode(sql, unitId);
+  if (!unitId) return managed;
+  const unit = await chosenUnit(sql, unitId);
+  mustManage(actor, unit);
+  // Filtering by one polling unit after another would give away what the outline hides.
+  return unit.level === 'pu' ? areaCode(sql, unit.path[3]) : unit.code;
+}
+
+export async function readIncidents(
+  { db, vault }: Parts,
+  actor: Actor,
+  query: IncidentsQuery,
+): Promise<Page<Incident>> {
+  const incidents = await listIncidents(db, query, await listedArea(db, actor, query.unitId));
+  return toPage(incidents.map((incident) => asSeenBy(vault, actor, incident)));
+}
+
+export async function reviewIncident(
+  parts: Parts,
+  actor: Actor,
+  id: string,
+  review: ReportReview,
+): Promise<Incident> {
+  await parts.db.transaction(async (tx) => {
+    const incident = found(await lockIncident(tx, id), 'report');
+    if (sightOf(actor, incident) === 'none') throw notFound('report');
+
+    if (incident.kind === 'election') {
+      if (await isRepeat(tx, actor, incident, review)) return;
+      mustAwaitVerdict(actor, incident, review);
+    } else {
+      mustManage(actor, incident.unit);
+      mustNotBeOwn(actor, incident);
+      if (!CivicStatus.safeParse(review.status).success)
+        throw invalid({ status: 'Choose open, in review, resolved or dismissed.' });
+      if (incident.status === review.status) return;
+    }
+    await decide(parts, tx, actor, 'incidents', incident, review);
+  });
+  return readIncident(parts, actor, id);
+}

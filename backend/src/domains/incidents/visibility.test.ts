@@ -1,0 +1,135 @@
+import { aPhoto } from '@townbell/tests/files';
+import {
+  givenAdmin,
+  givenCoordinator,
+  givenOfficer,
+  givenVolunteer,
+  HOME,
+  IN_OTHER_WARD,
+  NEXT_DOOR,
+  WARD,
+} from '@townbell/tests/members';
+import { aResult, givenCivicReport, givenIncident } from '@townbell/tests/reports';
+import { listenAs } from '@townbell/tests/sockets';
+import { earnPoints } from '@townbell/tests/tasks';
+import { ok, world } from '@townbell/tests/world';
+import { expect, test } from 'vitest';
+
+async function givenDetailedIncident() {
+  const reporter = await givenVolunteer({ fullName: 'Zainab Quadri' });
+  const details = {
+    clientId: 'zainabs-client-id',
+    photoCount: 1,
+    lat: 6.6,
+    lng: 3.35,
+    addressText: '4 Ferry Road',
+    figures: aResult(),
+  };
+  const incident = await givenIncident({ by: reporter, ...details });
+  const { url } = await ok(reporter.upload('incident', incident.id, await aPhoto()));
+  return { reporter, incident, url };
+}
+
+test('an officer sees who reported', async () => {
+  const { reporter, incident } = await givenDetailedIncident();
+
+  const seen = await (await givenOfficer()).get(`/incidents/${incident.id}`);
+
+  expect(seen.body.reporter).toEqual({
+    id: reporter.id,
+    fullName: 'Zainab Quadri',
+    phone: reporter.user.phone,
+  });
+});
+
+test('a coordinator reads an election incident at ward level, with nothing that points to its unit', async () => {
+  const { incident } = await givenDetailedIncident();
+
+  const seen = await (await givenCoordinator()).get(`/incidents/${incident.id}`);
+
+  expect(seen.body).toMatchObject({
+    unit: { code: WARD },
+    addressText: null,
+    lat: null,
+    lng: null,
+    figures: null,
+    photoUrls: [],
+  });
+  expect(seen.body.unitId).not.toBe(incident.unitId);
+});
+
+test("a coordinator cannot open an election incident's photo", async () => {
+  const { url } = await givenDetailedIncident();
+
+  expect((await (await givenCoordinator()).get(url)).status).toBe(404);
+});
+
+test('a coordinator cannot find the unit by filtering on each in turn', async () => {
+  await givenIncident({ at: HOME });
+  const coordinator = await givenCoordinator();
+
+  const seen = await coordinator.get(`/incidents?unitId=${(await coordinator.unit(NEXT_DOOR)).id}`);
+
+  expect(seen.body.items).toHaveLength(1);
+});
+
+test('a coordinator lists no incidents from outside their area', async () => {
+  await givenIncident({ at: IN_OTHER_WARD });
+
+  expect((await (await givenCoordinator()).get('/incidents')).body.items).toEqual([]);
+});
+
+test.each([
+  ['a coordinator', givenCoordinator],
+  ['an admin', givenAdmin],
+])("no reply to %s holds a reporter's id, name, phone or clientId", async (_, givenReader) => {
+  const { reporter, incident } = await givenDetailedIncident();
+  const civic = await givenCivicReport({ by: reporter, clientId: 'zainabs-other-id' });
+  const reader = await givenReader();
+
+  const replies = [
+    await ok(reader.get('/incidents')),
+    await ok(reader.get(`/incidents/${incident.id}`)),
+    await ok(reader.post(`/incidents/${civic.id}/review`, { status: 'inReview' })),
+  ];
+
+  expect(JSON.stringify(replies)).not.toMatch(/reporter|clientId|zainab|\+234/i);
+});
+
+test('only officers hear of a new report', async () => {
+  const coordinator = await givenCoordinator();
+  const socket = await listenAs(coordinator);
+
+  await givenIncident();
+
+  await earnPoints(coordinator, 10);
+  await socket.hears('changed', ({ topics }) => topics.includes('tasks'));
+  expect(socket.all('incident.created')).toEqual([]);
+});
+
+test('an export names no reporter, address or position', async () => {
+  await givenDetailedIncident();
+
+  const csv = String(await ok((await givenOfficer()).get('/incidents.csv')));
+
+  expect(csv).toContain('Cash is being handed out');
+  expect(csv).not.toMatch(/zainab|\+234|Ferry Road|3\.35/i);
+});
+
+test('an export opens in Excel with its letters intact, no live formula, and Lagos times', async () => {
+  world().setTime('2030-01-16T14:00:00Z');
+  for (const description of ['Ọláyínká', '+2348031234567', '=1+1'])
+    await givenIncident({ description });
+
+  const csv = String(await ok((await givenOfficer()).get('/incidents.csv')));
+
+  expect(csv.startsWith('\uFEFF')).toBe(true);
+  for (const cell of [
+    'Ọláyínká',
+    "'+2348031234567",
+    "'=1+1",
+    'Made (Lagos time)',
+    '2030-01-16 15:00:00',
+  ])
+    expect(csv).toContain(`"${cell}"`);
+});

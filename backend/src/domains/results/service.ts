@@ -1,0 +1,125 @@
+import { covers } from '@townbell/contract/contests';
+import type { Figures } from '@townbell/contract/figures';
+import type { ReportReview } from '@townbell/contract/reports';
+import type { NewResult, Result } from '@townbell/contract/results';
+import type { Actor } from '../../core/access.ts';
+import type { Sql, Transaction } from '../../core/database.ts';
+import { conflict, found, invalid, notFound } from '../../core/errors.ts';
+import { once } from '../../core/once.ts';
+import type { Parts } from '../../core/parts.ts';
+import type { Timing } from '../../core/queued.ts';
+import { findContest } from '../contests/queries.ts';
+import { chosenPollingUnit } from '../places/service.ts';
+import {
+  decide,
+  isRepeat,
+  mustAwaitVerdict,
+  officerView,
+  withOwnClientId,
+} from '../reports/service.ts';
+import { keepingTotals } from '../tally/totals.ts';
+import {
+  findResult,
+  findResultByClientId,
+  findRival,
+  insertResult,
+  type ResultRow,
+} from './queries.ts';
+
+/** Every party of the contest in its order, including those with no votes. */
+export const votesInFull = (parties: string[], votes: Figures['votes']): Figures['votes'] =>
+  Object.fromEntries(parties.map((party) => [party, votes[party] ?? 0]));
+
+export const inFull = (result: ResultRow): ResultRow => ({
+  ...result,
+  votes: votesInFull(result.parties, result.votes),
+});
+
+async function requireFit(sql: Sql, { contestId, puId, votes }: NewResult): Promise<void> {
+  const contest = await findContest(sql, contestId);
+  if (!contest) throw invalid({ contestId: 'Choose a contest.' });
+  if (!covers(contest, await chosenPollingUnit(sql, puId, 'puId'))) {
+    throw invalid({ puId: `That polling unit does not vote in ${contest.name}.` });
+  }
+  const stranger = Object.keys(votes).find((party) => !contest.parties.includes(party));
+  if (stranger) throw invalid({ votes: `${stranger} is not on the ballot in ${contest.name}.` });
+}
+
+export async function submitResult(
+  { db, live }: Parts,
+  actor: Actor,
+  result: NewResult,
+  timing: Timing,
+): Promise<Result> {
+  const create = async (tx: Transaction): Promise<{ id: string }> => {
+    await requireFit(tx, result);
+    const { id } = await keepingTotals(tx, result, () =>
+      insertResult(tx, actor.id, result, timing),
+    );
+    live.publish(tx, ['officers'], { type: 'result.created', id });
+    return { id };
+  };
+  const { id } = await once(
+    () => db.transaction(create),
+    () => findResultByClientId(db, actor.id, result.clientId),
+  );
+  return withOwnClientId(inFull(found(await findResult(db, id), 'result')), actor);
+}
+
+export async function readResult(parts: Parts, actor: Actor, id: string): Promise<Result> {
+  const result = withOwnClientId(inFull(found(await findResult(parts.db, id), 'result')), actor);
+  if (actor.role !== 'officer') {
+    if (result.reporterId !== actor.id) throw notFound('result');
+    return result;
+  }
+  const rival = await findRival(parts.db, id);
+  return {
+    ...result,
+    ...(await officerView(parts, parts.db, actor, result)),
+    rival: rival ? inFull(rival) : null,
+  };
+}
+
+/** Verifying a second result for a unit replaces the first, and for that an officer must say why. */
+async function standDownVerified(
+  parts: Parts,
+  tx: Transaction,
+  actor: Actor,
+  id: string,
+  reason: string | undefined,
+): Promise<void> {
+  const rival = await findRival(tx, id);
+  if (rival?.status !== 'verified') return;
+  if (!reason)
+    throw conflict(
+      'alreadyVerified',
+      'This unit already has a verified result. Give a reason to replace it.',
+    );
+  await decide(parts, tx, actor, 'results', rival, {
+    status: 'rejected',
+    reason: `Replaced by another submission: ${reason}`,
+  });
+}
+
+export async function reviewResult(
+  parts: Parts,
+  actor: Actor,
+  id: string,
+  review: ReportReview,
+): Promise<Result> {
+  await parts.db.transaction(async (tx) =>
+    keepingTotals(tx, found(await findResult(tx, id), 'result'), async () => {
+      // Read again under the unit's lock: another officer may have just decided.
+      const result = found(await findResult(tx, id), 'result');
+      if (await isRepeat(tx, actor, result, review)) return;
+      mustAwaitVerdict(actor, result, review);
+      if (review.status === 'verified') {
+        if (!result.sheetPhotoUrl)
+          throw conflict('noSheet', 'The photo of the sheet has not arrived yet.');
+        await standDownVerified(parts, tx, actor, id, review.reason);
+      }
+      await decide(parts, tx, actor, 'results', result, review);
+    }),
+  );
+  return readResult(parts, actor, id);
+}

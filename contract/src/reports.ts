@@ -1,0 +1,92 @@
+import { z } from 'zod';
+import { Id, PageQuery, Reason, Timestamp } from './common.ts';
+import { UnitRef } from './places.ts';
+
+export const IncidentType = z.enum(
+  ['violence', 'voteBuying', 'materialsLate', 'intimidation', 'other'],
+  'Choose what happened.',
+);
+export type IncidentType = z.infer<typeof IncidentType>;
+
+export const Severity = z.enum(['low', 'medium', 'high'], 'Choose how serious it is.');
+export type Severity = z.infer<typeof Severity>;
+
+/** For election incidents and results. */
+export const VerificationStatus = z.enum(['pending', 'verified', 'rejected']);
+export type VerificationStatus = z.infer<typeof VerificationStatus>;
+
+export const CivicStatus = z.enum(['open', 'inReview', 'resolved', 'dismissed']);
+export type CivicStatus = z.infer<typeof CivicStatus>;
+
+export const ReportStatus = z.enum([...VerificationStatus.options, ...CivicStatus.options]);
+export type ReportStatus = z.infer<typeof ReportStatus>;
+
+export const ReportReview = z
+  .object({ status: ReportStatus.exclude(['pending']), reason: Reason.optional() })
+  .refine(({ status, reason }) => (status !== 'rejected' && status !== 'dismissed') || reason, {
+    path: ['reason'],
+    error: 'Say why. The reporter will read it.',
+  });
+export type ReportReview = z.infer<typeof ReportReview>;
+
+/** Only officers are ever sent this. */
+export const Reporter = z.object({
+  id: z.string(),
+  fullName: z.string(),
+  phone: z.string().nullable(),
+});
+export type Reporter = z.infer<typeof Reporter>;
+
+export const Decision = z.object({
+  status: ReportStatus,
+  reason: z.string().nullable(),
+  reviewerName: z.string().nullable(),
+  createdAt: Timestamp,
+});
+export type Decision = z.infer<typeof Decision>;
+
+/** What every kind of report has. */
+export const ReportBase = z.object({
+  id: z.string(),
+  status: ReportStatus,
+  /** The reviewer's words on the latest decision. */
+  reason: z.string().nullable(),
+  /** When the member made it. `createdAt` is when it reached us. */
+  madeAt: Timestamp,
+  createdAt: Timestamp,
+  /** Sent only to its reporter. */
+  clientId: z.string().optional(),
+});
+
+/** What one report gains when an officer reads it. The reporter is null once their account is deleted. */
+export const OfficerView = z.object({
+  reporter: Reporter.nullable().optional(),
+  decisions: z.array(Decision).optional(),
+});
+export type OfficerView = z.infer<typeof OfficerView>;
+
+/** A line in My Reports or the Situation Room's feed. */
+export const ReportSummary = ReportBase.extend({
+  kind: z.enum(['election', 'civic', 'result']),
+  unit: UnitRef,
+  type: IncidentType.nullable(),
+  severity: Severity.nullable(),
+  category: z.string().nullable(),
+  contestName: z.string().nullable(),
+  /** The start of an incident's description. */
+  excerpt: z.string().nullable(),
+  duplicate: z.enum(['agrees', 'differs']).nullable(),
+  photoCount: z.number(),
+});
+export type ReportSummary = z.infer<typeof ReportSummary>;
+
+export const FeedQuery = PageQuery.extend({
+  status: ReportStatus.optional(),
+  /** Without it, election incidents and results. */
+  type: z.enum([...IncidentType.options, 'result', 'civic']).optional(),
+  severity: Severity.optional(),
+  unitId: Id.optional(),
+});
+export type FeedQuery = z.infer<typeof FeedQuery>;
+
+export const AreaQuery = z.object({ unitId: Id.optional() });
