@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { Scope, type Standing } from './leaderboard.ts';
+import type { ReportStatus } from './reports.ts';
 
 /** What a phone sends on the socket. A socket watches one board at a time. */
 export const LiveRequest = z.discriminatedUnion('type', [
@@ -34,7 +35,7 @@ export type Topic =
 export type LiveEvent =
   | { type: 'leaderboard.updated'; scope: Scope; items: Standing[]; me?: Standing }
   | { type: 'incident.created' | 'result.created' | 'report.photo'; id: string }
-  | { type: 'incident.status' | 'result.status'; id: string; status: string }
+  | { type: 'incident.status' | 'result.status'; id: string; status: ReportStatus }
   /** Something of this member's own has changed. */
   | { type: 'changed'; topics: Topic[] }
   | { type: 'error'; message: string }

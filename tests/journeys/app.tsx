@@ -1,3 +1,4 @@
+import { toHaveDisplayValue, toHaveProp } from '@testing-library/react-native/matchers';
 import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native/pure';
 import { formatInLagos } from '@townbell/contract/time';
 import { memoryStorage } from '@townbell/dev/device/memory-storage';
@@ -9,6 +10,7 @@ import { networkOf } from './network.ts';
 
 // Importing this file gives each test a fresh server and a fresh phone.
 
+expect.extend({ toHaveDisplayValue, toHaveProp });
 configure({ asyncUtilTimeout: 20_000 });
 
 export { screen, waitFor };
@@ -110,3 +112,9 @@ export const handedOff = (how) =>
     expect(handoff).toBeDefined();
     return handoff.what;
   });
+
+/** The text of the file that the app last offered on the share sheet. */
+export async function sharedText() {
+  const { url, headers } = await handedOff('shareDownload');
+  return (await globalThis.outside.fetch(url, { headers })).text();
+}

@@ -1,12 +1,16 @@
-import { useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { DAY } from '@townbell/contract/time';
 import { useWorkspace } from '../store/context';
 import { useMe } from './accounts';
+import { OPEN_CONTESTS } from './contests';
 import { ownPlaces } from './places';
-import { queryFor } from './reading';
+import { pagesFor, queryFor } from './reading';
+import { MY_REPORTS } from './reports';
 
 /** Fetches what forms need ahead of time, so that they work with no signal though never opened. */
 export function useFieldKit(): void {
   const { api } = useWorkspace();
   useQuery({ ...queryFor(api, ownPlaces(useMe().homeUnitId)), staleTime: 7 * DAY });
+  useQuery(queryFor(api, OPEN_CONTESTS));
+  useInfiniteQuery(pagesFor(api, MY_REPORTS));
 }

@@ -4,6 +4,7 @@ import {
   useQuery,
   type InfiniteData,
   type QueryKey,
+  type UseInfiniteQueryOptions,
   type UseQueryOptions,
 } from '@tanstack/react-query';
 import type { Page } from '@townbell/contract/common';
@@ -51,7 +52,8 @@ export function useRead<Data>(source: Source, options?: ReadOptions<Data>): Read
     subscribed: useIsFocused(),
     ...options,
   });
-  return { data, error, refetch };
+  // On a slow link, starting afresh at each live event would mean that no reply ever came.
+  return { data, error, refetch: () => refetch({ cancelRefetch: false }) };
 }
 
 /** For a list that the server sends whole. */
@@ -60,18 +62,30 @@ export function useListRead<Item>(source: Source, options?: ReadOptions<Page<Ite
   return { ...read, data: read.data?.items };
 }
 
+type PagesQuery<Item> = UseInfiniteQueryOptions<
+  Page<Item>,
+  Error,
+  InfiniteData<Page<Item>>,
+  QueryKey,
+  string | null
+>;
+
+export const pagesFor = <Item>(api: Api, source: Source): PagesQuery<Item> => ({
+  queryKey: keyOf(source),
+  queryFn: ({ pageParam }) =>
+    api.get<Page<Item>>(source.path, { ...source.params, cursor: pageParam }),
+  initialPageParam: null,
+  getNextPageParam: (page) => page.nextCursor,
+  meta: { keep: 'ordinary' },
+});
+
 export function usePagedRead<Item>(
   source: Source,
   options?: { staleTime: number },
 ): PagedRead<Item> {
   const { api } = useWorkspace();
   const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey: keyOf(source),
-    queryFn: ({ pageParam }) =>
-      api.get<Page<Item>>(source.path, { ...source.params, cursor: pageParam }),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    meta: { keep: 'ordinary' },
+    ...pagesFor<Item>(api, source),
     subscribed: useIsFocused(),
     ...options,
   });

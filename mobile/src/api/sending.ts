@@ -16,6 +16,16 @@ export function useSend(...topics: Topic[]): Send {
   };
 }
 
+/** For a form that makes a record under `/<topic>` or, given its id, changes one. */
+export function useSave<Reply>(
+  topic: Topic,
+  id: string | undefined,
+): (details: object) => Promise<Reply> {
+  const send = useSend(topic);
+  return (details) =>
+    id ? send('put', `/${topic}/${id}`, details) : send('post', `/${topic}`, details);
+}
+
 /** Downloads a file from our server and offers it on the share sheet. */
 export function useShareFile(): (
   path: string,
@@ -28,4 +38,10 @@ export function useShareFile(): (
     await api.get('/me');
     await handoff.shareDownload({ ...api.signed(path), ...as });
   };
+}
+
+export function useShareCsv(): (path: string, name: string) => Promise<void> {
+  const shareFile = useShareFile();
+  return (path, name) =>
+    shareFile(path, { fileName: `townbell-${name}.csv`, mimeType: 'text/csv' });
 }

@@ -27,3 +27,6 @@ export const whereIs = ({ level, code, trail }: UnitRef): string =>
 
 /** `Anifowoshe · Ikeja · Lagos` */
 export const fullNameOf = (unit: UnitRef): string => dotted(nameOf(unit), whereIs(unit));
+
+export const formatPosition = ({ lat, lng }: { lat: number; lng: number }): string =>
+  `${lat.toFixed(5)}, ${lng.toFixed(5)}`;

@@ -34,6 +34,22 @@ export type MemberRoutes = {
   EditTask: ById;
   ManageTasks: undefined;
   ReviewQueue: undefined;
+
+  ElectionMonitoring: undefined;
+  ReportIncident: undefined;
+  CivicReport: undefined;
+  MyReports: undefined;
+  IncidentDetail: ById;
+  AreaIncidents: undefined;
+
+  SubmitResult: undefined;
+  ResultDetail: ById;
+  SituationRoom: undefined;
+  ReviewResult: { unitId: string };
+  Tally: { contestId: string; unitId: string };
+  Contests: undefined;
+  NewContest: undefined;
+  EditContest: ById;
 };
 
 export type Routes = GuestRoutes & NewcomerRoutes & MemberRoutes;

@@ -1,9 +1,22 @@
 import type { ComponentType } from 'react';
 import { RegisterScreen } from '../screens/auth/RegisterScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { EditContestScreen, NewContestScreen } from '../screens/contests/ContestFormScreens';
+import { ContestsScreen } from '../screens/contests/ContestsScreen';
 import { OutboxScreen } from '../screens/outbox/OutboxScreen';
 import { LocationPickerScreen } from '../screens/profile/LocationPickerScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { AreaIncidentsScreen } from '../screens/reports/AreaIncidentsScreen';
+import { CivicReportScreen } from '../screens/reports/CivicReportScreen';
+import { ElectionMonitoringScreen } from '../screens/reports/ElectionMonitoringScreen';
+import { IncidentDetailScreen } from '../screens/reports/IncidentDetailScreen';
+import { MyReportsScreen } from '../screens/reports/MyReportsScreen';
+import { ReportIncidentScreen } from '../screens/reports/ReportIncidentScreen';
+import { ResultDetailScreen } from '../screens/results/ResultDetailScreen';
+import { ReviewResultScreen } from '../screens/results/ReviewResultScreen';
+import { SubmitResultScreen } from '../screens/results/SubmitResultScreen';
+import { SituationRoomScreen } from '../screens/situation-room/SituationRoomScreen';
+import { TallyScreen } from '../screens/situation-room/TallyView';
 import { ManageTasksScreen } from '../screens/tasks/ManageTasksScreen';
 import { ReviewQueueScreen } from '../screens/tasks/ReviewQueueScreen';
 import { SubmitCompletionScreen } from '../screens/tasks/SubmitCompletionScreen';
@@ -37,4 +50,20 @@ export const MEMBER_SCREENS: Screens<MemberRoutes> = {
   EditTask: EditTaskScreen,
   ManageTasks: ManageTasksScreen,
   ReviewQueue: ReviewQueueScreen,
+
+  ElectionMonitoring: ElectionMonitoringScreen,
+  ReportIncident: ReportIncidentScreen,
+  CivicReport: CivicReportScreen,
+  MyReports: MyReportsScreen,
+  IncidentDetail: IncidentDetailScreen,
+  AreaIncidents: AreaIncidentsScreen,
+
+  SubmitResult: SubmitResultScreen,
+  ResultDetail: ResultDetailScreen,
+  SituationRoom: SituationRoomScreen,
+  ReviewResult: ReviewResultScreen,
+  Tally: TallyScreen,
+  Contests: ContestsScreen,
+  NewContest: NewContestScreen,
+  EditContest: EditContestScreen,
 };

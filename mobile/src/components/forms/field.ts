@@ -16,7 +16,7 @@ interface Field<Value> {
 export function useField<Value, Values extends FieldValues, Output>({
   control,
   name,
-}: FieldProps<Values, Output>): Field<Value> {
+}: Pick<FieldProps<Values, Output>, 'control' | 'name'>): Field<Value> {
   const { field, fieldState } = useController({ control, name });
   return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
 }

@@ -42,7 +42,8 @@ export function useDraftForm<Values extends FieldValues, Output>(
   const mendingId = (address.params as { mending?: string } | undefined)?.mending;
   const mending = mendingId ? outbox.queue.find(mendingId) : undefined;
 
-  const start = { ...blank, ...mending?.form?.values };
+  // A stepped form is mended from its first step, since the fault may be on any of them.
+  const start = mending ? { ...blank, ...mending.form?.values, step: 0 } : blank;
   const [wasRestored, setRestored] = useState(drafts.get(address) !== undefined);
   const form = usePlainForm(schema, { ...start, ...drafts.get(address) });
 

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ActivityIndicator, FlatList, View } from 'react-native';
 import type { PagedRead, Read } from '../../api/reading';
 import { colors } from '../../theme/theme';
@@ -13,6 +13,7 @@ interface Props<Item> {
   /** Left out when the header has rows of its own to show. */
   empty?: EmptyStateProps;
   header?: ReactNode;
+  ref?: Ref<FlatList<Item>>;
 }
 
 /** A virtualised list with its loading, empty and failed states, which pages as it is scrolled. */
@@ -21,6 +22,7 @@ export function List<Item extends { id: string }>({
   renderItem,
   empty,
   header,
+  ref,
 }: Props<Item>): ReactNode {
   const loadMore = 'hasMore' in read && read.hasMore ? read.loadMore : undefined;
   const more = read.error ? (
@@ -31,6 +33,7 @@ export function List<Item extends { id: string }>({
 
   return (
     <FlatList
+      ref={ref}
       data={usableData(read)}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => renderItem(item, index)}

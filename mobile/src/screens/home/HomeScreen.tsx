@@ -13,6 +13,7 @@ import { ListChecksIcon } from '../../components/ui/icons';
 import { RowCard } from '../../components/ui/Row';
 import { useAppNavigation } from '../../navigation/routes';
 import { HomeHeader } from './HomeHeader';
+import { QuickActions } from './QuickActions';
 import { StandingCard } from './StandingCard';
 import { UnsentNotice } from './UnsentNotice';
 
@@ -51,6 +52,7 @@ export function HomeScreen(): ReactNode {
         <HomeHeader />
         <View className="gap-3 p-4">
           {home.data && <StandingCard home={home.data} />}
+          <QuickActions />
           <UnsentNotice />
           <Loaded read={home}>{(data) => <Sections home={data} />}</Loaded>
         </View>

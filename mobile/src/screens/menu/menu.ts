@@ -2,8 +2,13 @@ import { ORGANISERS, type Role } from '@townbell/contract/accounts';
 import {
   ClipboardCheckIcon,
   CloudUploadIcon,
+  ConstructionIcon,
+  FileTextIcon,
   ListChecksIcon,
   PlusIcon,
+  RadioTowerIcon,
+  SirenIcon,
+  VoteIcon,
   type LucideIcon,
 } from '../../components/ui/icons';
 import type { PlainRoute } from '../../navigation/routes';
@@ -23,12 +28,31 @@ interface MenuSection {
 
 const MENU: MenuSection[] = [
   {
+    title: 'Officers',
+    roles: ['officer'],
+    entries: [{ label: 'Situation Room', icon: RadioTowerIcon, screen: 'SituationRoom' }],
+  },
+  {
+    title: 'Administer',
+    roles: ['admin'],
+    entries: [{ label: 'Contests', icon: VoteIcon, screen: 'Contests' }],
+  },
+  {
     title: 'Coordinate',
     roles: ORGANISERS,
     entries: [
       { label: 'New task', icon: PlusIcon, screen: 'NewTask' },
       { label: 'Manage tasks', icon: ListChecksIcon, screen: 'ManageTasks' },
       { label: 'Review completions', icon: ClipboardCheckIcon, screen: 'ReviewQueue' },
+      { label: 'Incidents in my area', icon: SirenIcon, screen: 'AreaIncidents' },
+    ],
+  },
+  {
+    title: 'Report',
+    entries: [
+      { label: 'Election monitoring', icon: VoteIcon, screen: 'ElectionMonitoring' },
+      { label: 'Civic incident report', icon: ConstructionIcon, screen: 'CivicReport' },
+      { label: 'My reports', icon: FileTextIcon, screen: 'MyReports' },
     ],
   },
   {

@@ -1,0 +1,64 @@
+import { FakeServer } from '@townbell/tests/fake-server';
+import { expect, test, vi } from 'vitest';
+import { Api } from './client';
+
+function givenApi() {
+  const server = new FakeServer();
+  const onEnded = vi.fn();
+  return {
+    server,
+    onEnded,
+    api: new Api({ network: server.network, tokens: server.tokensFor('amina'), onEnded }),
+  };
+}
+
+function givenExpiredToken(fateOfRefresh = undefined) {
+  const given = givenApi();
+  given.server.generation += 1;
+  given.server.fate = ({ path }) => (path === '/auth/refresh' ? fateOfRefresh : undefined);
+  return given;
+}
+
+test('five calls that meet an expired token share one refresh, and all succeed', async () => {
+  const { server, api } = givenExpiredToken();
+  const paths = ['/a', '/b', '/c', '/d', '/e'];
+
+  const replies = await Promise.all(paths.map((path) => api.get(path)));
+
+  expect(replies.map(({ path }) => path)).toEqual(paths);
+  expect(server.requests.filter(({ path }) => path === '/auth/refresh')).toHaveLength(1);
+});
+
+test.each(['lost', 'carrierPage', 500, 429])(
+  'a refresh that fails as %s leaves the member signed in',
+  async (fate) => {
+    const { api, onEnded } = givenExpiredToken(fate);
+
+    await expect(api.get('/home')).rejects.not.toMatchObject({ failure: 'refused' });
+
+    expect(onEnded).not.toHaveBeenCalled();
+  },
+);
+
+test('a refresh that the server refuses ends the sign-in', async () => {
+  const { api, onEnded } = givenExpiredToken(401);
+
+  await expect(api.get('/home')).rejects.toThrow();
+
+  expect(onEnded).toHaveBeenCalledOnce();
+});
+
+test('an unchanged reply comes from memory after a 304', async () => {
+  const { server, api } = givenApi();
+  await api.get('/home');
+
+  expect(await api.get('/home')).toEqual({ path: '/home' });
+  expect(server.requests[1].headers['If-None-Match']).toBe('v1');
+});
+
+test.each(['https://elsewhere.test/photo', '//elsewhere.test/photo'])(
+  'a signed address for %s is still on our server',
+  (path) => {
+    expect(new URL(givenApi().api.signed(path).url).host).toBe('townbell.test');
+  },
+);

@@ -1,0 +1,39 @@
+import type { ReportSummary } from '@townbell/contract/reports';
+import type { ReactNode } from 'react';
+import { readableName } from '../../format/places';
+import { formatRecent } from '../../format/times';
+import { dotted } from '../../format/words';
+import { useAppNavigation } from '../../navigation/routes';
+import { ConstructionIcon, SirenIcon, VoteIcon, type LucideIcon } from '../ui/icons';
+import { RowCard } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { incidentTitle, resultTitle } from './labels';
+import { ReportPills } from './ReportPills';
+
+const ICONS: Record<ReportSummary['kind'], LucideIcon> = {
+  election: SirenIcon,
+  civic: ConstructionIcon,
+  result: VoteIcon,
+};
+
+export function ReportCard({ report }: { report: ReportSummary }): ReactNode {
+  const navigation = useAppNavigation();
+  const { id, kind, unit, contestName, excerpt, reason } = report;
+  return (
+    <RowCard
+      icon={ICONS[kind]}
+      title={contestName ? resultTitle(contestName, unit) : incidentTitle(report)}
+      caption={dotted(
+        formatRecent(report.madeAt),
+        ...[unit.name, ...unit.trail].slice(-3).map(readableName),
+      )}
+      onPress={() =>
+        navigation.navigate(kind === 'result' ? 'ResultDetail' : 'IncidentDetail', { id })
+      }
+    >
+      {excerpt ? <Text numberOfLines={2}>{excerpt}</Text> : null}
+      <ReportPills {...report} />
+      {reason ? <Text variant="caption">Reviewer: {reason}</Text> : null}
+    </RowCard>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Incident } from '@townbell/contract/incidents';
+import type { ReactNode } from 'react';
+import { formatMoment, formatRecent } from '../../format/times';
+import { dotted } from '../../format/words';
+import { Facts } from '../ui/Facts';
+import { GavelIcon } from '../ui/icons';
+import { RowCard } from '../ui/Row';
+import { REPORT_PILLS } from './labels';
+
+type Props = Pick<Incident, 'madeAt' | 'createdAt' | 'reason' | 'reporter' | 'decisions'>;
+
+/** When a report was made and received and, for officers, by whom and with what decisions. */
+export function ReportHistory({
+  madeAt,
+  createdAt,
+  reason,
+  reporter,
+  decisions,
+}: Props): ReactNode {
+  return (
+    <>
+      <Facts
+        facts={{
+          Made: formatMoment(madeAt),
+          Received: formatMoment(createdAt),
+          Reporter: reporter === null ? 'Account deleted' : reporter?.fullName,
+          Phone: reporter?.phone,
+          Reviewer: !decisions && reason,
+        }}
+      />
+      {decisions?.map((decision, index) => (
+        <RowCard
+          key={index}
+          icon={GavelIcon}
+          title={`${REPORT_PILLS[decision.status].label} by ${decision.reviewerName ?? 'a former member'}`}
+          caption={dotted(formatRecent(decision.createdAt), decision.reason)}
+        />
+      ))}
+    </>
+  );
+}

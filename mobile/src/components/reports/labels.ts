@@ -1,0 +1,35 @@
+import type { Incident } from '@townbell/contract/incidents';
+import type { UnitRef } from '@townbell/contract/places';
+import type { IncidentType, ReportStatus, Severity } from '@townbell/contract/reports';
+import type { PillProps } from '../ui/Pill';
+
+export const INCIDENT_TYPES: Record<IncidentType, string> = {
+  violence: 'Violence',
+  voteBuying: 'Vote buying',
+  materialsLate: 'Materials late',
+  intimidation: 'Intimidation',
+  other: 'Other',
+};
+
+export const SEVERITIES: Record<Severity, string> = { low: 'Low', medium: 'Medium', high: 'High' };
+
+export const REPORT_PILLS: Record<ReportStatus, PillProps> = {
+  pending: { tone: 'caution', label: 'Pending' },
+  verified: { tone: 'good', label: 'Verified' },
+  rejected: { tone: 'bad', label: 'Rejected' },
+  open: { tone: 'caution', label: 'Open' },
+  inReview: { tone: 'note', label: 'In review' },
+  resolved: { tone: 'good', label: 'Resolved' },
+  dismissed: { tone: 'plain', label: 'Dismissed' },
+};
+
+export function incidentTitle({
+  type,
+  category,
+}: Partial<Pick<Incident, 'type' | 'category'>>): string {
+  const name = type ? INCIDENT_TYPES[type] : category;
+  return name && name !== 'Other' ? name : 'Other incident';
+}
+
+export const resultTitle = (contestName: string, unit: UnitRef): string =>
+  `${contestName} result, ${unit.code}`;

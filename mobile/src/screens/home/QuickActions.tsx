@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { SirenIcon, VoteIcon, type LucideIcon } from '../../components/ui/icons';
+import { Text } from '../../components/ui/Text';
+import { Touch } from '../../components/ui/Touch';
+import { useAppNavigation, type PlainRoute } from '../../navigation/routes';
+import { colors, shadows } from '../../theme/theme';
+
+const ACTIONS: { label: string; icon: LucideIcon; screen: PlainRoute }[] = [
+  { label: 'Report', icon: SirenIcon, screen: 'ReportIncident' },
+  { label: 'Result', icon: VoteIcon, screen: 'SubmitResult' },
+];
+
+export function QuickActions(): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <View className="flex-row gap-2">
+      {ACTIONS.map(({ label, icon: Icon, screen }) => (
+        <Touch
+          key={screen}
+          className="flex-1 items-center gap-1 rounded-lg bg-card py-3"
+          style={shadows.card}
+          onPress={() => navigation.navigate(screen)}
+        >
+          <Icon size={22} color={colors.brand} />
+          <Text variant="label" maxFontSizeMultiplier={1.2}>
+            {label}
+          </Text>
+        </Touch>
+      ))}
+    </View>
+  );
+}

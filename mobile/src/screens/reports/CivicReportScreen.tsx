@@ -1,0 +1,50 @@
+import { CIVIC_CATEGORIES, LOCATION_ADVICE } from '@townbell/contract/incidents';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { useMe } from '../../api/accounts';
+import { reportIncident } from '../../api/incidents';
+import { ChoiceField } from '../../components/forms/ChoiceField';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { useDraftForm } from '../../components/forms/use-draft-form';
+import { incidentTitle } from '../../components/reports/labels';
+import { useAppNavigation } from '../../navigation/routes';
+import { blankIncident, EmergencyNotice, IncidentFields, IncidentForm } from './IncidentFields';
+
+const CivicForm = IncidentForm.extend({ category: z.string('Choose a category.') }).refine(
+  ({ position, addressText }) => position ?? addressText,
+  {
+    path: ['addressText'],
+    error: LOCATION_ADVICE,
+  },
+);
+
+const CATEGORIES = Object.fromEntries(CIVIC_CATEGORIES.map((category) => [category, category]));
+
+export function CivicReportScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  const draft = useDraftForm(CivicForm, blankIncident(useMe()));
+  const { control } = draft.form;
+
+  const send = ({ photos, unit, position, ...words }: z.output<typeof CivicForm>): Promise<void> =>
+    draft.enqueue(
+      reportIncident(
+        incidentTitle(words),
+        { kind: 'civic', unitId: unit.id, ...position, ...words },
+        photos,
+      ),
+    );
+
+  return (
+    <FormScreen
+      title="Civic incident report"
+      draft={draft}
+      submitTitle="Send report"
+      onSubmit={send}
+      onDone={() => navigation.popTo('MyReports')}
+    >
+      <EmergencyNotice />
+      <ChoiceField control={control} name="category" label="Category" choices={CATEGORIES} />
+      <IncidentFields control={control} />
+    </FormScreen>
+  );
+}

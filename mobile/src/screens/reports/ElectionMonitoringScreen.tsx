@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useMe } from '../../api/accounts';
+import { Body } from '../../components/layout/Body';
+import { Screen } from '../../components/layout/Screen';
+import { Gradient } from '../../components/ui/Gradient';
+import { FileTextIcon, RadioTowerIcon, SirenIcon, VoteIcon } from '../../components/ui/icons';
+import { Chevron, RowCard } from '../../components/ui/Row';
+import { Text } from '../../components/ui/Text';
+import { useAppNavigation, type PlainRoute } from '../../navigation/routes';
+
+export function ElectionMonitoringScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  const opens = (screen: PlainRoute): { tail: ReactNode; onPress: () => void } => ({
+    tail: <Chevron />,
+    onPress: () => navigation.navigate(screen),
+  });
+  const isOfficer = useMe().role === 'officer';
+
+  return (
+    <Screen title="Election monitoring">
+      <Body>
+        <Gradient className="gap-1 rounded-lg p-4">
+          <Text variant="title" color="card">
+            Your safety comes first
+          </Text>
+          <Text color="brand-soft">
+            Only Situation Room officers can see who reported. With no signal, reports wait on this
+            phone and go by themselves.
+          </Text>
+        </Gradient>
+        <RowCard
+          icon={SirenIcon}
+          title="Report incident"
+          caption="Violence, vote buying, late materials"
+          {...opens('ReportIncident')}
+        />
+        <RowCard
+          icon={VoteIcon}
+          title="Submit result"
+          caption="The figures and a photo of form EC8A"
+          {...opens('SubmitResult')}
+        />
+        <RowCard
+          icon={FileTextIcon}
+          title="My reports"
+          caption="What you sent, and what became of it"
+          {...opens('MyReports')}
+        />
+        {isOfficer && (
+          <RowCard
+            icon={RadioTowerIcon}
+            title="Situation Room"
+            caption="The live feed, review line and tally"
+            {...opens('SituationRoom')}
+          />
+        )}
+      </Body>
+    </Screen>
+  );
+}

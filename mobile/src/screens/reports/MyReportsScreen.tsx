@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useQueued } from '../../api/queued';
+import { isReport, useMyReports } from '../../api/reports';
+import { List } from '../../components/layout/List';
+import { Screen } from '../../components/layout/Screen';
+import { QueuedCards } from '../../components/outbox/QueuedCard';
+import { ReportCard } from '../../components/reports/ReportCard';
+import { LinkButton } from '../../components/ui/Button';
+import { FileTextIcon } from '../../components/ui/icons';
+import { useWorkspace } from '../../store/context';
+
+const EMPTY = {
+  icon: FileTextIcon,
+  title: 'You have no reports',
+  hint: 'Incidents and results that you send appear here, with their status.',
+};
+
+export function MyReportsScreen(): ReactNode {
+  const { wake } = useWorkspace();
+  const read = useMyReports();
+  const queued = useQueued(isReport);
+  const hasQueued = queued.length > 0;
+  // The server may have a report's words while its photos are still here. It shows once.
+  const arrived = read.data?.filter(
+    (report) => !queued.some((item) => item.clientId === report.clientId),
+  );
+
+  return (
+    <Screen title="My reports" action={hasQueued && <LinkButton title="Send now" onPress={wake} />}>
+      <List
+        read={{ ...read, data: arrived }}
+        header={hasQueued && <QueuedCards items={[...queued].reverse()} />}
+        empty={hasQueued ? undefined : EMPTY}
+        renderItem={(report) => <ReportCard report={report} />}
+      />
+    </Screen>
+  );
+}

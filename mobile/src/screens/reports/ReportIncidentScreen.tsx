@@ -1,0 +1,41 @@
+import { IncidentType, Severity } from '@townbell/contract/reports';
+import type { ReactNode } from 'react';
+import { useMe } from '../../api/accounts';
+import { reportIncident } from '../../api/incidents';
+import { ChoiceField } from '../../components/forms/ChoiceField';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { useDraftForm } from '../../components/forms/use-draft-form';
+import { INCIDENT_TYPES, incidentTitle, SEVERITIES } from '../../components/reports/labels';
+import { useAppNavigation } from '../../navigation/routes';
+import { blankIncident, EmergencyNotice, IncidentFields, IncidentForm } from './IncidentFields';
+
+const ElectionForm = IncidentForm.extend({ type: IncidentType, severity: Severity });
+
+export function ReportIncidentScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  const draft = useDraftForm(ElectionForm, blankIncident(useMe()));
+  const { control } = draft.form;
+
+  return (
+    <FormScreen
+      title="Report incident"
+      draft={draft}
+      submitTitle="Send report"
+      onSubmit={({ photos, unit, position, ...words }) =>
+        draft.enqueue(
+          reportIncident(
+            incidentTitle(words),
+            { kind: 'election', unitId: unit.id, ...position, ...words },
+            photos,
+          ),
+        )
+      }
+      onDone={() => navigation.popTo('MyReports')}
+    >
+      <EmergencyNotice />
+      <ChoiceField control={control} name="type" label="What happened?" choices={INCIDENT_TYPES} />
+      <ChoiceField control={control} name="severity" label="Severity" choices={SEVERITIES} />
+      <IncidentFields control={control} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,92 @@
+import { NATION, type UnitRef } from '@townbell/contract/places';
+import type { FeedQuery, ReportStatus } from '@townbell/contract/reports';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useShareCsv } from '../../api/sending';
+import { PlaceSelector } from '../../components/places/PlaceSelector';
+import { INCIDENT_TYPES, SEVERITIES } from '../../components/reports/labels';
+import { Button, LinkButton } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { Chips } from '../../components/ui/Chips';
+import { unlessAll, type Choices } from '../../components/ui/choices';
+import { Share2Icon } from '../../components/ui/icons';
+import { Labelled } from '../../components/ui/Labelled';
+import { Text } from '../../components/ui/Text';
+import { nameOf } from '../../format/places';
+import { dotted } from '../../format/words';
+
+type Type = NonNullable<FeedQuery['type']>;
+
+const STATUSES: Choices<ReportStatus | 'all'> = {
+  all: 'All',
+  pending: 'Pending',
+  verified: 'Verified',
+  rejected: 'Rejected',
+};
+const TYPES: Choices<Type | 'all'> = {
+  all: 'Any type',
+  ...INCIDENT_TYPES,
+  result: 'Results',
+  civic: 'Civic reports',
+};
+
+interface Props {
+  filters: FeedQuery;
+  onChange: (filters: FeedQuery) => void;
+}
+
+export function FeedFilters({ filters, onChange }: Props): ReactNode {
+  const [place, setPlace] = useState(NATION);
+  const [isOpen, setOpen] = useState(false);
+  const shareCsv = useShareCsv();
+  const { status = 'all', type = 'all', severity = 'all' } = filters;
+
+  function choosePlace(unit: UnitRef): void {
+    setPlace(unit);
+    onChange({ ...filters, unitId: unit.id });
+  }
+
+  return (
+    <>
+      <Chips
+        choices={STATUSES}
+        value={status}
+        onChange={(choice) => onChange({ ...filters, status: unlessAll(choice) })}
+      />
+      <View className="-my-3 flex-row items-center gap-3">
+        <Text variant="caption" className="flex-1">
+          {dotted(nameOf(place), TYPES[type], severity !== 'all' && SEVERITIES[severity])}
+        </Text>
+        <LinkButton
+          title={isOpen ? 'Hide filters' : 'More filters'}
+          onPress={() => setOpen(!isOpen)}
+        />
+      </View>
+      {isOpen && (
+        <Card className="gap-3">
+          <Labelled label="Type">
+            <Chips
+              choices={TYPES}
+              value={type}
+              onChange={(choice) => onChange({ ...filters, type: unlessAll(choice) })}
+            />
+          </Labelled>
+          <Labelled label="Severity">
+            <Chips
+              choices={{ all: 'Any', ...SEVERITIES }}
+              value={severity}
+              onChange={(choice) => onChange({ ...filters, severity: unlessAll(choice) })}
+            />
+          </Labelled>
+          <PlaceSelector label="Place" value={place} onChange={choosePlace} />
+          <Button
+            title="Share its incidents (CSV)"
+            variant="outline"
+            icon={Share2Icon}
+            onPress={() => shareCsv(`/incidents.csv?unitId=${place.id}`, 'incidents')}
+          />
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,109 @@
+import { formatNumber } from '@townbell/contract/common';
+import { totalVotes } from '@townbell/contract/figures';
+import type { AreaTally, Tally } from '@townbell/contract/results';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { REPORT_PILLS } from '../../components/reports/labels';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { Gradient } from '../../components/ui/Gradient';
+import { Pill, type PillProps } from '../../components/ui/Pill';
+import { ProgressBar } from '../../components/ui/ProgressBar';
+import { Row, RowCard } from '../../components/ui/Row';
+import { Text } from '../../components/ui/Text';
+import { nameOf } from '../../format/places';
+import { countOf, dotted } from '../../format/words';
+import { byVotes, formatShare, percentOf, whoIsAhead } from './tally-words';
+
+export function CoverageCard({ tally }: { tally: Tally }): ReactNode {
+  const { total, verified, pending } = tally.units;
+  const widthOf = (count: number): { width: `${number}%` } => ({
+    width: `${(100 * count) / Math.max(total, 1)}%`,
+  });
+  return (
+    <Gradient className="gap-1.5 rounded-lg p-4">
+      <Text variant="caption" color="brand-soft">
+        {dotted(nameOf(tally.unit), 'unofficial')}
+      </Text>
+      <Text variant="title" color="card">
+        {formatNumber(verified)} of {countOf(total, 'unit')}
+      </Text>
+      <View className="h-2.5 flex-row overflow-hidden rounded-full bg-card/20">
+        <View className="bg-accent" style={widthOf(verified)} />
+        <View className="bg-card/70" style={widthOf(pending)} />
+      </View>
+      <Text variant="caption" color="brand-soft">
+        {dotted(
+          `${formatNumber(verified)} verified`,
+          `${formatNumber(pending)} waiting`,
+          `${formatNumber(total - verified - pending)} silent`,
+        )}
+      </Text>
+    </Gradient>
+  );
+}
+
+const PARTIES_AT_FIRST = 5;
+
+export function PartiesCard({ tally }: { tally: Tally }): ReactNode {
+  const [showsAll, setShowsAll] = useState(false);
+  const parties = byVotes(tally);
+  const cast = totalVotes(tally.votes);
+  return (
+    <Card className="gap-3">
+      <Row
+        title={whoIsAhead(tally)}
+        caption={`Turnout ${formatShare(tally.accredited, tally.registered)} in verified units`}
+      />
+      {parties.slice(0, showsAll ? undefined : PARTIES_AT_FIRST).map(([party, votes]) => (
+        <View key={party} className="gap-1">
+          <View className="flex-row items-center gap-3">
+            <Text variant="strong" className="flex-1">
+              {party}
+            </Text>
+            <Text>{formatNumber(votes)}</Text>
+            <Text variant="caption" className="min-w-12 text-right">
+              {formatShare(votes, cast)}
+            </Text>
+          </View>
+          <ProgressBar label={`${party}'s share`} fraction={votes / cast} />
+          {tally.quarterStates && (
+            <Text variant="caption">
+              A quarter of the votes in {countOf(tally.quarterStates[party] ?? 0, 'state')}
+            </Text>
+          )}
+        </View>
+      ))}
+      {tally.quarterStates && <Text variant="caption">The FCT is counted as a state.</Text>}
+      {!showsAll && parties.length > PARTIES_AT_FIRST && (
+        <Button
+          title={`All ${parties.length} parties`}
+          variant="quiet"
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+    </Card>
+  );
+}
+
+function coveragePill({ unit, units: { total, verified, pending } }: AreaTally): PillProps {
+  if (verified === 0)
+    return pending > 0 ? { tone: 'caution', label: 'Waiting' } : { tone: 'plain', label: 'Silent' };
+  if (unit.level === 'pu') return REPORT_PILLS.verified;
+  return {
+    tone: 2 * verified >= total ? 'brand' : 'caution',
+    label: `${percentOf(verified, total) || '<1'}% in`,
+  };
+}
+
+export function AreaCard({ tally, onPress }: { tally: AreaTally; onPress: () => void }): ReactNode {
+  const { unit } = tally;
+  return (
+    <RowCard
+      title={nameOf(unit)}
+      caption={dotted(unit.level === 'pu' && unit.code, whoIsAhead(tally))}
+      tail={<Pill {...coveragePill(tally)} />}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { QueryClient } from '@tanstack/react-query';
+import { memoryStorage } from '@townbell/dev/device/memory-storage';
+import { OutboxRig } from '@townbell/tests/outbox-rig';
+import { expect, onTestFinished, test } from 'vitest';
+import { ReplyCache } from './reply-cache';
+import { Shelf } from './shelf';
+
+const LARGE_REPLY = 'x'.repeat(100_000);
+
+async function openCache(storage, memberId = 'amina') {
+  const queryClient = new QueryClient();
+  await new ReplyCache(storage, memberId, queryClient).open();
+  return queryClient;
+}
+
+async function read(queryClient, name, keep = 'ordinary', reply = LARGE_REPLY) {
+  await queryClient.prefetchQuery({ queryKey: [name], queryFn: () => reply, meta: { keep } });
+  await new Promise(setImmediate);
+}
+
+async function fillCache(queryClient) {
+  for (let i = 0; i < 40; i += 1) await read(queryClient, `list ${i}`);
+}
+
+const namesIn = (queryClient) =>
+  queryClient
+    .getQueryCache()
+    .getAll()
+    .map(({ queryKey }) => queryKey[0]);
+
+test('200 queued reports and a full cache survive a restart', async () => {
+  const rig = new OutboxRig();
+  onTestFinished(() => rig.outbox.close());
+  rig.server.fate = () => 'lost';
+  await rig.start();
+  await fillCache(await openCache(rig.storage));
+
+  for (let i = 0; i < 200; i += 1) await rig.report(`${i} ${'x'.repeat(8000)}`);
+  await rig.start();
+
+  expect(rig.items).toHaveLength(200);
+  expect(namesIn(await openCache(rig.storage))).toContain('list 39');
+});
+
+test('when storage is full, the cache gives way to a report', async () => {
+  const storage = memoryStorage(150_000);
+  await read(await openCache(storage), 'home');
+
+  await new Shelf(storage, 'outbox:').put('report', LARGE_REPLY);
+
+  expect(await storage.keys()).toEqual(['outbox:report']);
+});
+
+test('what field work needs outlasts newer replies', async () => {
+  const storage = memoryStorage();
+  const queryClient = await openCache(storage);
+  await read(queryClient, 'contests', 'essential');
+
+  await fillCache(queryClient);
+
+  const kept = namesIn(await openCache(storage));
+  expect([kept.includes('contests'), kept.includes('list 0')]).toEqual([true, false]);
+});
+
+test('a reply too large for Android to read back is not saved', async () => {
+  const storage = memoryStorage();
+
+  await read(await openCache(storage), 'huge', 'ordinary', 'x'.repeat(2_000_000));
+
+  expect(await storage.keys()).toEqual([]);
+});
+
+test("one member's cache is not another's", async () => {
+  const storage = memoryStorage();
+
+  await read(await openCache(storage, 'amina'), 'myReports');
+
+  expect(namesIn(await openCache(storage, 'musa'))).toEqual([]);
+});

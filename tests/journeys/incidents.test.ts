@@ -1,0 +1,217 @@
+import {
+  givenCoordinator,
+  givenOfficer,
+  givenVolunteer,
+  IN_OTHER_WARD,
+} from '../support/members.ts';
+import { givenCivicReport, givenIncident } from '../support/reports.ts';
+import {
+  fill,
+  openAppAs,
+  openMenu,
+  phone,
+  phoneHasCached,
+  restartApp,
+  screen,
+  see,
+  seeLabel,
+  takePhotos,
+  tap,
+} from './app.tsx';
+
+const SEEN = 'Cash is being handed out beside the queue.';
+
+async function writeIncident() {
+  await tap('Report');
+  await tap('Vote buying');
+  await tap('High');
+  await fill({ Description: SEEN });
+}
+
+test('check 6: an incident made in airplane mode waits, then reaches the Situation Room once with its 2 photos', async () => {
+  await openAppAs(await givenVolunteer());
+  phone.setSignal(false);
+  await writeIncident();
+  await takePhotos(2);
+  await tap('Send report');
+  await see('Waiting to send');
+
+  phone.setSignal(true);
+  await see('Pending');
+
+  await openAppAs(await givenOfficer());
+  await openMenu('Situation Room');
+  expect(await screen.findAllByText(SEEN)).toHaveLength(1);
+  await tap(SEEN);
+  await seeLabel('Open photo 2');
+});
+
+test("check 7: once an officer verifies an incident, its reporter's My Reports shows Verified", async () => {
+  const by = await givenVolunteer();
+  await givenIncident({ by });
+  await openAppAs(await givenOfficer());
+  await openMenu('Situation Room');
+  await tap(SEEN);
+
+  await tap('Verify');
+  await tap('Yes, verify');
+  await see('Verified by Ngozi Umeh');
+
+  await openAppAs(by);
+  await openMenu('My reports');
+  await see('Verified');
+});
+
+test("an open My Reports shows a rejection and the reviewer's reason as it happens", async () => {
+  const by = await openAppAs(await givenVolunteer());
+  const [{ id }, officer] = [await givenIncident({ by }), await givenOfficer()];
+  await openMenu('My reports');
+  await see('Pending');
+
+  await officer.post(`/incidents/${id}/review`, { status: 'rejected', reason: 'Wrong unit.' });
+
+  await see('Reviewer: Wrong unit.');
+});
+
+test('a queued report survives the app being ended, and goes on the next start', async () => {
+  await openAppAs(await givenVolunteer());
+  phone.setSignal(false);
+  await writeIncident();
+  await tap('Send report');
+  await see('Waiting to send');
+
+  phone.hasSignal = true;
+  restartApp();
+
+  await openMenu('My reports');
+  await see('Pending');
+});
+
+test('a half-written report survives the app being ended', async () => {
+  await openAppAs(await givenVolunteer());
+  await writeIncident();
+  await takePhotos(1);
+
+  restartApp();
+  await tap('Report');
+
+  expect(await seeLabel('Description')).toHaveDisplayValue(SEEN);
+  await seeLabel('Remove photo 1');
+});
+
+test('the form is empty again after a report is sent', async () => {
+  await openAppAs(await givenVolunteer());
+  await writeIncident();
+  await tap('Send report');
+  await see('Pending');
+
+  await tap('Back');
+  await tap('Report');
+
+  expect(await seeLabel('Description')).toHaveDisplayValue('');
+});
+
+test('a refused camera falls back to the gallery', async () => {
+  phone.isCameraAllowed = false;
+  await openAppAs(await givenVolunteer());
+  await tap('Report');
+
+  await takePhotos(1);
+
+  await see('The camera is not available, so choose from your gallery.');
+});
+
+test("with no signal, another polling unit in the member's own LGA can be picked", async () => {
+  await openAppAs(await givenVolunteer());
+  await phoneHasCached('/me/units');
+  phone.setSignal(false);
+  restartApp();
+  await tap('Report');
+
+  await tap('Nearest polling unit');
+  await fill({ 'Polling unit code': IN_OTHER_WARD });
+  await tap('Use this place');
+
+  await see('Yam Stalls');
+});
+
+test('with location refused, a civic report goes with a typed address', async () => {
+  phone.position = 'refused';
+  await openAppAs(await givenVolunteer());
+  await openMenu('Civic incident report');
+  await tap('Flooding');
+  await tap('Use my location');
+  await see(/Type the address instead/);
+
+  await fill({ Description: 'The road is under water.', 'Address or landmark': '4 Ferry Road' });
+  await tap('Send report');
+
+  await tap('The road is under water.');
+  await see('4 Ferry Road');
+});
+
+test("a report carries the phone's position when the member adds it", async () => {
+  await openAppAs(await givenVolunteer());
+  await writeIncident();
+
+  await tap('Use my location');
+  await see('Location added');
+  await tap('Send report');
+
+  await tap(SEEN);
+  await see('6.60180, 3.35150');
+});
+
+test('signing out warns of an unsent report', async () => {
+  await openAppAs(await givenVolunteer());
+  phone.setSignal(false);
+  await writeIncident();
+  await tap('Send report');
+  await see('Waiting to send');
+  await tap('Back');
+
+  await openMenu('Sign out');
+
+  await see(/You have 1 unsent item/);
+});
+
+test('a new report waits behind a button, and does not move what an officer is reading', async () => {
+  await givenIncident();
+  await openAppAs(await givenOfficer());
+  await openMenu('Situation Room');
+  await see(SEEN);
+  await see('● Live');
+
+  await givenIncident({ description: 'Shots were fired.' });
+
+  await see('Show 1 new report');
+  expect(screen.queryByText('Shots were fired.')).toBeNull();
+  await tap('Show 1 new report');
+  await see('Shots were fired.');
+});
+
+test('an officer filters the feed by severity', async () => {
+  await givenIncident();
+  await givenIncident({ severity: 'low', description: 'Opened late.' });
+  await openAppAs(await givenOfficer());
+  await openMenu('Situation Room');
+  await see(SEEN);
+
+  await tap('More filters');
+  await tap('Low');
+
+  await see('Opened late.');
+  expect(screen.queryByText(SEEN)).toBeNull();
+});
+
+test('a coordinator takes a civic report through to resolved', async () => {
+  await givenCivicReport();
+  await openAppAs(await givenCoordinator());
+  await openMenu('Incidents in my area');
+  await tap('Flooding');
+
+  await tap('Start review');
+  await tap('Mark resolved');
+
+  await see('Reopen');
+});

@@ -1,0 +1,58 @@
+import { memoryStorage } from '@townbell/dev/device/memory-storage';
+import { Api } from '@townbell/mobile/api/client';
+import { httpCourier } from '@townbell/mobile/outbox/courier';
+import { Outbox } from '@townbell/mobile/outbox/outbox';
+import { FakeServer } from './fake-server.ts';
+
+/** One phone's storage and files, and the outbox of whoever is signed in on it. */
+export class OutboxRig {
+  server = new FakeServer();
+  storage = memoryStorage();
+  kept = new Set();
+  files = {
+    exists: (name) => this.kept.has(name),
+    remove: (name) => this.kept.delete(name),
+    uriOf: (name) => name,
+  };
+
+  get items() {
+    return this.outbox.queue.items;
+  }
+
+  /** Ends the app without warning, and starts it signed in as that member. */
+  async start(memberId = 'amina') {
+    this.outbox?.close();
+    const api = new Api({ network: this.server.network, tokens: this.server.tokensFor(memberId) });
+    const { storage, files } = this;
+    this.outbox = new Outbox({
+      storage,
+      files,
+      memberId,
+      courier: httpCourier(api, files),
+      onAnswered: async () => undefined,
+    });
+    await this.outbox.open();
+    this.outbox.sendNow();
+  }
+
+  photo(name) {
+    this.kept.add(name);
+    return { name, type: 'image/jpeg' };
+  }
+
+  /** A write whose photos are named after its words: `words.1`, `words.2`. */
+  write(words, photoCount = 0, subject = undefined) {
+    const files = Array.from({ length: photoCount }, (_, i) => this.photo(`${words}.${i + 1}`));
+    return {
+      kind: 'incident.create',
+      subject,
+      path: '/incidents',
+      payload: { words },
+      attach: { parentKind: 'incident', files },
+    };
+  }
+
+  report(...details) {
+    return this.outbox.add({ ...this.write(...details), form: {} });
+  }
+}
