@@ -53,6 +53,9 @@ export const Longitude = z.number('That is not a longitude.').min(-180).max(180)
 export const PageQuery = z.object({ cursor: chosenId('That is not a valid cursor.').optional() });
 export type PageQuery = z.infer<typeof PageQuery>;
 
+export const SearchQuery = PageQuery.extend({ search: optionalText('a name', 100).optional() });
+export type SearchQuery = z.infer<typeof SearchQuery>;
+
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { CivicEvent } from './events.ts';
 import { UnitRef } from './places.ts';
 import { TaskSummary } from './tasks.ts';
 
@@ -7,6 +8,7 @@ export const Home = z.object({
   pointsToday: z.number(),
   wardRank: z.number(),
   ward: UnitRef,
+  nextEvent: CivicEvent.nullable(),
   tasks: z.array(TaskSummary),
 });
 export type Home = z.infer<typeof Home>;

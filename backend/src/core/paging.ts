@@ -13,24 +13,23 @@ export const before = (cursor: string | undefined): string => cursor ?? LARGEST_
 /** The bound for `id > $n` in a list that runs oldest first. */
 export const after = (cursor: string | undefined): string => cursor ?? '0';
 
-export function toPage<Item extends { id: string }>(rows: Item[]): Page<Item> {
-  const items = rows.slice(0, PAGE_SIZE);
-  const last = rows.length > PAGE_SIZE ? items.at(-1) : undefined;
+export function toPage<Item extends { id: string }>(rows: Item[], size = PAGE_SIZE): Page<Item> {
+  const items = rows.slice(0, size);
+  const last = rows.length > size ? items.at(-1) : undefined;
   return { items, nextCursor: last?.id ?? null };
 }
 
 /** For a list that is short by nature. */
 export const wholeList = <Item>(items: Item[]): Page<Item> => ({ items, nextCursor: null });
 
-const BATCH_SIZE = 2000;
-
 /** Walks a list of any length, holding only one batch of it at a time. */
 export async function* everyRow<Row extends { id: string }>(
   readBatch: (cursor: string | undefined, limit: number) => Promise<Row[]>,
+  batchSize = 2000,
 ): AsyncGenerator<Row> {
   let batch: Row[] = [];
   do {
-    batch = await readBatch(batch.at(-1)?.id, BATCH_SIZE);
+    batch = await readBatch(batch.at(-1)?.id, batchSize);
     yield* batch;
-  } while (batch.length === BATCH_SIZE);
+  } while (batch.length === batchSize);
 }

@@ -1,6 +1,7 @@
 import type { Domain } from '../core/domain.ts';
 import { accounts } from './accounts/index.ts';
 import { contests } from './contests/index.ts';
+import { events } from './events/index.ts';
 import { home } from './home/index.ts';
 import { incidents } from './incidents/index.ts';
 import { leaderboard } from './leaderboard/index.ts';
@@ -27,4 +28,5 @@ export const DOMAINS: readonly Domain[] = [
   contests,
   results,
   tally,
+  events,
 ];

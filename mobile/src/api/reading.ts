@@ -81,7 +81,7 @@ export const pagesFor = <Item>(api: Api, source: Source): PagesQuery<Item> => ({
 
 export function usePagedRead<Item>(
   source: Source,
-  options?: { staleTime: number },
+  options?: { staleTime: number; enabled?: boolean },
 ): PagedRead<Item> {
   const { api } = useWorkspace();
   const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
@@ -99,8 +99,13 @@ export function usePagedRead<Item>(
   };
 }
 
+function rowsIn<Item>(data: unknown): Item[] {
+  const list = data as Page<Item> | InfiniteData<Page<Item>> | undefined;
+  return list && 'pages' in list ? list.pages.flatMap((page) => page.items) : (list?.items ?? []);
+}
+
 /**
- * One record of the paged list at `path`. Whichever is newer shows, the record as last read or its
+ * One record of the list at `path`. Whichever is newer shows, the record as last read or its
  * row in a list, so anything that was listed opens with no signal.
  */
 export function useRecordRead<Item extends { id: string }>(
@@ -116,9 +121,9 @@ export function useRecordRead<Item extends { id: string }>(
     data: read.data,
     at: read.data ? (queryClient.getQueryState(keyOf(source))?.dataUpdatedAt ?? 0) : -1,
   };
-  for (const { state } of queryClient.getQueryCache().findAll({ queryKey: [topic, path] })) {
-    const pages = (state.data as InfiniteData<Page<Item>> | undefined)?.pages ?? [];
-    const listed = pages.flatMap((page) => page.items).find((item) => item.id === id);
+  for (const { queryKey, state } of queryClient.getQueryCache().findAll({ queryKey: [topic] })) {
+    if (queryKey[1] !== path && queryKey[1] !== `/me${path}`) continue;
+    const listed = rowsIn<Item>(state.data).find((item) => item.id === id);
     if (listed && state.dataUpdatedAt > newest.at)
       newest = { data: listed, at: state.dataUpdatedAt };
   }

@@ -2,9 +2,17 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFieldKit } from '../api/field-kit';
-import { HouseIcon, ListChecksIcon, MenuIcon, TrophyIcon } from '../components/ui/icons';
+import {
+  CalendarDaysIcon,
+  HouseIcon,
+  ListChecksIcon,
+  MenuIcon,
+  TrophyIcon,
+} from '../components/ui/icons';
 import { Text } from '../components/ui/Text';
 import { Touch } from '../components/ui/Touch';
+import { useReminders } from '../reminders/use-reminders';
+import { EventsScreen } from '../screens/events/EventsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { LeaderboardScreen } from '../screens/leaderboard/LeaderboardScreen';
 import { MenuScreen } from '../screens/menu/MenuScreen';
@@ -16,6 +24,7 @@ import type { TabRoutes } from './routes';
 const TABS = [
   { name: 'Home', icon: HouseIcon, component: HomeScreen },
   { name: 'Tasks', icon: ListChecksIcon, component: TasksScreen },
+  { name: 'Events', icon: CalendarDaysIcon, component: EventsScreen },
   { name: 'Ranking', icon: TrophyIcon, component: LeaderboardScreen },
   { name: 'Menu', icon: MenuIcon, component: MenuScreen },
 ] as const;
@@ -56,6 +65,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs(): ReactNode {
   useFieldKit();
+  useReminders();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

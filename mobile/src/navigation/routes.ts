@@ -9,6 +9,7 @@ type ById = { id: string };
 export type TabRoutes = {
   Home: undefined;
   Tasks: undefined;
+  Events: undefined;
   Ranking: undefined;
   Menu: undefined;
 };
@@ -50,6 +51,14 @@ export type MemberRoutes = {
   Contests: undefined;
   NewContest: undefined;
   EditContest: ById;
+
+  EventDetail: ById;
+  CheckIn: ById;
+  CheckInCode: ById;
+  Attendance: ById;
+  ManageEvents: undefined;
+  NewEvent: undefined;
+  EditEvent: ById;
 };
 
 export type Routes = GuestRoutes & NewcomerRoutes & MemberRoutes;

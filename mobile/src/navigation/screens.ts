@@ -3,6 +3,12 @@ import { RegisterScreen } from '../screens/auth/RegisterScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { EditContestScreen, NewContestScreen } from '../screens/contests/ContestFormScreens';
 import { ContestsScreen } from '../screens/contests/ContestsScreen';
+import { AttendanceScreen } from '../screens/events/AttendanceScreen';
+import { CheckInCodeScreen } from '../screens/events/CheckInCodeScreen';
+import { CheckInScreen } from '../screens/events/CheckInScreen';
+import { EventDetailScreen } from '../screens/events/EventDetailScreen';
+import { EditEventScreen, NewEventScreen } from '../screens/events/EventFormScreens';
+import { ManageEventsScreen } from '../screens/events/ManageEventsScreen';
 import { OutboxScreen } from '../screens/outbox/OutboxScreen';
 import { LocationPickerScreen } from '../screens/profile/LocationPickerScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
@@ -66,4 +72,12 @@ export const MEMBER_SCREENS: Screens<MemberRoutes> = {
   Contests: ContestsScreen,
   NewContest: NewContestScreen,
   EditContest: EditContestScreen,
+
+  EventDetail: EventDetailScreen,
+  CheckIn: CheckInScreen,
+  CheckInCode: CheckInCodeScreen,
+  Attendance: AttendanceScreen,
+  ManageEvents: ManageEventsScreen,
+  NewEvent: NewEventScreen,
+  EditEvent: EditEventScreen,
 };

@@ -20,6 +20,8 @@ export interface Write {
   payload?: object;
   /** Sent one by one once the words are in, to the record whose `id` the server answered with. */
   attach?: { parentKind: ParentKind; files: KeptFile[] };
+  /** The record as it should be afterwards, for whatever must act before the server answers. */
+  expected?: object;
   /** What to refetch once the server has answered. */
   topics: Topic[];
   /** The form that it came from, so that it can be mended if it is refused. */

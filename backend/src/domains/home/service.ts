@@ -1,6 +1,7 @@
 import type { Home } from '@townbell/contract/home';
 import type { Actor } from '../../core/access.ts';
 import type { Parts } from '../../core/parts.ts';
+import { listGoing } from '../events/queries.ts';
 import { boardOf, readOwnStanding } from '../leaderboard/service.ts';
 import { chosenUnit } from '../places/service.ts';
 import { readTotals } from '../points/queries.ts';
@@ -10,11 +11,12 @@ import { listSuggestedTasks } from '../tasks/queries.ts';
 export async function readHome(parts: Parts, actor: Actor): Promise<Home> {
   const { db, now } = parts;
   const wardBoard = boardOf(actor, 'ward');
-  const [totals, standing, ward, tasks] = await Promise.all([
+  const [totals, standing, ward, tasks, [nextEvent = null]] = await Promise.all([
     readTotals(db, actor.id, now()),
     readOwnStanding(parts, wardBoard, actor.id),
     chosenUnit(db, wardBoard.unitId),
     listSuggestedTasks(db, actor, now()),
+    listGoing(db, actor.id, now(), 1),
   ]);
-  return { ...totals, wardRank: standing.rank, ward, tasks };
+  return { ...totals, wardRank: standing.rank, ward, nextEvent, tasks };
 }

@@ -62,7 +62,7 @@ export function listTasks(
   }
   const homePath = query.view === 'managed' ? [] : actor.homePath;
   const managed = query.view === 'nearby' ? null : managedCode(actor);
-  if (!managed)
+  if (managed === null)
     return sql.rows(pageWhere(`${STILL_LISTED} and t.unit_id = any($6)`), [...values, homePath]);
   return sql.search(pageWhere(`${STILL_LISTED} and (u.id = any($6) or starts_with(u.code, $7))`), [
     ...values,

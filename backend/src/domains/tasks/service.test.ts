@@ -1,5 +1,6 @@
 import { DAY, HOUR } from '@townbell/contract/time';
 import {
+  givenAdmin,
   givenCoordinator,
   givenVolunteer,
   givenVolunteers,
@@ -32,6 +33,12 @@ test('a coordinator manages the tasks of their scope and below', async () => {
   const coordinator = await givenCoordinator({ scope: WARD });
 
   expect(areasIn(await coordinator.get('/tasks?view=managed'))).toEqual([WARD, NEXT_DOOR]);
+});
+
+test('an admin manages tasks nationwide', async () => {
+  await givenTasksIn('19', WARD);
+
+  expect(areasIn(await (await givenAdmin()).get('/tasks?view=managed'))).toEqual(['19', WARD]);
 });
 
 test('tasks can be filtered by level', async () => {

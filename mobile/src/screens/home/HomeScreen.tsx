@@ -3,13 +3,14 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHome } from '../../api/home';
+import { EventCard } from '../../components/events/EventCard';
 import { LightStatusBar } from '../../components/layout/LightStatusBar';
 import { Loaded } from '../../components/layout/Loaded';
 import { OfflineBanner } from '../../components/layout/OfflineBanner';
 import { usePullToRefresh } from '../../components/layout/use-pull-to-refresh';
 import { TaskCard } from '../../components/tasks/TaskCard';
 import { Heading } from '../../components/ui/Heading';
-import { ListChecksIcon } from '../../components/ui/icons';
+import { CalendarDaysIcon, ListChecksIcon } from '../../components/ui/icons';
 import { RowCard } from '../../components/ui/Row';
 import { useAppNavigation } from '../../navigation/routes';
 import { HomeHeader } from './HomeHeader';
@@ -21,6 +22,17 @@ function Sections({ home }: { home: Home }): ReactNode {
   const navigation = useAppNavigation();
   return (
     <>
+      <Heading title="Your next event" />
+      {home.nextEvent ? (
+        <EventCard event={home.nextEvent} />
+      ) : (
+        <RowCard
+          icon={CalendarDaysIcon}
+          title="No upcoming events"
+          caption="RSVP to one, and it appears here."
+          onPress={() => navigation.navigate('Tabs', { screen: 'Events' })}
+        />
+      )}
       <Heading
         title="Open tasks near you"
         link={{

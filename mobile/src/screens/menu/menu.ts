@@ -1,5 +1,7 @@
 import { ORGANISERS, type Role } from '@townbell/contract/accounts';
 import {
+  CalendarDaysIcon,
+  CalendarPlusIcon,
   ClipboardCheckIcon,
   CloudUploadIcon,
   ConstructionIcon,
@@ -44,6 +46,8 @@ const MENU: MenuSection[] = [
       { label: 'New task', icon: PlusIcon, screen: 'NewTask' },
       { label: 'Manage tasks', icon: ListChecksIcon, screen: 'ManageTasks' },
       { label: 'Review completions', icon: ClipboardCheckIcon, screen: 'ReviewQueue' },
+      { label: 'New event', icon: CalendarPlusIcon, screen: 'NewEvent' },
+      { label: 'Manage events', icon: CalendarDaysIcon, screen: 'ManageEvents' },
       { label: 'Incidents in my area', icon: SirenIcon, screen: 'AreaIncidents' },
     ],
   },

@@ -1,0 +1,167 @@
+import { HOUR, MINUTE } from '@townbell/contract/time';
+import { givenEvent, rsvp, VENUE } from '@townbell/tests/events';
+import { givenVolunteer, pointsOf } from '@townbell/tests/members';
+import { passTime, queuedFor, times, world } from '@townbell/tests/world';
+import { expect, test } from 'vitest';
+
+const METRES_PER_DEGREE = 111_194.93;
+
+const checkIn = (member, event, proof, waited = 0) =>
+  member.post(`/events/${event.id}/checkin`, proof, queuedFor(waited));
+const outcomeOf = ({ body }) => body.error?.code ?? body.status;
+const north = (metres) => ({ ...VENUE, lat: VENUE.lat + metres / METRES_PER_DEGREE });
+
+/** An event from 15:00 to 17:00 in Lagos, with the clock stopped at `time` on that day. */
+async function givenEventAt(time) {
+  world().setTime('2030-01-12T09:00:00+01:00');
+  const given = { ...(await givenEvent({ startsIn: 6 * HOUR })), member: await givenVolunteer() };
+  world().setTime(`2030-01-12T${time}+01:00`);
+  return given;
+}
+
+test.each([
+  ['14:29:59', 'tooEarly'],
+  ['14:30:00', 'checkedIn'],
+  ['17:00:00', 'checkedIn'],
+  ['17:00:01', 'tooLate'],
+])('a scan at %s, for an event from 15:00 to 17:00, is %s', async (time, outcome) => {
+  const { member, event, code } = await givenEventAt(time);
+
+  expect(outcomeOf(await checkIn(member, event, { code }))).toBe(outcome);
+});
+
+test('an early scan is told when check-in opens', async () => {
+  const { member, event, code } = await givenEventAt('13:00:00');
+
+  expect((await checkIn(member, event, { code })).body.error.message).toBe(
+    'Check-in opens at 14:30 on Sat 12 Jan.',
+  );
+});
+
+test('ten scans at once earn 10 points once', async () => {
+  const { member, event, code } = await givenEventAt('15:00:00');
+
+  const replies = await times(10, () => checkIn(member, event, { code }));
+
+  expect(replies.map(outcomeOf)).toEqual(Array(10).fill('checkedIn'));
+  expect(await pointsOf(member)).toBe(12);
+});
+
+test('a typed code may be in small letters, with spaces', async () => {
+  const { member, event, code } = await givenEventAt('15:00:00');
+
+  expect(outcomeOf(await checkIn(member, event, { code: [...code.toLowerCase()].join(' ') }))).toBe(
+    'checkedIn',
+  );
+});
+
+test("another event's code is named as such", async () => {
+  const { member, event } = await givenEventAt('15:00:00');
+
+  const reply = await checkIn(member, event, { code: (await givenEvent()).code });
+
+  expect(reply.body.error.message).toBe('That code is for another event.');
+});
+
+test('after ten wrong codes, even the right one has to wait', async () => {
+  const { member, event, code } = await givenEventAt('15:00:00');
+  await times(10, () => checkIn(member, event, { code: 'WRONG1' }));
+
+  expect((await checkIn(member, event, { code })).status).toBe(429);
+});
+
+test.each([
+  ['299 m away', north(299), 'checkedIn'],
+  ['301 m away', north(301), 'tooFar'],
+  ['that is only approximate', { ...VENUE, accuracy: 3000 }, 'tooRough'],
+  ['that is mocked', { ...VENUE, mocked: true }, 'mockedLocation'],
+])('a check-in from a position %s has its outcome', async (_, fix, outcome) => {
+  const { member, event } = await givenEventAt('15:00:00');
+
+  expect(outcomeOf(await checkIn(member, event, fix))).toBe(outcome);
+});
+
+test('a member who is too far is told how far', async () => {
+  const { member, event } = await givenEventAt('15:00:00');
+
+  expect((await checkIn(member, event, north(1200))).body.error.message).toMatch(
+    /^You are 1.2 km away/,
+  );
+});
+
+test('a scan made in time counts when it arrives after the end, and the coordinator sees that it came late', async () => {
+  const { member, event, code, coordinator } = await givenEventAt('21:00:00');
+
+  await checkIn(member, event, { code }, 5 * HOUR);
+
+  const attendees = await coordinator.get(`/events/${event.id}/attendees`);
+  expect(attendees.body.items).toMatchObject([
+    { checkedInAt: '2030-01-12T15:00:00.000Z', arrivedLate: true },
+  ]);
+});
+
+test('a scan made too early is refused though it arrives during the event', async () => {
+  const { member, event, code } = await givenEventAt('16:00:00');
+
+  expect(outcomeOf(await checkIn(member, event, { code }, 2 * HOUR))).toBe('tooEarly');
+});
+
+test('a check-in by location must arrive before the end', async () => {
+  const { member, event } = await givenEventAt('17:30:00');
+
+  expect(outcomeOf(await checkIn(member, event, VENUE, HOUR))).toBe('tooLate');
+});
+
+test.each([
+  ['before', 20, 'checkedIn'],
+  ['after', 5, 'wrongCode'],
+])('a scan of the old code made %s it was renewed has its outcome', async (_, waited, outcome) => {
+  const { member, event, code, coordinator } = await givenEventAt('15:30:00');
+  await coordinator.post(`/events/${event.id}/checkin-code`);
+  passTime(10 * MINUTE);
+
+  expect(outcomeOf(await checkIn(member, event, { code }, waited * MINUTE))).toBe(outcome);
+});
+
+test('a coordinator checks a member in from the RSVPs', async () => {
+  const { member, event, coordinator } = await givenEventAt('15:00:00');
+
+  await coordinator.post(`/rsvps/${(await rsvp(member, event)).body.id}/checkin`);
+
+  expect(await pointsOf(member)).toBe(12);
+});
+
+test('a coordinator cannot check themselves in by hand', async () => {
+  const { event, coordinator } = await givenEventAt('15:00:00');
+
+  const reply = await coordinator.post(
+    `/rsvps/${(await rsvp(coordinator, event)).body.id}/checkin`,
+  );
+
+  expect(reply.status).toBe(403);
+});
+
+test('cancelling an RSVP does not undo a check-in', async () => {
+  const { member, event, code } = await givenEventAt('15:00:00');
+  await checkIn(member, event, { code });
+
+  expect(outcomeOf(await rsvp(member, event, 'cancelled'))).toBe('checkedIn');
+});
+
+test('no reply to a volunteer contains the check-in code', async () => {
+  const { member, event, code } = await givenEventAt('15:00:00');
+
+  const replies = [await rsvp(member, event), await checkIn(member, event, VENUE)];
+  for (const path of [
+    '/home',
+    '/events',
+    '/me/events',
+    `/events/${event.id}`,
+    `/events/${event.id}/checkin-code`,
+    '/me/export',
+  ]) {
+    replies.push(await member.get(path));
+  }
+
+  expect(JSON.stringify(replies.map(({ body }) => body))).not.toContain(code);
+});

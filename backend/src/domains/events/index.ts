@@ -1,0 +1,8 @@
+import type { Domain } from '../../core/domain.ts';
+import { routes } from './routes.ts';
+import { listRsvpsOf } from './rsvp-queries.ts';
+
+export const events: Domain = {
+  routes,
+  exportMember: async ({ db }, userId) => ({ rsvps: await listRsvpsOf(db, userId) }),
+};

@@ -1,0 +1,118 @@
+import { ORGANISERS } from '@townbell/contract/accounts';
+import { IdParams, pageOf, SearchQuery } from '@townbell/contract/common';
+import {
+  Attendee,
+  CheckIn,
+  CheckInCode,
+  CivicEvent,
+  EventDetails,
+  EventsQuery,
+  NewEvent,
+  Rsvp,
+  RsvpChoice,
+} from '@townbell/contract/events';
+import type { App } from '../../core/domain.ts';
+import { toPage, wholeList } from '../../core/paging.ts';
+import type { Parts } from '../../core/parts.ts';
+import { timingOf } from '../../core/queued.ts';
+import { answerEvent, readAttendees } from './attendance.ts';
+import { checkIn, checkInByHand } from './check-in.ts';
+import { listEvents, listGoing } from './queries.ts';
+import {
+  cancelEvent,
+  createEvent,
+  editEvent,
+  readCheckInCode,
+  readEvent,
+  renewCheckInCode,
+} from './service.ts';
+
+/** More than a phone can hold reminders for. */
+const MOST_GOING_LISTED = 50;
+
+function memberRoutes(app: App, parts: Parts): void {
+  const { db, now } = parts;
+
+  app.get(
+    '/events',
+    { schema: { querystring: EventsQuery, response: { 200: pageOf(CivicEvent) } } },
+    async ({ actor, query }) => toPage(await listEvents(db, actor, now(), query)),
+  );
+
+  app.get('/me/events', { schema: { response: { 200: pageOf(CivicEvent) } } }, async ({ actor }) =>
+    wholeList(await listGoing(db, actor.id, now(), MOST_GOING_LISTED)),
+  );
+
+  app.get(
+    '/events/:id',
+    { schema: { params: IdParams, response: { 200: CivicEvent } } },
+    ({ actor, params }) => readEvent(db, actor, params.id),
+  );
+
+  app.put(
+    '/events/:id/rsvp',
+    { schema: { params: IdParams, body: RsvpChoice, response: { 200: Rsvp } } },
+    (request) =>
+      answerEvent(db, request.actor, request.params.id, request.body, timingOf(request, now())),
+  );
+
+  app.post(
+    '/events/:id/checkin',
+    { schema: { params: IdParams, body: CheckIn, response: { 200: Rsvp } } },
+    (request) =>
+      checkIn(parts, request.actor, request.params.id, request.body, timingOf(request, now())),
+  );
+}
+
+function coordinatorRoutes(app: App, parts: Parts): void {
+  const config = { access: ORGANISERS };
+
+  app.post(
+    '/events',
+    { config, schema: { body: NewEvent, response: { 200: CivicEvent } } },
+    ({ actor, body }) => createEvent(parts, actor, body),
+  );
+
+  app.put(
+    '/events/:id',
+    { config, schema: { params: IdParams, body: EventDetails, response: { 200: CivicEvent } } },
+    ({ actor, params, body }) => editEvent(parts, actor, params.id, body),
+  );
+
+  app.post(
+    '/events/:id/cancel',
+    { config, schema: { params: IdParams, response: { 200: CivicEvent } } },
+    ({ actor, params }) => cancelEvent(parts, actor, params.id),
+  );
+
+  const codeRoute = { config, schema: { params: IdParams, response: { 200: CheckInCode } } };
+
+  app.get('/events/:id/checkin-code', codeRoute, ({ actor, params }) =>
+    readCheckInCode(parts.db, actor, params.id),
+  );
+
+  app.post('/events/:id/checkin-code', codeRoute, ({ actor, params }) =>
+    renewCheckInCode(parts, actor, params.id),
+  );
+
+  app.get(
+    '/events/:id/attendees',
+    {
+      config,
+      schema: { params: IdParams, querystring: SearchQuery, response: { 200: pageOf(Attendee) } },
+    },
+    ({ actor, params, query }) => readAttendees(parts, actor, params.id, query),
+  );
+
+  app.post(
+    '/rsvps/:id/checkin',
+    { config, schema: { params: IdParams, response: { 200: Rsvp } } },
+    (request) =>
+      checkInByHand(parts, request.actor, request.params.id, timingOf(request, parts.now())),
+  );
+}
+
+export function routes(app: App, parts: Parts): void {
+  memberRoutes(app, parts);
+  coordinatorRoutes(app, parts);
+}

@@ -1,0 +1,83 @@
+import { DAY, HOUR } from '@townbell/contract/time';
+import { givenEvent, rsvp } from '@townbell/tests/events';
+import { givenVolunteer, givenVolunteers, STATE } from '@townbell/tests/members';
+import { fromNow, passTime, readAllPages, times, world } from '@townbell/tests/world';
+import { expect, test } from 'vitest';
+
+const eventsFor = async (member) => (await member.get('/events')).body.items;
+
+test('a member sees what is still to come in their home unit and its ancestors, soonest first', async () => {
+  await givenEvent({ title: 'Ended' });
+  await givenEvent({ title: 'State', area: STATE, startsIn: 3 * DAY });
+  await givenEvent({ title: 'Ward', startsIn: 2 * DAY });
+  await givenEvent({ title: 'Elsewhere', area: '19', startsIn: 2 * DAY });
+
+  passTime(DAY);
+
+  expect((await eventsFor(await givenVolunteer())).map(({ title }) => title)).toEqual([
+    'Ward',
+    'State',
+  ]);
+});
+
+test('pages of events that start together repeat and skip nothing', async () => {
+  world().setTime('2030-01-12T09:00:00Z');
+  await times(25, () => givenEvent());
+
+  const seen = await readAllPages(await givenVolunteer(), '/events');
+
+  expect([seen.length, new Set(seen.map(({ id }) => id)).size]).toEqual([25, 25]);
+});
+
+test('an event cannot end before it starts', async () => {
+  await expect(givenEvent({ startsIn: DAY, endsAt: fromNow(HOUR) })).rejects.toThrow(
+    'The end must come after the start.',
+  );
+});
+
+test.each([
+  [{ venue: 'The stadium' }, true],
+  [{ title: 'A better title' }, false],
+])(
+  'after the change %j, a member who is going sees that it moved: %s',
+  async (change, hasMoved) => {
+    const [{ event, coordinator }, member] = [await givenEvent(), await givenVolunteer()];
+    await rsvp(member, event);
+
+    await coordinator.put(`/events/${event.id}`, { ...event, ...change });
+
+    expect(await eventsFor(member)).toMatchObject([{ ...change, hasMoved }]);
+  },
+);
+
+test('a cancelled event stays listed only for those who were going', async () => {
+  const [{ event, coordinator }, [going, other]] = [await givenEvent(), await givenVolunteers(2)];
+  await rsvp(going, event);
+
+  await coordinator.post(`/events/${event.id}/cancel`);
+
+  expect([await eventsFor(going), await eventsFor(other)]).toMatchObject([
+    [{ cancelledAt: expect.any(String) }],
+    [],
+  ]);
+});
+
+test("Home shows the member's next event, and not a sooner one that they are not going to", async () => {
+  const member = await givenVolunteer();
+  await givenEvent({ startsIn: HOUR });
+  const { event } = await givenEvent({ startsIn: DAY });
+
+  await rsvp(member, event);
+
+  expect((await member.get('/home')).body.nextEvent.id).toBe(event.id);
+});
+
+test('the attendance list can be searched without tone marks', async () => {
+  const { event, coordinator } = await givenEvent();
+  for (const fullName of ['Ọláyínká Adé', 'Musa Yaro'])
+    await rsvp(await givenVolunteer({ fullName }), event);
+
+  const found = await coordinator.get(`/events/${event.id}/attendees?search=olayinka`);
+
+  expect(found.body.items).toMatchObject([{ fullName: 'Ọláyínká Adé' }]);
+});

@@ -1,0 +1,114 @@
+import { z } from 'zod';
+import { chosenId, ClientId, instant, PageQuery, text, Timestamp } from './common.ts';
+import { UnitRef } from './places.ts';
+import { Position } from './positions.ts';
+import { MINUTE } from './time.ts';
+
+export const EVENT_POINTS = 10;
+export const CHECK_IN_METRES = 300;
+
+export const checkInOpensAt = ({ startsAt }: { startsAt: string }): Date =>
+  new Date(Date.parse(startsAt) - 30 * MINUTE);
+
+export const EventType = z.enum(['rally', 'townHall', 'civic'], 'Choose a type of event.');
+export type EventType = z.infer<typeof EventType>;
+
+export const EventFields = z.object({
+  title: text('a title', 120),
+  type: EventType,
+  startsAt: instant('Choose when it starts.'),
+  endsAt: instant('Choose when it ends.'),
+  venue: text('a venue', 200),
+});
+
+export function requireEndAfterStart(
+  { startsAt, endsAt }: z.infer<typeof EventFields>,
+  context: z.RefinementCtx,
+): void {
+  if (Date.parse(endsAt) <= Date.parse(startsAt))
+    context.addIssue({
+      code: 'custom',
+      path: ['endsAt'],
+      message: 'The end must come after the start.',
+    });
+}
+
+export const EventDetails = EventFields.extend(Position.shape).superRefine(requireEndAfterStart);
+export type EventDetails = z.infer<typeof EventDetails>;
+
+export const NewEvent = EventDetails.safeExtend({
+  clientId: ClientId,
+  unitId: chosenId('Choose an area.'),
+});
+export type NewEvent = z.infer<typeof NewEvent>;
+
+export const EventsQuery = PageQuery.extend({
+  /**
+   * `nearby`: the home unit and above. `managed`: a coordinator's scope and below, with events
+   * that ended in the last week. `all`: what is still to come in both.
+   */
+  view: z.enum(['all', 'nearby', 'managed']).default('all'),
+});
+export type EventsQuery = z.infer<typeof EventsQuery>;
+
+export const RsvpStatus = z.enum(['going', 'cancelled', 'checkedIn']);
+export type RsvpStatus = z.infer<typeof RsvpStatus>;
+
+/** The check-in code is not here: it has a route of its own, for coordinators. */
+export const CivicEvent = z.object({
+  id: z.string(),
+  unitId: z.string(),
+  unit: UnitRef,
+  title: z.string(),
+  type: EventType,
+  startsAt: Timestamp,
+  endsAt: Timestamp,
+  venue: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  points: z.number(),
+  createdBy: z.string().nullable(),
+  cancelledAt: Timestamp.nullable(),
+  myStatus: RsvpStatus.nullable(),
+  /** Its time or place changed after the reader said that they were going. */
+  hasMoved: z.boolean(),
+});
+export type CivicEvent = z.infer<typeof CivicEvent>;
+
+export const RsvpChoice = z.object({
+  status: RsvpStatus.exclude(['checkedIn']),
+  reminderSet: z.boolean().default(false),
+});
+export type RsvpChoice = z.infer<typeof RsvpChoice>;
+
+export const Rsvp = z.object({
+  id: z.string(),
+  eventId: z.string(),
+  userId: z.string(),
+  status: RsvpStatus,
+  reminderSet: z.boolean(),
+  checkedInAt: Timestamp.nullable(),
+  /** Checked in during the event, but the news reached us after its end. */
+  arrivedLate: z.boolean(),
+});
+export type Rsvp = z.infer<typeof Rsvp>;
+
+export const Attendee = Rsvp.extend({ fullName: z.string() });
+export type Attendee = z.infer<typeof Attendee>;
+
+export const CheckInCode = z.object({ code: text('the code', 200) });
+export type CheckInCode = z.infer<typeof CheckInCode>;
+
+export const CheckInFix = Position.extend({
+  /** In metres. */
+  accuracy: z.number().min(0).optional(),
+  /** Android's hint that the position is faked. Its absence proves nothing. */
+  mocked: z.boolean().optional(),
+});
+export type CheckInFix = z.infer<typeof CheckInFix>;
+
+export const CheckIn = z.union(
+  [CheckInCode, CheckInFix],
+  'Send the check-in code, or your lat and lng.',
+);
+export type CheckIn = z.infer<typeof CheckIn>;

@@ -1,0 +1,71 @@
+import type { CivicEvent, EventType } from '@townbell/contract/events';
+import { formatInLagos } from '@townbell/contract/time';
+import type { ReactNode } from 'react';
+import { eventSubject } from '../../api/events';
+import { useQueuedFor } from '../../api/queued';
+import { dotted } from '../../format/words';
+import { useAppNavigation } from '../../navigation/routes';
+import { QueuedPill } from '../outbox/QueuedPill';
+import { Gradient } from '../ui/Gradient';
+import { Pill, PillRow } from '../ui/Pill';
+import { RowCard } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { useDistanceTo } from './use-distance';
+
+export const EVENT_TYPES: Record<EventType, string> = {
+  rally: 'Rally',
+  townHall: 'Town hall',
+  civic: 'Civic event',
+};
+
+export function DateTile({ time }: { time: string }): ReactNode {
+  return (
+    <Gradient className="h-14 w-14 items-center justify-center rounded-md">
+      <Text variant="title" color="card" allowFontScaling={false}>
+        {formatInLagos(time, 'd')}
+      </Text>
+      <Text variant="tiny" color="accent" allowFontScaling={false}>
+        {formatInLagos(time, 'MMM').toUpperCase()}
+      </Text>
+    </Gradient>
+  );
+}
+
+export function EventPills({
+  event,
+  children,
+}: {
+  event: CivicEvent;
+  children?: ReactNode;
+}): ReactNode {
+  if (event.cancelledAt) return <Pill tone="bad" label="Cancelled" />;
+  return (
+    <PillRow>
+      <Pill tone="plain" label={EVENT_TYPES[event.type]} />
+      {event.myStatus === 'going' && <Pill tone="good" label="Going" />}
+      {event.myStatus === 'checkedIn' && <Pill tone="good" label="Checked in" />}
+      {event.hasMoved && <Pill tone="caution" label="Time or place changed" />}
+      {children}
+    </PillRow>
+  );
+}
+
+export function EventCard({ event }: { event: CivicEvent }): ReactNode {
+  const navigation = useAppNavigation();
+  const queued = useQueuedFor(eventSubject(event.id)).at(-1);
+  const caption = dotted(
+    formatInLagos(event.startsAt, 'EEE HH:mm'),
+    event.venue,
+    useDistanceTo(event),
+  );
+  return (
+    <RowCard
+      lead={<DateTile time={event.startsAt} />}
+      title={event.title}
+      caption={caption}
+      onPress={() => navigation.navigate('EventDetail', { id: event.id })}
+    >
+      <EventPills event={event}>{queued && <QueuedPill item={queued} />}</EventPills>
+    </RowCard>
+  );
+}

@@ -1,0 +1,47 @@
+import type { CivicEvent } from '@townbell/contract/events';
+import { DAY, HOUR } from '@townbell/contract/time';
+import type { Notifier, Reminder } from '../device/device';
+import { formatMoment } from '../format/times';
+import { dotted } from '../format/words';
+
+const LEAD_TIMES = [DAY, HOUR];
+/** iOS keeps 64 pending notifications at most. */
+const MOST_REMINDERS = 60;
+
+type Going = Pick<CivicEvent, 'id' | 'title' | 'venue' | 'startsAt'>;
+
+/** Android may deliver a reminder late, so it gives the start time and not "in an hour". */
+function remindersFor(events: Going[]): Reminder[] {
+  return events
+    .flatMap(({ id, title, venue, startsAt }) =>
+      LEAD_TIMES.map((lead) => ({
+        eventId: id,
+        at: new Date(Date.parse(startsAt) - lead),
+        title,
+        body: dotted(formatMoment(startsAt), venue),
+      })),
+    )
+    .filter(({ at }) => at.getTime() > Date.now())
+    .sort((a, b) => a.at.getTime() - b.at.getTime())
+    .slice(0, MOST_REMINDERS);
+}
+
+const summaryOf = (reminders: Reminder[]): string =>
+  reminders
+    .map(({ at, title, body }) => `${at.getTime()} ${title} ${body}`)
+    .sort()
+    .join();
+
+/** Makes the phone's reminders match the events that the member is going to. */
+export async function syncReminders(notifier: Notifier, going: Going[]): Promise<void> {
+  const wanted = remindersFor(going);
+  const scheduled = await notifier.scheduled();
+
+  for (const eventId of new Set([...wanted, ...scheduled].map((reminder) => reminder.eventId))) {
+    const isForEvent = (reminder: Reminder): boolean => reminder.eventId === eventId;
+    const [want, have] = [wanted.filter(isForEvent), scheduled.filter(isForEvent)];
+    if (summaryOf(want) === summaryOf(have)) continue;
+    if (have.length > 0) await notifier.cancel(eventId);
+    for (const { at, title, body } of want) await notifier.schedule(eventId, at, { title, body });
+  }
+}

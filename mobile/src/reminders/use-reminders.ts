@@ -1,0 +1,59 @@
+import { useQuery } from '@tanstack/react-query';
+import type { Page } from '@townbell/contract/common';
+import type { CivicEvent } from '@townbell/contract/events';
+import { useEffect, useRef } from 'react';
+import { useQueuedAnswers } from '../api/events';
+import { queryFor } from '../api/reading';
+import type { Permission } from '../device/device';
+import { useAppNavigation } from '../navigation/routes';
+import { useDevice, useWorkspace } from '../store/context';
+import { noteFault } from '../store/faults';
+import { syncReminders } from './sync';
+
+const PERMISSION_KEY = ['notificationPermission'];
+
+/** Read again whenever the app comes to the front, since it can be changed in Settings. */
+export function useReminderPermission(): {
+  permission: Permission | undefined;
+  ask: () => Promise<Permission>;
+} {
+  const { notifier } = useDevice();
+  const { queryClient } = useWorkspace();
+  const { data } = useQuery({
+    queryKey: PERMISSION_KEY,
+    queryFn: () => notifier.permission(),
+    staleTime: 0,
+  });
+
+  async function ask(): Promise<Permission> {
+    const answer = await notifier.askPermission();
+    queryClient.setQueryData(PERMISSION_KEY, answer);
+    return answer;
+  }
+  return { permission: data, ask };
+}
+
+/** Keeps reminders in step with the server and the outbox, and opens the event of one that is tapped. */
+export function useReminders(): void {
+  const { notifier } = useDevice();
+  const { api } = useWorkspace();
+  const navigation = useAppNavigation();
+  const { permission } = useReminderPermission();
+  const answers = useQueuedAnswers();
+  const confirmed = useQuery(
+    queryFor<Page<CivicEvent>>(api, { topic: 'events', path: '/me/events', essential: true }),
+  ).data?.items;
+  const lastSync = useRef(Promise.resolve());
+
+  useEffect(() => {
+    if (!confirmed || permission !== 'granted') return;
+    const events = [...confirmed.filter(({ id }) => !answers.has(id)), ...answers.values()];
+    const going = events.filter(({ myStatus }) => myStatus === 'going');
+    lastSync.current = lastSync.current.then(() => syncReminders(notifier, going)).catch(noteFault);
+  }, [answers, confirmed, notifier, permission]);
+
+  useEffect(
+    () => notifier.onOpened((id) => navigation.navigate('EventDetail', { id })),
+    [navigation, notifier],
+  );
+}

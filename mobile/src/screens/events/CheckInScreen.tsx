@@ -1,0 +1,75 @@
+import { useIsFocused } from '@react-navigation/native';
+import { CheckInCode, type CheckIn, type CivicEvent } from '@townbell/contract/events';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { messageOf } from '../../api/api-error';
+import { checkInAt, useCivicEvent } from '../../api/events';
+import { useEnqueue } from '../../api/queued';
+import { SheetForm } from '../../components/forms/SheetForm';
+import { TextField } from '../../components/forms/TextField';
+import { usePlainForm } from '../../components/forms/use-submit';
+import { DetailScreen } from '../../components/layout/DetailScreen';
+import { LocateButton } from '../../components/LocateButton';
+import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
+import { Text } from '../../components/ui/Text';
+import { tell } from '../../components/ui/toast';
+import { useAppNavigation, type RouteProps } from '../../navigation/routes';
+import { useDevice } from '../../store/context';
+
+function Ways({ event }: { event: CivicEvent }): ReactNode {
+  const navigation = useAppNavigation();
+  const enqueue = useEnqueue();
+  const { Scanner } = useDevice();
+  const isFocused = useIsFocused();
+  const [camera, setCamera] = useState<'scanning' | 'stopped' | 'refused'>('scanning');
+  const form = usePlainForm(CheckInCode, { code: '' });
+
+  /** The event's screen shows what becomes of it. */
+  async function send(proof: CheckIn): Promise<void> {
+    await enqueue(checkInAt(event, proof));
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  function sendScanned(code: string): void {
+    setCamera('stopped');
+    send({ code }).catch((error: unknown) => tell(messageOf(error)));
+  }
+
+  return (
+    <>
+      {camera === 'refused' ? (
+        <Notice
+          tone="caution"
+          text="The camera is not available. Type the code under the QR code instead."
+        />
+      ) : (
+        <>
+          <Text color="muted">
+            Point your camera at the QR code that the coordinator is showing.
+          </Text>
+          <View className="h-60 items-center justify-center overflow-hidden rounded-lg bg-ink">
+            {camera === 'stopped' && (
+              <Button title="Scan again" onPress={() => setCamera('scanning')} />
+            )}
+            {camera === 'scanning' && isFocused && (
+              <Scanner onScan={sendScanned} onRefused={() => setCamera('refused')} />
+            )}
+          </View>
+        </>
+      )}
+      <SheetForm form={form} submitTitle="Send code" variant="outline" onSubmit={send}>
+        <TextField control={form.control} name="code" label="Check-in code" kind="code" />
+      </SheetForm>
+      <LocateButton title="Check in by location" alternative="Use the QR code." onLocated={send} />
+    </>
+  );
+}
+
+export function CheckInScreen({ route }: RouteProps<'CheckIn'>): ReactNode {
+  return (
+    <DetailScreen title="Check in" read={useCivicEvent(route.params.id)}>
+      {(event) => <Ways event={event} />}
+    </DetailScreen>
+  );
+}

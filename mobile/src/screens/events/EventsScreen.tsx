@@ -1,0 +1,68 @@
+import { organisedArea } from '@townbell/contract/accounts';
+import type { ReactNode } from 'react';
+import { useMe } from '../../api/accounts';
+import { useEvents } from '../../api/events';
+import { EventCard } from '../../components/events/EventCard';
+import { useOwnPosition } from '../../components/events/use-distance';
+import { List } from '../../components/layout/List';
+import { Screen } from '../../components/layout/Screen';
+import { LinkButton } from '../../components/ui/Button';
+import { CalendarDaysIcon } from '../../components/ui/icons';
+import { Notice } from '../../components/ui/Notice';
+import { useAppNavigation } from '../../navigation/routes';
+import { useReminderPermission } from '../../reminders/use-reminders';
+import { useDevice } from '../../store/context';
+
+export function RemindersOffHint(): ReactNode {
+  const { handoff } = useDevice();
+  if (useReminderPermission().permission !== 'refused') return null;
+  return (
+    <Notice
+      tone="caution"
+      text="Notifications are off, so you will get no reminders."
+      link={{ title: 'Open Settings', onPress: handoff.openSettings }}
+    />
+  );
+}
+
+export function EventsScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  const isOrganiser = organisedArea(useMe()) !== null;
+  const events = useEvents('nearby');
+  const { isUnasked, ask } = useOwnPosition();
+  const header = (
+    <>
+      <RemindersOffHint />
+      {isUnasked && Boolean(events.data?.length) && (
+        <Notice
+          tone="brand"
+          text="Your phone can work out how far each event is."
+          link={{ title: 'Show distances', onPress: ask }}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      isTab
+      title="Events"
+      action={
+        isOrganiser && (
+          <LinkButton title="New event" onPress={() => navigation.navigate('NewEvent')} />
+        )
+      }
+    >
+      <List
+        read={events}
+        header={header}
+        empty={{
+          icon: CalendarDaysIcon,
+          title: 'No upcoming events',
+          hint: 'Rallies and town halls in your area appear here.',
+        }}
+        renderItem={(event) => <EventCard event={event} />}
+      />
+    </Screen>
+  );
+}
