@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 import { runCommand } from '@townbell/backend/commands/run-command';
+import { startCheckouts } from '../checkouts/start.ts';
 import { DEMO_PASSWORD, LOGINS } from '../demo/logins.ts';
 import { startDevServer } from './dev-server.ts';
 import { EXPO_CLI } from './expo.ts';
@@ -31,9 +32,12 @@ await runCommand(async () => {
   const { PUBLIC_URL = `http://${HOST === '0.0.0.0' ? localAddress() : HOST}:${PORT}` } =
     process.env;
 
+  const checkouts = await startCheckouts(HOST, new URL(PUBLIC_URL).hostname);
+  const hasRealKeys = process.env.PAYSTACK_SECRET_KEY || process.env.FLUTTERWAVE_SECRET_KEY;
+
   const server = await startDevServer({
     name: 'dev',
-    env: { ...process.env, HOST, PORT, PUBLIC_URL },
+    env: { ...process.env, ...(hasRealKeys ? {} : checkouts.env), HOST, PORT, PUBLIC_URL },
     extend: isPreview ? previewSupport : undefined,
   });
   printLogins(PUBLIC_URL);
@@ -55,6 +59,6 @@ await runCommand(async () => {
   for (const signal of ['SIGINT', 'SIGTERM'] as const)
     process.once(signal, () => expo.kill(signal));
   await once(expo, 'exit');
-  await server.stop();
+  await Promise.all([server.stop(), checkouts.stop()]);
   process.exitCode = expo.exitCode ?? 0;
 });

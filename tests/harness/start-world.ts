@@ -5,6 +5,7 @@ import { readSettings, Settings } from '@townbell/backend/core/settings';
 import { updateRole } from '@townbell/backend/domains/accounts/queries';
 import { DOMAINS } from '@townbell/backend/domains/index';
 import { startServer } from '@townbell/backend/server';
+import { startCheckouts } from '@townbell/dev/checkouts/start';
 import { Caller, register, signIn } from '@townbell/dev/server/caller';
 import sharp from 'sharp';
 import { WebSocket } from 'ws';
@@ -15,7 +16,9 @@ import { freshDatabase, scratchFolder } from './databases.ts';
  * Jest's sandbox, so whatever needs Node's own network or native code is reached through here.
  */
 export async function startWorld() {
+  const checkouts = await startCheckouts();
   const env = {
+    ...checkouts.env,
     DATABASE_URL: await freshDatabase(),
     PORT: '0',
     TOKEN_SECRET: randomBytes(32).toString('base64'),
@@ -49,6 +52,8 @@ export async function startWorld() {
     logLines,
     now,
     addServer,
+    checkouts,
+    fetch,
     sharp,
     WebSocket,
     visitor: new Caller(url),
@@ -66,6 +71,7 @@ export async function startWorld() {
     async stop() {
       for (const server of servers) server.app.server.closeAllConnections();
       await Promise.all(servers.map((server) => server.stop()));
+      await checkouts.stop();
     },
   };
 }

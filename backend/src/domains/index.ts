@@ -1,6 +1,7 @@
 import type { Domain } from '../core/domain.ts';
 import { accounts } from './accounts/index.ts';
 import { contests } from './contests/index.ts';
+import { donations } from './donations/index.ts';
 import { events } from './events/index.ts';
 import { home } from './home/index.ts';
 import { incidents } from './incidents/index.ts';
@@ -29,4 +30,5 @@ export const DOMAINS: readonly Domain[] = [
   results,
   tally,
   events,
+  donations,
 ];

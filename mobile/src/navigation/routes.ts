@@ -59,6 +59,11 @@ export type MemberRoutes = {
   ManageEvents: undefined;
   NewEvent: undefined;
   EditEvent: ById;
+
+  Donate: undefined;
+  DonationResult: { reference: string; opening?: string | null };
+  MyDonations: undefined;
+  Ledger: undefined;
 };
 
 export type Routes = GuestRoutes & NewcomerRoutes & MemberRoutes;

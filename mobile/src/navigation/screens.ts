@@ -3,6 +3,10 @@ import { RegisterScreen } from '../screens/auth/RegisterScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { EditContestScreen, NewContestScreen } from '../screens/contests/ContestFormScreens';
 import { ContestsScreen } from '../screens/contests/ContestsScreen';
+import { DonateScreen } from '../screens/donations/DonateScreen';
+import { DonationResultScreen } from '../screens/donations/DonationResultScreen';
+import { LedgerScreen } from '../screens/donations/LedgerScreen';
+import { MyDonationsScreen } from '../screens/donations/MyDonationsScreen';
 import { AttendanceScreen } from '../screens/events/AttendanceScreen';
 import { CheckInCodeScreen } from '../screens/events/CheckInCodeScreen';
 import { CheckInScreen } from '../screens/events/CheckInScreen';
@@ -80,4 +84,9 @@ export const MEMBER_SCREENS: Screens<MemberRoutes> = {
   ManageEvents: ManageEventsScreen,
   NewEvent: NewEventScreen,
   EditEvent: EditEventScreen,
+
+  Donate: DonateScreen,
+  DonationResult: DonationResultScreen,
+  MyDonations: MyDonationsScreen,
+  Ledger: LedgerScreen,
 };

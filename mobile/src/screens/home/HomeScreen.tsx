@@ -13,6 +13,7 @@ import { Heading } from '../../components/ui/Heading';
 import { CalendarDaysIcon, ListChecksIcon } from '../../components/ui/icons';
 import { RowCard } from '../../components/ui/Row';
 import { useAppNavigation } from '../../navigation/routes';
+import { DonationNotice } from './DonationNotice';
 import { HomeHeader } from './HomeHeader';
 import { QuickActions } from './QuickActions';
 import { StandingCard } from './StandingCard';
@@ -66,6 +67,7 @@ export function HomeScreen(): ReactNode {
           {home.data && <StandingCard home={home.data} />}
           <QuickActions />
           <UnsentNotice />
+          <DonationNotice />
           <Loaded read={home}>{(data) => <Sections home={data} />}</Loaded>
         </View>
       </ScrollView>

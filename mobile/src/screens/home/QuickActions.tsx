@@ -1,6 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { SirenIcon, VoteIcon, type LucideIcon } from '../../components/ui/icons';
+import {
+  HeartHandshakeIcon,
+  SirenIcon,
+  VoteIcon,
+  type LucideIcon,
+} from '../../components/ui/icons';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
 import { useAppNavigation, type PlainRoute } from '../../navigation/routes';
@@ -9,6 +14,7 @@ import { colors, shadows } from '../../theme/theme';
 const ACTIONS: { label: string; icon: LucideIcon; screen: PlainRoute }[] = [
   { label: 'Report', icon: SirenIcon, screen: 'ReportIncident' },
   { label: 'Result', icon: VoteIcon, screen: 'SubmitResult' },
+  { label: 'Donate', icon: HeartHandshakeIcon, screen: 'Donate' },
 ];
 
 export function QuickActions(): ReactNode {

@@ -6,9 +6,11 @@ import {
   CloudUploadIcon,
   ConstructionIcon,
   FileTextIcon,
+  HeartHandshakeIcon,
   ListChecksIcon,
   PlusIcon,
   RadioTowerIcon,
+  ReceiptTextIcon,
   SirenIcon,
   VoteIcon,
   type LucideIcon,
@@ -37,7 +39,10 @@ const MENU: MenuSection[] = [
   {
     title: 'Administer',
     roles: ['admin'],
-    entries: [{ label: 'Contests', icon: VoteIcon, screen: 'Contests' }],
+    entries: [
+      { label: 'Contests', icon: VoteIcon, screen: 'Contests' },
+      { label: 'Donation ledger', icon: ReceiptTextIcon, screen: 'Ledger' },
+    ],
   },
   {
     title: 'Coordinate',
@@ -60,8 +65,15 @@ const MENU: MenuSection[] = [
     ],
   },
   {
+    title: 'Take part',
+    entries: [{ label: 'Donate', icon: HeartHandshakeIcon, screen: 'Donate' }],
+  },
+  {
     title: 'You',
-    entries: [{ label: 'Outbox', icon: CloudUploadIcon, screen: 'Outbox' }],
+    entries: [
+      { label: 'Outbox', icon: CloudUploadIcon, screen: 'Outbox' },
+      { label: 'My donations', icon: ReceiptTextIcon, screen: 'MyDonations' },
+    ],
   },
 ];
 

@@ -1,0 +1,26 @@
+import escapeHtml from 'escape-html';
+import type { FastifyReply } from 'fastify';
+
+const STYLE = `
+  body { margin: 0; background: #f8f8f4; color: #14201a; font: 16px/1.55 system-ui, sans-serif }
+  header { padding: 16px 20px; background: #0a2a18; color: #e3ae26; font-size: 20px; font-weight: 700 }
+  main { max-width: 620px; margin: 0 auto; padding: 8px 20px 40px }
+  h1 { line-height: 1.2 }
+  label { display: block; margin: 16px 0; font-weight: 600 }
+  input, .button { display: block; box-sizing: border-box; width: 100%; padding: 13px; border-radius: 12px; font: inherit }
+  input { border: 1px solid #869089 }
+  .button { border: 0; background: #e3ae26; color: #0a2a18; font-weight: 600; text-align: center; text-decoration: none }
+  [role=alert] { padding: 12px; border-radius: 12px; background: #fde8e6; color: #b42318 }`;
+
+/** One of the few public web pages. `html` must have had all that is not ours escaped. */
+export const sendPage = (reply: FastifyReply, title: string, html: string): FastifyReply =>
+  reply.type('text/html; charset=utf-8').send(
+    `<!doctype html>
+<html lang="en">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>${escapeHtml(title)} · Townbell</title>
+<style>${STYLE}</style>
+<header>Townbell</header>
+<main><h1>${escapeHtml(title)}</h1>${html}</main>
+</html>`,
+  );

@@ -1,0 +1,124 @@
+import type {
+  Donation,
+  LedgerEntry,
+  LedgerQuery,
+  LedgerTotals,
+  NewDonation,
+  ProcessorName,
+} from '@townbell/contract/donations';
+import type { Sql } from '../../core/database.ts';
+import { before, PAGE_LIMIT } from '../../core/paging.ts';
+import type { Verdict } from './processor.ts';
+
+export type DonationRow = Donation & LedgerEntry;
+
+const COLUMNS = `id, user_id as "userId", amount_kobo as "amountKobo", processor, reference, status, flag,
+  case when status <> 'success' then checkout_url end as "checkoutUrl",
+  last_check_failed as "lastCheckFailed", created_at as "createdAt"`;
+
+export const findDonation = (sql: Sql, reference: string): Promise<DonationRow | undefined> =>
+  sql.first(`select ${COLUMNS} from donations where reference = $1`, [reference]);
+
+export const findDonationByKey = (
+  sql: Sql,
+  processor: ProcessorName,
+  key: string,
+): Promise<DonationRow | undefined> =>
+  sql.first(
+    `select ${COLUMNS} from donations where processor = $1 and (reference = $2 or aliases @> array[$2])`,
+    [processor, key],
+  );
+
+export const listDonationsBy = (
+  sql: Sql,
+  userId: string,
+  cursor?: string,
+  limit = PAGE_LIMIT,
+): Promise<DonationRow[]> =>
+  sql.rows(
+    `select ${COLUMNS} from donations where user_id = $1 and id < $2 order by id desc limit ${limit}`,
+    [userId, before(cursor)],
+  );
+
+export const listLedger = (
+  sql: Sql,
+  { view, cursor }: LedgerQuery,
+  limit = PAGE_LIMIT,
+): Promise<DonationRow[]> =>
+  sql.rows(
+    `select ${COLUMNS} from donations where id < $1 ${view === 'flagged' ? 'and flag is not null' : ''}
+     order by id desc limit ${limit}`,
+    [before(cursor)],
+  );
+
+export const sumLedger = (sql: Sql): Promise<LedgerTotals> =>
+  sql.one(
+    `select coalesce(sum(amount_kobo) filter (where status = 'success'), 0)::float8 as "paidKobo",
+       count(*) filter (where status = 'success')::int as paid,
+       count(*) filter (where status = 'pending')::int as pending,
+       count(*) filter (where status = 'failed')::int as failed, count(flag)::int as flagged
+     from donations`,
+  );
+
+export const insertDonation = (
+  sql: Sql,
+  donation: NewDonation & { userId: string; reference: string; checkoutUrl: string },
+  now: Date,
+): Promise<DonationRow> =>
+  sql.one(
+    `insert into donations (user_id, amount_kobo, processor, reference, checkout_url, created_at, next_check_at)
+     values ($1, $2, $3, $4, $5, $6, $6) returning ${COLUMNS}`,
+    [
+      donation.userId,
+      donation.amountKobo,
+      donation.processor,
+      donation.reference,
+      donation.checkoutUrl,
+      now,
+    ],
+  );
+
+/** False when the processor has been asked about this donation since `notSince`. */
+export const takeTurnToCheck = async (
+  sql: Sql,
+  id: string,
+  now: Date,
+  notSince: Date,
+): Promise<boolean> =>
+  (await sql.run(
+    'update donations set checked_at = $2 where id = $1 and (checked_at is null or checked_at <= $3)',
+    [id, now, notSince],
+  )) > 0;
+
+/** Takes unpaid donations that are due a check. The next is due after a quarter of their age. */
+export const takeDueChecks = (sql: Sql, now: Date, limit: number): Promise<DonationRow[]> =>
+  sql.rows(
+    `update donations set next_check_at = $1 + greatest(($1 - created_at) / 4, '1 minute')
+     where id in (
+       select id from donations where status <> 'success' and next_check_at <= $1::timestamptz
+       order by next_check_at limit $2 for no key update skip locked
+     ) returning ${COLUMNS}`,
+    [now, limit],
+  );
+
+/** Success is final. */
+export const saveVerdict = (
+  sql: Sql,
+  id: string,
+  { status, flag, aliases }: Verdict,
+): Promise<DonationRow> =>
+  sql.one(
+    `update donations set status = case when status = 'success' then status else coalesce($2, status) end,
+       flag = case when flag = 'chargeback' then flag else coalesce($3, flag) end,
+       aliases = coalesce($4, aliases), last_check_failed = false
+     where id = $1 returning ${COLUMNS}`,
+    [id, status, flag, aliases],
+  );
+
+export const markCheckFailed = (sql: Sql, id: string): Promise<DonationRow> =>
+  sql.one(`update donations set last_check_failed = true where id = $1 returning ${COLUMNS}`, [id]);
+
+/** A checkout page shows its payer's email. */
+export async function forgetCheckouts(sql: Sql, userId: string): Promise<void> {
+  await sql.run('update donations set checkout_url = null where user_id = $1', [userId]);
+}

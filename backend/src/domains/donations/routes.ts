@@ -1,0 +1,85 @@
+import { pageOf, PageQuery } from '@townbell/contract/common';
+import {
+  Donation,
+  KOBO_PER_NAIRA,
+  LedgerEntry,
+  LedgerQuery,
+  LedgerTotals,
+  NewDonation,
+  PROCESSOR_LABELS,
+  ProcessorName,
+  ReferenceParams,
+} from '@townbell/contract/donations';
+import { NATION } from '@townbell/contract/places';
+import { csvStream, csvTime, sendCsv, type CsvColumns } from '../../core/csv-writing.ts';
+import type { App } from '../../core/domain.ts';
+import { everyRow, toPage, wholeList } from '../../core/paging.ts';
+import type { Parts } from '../../core/parts.ts';
+import { audit } from '../audit/service.ts';
+import { processorRoutes } from './processor-routes.ts';
+import { listDonationsBy, listLedger, sumLedger } from './queries.ts';
+import { pollDonation, processorNamed, startDonation } from './service.ts';
+
+const LEDGER_COLUMNS: CsvColumns<LedgerEntry> = {
+  Reference: ({ reference }) => reference,
+  'Started (Lagos time)': ({ createdAt }) => csvTime(createdAt),
+  'Amount (NGN)': ({ amountKobo }) => amountKobo / KOBO_PER_NAIRA,
+  Processor: ({ processor }) => PROCESSOR_LABELS[processor],
+  Status: ({ status }) => status,
+  Flag: ({ flag }) => flag,
+  'Member number': ({ userId }) => (userId ? Number(userId) : null),
+};
+
+function memberRoutes(app: App, parts: Parts): void {
+  const { db, settings } = parts;
+
+  app.get('/processors', { schema: { response: { 200: pageOf(ProcessorName) } } }, () =>
+    wholeList(ProcessorName.options.filter((name) => processorNamed(settings, name))),
+  );
+
+  app.post(
+    '/donations',
+    { schema: { body: NewDonation, response: { 200: Donation } } },
+    ({ actor, body, protocol, host }) =>
+      startDonation(parts, actor, body, settings.PUBLIC_URL ?? `${protocol}://${host}`),
+  );
+
+  app.get(
+    '/donations/:reference',
+    { schema: { params: ReferenceParams, response: { 200: Donation } } },
+    ({ actor, params }) => pollDonation(parts, actor, params.reference),
+  );
+
+  app.get(
+    '/me/donations',
+    { schema: { querystring: PageQuery, response: { 200: pageOf(Donation) } } },
+    async ({ actor, query }) => toPage(await listDonationsBy(db, actor.id, query.cursor)),
+  );
+}
+
+function adminRoutes(app: App, parts: Parts): void {
+  const { db } = parts;
+  const config = { access: ['admin'] } as const;
+
+  app.get(
+    '/ledger',
+    { config, schema: { querystring: LedgerQuery, response: { 200: pageOf(LedgerEntry) } } },
+    async ({ query }) => toPage(await listLedger(db, query)),
+  );
+
+  app.get('/ledger/totals', { config, schema: { response: { 200: LedgerTotals } } }, () =>
+    sumLedger(db),
+  );
+
+  app.get('/ledger.csv', { config }, async ({ actor }, reply) => {
+    await audit(parts, db, actor, { action: 'ledger.export', subjectId: NATION.id });
+    const entries = everyRow((cursor, limit) => listLedger(db, { view: 'all', cursor }, limit));
+    return sendCsv(reply, 'donations.csv', csvStream(LEDGER_COLUMNS, entries));
+  });
+}
+
+export function routes(app: App, parts: Parts): void {
+  memberRoutes(app, parts);
+  adminRoutes(app, parts);
+  processorRoutes(app, parts);
+}

@@ -1,0 +1,180 @@
+import { randomUUID } from 'node:crypto';
+import type { IncomingHttpHeaders } from 'node:http';
+import {
+  pointsForDonation,
+  PROCESSOR_LABELS,
+  type Donation,
+  type NewDonation,
+  type ProcessorName,
+} from '@townbell/contract/donations';
+import { SECOND } from '@townbell/contract/time';
+import type { Actor } from '../../core/access.ts';
+import { invalid, notFound, unauthenticated, unavailable } from '../../core/errors.ts';
+import type { Parts } from '../../core/parts.ts';
+import type { Settings } from '../../core/settings.ts';
+import { readUser } from '../accounts/service.ts';
+import { award } from '../points/service.ts';
+import { flutterwave } from './flutterwave.ts';
+import { paystack } from './paystack.ts';
+import { ProcessorTrouble, type Processor } from './processor.ts';
+import {
+  findDonation,
+  findDonationByKey,
+  insertDonation,
+  markCheckFailed,
+  saveVerdict,
+  takeDueChecks,
+  takeTurnToCheck,
+} from './queries.ts';
+
+/** Polls and the return page ask a processor about one donation no more often than this. */
+const CHECK_AT_MOST_EVERY = 3 * SECOND;
+const RECHECKS_AT_ONCE = 10;
+const RECHECK_ROUNDS = 30;
+
+/** Undefined for a processor whose keys are not set. */
+export function processorNamed(settings: Settings, name: ProcessorName): Processor | undefined {
+  const { PAYSTACK_SECRET_KEY, FLUTTERWAVE_SECRET_KEY, FLUTTERWAVE_WEBHOOK_HASH } = settings;
+  if (name === 'paystack' && PAYSTACK_SECRET_KEY)
+    return paystack(settings.PAYSTACK_API_URL, PAYSTACK_SECRET_KEY);
+  if (name === 'flutterwave' && FLUTTERWAVE_SECRET_KEY && FLUTTERWAVE_WEBHOOK_HASH) {
+    return flutterwave(
+      settings.FLUTTERWAVE_API_URL,
+      FLUTTERWAVE_SECRET_KEY,
+      FLUTTERWAVE_WEBHOOK_HASH,
+    );
+  }
+  return undefined;
+}
+
+function noteTrouble(
+  { log }: Parts,
+  about: Pick<Donation, 'processor' | 'reference'>,
+  error: unknown,
+): undefined {
+  if (!(error instanceof ProcessorTrouble)) throw error;
+  log[error.isKeyRefused ? 'error' : 'warn'](
+    { reference: about.reference },
+    `${PROCESSOR_LABELS[about.processor]}: ${error.message}`,
+  );
+}
+
+export async function startDonation(
+  parts: Parts,
+  actor: Actor,
+  wanted: NewDonation,
+  publicUrl: string,
+): Promise<Donation> {
+  const label = PROCESSOR_LABELS[wanted.processor];
+  const processor = processorNamed(parts.settings, wanted.processor);
+  if (!processor) throw invalid({ processor: `${label} is not available here.` });
+
+  const { email } = await readUser(parts, actor.id);
+  const donation = { ...wanted, userId: actor.id, reference: `don-${randomUUID()}` };
+  const returnUrl = `${publicUrl}/donations/${donation.reference}/return`;
+  const checkoutUrl = await processor
+    .start({ ...donation, email, returnUrl })
+    .catch((error: unknown) => noteTrouble(parts, donation, error));
+  if (!checkoutUrl)
+    throw unavailable(
+      `${label} is not answering. You have not been charged. Try again, or pay another way.`,
+    );
+
+  // Nobody sees the checkout's address before this row exists, so no payment can go unrecorded.
+  return insertDonation(parts.db, { ...donation, checkoutUrl }, parts.now());
+}
+
+/** Asks the processor what happened. Nothing else ever changes a donation's status. */
+async function verifyAndSettle(
+  parts: Parts,
+  donation: Donation,
+  attemptId?: string,
+): Promise<Donation> {
+  const verdict = await processorNamed(parts.settings, donation.processor)
+    ?.verify(donation, attemptId)
+    .catch((error: unknown) => noteTrouble(parts, donation, error));
+  if (!verdict) return markCheckFailed(parts.db, donation.id);
+
+  return parts.db.transaction(async (tx) => {
+    const settled = await saveVerdict(tx, donation.id, verdict);
+    const { userId, amountKobo } = settled;
+    if (!userId || settled.status === donation.status) return settled;
+    if (settled.status === 'success') {
+      await award(parts, tx, {
+        userId,
+        amount: pointsForDonation(amountKobo),
+        reason: 'donation',
+        refId: settled.id,
+      });
+    }
+    parts.live.refresh(tx, userId, ['donations', 'badges']);
+    return settled;
+  });
+}
+
+/** For prompts that anyone can repeat at will. */
+export async function checkIfDue(
+  parts: Parts,
+  donation: Donation,
+  attemptId?: string,
+): Promise<Donation> {
+  if (donation.status === 'success') return donation;
+  const now = parts.now();
+  const isOurTurn = await takeTurnToCheck(
+    parts.db,
+    donation.id,
+    now,
+    new Date(now.getTime() - CHECK_AT_MOST_EVERY),
+  );
+  return isOurTurn ? verifyAndSettle(parts, donation, attemptId) : donation;
+}
+
+export async function pollDonation(
+  parts: Parts,
+  actor: Actor,
+  reference: string,
+): Promise<Donation> {
+  const donation = await findDonation(parts.db, reference);
+  if (donation?.userId !== actor.id) throw notFound('donation');
+  return checkIfDue(parts, donation);
+}
+
+function parseJson(body: Buffer): unknown {
+  try {
+    return JSON.parse(body.toString());
+  } catch {
+    throw invalid({ body: 'That is not JSON.' });
+  }
+}
+
+export async function receiveWebhook(
+  parts: Parts,
+  name: ProcessorName,
+  headers: IncomingHttpHeaders,
+  body: Buffer,
+): Promise<void> {
+  const processor = processorNamed(parts.settings, name);
+  if (!processor?.isAuthentic(headers, body))
+    throw unauthenticated('That webhook is not signed correctly.');
+
+  // Every payment on the merchant's account is announced, not only ours.
+  const prompt = processor.readWebhook(parseJson(body));
+  const donation = prompt && (await findDonationByKey(parts.db, name, prompt.key));
+  if (!donation) return;
+
+  if (prompt.flag) await saveVerdict(parts.db, donation.id, { flag: prompt.flag });
+  if (donation.status === 'success') return;
+  const checked = await verifyAndSettle(parts, donation, prompt.attemptId);
+  if (checked.lastCheckFailed)
+    throw unavailable('We could not verify this payment. Send the webhook again.');
+}
+
+/** Credits a payer whose phone and whose webhook both failed to reach us. */
+export async function recheckDonations(parts: Parts): Promise<void> {
+  for (let round = 0; round < RECHECK_ROUNDS; round += 1) {
+    const due = await takeDueChecks(parts.db, parts.now(), RECHECKS_AT_ONCE);
+    const checked = await Promise.all(due.map((donation) => verifyAndSettle(parts, donation)));
+    // Either nothing is due, or there is an outage to wait out.
+    if (checked.every(({ lastCheckFailed }) => lastCheckFailed)) return;
+  }
+}

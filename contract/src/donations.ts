@@ -1,0 +1,79 @@
+import { z } from 'zod';
+import { formatNumber, PageQuery, Timestamp } from './common.ts';
+import { readWholeNumber } from './typed-numbers.ts';
+
+export const KOBO_PER_NAIRA = 100;
+
+export const formatNaira = (kobo: number): string =>
+  `₦${formatNumber(Math.round(kobo / KOBO_PER_NAIRA))}`;
+
+/** 1 point for each full ₦1,000, up to 100. */
+export const pointsForDonation = (kobo: number): number =>
+  Math.min(100, Math.floor(kobo / (1000 * KOBO_PER_NAIRA)));
+
+const AMOUNT_ADVICE = 'Enter whole naira, from ₦100 to ₦5,000,000.';
+const AmountKobo = z
+  .number(AMOUNT_ADVICE)
+  .min(100 * KOBO_PER_NAIRA, AMOUNT_ADVICE)
+  .max(5_000_000 * KOBO_PER_NAIRA, AMOUNT_ADVICE)
+  .refine((kobo) => kobo % KOBO_PER_NAIRA === 0, AMOUNT_ADVICE);
+
+/** Turns `5000`, `₦5,000` or `N5 000` into kobo. */
+export const TypedAmount = z
+  .string()
+  .transform((typed) => readWholeNumber(typed.replace(/^\s*(₦|NGN|N|#)/i, '')) * KOBO_PER_NAIRA)
+  .pipe(AmountKobo);
+
+export const ProcessorName = z.enum(['paystack', 'flutterwave'], 'Choose how to pay.');
+export type ProcessorName = z.infer<typeof ProcessorName>;
+
+export const PROCESSOR_LABELS: Record<ProcessorName, string> = {
+  paystack: 'Paystack',
+  flutterwave: 'Flutterwave',
+};
+
+export const DonationStatus = z.enum(['pending', 'success', 'failed']);
+export type DonationStatus = z.infer<typeof DonationStatus>;
+
+/** Something for an admin to look into. `mismatch` is a payment of the wrong amount, currency or reference. */
+export const DonationFlag = z.enum(['mismatch', 'refund', 'chargeback']);
+export type DonationFlag = z.infer<typeof DonationFlag>;
+
+export const NewDonation = z.object({ amountKobo: AmountKobo, processor: ProcessorName });
+export type NewDonation = z.infer<typeof NewDonation>;
+
+export const ReferenceParams = z.object({
+  reference: z.string().regex(/^[\w.=-]{1,100}$/, 'That is not a reference.'),
+});
+
+export const Donation = z.object({
+  id: z.string(),
+  userId: z.string().nullable(),
+  amountKobo: z.number(),
+  processor: ProcessorName,
+  reference: z.string(),
+  status: DonationStatus,
+  /** Null once it is paid. */
+  checkoutUrl: z.string().nullable(),
+  /** The processor gave no usable answer when it was last asked. */
+  lastCheckFailed: z.boolean(),
+  createdAt: Timestamp,
+});
+export type Donation = z.infer<typeof Donation>;
+
+export const LedgerEntry = Donation.omit({ checkoutUrl: true }).extend({
+  flag: DonationFlag.nullable(),
+});
+export type LedgerEntry = z.infer<typeof LedgerEntry>;
+
+export const LedgerQuery = PageQuery.extend({ view: z.enum(['all', 'flagged']).default('all') });
+export type LedgerQuery = z.infer<typeof LedgerQuery>;
+
+export const LedgerTotals = z.object({
+  paidKobo: z.number(),
+  paid: z.number(),
+  pending: z.number(),
+  failed: z.number(),
+  flagged: z.number(),
+});
+export type LedgerTotals = z.infer<typeof LedgerTotals>;

@@ -1,0 +1,48 @@
+import {
+  formatNaira,
+  PROCESSOR_LABELS,
+  type Donation,
+  type DonationFlag,
+  type DonationStatus,
+  type LedgerEntry,
+} from '@townbell/contract/donations';
+import type { ReactNode } from 'react';
+import { Card } from '../../components/ui/Card';
+import { Pill, type PillProps } from '../../components/ui/Pill';
+import { Row } from '../../components/ui/Row';
+import { Text } from '../../components/ui/Text';
+import { formatRecent } from '../../format/times';
+import { dotted } from '../../format/words';
+
+const PILLS: Record<DonationStatus, PillProps> = {
+  pending: { tone: 'caution', label: 'Pending' },
+  success: { tone: 'good', label: 'Success' },
+  failed: { tone: 'bad', label: 'Failed' },
+};
+
+const FLAGS: Record<DonationFlag, string> = {
+  mismatch: 'Wrong amount, currency or reference',
+  refund: 'Refund',
+  chargeback: 'Chargeback',
+};
+
+export function DonationCard({
+  donation,
+  onPress,
+}: {
+  donation: Donation | LedgerEntry;
+  onPress?: () => void;
+}): ReactNode {
+  const { amountKobo, processor, createdAt, reference, status } = donation;
+  return (
+    <Card onPress={onPress} className="gap-1">
+      <Row
+        title={formatNaira(amountKobo)}
+        caption={dotted(formatRecent(createdAt), PROCESSOR_LABELS[processor])}
+        tail={<Pill {...PILLS[status]} />}
+      />
+      <Text variant="caption">{reference}</Text>
+      {'flag' in donation && donation.flag && <Pill tone="bad" label={FLAGS[donation.flag]} />}
+    </Card>
+  );
+}

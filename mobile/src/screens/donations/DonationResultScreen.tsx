@@ -1,0 +1,98 @@
+import {
+  formatNaira,
+  pointsForDonation,
+  PROCESSOR_LABELS,
+  type Donation,
+  type DonationStatus,
+} from '@townbell/contract/donations';
+import { useEffect, type ReactNode } from 'react';
+import { useDonation, useForgetCheckout } from '../../api/donations';
+import { DetailScreen } from '../../components/layout/DetailScreen';
+import { Button } from '../../components/ui/Button';
+import { EmptyState, type EmptyStateProps } from '../../components/ui/EmptyState';
+import { Facts } from '../../components/ui/Facts';
+import { CircleCheckIcon, CircleXIcon, HourglassIcon } from '../../components/ui/icons';
+import { Notice } from '../../components/ui/Notice';
+import { tell } from '../../components/ui/toast';
+import { formatMoment } from '../../format/times';
+import { countOf } from '../../format/words';
+import { useAppNavigation, type RouteProps } from '../../navigation/routes';
+import { useDevice } from '../../store/context';
+import { noteFault } from '../../store/faults';
+
+function outcomeOf({ status, amountKobo }: Donation): EmptyStateProps {
+  const points = pointsForDonation(amountKobo);
+  const outcomes: Record<DonationStatus, EmptyStateProps> = {
+    success: {
+      icon: CircleCheckIcon,
+      tone: 'good',
+      title: 'Success',
+      hint:
+        points > 0 ? `Thank you. You earned ${countOf(points, 'point')}.` : 'Thank you for giving.',
+    },
+    pending: {
+      icon: HourglassIcon,
+      tone: 'caution',
+      title: 'Pending',
+      hint: 'No payment has reached us yet. If you have paid, it will be counted even if you leave this screen.',
+    },
+    failed: {
+      icon: CircleXIcon,
+      tone: 'bad',
+      title: 'Failed',
+      hint: 'The payment did not go through. You can open the checkout and try again.',
+    },
+  };
+  return outcomes[status];
+}
+
+export function DonationResultScreen({ route }: RouteProps<'DonationResult'>): ReactNode {
+  const { reference, opening } = route.params;
+  const navigation = useAppNavigation();
+  const { handoff } = useDevice();
+  const forgetCheckout = useForgetCheckout();
+
+  useEffect(() => {
+    if (opening)
+      handoff
+        .openPage(opening)
+        .catch(() => tell('The checkout needs a web browser on this phone.'));
+  }, [handoff, opening]);
+
+  // A member who leaves this screen has seen where the donation stands.
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => void forgetCheckout().catch(noteFault)),
+    [forgetCheckout, navigation],
+  );
+
+  const footer = ({ checkoutUrl }: Donation): ReactNode =>
+    checkoutUrl ? (
+      <Button title="Open the checkout again" onPress={() => handoff.openPage(checkoutUrl)} />
+    ) : (
+      <Button title="Done" onPress={() => navigation.goBack()} />
+    );
+
+  return (
+    <DetailScreen title="Your donation" read={useDonation(reference)} footer={footer}>
+      {(donation) => (
+        <>
+          <EmptyState {...outcomeOf(donation)} />
+          {donation.lastCheckFailed && donation.status !== 'success' && (
+            <Notice
+              tone="caution"
+              text={`${PROCESSOR_LABELS[donation.processor]} is not answering. We will keep asking, so do not pay twice.`}
+            />
+          )}
+          <Facts
+            facts={{
+              Amount: formatNaira(donation.amountKobo),
+              Through: PROCESSOR_LABELS[donation.processor],
+              Started: formatMoment(donation.createdAt),
+              Reference: reference,
+            }}
+          />
+        </>
+      )}
+    </DetailScreen>
+  );
+}

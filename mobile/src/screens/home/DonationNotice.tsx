@@ -1,0 +1,31 @@
+import { formatNaira, type DonationStatus } from '@townbell/contract/donations';
+import type { ReactNode } from 'react';
+import { useInterruptedDonation } from '../../api/donations';
+import { Notice } from '../../components/ui/Notice';
+import { useAppNavigation } from '../../navigation/routes';
+
+const WORDS: Record<DonationStatus, string> = {
+  success: 'went through',
+  pending: 'is still pending',
+  failed: 'failed',
+};
+
+/** Android may end the app while its payer is in a bank app. This tells them how it went. */
+export function DonationNotice(): ReactNode {
+  const navigation = useAppNavigation();
+  const { donation, forget } = useInterruptedDonation();
+  if (!donation) return null;
+  const { status, amountKobo, reference } = donation;
+
+  function open(): void {
+    forget();
+    navigation.navigate('DonationResult', { reference });
+  }
+  return (
+    <Notice
+      tone={status === 'success' ? 'good' : 'caution'}
+      text={`Your donation of ${formatNaira(amountKobo)} ${WORDS[status]}.`}
+      link={{ title: 'See it', onPress: open }}
+    />
+  );
+}

@@ -1,0 +1,103 @@
+import { PROCESSOR_LABELS } from '@townbell/contract/donations';
+import { MINUTE, SECOND } from '@townbell/contract/time';
+import { atCheckout, givenDonation, PROCESSORS } from '../support/donations.ts';
+import { givenAdmin, givenVolunteer } from '../support/members.ts';
+import { passTime, world } from '../support/world.ts';
+import {
+  fill,
+  handedOff,
+  openAppAs,
+  openMenu,
+  phone,
+  restartApp,
+  see,
+  seeLabel,
+  sharedText,
+  tap,
+  waitFor,
+} from './app.tsx';
+
+async function startCheckout(processor) {
+  await openAppAs(await givenVolunteer());
+  await tap('Donate');
+  await fill({ 'Amount in naira': '₦5,000' });
+  await tap(PROCESSOR_LABELS[processor]);
+  await see('This earns 5 points.');
+  await tap('Pay ₦5,000');
+  return handedOff('openPage');
+}
+
+describe.each(PROCESSORS)('through %s', (processor) => {
+  test('check 8: a paid ₦5,000 shows success and adds 5 points', async () => {
+    const checkoutUrl = await startCheckout(processor);
+
+    await atCheckout(checkoutUrl, 'pay');
+
+    await see('Success');
+    await tap('Done');
+    await seeLabel('7 points');
+  });
+
+  test('check 9: a checkout closed without paying stays pending and adds no points', async () => {
+    const standIn = world().checkouts[processor];
+    await atCheckout(await startCheckout(processor), 'close');
+    standIn.apiCalls = 0;
+    passTime(5 * SECOND);
+
+    phone.foreground.tell(true);
+
+    await waitFor(() => expect(standIn.apiCalls).toBeGreaterThan(0));
+    await see('Pending');
+    await tap('Back');
+    await seeLabel('2 points');
+  });
+});
+
+test('with no webhook, polling finds the payment', async () => {
+  world().checkouts.paystack.sendsWebhooks = false;
+
+  await atCheckout(await startCheckout('paystack'), 'pay');
+
+  await see('Success');
+});
+
+test('a declined payment shows as failed, and its checkout can be opened again', async () => {
+  const checkoutUrl = await startCheckout('flutterwave');
+  await atCheckout(checkoutUrl, 'decline');
+  await see('Failed');
+  phone.handedOff.length = 0;
+
+  await tap('Open the checkout again');
+
+  expect(await handedOff('openPage')).toBe(checkoutUrl);
+});
+
+test('when the app is ended during a checkout, its next start asks how the payment went', async () => {
+  world().checkouts.paystack.sendsWebhooks = false;
+  await atCheckout(await startCheckout('paystack'), 'pay');
+  await see('Pending');
+  passTime(MINUTE);
+
+  restartApp();
+
+  await see('Your donation of ₦5,000 went through.');
+});
+
+test('the history lists a donation with its reference', async () => {
+  const { member, reference } = await givenDonation('paystack');
+  await openAppAs(member);
+
+  await openMenu('My donations');
+
+  await see(reference);
+});
+
+test("an admin shares the ledger's CSV", async () => {
+  const { reference } = await givenDonation('paystack');
+  await openAppAs(await givenAdmin());
+  await openMenu('Donation ledger');
+
+  await tap('Share CSV');
+
+  expect(await sharedText()).toMatch(new RegExp(`"${reference}",.*,5000,"Paystack","pending"`));
+});
