@@ -52,7 +52,7 @@ create table audit_entries (
   id bigint generated always as identity primary key,
   actor_id bigint references users on delete set null,
   action text not null,
-  subject_id text not null,
+  subject_id bigint,
   detail jsonb not null,
   created_at timestamptz not null
 );

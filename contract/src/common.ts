@@ -38,6 +38,18 @@ export const text = (noun: string, max: number): z.ZodString =>
 /** A reviewer's words on a decision. */
 export const Reason = optionalText('a reason', 500);
 
+/** The decision on a completion or a group's application. */
+export const Approval = z
+  .object({
+    status: z.enum(['approved', 'rejected']),
+    reason: Reason.optional(),
+  })
+  .refine(({ status, reason }) => status === 'approved' || reason, {
+    path: ['reason'],
+    error: 'Say why, so that it can be put right.',
+  });
+export type Approval = z.infer<typeof Approval>;
+
 /** Written by hand because number formats differ from phone to phone. */
 export const formatNumber = (value: number): string =>
   String(value).replace(/\B(?=(\d{3})+$)/g, ',');

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { CivicEvent } from './events.ts';
+import { Headline } from './news.ts';
 import { UnitRef } from './places.ts';
 import { TaskSummary } from './tasks.ts';
 
@@ -10,5 +11,6 @@ export const Home = z.object({
   ward: UnitRef,
   nextEvent: CivicEvent.nullable(),
   tasks: z.array(TaskSummary),
+  news: z.array(Headline),
 });
 export type Home = z.infer<typeof Home>;

@@ -1,14 +1,5 @@
 import { z } from 'zod';
-import {
-  chosenId,
-  ClientId,
-  instant,
-  PageQuery,
-  Reason,
-  text,
-  Timestamp,
-  wholeNumber,
-} from './common.ts';
+import { chosenId, ClientId, instant, PageQuery, text, Timestamp, wholeNumber } from './common.ts';
 import { Level, UnitRef } from './places.ts';
 
 export const MAX_ACCEPTED_TASKS = 5;
@@ -47,17 +38,6 @@ export const Completion = z.object({
   photoCount: wholeNumber(0, MAX_COMPLETION_PHOTOS).default(0),
 });
 export type Completion = z.infer<typeof Completion>;
-
-export const CompletionReview = z
-  .object({
-    status: z.enum(['approved', 'rejected']),
-    reason: Reason.optional(),
-  })
-  .refine(({ status, reason }) => status === 'approved' || reason, {
-    path: ['reason'],
-    error: 'Say why, so that the volunteer can put it right.',
-  });
-export type CompletionReview = z.infer<typeof CompletionReview>;
 
 export const TasksQuery = PageQuery.extend({
   level: Level.optional(),

@@ -50,7 +50,7 @@ export class Sql {
 }
 
 export class Transaction extends Sql {
-  readonly onCommit: (() => void)[] = [];
+  readonly onCommit: (() => Promise<void> | void)[] = [];
 
   /** Makes transactions that ask for the same name take turns. */
   async lock(name: string): Promise<void> {
@@ -81,7 +81,7 @@ export class Database extends Sql {
       throw error;
     }
     client.release();
-    for (const action of tx.onCommit) action();
+    for (const action of tx.onCommit) await action();
     return result;
   }
 }

@@ -1,12 +1,15 @@
 import type { Domain } from '../core/domain.ts';
 import { accounts } from './accounts/index.ts';
+import { badges } from './badges/index.ts';
 import { contests } from './contests/index.ts';
 import { donations } from './donations/index.ts';
 import { events } from './events/index.ts';
+import { groups } from './groups/index.ts';
 import { home } from './home/index.ts';
 import { incidents } from './incidents/index.ts';
 import { leaderboard } from './leaderboard/index.ts';
 import { media } from './media/index.ts';
+import { news } from './news/index.ts';
 import { places } from './places/index.ts';
 import { points } from './points/index.ts';
 import { reports } from './reports/index.ts';
@@ -14,6 +17,7 @@ import { results } from './results/index.ts';
 import { sockets } from './sockets/index.ts';
 import { tally } from './tally/index.ts';
 import { tasks } from './tasks/index.ts';
+import { training } from './training/index.ts';
 
 export const DOMAINS: readonly Domain[] = [
   accounts,
@@ -31,4 +35,8 @@ export const DOMAINS: readonly Domain[] = [
   tally,
   events,
   donations,
+  training,
+  news,
+  badges,
+  groups,
 ];

@@ -1,5 +1,5 @@
+import type { Approval } from '@townbell/contract/common';
 import type {
-  CompletionReview,
   NewTask,
   Task,
   TaskDetails,
@@ -71,10 +71,7 @@ export const createTask = (task: Omit<NewTask, 'clientId'>): Write => ({
   topics: ['tasks', 'home'],
 });
 
-export const reviewCompletion = (
-  completion: WaitingCompletion,
-  review: CompletionReview,
-): Write => ({
+export const reviewCompletion = (completion: WaitingCompletion, review: Approval): Write => ({
   kind: 'assignment.review',
   subject: assignmentSubject(completion.id),
   title: `${review.status === 'approved' ? 'Approve' : 'Reject'}: ${completion.volunteerName}`,

@@ -1,11 +1,11 @@
+import type { AuditAction } from '@townbell/contract/audit';
 import type { Actor } from '../../core/access.ts';
 import type { Sql } from '../../core/database.ts';
 import type { Parts } from '../../core/parts.ts';
 
 export interface AuditedAction {
-  /** The kind of record and what was done to it, such as `task.close`. */
-  action: `${string}.${string}`;
-  subjectId: string;
+  action: AuditAction;
+  subjectId?: string;
   /** Ids and fixed words only: never a name, a contact or anything that a member typed. */
   detail?: Record<string, string | number | null>;
 }
@@ -14,7 +14,7 @@ export interface AuditedAction {
 export async function audit(
   { now }: Parts,
   sql: Sql,
-  actor: Actor,
+  actor: Pick<Actor, 'id'>,
   entry: AuditedAction,
 ): Promise<void> {
   await sql.run(

@@ -10,7 +10,6 @@ import {
   ProcessorName,
   ReferenceParams,
 } from '@townbell/contract/donations';
-import { NATION } from '@townbell/contract/places';
 import { csvStream, csvTime, sendCsv, type CsvColumns } from '../../core/csv-writing.ts';
 import type { App } from '../../core/domain.ts';
 import { everyRow, toPage, wholeList } from '../../core/paging.ts';
@@ -72,7 +71,7 @@ function adminRoutes(app: App, parts: Parts): void {
   );
 
   app.get('/ledger.csv', { config }, async ({ actor }, reply) => {
-    await audit(parts, db, actor, { action: 'ledger.export', subjectId: NATION.id });
+    await audit(parts, db, actor, { action: 'ledger.export' });
     const entries = everyRow((cursor, limit) => listLedger(db, { view: 'all', cursor }, limit));
     return sendCsv(reply, 'donations.csv', csvStream(LEDGER_COLUMNS, entries));
   });

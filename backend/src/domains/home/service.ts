@@ -3,6 +3,7 @@ import type { Actor } from '../../core/access.ts';
 import type { Parts } from '../../core/parts.ts';
 import { listGoing } from '../events/queries.ts';
 import { boardOf, readOwnStanding } from '../leaderboard/service.ts';
+import { listLatestHeadlines } from '../news/queries.ts';
 import { chosenUnit } from '../places/service.ts';
 import { readTotals } from '../points/queries.ts';
 import { listSuggestedTasks } from '../tasks/queries.ts';
@@ -11,12 +12,13 @@ import { listSuggestedTasks } from '../tasks/queries.ts';
 export async function readHome(parts: Parts, actor: Actor): Promise<Home> {
   const { db, now } = parts;
   const wardBoard = boardOf(actor, 'ward');
-  const [totals, standing, ward, tasks, [nextEvent = null]] = await Promise.all([
+  const [totals, standing, ward, tasks, [nextEvent = null], news] = await Promise.all([
     readTotals(db, actor.id, now()),
     readOwnStanding(parts, wardBoard, actor.id),
     chosenUnit(db, wardBoard.unitId),
     listSuggestedTasks(db, actor, now()),
     listGoing(db, actor.id, now(), 1),
+    listLatestHeadlines(db),
   ]);
-  return { ...totals, wardRank: standing.rank, ward, nextEvent, tasks };
+  return { ...totals, wardRank: standing.rank, ward, nextEvent, tasks, news };
 }

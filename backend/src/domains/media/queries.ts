@@ -15,8 +15,13 @@ interface NewMedia extends UploadFields {
 const URL = `'/media/' || media.id`;
 
 /** SQL for the URLs of a record's files, in order of arrival. `idColumn` is the record's id. */
-export const mediaUrls = (kind: ParentKind, idColumn: string): string =>
-  `array(select ${URL} from media where parent_kind = '${kind}' and parent_id = ${idColumn} order by position)`;
+export const mediaUrls = (
+  kind: ParentKind,
+  idColumn: string,
+  contentType?: 'application/pdf',
+): string =>
+  `array(select ${URL} from media where parent_kind = '${kind}' and parent_id = ${idColumn}
+    ${contentType ? `and content_type = '${contentType}'` : ''} order by position)`;
 
 export const findMedia = (sql: Sql, id: string): Promise<MediaRow | undefined> =>
   sql.first(

@@ -3,6 +3,7 @@ import type { Transaction } from '../../core/database.ts';
 import { conflict, found } from '../../core/errors.ts';
 import type { Parts } from '../../core/parts.ts';
 import { lockUser } from '../accounts/queries.ts';
+import { syncBadges } from '../badges/queries.ts';
 import { placeOnBoards } from '../leaderboard/service.ts';
 import { findEntry, insertEntry, type NewEntry } from './queries.ts';
 
@@ -16,7 +17,8 @@ async function post(
   const posted = await insertEntry(tx, entry, parts.now());
   if (!posted) return undefined;
   await placeOnBoards(parts, tx, entry.userId);
-  parts.live.refresh(tx, entry.userId, ['me', 'home', 'points', 'leaderboard']);
+  await syncBadges(tx, entry.userId, parts.now());
+  parts.live.refresh(tx, entry.userId, ['me', 'home', 'points', 'leaderboard', 'badges']);
   return posted;
 }
 

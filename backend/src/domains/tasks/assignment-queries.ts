@@ -1,9 +1,5 @@
-import type {
-  Assignment,
-  Completion,
-  CompletionReview,
-  WaitingCompletion,
-} from '@townbell/contract/tasks';
+import type { Approval } from '@townbell/contract/common';
+import type { Assignment, Completion, WaitingCompletion } from '@townbell/contract/tasks';
 import { managedCode, type Actor } from '../../core/access.ts';
 import type { Sql } from '../../core/database.ts';
 import { after, PAGE_LIMIT } from '../../core/paging.ts';
@@ -119,7 +115,7 @@ export const saveReview = (
   now: Date,
   id: string,
   reviewerId: string,
-  review: CompletionReview,
+  review: Approval,
 ): Promise<Assignment> =>
   sql.one(
     `update assignments a set updated_at = $1, reviewer_id = $3, status = $4, reason = nullif($5, '')

@@ -1,6 +1,6 @@
-import type { Page } from '@townbell/contract/common';
+import type { Approval, Page } from '@townbell/contract/common';
 import { shortName } from '@townbell/contract/names';
-import type { Assignment, CompletionReview, WaitingCompletion } from '@townbell/contract/tasks';
+import type { Assignment, WaitingCompletion } from '@townbell/contract/tasks';
 import { mustManage, type Actor } from '../../core/access.ts';
 import { conflict, forbidden, found } from '../../core/errors.ts';
 import { toPage } from '../../core/paging.ts';
@@ -27,7 +27,7 @@ export function reviewCompletion(
   parts: Parts,
   actor: Actor,
   id: string,
-  review: CompletionReview,
+  review: Approval,
 ): Promise<Assignment> {
   return parts.db.transaction(async (tx) => {
     const { taskId, userId } = found(await findAssignment(tx, parts.now(), id), 'completion');

@@ -1,9 +1,8 @@
 import { ORGANISERS } from '@townbell/contract/accounts';
-import { IdParams, pageOf, PageQuery } from '@townbell/contract/common';
+import { Approval, IdParams, pageOf, PageQuery } from '@townbell/contract/common';
 import {
   Assignment,
   Completion,
-  CompletionReview,
   NewTask,
   Task,
   TaskDetails,
@@ -85,7 +84,7 @@ export function routes(app: App, parts: Parts): void {
 
   app.post(
     '/assignments/:id/review',
-    { config, schema: { params: IdParams, body: CompletionReview, response: { 200: Assignment } } },
+    { config, schema: { params: IdParams, body: Approval, response: { 200: Assignment } } },
     ({ actor, params, body }) => reviewCompletion(parts, actor, params.id, body),
   );
 }

@@ -1,4 +1,5 @@
-import type { CompletionReview, WaitingCompletion } from '@townbell/contract/tasks';
+import type { Approval } from '@townbell/contract/common';
+import type { WaitingCompletion } from '@townbell/contract/tasks';
 import type { ReactNode } from 'react';
 import { useEnqueue, usePendingAction, useQueued } from '../../api/queued';
 import { assignmentSubject, reviewCompletion, useReviewQueue } from '../../api/tasks';
@@ -23,8 +24,7 @@ import { isRefused } from '../../outbox/item';
 function CompletionCard({ completion }: { completion: WaitingCompletion }): ReactNode {
   const enqueue = useEnqueue();
   const decided = usePendingAction(assignmentSubject(completion.id));
-  const decide = (review: CompletionReview): Promise<void> =>
-    enqueue(reviewCompletion(completion, review));
+  const decide = (review: Approval): Promise<void> => enqueue(reviewCompletion(completion, review));
   const { volunteerName, taskTitle, points, updatedAt } = completion;
 
   return (

@@ -1,0 +1,64 @@
+import { aBadge } from '@townbell/tests/content';
+import { givenDonation } from '@townbell/tests/donations';
+import { givenAdmin, givenVolunteer } from '@townbell/tests/members';
+import { earnPoints } from '@townbell/tests/tasks';
+import { countRows } from '@townbell/tests/world';
+import { expect, test } from 'vitest';
+
+const badgeNamed = async (member, name) =>
+  (await member.get('/badges')).body.items.find((badge) => badge.name === name);
+
+test('a badge is earned in the moment that points change', async () => {
+  await earnPoints(await givenVolunteer(), 10);
+
+  expect(await countRows('user_badges')).toBe(1);
+});
+
+test('a locked badge shows how far the member has got', async () => {
+  const member = await givenVolunteer();
+
+  await earnPoints(member, 10);
+
+  expect(await badgeNamed(member, 'Steady Hand')).toMatchObject({
+    rule: 'tasks>=10',
+    count: 1,
+    earnedAt: null,
+  });
+});
+
+test('a new badge reaches a member who already qualifies', async () => {
+  const member = await givenVolunteer();
+
+  await (await givenAdmin()).post('/badges', aBadge('Logins >= 1'));
+
+  expect(await badgeNamed(member, 'Bookworm')).toMatchObject({ isNew: true });
+});
+
+test('a badge is celebrated once', async () => {
+  const member = await givenVolunteer();
+  await earnPoints(member, 10);
+
+  await member.post(`/badges/${(await badgeNamed(member, 'First Step')).id}/seen`);
+
+  expect(await badgeNamed(member, 'First Step')).toMatchObject({
+    isNew: false,
+    earnedAt: expect.any(String),
+  });
+});
+
+test('a gift too small for points still counts toward a badge', async () => {
+  const { member, choose, poll } = await givenDonation('paystack', 10_000);
+
+  await choose('pay').then(poll);
+
+  expect(await badgeNamed(member, 'Supporter')).toMatchObject({ isNew: true });
+});
+
+test.each(['reports>=1', 'points>0', 'points>=1 or true', 'process.exit()'])(
+  '"%s" is not a rule',
+  async (rule) => {
+    const reply = await (await givenAdmin()).post('/badges', aBadge(rule));
+
+    expect(reply.body.error.fields).toEqual({ rule: 'A rule looks like events>=10.' });
+  },
+);

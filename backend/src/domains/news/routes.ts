@@ -1,0 +1,42 @@
+import { Done, IdParams, pageOf, PageQuery } from '@townbell/contract/common';
+import { Article, ArticleEdit, Headline, NewArticle } from '@townbell/contract/news';
+import type { App } from '../../core/domain.ts';
+import { found } from '../../core/errors.ts';
+import { toPage } from '../../core/paging.ts';
+import type { Parts } from '../../core/parts.ts';
+import { findArticle, listHeadlines } from './queries.ts';
+import { editArticle, publishArticle, retractArticle } from './service.ts';
+
+export function routes(app: App, parts: Parts): void {
+  app.get(
+    '/news',
+    { schema: { querystring: PageQuery, response: { 200: pageOf(Headline) } } },
+    async ({ query }) => toPage(await listHeadlines(parts.db, query.cursor)),
+  );
+
+  app.get(
+    '/news/:id',
+    { schema: { params: IdParams, response: { 200: Article } } },
+    async ({ params }) => found(await findArticle(parts.db, params.id), 'article'),
+  );
+
+  const config = { access: ['officer'] } as const;
+
+  app.post(
+    '/news',
+    { config, schema: { body: NewArticle, response: { 200: Article } } },
+    ({ actor, body }) => publishArticle(parts, actor, body),
+  );
+
+  app.put(
+    '/news/:id',
+    { config, schema: { params: IdParams, body: ArticleEdit, response: { 200: Article } } },
+    ({ actor, params, body }) => editArticle(parts, actor, params.id, body),
+  );
+
+  app.delete(
+    '/news/:id',
+    { config, schema: { params: IdParams, response: { 200: Done } } },
+    ({ actor, params }) => retractArticle(parts, actor, params.id),
+  );
+}

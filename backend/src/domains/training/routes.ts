@@ -1,0 +1,68 @@
+import { IdParams, pageOf } from '@townbell/contract/common';
+import {
+  ModuleDetails,
+  ModuleOrder,
+  Retirement,
+  TrainingModule,
+  TrainingProgress,
+} from '@townbell/contract/training';
+import type { App } from '../../core/domain.ts';
+import { wholeList } from '../../core/paging.ts';
+import type { Parts } from '../../core/parts.ts';
+import { insertModule, listModules, updateModule, updateRetired } from './queries.ts';
+import { changeModule, completeModule, readModule, reorderModules } from './service.ts';
+
+export function routes(app: App, parts: Parts): void {
+  const one = { 200: TrainingModule };
+  const many = { 200: pageOf(TrainingModule) };
+
+  // With each module's text, so that one request makes them all readable with no signal.
+  app.get('/modules', { schema: { response: many } }, async ({ actor }) =>
+    wholeList(await listModules(parts.db, actor.id, false)),
+  );
+
+  app.get('/modules/:id', { schema: { params: IdParams, response: one } }, ({ actor, params }) =>
+    readModule(parts.db, actor, params.id),
+  );
+
+  app.post(
+    '/modules/:id/complete',
+    { schema: { params: IdParams, response: { 200: TrainingProgress } } },
+    ({ actor, params }) => completeModule(parts, actor, params.id),
+  );
+
+  const config = { access: ['admin'] } as const;
+
+  app.get('/modules/retired', { config, schema: { response: many } }, async ({ actor }) =>
+    wholeList(await listModules(parts.db, actor.id, true)),
+  );
+
+  app.post(
+    '/modules',
+    { config, schema: { body: ModuleDetails, response: one } },
+    ({ actor, body }) =>
+      changeModule(parts, actor, 'module.create', (tx) => insertModule(tx, body)),
+  );
+
+  app.put(
+    '/modules/:id',
+    { config, schema: { params: IdParams, body: ModuleDetails, response: one } },
+    ({ actor, params, body }) =>
+      changeModule(parts, actor, 'module.edit', (tx) => updateModule(tx, params.id, body)),
+  );
+
+  app.put(
+    '/modules/:id/retirement',
+    { config, schema: { params: IdParams, body: Retirement, response: one } },
+    ({ actor, params, body: { retired } }) =>
+      changeModule(parts, actor, retired ? 'module.retire' : 'module.restore', (tx) =>
+        updateRetired(tx, params.id, retired),
+      ),
+  );
+
+  app.put(
+    '/modules/order',
+    { config, schema: { body: ModuleOrder, response: many } },
+    async ({ actor, body }) => wholeList(await reorderModules(parts, actor, body.ids)),
+  );
+}

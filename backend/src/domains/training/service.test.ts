@@ -1,0 +1,54 @@
+import { givenModule } from '@townbell/tests/content';
+import { aPhoto, storedFiles } from '@townbell/tests/files';
+import { givenAdmin, givenVolunteer, pointsOf } from '@townbell/tests/members';
+import { ok, statusesOf, times } from '@townbell/tests/world';
+import { expect, test } from 'vitest';
+
+const titlesFor = async (member) =>
+  (await member.get('/modules')).body.items.map(({ title }) => title);
+
+test('a new installation has modules, starting with the mission', async () => {
+  const titles = await titlesFor(await givenVolunteer());
+
+  expect([titles.length, titles[0]]).toEqual([6, 'Why we are here']);
+});
+
+test('marking a module complete many times at once pays its points once', async () => {
+  const [{ id }, member] = [await givenModule({ points: 25 }), await givenVolunteer()];
+
+  const replies = await times(5, () => member.post(`/modules/${id}/complete`));
+
+  expect([statusesOf(replies), await pointsOf(member)]).toEqual([Array(5).fill(200), 27]);
+});
+
+test('a module can be moved to the top', async () => {
+  const [{ id, title }, admin] = [await givenModule(), await givenAdmin()];
+
+  await admin.put('/modules/order', { ids: [id] });
+
+  expect((await titlesFor(admin)).slice(0, 2)).toEqual([title, 'Why we are here']);
+});
+
+test('a retired module is neither listed nor paid for', async () => {
+  const [{ id, title }, member] = [await givenModule(), await givenVolunteer()];
+
+  await (await givenAdmin()).put(`/modules/${id}/retirement`, { retired: true });
+
+  expect(await titlesFor(member)).not.toContain(title);
+  expect((await member.post(`/modules/${id}/complete`)).body.error.code).toBe('moduleRetired');
+});
+
+test('an edit keeps the pictures that the text shows, and deletes the rest', async () => {
+  const [module, admin] = [await givenModule(), await givenAdmin()];
+  const [shown] = await times(2, async () => ok(admin.upload('module', module.id, await aPhoto())));
+
+  await admin.put(`/modules/${module.id}`, { ...module, body: `![A sheet](${shown.url})` });
+
+  expect([(await admin.get(shown.url)).status, storedFiles().length]).toEqual([200, 1]);
+});
+
+test('a video link must be https', async () => {
+  await expect(givenModule({ videoUrl: 'javascript:alert(1)' })).rejects.toThrow(
+    'starts with https://',
+  );
+});
