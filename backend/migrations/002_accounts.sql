@@ -28,6 +28,9 @@ create table users (
   created_at timestamptz not null,
   check ((role = 'coordinator') = (scope_unit_id is not null))
 );
+create index on users (home_unit_id);
+create index on users (role, id);
+create index on users (created_at);
 create index on users (referred_by) where referred_by is not null;
 
 -- One row per sign-in. The previous refresh token stays good until the current one is used.
@@ -39,6 +42,15 @@ create table sessions (
   expires_at timestamptz not null
 );
 create index on sessions (user_id);
+
+-- A member has at most one code of their own making, and one from an admin.
+create table reset_codes (
+  user_id bigint not null references users on delete cascade,
+  issuer text not null check (issuer in ('member', 'admin')),
+  code_hash bytea not null,
+  expires_at timestamptz,
+  primary key (user_id, issuer)
+);
 
 -- Counts tries at guessing a secret, across all server processes.
 create table guesses (

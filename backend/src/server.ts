@@ -75,10 +75,14 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   const runner = scheduleJobs ? await startJobs(parts, jobs) : undefined;
 
   async function stop(): Promise<void> {
+    // Closing drops only the connections that are idle at that moment, and would wait for the rest.
+    const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
     await app.close();
+    clearInterval(sweep);
     await runner?.stop();
     await parts.live.relay.stop();
     await parts.db.pool.end();
   }
-  return { app, parts, url, stop };
+  let stopping: Promise<void> | undefined;
+  return { app, parts, url, stop: () => (stopping ??= stop()) };
 }

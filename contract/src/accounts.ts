@@ -9,13 +9,6 @@ export type Role = z.infer<typeof Role>;
 /** Those with a coordinator's tools. An admin has them nationwide. */
 export const ORGANISERS: readonly Role[] = ['coordinator', 'admin'];
 
-/** Stored with each consent. Raise it whenever the notice changes in meaning. */
-export const CONSENT_VERSION = 1;
-export const CONSENT_NOTICE =
-  'Townbell keeps your name, phone number, email, polling unit and what you do in the app, ' +
-  'to run the volunteer network. Being a member can reveal your political opinion. Your details ' +
-  'are encrypted and never sold, and you can download or delete them at any time.';
-
 const PHONE_ADVICE = 'Enter a Nigerian number, like 0803 123 4567.';
 
 export const Phone = z
@@ -67,6 +60,33 @@ export const Credentials = z
   });
 export type Credentials = z.infer<typeof Credentials>;
 
+const CONTACT_ADVICE = 'Enter a phone number or an email.';
+
+/** One box for either. */
+export const Contact = z
+  .string(CONTACT_ADVICE)
+  .transform((typed) => (typed.includes('@') ? Email : Phone).safeParse(typed).data)
+  .pipe(z.string(CONTACT_ADVICE));
+
+export const PasswordProof = z.object({ password: Password });
+export type PasswordProof = z.infer<typeof PasswordProof>;
+
+export const ProfileEdit = PasswordProof.extend({ fullName: FullName, phone: Phone, email: Email });
+export type ProfileEdit = z.infer<typeof ProfileEdit>;
+
+export const PasswordChange = PasswordProof.extend({ newPassword: NewPassword });
+export type PasswordChange = z.infer<typeof PasswordChange>;
+
+export const PasswordReset = z.object({
+  contact: Contact,
+  code: text('the code', 40),
+  password: NewPassword,
+});
+export type PasswordReset = z.infer<typeof PasswordReset>;
+
+export const ResetCode = z.object({ code: z.string() });
+export type ResetCode = z.infer<typeof ResetCode>;
+
 export const RefreshRequest = z.object({ refreshToken: text('a refresh token', 200) });
 
 export const HomeUnitChoice = z.object({ unitId: chosenId('Choose your polling unit.') });
@@ -91,6 +111,7 @@ export const User = z.object({
   referralCode: z.string(),
   referredBy: z.string().nullable(),
   lastLoginAwardDate: z.string().nullable(),
+  suspended: z.boolean(),
   consentAt: Timestamp,
   createdAt: Timestamp,
 });

@@ -1,6 +1,6 @@
-import type { FastifyError, FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
-import { invalid, notFound, Refusal, tooLarge, unavailable, unsupported } from './errors.ts';
+import { invalid, Refusal, tooLarge, unavailable, unsupported } from './errors.ts';
 
 const MAX_FIELDS_NAMED = 50;
 
@@ -26,20 +26,18 @@ function asRefusal(error: FastifyError): Refusal | undefined {
 }
 
 /** Gives every failure the one shape `{error: {code, message, fields?}}`. */
-export function replyToErrors(app: FastifyInstance): void {
-  app.setNotFoundHandler(() => {
-    throw notFound('page');
-  });
-
-  app.setErrorHandler<FastifyError>((error, request, reply) => {
-    const refusal = asRefusal(error);
-    reply.type('application/json');
-    if (!refusal) {
-      request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
-      const message = 'Something went wrong on our side. Try again.';
-      return reply.code(500).send({ error: { code: 'serverError', message } });
-    }
-    if (refusal.retryAfterSeconds) reply.header('retry-after', refusal.retryAfterSeconds);
-    return reply.code(refusal.statusCode).send({ error: refusal.detail });
-  });
+export function replyToError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  const refusal = asRefusal(error);
+  reply.type('application/json');
+  if (!refusal) {
+    request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
+    const message = 'Something went wrong on our side. Try again.';
+    return reply.code(500).send({ error: { code: 'serverError', message } });
+  }
+  if (refusal.retryAfterSeconds) reply.header('retry-after', refusal.retryAfterSeconds);
+  return reply.code(refusal.statusCode).send({ error: refusal.detail });
 }

@@ -1,4 +1,5 @@
 import type { RefusalBody } from '@townbell/contract/common';
+import type { z } from 'zod';
 
 /** A request that we decline. Its message is fit to show to the member. */
 export class Refusal extends Error {
@@ -47,4 +48,13 @@ export const unavailable = (message: string): Refusal =>
 export function found<Value>(value: Value | undefined, noun: string): Value {
   if (value === undefined) throw notFound(noun);
   return value;
+}
+
+/** For input that does not pass through a route's own schema. */
+export function validated<Valid>(schema: z.ZodType<Valid>, input: unknown): Valid {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  throw invalid(
+    Object.fromEntries(result.error.issues.map(({ path, message }) => [path.join('.'), message])),
+  );
 }

@@ -17,8 +17,8 @@ import {
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 import type { App } from './domain.ts';
-import { replyToErrors } from './error-replies.ts';
-import { tooMany } from './errors.ts';
+import { replyToError } from './error-replies.ts';
+import { notFound, tooMany } from './errors.ts';
 import type { Parts } from './parts.ts';
 
 const MAX_BODY_BYTES = 256 * 1024;
@@ -37,13 +37,17 @@ export async function createHttp({ settings, log }: Parts): Promise<App> {
     // An access log would record which address reported, and when.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.TRUSTED_PROXIES,
+    frameworkErrors: (error, request, reply) => void replyToError(error, request, reply),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 30 * MINUTE,
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
-  replyToErrors(app);
+  app.setErrorHandler(replyToError);
+  app.setNotFoundHandler(() => {
+    throw notFound('page');
+  });
 
   app.addHook('onRequest', (_request, reply, done) => {
     // The phone's own HTTP cache is not encrypted, so nothing may be kept there.

@@ -2,7 +2,7 @@ import type { MultipartFile } from '@fastify/multipart';
 import { MAX_FILE_MEGABYTES } from '@townbell/contract/media';
 import type { FastifyRequest } from 'fastify';
 import type { z } from 'zod';
-import { invalid, tooLarge, unsupported } from './errors.ts';
+import { invalid, tooLarge, unsupported, validated } from './errors.ts';
 
 function refuseAsUnreadable(): never {
   throw invalid({ file: 'The upload was cut off or is not valid form data.' });
@@ -28,15 +28,7 @@ export async function withUpload<Fields, Result>(
       name,
       field && 'value' in field ? field.value : undefined,
     ]);
-    const fields = schema.safeParse(Object.fromEntries(sent));
-    if (!fields.success) {
-      throw invalid(
-        Object.fromEntries(
-          fields.error.issues.map((issue) => [issue.path.join('.'), issue.message]),
-        ),
-      );
-    }
-    return await receive(fields.data, () => readBytes(part));
+    return await receive(validated(schema, Object.fromEntries(sent)), () => readBytes(part));
   } finally {
     // A phone reads our reply only once it has sent everything, so take in what was not read.
     part.file.resume();

@@ -1,5 +1,7 @@
 import type { Domain } from '../core/domain.ts';
 import { accounts } from './accounts/index.ts';
+import { administration } from './administration/index.ts';
+import { auditLog } from './audit/index.ts';
 import { badges } from './badges/index.ts';
 import { contests } from './contests/index.ts';
 import { donations } from './donations/index.ts';
@@ -12,6 +14,7 @@ import { media } from './media/index.ts';
 import { news } from './news/index.ts';
 import { places } from './places/index.ts';
 import { points } from './points/index.ts';
+import { privacy } from './privacy/index.ts';
 import { reports } from './reports/index.ts';
 import { results } from './results/index.ts';
 import { sockets } from './sockets/index.ts';
@@ -39,4 +42,7 @@ export const DOMAINS: readonly Domain[] = [
   news,
   badges,
   groups,
+  administration,
+  auditLog,
+  privacy,
 ];

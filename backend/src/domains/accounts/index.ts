@@ -1,10 +1,12 @@
 import type { Domain } from '../../core/domain.ts';
 import { forgetOldGuesses } from '../../core/guesses.ts';
 import { routes } from './routes.ts';
+import { readUser } from './service.ts';
 import { deleteExpiredSessions } from './session-queries.ts';
 
 export const accounts: Domain = {
   routes,
+  exportMember: async (parts, userId) => ({ profile: await readUser(parts, userId) }),
   jobs: [
     { name: 'forgetOldGuesses', schedule: '7 * * * *', run: forgetOldGuesses },
     {

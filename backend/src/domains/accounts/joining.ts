@@ -12,7 +12,10 @@ const REFERRAL_CODE_LENGTH = 7;
 
 type Identity = Pick<Registration, 'fullName' | 'phone' | 'email'>;
 
-const sealIdentity = (vault: Vault, { fullName, phone, email }: Identity): SealedIdentity => ({
+export const sealIdentity = (
+  vault: Vault,
+  { fullName, phone, email }: Identity,
+): SealedIdentity => ({
   sealedName: vault.seal(fullName),
   sealedPhone: vault.seal(phone),
   sealedEmail: vault.seal(email),
@@ -20,7 +23,7 @@ const sealIdentity = (vault: Vault, { fullName, phone, email }: Identity): Seale
   emailHash: vault.fingerprint(email),
 });
 
-function explainTakenIdentity(error: unknown): never {
+export function explainTakenIdentity(error: unknown): never {
   const key = brokenUniqueKey(error);
   if (key === 'users_phone_key')
     throw conflict('phoneTaken', 'That phone number already has an account.', 'phone');

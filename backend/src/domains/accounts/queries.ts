@@ -1,4 +1,5 @@
-import { CONSENT_VERSION, type Role, type User } from '@townbell/contract/accounts';
+import { type Role, type User } from '@townbell/contract/accounts';
+import { CONSENT_VERSION } from '@townbell/contract/privacy';
 import type { Sql, Transaction } from '../../core/database.ts';
 
 export interface UserRow extends Omit<
@@ -33,6 +34,7 @@ export const findUser = (sql: Sql, id: string): Promise<UserRow | undefined> =>
        m.home_unit_id as "homeUnitId", unit_ref(home) as "homeUnit",
        m.home_unit_changed_at as "homeUnitChangedAt", m.referral_code as "referralCode",
        m.referred_by as "referredBy", m.last_login_award_date as "lastLoginAwardDate",
+       m.suspended_at is not null as suspended,
        m.consent_at as "consentAt", m.created_at as "createdAt"
      from users m
      left join units home on home.id = m.home_unit_id
@@ -100,11 +102,10 @@ export async function updateHomeUnit(
   unitId: string,
   changedAt: Date | null,
 ): Promise<void> {
-  await sql.run('update users set home_unit_id = $2, home_unit_changed_at = $3 where id = $1', [
-    id,
-    unitId,
-    changedAt,
-  ]);
+  await sql.run(
+    'update users set home_unit_id = $2, home_unit_changed_at = coalesce($3, home_unit_changed_at) where id = $1',
+    [id, unitId, changedAt],
+  );
 }
 
 export async function updateRole(
@@ -127,4 +128,51 @@ export async function markLoginDay(sql: Sql, id: string, day: string): Promise<b
     [id, day],
   );
   return changed > 0;
+}
+
+export const findByContact = (sql: Sql, hash: Buffer): Promise<{ id: string } | undefined> =>
+  sql.first('select id from users where $1 in (phone_hash, email_hash)', [hash]);
+
+export const findPasswordHash = (
+  sql: Sql,
+  id: string,
+): Promise<{ passwordHash: string } | undefined> =>
+  sql.first('select password_hash as "passwordHash" from users where id = $1', [id]);
+
+export async function updatePasswordHash(
+  sql: Sql,
+  id: string,
+  passwordHash: string,
+): Promise<void> {
+  await sql.run('update users set password_hash = $2 where id = $1', [id, passwordHash]);
+}
+
+export async function updateIdentity(
+  sql: Sql,
+  id: string,
+  identity: SealedIdentity,
+): Promise<void> {
+  const { sealedName, sealedPhone, sealedEmail, phoneHash, emailHash } = identity;
+  await sql.run(
+    `update users set (sealed_name, sealed_phone, sealed_email, phone_hash, email_hash) = ($2, $3, $4, $5, $6)
+     where id = $1`,
+    [id, sealedName, sealedPhone, sealedEmail, phoneHash, emailHash],
+  );
+}
+
+export async function clearPhone(sql: Sql, id: string): Promise<void> {
+  await sql.run('update users set sealed_phone = null, phone_hash = null where id = $1', [id]);
+}
+
+export async function updateSuspension(sql: Sql, id: string, since: Date | null): Promise<void> {
+  await sql.run('update users set suspended_at = $2 where id = $1', [id, since]);
+}
+
+/** Also holds back any new row that would point at the member. */
+export async function lockUserForDeletion(tx: Transaction, id: string): Promise<void> {
+  await tx.run('select from users where id = $1 for update', [id]);
+}
+
+export async function deleteUser(sql: Sql, id: string): Promise<void> {
+  await sql.run('delete from users where id = $1', [id]);
 }

@@ -1,8 +1,13 @@
 import {
   Credentials,
   HomeUnitChoice,
+  PasswordChange,
+  PasswordProof,
+  PasswordReset,
+  ProfileEdit,
   RefreshRequest,
   Registration,
+  ResetCode,
   SignedIn,
   Tokens,
   User,
@@ -11,8 +16,9 @@ import { DONE, Done } from '@townbell/contract/common';
 import type { App } from '../../core/domain.ts';
 import type { Parts } from '../../core/parts.ts';
 import { checkCredentials, createAccount } from './joining.ts';
-import { chooseHomeUnit, readUser, recordVisit } from './service.ts';
-import { endSession, refreshSession, startSession } from './sessions.ts';
+import { changePassword, editProfile, makeRecoveryCode, resetPassword } from './security.ts';
+import { moveHome, readUser, recordVisit } from './service.ts';
+import { endSession, endSessionsOf, refreshSession, startSession } from './sessions.ts';
 
 export function routes(app: App, parts: Parts): void {
   async function signIn(userId: string): Promise<SignedIn> {
@@ -38,6 +44,21 @@ export function routes(app: App, parts: Parts): void {
     ({ body }) => refreshSession(parts, app.jwt, body.refreshToken),
   );
 
+  app.post(
+    '/auth/reset',
+    { config: { access: 'public' }, schema: { body: PasswordReset, response: { 200: SignedIn } } },
+    async ({ body }) => signIn(await resetPassword(parts, body)),
+  );
+
+  app.post(
+    '/auth/logout-everywhere',
+    { schema: { response: { 200: Done } } },
+    async ({ actor }) => {
+      await parts.db.transaction((tx) => endSessionsOf(parts, tx, actor.id));
+      return DONE;
+    },
+  );
+
   app.post('/auth/logout', { schema: { response: { 200: Done } } }, async ({ actor }) => {
     await endSession(parts, actor.sessionId);
     return DONE;
@@ -52,6 +73,25 @@ export function routes(app: App, parts: Parts): void {
   app.put(
     '/me/home-unit',
     { schema: { body: HomeUnitChoice, response: { 200: User } } },
-    ({ actor, body }) => chooseHomeUnit(parts, actor.id, body.unitId),
+    async ({ actor, body }) => {
+      await parts.db.transaction((tx) => moveHome(parts, tx, actor.id, body.unitId));
+      return readUser(parts, actor.id);
+    },
+  );
+
+  app.put('/me', { schema: { body: ProfileEdit, response: { 200: User } } }, ({ actor, body }) =>
+    editProfile(parts, actor.id, body),
+  );
+
+  app.put(
+    '/me/password',
+    { schema: { body: PasswordChange, response: { 200: Done } } },
+    ({ actor, body }) => changePassword(parts, actor, body),
+  );
+
+  app.post(
+    '/me/recovery-code',
+    { schema: { body: PasswordProof, response: { 200: ResetCode } } },
+    ({ actor, body }) => makeRecoveryCode(parts, actor.id, body.password),
   );
 }

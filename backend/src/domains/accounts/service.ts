@@ -8,13 +8,18 @@ import { placeOnBoards } from '../leaderboard/service.ts';
 import { chosenPollingUnit } from '../places/service.ts';
 import { award } from '../points/service.ts';
 import {
+  clearPhone,
+  deleteUser,
   findUser,
   lockUser,
+  lockUserForDeletion,
   markLoginDay,
   updateHomeUnit,
   updateRole,
+  updateSuspension,
   type UserRow,
 } from './queries.ts';
+import { endSessionsOf } from './sessions.ts';
 
 function homeUnitLockedUntil({ homeUnitChangedAt }: UserRow, now: Date): string | null {
   if (!homeUnitChangedAt) return null;
@@ -64,28 +69,31 @@ export async function rewardReferrer(parts: Parts, tx: Transaction, userId: stri
   });
 }
 
-export async function chooseHomeUnit(parts: Parts, userId: string, unitId: string): Promise<User> {
-  await parts.db.transaction(async (tx) => {
-    await chosenPollingUnit(tx, unitId);
-    await lockUser(tx, userId);
-    const user = found(await findUser(tx, userId), 'member');
-    if (user.homeUnitId === unitId) return;
+/** Neither a first pick nor an admin's correction starts the 30 days. */
+export async function moveHome(
+  parts: Parts,
+  tx: Transaction,
+  userId: string,
+  unitId: string,
+  { isCorrection = false } = {},
+): Promise<void> {
+  await chosenPollingUnit(tx, unitId);
+  await lockUser(tx, userId);
+  const user = found(await findUser(tx, userId), 'member');
+  if (user.homeUnitId === unitId) return;
 
-    const lockedUntil = homeUnitLockedUntil(user, parts.now());
-    if (lockedUntil) {
-      const day = formatInLagos(lockedUntil, 'd MMMM');
-      throw conflict(
-        'movedRecently',
-        `You can change your polling unit once every ${DAYS_BETWEEN_MOVES} days, next on ${day}.`,
-      );
-    }
-    // The first pick does not start the wait.
-    await updateHomeUnit(tx, userId, unitId, user.homeUnitId ? parts.now() : null);
-    await placeOnBoards(parts, tx, userId);
-    // Open sockets watch the old home's boards.
-    if (user.homeUnitId) parts.live.disconnect(tx, `member:${userId}`);
-  });
-  return readUser(parts, userId);
+  const lockedUntil = homeUnitLockedUntil(user, parts.now());
+  if (lockedUntil && !isCorrection) {
+    const day = formatInLagos(lockedUntil, 'd MMMM');
+    throw conflict(
+      'movedRecently',
+      `You can change your polling unit once every ${DAYS_BETWEEN_MOVES} days, next on ${day}.`,
+    );
+  }
+  await updateHomeUnit(tx, userId, unitId, user.homeUnitId && !isCorrection ? parts.now() : null);
+  await placeOnBoards(parts, tx, userId);
+  // Open sockets watch the old home's boards.
+  if (user.homeUnitId) parts.live.disconnect(tx, `member:${userId}`);
 }
 
 export async function assignRole(
@@ -96,5 +104,37 @@ export async function assignRole(
   scopeUnitId: string | null = null,
 ): Promise<void> {
   await updateRole(tx, userId, role, scopeUnitId);
+  live.disconnect(tx, `member:${userId}`);
+}
+
+export async function suspendOrRestore(
+  parts: Parts,
+  tx: Transaction,
+  userId: string,
+  suspended: boolean,
+): Promise<void> {
+  await updateSuspension(tx, userId, suspended ? parts.now() : null);
+  if (suspended) await endSessionsOf(parts, tx, userId);
+}
+
+export async function releasePhone(
+  { live }: Parts,
+  tx: Transaction,
+  userId: string,
+): Promise<void> {
+  await clearPhone(tx, userId);
+  live.refresh(tx, userId, ['me']);
+}
+
+/** Deletes the member once `tidyUp` has run. Nothing of theirs can arrive in between. */
+export async function closeAccount(
+  { live }: Parts,
+  tx: Transaction,
+  userId: string,
+  tidyUp: () => Promise<void>,
+): Promise<void> {
+  await lockUserForDeletion(tx, userId);
+  await tidyUp();
+  await deleteUser(tx, userId);
   live.disconnect(tx, `member:${userId}`);
 }

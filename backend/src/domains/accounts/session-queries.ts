@@ -55,3 +55,14 @@ export async function deleteSession(sql: Sql, id: string): Promise<void> {
 export async function deleteExpiredSessions(sql: Sql, now: Date): Promise<void> {
   await sql.run('delete from sessions where expires_at <= $1', [now]);
 }
+
+export async function deleteSessionsOf(
+  sql: Sql,
+  userId: string,
+  keptId: string | undefined,
+): Promise<void> {
+  await sql.run('delete from sessions where user_id = $1 and id is distinct from $2', [
+    userId,
+    keptId,
+  ]);
+}

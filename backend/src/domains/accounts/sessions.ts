@@ -2,9 +2,16 @@ import { randomBytes } from 'node:crypto';
 import type { JWT } from '@fastify/jwt';
 import type { Tokens } from '@townbell/contract/accounts';
 import { DAY, MINUTE, SECOND } from '@townbell/contract/time';
+import type { Transaction } from '../../core/database.ts';
 import { unauthenticated } from '../../core/errors.ts';
 import type { Parts } from '../../core/parts.ts';
-import { deleteSession, insertSession, rotateSession, type Session } from './session-queries.ts';
+import {
+  deleteSession,
+  deleteSessionsOf,
+  insertSession,
+  rotateSession,
+  type Session,
+} from './session-queries.ts';
 
 const ACCESS_LIFETIME = 15 * MINUTE;
 /** A sign-in ends when its phone has not been heard from for this long. */
@@ -71,4 +78,14 @@ export function endSession({ db, live }: Parts, sessionId: string): Promise<void
     await deleteSession(tx, sessionId);
     live.disconnect(tx, `session:${sessionId}`);
   });
+}
+
+export async function endSessionsOf(
+  { live }: Parts,
+  tx: Transaction,
+  userId: string,
+  keptSessionId?: string,
+): Promise<void> {
+  await deleteSessionsOf(tx, userId, keptSessionId);
+  live.disconnect(tx, `member:${userId}`);
 }

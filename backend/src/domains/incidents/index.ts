@@ -1,7 +1,7 @@
 import { Incident } from '@townbell/contract/incidents';
 import type { Domain } from '../../core/domain.ts';
 import { anonymise } from '../reports/queries.ts';
-import { expectPhotos, findIncident, listIncidentsBy } from './queries.ts';
+import { expectPhotos, findIncident, forgetWhereabouts, listIncidentsBy } from './queries.ts';
 import { routes } from './routes.ts';
 import { sightOf, unsealed } from './visibility.ts';
 
@@ -27,5 +27,8 @@ export const incidents: Domain = {
     return { incidents: own.map((incident) => Incident.parse(unsealed(vault, incident))) };
   },
 
-  eraseMember: (_parts, tx, userId) => anonymise(tx, 'incidents', userId),
+  async eraseMember(_parts, tx, userId) {
+    await forgetWhereabouts(tx, userId);
+    await anonymise(tx, 'incidents', userId);
+  },
 };

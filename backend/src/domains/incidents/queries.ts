@@ -93,3 +93,11 @@ export function insertIncident(
 export async function expectPhotos(sql: Sql, id: string, count: number): Promise<void> {
   await sql.run('update incidents set photo_count = $2 where id = $1', [id, count]);
 }
+
+/** Where a reporter stood, or an address that they typed, may be their own door. */
+export async function forgetWhereabouts(sql: Sql, userId: string): Promise<void> {
+  await sql.run(
+    'update incidents set lat = null, lng = null, sealed_address = null where reporter_id = $1',
+    [userId],
+  );
+}

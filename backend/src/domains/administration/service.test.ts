@@ -1,0 +1,181 @@
+import {
+  givenAdmin,
+  givenCoordinator,
+  givenCoordinatorElsewhere,
+  givenOfficer,
+  givenVolunteer,
+  givenVolunteers,
+  HOME,
+  IN_OTHER_STATE,
+  NEXT_DOOR,
+  PASSWORD,
+  pointsOf,
+  STATE,
+} from '@townbell/tests/members';
+import { listenAs } from '@townbell/tests/sockets';
+import { earnPoints } from '@townbell/tests/tasks';
+import { countRows, ok, times, world } from '@townbell/tests/world';
+import { describe, expect, test } from 'vitest';
+
+const signIn = ({ user }) =>
+  world().visitor.post('/auth/login', { email: user.email, password: PASSWORD });
+
+test('a member is found by their phone number, however it is spelled', async () => {
+  const member = await givenVolunteer({ phone: '+2348031234567' });
+
+  expect(
+    (await (await givenAdmin()).post('/users/lookup', { contact: '0803 123 4567' })).body.id,
+  ).toBe(member.id);
+});
+
+test('members can be browsed by place and role', async () => {
+  const [admin, coordinator] = [
+    await givenAdmin(),
+    await givenCoordinator(),
+    await givenCoordinatorElsewhere(),
+  ];
+
+  const reply = await admin.get(`/users?role=coordinator&unitId=${(await admin.unit(STATE)).id}`);
+
+  expect(reply.body.items).toMatchObject([{ id: coordinator.id }]);
+});
+
+test('an officer who is stood down loses the feed and their socket at once', async () => {
+  const officer = await givenOfficer();
+  const socket = await listenAs(officer);
+
+  await (await givenAdmin()).put(`/users/${officer.id}/role`, { role: 'volunteer' });
+
+  expect([(await officer.get('/reports')).status, await socket.closed]).toEqual([403, 1012]);
+});
+
+test("a coordinator's scope cannot be a polling unit", async () => {
+  const [admin, member] = [await givenAdmin(), await givenVolunteer()];
+
+  const reply = await admin.put(`/users/${member.id}/role`, {
+    role: 'coordinator',
+    scopeUnitId: (await admin.unit(HOME)).id,
+  });
+
+  expect(reply.body.error.fields).toHaveProperty('scopeUnitId');
+});
+
+test('an admin cannot change their own role', async () => {
+  const [admin] = await times(2, () => givenAdmin());
+
+  expect((await admin.put(`/users/${admin.id}/role`, { role: 'officer' })).status).toBe(403);
+});
+
+test('two admins who demote each other at once leave one', async () => {
+  const [first, second] = await times(2, () => givenAdmin());
+
+  await Promise.all([
+    first.put(`/users/${second.id}/role`, { role: 'volunteer' }),
+    second.put(`/users/${first.id}/role`, { role: 'volunteer' }),
+  ]);
+
+  expect(await countRows(`users where role = 'admin'`)).toBe(1);
+});
+
+test('the last admin cannot delete their account', async () => {
+  expect((await (await givenAdmin()).delete('/me', { password: PASSWORD })).body.error.code).toBe(
+    'lastAdmin',
+  );
+});
+
+test('a suspended member is signed out and cannot sign in', async () => {
+  const member = await givenVolunteer();
+
+  await (await givenAdmin()).put(`/users/${member.id}/suspension`, { suspended: true });
+
+  expect([(await member.get('/me')).status, (await signIn(member)).status]).toEqual([401, 403]);
+});
+
+test('a restored member can sign in again', async () => {
+  const [admin, member] = [await givenAdmin(), await givenVolunteer()];
+
+  for (const suspended of [true, false])
+    await admin.put(`/users/${member.id}/suspension`, { suspended });
+
+  expect((await signIn(member)).status).toBe(200);
+});
+
+test('an admin corrects a home unit within the 30 days', async () => {
+  const [admin, member] = [await givenAdmin(), await givenVolunteer()];
+  await member.put('/me/home-unit', { unitId: (await member.unit(IN_OTHER_STATE)).id });
+
+  const reply = await admin.put(`/users/${member.id}/home-unit`, {
+    unitId: (await admin.unit(NEXT_DOOR)).id,
+  });
+
+  expect(reply.body.homeUnit.code).toBe(NEXT_DOOR);
+});
+
+test('a freed number can be registered by its real owner', async () => {
+  const squatter = await givenVolunteer();
+
+  await (await givenAdmin()).delete(`/users/${squatter.id}/phone`);
+
+  expect((await givenVolunteer({ phone: squatter.user.phone })).user.phone).toBe(
+    squatter.user.phone,
+  );
+});
+
+describe('reversing an award twice', () => {
+  async function givenReversal() {
+    const [admin, member] = [await givenAdmin(), await givenVolunteer()];
+    await earnPoints(member, 50);
+    const [entry] = (await ok(member.get('/me/points'))).items;
+    await times(2, () => admin.post(`/points/${entry.id}/reversal`));
+    return { member, entry };
+  }
+
+  test('adds one linked negative entry', async () => {
+    const { member, entry } = await givenReversal();
+
+    expect((await ok(member.get('/me/points'))).items).toMatchObject([
+      { amount: -50, reversesId: entry.id },
+      { amount: 50 },
+      { amount: 2 },
+    ]);
+    expect(await pointsOf(member)).toBe(2);
+  });
+
+  test('takes back the badge that it earned', async () => {
+    await givenReversal();
+
+    expect(await countRows('user_badges')).toBe(0);
+  });
+});
+
+test('the audit log says who issued a reset code for whom, by id alone', async () => {
+  const [admin, member] = [await givenAdmin(), await givenVolunteer()];
+
+  await admin.post(`/users/${member.id}/reset-code`);
+
+  const anyText = expect.any(String);
+  expect((await ok(admin.get('/audit'))).items).toEqual([
+    {
+      id: anyText,
+      createdAt: anyText,
+      action: 'member.resetCode',
+      actorId: admin.id,
+      subjectId: member.id,
+      detail: {},
+    },
+  ]);
+});
+
+test('the overview counts who joined on each Lagos day', async () => {
+  world().setTime('2030-03-01T22:30:00Z');
+  await givenVolunteers(2);
+  world().setTime('2030-03-01T23:30:00Z');
+
+  const { members, joinedByDay } = await ok((await givenAdmin()).get('/overview'));
+
+  expect([members, ...joinedByDay.slice(-2)]).toEqual([
+    3,
+    { day: '2030-03-01', count: 2 },
+    { day: '2030-03-02', count: 1 },
+  ]);
+});

@@ -1,0 +1,71 @@
+import formbody from '@fastify/formbody';
+import { Contact, PasswordProof } from '@townbell/contract/accounts';
+import { Done, DONE } from '@townbell/contract/common';
+import { Operator } from '@townbell/contract/privacy';
+import { z } from 'zod';
+import type { App, Domain } from '../../core/domain.ts';
+import { Refusal, validated } from '../../core/errors.ts';
+import { sendPage } from '../../core/pages.ts';
+import type { Parts } from '../../core/parts.ts';
+import { checkCredentials } from '../accounts/joining.ts';
+import { confirmPassword } from '../accounts/security.ts';
+import { DELETED_PAGE, deletionForm, privacyPage } from './pages.ts';
+import { eraseMember, exportMember } from './service.ts';
+
+const DeletionRequest = PasswordProof.extend({ contact: Contact });
+
+export function routes(app: App, parts: Parts, domains: readonly Domain[]): void {
+  app.get(
+    '/me/export',
+    { schema: { response: { 200: z.record(z.string(), z.unknown()) } } },
+    ({ actor }) => exportMember(parts, domains, actor.id),
+  );
+
+  app.delete(
+    '/me',
+    { schema: { body: PasswordProof, response: { 200: Done } } },
+    async ({ actor, body }) => {
+      await confirmPassword(parts, actor.id, body.password);
+      await eraseMember(parts, domains, actor.id);
+      return DONE;
+    },
+  );
+
+  const config = { access: 'public' } as const;
+  const operator = {
+    name: parts.settings.OPERATOR_NAME ?? null,
+    email: parts.settings.OPERATOR_EMAIL ?? null,
+  };
+
+  app.get('/operator', { config, schema: { response: { 200: Operator } } }, () => operator);
+
+  app.get('/privacy', { config }, (_request, reply) =>
+    sendPage(reply, 'Privacy notice', privacyPage(operator)),
+  );
+
+  // The app stores require a way to delete an account without the app.
+  app.get('/delete-account', { config }, (_request, reply) =>
+    sendPage(reply, 'Delete my account', deletionForm()),
+  );
+
+  void app.register(async (forms) => {
+    await forms.register(formbody);
+    forms.post('/delete-account', { config }, async ({ body }, reply) => {
+      try {
+        const { contact, password } = validated(DeletionRequest, body);
+        const credentials = contact.includes('@')
+          ? { email: contact, password }
+          : { phone: contact, password };
+        await eraseMember(parts, domains, await checkCredentials(parts, credentials));
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        return sendPage(
+          reply.code(error.statusCode),
+          'Delete my account',
+          deletionForm(error.message),
+        );
+      }
+      return sendPage(reply, 'Your account is deleted', DELETED_PAGE);
+    });
+  });
+}

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { Contact, Role, User } from './accounts.ts';
+import { Id, PageQuery } from './common.ts';
+import type { Level } from './places.ts';
+
+export const SCOPE_LEVELS: readonly Level[] = ['state', 'lga', 'ward'];
+export const SCOPE_ADVICE = 'Choose the state, LGA or ward that they coordinate.';
+
+export const RoleChange = z
+  .object({ role: Role, scopeUnitId: Id.nullish() })
+  .refine(({ role, scopeUnitId }) => role !== 'coordinator' || scopeUnitId, {
+    path: ['scopeUnitId'],
+    error: SCOPE_ADVICE,
+  });
+export type RoleChange = z.infer<typeof RoleChange>;
+
+export const Suspension = z.object({ suspended: z.boolean() });
+
+/** A body and not a query, so that no proxy logs the number. */
+export const MemberLookup = z.object({ contact: Contact });
+
+export const MembersQuery = PageQuery.extend({ role: Role.optional(), unitId: Id.optional() });
+export type MembersQuery = z.infer<typeof MembersQuery>;
+
+export const MemberSummary = User.pick({
+  id: true,
+  fullName: true,
+  role: true,
+  homeUnit: true,
+  suspended: true,
+});
+export type MemberSummary = z.infer<typeof MemberSummary>;
+
+export const Overview = z.object({
+  members: z.number(),
+  roles: z.partialRecord(Role, z.number()),
+  joinedByDay: z.array(z.object({ day: z.string(), count: z.number() })),
+  waiting: z.object({
+    completions: z.number(),
+    groups: z.number(),
+    incidents: z.number(),
+    results: z.number(),
+  }),
+});
+export type Overview = z.infer<typeof Overview>;

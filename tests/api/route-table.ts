@@ -1,0 +1,222 @@
+import { ContestDetails } from '@townbell/contract/contests';
+import { EventDetails } from '@townbell/contract/events';
+import { aBadge, aModule, anArticle } from '../support/content.ts';
+import { aMemberCsv, anApplication, givenApprovedGroup } from '../support/groups.ts';
+import {
+  aRegistration,
+  givenAdmin,
+  givenCoordinator,
+  givenCoordinatorElsewhere,
+  givenOfficer,
+  givenVolunteer,
+  PASSWORD,
+} from '../support/members.ts';
+import { anIncident, aResult } from '../support/reports.ts';
+import { aCompletion, aTask } from '../support/tasks.ts';
+import { newClientId, world } from '../support/world.ts';
+
+// Every route: who may call it, and a request that is well formed. `{task.id}` is from the scene,
+// whose records are the owner's, in the coordinator's area. The outsider coordinates another state.
+
+export const CALLERS = [
+  'visitor',
+  'volunteer',
+  'groupLeader',
+  'outsider',
+  'officer',
+  'coordinator',
+  'admin',
+  'owner',
+];
+
+const ANYONE = CALLERS;
+const MEMBERS = CALLERS.filter((caller) => caller !== 'visitor');
+const LOCALS = MEMBERS.filter((caller) => caller !== 'outsider');
+const IN_CHARGE = ['coordinator', 'admin'];
+const ORGANISING = ['outsider', ...IN_CHARGE];
+const [OFFICER, ADMIN, OWNER] = [['officer'], ['admin'], ['owner']];
+
+const wrongPassword = () => ({ password: 'not the password' });
+const inWard = (make) => (scene) => ({
+  ...make(scene),
+  clientId: newClientId(),
+  unitId: scene.ward.id,
+});
+const verified = () => ({ status: 'verified' });
+const approved = () => ({ status: 'approved' });
+const onIncident = ({ incident }) => ({ parentKind: 'incident', parentId: incident.id });
+
+/** `[route, who may call it, its body]`. A body with a `file` is sent as multipart. */
+export const ROUTES = [
+  ['GET /health', ANYONE],
+  ['GET /openapi.json', ANYONE],
+  ['GET /operator', ANYONE],
+  ['GET /privacy', ANYONE],
+  ['GET /delete-account', ANYONE],
+  ['POST /delete-account', [], ({ owner }) => ({ contact: owner.user.email, ...wrongPassword() })],
+  ['POST /auth/register', ANYONE, () => aRegistration({ referralCode: '' })],
+  ['POST /auth/login', ANYONE, ({ owner }) => ({ phone: owner.user.phone, password: PASSWORD })],
+  ['POST /auth/refresh', ANYONE, ({ owner }) => owner.tokens],
+  ['POST /auth/reset', ANYONE, () => ({ contact: 'a@example.com', code: 'X', password: PASSWORD })],
+  ['GET /live', MEMBERS],
+
+  ...['', '/points', '/reports', '/export', '/units', '/events', '/donations', '/groups'].map(
+    (path) => [`GET /me${path}`, MEMBERS],
+  ),
+  ...[
+    'home',
+    'units',
+    'leaderboard',
+    'tasks',
+    'events',
+    'contests',
+    'processors',
+    'modules',
+    'news',
+    'badges',
+    'groups',
+  ].map((path) => [`GET /${path}`, MEMBERS]),
+  ['POST /me/visit', MEMBERS],
+  ['PUT /me', MEMBERS, () => aRegistration(wrongPassword())],
+  ['PUT /me/password', MEMBERS, () => ({ ...wrongPassword(), newPassword: PASSWORD })],
+  ['POST /me/recovery-code', MEMBERS, wrongPassword],
+  ['DELETE /me', MEMBERS, wrongPassword],
+
+  ['GET {taskPhoto}', [...IN_CHARGE, ...OWNER]],
+  ['GET {incidentPhoto}', [...OFFICER, ...OWNER]],
+  ['GET {result.sheetPhotoUrl}', [...OFFICER, ...OWNER]],
+  ['GET {document}', [...ADMIN, ...OWNER]],
+  ['POST /media', OWNER, (scene) => ({ clientId: newClientId(), ...onIncident(scene), file: 'x' })],
+  ['PUT /media/expected', OWNER, (scene) => ({ ...onIncident(scene), count: 2 })],
+
+  ['GET /tasks/{task.id}', LOCALS],
+  ['POST /tasks/{task.id}/accept', LOCALS],
+  ['POST /tasks/{task.id}/withdraw', LOCALS],
+  ['POST /tasks/{task.id}/completion', LOCALS, () => aCompletion({ photoCount: 0 })],
+  ['POST /tasks', IN_CHARGE, inWard(() => aTask())],
+  ['PUT /tasks/{task.id}', IN_CHARGE, () => aTask()],
+  ['GET /assignments', ORGANISING],
+  ['POST /assignments/{completion.id}/review', IN_CHARGE, approved],
+  ['POST /tasks/{task.id}/close', IN_CHARGE],
+
+  ['GET /events/{event.id}', LOCALS],
+  ['PUT /events/{event.id}/rsvp', LOCALS, () => ({ status: 'going' })],
+  ['POST /events/{event.id}/checkin', LOCALS, ({ code }) => ({ code })],
+  ['POST /events', IN_CHARGE, inWard(({ event }) => EventDetails.parse(event))],
+  ['PUT /events/{event.id}', IN_CHARGE, ({ event }) => EventDetails.parse(event)],
+  ['GET /events/{event.id}/checkin-code', IN_CHARGE],
+  ['POST /events/{event.id}/checkin-code', IN_CHARGE],
+  ['GET /events/{event.id}/attendees', IN_CHARGE],
+  ['POST /rsvps/{rsvp.id}/checkin', IN_CHARGE],
+  ['POST /events/{event.id}/cancel', IN_CHARGE],
+
+  ['GET /reports', OFFICER],
+  ['GET /incidents', [...ORGANISING, ...OFFICER]],
+  ['GET /incidents.csv', OFFICER],
+  ['GET /incidents/{incident.id}', [...OFFICER, ...IN_CHARGE, ...OWNER]],
+  [
+    'POST /incidents',
+    MEMBERS,
+    inWard(() => anIncident({ lat: 6, lng: 3, addressText: 'Here', photoCount: 0 })),
+  ],
+  ['POST /incidents/{incident.id}/review', OFFICER, verified],
+  [
+    'POST /incidents/{civic.id}/review',
+    IN_CHARGE,
+    () => ({ status: 'dismissed', reason: 'Mended.' }),
+  ],
+
+  ['GET /contests/{contest.id}', MEMBERS],
+  ['POST /contests', ADMIN, ({ contest }) => ContestDetails.parse(contest)],
+  ['PUT /contests/{contest.id}', ADMIN, ({ contest }) => ContestDetails.parse(contest)],
+  ['PUT /contests/{contest.id}/status', ADMIN, () => ({ status: 'closed' })],
+  ['GET /contests/{contest.id}/tally', OFFICER],
+  ['GET /contests/{contest.id}/results.csv', OFFICER],
+  [
+    'POST /results',
+    MEMBERS,
+    ({ contest, home }) => aResult({ contestId: contest.id, puId: home.id }),
+  ],
+  ['GET /results/{result.id}', [...OFFICER, ...OWNER]],
+  ['POST /results/next', OFFICER, ({ ward }) => ({ unitId: ward.id, skipIds: [] })],
+  ['POST /results/{result.id}/review', OFFICER, verified],
+
+  ['POST /donations', MEMBERS, () => ({ amountKobo: 10_000, processor: 'paystack' })],
+  ['GET /donations/{donation.reference}', OWNER],
+  ['GET /donations/{donation.reference}/return', ANYONE],
+  ['POST /webhooks/paystack', []],
+  ['POST /webhooks/flutterwave', []],
+
+  ['GET /modules/{module.id}', MEMBERS],
+  ['POST /modules/{module.id}/complete', MEMBERS],
+  ['POST /modules', ADMIN, () => aModule({ videoUrl: '' })],
+  ['PUT /modules/{module.id}', ADMIN, () => aModule()],
+  ['PUT /modules/{module.id}/retirement', ADMIN, () => ({ retired: true })],
+  ['PUT /modules/order', ADMIN, () => ({ ids: [] })],
+  ['GET /news/{article.id}', MEMBERS],
+  ['POST /news', OFFICER, () => anArticle()],
+  ['PUT /news/{article.id}', OFFICER, () => anArticle()],
+  ['DELETE /news/{article.id}', OFFICER],
+  ['POST /badges/{badge.id}/seen', MEMBERS],
+  ['POST /badges', ADMIN, () => aBadge('tasks>=2')],
+  ['PUT /badges/{badge.id}', ADMIN, () => aBadge('tasks>=2')],
+  ['DELETE /badges/{badge.id}', ADMIN],
+
+  ['POST /groups', MEMBERS, inWard(() => anApplication())],
+  ['GET /groups/{group.id}', [...ADMIN, ...OWNER]],
+  ['PUT /groups/{group.id}', OWNER, inWard(() => anApplication())],
+  ['POST /groups/{group.id}/review', ADMIN, approved],
+  ['GET /groups/{group.id}/members', OWNER],
+  ['POST /groups/{group.id}/members', OWNER, ({ listed }) => listed],
+  ['POST /groups/{group.id}/members/import', OWNER, () => ({ mode: 'save', file: aMemberCsv(1) })],
+  ['PUT /groups/{group.id}/members/{listed.id}', OWNER, ({ listed }) => listed],
+  ['DELETE /groups/{group.id}/members/{listed.id}', OWNER],
+
+  ...[
+    'overview',
+    'users',
+    'audit',
+    'ledger',
+    'ledger/totals',
+    'ledger.csv',
+    'modules/retired',
+    'group-applications',
+  ].map((path) => [`GET /${path}`, ADMIN]),
+  ['POST /users/lookup', ADMIN, ({ owner }) => ({ contact: owner.user.email })],
+  ['GET /users/{owner.id}', ADMIN],
+  ['GET /users/{owner.id}/points', ADMIN],
+  ['PUT /users/{owner.id}/role', ADMIN, () => ({ role: 'volunteer', scopeUnitId: null })],
+  ['PUT /users/{owner.id}/suspension', ADMIN, () => ({ suspended: false })],
+  ['PUT /users/{owner.id}/home-unit', ADMIN, ({ home }) => ({ unitId: home.id })],
+  ['DELETE /users/{owner.id}/phone', ADMIN],
+  ['POST /users/{owner.id}/reset-code', ADMIN],
+  ['POST /points/{entry.id}/reversal', ADMIN],
+
+  // These change who the callers are, so they come last.
+  ['PUT /me/home-unit', MEMBERS, ({ home }) => ({ unitId: home.id })],
+  ['POST /auth/logout', MEMBERS],
+  ['POST /auth/logout-everywhere', MEMBERS],
+];
+
+export async function givenCallers({ owner }) {
+  return {
+    visitor: world().visitor,
+    volunteer: await givenVolunteer(),
+    groupLeader: (await givenApprovedGroup()).leader,
+    outsider: await givenCoordinatorElsewhere(),
+    officer: await givenOfficer(),
+    coordinator: await givenCoordinator(),
+    admin: await givenAdmin(),
+    owner,
+  };
+}
+
+export const pathIn = (scene, route) =>
+  route
+    .split(' ')[1]
+    .replace(/\{(.+?)\}/g, (_, name) => name.split('.').reduce((value, key) => value[key], scene));
+
+export function callRoute(caller, method, path, { file, ...fields } = {}) {
+  if (file) return caller.postFile(path, fields, String(file));
+  return caller.callOnce(method, path, method === 'GET' ? undefined : fields);
+}
