@@ -1,5 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import type { Credentials, Registration, SignedIn, User } from '@townbell/contract/accounts';
+import type {
+  Credentials,
+  PasswordReset,
+  Registration,
+  SignedIn,
+  User,
+} from '@townbell/contract/accounts';
 import { useSession, useWorkspace } from '../store/context';
 import { ME_KEY } from '../store/workspace';
 
@@ -24,6 +30,9 @@ export const useSignIn = (): ((credentials: Credentials) => Promise<void>) =>
 
 export const useRegister = (): ((registration: Registration) => Promise<void>) =>
   useEntry('/auth/register');
+
+export const useResetPassword = (): ((reset: PasswordReset) => Promise<void>) =>
+  useEntry('/auth/reset');
 
 export function useChooseHomeUnit(): (unitId: string) => Promise<void> {
   const { api, queryClient, live } = useWorkspace();

@@ -1,5 +1,6 @@
 import type { Topic } from '@townbell/contract/live';
-import type { Download } from '../device/device';
+import type { ParentKind, Upload } from '@townbell/contract/media';
+import type { Download, KeptFile } from '../device/device';
 import { useDevice, useWorkspace } from '../store/context';
 import type { WriteMethod } from './client';
 import { refreshTopics } from './topics';
@@ -14,6 +15,32 @@ export function useSend(...topics: Topic[]): Send {
     await refreshTopics(queryClient, topics);
     return reply;
   };
+}
+
+type SendFile = <Reply>(
+  path: string,
+  fields: Record<string, string>,
+  file: KeptFile,
+) => Promise<Reply>;
+
+/** Like `useSend`, for a file. */
+export function useUpload(...topics: Topic[]): SendFile {
+  const { api, queryClient } = useWorkspace();
+  const { files } = useDevice();
+  return async <Reply>(path: string, fields: Record<string, string>, file: KeptFile) => {
+    const reply = await api.upload<Reply>(path, fields, { ...file, uri: files.uriOf(file.name) });
+    await refreshTopics(queryClient, topics);
+    return reply;
+  };
+}
+
+export function useAttach(
+  parentKind: ParentKind,
+  parentId: string,
+  ...topics: Topic[]
+): (file: KeptFile) => Promise<Upload> {
+  const upload = useUpload(...topics);
+  return (file) => upload('/media', { clientId: file.name, parentKind, parentId }, file);
 }
 
 /** For a form that makes a record under `/<topic>` or, given its id, changes one. */

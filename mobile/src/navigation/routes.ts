@@ -1,8 +1,9 @@
-import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import { CommonActions, useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { Badge } from '@townbell/contract/badges';
 
 type ById = { id: string };
 
@@ -17,6 +18,8 @@ export type TabRoutes = {
 export type GuestRoutes = {
   Welcome: undefined;
   Register: undefined;
+  ForgotPassword: undefined;
+  Privacy: undefined;
 };
 
 export type NewcomerRoutes = {
@@ -64,6 +67,35 @@ export type MemberRoutes = {
   DonationResult: { reference: string; opening?: string | null };
   MyDonations: undefined;
   Ledger: undefined;
+
+  Training: undefined;
+  Module: ById;
+  ManageTraining: undefined;
+  NewModule: undefined;
+  EditModule: ById;
+  ManageBadges: undefined;
+  BadgeForm: { badge?: Badge };
+
+  News: undefined;
+  Article: ById;
+  Compose: undefined;
+  EditArticle: ById;
+
+  Groups: undefined;
+  MyGroups: undefined;
+  GroupApplication: undefined;
+  ResubmitGroup: ById;
+  GroupDetail: ById;
+  GroupMembers: ById;
+  ImportMembers: ById;
+  Applications: undefined;
+
+  Account: undefined;
+  Privacy: undefined;
+  Overview: undefined;
+  Members: undefined;
+  MemberDetail: ById;
+  AuditLog: undefined;
 };
 
 export type Routes = GuestRoutes & NewcomerRoutes & MemberRoutes;
@@ -80,3 +112,9 @@ export type RouteProps<Name extends keyof Routes> = Pick<
 
 export const useAppNavigation = (): NativeStackNavigationProp<Routes> =>
   useNavigation<NativeStackNavigationProp<Routes>>();
+
+/** For a screen that is chosen from a table, such as the menu. */
+export function useOpenScreen(): (screen: PlainRoute) => void {
+  const navigation = useAppNavigation();
+  return (screen) => navigation.dispatch(CommonActions.navigate(screen));
+}

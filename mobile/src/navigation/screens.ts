@@ -1,6 +1,15 @@
 import type { ComponentType } from 'react';
+import { AccountScreen } from '../screens/account/AccountScreen';
+import { PrivacyScreen } from '../screens/account/PrivacyScreen';
+import { AuditLogScreen } from '../screens/admin/AuditLogScreen';
+import { MemberDetailScreen } from '../screens/admin/MemberDetailScreen';
+import { MembersScreen } from '../screens/admin/MembersScreen';
+import { OverviewScreen } from '../screens/admin/OverviewScreen';
+import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
 import { RegisterScreen } from '../screens/auth/RegisterScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { BadgeFormScreen } from '../screens/badges/BadgeFormScreen';
+import { ManageBadgesScreen } from '../screens/badges/ManageBadgesScreen';
 import { EditContestScreen, NewContestScreen } from '../screens/contests/ContestFormScreens';
 import { ContestsScreen } from '../screens/contests/ContestsScreen';
 import { DonateScreen } from '../screens/donations/DonateScreen';
@@ -13,6 +22,16 @@ import { CheckInScreen } from '../screens/events/CheckInScreen';
 import { EventDetailScreen } from '../screens/events/EventDetailScreen';
 import { EditEventScreen, NewEventScreen } from '../screens/events/EventFormScreens';
 import { ManageEventsScreen } from '../screens/events/ManageEventsScreen';
+import { GroupApplicationScreen, ResubmitGroupScreen } from '../screens/groups/ApplicationScreens';
+import { ApplicationsScreen } from '../screens/groups/ApplicationsScreen';
+import { GroupDetailScreen } from '../screens/groups/GroupDetailScreen';
+import { GroupMembersScreen } from '../screens/groups/GroupMembersScreen';
+import { GroupsScreen } from '../screens/groups/GroupsScreen';
+import { ImportMembersScreen } from '../screens/groups/ImportMembersScreen';
+import { MyGroupsScreen } from '../screens/groups/MyGroupsScreen';
+import { ArticleScreen } from '../screens/news/ArticleScreen';
+import { ComposeScreen, EditArticleScreen } from '../screens/news/ComposeScreens';
+import { NewsScreen } from '../screens/news/NewsScreen';
 import { OutboxScreen } from '../screens/outbox/OutboxScreen';
 import { LocationPickerScreen } from '../screens/profile/LocationPickerScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
@@ -32,6 +51,10 @@ import { ReviewQueueScreen } from '../screens/tasks/ReviewQueueScreen';
 import { SubmitCompletionScreen } from '../screens/tasks/SubmitCompletionScreen';
 import { TaskDetailScreen } from '../screens/tasks/TaskDetailScreen';
 import { EditTaskScreen, NewTaskScreen } from '../screens/tasks/TaskFormScreens';
+import { ManageTrainingScreen } from '../screens/training/ManageTrainingScreen';
+import { EditModuleScreen, NewModuleScreen } from '../screens/training/ModuleFormScreens';
+import { ModuleScreen } from '../screens/training/ModuleScreen';
+import { TrainingScreen } from '../screens/training/TrainingScreen';
 import type { GuestRoutes, MemberRoutes, NewcomerRoutes, RouteProps, Routes } from './routes';
 import { Tabs } from './Tabs';
 
@@ -41,6 +64,8 @@ type Screens<Some> = { [Name in keyof Some & keyof Routes]: ComponentType<RouteP
 export const GUEST_SCREENS: Screens<GuestRoutes> = {
   Welcome: WelcomeScreen,
   Register: RegisterScreen,
+  ForgotPassword: ForgotPasswordScreen,
+  Privacy: PrivacyScreen,
 };
 
 /** For a member who has yet to pick a polling unit. */
@@ -89,4 +114,33 @@ export const MEMBER_SCREENS: Screens<MemberRoutes> = {
   DonationResult: DonationResultScreen,
   MyDonations: MyDonationsScreen,
   Ledger: LedgerScreen,
+
+  Training: TrainingScreen,
+  Module: ModuleScreen,
+  ManageTraining: ManageTrainingScreen,
+  NewModule: NewModuleScreen,
+  EditModule: EditModuleScreen,
+  ManageBadges: ManageBadgesScreen,
+  BadgeForm: BadgeFormScreen,
+
+  News: NewsScreen,
+  Article: ArticleScreen,
+  Compose: ComposeScreen,
+  EditArticle: EditArticleScreen,
+
+  Groups: GroupsScreen,
+  MyGroups: MyGroupsScreen,
+  GroupApplication: GroupApplicationScreen,
+  ResubmitGroup: ResubmitGroupScreen,
+  GroupDetail: GroupDetailScreen,
+  GroupMembers: GroupMembersScreen,
+  ImportMembers: ImportMembersScreen,
+  Applications: ApplicationsScreen,
+
+  Account: AccountScreen,
+  Privacy: PrivacyScreen,
+  Overview: OverviewScreen,
+  Members: MembersScreen,
+  MemberDetail: MemberDetailScreen,
+  AuditLog: AuditLogScreen,
 };

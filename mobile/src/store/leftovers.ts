@@ -1,7 +1,7 @@
 import type { Device } from '../device/device';
 import { OUTBOX_PREFIX } from '../outbox/queue';
 import { DRAFTS_PREFIX } from './drafts';
-import { keysUnder } from './shelf';
+import { keysUnder, Shelf } from './shelf';
 
 const UNSENT_WORK = [OUTBOX_PREFIX, DRAFTS_PREFIX];
 
@@ -18,7 +18,9 @@ export async function sweepFiles({ storage, files }: Device): Promise<void> {
   for (const name of unused) files.remove(name);
 }
 
-export async function eraseUnsentWork({ storage }: Device, memberId: string): Promise<void> {
+/** For a member who has deleted their account. */
+export async function eraseUnsentWork(device: Device, memberId: string): Promise<void> {
   for (const prefix of UNSENT_WORK)
-    await storage.remove(await keysUnder(storage, `${prefix}${memberId}:`));
+    await new Shelf(device.storage, `${prefix}${memberId}:`).clear();
+  await sweepFiles(device);
 }

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { Api } from '../api/client';
 import type { Device, Network } from '../device/device';
 import { noteFault } from './faults';
-import { eraseUnsentWork, sweepFiles } from './leftovers';
+import { sweepFiles } from './leftovers';
 import { Shelf } from './shelf';
 import { openWorkspace, type Workspace } from './workspace';
 
@@ -78,13 +78,12 @@ export class Session {
     farewell.send('post', '/auth/logout').catch(noteFault);
   }
 
-  /** Clears the sign-in and what it downloaded. Unsent work waits for its member, unless erased. */
-  async leave({ erase = false } = {}): Promise<void> {
+  /** Clears the sign-in and what it downloaded. Unsent work waits for its member's return. */
+  async leave(): Promise<void> {
     const { workspace, device } = this;
     if (!workspace) return;
     workspace.close();
     await workspace.cache.clear();
-    if (erase) await eraseUnsentWork(device, workspace.savedUser.id);
     await this.shelf.clear();
     this.state.setState({ workspace: undefined });
 

@@ -6,10 +6,11 @@ import type { KeptFile } from '../../device/device';
 import { useDevice, useWorkspace } from '../../store/context';
 import { colors } from '../../theme/theme';
 import { PhotoTile } from '../photos/PhotoTile';
-import { takePhoto } from '../photos/take-photo';
+import { chooseDocument, takePhoto } from '../photos/pickers';
 import { Button, ButtonRow } from '../ui/Button';
-import { CameraIcon, ImageIcon, XIcon } from '../ui/icons';
+import { CameraIcon, FileTextIcon, ImageIcon, XIcon } from '../ui/icons';
 import { Labelled } from '../ui/Labelled';
+import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 import { useField, type FieldProps } from './field';
 import { useFormAddress } from './use-draft-form';
@@ -19,12 +20,25 @@ export const KeptFiles = z.array(z.custom<KeptFile>());
 
 interface Props<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
   max: number;
+  acceptsPdf?: boolean;
+}
+
+function DocumentTile({ name }: { name: string }): ReactNode {
+  return (
+    <View className="h-[88px] w-32 justify-between rounded-md bg-brand-soft p-2">
+      <FileTextIcon size={24} color={colors.brand} />
+      <Text variant="tiny" numberOfLines={2}>
+        {name}
+      </Text>
+    </View>
+  );
 }
 
 export function PhotoField<Values extends FieldValues, Output>(
   props: Props<Values, Output>,
 ): ReactNode {
-  const { camera } = useDevice();
+  const device = useDevice();
+  const { camera } = device;
   const { drafts } = useWorkspace();
   const form = useFormAddress();
   const { value: photos, onChange, error } = useField<KeptFile[], Values, Output>(props);
@@ -45,9 +59,13 @@ export function PhotoField<Values extends FieldValues, Output>(
         <View className="flex-row flex-wrap gap-2">
           {photos.map((photo, index) => (
             <View key={photo.name}>
-              <PhotoTile source={photo} label={`photo ${index + 1}`} />
+              {photo.label ? (
+                <DocumentTile name={photo.label} />
+              ) : (
+                <PhotoTile source={photo} label={`photo ${index + 1}`} />
+              )}
               <Touch
-                aria-label={`Remove photo ${index + 1}`}
+                aria-label={`Remove ${photo.label ?? `photo ${index + 1}`}`}
                 className="absolute right-0 top-0 h-12 w-12 items-end p-1"
                 onPress={() => onChange(photos.filter((other) => other !== photo))}
               >
@@ -75,6 +93,15 @@ export function PhotoField<Values extends FieldValues, Output>(
             icon={ImageIcon}
             onPress={() => addFrom(() => camera.chooseFromGallery(room))}
           />
+          {props.acceptsPdf && (
+            <Button
+              grow
+              title="Choose a PDF"
+              variant="outline"
+              icon={FileTextIcon}
+              onPress={() => addFrom(() => chooseDocument(device, 'application/pdf'))}
+            />
+          )}
         </ButtonRow>
       )}
     </Labelled>

@@ -7,7 +7,7 @@ import { countOf, dotted } from '../../format/words';
 import { useAppNavigation } from '../../navigation/routes';
 import type { OutboxItem, QueuedFile } from '../../outbox/item';
 import { useDevice, useWorkspace } from '../../store/context';
-import { takePhoto } from '../photos/take-photo';
+import { takePhoto } from '../photos/pickers';
 import { Button, ButtonRow } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { CloudUploadIcon } from '../ui/icons';

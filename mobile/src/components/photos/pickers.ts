@@ -1,4 +1,5 @@
-import type { Camera, KeptFile } from '../../device/device';
+import { MAX_FILE_MEGABYTES } from '@townbell/contract/media';
+import type { Camera, Device, KeptFile } from '../../device/device';
 import { tell } from '../ui/toast';
 
 /** Opens the camera, or the gallery when the camera is refused. */
@@ -7,4 +8,10 @@ export async function takePhoto(camera: Camera, limit: number): Promise<KeptFile
   if (taken !== 'refused') return taken;
   tell('The camera is not available, so choose from your gallery.');
   return camera.chooseFromGallery(limit);
+}
+
+export async function chooseDocument({ pickDocument }: Device, type: string): Promise<KeptFile[]> {
+  const picked = await pickDocument([type]);
+  if (picked === 'tooLarge') tell(`Choose a file of ${MAX_FILE_MEGABYTES} MB or less.`);
+  return typeof picked === 'object' ? [picked] : [];
 }

@@ -1,4 +1,5 @@
-import { CONSENT_NOTICE, Registration } from '@townbell/contract/accounts';
+import { Registration } from '@townbell/contract/accounts';
+import { CONSENT_NOTICE } from '@townbell/contract/privacy';
 import type { ReactNode } from 'react';
 import { useRegister } from '../../api/accounts';
 import { CheckField } from '../../components/forms/CheckField';
@@ -7,8 +8,10 @@ import { TextField } from '../../components/forms/TextField';
 import { usePlainForm, useSubmit } from '../../components/forms/use-submit';
 import { Body } from '../../components/layout/Body';
 import { Screen } from '../../components/layout/Screen';
+import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
+import { useAppNavigation } from '../../navigation/routes';
 import { LeaveGuard } from './LeaveGuard';
 
 const BLANK = {
@@ -21,6 +24,7 @@ const BLANK = {
 };
 
 export function RegisterScreen(): ReactNode {
+  const navigation = useAppNavigation();
   const form = usePlainForm(Registration, BLANK);
   const submission = useSubmit(form, useRegister());
   const { control, setFocus, formState } = form;
@@ -73,6 +77,11 @@ export function RegisterScreen(): ReactNode {
             control={control}
             name="consent"
             label="I am 18 or over, and I agree to this use of my data"
+          />
+          <Button
+            title="Read the privacy notice"
+            variant="quiet"
+            onPress={() => navigation.navigate('Privacy')}
           />
         </Card>
       </Body>

@@ -10,7 +10,7 @@ import { TextField } from '../../components/forms/TextField';
 import { usePlainForm, useSubmit } from '../../components/forms/use-submit';
 import { LightStatusBar } from '../../components/layout/LightStatusBar';
 import { OfflineBanner } from '../../components/layout/OfflineBanner';
-import { Button } from '../../components/ui/Button';
+import { Button, LinkButton } from '../../components/ui/Button';
 import { Gradient } from '../../components/ui/Gradient';
 import { Text } from '../../components/ui/Text';
 import { useAppNavigation } from '../../navigation/routes';
@@ -67,6 +67,12 @@ export function WelcomeScreen(): ReactNode {
               kind="password"
               onDone={() => void submission.submit()}
             />
+            <View className="-my-3 items-end">
+              <LinkButton
+                title="Forgot password?"
+                onPress={() => navigation.navigate('ForgotPassword')}
+              />
+            </View>
             <SubmitButton title="Sign in" submission={submission} />
             <Button
               title="Create account"

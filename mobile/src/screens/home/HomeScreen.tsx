@@ -3,14 +3,16 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHome } from '../../api/home';
+import { Celebration } from '../../components/badges/Celebration';
 import { EventCard } from '../../components/events/EventCard';
+import { HeadlineCard } from '../../components/HeadlineCard';
 import { LightStatusBar } from '../../components/layout/LightStatusBar';
 import { Loaded } from '../../components/layout/Loaded';
 import { OfflineBanner } from '../../components/layout/OfflineBanner';
 import { usePullToRefresh } from '../../components/layout/use-pull-to-refresh';
 import { TaskCard } from '../../components/tasks/TaskCard';
 import { Heading } from '../../components/ui/Heading';
-import { CalendarDaysIcon, ListChecksIcon } from '../../components/ui/icons';
+import { CalendarDaysIcon, ListChecksIcon, NewspaperIcon } from '../../components/ui/icons';
 import { RowCard } from '../../components/ui/Row';
 import { useAppNavigation } from '../../navigation/routes';
 import { DonationNotice } from './DonationNotice';
@@ -51,6 +53,16 @@ function Sections({ home }: { home: Home }): ReactNode {
           caption="New ones that you can take appear here."
         />
       )}
+      <Heading
+        title="Latest news"
+        link={{ title: 'All news', onPress: () => navigation.navigate('News') }}
+      />
+      {home.news.map((headline) => (
+        <HeadlineCard key={headline.id} headline={headline} />
+      ))}
+      {home.news.length === 0 && (
+        <RowCard icon={NewspaperIcon} title="No news yet" caption="Announcements appear here." />
+      )}
     </>
   );
 }
@@ -68,6 +80,7 @@ export function HomeScreen(): ReactNode {
           <QuickActions />
           <UnsentNotice />
           <DonationNotice />
+          <Celebration />
           <Loaded read={home}>{(data) => <Sections home={data} />}</Loaded>
         </View>
       </ScrollView>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import {
+  GraduationCapIcon,
   HeartHandshakeIcon,
   SirenIcon,
   VoteIcon,
@@ -8,17 +9,18 @@ import {
 } from '../../components/ui/icons';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
-import { useAppNavigation, type PlainRoute } from '../../navigation/routes';
+import { useOpenScreen, type PlainRoute } from '../../navigation/routes';
 import { colors, shadows } from '../../theme/theme';
 
 const ACTIONS: { label: string; icon: LucideIcon; screen: PlainRoute }[] = [
   { label: 'Report', icon: SirenIcon, screen: 'ReportIncident' },
   { label: 'Result', icon: VoteIcon, screen: 'SubmitResult' },
+  { label: 'Training', icon: GraduationCapIcon, screen: 'Training' },
   { label: 'Donate', icon: HeartHandshakeIcon, screen: 'Donate' },
 ];
 
 export function QuickActions(): ReactNode {
-  const navigation = useAppNavigation();
+  const open = useOpenScreen();
   return (
     <View className="flex-row gap-2">
       {ACTIONS.map(({ label, icon: Icon, screen }) => (
@@ -26,7 +28,7 @@ export function QuickActions(): ReactNode {
           key={screen}
           className="flex-1 items-center gap-1 rounded-lg bg-card py-3"
           style={shadows.card}
-          onPress={() => navigation.navigate(screen)}
+          onPress={() => open(screen)}
         >
           <Icon size={22} color={colors.brand} />
           <Text variant="label" maxFontSizeMultiplier={1.2}>

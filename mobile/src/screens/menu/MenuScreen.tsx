@@ -10,16 +10,16 @@ import { Heading } from '../../components/ui/Heading';
 import { Chevron, Row, RowCard } from '../../components/ui/Row';
 import { Touch } from '../../components/ui/Touch';
 import { dotted } from '../../format/words';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation, useOpenScreen } from '../../navigation/routes';
 import { shadows } from '../../theme/theme';
 import { menuFor, type MenuEntry } from './menu';
 
 function Entries({ entries }: { entries: MenuEntry[] }): ReactNode {
-  const navigation = useAppNavigation();
+  const open = useOpenScreen();
   return (
     <View className="rounded-lg bg-card py-2" style={shadows.card}>
       {entries.map(({ label, icon, screen }) => (
-        <Touch key={screen} className="px-4 py-1.5" onPress={() => navigation.navigate(screen)}>
+        <Touch key={screen} className="px-4 py-1.5" onPress={() => open(screen)}>
           <Row icon={icon} title={label} tail={<Chevron />} />
         </Touch>
       ))}

@@ -1,17 +1,26 @@
 import { ORGANISERS, type Role } from '@townbell/contract/accounts';
 import {
+  AwardIcon,
   CalendarDaysIcon,
   CalendarPlusIcon,
+  ChartColumnIcon,
   ClipboardCheckIcon,
   CloudUploadIcon,
   ConstructionIcon,
   FileTextIcon,
+  GraduationCapIcon,
   HeartHandshakeIcon,
   ListChecksIcon,
+  NewspaperIcon,
+  PencilIcon,
   PlusIcon,
   RadioTowerIcon,
   ReceiptTextIcon,
+  ScrollTextIcon,
+  ShieldCheckIcon,
   SirenIcon,
+  UserIcon,
+  UsersIcon,
   VoteIcon,
   type LucideIcon,
 } from '../../components/ui/icons';
@@ -34,14 +43,23 @@ const MENU: MenuSection[] = [
   {
     title: 'Officers',
     roles: ['officer'],
-    entries: [{ label: 'Situation Room', icon: RadioTowerIcon, screen: 'SituationRoom' }],
+    entries: [
+      { label: 'Situation Room', icon: RadioTowerIcon, screen: 'SituationRoom' },
+      { label: 'Compose news', icon: PencilIcon, screen: 'Compose' },
+    ],
   },
   {
     title: 'Administer',
     roles: ['admin'],
     entries: [
+      { label: 'Overview', icon: ChartColumnIcon, screen: 'Overview' },
+      { label: 'Members', icon: UserIcon, screen: 'Members' },
+      { label: 'Group applications', icon: UsersIcon, screen: 'Applications' },
       { label: 'Contests', icon: VoteIcon, screen: 'Contests' },
       { label: 'Donation ledger', icon: ReceiptTextIcon, screen: 'Ledger' },
+      { label: 'Manage training', icon: GraduationCapIcon, screen: 'ManageTraining' },
+      { label: 'Manage badges', icon: AwardIcon, screen: 'ManageBadges' },
+      { label: 'Audit log', icon: ScrollTextIcon, screen: 'AuditLog' },
     ],
   },
   {
@@ -66,13 +84,20 @@ const MENU: MenuSection[] = [
   },
   {
     title: 'Take part',
-    entries: [{ label: 'Donate', icon: HeartHandshakeIcon, screen: 'Donate' }],
+    entries: [
+      { label: 'Training', icon: GraduationCapIcon, screen: 'Training' },
+      { label: 'News', icon: NewspaperIcon, screen: 'News' },
+      { label: 'Support groups', icon: UsersIcon, screen: 'Groups' },
+      { label: 'Donate', icon: HeartHandshakeIcon, screen: 'Donate' },
+    ],
   },
   {
     title: 'You',
     entries: [
       { label: 'Outbox', icon: CloudUploadIcon, screen: 'Outbox' },
       { label: 'My donations', icon: ReceiptTextIcon, screen: 'MyDonations' },
+      { label: 'My groups', icon: UsersIcon, screen: 'MyGroups' },
+      { label: 'Account and privacy', icon: ShieldCheckIcon, screen: 'Account' },
     ],
   },
 ];

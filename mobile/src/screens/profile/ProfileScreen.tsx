@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useMe } from '../../api/accounts';
 import { usePointsHistory } from '../../api/points';
+import { Celebration } from '../../components/badges/Celebration';
 import { List } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
 import { PointsRow } from '../../components/PointsRow';
@@ -12,13 +13,14 @@ import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Gradient } from '../../components/ui/Gradient';
 import { Heading } from '../../components/ui/Heading';
-import { MapPinIcon } from '../../components/ui/icons';
-import { Row } from '../../components/ui/Row';
+import { MapPinIcon, ShieldCheckIcon } from '../../components/ui/icons';
+import { Chevron, Row, RowCard } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { nameOf, whereIs } from '../../format/places';
 import { formatDay } from '../../format/times';
 import { countOf, dotted } from '../../format/words';
 import { useAppNavigation } from '../../navigation/routes';
+import { BadgeShelf } from './BadgeShelf';
 import { ReferralCard } from './ReferralCard';
 
 function HomeUnitCard({ me: { homeUnit, homeUnitLockedUntil } }: { me: User }): ReactNode {
@@ -42,6 +44,7 @@ function HomeUnitCard({ me: { homeUnit, homeUnitLockedUntil } }: { me: User }): 
 }
 
 export function ProfileScreen(): ReactNode {
+  const navigation = useAppNavigation();
   const me = useMe();
   const header = (
     <>
@@ -60,6 +63,16 @@ export function ProfileScreen(): ReactNode {
         </View>
       </Gradient>
       <HomeUnitCard me={me} />
+      <RowCard
+        icon={ShieldCheckIcon}
+        title="Account and privacy"
+        caption="Details, password and recovery code"
+        tail={<Chevron />}
+        onPress={() => navigation.navigate('Account')}
+      />
+      <Heading title="Badges" />
+      <Celebration />
+      <BadgeShelf />
       <Heading title="Refer a friend" />
       <ReferralCard code={me.referralCode} />
       <Heading title="Points history" />

@@ -6,13 +6,13 @@ import { Gradient } from '../../components/ui/Gradient';
 import { FileTextIcon, RadioTowerIcon, SirenIcon, VoteIcon } from '../../components/ui/icons';
 import { Chevron, RowCard } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
-import { useAppNavigation, type PlainRoute } from '../../navigation/routes';
+import { useOpenScreen, type PlainRoute } from '../../navigation/routes';
 
 export function ElectionMonitoringScreen(): ReactNode {
-  const navigation = useAppNavigation();
+  const open = useOpenScreen();
   const opens = (screen: PlainRoute): { tail: ReactNode; onPress: () => void } => ({
     tail: <Chevron />,
-    onPress: () => navigation.navigate(screen),
+    onPress: () => open(screen),
   });
   const isOfficer = useMe().role === 'officer';
 

@@ -3,19 +3,17 @@ import type { WaitingCompletion } from '@townbell/contract/tasks';
 import type { ReactNode } from 'react';
 import { useEnqueue, usePendingAction, useQueued } from '../../api/queued';
 import { assignmentSubject, reviewCompletion, useReviewQueue } from '../../api/tasks';
-import { ReasonButton } from '../../components/forms/ReasonButton';
+import { ApprovalButtons } from '../../components/ApprovalButtons';
 import { List } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
 import { QueuedCards } from '../../components/outbox/QueuedCard';
 import { QueuedPill } from '../../components/outbox/QueuedPill';
 import { PhotoStrip } from '../../components/photos/PhotoStrip';
 import { Avatar } from '../../components/ui/Avatar';
-import { ButtonRow } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { ClipboardCheckIcon } from '../../components/ui/icons';
 import { Pill } from '../../components/ui/Pill';
 import { Row } from '../../components/ui/Row';
-import { ConfirmButton } from '../../components/ui/SheetButton';
 import { Text } from '../../components/ui/Text';
 import { formatRecent } from '../../format/times';
 import { countOf, dotted, formatSigned } from '../../format/words';
@@ -41,23 +39,11 @@ function CompletionCard({ completion }: { completion: WaitingCompletion }): Reac
       {decided ? (
         <QueuedPill item={decided} />
       ) : (
-        <ButtonRow>
-          <ReasonButton
-            title="Reject"
-            hint="The volunteer will read this."
-            answer="Reject completion"
-            onSubmit={(reason) => decide({ status: 'rejected', reason })}
-          />
-          <ConfirmButton
-            grow
-            title="Approve"
-            variant="primary"
-            question="Approve this completion?"
-            consequence={`${volunteerName} gets ${countOf(points, 'point')}.`}
-            answer="Yes, approve"
-            onPress={() => decide({ status: 'approved' })}
-          />
-        </ButtonRow>
+        <ApprovalButtons
+          noun="completion"
+          consequence={`${volunteerName} gets ${countOf(points, 'point')}.`}
+          onDecide={decide}
+        />
       )}
     </Card>
   );

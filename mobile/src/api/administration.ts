@@ -1,0 +1,51 @@
+import type { ResetCode, User } from '@townbell/contract/accounts';
+import type {
+  MembersQuery,
+  MemberSummary,
+  Overview,
+  RoleChange,
+} from '@townbell/contract/administration';
+import type { AuditEntry } from '@townbell/contract/audit';
+import type { PointsEntry } from '@townbell/contract/points';
+import { usePagedRead, useRead, type PagedRead, type Read } from './reading';
+import { useSend } from './sending';
+
+export const useOverview = (): Read<Overview> => useRead({ topic: 'admin', path: '/overview' });
+
+export const useMembers = (params: MembersQuery): PagedRead<MemberSummary> =>
+  usePagedRead({ topic: 'admin', path: '/users', params });
+
+export const useMember = (id: string): Read<User> =>
+  useRead({ topic: 'admin', path: `/users/${id}` });
+
+export const useMemberPoints = (id: string): PagedRead<PointsEntry> =>
+  usePagedRead({ topic: 'admin', path: `/users/${id}/points` });
+
+export const useAuditLog = (): PagedRead<AuditEntry> =>
+  usePagedRead({ topic: 'admin', path: '/audit' }, { staleTime: 0 });
+
+export function useFindMember(): (lookup: { contact: string }) => Promise<User> {
+  const send = useSend();
+  return (lookup) => send('post', '/users/lookup', lookup);
+}
+
+export interface MemberTools {
+  setRole: (change: RoleChange) => Promise<User>;
+  setSuspended: (suspended: boolean) => Promise<User>;
+  moveHome: (unitId: string) => Promise<User>;
+  freePhone: () => Promise<User>;
+  issueResetCode: () => Promise<ResetCode>;
+  reverse: (entryId: string) => Promise<PointsEntry>;
+}
+
+export function useMemberTools(id: string): MemberTools {
+  const send = useSend('admin');
+  return {
+    setRole: (change) => send('put', `/users/${id}/role`, change),
+    setSuspended: (suspended) => send('put', `/users/${id}/suspension`, { suspended }),
+    moveHome: (unitId) => send('put', `/users/${id}/home-unit`, { unitId }),
+    freePhone: () => send('delete', `/users/${id}/phone`),
+    issueResetCode: () => send('post', `/users/${id}/reset-code`),
+    reverse: (entryId) => send('post', `/points/${entryId}/reversal`),
+  };
+}

@@ -1,0 +1,58 @@
+import type {
+  PasswordChange,
+  PasswordProof,
+  ProfileEdit,
+  ResetCode,
+  User,
+} from '@townbell/contract/accounts';
+import type { Done } from '@townbell/contract/common';
+import type { Operator } from '@townbell/contract/privacy';
+import { useEffect, useState } from 'react';
+import { useSession } from '../store/context';
+import { noteFault } from '../store/faults';
+import { eraseUnsentWork } from '../store/leftovers';
+import { useMe } from './accounts';
+import { useSend, useShareFile } from './sending';
+
+interface AccountTools {
+  editDetails: (edit: ProfileEdit) => Promise<User>;
+  changePassword: (change: PasswordChange) => Promise<Done>;
+  makeRecoveryCode: (proof: PasswordProof) => Promise<ResetCode>;
+  signOutEverywhere: () => Promise<void>;
+  downloadData: () => Promise<void>;
+  deleteAccount: (proof: PasswordProof) => Promise<void>;
+}
+
+export function useAccountTools(): AccountTools {
+  const session = useSession();
+  const { id } = useMe();
+  const [send, sendAndRefetchMe] = [useSend(), useSend('me')];
+  const shareFile = useShareFile();
+  return {
+    editDetails: (edit) => sendAndRefetchMe('put', '/me', edit),
+    changePassword: (change) => send('put', '/me/password', change),
+    makeRecoveryCode: (proof) => send('post', '/me/recovery-code', proof),
+    downloadData: () =>
+      shareFile('/me/export', { fileName: 'townbell-my-data.json', mimeType: 'application/json' }),
+    async signOutEverywhere() {
+      await send('post', '/auth/logout-everywhere');
+      await session.leave();
+    },
+    async deleteAccount(proof) {
+      await send('delete', '/me', proof);
+      await session.leave();
+      await eraseUnsentWork(session.device, id);
+    },
+  };
+}
+
+/** Who runs the service. It can be read before signing in, and is undefined with no signal. */
+export function useOperator(): Operator | undefined {
+  const { publicApi } = useSession();
+  const [operator, setOperator] = useState<Operator>();
+  useEffect(
+    () => void publicApi.get<Operator>('/operator').then(setOperator, noteFault),
+    [publicApi],
+  );
+  return operator;
+}

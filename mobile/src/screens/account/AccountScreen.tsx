@@ -1,0 +1,94 @@
+import { useState, type ComponentType, type ReactNode } from 'react';
+import { useMe } from '../../api/accounts';
+import { useAccountTools } from '../../api/own-account';
+import { Body } from '../../components/layout/Body';
+import { Screen } from '../../components/layout/Screen';
+import { Button } from '../../components/ui/Button';
+import { Heading } from '../../components/ui/Heading';
+import {
+  DownloadIcon,
+  KeyRoundIcon,
+  LockIcon,
+  ShieldCheckIcon,
+  TrashIcon,
+  UserIcon,
+} from '../../components/ui/icons';
+import { Chevron, RowCard, type RowProps } from '../../components/ui/Row';
+import { Sheet } from '../../components/ui/Sheet';
+import { ConfirmButton } from '../../components/ui/SheetButton';
+import { dotted } from '../../format/words';
+import { useAppNavigation } from '../../navigation/routes';
+import {
+  DeletionForm,
+  DetailsForm,
+  PasswordForm,
+  RecoveryCodeForm,
+  type AccountFormProps,
+} from './AccountForms';
+
+function FormRow({
+  form: Form,
+  ...row
+}: Pick<RowProps, 'icon' | 'title' | 'caption'> & {
+  form: ComponentType<AccountFormProps>;
+}): ReactNode {
+  const [isOpen, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  return (
+    <>
+      <RowCard {...row} tail={<Chevron />} onPress={() => setOpen(true)} />
+      {isOpen && (
+        <Sheet title={row.title} onClose={close}>
+          <Form onDone={close} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export function AccountScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  const { phone, email } = useMe();
+  const { downloadData, signOutEverywhere } = useAccountTools();
+  return (
+    <Screen title="Account and privacy">
+      <Body>
+        <FormRow
+          icon={UserIcon}
+          title="Name, phone and email"
+          caption={dotted(phone ?? 'No phone number', email)}
+          form={DetailsForm}
+        />
+        <FormRow icon={LockIcon} title="Change password" form={PasswordForm} />
+        <FormRow
+          icon={KeyRoundIcon}
+          title="Make a recovery code"
+          caption="For when you forget your password"
+          form={RecoveryCodeForm}
+        />
+        <ConfirmButton
+          title="Sign out everywhere"
+          variant="outline"
+          question="Sign out everywhere?"
+          consequence="This phone is signed out too. Anything unsent stays here until you sign in again."
+          answer="Yes, sign out"
+          onPress={signOutEverywhere}
+        />
+        <Heading title="Your data" />
+        <RowCard
+          icon={ShieldCheckIcon}
+          title="Privacy notice"
+          tail={<Chevron />}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <Button
+          title="Download my data"
+          variant="outline"
+          icon={DownloadIcon}
+          onPress={downloadData}
+        />
+        <FormRow icon={TrashIcon} title="Delete my account" form={DeletionForm} />
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,117 @@
+import { Role, type ResetCode, type User } from '@townbell/contract/accounts';
+import { RoleChange, SCOPE_LEVELS } from '@townbell/contract/administration';
+import type { UnitRef } from '@townbell/contract/places';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { useMe } from '../../api/accounts';
+import type { MemberTools } from '../../api/administration';
+import { ChoiceField } from '../../components/forms/ChoiceField';
+import { PlaceField } from '../../components/forms/PlaceField';
+import { SheetForm } from '../../components/forms/SheetForm';
+import { usePlainForm } from '../../components/forms/use-submit';
+import { PlaceSelector } from '../../components/places/PlaceSelector';
+import { ROLE_LABELS } from '../../components/roles';
+import { Button, ButtonRow } from '../../components/ui/Button';
+import { CodeCard } from '../../components/ui/CodeCard';
+import { Notice } from '../../components/ui/Notice';
+import { ConfirmButton, SheetButton } from '../../components/ui/SheetButton';
+import { Text } from '../../components/ui/Text';
+
+const RoleFields = z
+  .object({ role: Role, scopeUnitId: z.custom<UnitRef | null>() })
+  .transform(({ role, scopeUnitId: scope }): RoleChange => ({ role, scopeUnitId: scope?.id }))
+  .pipe(RoleChange);
+
+interface Props {
+  member: User;
+  tools: MemberTools;
+}
+
+function RoleForm({ member, tools, onDone }: Props & { onDone: () => void }): ReactNode {
+  const form = usePlainForm(RoleFields, { role: member.role, scopeUnitId: member.scopeUnit });
+  const role = useWatch({ control: form.control, name: 'role' });
+  return (
+    <SheetForm form={form} submitTitle="Save role" onSubmit={tools.setRole} onDone={onDone}>
+      <ChoiceField control={form.control} name="role" label="Role" choices={ROLE_LABELS} />
+      {role === 'coordinator' && (
+        <PlaceField control={form.control} name="scopeUnitId" label="Scope" levels={SCOPE_LEVELS} />
+      )}
+      {role === 'officer' && (
+        <Notice
+          tone="caution"
+          text="An officer sees the name and phone number behind every report."
+        />
+      )}
+    </SheetForm>
+  );
+}
+
+function ResetCodeSteps({ tools }: Pick<Props, 'tools'>): ReactNode {
+  const [issued, setIssued] = useState<ResetCode>();
+  return (
+    <>
+      <Text>
+        Whoever has this code can take over the account, so first be sure who is asking. It works
+        once, within 24 hours, under Forgot password.
+      </Text>
+      {issued ? (
+        <CodeCard code={issued.code} />
+      ) : (
+        <Button title="Make the code" onPress={() => tools.issueResetCode().then(setIssued)} />
+      )}
+    </>
+  );
+}
+
+export function MemberControls({ member, tools }: Props): ReactNode {
+  if (useMe().id === member.id)
+    return (
+      <Notice tone="note" text="Only another administrator can change your role or account." />
+    );
+  return (
+    <>
+      <PlaceSelector
+        label="Home unit"
+        value={member.homeUnit}
+        levels={['pu']}
+        onChange={(unit) => tools.moveHome(unit.id)}
+      />
+      <ButtonRow>
+        <SheetButton grow title="Set role">
+          {(close) => <RoleForm member={member} tools={tools} onDone={close} />}
+        </SheetButton>
+        <SheetButton grow title="Issue a reset code">
+          {() => <ResetCodeSteps tools={tools} />}
+        </SheetButton>
+        {member.suspended ? (
+          <Button
+            grow
+            title="Restore"
+            variant="outline"
+            onPress={() => tools.setSuspended(false)}
+          />
+        ) : (
+          <ConfirmButton
+            grow
+            title="Suspend"
+            question="Suspend this member?"
+            consequence="They are signed out at once, and cannot sign in until restored."
+            answer="Yes, suspend"
+            onPress={() => tools.setSuspended(true)}
+          />
+        )}
+        {member.phone ? (
+          <ConfirmButton
+            grow
+            title="Free the number"
+            question="Free this phone number?"
+            consequence="Its real owner can then register with it. This member signs in by email from now on."
+            answer="Yes, free it"
+            onPress={tools.freePhone}
+          />
+        ) : null}
+      </ButtonRow>
+    </>
+  );
+}

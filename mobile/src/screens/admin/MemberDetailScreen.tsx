@@ -1,0 +1,88 @@
+import type { User } from '@townbell/contract/accounts';
+import { formatNumber } from '@townbell/contract/common';
+import type { PointsEntry } from '@townbell/contract/points';
+import type { ReactNode } from 'react';
+import { useMember, useMemberPoints, useMemberTools } from '../../api/administration';
+import { List } from '../../components/layout/List';
+import { Loaded } from '../../components/layout/Loaded';
+import { Screen } from '../../components/layout/Screen';
+import { PointsRow } from '../../components/PointsRow';
+import { ROLE_LABELS } from '../../components/roles';
+import { Avatar } from '../../components/ui/Avatar';
+import { Card } from '../../components/ui/Card';
+import { Facts } from '../../components/ui/Facts';
+import { Heading } from '../../components/ui/Heading';
+import { Pill } from '../../components/ui/Pill';
+import { Row } from '../../components/ui/Row';
+import { ConfirmButton } from '../../components/ui/SheetButton';
+import { nameOf } from '../../format/places';
+import { formatDay } from '../../format/times';
+import { countOf, dotted } from '../../format/words';
+import type { RouteProps } from '../../navigation/routes';
+import { MemberControls } from './MemberControls';
+
+function Summary({ member }: { member: User }): ReactNode {
+  const { fullName, role, scopeUnit, phone, email, points, createdAt, suspended } = member;
+  return (
+    <>
+      <Row
+        lead={<Avatar name={fullName} large />}
+        title={fullName}
+        caption={dotted(ROLE_LABELS[role], scopeUnit && nameOf(scopeUnit))}
+        tail={suspended && <Pill tone="bad" label="Suspended" />}
+      />
+      <Facts
+        facts={{
+          Phone: phone ?? 'None',
+          Email: email,
+          Points: formatNumber(points),
+          Joined: formatDay(createdAt),
+        }}
+      />
+    </>
+  );
+}
+
+export function MemberDetailScreen({ route }: RouteProps<'MemberDetail'>): ReactNode {
+  const { id } = route.params;
+  const tools = useMemberTools(id);
+  const entries = useMemberPoints(id);
+  const isReversible = (entry: PointsEntry): boolean =>
+    entry.amount > 0 && !entries.data?.some(({ reversesId }) => reversesId === entry.id);
+
+  const header = (
+    <Loaded read={useMember(id)}>
+      {(member) => (
+        <>
+          <Summary member={member} />
+          <MemberControls member={member} tools={tools} />
+          <Heading title="Points history" />
+        </>
+      )}
+    </Loaded>
+  );
+
+  return (
+    <Screen title="Member">
+      <List
+        read={entries}
+        header={header}
+        renderItem={(entry) => (
+          <Card>
+            <PointsRow entry={entry} />
+            {isReversible(entry) && (
+              <ConfirmButton
+                title={`Take back ${countOf(entry.amount, 'point')}`}
+                variant="quiet"
+                question="Take these points back?"
+                consequence="They cannot be earned again for the same thing."
+                answer="Yes, take them back"
+                onPress={() => tools.reverse(entry.id)}
+              />
+            )}
+          </Card>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import type { Role } from '@townbell/contract/accounts';
+import { MemberLookup } from '@townbell/contract/administration';
+import { NATION } from '@townbell/contract/places';
+import { useState, type ReactNode } from 'react';
+import { useFindMember, useMembers } from '../../api/administration';
+import { SheetForm } from '../../components/forms/SheetForm';
+import { TextField } from '../../components/forms/TextField';
+import { usePlainForm } from '../../components/forms/use-submit';
+import { List } from '../../components/layout/List';
+import { Screen } from '../../components/layout/Screen';
+import { PlaceSelector } from '../../components/places/PlaceSelector';
+import { ROLE_LABELS } from '../../components/roles';
+import { Avatar } from '../../components/ui/Avatar';
+import { Chips } from '../../components/ui/Chips';
+import { unlessAll } from '../../components/ui/choices';
+import { SearchIcon, UsersIcon } from '../../components/ui/icons';
+import { Pill } from '../../components/ui/Pill';
+import { Chevron, RowCard } from '../../components/ui/Row';
+import { SheetButton } from '../../components/ui/SheetButton';
+import { readableName } from '../../format/places';
+import { dotted } from '../../format/words';
+import { useAppNavigation } from '../../navigation/routes';
+
+function FindButton(): ReactNode {
+  const navigation = useAppNavigation();
+  const findMember = useFindMember();
+  const form = usePlainForm(MemberLookup, { contact: '' });
+  return (
+    <SheetButton title="Find by phone or email" variant="primary" icon={SearchIcon}>
+      {(close) => (
+        <SheetForm
+          form={form}
+          submitTitle="Find"
+          onSubmit={(lookup) =>
+            findMember(lookup).then(({ id }) => navigation.navigate('MemberDetail', { id }))
+          }
+          onDone={close}
+        >
+          <TextField
+            control={form.control}
+            name="contact"
+            label="Phone number or email"
+            kind="email"
+            hint="Type all of it. These are encrypted, so a part cannot be matched."
+          />
+        </SheetForm>
+      )}
+    </SheetButton>
+  );
+}
+
+export function MembersScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  const [place, setPlace] = useState(NATION);
+  const [role, setRole] = useState<Role | 'all'>('all');
+  const header = (
+    <>
+      <PlaceSelector label="Living in" value={place} onChange={setPlace} />
+      <Chips choices={{ all: 'All', ...ROLE_LABELS }} value={role} onChange={setRole} />
+    </>
+  );
+
+  return (
+    <Screen title="Members" footer={<FindButton />}>
+      <List
+        read={useMembers({ unitId: place.id, role: unlessAll(role) })}
+        header={header}
+        empty={{
+          icon: UsersIcon,
+          title: 'No members match',
+          hint: 'Try a wider place, or another role.',
+        }}
+        renderItem={({ id, fullName, homeUnit, suspended, ...member }) => (
+          <RowCard
+            lead={<Avatar name={fullName} />}
+            title={fullName}
+            caption={dotted(ROLE_LABELS[member.role], ...(homeUnit?.trail.map(readableName) ?? []))}
+            tail={suspended ? <Pill tone="bad" label="Suspended" /> : <Chevron />}
+            onPress={() => navigation.navigate('MemberDetail', { id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

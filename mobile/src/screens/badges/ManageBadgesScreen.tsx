@@ -1,0 +1,45 @@
+import { Badge } from '@townbell/contract/badges';
+import { formatNumber } from '@townbell/contract/common';
+import type { ReactNode } from 'react';
+import { useBadges } from '../../api/badges';
+import { METRIC_LABELS } from '../../components/badges/labels';
+import { List } from '../../components/layout/List';
+import { Screen } from '../../components/layout/Screen';
+import { Button } from '../../components/ui/Button';
+import { AwardIcon, PlusIcon } from '../../components/ui/icons';
+import { Chevron, RowCard } from '../../components/ui/Row';
+import { useAppNavigation } from '../../navigation/routes';
+
+export function ManageBadgesScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <Screen
+      title="Manage badges"
+      footer={
+        <Button
+          title="New badge"
+          icon={PlusIcon}
+          onPress={() => navigation.navigate('BadgeForm', {})}
+        />
+      }
+    >
+      <List
+        read={useBadges()}
+        empty={{
+          icon: AwardIcon,
+          title: 'No badges yet',
+          hint: 'Add one by choosing what to count, and how many.',
+        }}
+        renderItem={(badge) => (
+          <RowCard
+            icon={AwardIcon}
+            title={badge.name}
+            caption={`${METRIC_LABELS[badge.metric]}: ${formatNumber(badge.threshold)} or more`}
+            tail={<Chevron />}
+            onPress={() => navigation.navigate('BadgeForm', { badge: Badge.parse(badge) })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

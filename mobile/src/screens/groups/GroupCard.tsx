@@ -1,0 +1,47 @@
+import type {
+  GroupCategory,
+  GroupListing,
+  GroupStatus,
+  SupportGroup,
+} from '@townbell/contract/groups';
+import type { ReactNode } from 'react';
+import { UsersIcon } from '../../components/ui/icons';
+import { Pill, type PillProps } from '../../components/ui/Pill';
+import { RowCard } from '../../components/ui/Row';
+import { Text } from '../../components/ui/Text';
+import { nameOf } from '../../format/places';
+import { countOf, dotted } from '../../format/words';
+import { useAppNavigation } from '../../navigation/routes';
+
+export const GROUP_CATEGORIES: Record<GroupCategory, string> = {
+  professional: 'Professional',
+  religious: 'Religious',
+  artisan: 'Artisan',
+  humanitarian: 'Humanitarian',
+};
+
+export const GROUP_PILLS: Record<GroupStatus, PillProps> = {
+  draft: { tone: 'plain', label: 'Draft' },
+  submitted: { tone: 'caution', label: 'Submitted' },
+  approved: { tone: 'good', label: 'Approved' },
+  rejected: { tone: 'bad', label: 'Rejected' },
+};
+
+export const describeGroup = ({ category, unit, memberCount }: GroupListing): string =>
+  dotted(GROUP_CATEGORIES[category], nameOf(unit), countOf(memberCount, 'member'));
+
+/** For a group's leader and for admins. */
+export function GroupCard({ group }: { group: SupportGroup }): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <RowCard
+      icon={UsersIcon}
+      title={group.name}
+      caption={describeGroup(group)}
+      onPress={() => navigation.navigate('GroupDetail', { id: group.id })}
+    >
+      <Pill {...GROUP_PILLS[group.status]} />
+      {group.reviewNote ? <Text variant="caption">Review note: {group.reviewNote}</Text> : null}
+    </RowCard>
+  );
+}

@@ -1,0 +1,91 @@
+import { ModuleDetails, type TrainingModule } from '@townbell/contract/training';
+import { typedNumber } from '@townbell/contract/typed-numbers';
+import type { ReactNode } from 'react';
+import { useAttach } from '../../api/sending';
+import { useModule, useModuleTools, useSaveModule } from '../../api/training';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { TextField } from '../../components/forms/TextField';
+import { useDraftForm, type DraftOf } from '../../components/forms/use-draft-form';
+import { WithRecord } from '../../components/layout/WithRecord';
+import { MarkdownField } from '../../components/markdown/MarkdownField';
+import { Button, ButtonRow } from '../../components/ui/Button';
+import { ImageIcon } from '../../components/ui/icons';
+import { Text } from '../../components/ui/Text';
+import type { RouteProps } from '../../navigation/routes';
+import { useDevice } from '../../store/context';
+
+const ModuleFields = ModuleDetails.extend({ points: typedNumber(ModuleDetails.shape.points) });
+
+/** These need the module to exist already. */
+function ModuleTools({
+  module: { id, retired },
+  form,
+}: { module: TrainingModule } & Pick<DraftOf<typeof ModuleFields>, 'form'>): ReactNode {
+  const { camera } = useDevice();
+  const { retire } = useModuleTools();
+  const attach = useAttach('module', id);
+
+  async function addPicture(): Promise<void> {
+    const [picture] = await camera.chooseFromGallery(1);
+    if (!picture) return;
+    const { url } = await attach(picture);
+    form.setValue('body', `${form.getValues('body')}\n\n![Describe the picture](${url})`);
+  }
+
+  return (
+    <ButtonRow>
+      <Button grow title="Add a picture" variant="outline" icon={ImageIcon} onPress={addPicture} />
+      <Button
+        grow
+        title={retired ? 'List it again' : 'Retire module'}
+        variant="outline"
+        onPress={() => retire(id, !retired)}
+      />
+    </ButtonRow>
+  );
+}
+
+function ModuleForm({ module }: { module?: TrainingModule }): ReactNode {
+  const draft = useDraftForm(ModuleFields, {
+    title: '',
+    body: '',
+    videoUrl: '',
+    ...module,
+    points: String(module?.points ?? ''),
+  });
+  const { control } = draft.form;
+  return (
+    <FormScreen
+      title={module ? 'Edit module' : 'New module'}
+      draft={draft}
+      submitTitle="Save module"
+      onSubmit={useSaveModule(module?.id)}
+    >
+      <TextField control={control} name="title" label="Title" />
+      <TextField control={control} name="points" label="Points" kind="number" />
+      <TextField
+        control={control}
+        name="videoUrl"
+        label="Video link (optional)"
+        kind="link"
+        hint="An MP4 plays in the app. Any other link opens in the browser."
+      />
+      <MarkdownField control={control} name="body" label="Lesson" />
+      {module ? (
+        <ModuleTools module={module} form={draft.form} />
+      ) : (
+        <Text variant="caption">Once it is saved, you can add pictures.</Text>
+      )}
+    </FormScreen>
+  );
+}
+
+export const NewModuleScreen = (): ReactNode => <ModuleForm />;
+
+export function EditModuleScreen({ route }: RouteProps<'EditModule'>): ReactNode {
+  return (
+    <WithRecord title="Edit module" read={useModule(route.params.id)}>
+      {(module) => <ModuleForm module={module} />}
+    </WithRecord>
+  );
+}

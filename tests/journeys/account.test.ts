@@ -1,0 +1,124 @@
+import { givenAdmin, givenVolunteer, PASSWORD } from '../support/members.ts';
+import { earnPoints } from '../support/tasks.ts';
+import {
+  fill,
+  openApp,
+  openAppAs,
+  openMenu,
+  phone,
+  see,
+  seeLabel,
+  sharedText,
+  takePhotos,
+  tap,
+  waitFor,
+} from './app.tsx';
+
+async function openAccount(entry) {
+  await openMenu('Account and privacy');
+  await tap(entry);
+}
+
+async function openMemberAsAdmin(member) {
+  await openAppAs(await givenAdmin());
+  await openMenu('Members');
+  await tap('Find by phone or email');
+  await fill({ 'Phone number or email': member.user.phone });
+  await tap('Find');
+  await see(member.user.email);
+}
+
+test('a recovery code made in the app gets a member back in after they forget their password', async () => {
+  const { user } = await openAppAs(await givenVolunteer());
+  await openAccount('Make a recovery code');
+  await fill({ 'Your password': PASSWORD });
+  await tap('Make my code');
+  const code = (await see(/^\w{4}-\w{4}-\w{4}$/)).props.children;
+  for (const name of ['I have written it down', 'Sign out everywhere', 'Yes, sign out'])
+    await tap(name);
+
+  await tap('Forgot password?');
+  await fill({
+    'Phone number or email': user.email,
+    'Recovery or reset code': code,
+    'New password': 'something else',
+  });
+  await tap('Set new password');
+
+  await seeLabel('2 points');
+});
+
+test('a change of email shows at once', async () => {
+  await openAppAs(await givenVolunteer());
+  await openAccount('Name, phone and email');
+
+  await fill({ Email: 'amina@example.org', 'Your password': PASSWORD });
+  await tap('Save details');
+
+  await see(/· amina@example.org$/);
+});
+
+test('the privacy notice, which names the operator, can be read before joining', async () => {
+  openApp();
+
+  await tap('Create account');
+  await tap('Read the privacy notice');
+
+  await see(/^The Test Movement holds it.*never sold/);
+});
+
+test('a member downloads their data', async () => {
+  const { user } = await openAppAs(await givenVolunteer());
+
+  await openAccount('Download my data');
+
+  expect(JSON.parse(await sharedText()).profile.email).toBe(user.email);
+});
+
+test("deleting an account removes the member's drafts and photos from the phone", async () => {
+  await openAppAs(await givenVolunteer());
+  await tap('Report');
+  await takePhotos(1);
+  await tap('Back');
+
+  await openAccount('Delete my account');
+  await fill({ 'Your password': PASSWORD });
+  await tap('Delete my account for good');
+
+  await see('Create account');
+  await waitFor(async () =>
+    expect([await phone.device.storage.keys(), phone.kept.size]).toEqual([[], 0]),
+  );
+});
+
+test('an admin makes a volunteer the coordinator of a state', async () => {
+  await openMemberAsAdmin(await givenVolunteer());
+
+  for (const name of ['Set role', 'Coordinator', 'Scope']) await tap(name);
+  await fill({ State: 'kan' });
+  for (const name of ['Kano', 'Use all of Kano', 'Save role']) await tap(name);
+
+  await see('Coordinator · Kano');
+});
+
+test('points that an admin takes back are recorded in the audit log', async () => {
+  const member = await givenVolunteer();
+  await earnPoints(member, 50);
+  await openMemberAsAdmin(member);
+
+  await tap('Take back 50 points');
+  await tap('Yes, take them back');
+  await see('−50');
+
+  for (const name of ['Back', 'Back', 'Audit log']) await tap(name);
+  await see('Took back points');
+});
+
+test("a new role's tools appear in an open menu", async () => {
+  const member = await openAppAs(await givenVolunteer());
+  await tap('Menu');
+
+  await (await givenAdmin()).put(`/users/${member.id}/role`, { role: 'officer' });
+
+  await see('Situation Room');
+});
