@@ -18,7 +18,7 @@ export function csvStream<Row>(
   const cellsOf = (row: Row): unknown[] => Object.values(columns).map((cell) => cell(row));
   return Readable.from(rows)
     .map(cellsOf)
-    .compose(
+    .compose<Readable>(
       stringify({
         bom: true,
         header: true,

@@ -14,7 +14,7 @@ import type { App } from '../../core/domain.ts';
 import { found } from '../../core/errors.ts';
 import { toPage } from '../../core/paging.ts';
 import type { Parts } from '../../core/parts.ts';
-import { findByContact } from '../accounts/queries.ts';
+import { findByContact, findUser } from '../accounts/queries.ts';
 import { readUser } from '../accounts/service.ts';
 import { areaCode } from '../places/service.ts';
 import { listEntries } from '../points/queries.ts';
@@ -63,7 +63,10 @@ export function routes(app: App, parts: Parts): void {
       config,
       schema: { params: IdParams, querystring: PageQuery, response: { 200: pageOf(PointsEntry) } },
     },
-    async ({ params, query }) => toPage(await listEntries(db, params.id, query.cursor)),
+    async ({ params, query }) => {
+      const { id } = found(await findUser(db, params.id), 'member');
+      return toPage(await listEntries(db, id, query.cursor));
+    },
   );
 
   app.put(

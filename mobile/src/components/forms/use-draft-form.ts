@@ -35,7 +35,7 @@ export function useFormAddress(): FormAddress {
 /** A form that is saved as it is typed, and so survives Back and the app being ended. */
 export function useDraftForm<Values extends FieldValues, Output>(
   schema: z.ZodType<Output, Values>,
-  blank: NoInfer<DefaultValues<Values>>,
+  blank: NoInfer<Partial<Values>>,
 ): DraftForm<Values, Output> {
   const { drafts, outbox } = useWorkspace();
   const address = useFormAddress();
@@ -45,7 +45,7 @@ export function useDraftForm<Values extends FieldValues, Output>(
   // A stepped form is mended from its first step, since the fault may be on any of them.
   const start = mending ? { ...blank, ...mending.form?.values, step: 0 } : blank;
   const [wasRestored, setRestored] = useState(drafts.get(address) !== undefined);
-  const form = usePlainForm(schema, { ...start, ...drafts.get(address) });
+  const form = usePlainForm(schema, { ...start, ...drafts.get(address) } as DefaultValues<Values>);
 
   const { subscribe } = form;
   useEffect(() => {
@@ -63,7 +63,7 @@ export function useDraftForm<Values extends FieldValues, Output>(
     save: () => drafts.save(address, form.getValues()),
     forget: () => drafts.forget(address),
     startAgain() {
-      form.reset(start);
+      form.reset(start as Values);
       setRestored(false);
       return drafts.forget(address);
     },
