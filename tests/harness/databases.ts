@@ -48,6 +48,8 @@ export async function freshDatabase() {
   const worker = process.env.VITEST_POOL_ID ?? process.env.JEST_WORKER_ID;
   const url = await ensureDatabase(`${runName()}${worker}`, `${runName()}template`);
   await withDatabase(url, async (db) => {
+    // First, since its trigger adds rows to another table.
+    await db.run('delete from standings');
     // As one statement, foreign keys are checked only once every table has had its turn.
     const together = (steps) =>
       db.run(`with ${steps.map((step, i) => `s${i} as (${step})`).join()} select`);

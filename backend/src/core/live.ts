@@ -8,19 +8,34 @@ import { Relay } from './relay.ts';
 /** A set of sockets: every officer's, one member's, or one sign-in's. */
 export type Audience = 'officers' | `member:${string}` | `session:${string}`;
 
+/** A member has moved on a unit's board. `points` is the higher of what they had and now have. */
+export interface BoardChange {
+  unitId: string;
+  points: number;
+}
+
 type Signal =
   | { kind: 'event'; to: Audience[]; event: LiveEvent }
   | { kind: 'disconnect'; to: Audience[] }
-  | { kind: 'boardChanged'; unitId: string };
+  | { kind: 'boardChanged'; change: BoardChange };
 
 /** The close code that asks a phone to connect again, and so to refetch. */
 const SERVICE_RESTART = 1012;
 
+/** What may wait in our memory for one socket, beyond what the system's own buffer holds. */
+export const MOST_BYTES_UNSENT = 32 * 1024;
+
+/** Sends JSON text, or drops a socket that has fallen behind. Its phone reconnects and refetches. */
+export function sendOrDrop(socket: WebSocket, message: string | Buffer): void {
+  if (socket.bufferedAmount > MOST_BYTES_UNSENT) socket.terminate();
+  else socket.send(message, { binary: false });
+}
+
 /** Sends events to open sockets, whichever process holds them, after the transaction commits. */
 export class Live {
-  onBoardChanged: ((unitId: string) => void) | undefined;
   readonly relay: Relay<Signal>;
   private readonly sockets = new Map<Audience, Set<WebSocket>>();
+  private readonly boardListeners: ((change: BoardChange) => void)[] = [];
 
   constructor(db: Database, log: Logger) {
     this.relay = new Relay(db, log, {
@@ -43,8 +58,16 @@ export class Live {
     tx.onCommit.push(() => this.relay.send({ kind: 'disconnect', to: [audience] }));
   }
 
-  boardChanged(tx: Transaction, unitId: string): void {
-    tx.onCommit.push(() => this.relay.send({ kind: 'boardChanged', unitId }));
+  /** This process hears at once, so that the member's very next request sees the change. */
+  boardChanged(tx: Transaction, change: BoardChange): void {
+    tx.onCommit.push(() => {
+      this.deliver({ kind: 'boardChanged', change });
+      this.relay.send({ kind: 'boardChanged', change });
+    });
+  }
+
+  onBoardChanged(listener: (change: BoardChange) => void): void {
+    this.boardListeners.push(listener);
   }
 
   join(socket: WebSocket, actor: Actor): void {
@@ -62,14 +85,14 @@ export class Live {
 
   private deliver(signal: Signal): void {
     if (signal.kind === 'boardChanged') {
-      this.onBoardChanged?.(signal.unitId);
+      for (const listener of this.boardListeners) listener(signal.change);
       return;
     }
     const sockets = new Set(
       signal.to.flatMap((audience) => [...(this.sockets.get(audience) ?? [])]),
     );
     for (const socket of sockets) {
-      if (signal.kind === 'event') socket.send(JSON.stringify(signal.event));
+      if (signal.kind === 'event') sendOrDrop(socket, JSON.stringify(signal.event));
       else socket.close(SERVICE_RESTART);
     }
   }

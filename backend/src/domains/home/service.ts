@@ -2,7 +2,8 @@ import type { Home } from '@townbell/contract/home';
 import type { Actor } from '../../core/access.ts';
 import type { Parts } from '../../core/parts.ts';
 import { listGoing } from '../events/queries.ts';
-import { boardOf, readOwnStanding } from '../leaderboard/service.ts';
+import { readStanding } from '../leaderboard/queries.ts';
+import { boardOf } from '../leaderboard/service.ts';
 import { listLatestHeadlines } from '../news/queries.ts';
 import { chosenUnit } from '../places/service.ts';
 import { readTotals } from '../points/queries.ts';
@@ -14,7 +15,7 @@ export async function readHome(parts: Parts, actor: Actor): Promise<Home> {
   const wardBoard = boardOf(actor, 'ward');
   const [totals, standing, ward, tasks, [nextEvent = null], news] = await Promise.all([
     readTotals(db, actor.id, now()),
-    readOwnStanding(parts, wardBoard, actor.id),
+    readStanding(db, 'ward', actor.id),
     chosenUnit(db, wardBoard.unitId),
     listSuggestedTasks(db, actor, now()),
     listGoing(db, actor.id, now(), 1),

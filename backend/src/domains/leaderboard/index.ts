@@ -1,5 +1,12 @@
 import type { Domain } from '../../core/domain.ts';
 import { followMovedUnits } from './queries.ts';
+import { dropEmptyBlocks } from './ranks.ts';
 import { routes } from './routes.ts';
+import { takeOffBoards } from './service.ts';
 
-export const leaderboard: Domain = { routes, onPlacesChanged: followMovedUnits };
+export const leaderboard: Domain = {
+  routes,
+  jobs: [{ name: 'dropEmptyBlocks', schedule: '37 * * * *', run: ({ db }) => dropEmptyBlocks(db) }],
+  onPlacesChanged: followMovedUnits,
+  eraseMember: takeOffBoards,
+};

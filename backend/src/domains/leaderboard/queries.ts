@@ -1,6 +1,8 @@
 import { BOARD_SIZE, type Scope } from '@townbell/contract/leaderboard';
 import { NATION } from '@townbell/contract/places';
 import type { Sql } from '../../core/database.ts';
+import type { BoardChange } from '../../core/live.ts';
+import { boardIdOf, rankIn } from './ranks.ts';
 
 /** One board: a scope, and the state, LGA or ward that it is for. */
 export interface BoardRef {
@@ -14,39 +16,34 @@ export interface StandingRow {
   points: number;
 }
 
-const AREA: Record<Scope, string> = {
-  national: `${NATION.id}::bigint`,
-  state: 's.state_id',
-  lga: 's.lga_id',
-  ward: 's.ward_id',
-};
-
 export const listTop = (sql: Sql, { scope, unitId }: BoardRef): Promise<StandingRow[]> =>
   sql.rows(
     `select s.user_id as "userId", m.sealed_name as "sealedName", s.points
      from standings s join users m on m.id = s.user_id
-     where ${AREA[scope]} = $1
+     where ${boardIdOf('s', scope)} = $1
      order by s.points desc, s.last_entry_id limit ${BOARD_SIZE}`,
     [unitId],
   );
 
 export const readStanding = (
   sql: Sql,
-  { scope, unitId }: BoardRef,
+  scope: Scope,
   userId: string,
 ): Promise<StandingRow & { rank: number }> =>
   sql.one(
-    `select mine.user_id as "userId", m.sealed_name as "sealedName", mine.points, 1 + (
-       select count(*)::int from standings s
-       where ${AREA[scope]} = $1 and s.points >= mine.points
-         and (s.points > mine.points or s.last_entry_id < mine.last_entry_id)
-     ) as rank
-     from standings mine join users m on m.id = mine.user_id where mine.user_id = $2`,
-    [unitId, userId],
+    `select mine.user_id as "userId", mine.points, ${rankIn(scope)} as rank,
+       (select sealed_name from users where id = $1) as "sealedName"
+     from standings mine where mine.user_id = $1`,
+    [userId],
   );
 
+/** SQL for each board that these standings are on, as a BoardChange. */
+const changesTo = (standings: string): string =>
+  `select board_id as "unitId", max(points) as points
+   from ${standings}, unnest(array[${NATION.id}, state_id, lga_id, ward_id]) board_id group by board_id`;
+
 /** Copies a member's points and home to their standing. Gives the boards they were or are on. */
-export const saveStanding = (sql: Sql, userId: string): Promise<{ unitId: string }[]> =>
+export const saveStanding = (sql: Sql, userId: string): Promise<BoardChange[]> =>
   sql.rows(
     `with saved as (
        insert into standings (user_id, points, last_entry_id, state_id, lga_id, ward_id)
@@ -58,8 +55,13 @@ export const saveStanding = (sql: Sql, userId: string): Promise<{ unitId: string
          state_id = excluded.state_id, lga_id = excluded.lga_id, ward_id = excluded.ward_id
        returning *
      )
-     select distinct unnest(array[${NATION.id}, state_id, lga_id, ward_id]) as "unitId"
-     from (select * from saved union all select * from standings where user_id = $1) old_and_new`,
+     ${changesTo('(table saved union all select * from standings where user_id = $1) old_and_new')}`,
+    [userId],
+  );
+
+export const deleteStanding = (sql: Sql, userId: string): Promise<BoardChange[]> =>
+  sql.rows(
+    `with deleted as (delete from standings where user_id = $1 returning *) ${changesTo('deleted')}`,
     [userId],
   );
 

@@ -1,13 +1,11 @@
-import { Scope, type Board, type Standing } from '@townbell/contract/leaderboard';
+import { BOARD_SIZE, Scope, type Board, type Standing } from '@townbell/contract/leaderboard';
 import { shortName } from '@townbell/contract/names';
 import type { Actor } from '../../core/access.ts';
 import type { Transaction } from '../../core/database.ts';
 import { conflict } from '../../core/errors.ts';
 import type { Parts } from '../../core/parts.ts';
-import { listTop, readStanding, saveStanding, type BoardRef } from './queries.ts';
-
-/** The top of a board, by member id, in rank order. */
-export type Top = Map<string, Standing>;
+import { deleteStanding, listTop, readStanding, saveStanding, type BoardRef } from './queries.ts';
+import type { Top, TopCache } from './top-cache.ts';
 
 /** The board of that scope which the actor is on. */
 export function boardOf({ homePath }: Actor, scope: Scope): BoardRef {
@@ -27,19 +25,24 @@ export async function readTop({ db, vault }: Parts, board: BoardRef): Promise<To
   );
 }
 
-export async function readOwnStanding(
+export async function readBoard(
   { db, vault }: Parts,
-  board: BoardRef,
-  userId: string,
-): Promise<Standing> {
-  const { rank, sealedName, points } = await readStanding(db, board, userId);
-  return { rank, name: shortName(vault.open(sealedName)), points };
-}
-
-export async function readBoard(parts: Parts, actor: Actor, scope: Scope): Promise<Board> {
+  tops: TopCache,
+  actor: Actor,
+  scope: Scope,
+): Promise<Board> {
   const board = boardOf(actor, scope);
-  const top = await readTop(parts, board);
-  const me = top.get(actor.id) ?? (await readOwnStanding(parts, board, actor.id));
+  let top = await tops.get(board);
+  let me = top.get(actor.id);
+  if (!me) {
+    const { rank, sealedName, points } = await readStanding(db, scope, actor.id);
+    if (rank <= BOARD_SIZE) {
+      // They have only just entered the top, and word of it has yet to reach this process.
+      tops.noteChange({ unitId: board.unitId, points: Infinity });
+      top = await tops.get(board);
+    }
+    me = top.get(actor.id) ?? { rank, name: shortName(vault.open(sealedName)), points };
+  }
   return { items: [...top.values()], me };
 }
 
@@ -49,5 +52,13 @@ export async function placeOnBoards(
   tx: Transaction,
   userId: string,
 ): Promise<void> {
-  for (const { unitId } of await saveStanding(tx, userId)) live.boardChanged(tx, unitId);
+  for (const change of await saveStanding(tx, userId)) live.boardChanged(tx, change);
+}
+
+export async function takeOffBoards(
+  { live }: Parts,
+  tx: Transaction,
+  userId: string,
+): Promise<void> {
+  for (const change of await deleteStanding(tx, userId)) live.boardChanged(tx, change);
 }

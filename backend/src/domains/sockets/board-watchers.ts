@@ -1,6 +1,7 @@
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import type { WebSocket } from '@fastify/websocket';
 import type { LiveEvent } from '@townbell/contract/live';
+import { sendOrDrop } from '../../core/live.ts';
 import type { Parts } from '../../core/parts.ts';
 import type { BoardRef } from '../leaderboard/queries.ts';
 import { readTop } from '../leaderboard/service.ts';
@@ -63,10 +64,11 @@ export class BoardWatchers {
     if (message === board.lastSent) return;
     board.lastSent = message;
 
+    const sharedBytes = Buffer.from(message);
     let sent = 0;
     for (const [socket, userId] of board.watchers) {
       const me = top.get(userId);
-      socket.send(me ? JSON.stringify({ ...event, me }) : message);
+      sendOrDrop(socket, me ? JSON.stringify({ ...event, me }) : sharedBytes);
       sent += 1;
       if (sent % SOCKETS_PER_TURN === 0) await yieldToOthers();
     }

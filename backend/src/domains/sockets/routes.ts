@@ -4,6 +4,7 @@ import { MINUTE } from '@townbell/contract/time';
 import type { Actor } from '../../core/access.ts';
 import type { App } from '../../core/domain.ts';
 import { Refusal } from '../../core/errors.ts';
+import { sendOrDrop } from '../../core/live.ts';
 import type { Parts } from '../../core/parts.ts';
 import { boardOf } from '../leaderboard/service.ts';
 import { BoardWatchers } from './board-watchers.ts';
@@ -13,7 +14,7 @@ const SEND_BOARDS_EVERY_MS = 750;
 const PROBE_AFTER = 2 * MINUTE;
 
 function serve(socket: WebSocket, actor: Actor, watchers: BoardWatchers): void {
-  const reply = (event: LiveEvent): void => socket.send(JSON.stringify(event));
+  const reply = (event: LiveEvent): void => sendOrDrop(socket, JSON.stringify(event));
   let stopWatching: (() => void) | undefined;
 
   function handle(request: LiveRequest): void {
@@ -42,7 +43,7 @@ function serve(socket: WebSocket, actor: Actor, watchers: BoardWatchers): void {
 
 export function routes(app: App, parts: Parts): void {
   const watchers = new BoardWatchers(parts);
-  parts.live.onBoardChanged = (unitId) => watchers.markChanged(unitId);
+  parts.live.onBoardChanged(({ unitId }) => watchers.markChanged(unitId));
   const timer = setInterval(() => void watchers.sendChanged(), SEND_BOARDS_EVERY_MS);
   app.addHook('onClose', () => clearInterval(timer));
 

@@ -1,0 +1,47 @@
+import { BOARD_SIZE, type Standing } from '@townbell/contract/leaderboard';
+import { LRUCache } from 'lru-cache';
+import type { BoardChange } from '../../core/live.ts';
+import type { BoardRef } from './queries.ts';
+
+/** The top of a board, by member id, in rank order. */
+export type Top = Map<string, Standing>;
+
+interface Kept {
+  top: Promise<Top>;
+  /** A member with fewer points than this cannot be in it. */
+  lowestPoints: number;
+}
+
+/** Enough for the nation, every state and every LGA. */
+const MOST_BOARDS = 1000;
+/** Bounds a board's age when word of a change is lost, as it is when a process is killed. */
+const MAX_AGE_MS = 2900;
+
+/** Keeps the tops of boards, each of which costs a hundred decryptions to read. */
+export class TopCache {
+  private readonly kept = new LRUCache<string, Kept>({ max: MOST_BOARDS, ttl: MAX_AGE_MS });
+
+  constructor(private readonly read: (board: BoardRef) => Promise<Top>) {}
+
+  async get(board: BoardRef): Promise<Top> {
+    const known = this.kept.get(board.unitId);
+    if (known) return known.top;
+
+    const entry = { top: this.read(board), lowestPoints: -Infinity };
+    this.kept.set(board.unitId, entry);
+    try {
+      const top = await entry.top;
+      entry.lowestPoints = [...top.values()][BOARD_SIZE - 1]?.points ?? -Infinity;
+      return top;
+    } catch (error) {
+      this.kept.delete(board.unitId);
+      throw error;
+    }
+  }
+
+  /** Most awards go to members far below the top of a large board, and leave it as it was. */
+  noteChange({ unitId, points }: BoardChange): void {
+    const entry = this.kept.peek(unitId);
+    if (entry && points >= entry.lowestPoints) this.kept.delete(unitId);
+  }
+}
