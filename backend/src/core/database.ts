@@ -103,6 +103,10 @@ export async function connect(url: string, log: Logger): Promise<Database> {
   return new Database(pool);
 }
 
+/** True when no connection came free in time. The pool gives this error no code. */
+export const isPoolTimeout = (error: Error): boolean =>
+  error.message === 'timeout exceeded when trying to connect';
+
 /** The name of the unique constraint that `error` broke, if that is what it is. */
 export const brokenUniqueKey = (error: unknown): string | undefined =>
   error instanceof pg.DatabaseError && error.code === '23505' ? error.constraint : undefined;

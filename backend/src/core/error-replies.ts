@@ -1,6 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
-import { invalid, Refusal, tooLarge, unavailable, unsupported } from './errors.ts';
+import { isPoolTimeout } from './database.ts';
+import { invalid, Refusal, tooBusy, tooLarge, unsupported } from './errors.ts';
 
 const MAX_FIELDS_NAMED = 50;
 
@@ -17,7 +18,7 @@ function asRefusal(error: FastifyError): Refusal | undefined {
   const { statusCode = 500 } = error;
   if (statusCode === 413) return tooLarge('That is too large to send.');
   if (statusCode === 415) return unsupported('Send this request as JSON.');
-  if (statusCode === 503) return unavailable('Townbell is very busy. Try again in a moment.');
+  if (statusCode === 503 || isPoolTimeout(error)) return tooBusy();
   if (statusCode >= 500) return undefined;
   return new Refusal(statusCode, {
     code: 'unreadable',

@@ -45,6 +45,8 @@ export const tooMany = (message: string, retryAfterSeconds: number): Refusal =>
 export const unavailable = (message: string): Refusal =>
   new Refusal(503, { code: 'unavailable', message }, 5);
 
+export const tooBusy = (): Refusal => unavailable('Townbell is very busy. Try again in a moment.');
+
 export function found<Value>(value: Value | undefined, noun: string): Value {
   if (value === undefined) throw notFound(noun);
   return value;

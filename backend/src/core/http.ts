@@ -12,13 +12,14 @@ import { MINUTE, SECOND } from '@townbell/contract/time';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyRequest } from 'fastify';
 import {
   jsonSchemaTransform,
-  serializerCompiler,
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import type { App } from './domain.ts';
 import { replyToError } from './error-replies.ts';
 import { notFound, tooMany } from './errors.ts';
+import { shedLoad } from './overload.ts';
 import type { Parts } from './parts.ts';
 
 const MAX_BODY_BYTES = 256 * 1024;
@@ -26,11 +27,27 @@ const MAX_SOCKET_MESSAGE_BYTES = 1024;
 /** A carrier puts thousands of phones behind one address. */
 const MEMBERS_PER_ADDRESS = 20;
 
+/** Up to this size, compressing in one call costs less than handing the work to another thread. */
+const COMPRESS_AT_ONCE_BYTES = 32 * 1024;
+
+const HEADERS_OF_EVERY_REPLY = {
+  [SERVER_HEADER]: '1',
+  // The phone's own HTTP cache is not encrypted, so nothing may be kept there.
+  'cache-control': 'no-store',
+  'x-content-type-options': 'nosniff',
+};
+
+/** Parsing drops each field that a route's reply schema does not list, so that none can leak. */
+function serializerCompiler({ schema }: { schema: z.ZodType }): (reply: unknown) => string {
+  let compiled: z.ZodType | undefined;
+  return (reply) => JSON.stringify((compiled ??= z.compile(schema)).parse(reply));
+}
+
 const isPublic = (request: FastifyRequest): boolean =>
   request.routeOptions.config.access === 'public';
 
 /** A Fastify instance with everything that is common to all routes, and no routes yet. */
-export async function createHttp({ settings, log }: Parts): Promise<App> {
+export async function createHttp({ settings, db, log }: Parts): Promise<App> {
   const loggerInstance: FastifyBaseLogger = log;
   const app = fastify({
     loggerInstance,
@@ -50,14 +67,18 @@ export async function createHttp({ settings, log }: Parts): Promise<App> {
   });
 
   app.addHook('onRequest', (_request, reply, done) => {
-    // The phone's own HTTP cache is not encrypted, so nothing may be kept there.
-    reply.header(SERVER_HEADER, '1').header('cache-control', 'no-store');
+    reply.headers(HEADERS_OF_EVERY_REPLY);
     done();
   });
 
-  await app.register(helmet);
+  // For web pages alone. Its headers mean nothing to the app, and members pay for each byte.
+  await app.register(helmet, { global: false });
   await app.register(etag, { weak: true });
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    syncThreshold: COMPRESS_AT_ONCE_BYTES,
+  });
   // Expiry is checked where tokens are read, against the server's own clock.
   await app.register(jwt, { secret: settings.TOKEN_SECRET, verify: { ignoreExpiration: true } });
   await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
@@ -81,5 +102,6 @@ export async function createHttp({ settings, log }: Parts): Promise<App> {
       security: [{ bearer: [] }],
     },
   });
+  shedLoad(app, db);
   return app;
 }

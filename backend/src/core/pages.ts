@@ -13,8 +13,9 @@ const STYLE = `
   [role=alert] { padding: 12px; border-radius: 12px; background: #fde8e6; color: #b42318 }`;
 
 /** One of the few public web pages. `html` must have had all that is not ours escaped. */
-export const sendPage = (reply: FastifyReply, title: string, html: string): FastifyReply =>
-  reply.type('text/html; charset=utf-8').send(
+export function sendPage(reply: FastifyReply, title: string, html: string): FastifyReply {
+  reply.helmet();
+  return reply.type('text/html; charset=utf-8').send(
     `<!doctype html>
 <html lang="en">
 <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -24,3 +25,4 @@ export const sendPage = (reply: FastifyReply, title: string, html: string): Fast
 <main><h1>${escapeHtml(title)}</h1>${html}</main>
 </html>`,
   );
+}

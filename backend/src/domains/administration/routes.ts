@@ -14,6 +14,7 @@ import type { App } from '../../core/domain.ts';
 import { found } from '../../core/errors.ts';
 import { toPage } from '../../core/paging.ts';
 import type { Parts } from '../../core/parts.ts';
+import { recentCount } from '../../core/recent-count.ts';
 import { findByContact, findUser } from '../accounts/queries.ts';
 import { readUser } from '../accounts/service.ts';
 import { areaCode } from '../places/service.ts';
@@ -33,9 +34,11 @@ export function routes(app: App, parts: Parts): void {
   const config = { access: ['admin'] } as const;
   const response = { 200: User };
 
-  app.get('/overview', { config, schema: { response: { 200: Overview } } }, () =>
-    countEverything(db, lagosDay(now())),
+  const readOverview = recentCount(
+    () => countEverything(db, lagosDay(now())),
+    ({ members }) => members,
   );
+  app.get('/overview', { config, schema: { response: { 200: Overview } } }, readOverview);
 
   app.get(
     '/users',
