@@ -28,7 +28,7 @@ create table users (
   created_at timestamptz not null,
   check ((role = 'coordinator') = (scope_unit_id is not null))
 );
-create index on users (home_unit_id);
+create index on users (home_unit_id, id);
 create index on users (role, id);
 create index on users (created_at);
 create index on users (referred_by) where referred_by is not null;

@@ -6,7 +6,8 @@ create table standings (
   last_entry_id bigint not null,
   state_id bigint not null,
   lga_id bigint not null,
-  ward_id bigint not null
+  ward_id bigint not null,
+  sealed_name bytea not null
 );
 create index on standings (points desc, last_entry_id);
 create index on standings (state_id, points desc, last_entry_id);

@@ -7,6 +7,7 @@ create table incidents (
   reporter_id bigint references users on delete set null,
   client_id text,
   unit_id bigint not null references units,
+  unit_code text collate "C" not null, -- a copy, so that a state, LGA or ward's feed has an index
   type text check (type in ('violence', 'voteBuying', 'materialsLate', 'intimidation', 'other')),
   severity text check (severity in ('low', 'medium', 'high')),
   category text,
@@ -28,6 +29,9 @@ create table incidents (
   end)
 );
 create index on incidents (unit_id);
+create index on incidents (left(unit_code, 2), id);
+create index on incidents (left(unit_code, 5), id);
+create index on incidents (left(unit_code, 8), id);
 create index on incidents (status, id);
 
 -- Append-only: every decision on an incident or a result.

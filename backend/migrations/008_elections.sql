@@ -12,6 +12,7 @@ create table results (
   id bigint primary key default nextval('report_ids'),
   contest_id bigint not null references contests,
   pu_id bigint not null references units,
+  unit_code text collate "C" not null, -- a copy, as in incidents
   reporter_id bigint references users on delete set null,
   client_id text,
   votes jsonb not null, -- without the parties that have none, so that equal sheets are equal here
@@ -29,15 +30,20 @@ create table results (
 );
 create unique index one_verified_result on results (contest_id, pu_id) where status = 'verified';
 create index on results (pu_id, contest_id);
+create index on results (left(unit_code, 2), id);
+create index on results (left(unit_code, 5), id);
+create index on results (left(unit_code, 8), id);
 create index on results (status, id);
 create index on results (claimed_by) where claimed_by is not null;
 
 create function add_votes(total jsonb, more jsonb, sign integer) returns jsonb
-language sql immutable as $$
-  select total || coalesce(
+language plpgsql immutable as $$
+begin
+  return total || coalesce(
     jsonb_object_agg(key, coalesce((total -> key)::integer, 0) + sign * value::integer), '{}'
   )
-  from jsonb_each(more)
+  from jsonb_each(more);
+end
 $$;
 
 -- What one polling unit adds to a tally: its verified sheet, or else the fact that one is waiting.
@@ -52,15 +58,15 @@ from results r where status = 'pending' and not exists (
     and (other.status = 'verified' or (other.status = 'pending' and other.id < r.id))
 );
 
--- The sum of unit_tallies over each LGA. See domains/tally/totals.ts.
-create table lga_tallies (
+-- The sum of unit_tallies over each ward and each LGA. See domains/tally/totals.ts.
+create table area_tallies (
   contest_id bigint not null references contests,
-  lga_id bigint not null references units,
-  verified integer not null,
-  pending integer not null,
-  registered integer not null,
-  accredited integer not null,
-  rejected integer not null,
-  votes jsonb not null,
-  primary key (contest_id, lga_id)
-);
+  area_id bigint not null references units,
+  verified integer not null default 0,
+  pending integer not null default 0,
+  registered integer not null default 0,
+  accredited integer not null default 0,
+  rejected integer not null default 0,
+  votes jsonb not null default '{}',
+  primary key (contest_id, area_id)
+) with (fillfactor = 70);

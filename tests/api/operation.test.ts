@@ -92,3 +92,10 @@ test('live events flow again after the database has cut every connection', async
   const { id } = await givenIncident();
   expect((await after.hears('incident.created')).id).toBe(id);
 });
+
+test("a browser's security headers go on web pages, and not on the app's replies", async () => {
+  const hasPolicy = async (path) =>
+    (await world().visitor.get(path)).headers.has('content-security-policy');
+
+  expect([await hasPolicy('/delete-account'), await hasPolicy('/operator')]).toEqual([true, false]);
+});

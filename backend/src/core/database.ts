@@ -30,7 +30,7 @@ export class Sql {
     return result.rows;
   }
 
-  /** Like `rows`, but planned for these very values: for optional filters, where no one plan suits. */
+  /** Like `rows`, but planned for these very values: for a rare query that no one plan suits. */
   async search<Row extends object>(text: string, values: unknown[]): Promise<Row[]> {
     const result = await this.connection.query<Row>(text, values);
     return result.rows;

@@ -45,7 +45,12 @@ export class Live {
   }
 
   publish(tx: Transaction, to: Audience[], event: LiveEvent): void {
-    tx.onCommit.push(() => this.relay.send({ kind: 'event', to, event }));
+    tx.onCommit.push(() => this.publishNow(to, event));
+  }
+
+  /** For after a write that is one statement, and so needs no transaction. */
+  publishNow(to: Audience[], event: LiveEvent): void {
+    this.relay.send({ kind: 'event', to, event });
   }
 
   /** Has a member's phone refetch the queries under these topics. */

@@ -5,6 +5,7 @@ const ROWS_PER_MILLISECOND_KEPT = 100;
  * it is kept: ten seconds for a million, and no time at all for a few dozen.
  */
 export function recentCount<Count>(
+  now: () => Date,
   count: () => Promise<Count>,
   rowsIn: (counted: Count) => number,
 ): () => Promise<Count> {
@@ -15,7 +16,7 @@ export function recentCount<Count>(
     keptUntil = Infinity;
     try {
       const counted = await count();
-      keptUntil = performance.now() + Math.floor(rowsIn(counted) / ROWS_PER_MILLISECOND_KEPT);
+      keptUntil = now().getTime() + Math.floor(rowsIn(counted) / ROWS_PER_MILLISECOND_KEPT);
       return counted;
     } catch (error) {
       keptUntil = 0;
@@ -24,7 +25,7 @@ export function recentCount<Count>(
   }
 
   return () => {
-    if (!recent || performance.now() >= keptUntil) recent = countAfresh();
+    if (!recent || now().getTime() >= keptUntil) recent = countAfresh();
     return recent;
   };
 }

@@ -35,6 +35,7 @@ export function routes(app: App, parts: Parts): void {
   const response = { 200: User };
 
   const readOverview = recentCount(
+    now,
     () => countEverything(db, lagosDay(now())),
     ({ members }) => members,
   );

@@ -1,4 +1,5 @@
 import type { Contest, ContestDetails, ContestStatus } from '@townbell/contract/contests';
+import type { Level } from '@townbell/contract/places';
 import type { Sql } from '../../core/database.ts';
 
 const CONTESTS = `
@@ -8,6 +9,22 @@ const CONTESTS = `
 
 export const findContest = (sql: Sql, id: string): Promise<Contest | undefined> =>
   sql.first(`${CONTESTS} where c.id = $1`, [id]);
+
+export interface Fit {
+  contestName: string;
+  parties: string[];
+  /** Null when there is no such unit. */
+  level: Level | null;
+  isCovered: boolean | null;
+}
+
+/** All that decides whether a contest takes a result from a unit, in one query. */
+export const findFit = (sql: Sql, contestId: string, unitId: string): Promise<Fit | undefined> =>
+  sql.first(
+    `select c.name as "contestName", c.parties, u.level, u.path && c.unit_ids as "isCovered"
+     from contests c left join units u on u.id = $2 where c.id = $1`,
+    [contestId, unitId],
+  );
 
 export const listContests = (sql: Sql, status?: ContestStatus): Promise<Contest[]> =>
   sql.rows(
@@ -37,4 +54,4 @@ export async function updateContestStatus(
 }
 
 export const hasResults = async (sql: Sql, id: string): Promise<boolean> =>
-  (await sql.first('select from lga_tallies where contest_id = $1 limit 1', [id])) !== undefined;
+  (await sql.first('select from area_tallies where contest_id = $1 limit 1', [id])) !== undefined;

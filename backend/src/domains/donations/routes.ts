@@ -68,6 +68,7 @@ function adminRoutes(app: App, parts: Parts): void {
   );
 
   const readTotals = recentCount(
+    parts.now,
     () => sumLedger(db),
     ({ paid, pending, failed }) => paid + pending + failed,
   );

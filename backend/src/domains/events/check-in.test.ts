@@ -40,6 +40,8 @@ test('an early scan is told when check-in opens', async () => {
 
 test('ten scans at once earn 10 points once', async () => {
   const { member, event, code } = await givenEventAt('15:00:00');
+  // Renews the token, which expired as the clock moved, so that the ten do not race to renew it.
+  await member.get('/me');
 
   const replies = await times(10, () => checkIn(member, event, { code }));
 

@@ -7,8 +7,9 @@ import {
   type NewEvent,
 } from '@townbell/contract/events';
 import { DAY } from '@townbell/contract/time';
-import { managedCode, type Actor } from '../../core/access.ts';
+import type { Actor } from '../../core/access.ts';
 import type { Sql } from '../../core/database.ts';
+import { inView } from '../../core/filters.ts';
 import { PAGE_LIMIT } from '../../core/paging.ts';
 
 /** Events as member $1 sees them. */
@@ -45,10 +46,8 @@ export function listEvents(
   { view, cursor }: EventsQuery,
 ): Promise<CivicEvent[]> {
   const since = view === 'managed' ? new Date(now.getTime() - 7 * DAY) : now;
-  const values = [actor.id, since, cursor, view === 'managed' ? [] : actor.homePath];
-  const managed = view === 'nearby' ? null : managedCode(actor);
-  if (managed === null) return sql.rows(pageWhere('e.unit_id = any($4)'), values);
-  return sql.search(pageWhere('(u.id = any($4) or starts_with(u.code, $5))'), [...values, managed]);
+  const area = inView('e.unit_id', 4, actor, view);
+  return sql.rows(pageWhere(area.condition), [actor.id, since, cursor, ...area.values]);
 }
 
 /** The events still to come that a member is going to, soonest first. */
@@ -60,8 +59,8 @@ export const listGoing = (
 ): Promise<CivicEvent[]> =>
   sql.rows(
     `${EVENTS} where mine.status <> 'cancelled' and e.cancelled_at is null and e.ends_at >= $2
-     order by e.starts_at, e.id limit $3`,
-    [userId, now, limit],
+     order by e.starts_at, e.id limit ${limit}`,
+    [userId, now],
   );
 
 const valuesOf = (event: EventDetails): unknown[] => [

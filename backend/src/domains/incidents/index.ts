@@ -1,12 +1,13 @@
 import { Incident } from '@townbell/contract/incidents';
 import type { Domain } from '../../core/domain.ts';
-import { anonymise } from '../reports/queries.ts';
+import { anonymise, followRecodedUnits } from '../reports/queries.ts';
 import { expectPhotos, findIncident, forgetWhereabouts, listIncidentsBy } from './queries.ts';
 import { routes } from './routes.ts';
 import { sightOf, unsealed } from './visibility.ts';
 
 export const incidents: Domain = {
   routes,
+  onPlacesChanged: (tx) => followRecodedUnits(tx, 'incidents'),
 
   mediaParent: {
     kind: 'incident',

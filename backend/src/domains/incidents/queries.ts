@@ -1,6 +1,7 @@
 import type { Incident, IncidentsQuery, NewIncident } from '@townbell/contract/incidents';
 import type { UnitRef } from '@townbell/contract/places';
 import type { Sql, Transaction } from '../../core/database.ts';
+import { equalsIfGiven, inArea } from '../../core/filters.ts';
 import { before, PAGE_LIMIT } from '../../core/paging.ts';
 import type { Timing } from '../../core/queued.ts';
 import { mediaUrls } from '../media/queries.ts';
@@ -44,13 +45,15 @@ export const listIncidents = (
   areaCode: string,
   limit = PAGE_LIMIT,
 ): Promise<IncidentRow[]> =>
-  sql.search(
-    `${INCIDENTS}
-     where r.id < $1 and starts_with(u.code, $2)
-       and ($3::text is null or r.kind = $3) and ($4::text is null or r.status = $4)
-       and ($5::text is null or r.type = $5) and ($6::text is null or r.severity = $6)
-     order by r.id desc limit $7`,
-    [before(query.cursor), areaCode, query.kind, query.status, query.type, query.severity, limit],
+  sql.rows(
+    `${selectFrom(`(
+       select * from incidents
+       where id < $1 and ${inArea('unit_code', '$2', areaCode)}
+         and ${equalsIfGiven('kind', '$3', query.kind)} and ${equalsIfGiven('status', '$4', query.status)}
+         and ${equalsIfGiven('type', '$5', query.type)} and ${equalsIfGiven('severity', '$6', query.severity)}
+       order by id desc limit ${limit}
+     )`)} order by r.id desc`,
+    [before(query.cursor), areaCode, query.kind, query.status, query.type, query.severity],
   );
 
 /** Undefined when the unit is not in the register. */
@@ -69,9 +72,9 @@ export function insertIncident(
   return sql.first(
     `with added as (
        insert into incidents (unit_id, reporter_id, client_id, kind, description, photo_count, lat, lng,
-         sealed_address, made_at, created_at, status, type, severity, figures, category)
-       select id, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16 from units where id = $1
-       returning *
+         sealed_address, made_at, created_at, status, type, severity, figures, category, unit_code)
+       select id, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, code
+       from units where id = $1 returning *
      ) ${selectFrom('added')}`,
     [
       unitId,

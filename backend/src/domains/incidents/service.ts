@@ -2,7 +2,7 @@ import type { Page } from '@townbell/contract/common';
 import type { Incident, IncidentsQuery, NewIncident } from '@townbell/contract/incidents';
 import { CivicStatus, type ReportReview } from '@townbell/contract/reports';
 import { managedCode, mustManage, type Actor } from '../../core/access.ts';
-import type { Sql, Transaction } from '../../core/database.ts';
+import type { Sql } from '../../core/database.ts';
 import { found, invalid, notFound } from '../../core/errors.ts';
 import { once } from '../../core/once.ts';
 import { toPage } from '../../core/paging.ts';
@@ -33,16 +33,13 @@ export async function reportIncident(
   timing: Timing,
 ): Promise<Incident> {
   const sealedAddress = incident.addressText ? vault.seal(incident.addressText) : null;
-  const create = async (tx: Transaction): Promise<IncidentRow> => {
-    const added = await insertIncident(tx, actor.id, incident, sealedAddress, timing);
+  const create = async (): Promise<IncidentRow> => {
+    const added = await insertIncident(db, actor.id, incident, sealedAddress, timing);
     if (!added) throw unknownPlace('unitId');
-    live.publish(tx, ['officers'], { type: 'incident.created', id: added.id });
+    live.publishNow(['officers'], { type: 'incident.created', id: added.id });
     return added;
   };
-  const saved = await once(
-    () => db.transaction(create),
-    () => findIncidentByClientId(db, actor.id, incident.clientId),
-  );
+  const saved = await once(create, () => findIncidentByClientId(db, actor.id, incident.clientId));
   return asSeenBy(vault, actor, saved);
 }
 

@@ -10,18 +10,24 @@ export interface BoardRef {
   unitId: string;
 }
 
-export interface StandingRow {
-  userId: string;
-  sealedName: Buffer;
-  points: number;
+const RANK_ORDER = 'points desc, last_entry_id';
+
+/** A board's top in rank order. It is one row, which is much quicker to parse than a hundred. */
+interface TopRow {
+  places: [userId: string, points: number][];
+  /** Each in hex, with commas between. */
+  sealedNames: string;
 }
 
-export const listTop = (sql: Sql, { scope, unitId }: BoardRef): Promise<StandingRow[]> =>
-  sql.rows(
-    `select s.user_id as "userId", m.sealed_name as "sealedName", s.points
-     from standings s join users m on m.id = s.user_id
-     where ${boardIdOf('s', scope)} = $1
-     order by s.points desc, s.last_entry_id limit ${BOARD_SIZE}`,
+/** Undefined for a board with nobody on it. */
+export const readTopRow = (sql: Sql, { scope, unitId }: BoardRef): Promise<TopRow | undefined> =>
+  sql.first(
+    `select json_agg(json_build_array(user_id::text, points) order by ${RANK_ORDER}) as places,
+       string_agg(encode(sealed_name, 'hex'), ',' order by ${RANK_ORDER}) as "sealedNames"
+     from (
+       select * from standings s where ${boardIdOf('s', scope)} = $1
+       order by ${RANK_ORDER} limit ${BOARD_SIZE}
+     ) top having count(*) > 0`,
     [unitId],
   );
 
@@ -29,10 +35,9 @@ export const readStanding = (
   sql: Sql,
   scope: Scope,
   userId: string,
-): Promise<StandingRow & { rank: number }> =>
+): Promise<{ rank: number; points: number; sealedName: Buffer }> =>
   sql.one(
-    `select mine.user_id as "userId", mine.points, ${rankIn(scope)} as rank,
-       (select sealed_name from users where id = $1) as "sealedName"
+    `select mine.points, ${rankIn(scope)} as rank, mine.sealed_name as "sealedName"
      from standings mine where mine.user_id = $1`,
     [userId],
   );
@@ -42,16 +47,16 @@ const changesTo = (standings: string): string =>
   `select board_id as "unitId", max(points) as points
    from ${standings}, unnest(array[${NATION.id}, state_id, lga_id, ward_id]) board_id group by board_id`;
 
-/** Copies a member's points and home to their standing. Gives the boards they were or are on. */
+/** Copies a member's points, home and name to their standing. Gives the boards they were or are on. */
 export const saveStanding = (sql: Sql, userId: string): Promise<BoardChange[]> =>
   sql.rows(
     `with saved as (
-       insert into standings (user_id, points, last_entry_id, state_id, lga_id, ward_id)
+       insert into standings (user_id, points, last_entry_id, state_id, lga_id, ward_id, sealed_name)
        select m.id, m.points, (select coalesce(max(id), 0) from points_entries where user_id = m.id),
-         home.path[2], home.path[3], home.path[4]
+         home.path[2], home.path[3], home.path[4], m.sealed_name
        from users m join units home on home.id = m.home_unit_id where m.id = $1
        on conflict (user_id) do update set
-         points = excluded.points, last_entry_id = excluded.last_entry_id,
+         points = excluded.points, last_entry_id = excluded.last_entry_id, sealed_name = excluded.sealed_name,
          state_id = excluded.state_id, lga_id = excluded.lga_id, ward_id = excluded.ward_id
        returning *
      )

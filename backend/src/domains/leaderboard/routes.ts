@@ -2,8 +2,9 @@ import { Board, BoardQuery } from '@townbell/contract/leaderboard';
 import type { App } from '../../core/domain.ts';
 import type { Parts } from '../../core/parts.ts';
 import { foldCountChanges } from './ranks.ts';
-import { readBoard, readTop } from './service.ts';
+import { readBoard } from './service.ts';
 import { TopCache } from './top-cache.ts';
+import { readTop } from './top.ts';
 
 const FOLD_EVERY_MS = 500;
 

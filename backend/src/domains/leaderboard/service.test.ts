@@ -4,6 +4,7 @@ import {
   IN_OTHER_LGA,
   IN_OTHER_STATE,
   IN_OTHER_WARD,
+  PASSWORD,
 } from '@townbell/tests/members';
 import { listenAs } from '@townbell/tests/sockets';
 import { earnPoints } from '@townbell/tests/tasks';
@@ -86,4 +87,35 @@ test('an award on one server reaches a socket on another', async () => {
 
   const event = await socket.hears('leaderboard.updated', ({ me }) => me.points > 2);
   expect(event.me.points).toBe(52);
+});
+
+test("a board that was just read shows another member's award at once", async () => {
+  const [watcher, climber] = await givenVolunteers(2);
+  await boardFor(watcher);
+
+  await climber.post('/modules/1/complete');
+
+  expect((await boardFor(watcher)).items.map((row) => row.points)).toEqual([12, 2]);
+});
+
+test('a board that was just read shows a changed name', async () => {
+  const member = await givenVolunteer({ fullName: 'Amina Bello' });
+  await boardFor(member);
+
+  await member.put('/me', { ...member.user, fullName: 'Amina Yusuf', password: PASSWORD });
+
+  expect((await boardFor(member)).items).toMatchObject([{ name: 'Amina Y.' }]);
+});
+
+test('those watching a board are sent it when a member deletes their account', async () => {
+  const [watcher, leaver] = await givenVolunteers(2);
+  const socket = await listenAs(watcher);
+  await socket.watch('ward');
+  await leaver.post('/modules/1/complete');
+  await socket.hears('leaderboard.updated', ({ items }) => items[0].points === 12);
+
+  await leaver.delete('/me', { password: PASSWORD });
+
+  const event = await socket.hears('leaderboard.updated', ({ items }) => items.length === 1);
+  expect(event.me.rank).toBe(1);
 });

@@ -1,28 +1,20 @@
-import { BOARD_SIZE, Scope, type Board, type Standing } from '@townbell/contract/leaderboard';
+import { BOARD_SIZE, Scope, type Board } from '@townbell/contract/leaderboard';
 import { shortName } from '@townbell/contract/names';
 import type { Actor } from '../../core/access.ts';
 import type { Transaction } from '../../core/database.ts';
-import { conflict } from '../../core/errors.ts';
+import { conflict, found } from '../../core/errors.ts';
 import type { Parts } from '../../core/parts.ts';
-import { deleteStanding, listTop, readStanding, saveStanding, type BoardRef } from './queries.ts';
-import type { Top, TopCache } from './top-cache.ts';
+import { deleteStanding, readStanding, saveStanding, type BoardRef } from './queries.ts';
+import type { TopCache } from './top-cache.ts';
 
-/** The board of that scope which the actor is on. */
-export function boardOf({ homePath }: Actor, scope: Scope): BoardRef {
-  const unitId = homePath[Scope.options.indexOf(scope)];
-  if (!unitId || homePath.length === 1)
-    throw conflict('noHomeUnit', 'Choose your polling unit first.');
-  return { scope, unitId };
+export function mustHaveHome({ homePath }: Actor): void {
+  if (homePath.length === 1) throw conflict('noHomeUnit', 'Choose your polling unit first.');
 }
 
-export async function readTop({ db, vault }: Parts, board: BoardRef): Promise<Top> {
-  const rows = await listTop(db, board);
-  return new Map(
-    rows.map(({ userId, sealedName, points }, index) => [
-      userId,
-      { rank: index + 1, name: shortName(vault.open(sealedName)), points },
-    ]),
-  );
+/** The board of that scope which the actor is on. */
+export function boardOf(actor: Actor, scope: Scope): BoardRef {
+  mustHaveHome(actor);
+  return { scope, unitId: found(actor.homePath[Scope.options.indexOf(scope)], 'leaderboard') };
 }
 
 export async function readBoard(
@@ -46,7 +38,7 @@ export async function readBoard(
   return { items: [...top.values()], me };
 }
 
-/** Call it when a member's points or home unit have changed. */
+/** Call it when a member's points, home unit or name have changed. */
 export async function placeOnBoards(
   { live }: Parts,
   tx: Transaction,

@@ -1,10 +1,8 @@
-import { BOARD_SIZE, type Standing } from '@townbell/contract/leaderboard';
+import { BOARD_SIZE } from '@townbell/contract/leaderboard';
 import { LRUCache } from 'lru-cache';
 import type { BoardChange } from '../../core/live.ts';
 import type { BoardRef } from './queries.ts';
-
-/** The top of a board, by member id, in rank order. */
-export type Top = Map<string, Standing>;
+import type { Top } from './top.ts';
 
 interface Kept {
   top: Promise<Top>;
@@ -12,12 +10,12 @@ interface Kept {
   lowestPoints: number;
 }
 
-/** Enough for the nation, every state and every LGA. */
-const MOST_BOARDS = 1000;
+/** Enough for the nation, every state and the busiest of the rest. */
+const MOST_BOARDS = 200;
 /** Bounds a board's age when word of a change is lost, as it is when a process is killed. */
-const MAX_AGE_MS = 2900;
+const MAX_AGE_MS = 2500;
 
-/** Keeps the tops of boards, each of which costs a hundred decryptions to read. */
+/** Shares one reading of a board's top among all who ask for it, until something could change it. */
 export class TopCache {
   private readonly kept = new LRUCache<string, Kept>({ max: MOST_BOARDS, ttl: MAX_AGE_MS });
 

@@ -7,8 +7,9 @@ export interface UnitRow extends Unit {
   puCount: number;
 }
 
-const UNITS =
-  'select id, level, name, code, trail, parent_id as "parentId", lat, lng, path, pu_count as "puCount" from units';
+// Arrays come as JSON, which is several times quicker to parse.
+const COLUMNS = 'id, level, name, code, to_json(trail) as trail, parent_id as "parentId", lat, lng';
+const UNITS = `select ${COLUMNS}, to_json(path::text[]) as path, pu_count as "puCount" from units`;
 
 export const findUnit = (sql: Sql, id: string): Promise<UnitRow | undefined> =>
   sql.first(`${UNITS} where id = $1`, [id]);
@@ -23,9 +24,9 @@ export const listChildren = (sql: Sql, parentId: string): Promise<UnitRow[]> =>
   sql.rows(`${UNITS} where parent_id = $1 order by code`, [parentId]);
 
 /** The states, the LGAs of the path's state, and every ward and polling unit of its LGA. */
-export const listAround = (sql: Sql, path: string[]): Promise<UnitRow[]> =>
+export const listAround = (sql: Sql, path: string[]): Promise<Unit[]> =>
   sql.rows(
-    `${UNITS}
+    `select ${COLUMNS} from units
      where parent_id = any(($1::bigint[])[1:3] || array(select id from units where parent_id = ($1::bigint[])[3]))
      order by code`,
     [path],

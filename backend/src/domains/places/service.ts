@@ -1,4 +1,4 @@
-import { NATION, type Unit, type UnitsQuery } from '@townbell/contract/places';
+import { NATION, type Level, type Unit, type UnitsQuery } from '@townbell/contract/places';
 import type { Sql } from '../../core/database.ts';
 import { invalid, type Refusal } from '../../core/errors.ts';
 import { findUnit, findUnitByCode, listChildren, type UnitRow } from './queries.ts';
@@ -13,9 +13,14 @@ export async function chosenUnit(sql: Sql, id: string, field = 'unitId'): Promis
   return unit;
 }
 
-export async function chosenPollingUnit(sql: Sql, id: string, field = 'unitId'): Promise<UnitRow> {
-  const unit = await chosenUnit(sql, id, field);
-  if (unit.level !== 'pu') throw invalid({ [field]: 'Choose a polling unit.' });
+export function mustBePollingUnit(level: Level | null, field: string): void {
+  if (!level) throw unknownPlace(field);
+  if (level !== 'pu') throw invalid({ [field]: 'Choose a polling unit.' });
+}
+
+export async function chosenPollingUnit(sql: Sql, id: string): Promise<UnitRow> {
+  const unit = await chosenUnit(sql, id);
+  mustBePollingUnit(unit.level, 'unitId');
   return unit;
 }
 

@@ -46,16 +46,8 @@ export const listEntries = (sql: Sql, userId: string, cursor?: string): Promise<
 export const listAllEntries = (sql: Sql, userId: string): Promise<PointsEntry[]> =>
   sql.rows(`select ${COLUMNS} from points_entries where user_id = $1 order by id`, [userId]);
 
-export const readTotals = (
-  sql: Sql,
-  userId: string,
-  now: Date,
-): Promise<{ points: number; pointsToday: number }> =>
-  sql.one(
-    `select points, (
-       select coalesce(sum(amount), 0)::int from points_entries
-       where user_id = $1 and created_at >= date_trunc('day', $2::timestamptz, '${LAGOS_ZONE}')
-     ) as "pointsToday"
-     from users where id = $1`,
-    [userId, now],
-  );
+/** SQL for what member $1 has earned on the Lagos day of time $2. */
+export const POINTS_TODAY = `(
+  select coalesce(sum(amount), 0)::int from points_entries
+  where user_id = $1 and created_at >= date_trunc('day', $2::timestamptz, '${LAGOS_ZONE}')
+)`;

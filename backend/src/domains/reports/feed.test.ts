@@ -1,4 +1,16 @@
-import { givenOfficer, givenVolunteer, IN_OTHER_STATE, STATE } from '@townbell/tests/members';
+import {
+  givenOfficer,
+  givenVolunteer,
+  HOME,
+  IN_OTHER_LGA,
+  IN_OTHER_STATE,
+  IN_OTHER_WARD,
+  LGA,
+  NEXT_DOOR,
+  STATE,
+  WARD,
+} from '@townbell/tests/members';
+import { importPlaces, REGISTER_HEADER } from '@townbell/tests/places';
 import {
   givenCivicReport,
   givenContest,
@@ -42,12 +54,32 @@ test.each([
   expect(lettersIn(await officer.get(`/reports?${filter}`))).toBe(expected);
 });
 
+const feedOf = async (officer, code) =>
+  lettersIn(await officer.get(`/reports?unitId=${(await officer.unit(code)).id}`));
+
 test('the feed can be kept to one place', async () => {
+  expect(await feedOf(await givenBusyDay(), STATE)).toBe('RA');
+});
+
+test.each([
+  [HOME, 'A'],
+  [WARD, 'BA'],
+  [LGA, 'CBA'],
+])('the feed of %s holds %s', async (code, expected) => {
+  const places = { A: HOME, B: NEXT_DOOR, C: IN_OTHER_WARD, D: IN_OTHER_LGA };
+  for (const [description, at] of Object.entries(places)) await givenIncident({ description, at });
+
+  expect(await feedOf(await givenOfficer(), code)).toBe(expected);
+});
+
+test('reports follow a unit that a new register moves to another LGA', async () => {
   const officer = await givenBusyDay();
 
-  expect(lettersIn(await officer.get(`/reports?unitId=${(await officer.unit(STATE)).id}`))).toBe(
-    'RA',
+  await importPlaces(
+    `${REGISTER_HEADER},previous_code\n24/12/01/009,LAGOS,LAGOON,CREEK END,HALL,${HOME}`,
   );
+
+  expect(await feedOf(officer, '24/12')).toBe('RA');
 });
 
 test('pages of the feed repeat and skip nothing while more is arriving', async () => {
@@ -67,8 +99,8 @@ test('a deep page of a feed of 200,000 touches about as few database pages as th
   const { db } = world().parts;
   const { id } = await givenIncident();
   await db.run(
-    `insert into incidents (kind, unit_id, type, severity, description, photo_count, status, made_at, created_at)
-     select kind, unit_id, type, severity, '', 0, status, made_at, created_at from incidents, generate_series(1, 200000)`,
+    `insert into incidents (kind, unit_id, unit_code, type, severity, description, photo_count, status, made_at, created_at)
+     select kind, unit_id, unit_code, type, severity, '', 0, status, made_at, created_at from incidents, generate_series(1, 200000)`,
   );
   await db.run('analyze incidents');
   const explaining = {

@@ -44,6 +44,15 @@ export async function saveDecision(
   );
 }
 
+/** Puts right each report's copy of its unit's code, after a new register has changed some. */
+export async function followRecodedUnits(sql: Sql, table: ReportTable): Promise<void> {
+  await sql.run(
+    `update ${table} r set unit_code = u.code from units u
+     where u.id = r.${table === 'results' ? 'pu_id' : 'unit_id'}
+       and u.previous_code is not null and r.unit_code <> u.code`,
+  );
+}
+
 export async function anonymise(sql: Sql, table: ReportTable, userId: string): Promise<void> {
   await sql.run(`update ${table} set reporter_id = null, client_id = null where reporter_id = $1`, [
     userId,

@@ -1,5 +1,6 @@
 import type { FeedQuery, ReportSummary } from '@townbell/contract/reports';
 import type { Sql } from '../../core/database.ts';
+import { equalsIfGiven, inArea } from '../../core/filters.ts';
 import { before, PAGE_LIMIT } from '../../core/paging.ts';
 import { DUPLICATE } from '../results/queries.ts';
 import { REPORT_COLUMNS, type Authorship } from './queries.ts';
@@ -33,17 +34,14 @@ export function listFeed(
   { cursor, status, type, severity }: FeedQuery,
   areaCode: string,
 ): Promise<SummaryRow[]> {
-  if (!status && !type && !severity && !areaCode)
-    return sql.rows(pageOfBoth(`r.kind = 'election'`, 'true'), [before(cursor)]);
-
-  const common = '($2::text is null or r.status = $2) and starts_with(u.code, $3)';
-  return sql.search(
+  const common = `${equalsIfGiven('r.status', '$2', status)} and ${inArea('r.unit_code', '$3', areaCode)}`;
+  return sql.rows(
     pageOfBoth(
-      `${common} and ($5::text is null or r.severity = $5)
-       and (r.type = $4 or r.kind = coalesce($4, 'election'))`,
-      `${common} and $5 is null and coalesce($4, 'result') = 'result'`,
+      `${common} and ${equalsIfGiven('r.severity', '$5', severity)} and $4 <> 'result'
+       and $4 in (r.kind, r.type)`,
+      `${common} and $5 is null and $4 in ('election', 'result')`,
     ),
-    [before(cursor), status, areaCode, type, severity],
+    [before(cursor), status, areaCode, type ?? 'election', severity],
   );
 }
 

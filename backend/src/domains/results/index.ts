@@ -1,12 +1,13 @@
 import { Result } from '@townbell/contract/results';
 import type { Domain } from '../../core/domain.ts';
-import { anonymise } from '../reports/queries.ts';
+import { anonymise, followRecodedUnits } from '../reports/queries.ts';
 import { isReportedBy, listResultsBy } from './queries.ts';
 import { routes } from './routes.ts';
 import { inFull } from './service.ts';
 
 export const results: Domain = {
   routes,
+  onPlacesChanged: (tx) => followRecodedUnits(tx, 'results'),
 
   mediaParent: {
     kind: 'result',

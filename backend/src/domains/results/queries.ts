@@ -26,11 +26,13 @@ export const DUPLICATE = `
     ${FROM_RIVAL}
   ) end`;
 
-const RESULTS = `
+const selectFrom = (source: string): string => `
   select ${REPORT_COLUMNS}, r.contest_id as "contestId", c.name as "contestName", c.parties,
     r.pu_id as "puId", unit_ref(u) as unit, r.votes, r.registered, r.accredited, r.rejected,
     (${mediaUrls('result', 'r.id')})[1] as "sheetPhotoUrl", ${DUPLICATE} as duplicate
-  from results r join units u on u.id = r.pu_id join contests c on c.id = r.contest_id`;
+  from ${source} r join units u on u.id = r.pu_id join contests c on c.id = r.contest_id`;
+
+const RESULTS = selectFrom('results');
 
 export const findResult = (sql: Sql, id: string): Promise<ResultRow | undefined> =>
   sql.first(`${RESULTS} where r.id = $1`, [id]);
@@ -67,18 +69,25 @@ export const isReportedBy = async (sql: Sql, id: string, userId: string): Promis
   (await sql.first('select from results where id = $1 and reporter_id = $2', [id, userId])) !==
   undefined;
 
+/** `isUnitsFirst` is true when the unit has no other result, or only rejected ones. */
 export function insertResult(
   sql: Sql,
   reporterId: string,
   result: NewResult,
   timing: Timing,
-): Promise<{ id: string }> {
+): Promise<ResultRow & { isUnitsFirst: boolean }> {
   const { clientId, contestId, puId, registered, accredited, rejected } = result;
   const votes = Object.fromEntries(Object.entries(result.votes).filter(([, count]) => count > 0));
   return sql.one(
-    `insert into results (reporter_id, client_id, contest_id, pu_id, votes, registered, accredited,
-       rejected, made_at, created_at)
-     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10) returning id`,
+    `with added as (
+       insert into results (reporter_id, client_id, contest_id, pu_id, votes, registered, accredited,
+         rejected, made_at, created_at, unit_code)
+       select $1, $2, $3, id, $5, $6, $7, $8, $9, $10, code from units where id = $4 returning *
+     )
+     select *, not exists (
+       select from results where contest_id = $3 and pu_id = $4 and status <> 'rejected'
+     ) as "isUnitsFirst"
+     from (${selectFrom('added')}) result`,
     [
       reporterId,
       clientId,

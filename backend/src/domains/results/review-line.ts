@@ -5,6 +5,7 @@ import {
 } from '@townbell/contract/results';
 import { MINUTE } from '@townbell/contract/time';
 import type { Actor } from '../../core/access.ts';
+import { inArea } from '../../core/filters.ts';
 import type { Parts } from '../../core/parts.ts';
 import { mediaUrls } from '../media/queries.ts';
 import { areaCode } from '../places/service.ts';
@@ -12,8 +13,8 @@ import { readResult } from './service.ts';
 
 const CLAIM_LASTS = 5 * MINUTE;
 
-const WAITING_IN_AREA = `
-  from results r join units u on u.id = r.pu_id where r.status = 'pending' and starts_with(u.code, $1)`;
+const waitingIn = (code: string): string =>
+  `from results r where r.status = 'pending' and ${inArea('r.unit_code', '$1', code)}`;
 
 /** An officer holds one result at a time, so asking for the next lets go of the last. */
 async function claim(
@@ -23,9 +24,9 @@ async function claim(
   skipIds: string[],
 ): Promise<{ id: string } | undefined> {
   await db.run('update results set claimed_by = null where claimed_by = $1', [actor.id]);
-  const [claimed] = await db.search<{ id: string }>(
+  return db.first(
     `update results set claimed_by = $2, claimed_until = $4 where id = (
-       select r.id ${WAITING_IN_AREA}
+       select r.id ${waitingIn(code)}
          and r.reporter_id is distinct from $2 and r.id <> all($5)
          and (r.claimed_by is null or r.claimed_until <= $3)
          and cardinality(${mediaUrls('result', 'r.id')}) > 0
@@ -33,7 +34,6 @@ async function claim(
      ) returning id`,
     [code, actor.id, now(), new Date(now().getTime() + CLAIM_LASTS), skipIds],
   );
-  return claimed;
 }
 
 /** Hands an officer the oldest waiting result that has its sheet and is in nobody else's hands. */
@@ -44,12 +44,12 @@ export async function nextToReview(
 ): Promise<NextResult> {
   const code = await areaCode(parts.db, unitId);
   const claimed = await claim(parts, actor, code, skipIds);
-  const [count] = await parts.db.search<{ waiting: number }>(
-    `select count(*)::int as waiting from (select ${WAITING_IN_AREA} limit ${MOST_WAITING_COUNTED}) some_waiting`,
+  const { waiting } = await parts.db.one<{ waiting: number }>(
+    `select count(*)::int as waiting from (select ${waitingIn(code)} limit ${MOST_WAITING_COUNTED}) some_waiting`,
     [code],
   );
   return {
     result: claimed ? await readResult(parts, actor, claimed.id) : null,
-    waiting: count?.waiting ?? 0,
+    waiting,
   };
 }

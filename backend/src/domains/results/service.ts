@@ -1,4 +1,3 @@
-import { covers } from '@townbell/contract/contests';
 import type { Figures } from '@townbell/contract/figures';
 import type { ReportReview } from '@townbell/contract/reports';
 import type { NewResult, Result } from '@townbell/contract/results';
@@ -8,8 +7,8 @@ import { conflict, found, invalid, notFound } from '../../core/errors.ts';
 import { once } from '../../core/once.ts';
 import type { Parts } from '../../core/parts.ts';
 import type { Timing } from '../../core/queued.ts';
-import { findContest } from '../contests/queries.ts';
-import { chosenPollingUnit } from '../places/service.ts';
+import { findFit } from '../contests/queries.ts';
+import { mustBePollingUnit } from '../places/service.ts';
 import {
   decide,
   isRepeat,
@@ -17,7 +16,7 @@ import {
   officerView,
   withOwnClientId,
 } from '../reports/service.ts';
-import { keepingTotals } from '../tally/totals.ts';
+import { countingNewResult, keepingTotals } from '../tally/totals.ts';
 import {
   findResult,
   findResultByClientId,
@@ -36,13 +35,13 @@ export const inFull = (result: ResultRow): ResultRow => ({
 });
 
 async function requireFit(sql: Sql, { contestId, puId, votes }: NewResult): Promise<void> {
-  const contest = await findContest(sql, contestId);
-  if (!contest) throw invalid({ contestId: 'Choose a contest.' });
-  if (!covers(contest, await chosenPollingUnit(sql, puId, 'puId'))) {
-    throw invalid({ puId: `That polling unit does not vote in ${contest.name}.` });
-  }
-  const stranger = Object.keys(votes).find((party) => !contest.parties.includes(party));
-  if (stranger) throw invalid({ votes: `${stranger} is not on the ballot in ${contest.name}.` });
+  const fit = await findFit(sql, contestId, puId);
+  if (!fit) throw invalid({ contestId: 'Choose a contest.' });
+  const { contestName, parties, level, isCovered } = fit;
+  mustBePollingUnit(level, 'puId');
+  if (!isCovered) throw invalid({ puId: `That polling unit does not vote in ${contestName}.` });
+  const stranger = Object.keys(votes).find((party) => !parties.includes(party));
+  if (stranger) throw invalid({ votes: `${stranger} is not on the ballot in ${contestName}.` });
 }
 
 export async function submitResult(
@@ -51,19 +50,19 @@ export async function submitResult(
   result: NewResult,
   timing: Timing,
 ): Promise<Result> {
-  const create = async (tx: Transaction): Promise<{ id: string }> => {
+  const create = async (tx: Transaction): Promise<ResultRow> => {
     await requireFit(tx, result);
-    const { id } = await keepingTotals(tx, result, () =>
+    const added = await countingNewResult(tx, result, () =>
       insertResult(tx, actor.id, result, timing),
     );
-    live.publish(tx, ['officers'], { type: 'result.created', id });
-    return { id };
+    live.publish(tx, ['officers'], { type: 'result.created', id: added.id });
+    return added;
   };
-  const { id } = await once(
+  const saved = await once(
     () => db.transaction(create),
     () => findResultByClientId(db, actor.id, result.clientId),
   );
-  return withOwnClientId(inFull(found(await findResult(db, id), 'result')), actor);
+  return withOwnClientId(inFull(saved), actor);
 }
 
 export async function readResult(parts: Parts, actor: Actor, id: string): Promise<Result> {

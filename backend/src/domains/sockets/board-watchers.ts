@@ -4,7 +4,7 @@ import type { LiveEvent } from '@townbell/contract/live';
 import { sendOrDrop } from '../../core/live.ts';
 import type { Parts } from '../../core/parts.ts';
 import type { BoardRef } from '../leaderboard/queries.ts';
-import { readTop } from '../leaderboard/service.ts';
+import { readTop } from '../leaderboard/top.ts';
 
 const SOCKETS_PER_TURN = 250;
 

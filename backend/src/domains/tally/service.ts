@@ -19,6 +19,8 @@ function addUp(
     shares.reduce((total, share) => total + count(share), 0);
   const verified = sum((share) => share.verified);
   const pending = sum((share) => share.pending);
+  const votes: AreaTally['votes'] = {};
+  for (const party of contest.parties) votes[party] = sum((share) => share.votes[party] ?? 0);
   return {
     unit,
     // A unit that has reported still counts if a new register moves it out of the contest's area.
@@ -26,9 +28,7 @@ function addUp(
     registered: sum((share) => share.registered),
     accredited: sum((share) => share.accredited),
     rejected: sum((share) => share.rejected),
-    votes: Object.fromEntries(
-      contest.parties.map((party) => [party, sum((share) => share.votes[party] ?? 0)]),
-    ),
+    votes,
   };
 }
 

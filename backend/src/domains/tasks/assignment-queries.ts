@@ -2,6 +2,7 @@ import type { Approval } from '@townbell/contract/common';
 import type { Assignment, Completion, WaitingCompletion } from '@townbell/contract/tasks';
 import { managedCode, type Actor } from '../../core/access.ts';
 import type { Sql } from '../../core/database.ts';
+import { unitInArea } from '../../core/filters.ts';
 import { after, PAGE_LIMIT } from '../../core/paging.ts';
 import { mediaUrls } from '../media/queries.ts';
 
@@ -45,22 +46,26 @@ export const listAssignmentsOf = (sql: Sql, now: Date, userId: string): Promise<
   ]);
 
 /** Other members' completions in the actor's area, oldest assignment first. */
-export const listWaiting = (
+export async function listWaiting(
   sql: Sql,
   now: Date,
   actor: Actor,
   cursor?: string,
-): Promise<WaitingRow[]> =>
-  sql.search(
-    `select ${COLUMNS}, m.sealed_name as "sealedName", t.title as "taskTitle", t.points
-     from assignments a
-     join tasks t on t.id = a.task_id
-     join units u on u.id = t.unit_id
-     join users m on m.id = a.user_id
-     where a.status = 'submitted' and a.user_id <> $2 and starts_with(u.code, $3) and a.id > $4
+): Promise<WaitingRow[]> {
+  const managed = managedCode(actor);
+  if (managed === null) return [];
+  const inScope = managed
+    ? `a.task_id = any(array(select id from tasks where ${unitInArea('unit_id', '$3', managed)}))`
+    : `$3 = ''`;
+  return sql.rows(
+    `select ${COLUMNS}, t.title as "taskTitle", t.points,
+       (select sealed_name from users where id = a.user_id) as "sealedName"
+     from assignments a join tasks t on t.id = a.task_id
+     where a.status = 'submitted' and a.user_id <> $2 and a.id > $4 and ${inScope}
      order by a.id limit ${PAGE_LIMIT}`,
-    [now, actor.id, managedCode(actor), after(cursor)],
+    [now, actor.id, managed, after(cursor)],
   );
+}
 
 export const findPhotoAccess = (
   sql: Sql,

@@ -1,6 +1,7 @@
 import type { NewTask, Task, TaskDetails, TasksQuery } from '@townbell/contract/tasks';
-import { managedCode, type Actor } from '../../core/access.ts';
+import type { Actor } from '../../core/access.ts';
 import type { Sql, Transaction } from '../../core/database.ts';
+import { inView } from '../../core/filters.ts';
 import { before, PAGE_LIMIT } from '../../core/paging.ts';
 
 export interface TaskRow extends Task {
@@ -45,7 +46,6 @@ const pageWhere = (condition: string): string =>
      and ($5::text is null or task_status(t, $2) = $5) and ${condition}
    order by t.id desc limit ${PAGE_LIMIT}`;
 
-const STILL_LISTED = `($5 = 'closed' or (t.closed_at is null and t.deadline >= $2))`;
 const TAKEN_BY_ME = 't.id in (select task_id from assignments where user_id = $1)';
 
 export function listTasks(
@@ -60,15 +60,10 @@ export function listTasks(
       query.view === 'mine' ? ['accepted', 'submitted'] : ['approved', 'rejected', 'expired'];
     return sql.rows(pageWhere(`${TAKEN_BY_ME} and mine.status = any($6)`), [...values, statuses]);
   }
-  const homePath = query.view === 'managed' ? [] : actor.homePath;
-  const managed = query.view === 'nearby' ? null : managedCode(actor);
-  if (managed === null)
-    return sql.rows(pageWhere(`${STILL_LISTED} and t.unit_id = any($6)`), [...values, homePath]);
-  return sql.search(pageWhere(`${STILL_LISTED} and (u.id = any($6) or starts_with(u.code, $7))`), [
-    ...values,
-    homePath,
-    managed,
-  ]);
+  const stillListed =
+    query.status === 'closed' ? 'true' : 't.closed_at is null and t.deadline >= $2';
+  const area = inView('t.unit_id', 6, actor, query.view);
+  return sql.rows(pageWhere(`${stillListed} and ${area.condition}`), [...values, ...area.values]);
 }
 
 /** The nearest open tasks that the member has not taken. */
