@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 import { invalid, type Refusal } from './errors.ts';
 
@@ -26,6 +27,7 @@ interface Header<Name extends string> {
 const DELIMITERS = [',', ';', '\t', '|'];
 const ROWS_SEARCHED_FOR_HEADER = 20;
 const AS_SPREADSHEETS_SAVE: Options = {
+  bom: true,
   relax_column_count: true,
   relax_quotes: true,
   ltrim: true,
@@ -37,16 +39,15 @@ const badFile = (message: string): Refusal => invalid({ file: message });
 /** `Full Code`, `FULL_CODE` and `full-code` are one heading. */
 const simplify = (heading: string): string => heading.toLowerCase().replace(/[^a-z0-9]/g, '');
 
-function decode(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
+/** The file stays as bytes: as a string, a register would take several times the memory. */
+function asUtf8(bytes: Uint8Array): Buffer {
+  if (!isUtf8(bytes))
     throw badFile('This file is not UTF-8 text. In Excel, choose Save As, then "CSV UTF-8".');
-  }
+  return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }
 
 /** The header is the early row, under whichever separator, that has the required columns. */
-function findHeader<Name extends string>(text: string, columns: Columns<Name>): Header<Name> {
+function findHeader<Name extends string>(text: Buffer, columns: Columns<Name>): Header<Name> {
   const names = Object.keys(columns.headings) as Name[];
   let fewestMissing = columns.required;
   for (const delimiter of DELIMITERS) {
@@ -77,7 +78,7 @@ export function readTable<Name extends string>(
   columns: Columns<Name>,
   onRow: (row: TableRow<Name>) => void,
 ): void {
-  const text = decode(bytes);
+  const text = asUtf8(bytes);
   const header = findHeader(text, columns);
   let row = 0;
   const readRecord = (record: string[]): null => {

@@ -28,7 +28,11 @@ export function routes(app: App, parts: Parts): void {
 
   app.get(
     '/leaderboard',
-    { schema: { querystring: BoardQuery, response: { 200: Board } } },
+    {
+      // The quickest level adds about 90 bytes to a board, for a third of the work.
+      compress: { zlibOptions: { level: 1 } },
+      schema: { querystring: BoardQuery, response: { 200: Board } },
+    },
     ({ actor, query }) => readBoard(parts, tops, actor, query.scope),
   );
 }

@@ -10,20 +10,22 @@ import { readTopRow, type BoardRef } from './queries.ts';
 export type Top = Map<string, Standing>;
 
 /**
- * The names last opened for each board, as one string so that every ward's fit in memory. They are
- * used only while the sealed names have the same digest, and so are never out of date.
+ * The names last opened for each board. They are used only while the sealed names have the same
+ * digest, and so are never out of date. As bytes, outside the heap, every ward's take 10 MB.
  */
-const opened = new LRUCache<string, { digest: string; names: string }>({ max: 10_000 });
+const opened = new LRUCache<string, { digest: string; names: Uint8Array }>({ max: 10_000 });
+const encoder = new TextEncoder();
+const decoder = new TextDecoder();
 
 function openNames(vault: Vault, { unitId }: BoardRef, sealedNames: string): string[] {
   const digest = hash('sha256', sealedNames);
   const known = opened.get(unitId);
-  if (known?.digest === digest) return known.names.split('\n');
+  if (known?.digest === digest) return decoder.decode(known.names).split('\n');
 
   const names = sealedNames
     .split(',')
     .map((name) => shortName(vault.open(Buffer.from(name, 'hex'))));
-  opened.set(unitId, { digest, names: names.join('\n') });
+  opened.set(unitId, { digest, names: encoder.encode(names.join('\n')) });
   return names;
 }
 

@@ -51,7 +51,7 @@ function countQuarterStates({ parties }: Contest, states: AreaTally[]): Record<s
 export async function readTally(sql: Sql, contestId: string, unitId = NATION.id): Promise<Tally> {
   const [contest, unit] = await Promise.all([readContest(sql, contestId), chosenUnit(sql, unitId)]);
   const [areas, places, shares] = await Promise.all([
-    findUnits(sql, contest.unitIds),
+    covers(contest, unit) ? [unit] : findUnits(sql, contest.unitIds),
     listChildren(sql, unit.id),
     listShares(sql, contest.id, unit),
   ]);
