@@ -29,7 +29,6 @@ export async function registerCast({ url, parts }: Server): Promise<Cast> {
   const state = await cast.coordinator.unit(DEMO_WARD.slice(0, 2));
   await parts.db.transaction(async (tx) => {
     await assignRole(parts, tx, cast.coordinator.id, 'coordinator', state.id);
-    await assignRole(parts, tx, cast.groupLeader.id, 'groupLeader');
     await assignRole(parts, tx, cast.officer.id, 'officer');
     await assignRole(parts, tx, cast.admin.id, 'admin');
   });

@@ -1,8 +1,9 @@
+import type { Figures } from '@townbell/contract/figures';
 import type { ParentKind } from '@townbell/contract/media';
 import sharp from 'sharp';
 import { ok, type Member } from '../server/caller.ts';
 
-export const toJpeg = (width: number, height: number, shapes: string): Promise<Buffer> =>
+const toJpeg = (width: number, height: number, shapes: string): Promise<Buffer> =>
   sharp(
     Buffer.from(
       `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" font-family="sans-serif">${shapes}</svg>`,
@@ -25,6 +26,20 @@ export function streetScene(seed: number): Promise<Buffer> {
     600,
     `<rect width="800" height="600" fill="#bfdcec"/><circle cx="680" cy="90" r="44" fill="#f6d878"/>
      ${houses.join('')}<rect y="430" width="800" height="170" fill="#b5805a"/>`,
+  );
+}
+
+export function resultSheet(code: string, { votes, ...counts }: Figures): Promise<Buffer> {
+  const lines = Object.entries({ ...counts, ...votes }).map(
+    ([label, count], index) => `<g transform="translate(50 ${150 + index * 60})" font-size="32">
+      <rect width="700" height="60" fill="none" stroke="#555"/>
+      <text x="16" y="41">${label.toUpperCase()}</text><text x="560" y="41" fill="#1d3a8a">${count}</text>
+    </g>`,
+  );
+  return toJpeg(
+    800,
+    600,
+    `<rect width="800" height="600" fill="#f4efe2"/><text x="50" y="95" font-size="38">Sample sheet, ${code}</text>${lines.join('')}`,
   );
 }
 

@@ -1,9 +1,11 @@
 import type { Server } from '@townbell/backend/server';
 import { registerCast } from './cast.ts';
+import { seedEvents, seedGroups, seedNews } from './community.ts';
+import { seedReports } from './reports.ts';
 import { seedTasks } from './tasks.ts';
 
 /** Fills a new database by acting as its members would, over HTTP. */
 export async function seedDemo(server: Server): Promise<void> {
   const cast = await registerCast(server);
-  await seedTasks(cast);
+  for (const seed of [seedTasks, seedEvents, seedNews, seedGroups, seedReports]) await seed(cast);
 }

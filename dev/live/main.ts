@@ -3,6 +3,7 @@ import { runCommand } from '@townbell/backend/commands/run-command';
 import { SetupError } from '@townbell/backend/core/errors';
 import { SECOND } from '@townbell/contract/time';
 import { nth, signInCast } from '../demo/cast.ts';
+import { playIncident, playVerdict } from '../demo/reports.ts';
 import { playTask } from '../demo/tasks.ts';
 
 const rounds = Number(process.argv[2] ?? 60);
@@ -24,5 +25,11 @@ await runCommand(async () => {
     const member = nth(cast.neighbours, round * 3);
     await playTask(cast, [member], round);
     await narrate(`${member.user.fullName} had a task approved`);
+
+    const { id } = await playIncident(member, round);
+    await narrate('An incident was reported');
+
+    await playVerdict(cast, 'incidents', id);
+    await narrate('An officer verified it');
   }
 });

@@ -1,4 +1,5 @@
-import { givenAdmin, givenVolunteer, PASSWORD } from '../support/members.ts';
+import { givenAdmin, givenOfficer, givenVolunteer, PASSWORD } from '../support/members.ts';
+import { givenIncident } from '../support/reports.ts';
 import { earnPoints } from '../support/tasks.ts';
 import {
   fill,
@@ -6,6 +7,7 @@ import {
   openAppAs,
   openMenu,
   phone,
+  phoneHasCached,
   see,
   seeLabel,
   sharedText,
@@ -121,4 +123,18 @@ test("a new role's tools appear in an open menu", async () => {
   await (await givenAdmin()).put(`/users/${member.id}/role`, { role: 'officer' });
 
   await see('Situation Room');
+});
+
+test('when an officer is stood down, the reports that they read leave their phone', async () => {
+  const { id, description } = await givenIncident();
+  const officer = await openAppAs(await givenOfficer());
+  await openMenu('Situation Room');
+  await tap(description);
+  await phoneHasCached(`/incidents/${id}`);
+
+  await (await givenAdmin()).put(`/users/${officer.id}/role`, { role: 'volunteer' });
+
+  await waitFor(async () =>
+    expect((await phone.device.storage.keys()).join()).not.toContain('/incidents'),
+  );
 });

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { hashKey, QueryClient } from '@tanstack/react-query';
 import type { SignedIn, User } from '@townbell/contract/accounts';
 import { SECOND } from '@townbell/contract/time';
 import { Api, type ApiOptions } from '../api/client';
@@ -8,6 +8,7 @@ import type { Device, Network } from '../device/device';
 import { httpCourier } from '../outbox/courier';
 import { Outbox } from '../outbox/outbox';
 import { Drafts, type FormAddress } from './drafts';
+import { noteFault } from './faults';
 import { ReplyCache } from './reply-cache';
 
 export const ME_KEY = ['me'];
@@ -36,6 +37,13 @@ interface WorkspaceOptions extends Pick<ApiOptions, 'onReach' | 'onRenewed' | 'o
   onProfile: (user: User) => void;
 }
 
+function watchProfile(queryClient: QueryClient, listener: (user: User) => void): void {
+  queryClient.getQueryCache().subscribe((event) => {
+    if (event.type !== 'updated' || event.action.type !== 'success') return;
+    if (event.query.queryHash === hashKey(ME_KEY)) listener(event.action.data as User);
+  });
+}
+
 export async function openWorkspace({
   device,
   network,
@@ -52,11 +60,6 @@ export async function openWorkspace({
       queries: { networkMode: 'always', retry: false, staleTime: 30 * SECOND, gcTime: Infinity },
     },
   });
-  queryClient.getQueryCache().subscribe((event) => {
-    const isProfile = event.query === queryClient.getQueryCache().get(JSON.stringify(ME_KEY));
-    if (isProfile && event.type === 'updated' && event.action.type === 'success')
-      onProfile(event.action.data as User);
-  });
 
   const cache = new ReplyCache(device.storage, user.id, queryClient);
   const drafts = new Drafts(device.storage, user.id);
@@ -69,6 +72,16 @@ export async function openWorkspace({
   });
   await Promise.all([cache.open(), drafts.open(), outbox.open()]);
   const interruptedForm = await drafts.resumeFromCamera(device.camera);
+
+  let { role } = user;
+  watchProfile(queryClient, (profile) => {
+    onProfile(profile);
+    if (profile.role === role) return;
+    // A former officer's phone must not go on showing reporters' names from its cache.
+    role = profile.role;
+    void queryClient.resetQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'me' });
+    Promise.all([cache.clear(), device.files.clearCaches()]).catch(noteFault);
+  });
 
   const live = new LiveLink(network, {
     // The visit earns the daily points, and renews an expired token before the socket needs it.

@@ -53,19 +53,18 @@ export function EventPills({
 export function EventCard({ event }: { event: CivicEvent }): ReactNode {
   const navigation = useAppNavigation();
   const queued = useQueuedFor(eventSubject(event.id)).at(-1);
-  const caption = dotted(
-    formatInLagos(event.startsAt, 'EEE HH:mm'),
-    event.venue,
-    useDistanceTo(event),
-  );
+  const distance = useDistanceTo(event);
   return (
     <RowCard
       lead={<DateTile time={event.startsAt} />}
       title={event.title}
-      caption={caption}
+      caption={dotted(formatInLagos(event.startsAt, 'EEE HH:mm'), event.venue)}
       onPress={() => navigation.navigate('EventDetail', { id: event.id })}
     >
-      <EventPills event={event}>{queued && <QueuedPill item={queued} />}</EventPills>
+      <EventPills event={event}>
+        {distance ? <Pill tone="plain" label={distance} /> : null}
+        {queued && <QueuedPill item={queued} />}
+      </EventPills>
     </RowCard>
   );
 }

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { Pill } from '../ui/Pill';
+import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 import { Photo, type PhotoSource } from './Photo';
 import { PhotoViewer } from './PhotoViewer';
@@ -19,7 +18,7 @@ export function PhotoTile({ source, label, large }: Props): ReactNode {
     <>
       <Touch
         aria-label={`Open ${label}`}
-        className={`overflow-hidden ${large ? 'h-64 rounded-lg bg-ink' : 'h-[88px] w-[88px] rounded-md bg-well'}`}
+        className={`overflow-hidden ${large ? 'h-72 rounded-lg bg-ink' : 'h-[88px] w-[88px] rounded-md bg-well'}`}
         onPress={() => setOpen(true)}
       >
         <Photo
@@ -29,9 +28,9 @@ export function PhotoTile({ source, label, large }: Props): ReactNode {
           fit={large ? 'contain' : 'cover'}
         />
         {large && (
-          <View className="absolute bottom-2 right-2">
-            <Pill tone="plain" label="Tap to zoom" />
-          </View>
+          <Text variant="tiny" color="card" className="py-1 text-center">
+            Tap to zoom
+          </Text>
         )}
       </Touch>
       {isOpen && <PhotoViewer source={source} label={label} onClose={() => setOpen(false)} />}

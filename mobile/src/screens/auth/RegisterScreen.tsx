@@ -30,10 +30,7 @@ export function RegisterScreen(): ReactNode {
   const { control, setFocus, formState } = form;
 
   return (
-    <Screen
-      title="Create account"
-      footer={<SubmitButton title="Join Townbell" submission={submission} />}
-    >
+    <Screen title="Create account">
       <Body>
         <TextField
           control={control}
@@ -84,6 +81,8 @@ export function RegisterScreen(): ReactNode {
             onPress={() => navigation.navigate('Privacy')}
           />
         </Card>
+        {/* Below the notice and not in a footer, so that nobody joins without passing it. */}
+        <SubmitButton title="Join Townbell" submission={submission} />
       </Body>
       <LeaveGuard when={formState.isDirty} />
     </Screen>
