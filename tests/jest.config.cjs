@@ -28,6 +28,7 @@ const project = (platform) => ({
     `/node_modules/(?!${SHIPPED_AS_SOURCE.join('|')})`,
     '/node_modules/react-native-(reanimated|worklets)/plugin/',
     '/node_modules/@react-native/babel-preset/',
+    '/harness/jest-(global|environment)',
   ],
 });
 
@@ -35,7 +36,6 @@ module.exports = {
   projects: [project('android'), project('ios')],
   globalSetup: '<rootDir>/harness/jest-global-setup.cjs',
   globalTeardown: '<rootDir>/harness/jest-global-teardown.cjs',
-  transform: {},
   testTimeout: 120_000,
   maxWorkers: Math.max(2, require('node:os').availableParallelism() - 1),
   workerIdleMemoryLimit: '2GB',
