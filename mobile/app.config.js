@@ -55,6 +55,7 @@ module.exports = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
+    './no-icloud-backup.js',
     'expo-video',
     'expo-web-browser',
     '@react-native-community/datetimepicker',

@@ -28,6 +28,7 @@ const project = (platform) => ({
     `/node_modules/(?!${SHIPPED_AS_SOURCE.join('|')})`,
     '/node_modules/react-native-(reanimated|worklets)/plugin/',
     '/node_modules/@react-native/babel-preset/',
+    '/node_modules/(nativewind|react-native-css-interop)/(dist/)?babel',
     '/harness/jest-(global|environment)',
   ],
 });

@@ -35,6 +35,9 @@ export const optionalText = (noun: string, max: number): z.ZodString =>
 export const text = (noun: string, max: number): z.ZodString =>
   optionalText(noun, max).min(1, `Enter ${noun}.`);
 
+/** Undoes the letter case, spaces and hyphens that people add when they type a code. */
+export const tidyCode = (typed: string): string => typed.replace(/[\s-]/g, '').toUpperCase();
+
 /** A reviewer's words on a decision. */
 export const Reason = optionalText('a reason', 500);
 

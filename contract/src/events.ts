@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { chosenId, ClientId, instant, PageQuery, text, Timestamp } from './common.ts';
 import { UnitRef } from './places.ts';
-import { Position } from './positions.ts';
+import { formatDistance, metresBetween, Position } from './positions.ts';
 import { MINUTE } from './time.ts';
 
 export const EVENT_POINTS = 10;
+export const CHECK_IN_CODE_LENGTH = 6;
 export const CHECK_IN_METRES = 300;
 
 export const checkInOpensAt = ({ startsAt }: { startsAt: string }): Date =>
@@ -106,6 +107,32 @@ export const CheckInFix = Position.extend({
   mocked: z.boolean().optional(),
 });
 export type CheckInFix = z.infer<typeof CheckInFix>;
+
+/** A position that may be further off than this says too little about a 300 m circle. */
+const ROUGHEST_METRES = 150;
+
+/** Why a position does not show that a member is at an event. The phone asks too, before it queues one. */
+export function presenceFault(
+  event: Position,
+  fix: CheckInFix,
+): { code: string; message: string } | undefined {
+  if (fix.mocked)
+    return {
+      code: 'mockedLocation',
+      message: 'Your phone is using a mock location. Scan the QR code instead.',
+    };
+  if ((fix.accuracy ?? 0) > ROUGHEST_METRES)
+    return {
+      code: 'tooRough',
+      message: 'Your location is too rough to use. Scan the QR code instead.',
+    };
+  const distance = metresBetween(event, fix);
+  if (distance <= CHECK_IN_METRES) return undefined;
+  return {
+    code: 'tooFar',
+    message: `You are ${formatDistance(distance)} away. Come within ${CHECK_IN_METRES} m, or scan the QR code.`,
+  };
+}
 
 export const CheckIn = z.union(
   [CheckInCode, CheckInFix],

@@ -60,6 +60,7 @@ export class StandInPhone {
       tapFeedback: () => undefined,
       hideSplash: () => undefined,
       DatePicker: TypedDatePicker,
+      KeepAwake: () => null,
       VideoPlayer: BlankVideo,
       Scanner: (props) =>
         createElement(Viewfinder, {

@@ -82,3 +82,10 @@ test('a photo taken while Android ended the app is recovered', async () => {
 
   expect(files.names()).toEqual([name]);
 });
+
+test('a photo is recovered even when the picker has forgotten it', async () => {
+  givenPhotoInView();
+  ImagePicker.getPendingResultAsync.mockResolvedValue(null);
+
+  expect(await camera.recover()).toHaveLength(1);
+});

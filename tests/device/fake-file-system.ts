@@ -7,6 +7,8 @@ export const Paths = {
 };
 
 export class File {
+  size = 1;
+
   constructor(...parts) {
     this.uri = parts.map((part) => part.uri ?? part).join('/');
     this.name = this.uri.split('/').at(-1);

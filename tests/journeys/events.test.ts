@@ -237,3 +237,14 @@ test('a coordinator finds a member in the attendance list and checks them in', a
   await see(/^Checked in at/);
   expect(await pointsOf(musa)).toBe(12);
 });
+
+test('with no signal, a member who is too far away is told at once', async () => {
+  await givenEvent({ lat: VENUE.lat + 0.0108 });
+  await openEvent();
+  phone.setSignal(false);
+  await tap('Check in');
+
+  await tap('Check in by location');
+
+  await see(/^You are 1.2 km away/);
+});

@@ -1,3 +1,4 @@
+import { aPhoto } from '../support/files.ts';
 import {
   givenCoordinator,
   givenOfficer,
@@ -5,7 +6,9 @@ import {
   IN_OTHER_WARD,
 } from '../support/members.ts';
 import { givenCivicReport, givenIncident } from '../support/reports.ts';
+import { countRows } from '../support/world.ts';
 import {
+  dataUri,
   fill,
   openAppAs,
   openMenu,
@@ -214,4 +217,33 @@ test('a coordinator takes a civic report through to resolved', async () => {
   await tap('Mark resolved');
 
   await see('Reopen');
+});
+
+test('a report sent while its photo is still being shrunk goes with the photo', async () => {
+  await openAppAs(await givenVolunteer());
+  await writeIncident();
+  let finishShrinking;
+  const shrinking = new Promise((resolve) => (finishShrinking = resolve));
+  phone.makePhoto = () => shrinking;
+  await tap('Gallery');
+
+  await tap('Send report');
+  finishShrinking(dataUri(await aPhoto()));
+
+  await see('Pending');
+  expect(await countRows('media')).toBe(1);
+});
+
+test('a report does not vanish when the signal goes just after it is sent', async () => {
+  await openAppAs(await givenVolunteer());
+  await writeIncident();
+  phone.onReply = (path) => path === '/incidents' && phone.setSignal(false);
+
+  await tap('Send report');
+  await see('Offline. Your work is saved on this phone.');
+  await see('Sent');
+  restartApp();
+
+  await openMenu('My reports');
+  await see('Sent');
 });

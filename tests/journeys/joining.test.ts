@@ -1,5 +1,6 @@
 import { fireEvent } from '@testing-library/react-native/pure';
 import { DAY } from '@townbell/contract/time';
+import { Platform } from 'react-native';
 import { givenVolunteer, IN_OTHER_STATE, PASSWORD } from '../support/members.ts';
 import { passTime } from '../support/world.ts';
 import {
@@ -66,8 +67,9 @@ test("a state can be chosen from the phone's own list", async () => {
 
   const list = await seeLabel('State list');
   fireEvent(list, 'valueChange', (await member.unit('19')).id);
+  if (Platform.OS === 'ios') await tap('Choose Kano');
 
-  await see('Kano');
+  await seeLabel('LGA list');
 });
 
 test('a phone number that is taken is named beside its field', async () => {

@@ -14,7 +14,9 @@ export function networkOf(phone) {
 
     async adapter(config) {
       if (!phone.hasSignal) throw new Error('Network Error');
-      return outside.httpAdapter(config);
+      const reply = await outside.httpAdapter(config);
+      phone.onReply?.(config.url);
+      return reply;
     },
 
     openSocket(url, accessToken) {

@@ -32,6 +32,7 @@ export class OutboxRig {
       onAnswered: async () => undefined,
     });
     await this.outbox.open();
+    this.outbox.tidy();
     this.outbox.sendNow();
   }
 

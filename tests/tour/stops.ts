@@ -52,7 +52,7 @@ export const STOPS = {
     ['SubmitCompletion', ...TASK, 'Submit completion', 'Take photo'],
     ['EventDetail', ...EVENT],
     ['CheckIn', ...EVENT, 'Check in'],
-    ['EventDetail.refused', ...EVENT, 'Check in', 'Check in by location'],
+    ['EventDetail.refused', ...EVENT, 'Check in', { 'Check-in code': 'ABC234' }, 'Send code'],
     ['ElectionMonitoring', 'Menu', 'Election monitoring'],
     ['ReportIncident', ...INCIDENT],
     ['CivicReport', 'Menu', 'Civic incident report', 'Use my location'],

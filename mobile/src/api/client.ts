@@ -31,6 +31,7 @@ export class Api {
   private readonly http: AxiosInstance;
   private readonly closing = new AbortController();
   private readonly lastReplies = new Map<string, { etag: string; data: unknown }>();
+  private lastAcceptedAt = 0;
   private renewal: Promise<void> | undefined;
 
   constructor(private readonly options: ApiOptions) {
@@ -92,6 +93,8 @@ export class Api {
     file: KeptFile & { uri: string },
     onProgress?: (fraction: number) => void,
   ): Promise<Body> {
+    // An expired token is found out only once the whole file has gone, so after a lull, test it first.
+    if (Date.now() - this.lastAcceptedAt > MINUTE) await this.get('/me');
     const data = await this.options.network.formWithFile(fields, file);
     const giveUp = new AbortController();
     const abort = (): void => giveUp.abort();
@@ -132,6 +135,7 @@ export class Api {
       reply = await this.attempt(config);
     }
     if (reply.status >= 400) throw this.errorFor(reply);
+    this.lastAcceptedAt = Date.now();
     return reply;
   }
 

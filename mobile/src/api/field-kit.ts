@@ -6,11 +6,13 @@ import { OPEN_CONTESTS } from './contests';
 import { ownPlaces } from './places';
 import { pagesFor, queryFor } from './reading';
 import { MY_REPORTS } from './reports';
+import { tasksIn } from './tasks';
 
-/** Fetches what forms need ahead of time, so that they work with no signal though never opened. */
+/** Fetches what field work needs ahead of time, so that its screens work with no signal though never opened. */
 export function useFieldKit(): void {
   const { api } = useWorkspace();
   useQuery({ ...queryFor(api, ownPlaces(useMe().homeUnitId)), staleTime: 7 * DAY });
   useQuery(queryFor(api, OPEN_CONTESTS));
   useInfiniteQuery(pagesFor(api, MY_REPORTS));
+  useInfiniteQuery(pagesFor(api, tasksIn({ view: 'nearby' })));
 }

@@ -9,11 +9,12 @@ import type {
 } from '@townbell/contract/tasks';
 import type { KeptFile } from '../device/device';
 import type { Write } from '../outbox/item';
-import { usePagedRead, useRecordRead, type PagedRead, type Read } from './reading';
+import { usePagedRead, useRecordRead, type PagedRead, type Read, type Source } from './reading';
 import { useSend } from './sending';
 
-export const useTasks = (params: TasksQuery): PagedRead<Task> =>
-  usePagedRead({ topic: 'tasks', path: '/tasks', params });
+export const tasksIn = (params: TasksQuery): Source => ({ topic: 'tasks', path: '/tasks', params });
+
+export const useTasks = (params: TasksQuery): PagedRead<Task> => usePagedRead(tasksIn(params));
 
 export const useTask = (id: string): Read<Task> => useRecordRead('tasks', '/tasks', id);
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useQueued } from '../api/queued';
 import { countOf } from '../format/words';
+import { isDelivered } from '../outbox/item';
 import { useSession } from '../store/context';
 import type { ButtonProps } from './ui/Button';
 import { LogOutIcon } from './ui/icons';
@@ -8,7 +9,7 @@ import { ConfirmButton } from './ui/SheetButton';
 
 export function SignOutButton({ variant }: Pick<ButtonProps, 'variant'>): ReactNode {
   const session = useSession();
-  const unsent = useQueued().length;
+  const unsent = useQueued((item) => !isDelivered(item)).length;
   const consequence =
     unsent > 0
       ? `You have ${countOf(unsent, 'unsent item')}. What is unsent stays on this phone, and goes only when you sign in here again.`

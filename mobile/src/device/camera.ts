@@ -1,12 +1,14 @@
 import { MAX_PHOTO_EDGE } from '@townbell/contract/media';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { tell } from '../components/ui/toast';
 import { noteFault } from '../store/faults';
 import type { Camera, KeptFile } from './device';
 import { keep, removeIfThere } from './files';
 
 const JPEG_QUALITY = 0.6;
+const QUICKEST_CANCEL_MS = 200;
 
 /** Every photo is encoded afresh, however small: that is what drops its GPS and other tags. */
 async function keepAsJpeg(uri: string): Promise<KeptFile> {
@@ -20,14 +22,14 @@ async function keepAsJpeg(uri: string): Promise<KeptFile> {
     }
     const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
     image.release();
-    return { name: await keep(saved.uri), type: 'image/jpeg' };
+    return { name: await keep(saved.uri, '.jpg'), type: 'image/jpeg' };
   } finally {
     context.release();
   }
 }
 
 /** One at a time, since a cheap phone has the memory for only one decoded photo. */
-async function keepAll({ assets }: ImagePicker.ImagePickerResult): Promise<KeptFile[]> {
+async function keepAll({ assets }: { assets: { uri: string }[] | null }): Promise<KeptFile[]> {
   const photos: KeptFile[] = [];
   for (const { uri } of assets ?? []) {
     photos.push(await keepAsJpeg(uri));
@@ -37,25 +39,43 @@ async function keepAll({ assets }: ImagePicker.ImagePickerResult): Promise<KeptF
   return photos;
 }
 
+/** When Android ends the whole process the picker forgets its result, but the camera's file is there. */
+function leftByCamera(): File[] {
+  const folder = new Directory(Paths.cache, 'ImagePicker');
+  const left = folder.exists ? folder.list().filter((entry) => entry instanceof File) : [];
+  return left
+    .filter(({ size }) => size > 0)
+    .sort((a, b) => (b.lastModified ?? 0) - (a.lastModified ?? 0))
+    .slice(0, 1);
+}
+
+/** Once Android has destroyed the app's activity behind it, the picker cancels at once until a restart. */
+async function launch(
+  open: () => Promise<ImagePicker.ImagePickerResult>,
+): Promise<ImagePicker.ImagePickerResult> {
+  const openedAt = Date.now();
+  const result = await open();
+  if (result.canceled && Date.now() - openedAt < QUICKEST_CANCEL_MS)
+    tell('To add a photo, close Townbell fully and open it again. Your form is saved.');
+  return result;
+}
+
 export const camera: Camera = {
   async take() {
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();
     if (!granted) return 'refused';
     // This also fails with no camera app, or without storage permission on Android 9 and older.
-    const result = await ImagePicker.launchCameraAsync().catch(noteFault);
+    const result = await launch(ImagePicker.launchCameraAsync).catch(noteFault);
     return result ? keepAll(result) : 'refused';
   },
 
   async chooseFromGallery(limit) {
-    const result = await ImagePicker.launchImageLibraryAsync({
-      allowsMultipleSelection: limit > 1,
-      selectionLimit: limit,
-    });
-    return keepAll(result);
+    const options = { allowsMultipleSelection: limit > 1, selectionLimit: limit };
+    return keepAll(await launch(() => ImagePicker.launchImageLibraryAsync(options)));
   },
 
   async recover() {
     const result = await ImagePicker.getPendingResultAsync();
-    return result && 'assets' in result ? keepAll(result) : [];
+    return keepAll(result && 'assets' in result ? result : { assets: leftByCamera() });
   },
 };

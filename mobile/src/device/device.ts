@@ -45,8 +45,8 @@ export interface Fix {
 
 export interface Locator {
   permission: () => Promise<Permission>;
-  /** Asks for permission if need be, and gives up after some seconds. */
-  locate: () => Promise<Fix | 'refused' | 'unavailable'>;
+  /** Gives up after some seconds. Unless `quietly`, it may ask the member to turn location on. */
+  locate: (options?: { quietly: boolean }) => Promise<Fix | 'refused' | 'unavailable'>;
 }
 
 export interface Reminder {
@@ -114,6 +114,8 @@ export interface Device {
   hideSplash: () => void;
   /** Opens when mounted, and works in Lagos time. */
   DatePicker: ComponentType<DatePickerProps>;
+  /** Keeps the screen on while it is mounted. */
+  KeepAwake: ComponentType;
   Scanner: ComponentType<ScannerProps>;
   VideoPlayer: ComponentType<{ url: string }>;
 }

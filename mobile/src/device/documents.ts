@@ -1,10 +1,15 @@
 import { MAX_FILE_BYTES } from '@townbell/contract/media';
 import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
 import type { Device } from './device';
 import { keep } from './files';
 
 export const pickDocument: Device['pickDocument'] = async (types) => {
-  const { assets } = await getDocumentAsync({ type: types, copyToCacheDirectory: true });
+  // On Android the picker's own copy lands where Expo Go will not let us move it from.
+  const { assets } = await getDocumentAsync({
+    type: types,
+    copyToCacheDirectory: Platform.OS === 'ios',
+  });
   const picked = assets?.[0];
   if (!picked) return undefined;
   if ((picked.size ?? 0) > MAX_FILE_BYTES) return 'tooLarge';

@@ -19,11 +19,12 @@ export function removeIfThere(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
-/** Moves a file out of the cache folder, and gives its new name. */
-export async function keep(uri: string): Promise<string> {
-  const file = new File(uri);
-  const name = randomUUID() + file.extension;
-  await file.move(keptFile(name));
+/** Takes a file into the kept folder, and gives its new name. */
+export async function keep(uri: string, extension = ''): Promise<string> {
+  const name = randomUUID() + extension;
+  // A `content:` address is the member's own document, which must stay where it is.
+  if (uri.startsWith('content:')) await new File(uri).copy(keptFile(name));
+  else await new File(uri).move(keptFile(name));
   return name;
 }
 

@@ -1,11 +1,14 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Directory, File, Paths } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking, Platform, Share } from 'react-native';
 import { colors } from '../theme/theme';
 import type { Handoff } from './device';
 import { SHARED_FOLDER } from './files';
+
+const GRANT_READ_PERMISSION = 1;
 
 export const handoff: Handoff = {
   async shareText(message) {
@@ -19,7 +22,14 @@ export const handoff: Handoff = {
       headers,
       idempotent: true,
     });
-    await shareAsync(file.uri, { mimeType });
+    const share = (): Promise<void> => shareAsync(file.uri, { mimeType });
+    if (Platform.OS !== 'android' || mimeType !== 'application/pdf') return share();
+    // Android's share sheet has no viewer. It is still the way out on a phone with no PDF app.
+    await startActivityAsync('android.intent.action.VIEW', {
+      data: file.contentUri,
+      type: mimeType,
+      flags: GRANT_READ_PERMISSION,
+    }).catch(share);
   },
 
   async copy(text) {

@@ -10,10 +10,13 @@ const OLDEST_USABLE_FIX = 2 * MINUTE;
 const APPROXIMATE_METRES = 3000;
 
 /** The module has no time limit of its own, and on some Android phones it never answers. */
-function freshPosition(): Promise<Location.LocationObject | undefined> {
+function freshPosition(quietly: boolean): Promise<Location.LocationObject | undefined> {
   return new Promise((resolve) => {
     const timer = setTimeout(resolve, PATIENCE, undefined);
-    void Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
+    void Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.High,
+      mayShowUserSettingsDialog: !quietly,
+    })
       .catch(noteFault)
       .then((position) => {
         clearTimeout(timer);
@@ -25,7 +28,7 @@ function freshPosition(): Promise<Location.LocationObject | undefined> {
 export const locator: Locator = {
   permission: async () => toPermission(await Location.getForegroundPermissionsAsync()),
 
-  async locate() {
+  async locate({ quietly } = { quietly: false }) {
     // Asking when an approximate location is already allowed would prompt for an exact one each time.
     const current = await Location.getForegroundPermissionsAsync();
     const { granted, android, ios } = current.granted
@@ -33,7 +36,7 @@ export const locator: Locator = {
       : await Location.requestForegroundPermissionsAsync();
     if (!granted) return 'refused';
     const position =
-      (await freshPosition()) ??
+      (await freshPosition(quietly)) ??
       (await Location.getLastKnownPositionAsync({ maxAge: OLDEST_USABLE_FIX }));
     if (!position) return 'unavailable';
 

@@ -40,6 +40,8 @@ function reminderOf({ identifier, content }: Notifications.NotificationRequest):
 const scheduled = async (): Promise<Reminder[]> =>
   (await Notifications.getAllScheduledNotificationsAsync()).map(reminderOf);
 
+let wasAsked = false;
+
 /** Local notifications only. No push service is involved, and no push token is made. */
 export const notifier: Notifier = {
   scheduled,
@@ -63,9 +65,14 @@ export const notifier: Notifier = {
       await Notifications.cancelScheduledNotificationAsync(identifierOf(eventId, at));
   },
 
-  permission: async () => toPermission(await Notifications.getPermissionsAsync()),
+  async permission() {
+    const answer = await Notifications.getPermissionsAsync();
+    // From Android 13, a member who was never asked is reported as having said no.
+    return !answer.granted && answer.canAskAgain && !wasAsked ? 'unasked' : toPermission(answer);
+  },
 
   async askPermission() {
+    wasAsked = true;
     await ensureChannel();
     return toPermission(await Notifications.requestPermissionsAsync());
   },

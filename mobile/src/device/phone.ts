@@ -1,4 +1,5 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useKeepAwake } from 'expo-keep-awake';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { hide } from 'expo-splash-screen';
 import { AppState } from 'react-native';
@@ -24,9 +25,14 @@ function watchForeground(listener: (inFront: boolean) => void): () => void {
 }
 
 function watchSignal(listener: (hasSignal: boolean) => void): () => void {
-  const tell = ({ isConnected }: NetworkState): void => listener(isConnected !== false);
-  const check = (): void => void getNetworkStateAsync().then(tell, noteFault);
-  const subscription = addNetworkStateListener(tell);
+  let hadSignal = true;
+  // Android reports each change in signal strength too.
+  function report({ isConnected = true }: NetworkState): void {
+    if (isConnected !== hadSignal) listener(isConnected);
+    hadSignal = isConnected;
+  }
+  const check = (): void => void getNetworkStateAsync().then(report, noteFault);
+  const subscription = addNetworkStateListener(report);
   // No changes are reported while the app is in the background.
   const stopRechecking = watchForeground(check);
   check();
@@ -34,6 +40,11 @@ function watchSignal(listener: (hasSignal: boolean) => void): () => void {
     subscription.remove();
     stopRechecking();
   };
+}
+
+function KeepAwake(): null {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
 }
 
 /** The real device. */
@@ -50,6 +61,7 @@ export const phone: Device = {
   tapFeedback: () => void impactAsync(ImpactFeedbackStyle.Light).catch(noteFault),
   hideSplash: hide,
   DatePicker,
+  KeepAwake,
   Scanner,
   VideoPlayer,
 };

@@ -4,6 +4,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import type { ComponentType, ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useMe } from '../api/accounts';
+import { AwakeWhileSending } from '../components/outbox/AwakeWhileSending';
 import { useSession, useWorkspace, WorkspaceContext } from '../store/context';
 import { colors } from '../theme/theme';
 import { withCrashBoundary } from './CrashBoundary';
@@ -48,6 +49,7 @@ export function RootNavigator(): ReactNode {
     <WorkspaceContext value={workspace}>
       <QueryClientProvider client={workspace.queryClient}>
         <SignedInStack />
+        <AwakeWhileSending />
       </QueryClientProvider>
     </WorkspaceContext>
   );

@@ -11,8 +11,8 @@ interface OutboxOptions {
   files: Pick<Files, 'remove'>;
   memberId: string;
   courier: Courier;
-  /** The server has taken or refused part of this item. */
-  onAnswered: (item: OutboxItem) => Promise<void>;
+  /** The server has taken or refused part of this item. Gives `outdated` if screens cannot show that yet. */
+  onAnswered: (item: OutboxItem) => Promise<'outdated' | undefined>;
 }
 
 const toQueuedFile = (file: KeptFile): QueuedFile => ({
@@ -35,9 +35,8 @@ export class Outbox {
     );
   }
 
-  async open(): Promise<void> {
-    await this.queue.open();
-    for (const item of this.queue.items.filter(isDelivered)) await this.erase(item);
+  open(): Promise<void> {
+    return this.queue.open();
   }
 
   close(): void {
@@ -46,6 +45,11 @@ export class Outbox {
 
   sendNow(): void {
     this.sender.sendNow();
+  }
+
+  /** Call it when the server can be reached again, to let delivered items go. */
+  tidy(): void {
+    for (const item of this.queue.items.filter(isDelivered)) this.settle(item).catch(noteFault);
   }
 
   /** Resolves once the write is safely on the phone. */
@@ -103,10 +107,10 @@ export class Outbox {
     this.sendNow();
   }
 
-  /** A delivered item leaves only after the refetch, so that no screen flashes its old state. */
+  /** A delivered item stays until its record can be shown: a report that vanished would be made again. */
   private async settle(item: OutboxItem): Promise<void> {
-    await this.options.onAnswered(item);
-    if (isDelivered(item)) await this.erase(item);
+    const screens = await this.options.onAnswered(item);
+    if (isDelivered(item) && screens !== 'outdated') await this.erase(item);
   }
 
   private async erase({ clientId, files }: OutboxItem): Promise<void> {

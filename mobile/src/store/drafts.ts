@@ -25,6 +25,8 @@ const keyOf = ({ name, params = {} }: FormAddress): string => `${name}${JSON.str
 
 /** What one member has typed and not yet sent. Read from memory, and saved as it changes. */
 export class Drafts {
+  /** Settles once chosen photos are in their form. Shrinking them takes seconds on a cheap phone. */
+  photosAdded: Promise<unknown> = Promise.resolve();
   private readonly shelf: Shelf<Values>;
   private readonly trips: Shelf<CameraTrip>;
   private values = new Map<string, Values>();
@@ -53,13 +55,13 @@ export class Drafts {
   }
 
   /** Android may end the app while the camera is open, so where the photo belongs is saved first. */
-  async whileAtCamera<Result>(trip: CameraTrip, visit: () => Promise<Result>): Promise<Result> {
-    await this.trips.put('trip', trip);
-    try {
-      return await visit();
-    } finally {
-      await this.trips.remove('trip');
-    }
+  whileAtCamera(trip: CameraTrip, visit: () => Promise<void>): Promise<void> {
+    const done = this.trips
+      .put('trip', trip)
+      .then(visit)
+      .finally(() => this.trips.remove('trip'));
+    this.photosAdded = Promise.allSettled([done]);
+    return done;
   }
 
   /** After such an ending: adds the photo to its draft, and gives the form to open again. */

@@ -77,3 +77,12 @@ test("one member's cache is not another's", async () => {
 
   expect(namesIn(await openCache(storage, 'musa'))).toEqual([]);
 });
+
+test('a cache that cannot be read is dropped', async () => {
+  const storage = memoryStorage();
+  await storage.set('cache:amina:home', '{broken');
+
+  await openCache(storage);
+
+  expect(await storage.keys()).toEqual([]);
+});

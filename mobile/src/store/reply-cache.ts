@@ -44,7 +44,10 @@ export class ReplyCache {
   }
 
   async open(): Promise<void> {
-    for (const [hash, reply] of await this.shelf.all()) {
+    // A cache that cannot be read must not keep the member from their outbox.
+    const saved = await this.shelf.all().catch(noteFault);
+    if (!saved) await this.clear();
+    for (const [hash, reply] of saved ?? []) {
       this.queryClient.setQueryData(reply.queryKey, reply.data, {
         updatedAt: Math.min(reply.savedAt, Date.now()),
       });

@@ -3,7 +3,7 @@ import type { SignedIn, User } from '@townbell/contract/accounts';
 import { SECOND } from '@townbell/contract/time';
 import { Api, type ApiOptions } from '../api/client';
 import { LiveLink } from '../api/live-link';
-import { refreshTopics, topicsChangedBy } from '../api/topics';
+import { isOutdated, refreshTopics, topicsChangedBy } from '../api/topics';
 import type { Device, Network } from '../device/device';
 import { httpCourier } from '../outbox/courier';
 import { Outbox } from '../outbox/outbox';
@@ -12,6 +12,9 @@ import { noteFault } from './faults';
 import { ReplyCache } from './reply-cache';
 
 export const ME_KEY = ['me'];
+
+/** No live event is about these, so a gap in the link leaves them as good as they were. */
+const NOT_LIVE: unknown[] = ['me', 'places', 'position'];
 
 /** All that belongs to one sign-in. Nothing in it outlives the sign-in or meets another's token. */
 export interface Workspace {
@@ -68,7 +71,10 @@ export async function openWorkspace({
     files: device.files,
     memberId: user.id,
     courier: httpCourier(api, device.files),
-    onAnswered: (item) => refreshTopics(queryClient, item.topics),
+    async onAnswered({ topics }) {
+      await refreshTopics(queryClient, topics);
+      return isOutdated(queryClient, topics) ? 'outdated' : undefined;
+    },
   });
   await Promise.all([cache.open(), drafts.open(), outbox.open()]);
   const interruptedForm = await drafts.resumeFromCamera(device.camera);
@@ -90,10 +96,10 @@ export async function openWorkspace({
       return api.accessToken;
     },
     onOpen() {
+      outbox.tidy();
       outbox.sendNow();
-      // No live event is ever about places, and theirs is the largest reply.
       void queryClient.invalidateQueries(
-        { predicate: ({ queryKey }) => queryKey[0] !== 'places' },
+        { predicate: ({ queryKey }) => !NOT_LIVE.includes(queryKey[0]) },
         { cancelRefetch: false },
       );
     },

@@ -17,7 +17,7 @@ export function useOwnPosition(): {
     queryKey: POSITION_KEY,
     async queryFn() {
       const permission = await locator.permission();
-      return permission === 'granted' ? locator.locate() : permission;
+      return permission === 'granted' ? locator.locate({ quietly: true }) : permission;
     },
     staleTime: 5 * MINUTE,
   });

@@ -1,6 +1,7 @@
 import { useRef, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useAppNavigation } from '../../navigation/routes';
+import { useWorkspace } from '../../store/context';
 import { Body } from '../layout/Body';
 import { Screen } from '../layout/Screen';
 import { Text } from '../ui/Text';
@@ -27,7 +28,8 @@ export function useFinish<Values extends FieldValues, Output>({
   const navigation = useAppNavigation();
   // The screen can still be tapped while it slides away.
   const isFinished = useRef(false);
-  return useSubmit(draft.form, async (values) => {
+  const { drafts } = useWorkspace();
+  const { submit, problem } = useSubmit(draft.form, async (values) => {
     if (isFinished.current) return;
     await onSubmit(values);
     isFinished.current = true;
@@ -36,6 +38,7 @@ export function useFinish<Values extends FieldValues, Output>({
     if (onDone) onDone();
     else navigation.goBack();
   });
+  return { problem, submit: () => drafts.photosAdded.then(submit) };
 }
 
 /** A field at fault may be scrolled out of sight, so the footer says that there is one. */

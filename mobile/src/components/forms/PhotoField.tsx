@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
@@ -10,6 +10,7 @@ import { chooseDocument, takePhoto } from '../photos/pickers';
 import { Button, ButtonRow } from '../ui/Button';
 import { CameraIcon, FileTextIcon, ImageIcon, XIcon } from '../ui/icons';
 import { Labelled } from '../ui/Labelled';
+import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 import { useField, type FieldProps } from './field';
@@ -42,11 +43,15 @@ export function PhotoField<Values extends FieldValues, Output>(
   const { drafts } = useWorkspace();
   const form = useFormAddress();
   const { value: photos, onChange, error } = useField<KeptFile[], Values, Output>(props);
+  const [isAdding, setAdding] = useState(false);
   const room = props.max - photos.length;
 
   async function addFrom(visit: () => Promise<KeptFile[]>): Promise<void> {
-    const added = await drafts.whileAtCamera({ form, field: props.name, photos, room }, visit);
-    onChange([...photos, ...added.slice(0, room)]);
+    setAdding(true);
+    const add = async (): Promise<void> => onChange([...photos, ...(await visit()).slice(0, room)]);
+    await drafts
+      .whileAtCamera({ form, field: props.name, photos, room }, add)
+      .finally(() => setAdding(false));
   }
 
   return (
@@ -66,6 +71,7 @@ export function PhotoField<Values extends FieldValues, Output>(
               )}
               <Touch
                 aria-label={`Remove ${photo.label ?? `photo ${index + 1}`}`}
+                disabled={isAdding}
                 className="absolute right-0 top-0 h-12 w-12 items-end p-1"
                 onPress={() => onChange(photos.filter((other) => other !== photo))}
               >
@@ -77,7 +83,8 @@ export function PhotoField<Values extends FieldValues, Output>(
           ))}
         </View>
       )}
-      {room > 0 && (
+      {isAdding && <Notice tone="note" text="Adding…" />}
+      {room > 0 && !isAdding && (
         <ButtonRow>
           <Button
             grow

@@ -1,20 +1,19 @@
-import { Picker } from '@react-native-picker/picker';
 import { formatNumber } from '@townbell/contract/common';
 import { matchesSearch } from '@townbell/contract/names';
 import type { Unit } from '@townbell/contract/places';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { messageOf } from '../../api/api-error';
 import type { Read } from '../../api/reading';
 import { nameOf } from '../../format/places';
 import { dotted } from '../../format/words';
-import { colors, fonts } from '../../theme/theme';
 import { PencilIcon } from '../ui/icons';
 import { Input } from '../ui/Input';
 import { Notice } from '../ui/Notice';
 import { RowCard } from '../ui/Row';
 import { Selector } from '../ui/Selector';
 import { Skeleton } from '../ui/Skeleton';
+import { SystemList } from './SystemList';
 
 const MATCHES_SHOWN = 6;
 
@@ -77,28 +76,11 @@ export function LevelPicker({ label, places, chosen, onChoose }: Props): ReactNo
           .map((unit) => (
             <RowCard key={unit.id} title={labelOf(unit)} onPress={() => choose(unit)} />
           ))}
-      <View className="overflow-hidden rounded-md border border-field bg-card px-1.5">
-        <Picker
-          accessibilityLabel={`${label} list`}
-          prompt={label}
-          selectedValue=""
-          onValueChange={(id) => choose(units.find((unit) => unit.id === id))}
-          style={styles.picker}
-          itemStyle={styles.item}
-          dropdownIconColor={colors.muted}
-        >
-          <Picker.Item value="" label={`Or choose from ${formatNumber(matches.length)}`} />
-          {matches.map((unit) => (
-            <Picker.Item key={unit.id} value={unit.id} label={labelOf(unit)} />
-          ))}
-        </Picker>
-      </View>
+      <SystemList
+        label={label}
+        items={matches.map((unit) => ({ id: unit.id, label: labelOf(unit) }))}
+        onChoose={(id) => choose(units.find((unit) => unit.id === id))}
+      />
     </View>
   );
 }
-
-const item = { color: colors.ink, fontFamily: fonts.body, fontSize: 16 };
-const styles = StyleSheet.create({
-  item,
-  picker: { ...item, minHeight: 50, borderWidth: 0, backgroundColor: colors.card },
-});

@@ -43,7 +43,8 @@ export function PasswordForm({ onDone }: AccountFormProps): ReactNode {
 
   function finish(): void {
     onDone();
-    tell('Your password is changed.');
+    // Once the sheet has gone, or the toast would go with it.
+    setTimeout(tell, 300, 'Your password is changed.');
   }
 
   return (

@@ -7,11 +7,13 @@ import { Card } from '../../components/ui/Card';
 import { ConfirmButton } from '../../components/ui/SheetButton';
 import { Text } from '../../components/ui/Text';
 import type { RouteProps } from '../../navigation/routes';
+import { useDevice } from '../../store/context';
 import { colors } from '../../theme/theme';
 
 export function CheckInCodeScreen({ route }: RouteProps<'CheckInCode'>): ReactNode {
   const { id } = route.params;
   const { renewCode } = useEventTools(id);
+  const { KeepAwake } = useDevice();
   const event = useCivicEvent(id).data;
   const size = Math.min(useWindowDimensions().width - 64, 360);
 
@@ -19,6 +21,7 @@ export function CheckInCodeScreen({ route }: RouteProps<'CheckInCode'>): ReactNo
     <DetailScreen title="Check-in code" read={useCheckInCode(id)}>
       {({ code }) => (
         <>
+          <KeepAwake />
           <Card className="items-center gap-1">
             <Text variant="strong" className="text-center">
               {event?.title}

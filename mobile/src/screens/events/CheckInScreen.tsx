@@ -1,7 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
-import { CheckInCode, type CheckIn, type CivicEvent } from '@townbell/contract/events';
+import { tidyCode } from '@townbell/contract/common';
+import {
+  CHECK_IN_CODE_LENGTH,
+  presenceFault,
+  type CheckIn,
+  type CivicEvent,
+} from '@townbell/contract/events';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { z } from 'zod';
 import { messageOf } from '../../api/api-error';
 import { checkInAt, useCivicEvent } from '../../api/events';
 import { useEnqueue } from '../../api/queued';
@@ -14,8 +21,24 @@ import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { tell } from '../../components/ui/toast';
+import type { Fix } from '../../device/device';
 import { useAppNavigation, type RouteProps } from '../../navigation/routes';
 import { useDevice } from '../../store/context';
+
+// A hopeless check-in is stopped here. Queued, it would be refused only after the member had left.
+const CodeForm = z.object({
+  code: z
+    .string()
+    .transform(tidyCode)
+    .pipe(
+      z
+        .string()
+        .length(
+          CHECK_IN_CODE_LENGTH,
+          `A check-in code has ${CHECK_IN_CODE_LENGTH} letters and digits.`,
+        ),
+    ),
+});
 
 function Ways({ event }: { event: CivicEvent }): ReactNode {
   const navigation = useAppNavigation();
@@ -23,7 +46,8 @@ function Ways({ event }: { event: CivicEvent }): ReactNode {
   const { Scanner } = useDevice();
   const isFocused = useIsFocused();
   const [camera, setCamera] = useState<'scanning' | 'stopped' | 'refused'>('scanning');
-  const form = usePlainForm(CheckInCode, { code: '' });
+  const [problem, setProblem] = useState<string>();
+  const form = usePlainForm(CodeForm, { code: '' });
 
   /** The event's screen shows what becomes of it. */
   async function send(proof: CheckIn): Promise<void> {
@@ -33,7 +57,14 @@ function Ways({ event }: { event: CivicEvent }): ReactNode {
 
   function sendScanned(code: string): void {
     setCamera('stopped');
-    send({ code }).catch((error: unknown) => tell(messageOf(error)));
+    if (!CodeForm.safeParse({ code }).success) setProblem('That QR code is not a check-in code.');
+    else send({ code }).catch((error: unknown) => tell(messageOf(error)));
+  }
+
+  async function sendPosition(fix: Fix): Promise<void> {
+    const fault = presenceFault(event, fix);
+    if (fault) setProblem(fault.message);
+    else await send(fix);
   }
 
   return (
@@ -58,10 +89,15 @@ function Ways({ event }: { event: CivicEvent }): ReactNode {
           </View>
         </>
       )}
+      {problem ? <Notice tone="bad" text={problem} /> : null}
       <SheetForm form={form} submitTitle="Send code" variant="outline" onSubmit={send}>
         <TextField control={form.control} name="code" label="Check-in code" kind="code" />
       </SheetForm>
-      <LocateButton title="Check in by location" alternative="Use the QR code." onLocated={send} />
+      <LocateButton
+        title="Check in by location"
+        alternative="Use the QR code."
+        onLocated={sendPosition}
+      />
     </>
   );
 }

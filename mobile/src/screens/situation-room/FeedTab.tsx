@@ -34,10 +34,10 @@ export function FeedTab(): ReactNode {
         renderItem={(report) => <ReportCard report={report} />}
       />
       {/* Floats, so that its coming moves nothing. */}
-      {feed.newCount > 0 && (
+      {(feed.newCount > 0 || feed.isBehind) && (
         <View className="absolute bottom-4 self-center rounded-lg" style={shadows.raised}>
           <Button
-            title={`Show ${countOf(feed.newCount, 'new report')}`}
+            title={feed.newCount > 0 ? `Show ${countOf(feed.newCount, 'new report')}` : 'Catch up'}
             icon={ArrowUpIcon}
             onPress={showNew}
           />
