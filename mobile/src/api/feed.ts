@@ -1,5 +1,5 @@
 import type { Page } from '@townbell/contract/common';
-import type { FeedQuery, ReportStatus, ReportSummary } from '@townbell/contract/reports';
+import type { FeedQuery, ReportSummary } from '@townbell/contract/reports';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useWorkspace } from '../store/context';
 import { useIsLive, useLiveEvents } from './live';
@@ -48,10 +48,8 @@ export function useFeed(filters: FeedQuery): Feed {
     setGap(false);
   }
 
-  async function refetch(): Promise<void> {
-    await newest.refetch();
-    setShown(queryClient.getQueryData<Shown>(keyOf(source)));
-  }
+  const refetch = (): Promise<void> =>
+    newest.refetch().then(() => setShown(queryClient.getQueryData<Shown>(keyOf(source))));
 
   // What the phone had saved gives way to the first fresh reply.
   const startAfresh = useEffectEvent(refetch);

@@ -1,4 +1,3 @@
-import { formatNumber } from '@townbell/contract/common';
 import { matchesSearch } from '@townbell/contract/names';
 import type { Unit } from '@townbell/contract/places';
 import { useState, type ReactNode } from 'react';
