@@ -10,7 +10,7 @@ export function Chips<Value extends string>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   return (
-    <View role="radiogroup" className="-my-1 flex-row flex-wrap gap-x-1.5">
+    <View role="radiogroup" className="-my-1 flex-row flex-wrap gap-x-1">
       {listChoices(choices).map(([choice, label]) => {
         const isChosen = choice === value;
         return (
@@ -22,7 +22,7 @@ export function Chips<Value extends string>({
             onPress={() => onChange(choice)}
           >
             <View
-              className={`min-w-12 items-center rounded-xl border px-3 py-2 ${isChosen ? 'border-brand bg-brand' : 'border-line bg-card'}`}
+              className={`min-w-12 items-center rounded-xl border px-2.5 py-2 ${isChosen ? 'border-brand bg-brand' : 'border-line bg-card'}`}
             >
               <Text variant="label" color={isChosen ? 'card' : 'muted'}>
                 {label}
