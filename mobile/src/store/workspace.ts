@@ -1,16 +1,20 @@
-import { QueryClient } from '@tanstack/react-query';
+import { hashKey, QueryClient } from '@tanstack/react-query';
 import type { SignedIn, User } from '@townbell/contract/accounts';
 import { SECOND } from '@townbell/contract/time';
 import { Api, type ApiOptions } from '../api/client';
 import { LiveLink } from '../api/live-link';
-import { refreshTopics, topicsChangedBy } from '../api/topics';
+import { isOutdated, refreshTopics, topicsChangedBy } from '../api/topics';
 import type { Device, Network } from '../device/device';
 import { httpCourier } from '../outbox/courier';
 import { Outbox } from '../outbox/outbox';
 import { Drafts, type FormAddress } from './drafts';
+import { noteFault } from './faults';
 import { ReplyCache } from './reply-cache';
 
 export const ME_KEY = ['me'];
+
+/** No live event is about these, so a gap in the link leaves them as good as they were. */
+const NOT_LIVE: unknown[] = ['me', 'places', 'position'];
 
 /** All that belongs to one sign-in. Nothing in it outlives the sign-in or meets another's token. */
 export interface Workspace {
@@ -36,6 +40,13 @@ interface WorkspaceOptions extends Pick<ApiOptions, 'onReach' | 'onRenewed' | 'o
   onProfile: (user: User) => void;
 }
 
+function watchProfile(queryClient: QueryClient, listener: (user: User) => void): void {
+  queryClient.getQueryCache().subscribe((event) => {
+    if (event.type !== 'updated' || event.action.type !== 'success') return;
+    if (event.query.queryHash === hashKey(ME_KEY)) listener(event.action.data as User);
+  });
+}
+
 export async function openWorkspace({
   device,
   network,
@@ -52,11 +63,6 @@ export async function openWorkspace({
       queries: { networkMode: 'always', retry: false, staleTime: 30 * SECOND, gcTime: Infinity },
     },
   });
-  queryClient.getQueryCache().subscribe((event) => {
-    const isProfile = event.query === queryClient.getQueryCache().get(JSON.stringify(ME_KEY));
-    if (isProfile && event.type === 'updated' && event.action.type === 'success')
-      onProfile(event.action.data as User);
-  });
 
   const cache = new ReplyCache(device.storage, user.id, queryClient);
   const drafts = new Drafts(device.storage, user.id);
@@ -65,10 +71,23 @@ export async function openWorkspace({
     files: device.files,
     memberId: user.id,
     courier: httpCourier(api, device.files),
-    onAnswered: (item) => refreshTopics(queryClient, item.topics),
+    async onAnswered({ topics }) {
+      await refreshTopics(queryClient, topics);
+      return isOutdated(queryClient, topics) ? 'outdated' : undefined;
+    },
   });
   await Promise.all([cache.open(), drafts.open(), outbox.open()]);
   const interruptedForm = await drafts.resumeFromCamera(device.camera);
+
+  let { role } = user;
+  watchProfile(queryClient, (profile) => {
+    onProfile(profile);
+    if (profile.role === role) return;
+    // A former officer's phone must not go on showing reporters' names from its cache.
+    role = profile.role;
+    void queryClient.resetQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'me' });
+    Promise.all([cache.clear(), device.files.clearCaches()]).catch(noteFault);
+  });
 
   const live = new LiveLink(network, {
     // The visit earns the daily points, and renews an expired token before the socket needs it.
@@ -77,10 +96,10 @@ export async function openWorkspace({
       return api.accessToken;
     },
     onOpen() {
+      outbox.tidy();
       outbox.sendNow();
-      // No live event is ever about places, and theirs is the largest reply.
       void queryClient.invalidateQueries(
-        { predicate: ({ queryKey }) => queryKey[0] !== 'places' },
+        { predicate: ({ queryKey }) => !NOT_LIVE.includes(queryKey[0]) },
         { cancelRefetch: false },
       );
     },
