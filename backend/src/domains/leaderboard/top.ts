@@ -11,7 +11,7 @@ export type Top = Map<string, Standing>;
 
 /**
  * The names last opened for each board. They are used only while the sealed names have the same
- * digest, and so are never out of date. As bytes, outside the heap, every ward's take 10 MB.
+ * digest, and so are never out of date. As bytes, outside the heap, every ward's take about 10 MB.
  */
 const opened = new LRUCache<string, { digest: string; names: Uint8Array }>({ max: 10_000 });
 const encoder = new TextEncoder();
