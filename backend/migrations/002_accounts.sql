@@ -62,10 +62,9 @@ create table guesses (
 -- Ids and fixed words only, never personal data.
 create table audit_entries (
   id bigint generated always as identity primary key,
-  actor_id bigint references users on delete set null,
+  actor_id bigint not null, -- no foreign key: deleting an account must not erase what it did
   action text not null,
   subject_id bigint,
   detail jsonb not null,
   created_at timestamptz not null
 );
-create index on audit_entries (actor_id);

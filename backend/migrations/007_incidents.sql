@@ -39,6 +39,7 @@ create table decisions (
   id bigint generated always as identity primary key,
   report_id bigint not null,
   reviewer_id bigint references users on delete set null,
+  client_id text,
   status text not null,
   reason text,
   created_at timestamptz not null

@@ -35,10 +35,11 @@ export const NewPassword = boundedPassword.min(8, 'Use at least 8 characters.');
 /** A form sends an untouched field as empty text. */
 const unlessBlank = (
   schema: z.ZodType<string, string>,
-): z.ZodOptional<z.ZodType<string | undefined, string>> =>
+): z.ZodOptional<z.ZodType<string | undefined, string | null>> =>
   z
     .string()
-    .transform((typed) => typed.trim() || undefined)
+    .nullable()
+    .transform((typed) => typed?.trim() || undefined)
     .pipe(schema.optional())
     .optional();
 

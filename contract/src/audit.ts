@@ -44,7 +44,7 @@ export type AuditAction = keyof typeof AUDIT_ACTIONS;
 
 export const AuditEntry = z.object({
   id: z.string(),
-  actorId: z.string().nullable(),
+  actorId: z.string(),
   action: z.enum(Object.keys(AUDIT_ACTIONS) as AuditAction[]),
   subjectId: z.string().nullable(),
   detail: z.record(z.string(), z.union([z.string(), z.number(), z.null()])),

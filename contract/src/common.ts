@@ -18,8 +18,11 @@ export const ClientId = z
 export const Timestamp = z.string();
 
 /** A time in a request: ISO 8601 with its offset. */
-export const instant = (message: string): z.ZodISODateTime =>
-  z.iso.datetime({ offset: true, error: message }).startsWith('20', message);
+export const instant = (message: string): z.ZodType<string, string> =>
+  z.iso
+    .datetime({ offset: true, error: message })
+    .startsWith('20', message)
+    .transform((time) => new Date(time).toISOString());
 
 /** PostgreSQL can store neither a NUL nor half of a surrogate pair. */
 const isStorable = (value: string): boolean => !value.includes('\0') && !/\p{Cs}/u.test(value);
@@ -45,7 +48,7 @@ export const Reason = optionalText('a reason', 500);
 export const Approval = z
   .object({
     status: z.enum(['approved', 'rejected']),
-    reason: Reason.optional(),
+    reason: Reason.nullish(),
   })
   .refine(({ status, reason }) => status === 'approved' || reason, {
     path: ['reason'],

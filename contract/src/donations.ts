@@ -35,7 +35,7 @@ export const PROCESSOR_LABELS: Record<ProcessorName, string> = {
 export const DonationStatus = z.enum(['pending', 'success', 'failed']);
 export type DonationStatus = z.infer<typeof DonationStatus>;
 
-/** Something for an admin to look into. `mismatch` is a payment of the wrong amount, currency or reference. */
+/** Something for an admin to look into. `mismatch` is a payment that is not the one we asked for. */
 export const DonationFlag = z.enum(['mismatch', 'refund', 'chargeback']);
 export type DonationFlag = z.infer<typeof DonationFlag>;
 

@@ -6,7 +6,7 @@ import { MINUTE } from './time.ts';
 
 export const EVENT_POINTS = 10;
 export const CHECK_IN_CODE_LENGTH = 6;
-export const CHECK_IN_METRES = 300;
+const CHECK_IN_METRES = 300;
 
 export const checkInOpensAt = ({ startsAt }: { startsAt: string }): Date =>
   new Date(Date.parse(startsAt) - 30 * MINUTE);
@@ -89,7 +89,7 @@ export const Rsvp = z.object({
   status: RsvpStatus,
   reminderSet: z.boolean(),
   checkedInAt: Timestamp.nullable(),
-  /** Checked in during the event, but the news reached us after its end. */
+  /** Checked in during the event, but the news reached us after its end or a change of code. */
   arrivedLate: z.boolean(),
 });
 export type Rsvp = z.infer<typeof Rsvp>;

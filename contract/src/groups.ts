@@ -1,6 +1,15 @@
 import { z } from 'zod';
 import { FullName, Phone } from './accounts.ts';
-import { chosenId, ClientId, Id, IdParams, PageQuery, text, wholeNumber } from './common.ts';
+import {
+  Approval,
+  chosenId,
+  ClientId,
+  Id,
+  IdParams,
+  PageQuery,
+  text,
+  wholeNumber,
+} from './common.ts';
 import { UnitRef } from './places.ts';
 
 export const MAX_GROUP_DOCUMENTS = 2;
@@ -56,6 +65,10 @@ export const SupportGroup = GroupListing.extend({
   reviewNote: z.string().nullable(),
 });
 export type SupportGroup = z.infer<typeof SupportGroup>;
+
+/** `submission` is the clientId of the application that the admin read. */
+export const GroupReview = Approval.safeExtend({ submission: ClientId.nullish() });
+export type GroupReview = z.infer<typeof GroupReview>;
 
 export const ApplicationsQuery = PageQuery.extend({ status: GroupStatus.default('submitted') });
 

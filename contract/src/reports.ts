@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { Id, PageQuery, Reason, Timestamp } from './common.ts';
+import { ClientId, Id, PageQuery, Reason, Timestamp } from './common.ts';
 import { UnitRef } from './places.ts';
 
 export const IncidentType = z.enum(
@@ -22,7 +22,15 @@ export const ReportStatus = z.enum([...VerificationStatus.options, ...CivicStatu
 export type ReportStatus = z.infer<typeof ReportStatus>;
 
 export const ReportReview = z
-  .object({ status: ReportStatus.exclude(['pending']), reason: Reason.optional() })
+  .object({
+    status: ReportStatus.exclude(['pending']),
+    reason: Reason.nullish(),
+    /** The status that the reviewer saw. Naming a verdict, with a reason, overrules it. */
+    from: ReportStatus.optional(),
+    /** The verified result that the officer means to replace. */
+    replacesId: Id.optional(),
+    clientId: ClientId.optional(),
+  })
   .refine(({ status, reason }) => (status !== 'rejected' && status !== 'dismissed') || reason, {
     path: ['reason'],
     error: 'Say why. The reporter will read it.',
@@ -54,6 +62,8 @@ export const ReportBase = z.object({
   /** When the member made it. `createdAt` is when it reached us. */
   madeAt: Timestamp,
   createdAt: Timestamp,
+  /** Both times give only the day, to protect the reporter. */
+  dayOnly: z.boolean().optional(),
   /** Sent only to its reporter. */
   clientId: z.string().optional(),
 });

@@ -12,7 +12,7 @@ export const NewResult = Figures.extend({
 export type NewResult = z.infer<typeof NewResult>;
 
 /** Figures in a reply, which for an area can be of any size. */
-export const Totals = z.object({
+const Totals = z.object({
   registered: z.number(),
   accredited: z.number(),
   rejected: z.number(),

@@ -82,9 +82,11 @@ export class Caller {
     body?: object | string,
     headers?: HeaderValues,
   ): Promise<Reply<Body>> {
+    const sentWith = this.tokens;
     const reply = await this.callOnce<Body>(method, path, body, headers);
-    if (reply.status !== 401 || !this.tokens) return reply;
-    const renewed = await this.callOnce<Tokens>('POST', '/auth/refresh', this.tokens);
+    if (reply.status !== 401 || !sentWith) return reply;
+    // Parallel calls all renew the token that they were sent with, and so get the same successor.
+    const renewed = await this.callOnce<Tokens>('POST', '/auth/refresh', sentWith);
     if (renewed.status !== 200) return reply;
     this.tokens = renewed.body;
     return this.callOnce(method, path, body, headers);

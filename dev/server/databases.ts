@@ -8,7 +8,7 @@ import { migrate } from '@townbell/backend/migrations';
  * The address of a database of our own on DATABASE_URL's server. The database that the setting
  * names is never opened, so test logins cannot reach a real one.
  */
-export function urlOfDatabase(name: string): string {
+function urlOfDatabase(name: string): string {
   const address = process.env.DATABASE_URL || `postgres://${userInfo().username}@127.0.0.1:5432`;
   if (!URL.canParse(address))
     throw new SetupError('DATABASE_URL must look like postgres://user:password@host:5432');

@@ -12,6 +12,7 @@ const BAD_VALUES = [
   '9'.repeat(30),
   '999999999999999999',
   'x'.repeat(50_000),
+  '2090-01-01T00:00:00+23:00',
   1e300,
   -1,
   null,
@@ -119,3 +120,14 @@ test("one member's flood of requests does not slow another's", async () => {
     200,
   ]);
 });
+
+test.each(['application/json', 'application/x-www-form-urlencoded'])(
+  'a route with no body takes an empty one typed as %s',
+  async (type) => {
+    const reply = await (
+      await givenVolunteer()
+    ).call('POST', '/me/visit', '', { 'content-type': type });
+
+    expect(reply.status).toBe(200);
+  },
+);

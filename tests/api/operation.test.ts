@@ -99,3 +99,15 @@ test("a browser's security headers go on web pages, and not on the app's replies
 
   expect([await hasPolicy('/delete-account'), await hasPolicy('/operator')]).toEqual([true, false]);
 });
+
+test('two transactions that deadlock both finish', async () => {
+  const lockBoth = (first, second) =>
+    world().parts.db.transaction(async (tx) => {
+      await tx.lock(first);
+      await tx.run('select pg_sleep(0.2)');
+      await tx.lock(second);
+      return first;
+    });
+
+  expect(await Promise.all([lockBoth('a', 'b'), lockBoth('b', 'a')])).toEqual(['a', 'b']);
+});

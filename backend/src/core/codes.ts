@@ -6,6 +6,3 @@ const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 /** A random code for a person to read out or type. */
 export const makeCode = (length: number): string =>
   Array.from({ length }, () => ALPHABET.charAt(randomInt(ALPHABET.length))).join('');
-
-/** Undoes the letter case, spaces and hyphens that people add when they type a code. */
-export const tidyCode = (typed: string): string => typed.replace(/[\s-]/g, '').toUpperCase();

@@ -2,7 +2,7 @@ import { isUtf8 } from 'node:buffer';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 import { invalid, type Refusal } from './errors.ts';
 
-/** The columns to read, each with the headings that it may go by. The first is named in errors. */
+/** The columns to read, each with the headings that it may go by, best first. */
 export interface Columns<Name extends string> {
   headings: Record<Name, [string, ...string[]]>;
   required: Name[];
@@ -36,6 +36,9 @@ const AS_SPREADSHEETS_SAVE: Options = {
 
 const badFile = (message: string): Refusal => invalid({ file: message });
 
+const strayQuote = (row: number): Refusal =>
+  badFile(`Row ${row} has a quotation mark that is never closed.`);
+
 /** `Full Code`, `FULL_CODE` and `full-code` are one heading. */
 const simplify = (heading: string): string => heading.toLowerCase().replace(/[^a-z0-9]/g, '');
 
@@ -59,7 +62,9 @@ function findHeader<Name extends string>(text: Buffer, columns: Columns<Name>): 
     };
     for (const [index, cells] of parse(text, options).entries()) {
       const positionOf = (name: Name): number =>
-        cells.findIndex((cell) => columns.headings[name].map(simplify).includes(simplify(cell)));
+        columns.headings[name]
+          .map((heading) => cells.map(simplify).indexOf(simplify(heading)))
+          .find((position) => position >= 0) ?? -1;
       const missing = columns.required.filter((name) => positionOf(name) < 0);
       if (missing.length === 0) {
         const positions = names.map((name): [Name, number] => [name, positionOf(name)]);
@@ -83,6 +88,8 @@ export function readTable<Name extends string>(
   let row = 0;
   const readRecord = (record: string[]): null => {
     row += 1;
+    // A stray opening quote runs on to the next one, and would swallow the rows between.
+    if (record.some((cell) => cell.includes('"') && /[\r\n]/.test(cell))) throw strayQuote(row);
     const lastFilled = record.findLastIndex((cell) => cell.trim() !== '');
     if (row > header.row && lastFilled >= 0) {
       const entries = header.positions.map(([name, position]) => [
@@ -97,8 +104,7 @@ export function readTable<Name extends string>(
   try {
     parse(text, { ...AS_SPREADSHEETS_SAVE, delimiter: header.delimiter, on_record: readRecord });
   } catch (error) {
-    if (error instanceof CsvError)
-      throw badFile(`Row ${row + 1} has a quotation mark that is never closed.`);
+    if (error instanceof CsvError) throw strayQuote(row + 1);
     throw error;
   }
 }

@@ -6,6 +6,8 @@ import type { Logger } from './log.ts';
 pg.types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (value) => new Date(value).toISOString());
 pg.types.setTypeParser(pg.types.builtins.DATE, (value) => value);
 
+const DEADLOCK = '40P01';
+
 const statementNames = new Map<string, string>();
 
 /** A named statement is parsed and planned once per connection. */
@@ -64,7 +66,15 @@ export class Database extends Sql {
   }
 
   /** Use only `tx` inside `work`: waiting there for a second connection can starve the pool. */
-  async transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
+  transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
+    // Deleting an account locks across every domain, so it can deadlock. The loser goes again.
+    return this.attempt(work).catch((error: unknown) => {
+      if (error instanceof pg.DatabaseError && error.code === DEADLOCK) return this.attempt(work);
+      throw error;
+    });
+  }
+
+  private async attempt<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
     const client = await this.pool.connect();
     const tx = new Transaction(client);
     let result: Result;
@@ -110,3 +120,6 @@ export const isPoolTimeout = (error: Error): boolean =>
 /** The name of the unique constraint that `error` broke, if that is what it is. */
 export const brokenUniqueKey = (error: unknown): string | undefined =>
   error instanceof pg.DatabaseError && error.code === '23505' ? error.constraint : undefined;
+
+export const brokeConstraint = (error: unknown): boolean =>
+  error instanceof pg.DatabaseError && error.code?.startsWith('23') === true;

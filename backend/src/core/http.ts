@@ -73,6 +73,13 @@ export async function createHttp({ settings, db, log }: Parts): Promise<App> {
 
   // For web pages alone. Its headers mean nothing to the app, and members pay for each byte.
   await app.register(helmet, { global: false });
+  // Some clients name a type even when they send no body, as for accepting a task.
+  app.addHook('onRequest', ({ raw: { headers } }, _reply, done) => {
+    if (!headers['transfer-encoding'] && !Number(headers['content-length']))
+      delete headers['content-type'];
+    done();
+  });
+
   await app.register(etag, { weak: true });
   await app.register(compress, {
     encodings: ['gzip'],

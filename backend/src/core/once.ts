@@ -1,9 +1,9 @@
-import { brokenUniqueKey } from './database.ts';
+import { brokeConstraint } from './database.ts';
 import { Refusal } from './errors.ts';
 
-/** True when a rule or a unique key turned a write down, so that it surely saved nothing. */
+/** True when a rule or a constraint turned a write down, so that it surely saved nothing. */
 export const wasRefused = (error: unknown): boolean =>
-  error instanceof Refusal || brokenUniqueKey(error) !== undefined;
+  error instanceof Refusal || brokeConstraint(error);
 
 /**
  * Makes a write safe to repeat. The record's table is unique on its owner and `client_id`, so a

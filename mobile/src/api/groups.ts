@@ -65,11 +65,11 @@ export const applyForGroup = (
   topics: ['groups'],
 });
 
-export const reviewGroup = ({ id, name }: SupportGroup, review: Approval): Write => ({
+export const reviewGroup = ({ id, name, clientId }: SupportGroup, review: Approval): Write => ({
   kind: 'group.review',
   subject: groupSubject(id),
   title: `Decision: ${name}`,
   path: `/groups/${id}/review`,
-  payload: review,
+  payload: { ...review, submission: clientId },
   topics: ['groups', 'admin'],
 });

@@ -1,5 +1,6 @@
 import type { Credentials, Registration } from '@townbell/contract/accounts';
-import { makeCode, tidyCode } from '../../core/codes.ts';
+import { tidyCode } from '@townbell/contract/common';
+import { makeCode } from '../../core/codes.ts';
 import { brokenUniqueKey, type Sql } from '../../core/database.ts';
 import { conflict, forbidden, invalid, unauthenticated } from '../../core/errors.ts';
 import { limitGuesses } from '../../core/guesses.ts';

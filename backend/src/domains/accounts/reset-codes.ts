@@ -1,6 +1,7 @@
 import type { ResetCode } from '@townbell/contract/accounts';
+import { tidyCode } from '@townbell/contract/common';
 import { DAY } from '@townbell/contract/time';
-import { makeCode, tidyCode } from '../../core/codes.ts';
+import { makeCode } from '../../core/codes.ts';
 import type { Sql } from '../../core/database.ts';
 import { invalid } from '../../core/errors.ts';
 import type { Parts } from '../../core/parts.ts';

@@ -179,3 +179,12 @@ test('the overview counts who joined on each Lagos day', async () => {
     { day: '2030-03-02', count: 1 },
   ]);
 });
+
+test('an admin who deletes their account stays in the audit log', async () => {
+  const [leaver, other] = await times(2, () => givenAdmin());
+  await leaver.post(`/users/${other.id}/reset-code`);
+
+  await ok(leaver.delete('/me', { password: PASSWORD }));
+
+  expect((await ok(other.get('/audit'))).items).toMatchObject([{ actorId: leaver.id }]);
+});

@@ -10,11 +10,11 @@ import type { Sql } from '../../core/database.ts';
 import { before, PAGE_LIMIT } from '../../core/paging.ts';
 import type { Verdict } from './processor.ts';
 
-export type DonationRow = Donation & LedgerEntry;
+export type DonationRow = Donation & LedgerEntry & { aliases: string[] };
 
 const COLUMNS = `id, user_id as "userId", amount_kobo as "amountKobo", processor, reference, status, flag,
   case when status <> 'success' then checkout_url end as "checkoutUrl",
-  last_check_failed as "lastCheckFailed", created_at as "createdAt"`;
+  aliases, last_check_failed as "lastCheckFailed", created_at as "createdAt"`;
 
 export const findDonation = (sql: Sql, reference: string): Promise<DonationRow | undefined> =>
   sql.first(`select ${COLUMNS} from donations where reference = $1`, [reference]);
@@ -91,17 +91,23 @@ export const takeTurnToCheck = async (
   )) > 0;
 
 /** Takes unpaid donations that are due a check. The next is due after a quarter of their age. */
-export const takeDueChecks = (sql: Sql, now: Date, limit: number): Promise<DonationRow[]> =>
+export const takeDueChecks = (
+  sql: Sql,
+  processor: ProcessorName,
+  now: Date,
+  limit: number,
+): Promise<DonationRow[]> =>
   sql.rows(
     `update donations set next_check_at = $1 + greatest(($1 - created_at) / 4, '1 minute')
      where id in (
        select id from donations where status <> 'success' and next_check_at <= $1::timestamptz
+         and processor = $3
        order by next_check_at limit $2 for no key update skip locked
      ) returning ${COLUMNS}`,
-    [now, limit],
+    [now, limit, processor],
   );
 
-/** Success is final. */
+/** Success is final. A second payment under the same reference is flagged. */
 export const saveVerdict = (
   sql: Sql,
   id: string,
@@ -109,8 +115,11 @@ export const saveVerdict = (
 ): Promise<DonationRow> =>
   sql.one(
     `update donations set status = case when status = 'success' then status else coalesce($2, status) end,
-       flag = case when flag = 'chargeback' then flag else coalesce($3, flag) end,
-       aliases = coalesce($4, aliases), last_check_failed = false
+       flag = case
+         when flag = 'chargeback' then flag
+         when status = 'success' and not aliases @> $4 then 'mismatch'
+         else coalesce($3, flag) end,
+       aliases = array(select distinct unnest(aliases || $4)), last_check_failed = false
      where id = $1 returning ${COLUMNS}`,
     [id, status, flag, aliases],
   );

@@ -184,3 +184,12 @@ test("the ledger's total counts only what was paid, without fees", async () => {
     pending: 1,
   });
 });
+
+test('a checkout that is paid twice is flagged, and earns its points once', async () => {
+  const { standIn, choose, outcome } = await givenPaidDonation('flutterwave');
+  standIn.sendsWebhooks = true;
+
+  await choose('pay');
+
+  expect(await outcome()).toEqual({ ...PAID, flag: 'mismatch' });
+});

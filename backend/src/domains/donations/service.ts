@@ -163,16 +163,18 @@ export async function receiveWebhook(
   if (!donation) return;
 
   if (prompt.flag) await saveVerdict(parts.db, donation.id, { flag: prompt.flag });
-  if (donation.status === 'success') return;
+  const isNewAttempt =
+    prompt.attemptId !== undefined && !donation.aliases.includes(prompt.attemptId);
+  if (donation.status === 'success' && !isNewAttempt) return;
   const checked = await verifyAndSettle(parts, donation, prompt.attemptId);
   if (checked.lastCheckFailed)
     throw unavailable('We could not verify this payment. Send the webhook again.');
 }
 
 /** Credits a payer whose phone and whose webhook both failed to reach us. */
-export async function recheckDonations(parts: Parts): Promise<void> {
+export async function recheckDonations(parts: Parts, processor: ProcessorName): Promise<void> {
   for (let round = 0; round < RECHECK_ROUNDS; round += 1) {
-    const due = await takeDueChecks(parts.db, parts.now(), RECHECKS_AT_ONCE);
+    const due = await takeDueChecks(parts.db, processor, parts.now(), RECHECKS_AT_ONCE);
     const checked = await Promise.all(due.map((donation) => verifyAndSettle(parts, donation)));
     // Either nothing is due, or there is an outage to wait out.
     if (checked.every(({ lastCheckFailed }) => lastCheckFailed)) return;

@@ -16,8 +16,6 @@ async function givenEventAt(time) {
   world().setTime('2030-01-12T09:00:00+01:00');
   const given = { ...(await givenEvent({ startsIn: 6 * HOUR })), member: await givenVolunteer() };
   world().setTime(`2030-01-12T${time}+01:00`);
-  // Renews the token that has just expired, so that parallel requests do not race to renew it.
-  await given.member.get('/me');
   return given;
 }
 
@@ -42,6 +40,8 @@ test('an early scan is told when check-in opens', async () => {
 
 test('ten scans at once earn 10 points once', async () => {
   const { member, event, code } = await givenEventAt('15:00:00');
+  // Renews the token, which expired as the clock moved, so that the ten do not race to renew it.
+  await member.get('/me');
 
   const replies = await times(10, () => checkIn(member, event, { code }));
 

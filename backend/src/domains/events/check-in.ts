@@ -1,15 +1,14 @@
+import { tidyCode } from '@townbell/contract/common';
 import {
-  CHECK_IN_METRES,
   checkInOpensAt,
+  presenceFault,
   type CheckIn,
   type CheckInFix,
   type CivicEvent,
   type Rsvp,
 } from '@townbell/contract/events';
-import { formatDistance, metresBetween } from '@townbell/contract/positions';
 import { formatInLagos } from '@townbell/contract/time';
 import type { Actor } from '../../core/access.ts';
-import { tidyCode } from '../../core/codes.ts';
 import type { Sql, Transaction } from '../../core/database.ts';
 import { conflict, forbidden, found } from '../../core/errors.ts';
 import { limitGuesses } from '../../core/guesses.ts';
@@ -17,12 +16,9 @@ import type { Parts } from '../../core/parts.ts';
 import { wasInTime, type Timing } from '../../core/queued.ts';
 import { audit } from '../audit/service.ts';
 import { award } from '../points/service.ts';
-import { findEventWithCode } from './queries.ts';
+import { findEventWithCode, wasCodeRenewedSince } from './queries.ts';
 import { findRsvp, readRsvpOf, saveCheckIn } from './rsvp-queries.ts';
 import { mustNotBeCancelled, readEvent, readManagedEvent } from './service.ts';
-
-/** A position that may be further off than this says too little about a 300 m circle. */
-const ROUGHEST_METRES = 150;
 
 function requireWindow(event: CivicEvent, timing: Timing): void {
   mustNotBeCancelled(event);
@@ -39,20 +35,8 @@ function requireWindow(event: CivicEvent, timing: Timing): void {
 function requirePresence(event: CivicEvent, fix: CheckInFix, { receivedAt }: Timing): void {
   if (receivedAt > new Date(event.endsAt))
     throw conflict('tooLate', 'A check-in by location has to reach us before the event ends.');
-  if (fix.mocked)
-    throw conflict(
-      'mockedLocation',
-      'Your phone is using a mock location. Scan the QR code instead.',
-    );
-  if ((fix.accuracy ?? 0) > ROUGHEST_METRES)
-    throw conflict('tooRough', 'Your location is too rough to use. Scan the QR code instead.');
-  const distance = metresBetween(event, fix);
-  if (distance > CHECK_IN_METRES) {
-    throw conflict(
-      'tooFar',
-      `You are ${formatDistance(distance)} away. Come within ${CHECK_IN_METRES} m, or scan the QR code.`,
-    );
-  }
+  const fault = presenceFault(event, fix);
+  if (fault) throw conflict(fault.code, fault.message);
 }
 
 async function requireCode(
@@ -80,13 +64,11 @@ async function recordCheckIn(
     refId: event.id,
     title: event.title,
   });
-  await saveCheckIn(
-    tx,
-    event.id,
-    userId,
-    timing.madeAt,
-    timing.receivedAt > new Date(event.endsAt),
-  );
+  // The phone is taken at its word on how long it waited, so the coordinator sees when that mattered.
+  const arrivedLate =
+    timing.receivedAt > new Date(event.endsAt) ||
+    (await wasCodeRenewedSince(tx, event.id, timing.madeAt));
+  await saveCheckIn(tx, event.id, userId, timing.madeAt, arrivedLate);
   return readRsvpOf(tx, event.id, userId);
 }
 

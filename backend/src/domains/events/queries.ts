@@ -128,3 +128,7 @@ export const findEventWithCode = (
      order by id = $2 desc limit 1`,
     [code, likelyId, madeAt],
   );
+
+export const wasCodeRenewedSince = async (sql: Sql, id: string, time: Date): Promise<boolean> =>
+  (await sql.first('select from events where id = $1 and code_renewed_at > $2', [id, time])) !==
+  undefined;

@@ -1,4 +1,10 @@
-import type { CheckInCode, CivicEvent, EventDetails, NewEvent } from '@townbell/contract/events';
+import {
+  CHECK_IN_CODE_LENGTH,
+  type CheckInCode,
+  type CivicEvent,
+  type EventDetails,
+  type NewEvent,
+} from '@townbell/contract/events';
 import { livesIn, mayManage, mustManage, type Actor } from '../../core/access.ts';
 import { makeCode } from '../../core/codes.ts';
 import type { Sql, Transaction } from '../../core/database.ts';
@@ -17,8 +23,6 @@ import {
   updateEvent,
 } from './queries.ts';
 import { listGoers } from './rsvp-queries.ts';
-
-const CODE_LENGTH = 6;
 
 /** An event is seen by those who live in its area, coordinate it, or once answered it. */
 export async function readEvent(sql: Sql, actor: Actor, id: string): Promise<CivicEvent> {
@@ -47,7 +51,7 @@ export function createEvent(parts: Parts, actor: Actor, event: NewEvent): Promis
   const create = async (tx: Transaction): Promise<CivicEvent> => {
     mustManage(actor, await chosenUnit(tx, event.unitId));
     requireFutureEnd(event, parts.now());
-    const { id } = await insertEvent(tx, actor.id, event, makeCode(CODE_LENGTH));
+    const { id } = await insertEvent(tx, actor.id, event, makeCode(CHECK_IN_CODE_LENGTH));
     await audit(parts, tx, actor, { action: 'event.create', subjectId: id });
     return readEvent(tx, actor, id);
   };
@@ -96,7 +100,7 @@ export async function readCheckInCode(sql: Sql, actor: Actor, id: string): Promi
 export function renewCheckInCode(parts: Parts, actor: Actor, id: string): Promise<CheckInCode> {
   return parts.db.transaction(async (tx) => {
     await readManagedEvent(tx, actor, id);
-    await replaceCode(tx, id, makeCode(CODE_LENGTH), parts.now());
+    await replaceCode(tx, id, makeCode(CHECK_IN_CODE_LENGTH), parts.now());
     await audit(parts, tx, actor, { action: 'event.renewCode', subjectId: id });
     return readCode(tx, id);
   });

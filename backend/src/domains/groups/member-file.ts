@@ -9,7 +9,7 @@ import { fileTypeFromBuffer } from 'file-type';
 import { readTable, type Columns, type TableRow } from '../../core/csv-reading.ts';
 import { invalid } from '../../core/errors.ts';
 
-type Column = 'name' | 'surname' | 'phone';
+type Column = 'name' | 'otherNames' | 'surname' | 'phone';
 
 const COLUMNS: Columns<Column> = {
   headings: {
@@ -23,6 +23,7 @@ const COLUMNS: Columns<Column> = {
       'first name',
       'other names',
     ],
+    otherNames: ['other names', 'middle name'],
     surname: ['surname', 'last name'],
     phone: [
       'phone',
@@ -49,16 +50,20 @@ export interface MemberFile {
 
 /** Gives the member on a row, or what is wrong with it. */
 function readRow({
-  cells: { name, surname, phone },
+  cells: { name, otherNames, surname, phone },
   overflows,
 }: TableRow<Column>): GroupMemberDetails | string {
   if (overflows) return 'It has more cells than the header.';
   if (/\dE\+?\d/i.test(phone)) {
     return `Excel shortened the phone number to ${phone.slice(0, 20)}, and its last digits are lost. Format the column as Text, type the number again, and save.`;
   }
-  const hasSurname = name.toLowerCase().split(/\s+/).includes(surname.toLowerCase());
-  const fullName = FullName.safeParse(hasSurname ? name : `${name} ${surname}`).data;
-  if (!fullName) return name ? 'The name is too long, or has no letters.' : 'The name is missing.';
+  // A file may have a full name beside its parts, so a part that is already there is left out.
+  const parts = [otherNames, surname].filter(
+    (part) => !` ${name} `.toLowerCase().includes(` ${part} `.toLowerCase()),
+  );
+  const fullName = FullName.safeParse([name, ...parts].join(' ')).data;
+  if (!fullName)
+    return name ? 'The name is too long, or is not readable as a name.' : 'The name is missing.';
   // A cell formatted as a number may have gained decimals.
   const number = Phone.safeParse(phone.replace(/^(\d{10,13})[.,]0+$/, '$1')).data;
   if (!number)

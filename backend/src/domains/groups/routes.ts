@@ -1,11 +1,4 @@
-import {
-  Approval,
-  Done,
-  IdParams,
-  pageOf,
-  PageQuery,
-  SearchQuery,
-} from '@townbell/contract/common';
+import { Done, IdParams, pageOf, PageQuery, SearchQuery } from '@townbell/contract/common';
 import {
   ApplicationsQuery,
   GroupApplication,
@@ -13,6 +6,7 @@ import {
   GroupMember,
   GroupMemberDetails,
   GroupMemberParams,
+  GroupReview,
   ImportMode,
   ImportReport,
   SupportGroup,
@@ -67,7 +61,7 @@ function groupRoutes(app: App, parts: Parts): void {
 
   app.post(
     '/groups/:id/review',
-    { config, schema: { params: IdParams, body: Approval, response } },
+    { config, schema: { params: IdParams, body: GroupReview, response } },
     ({ actor, params, body }) => reviewGroup(parts, actor, params.id, body),
   );
 }

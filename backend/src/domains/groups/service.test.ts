@@ -67,3 +67,13 @@ test('members of another LGA do not see the group', async () => {
     [],
   );
 });
+
+test('a late copy of a rejection does not reject the resubmission', async () => {
+  const [{ leader, group }, admin] = [await givenApplication(), await givenAdmin()];
+  const reject = () =>
+    admin.post(`/groups/${group.id}/review`, { ...REJECT, submission: group.clientId });
+  await reject();
+  await leader.put(`/groups/${group.id}`, anApplication({ unitId: group.unitId }));
+
+  expect((await reject()).body.error.code).toBe('resubmitted');
+});

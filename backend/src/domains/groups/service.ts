@@ -1,5 +1,4 @@
-import type { Approval } from '@townbell/contract/common';
-import type { GroupApplication, SupportGroup } from '@townbell/contract/groups';
+import type { GroupApplication, GroupReview, SupportGroup } from '@townbell/contract/groups';
 import type { Actor } from '../../core/access.ts';
 import type { Sql, Transaction } from '../../core/database.ts';
 import { conflict, forbidden, found, notFound } from '../../core/errors.ts';
@@ -104,15 +103,17 @@ export async function reviewGroup(
   parts: Parts,
   actor: Actor,
   id: string,
-  review: Approval,
+  review: GroupReview,
 ): Promise<SupportGroup> {
   await parts.db.transaction(async (tx) => {
     await tx.lock(`group:${id}`);
-    const { leaderId, status, reviewerId } = found(await findGroup(tx, id), 'group');
+    const { leaderId, status, reviewerId, clientId } = found(await findGroup(tx, id), 'group');
     if (leaderId === actor.id) throw forbidden('Another administrator must review your own group.');
     if (reviewerId === actor.id && status === review.status) return;
     if (status !== 'submitted' || !leaderId)
       throw conflict('alreadyDecided', `This application has already been ${status}.`);
+    if (review.submission && review.submission !== clientId)
+      throw conflict('resubmitted', 'The leader has sent this again since you read it.');
 
     await saveGroupReview(tx, id, actor.id, review);
     await audit(parts, tx, actor, {

@@ -122,3 +122,17 @@ test('a coordinator cannot verify an election incident', async () => {
     403,
   );
 });
+
+test("a late copy of one coordinator's step does not undo another's", async () => {
+  const [report, first, second] = [
+    await givenCivicReport(),
+    await givenCoordinator(),
+    await givenCoordinator(),
+  ];
+  const startReview = () =>
+    first.post(`/incidents/${report.id}/review`, { status: 'inReview', clientId: 'same' });
+  await startReview();
+  await review(second, report, 'resolved');
+
+  expect((await startReview()).body.status).toBe('resolved');
+});

@@ -14,6 +14,7 @@ import {
   isRepeat,
   mustAwaitVerdict,
   mustNotBeOwn,
+  mustStillBe,
   officerView,
 } from '../reports/service.ts';
 import {
@@ -90,6 +91,8 @@ export async function reviewIncident(
       if (!CivicStatus.safeParse(review.status).success)
         throw invalid({ status: 'Choose open, in review, resolved or dismissed.' });
       if (incident.status === review.status) return;
+      if (review.clientId && (await isRepeat(tx, actor, incident, review))) return;
+      mustStillBe(incident, review.from ?? incident.status);
     }
     await decide(parts, tx, actor, 'incidents', incident, review);
   });

@@ -133,3 +133,16 @@ test('an export opens in Excel with its letters intact, no live formula, and Lag
   ])
     expect(csv).toContain(`"${cell}"`);
 });
+
+test.each([givenIncident, givenCivicReport])(
+  "an admin gets a report's ward and day, and not its unit or minute",
+  async (givenReport) => {
+    world().setTime('2030-01-16T09:41:00Z');
+    const { id } = await givenReport();
+
+    const seen = await ok((await givenAdmin()).get(`/incidents/${id}`));
+
+    expect(seen).toMatchObject({ unit: { code: WARD }, madeAt: '2030-01-16T00:00:00.000Z' });
+    expect(JSON.stringify(seen)).not.toContain(':41');
+  },
+);

@@ -1,4 +1,6 @@
 import type { Incident } from '@townbell/contract/incidents';
+import type { UnitRef } from '@townbell/contract/places';
+import { lagosDay } from '@townbell/contract/time';
 import { mayManage, type Actor } from '../../core/access.ts';
 import { notFound } from '../../core/errors.ts';
 import type { Vault } from '../../core/vault.ts';
@@ -9,17 +11,26 @@ import type { IncidentRow } from './queries.ts';
 /** `outline` is an election incident as a coordinator sees it. */
 type Sight = 'whole' | 'outline' | 'none';
 
+const isInsider = (actor: Actor, incident: IncidentRow): boolean =>
+  actor.role === 'officer' || incident.reporterId === actor.id;
+
 export function sightOf(actor: Actor, incident: IncidentRow): Sight {
-  if (actor.role === 'officer' || incident.reporterId === actor.id) return 'whole';
+  if (isInsider(actor, incident)) return 'whole';
   if (!mayManage(actor, incident.unit)) return 'none';
   return incident.kind === 'civic' ? 'whole' : 'outline';
 }
 
-/** A polling unit may have one observer, so whatever points to the unit would point to them. */
+/**
+ * A polling unit may have one member, and the minute of a report can be matched to the minute that
+ * its reporter opened the app. So coordinators and admins get only the ward and the day.
+ */
+function blurred(incident: Incident, ward: UnitRef): Incident {
+  const day = new Date(lagosDay(incident.madeAt)).toISOString();
+  return { ...incident, unit: ward, unitId: ward.id, madeAt: day, createdAt: day, dayOnly: true };
+}
+
 const outlineOf = (incident: IncidentRow): Incident => ({
   ...incident,
-  unit: incident.ward,
-  unitId: incident.ward.id,
   addressText: null,
   lat: null,
   lng: null,
@@ -37,7 +48,9 @@ export const unsealed = (vault: Vault, incident: IncidentRow): Incident & Author
 export function asSeenBy(vault: Vault, actor: Actor, incident: IncidentRow): Incident {
   const sight = sightOf(actor, incident);
   if (sight === 'none') throw notFound('report');
-  return sight === 'outline'
-    ? outlineOf(incident)
-    : withOwnClientId(unsealed(vault, incident), actor);
+  if (isInsider(actor, incident)) return withOwnClientId(unsealed(vault, incident), actor);
+  return blurred(
+    sight === 'outline' ? outlineOf(incident) : unsealed(vault, incident),
+    incident.ward,
+  );
 }

@@ -15,10 +15,12 @@ const THUMBNAIL_EDGE = 240;
 // Every photo is seen once, so libvips's cache would only hold memory.
 sharp.cache(false);
 
+const JFIF = 0xffe0;
+const JFIF_LENGTH = 16;
 const START_OF_SCAN = 0xffda;
 const END_OF_IMAGE = Buffer.from([0xff, 0xd9]);
 /** The JPEG segments that describe pixels: JFIF, baseline frame, tables and restart interval. */
-const PIXEL_SEGMENTS = [0xffe0, 0xffc0, 0xffc4, 0xffdb, 0xffdd];
+const PIXEL_SEGMENTS = [JFIF, 0xffc0, 0xffc4, 0xffdb, 0xffdd];
 
 /**
  * True for a whole JPEG that holds a picture and nothing else. Sharp does not report comments,
@@ -30,7 +32,9 @@ function isBareJpeg(bytes: Buffer): boolean {
     const segment = bytes.readUInt16BE(offset);
     if (segment === START_OF_SCAN) return bytes.indexOf(END_OF_IMAGE, offset) === bytes.length - 2;
     if (!PIXEL_SEGMENTS.includes(segment)) return false;
-    offset += 2 + bytes.readUInt16BE(offset + 2);
+    const length = bytes.readUInt16BE(offset + 2);
+    if (segment === JFIF && (offset > 2 || length !== JFIF_LENGTH)) return false;
+    offset += 2 + length;
   }
   return false;
 }
@@ -71,4 +75,5 @@ export const makeThumbnail = (photo: Buffer): Promise<Buffer> =>
     .resize(THUMBNAIL_EDGE, THUMBNAIL_EDGE, { fit: 'outside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg({ quality: 60 })
-    .toBuffer();
+    .toBuffer()
+    .catch(refuseAsDamaged);

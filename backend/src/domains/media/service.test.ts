@@ -54,9 +54,9 @@ test.each(['jpeg', 'png', 'webp'])(
   },
 );
 
-test("a JPEG's comment is removed", async () => {
+test.each([0xfe, 0xe0, 0xeb])('text in JPEG segment %i is removed', async (segment) => {
   const photo = await aPhoto();
-  const comment = Buffer.concat([Buffer.from([0xff, 0xfe, 0, 7]), Buffer.from('Amina')]);
+  const comment = Buffer.concat([Buffer.from([0xff, segment, 0, 7]), Buffer.from('Amina')]);
 
   const kept = await stored(Buffer.concat([photo.subarray(0, 2), comment, photo.subarray(2)]));
 

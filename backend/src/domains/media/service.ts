@@ -38,7 +38,8 @@ async function attach(
     return await parts.db.transaction(async (tx) => {
       await tx.lock(`media:${parent.kind}:${file.parentId}`);
       const upload = await insertMedia(tx, file, limit, parts.now());
-      if (!upload) throw conflict('tooManyFiles', 'This already has all of its files.');
+      if (!upload)
+        throw conflict('tooManyFiles', 'This already has as many files as it said to expect.');
       await parent.onAttached?.(parts, tx, file.parentId);
       return upload;
     });

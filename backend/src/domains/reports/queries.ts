@@ -16,13 +16,14 @@ export const REPORT_COLUMNS = `r.id, r.status, r.reason, r.made_at as "madeAt", 
 export interface DecisionRow extends Omit<Decision, 'reviewerName'> {
   reportId: string;
   reviewerId: string | null;
+  clientId: string | null;
   sealedName: Buffer | null;
 }
 
 export const listDecisions = (sql: Sql, reportIds: string[]): Promise<DecisionRow[]> =>
   sql.rows(
     `select d.report_id as "reportId", d.reviewer_id as "reviewerId", m.sealed_name as "sealedName",
-       d.status, d.reason, d.created_at as "createdAt"
+       d.client_id as "clientId", d.status, d.reason, d.created_at as "createdAt"
      from decisions d left join users m on m.id = d.reviewer_id
      where d.report_id = any($1) order by d.report_id, d.id`,
     [reportIds],
@@ -38,9 +39,9 @@ export async function saveDecision(
 ): Promise<void> {
   await sql.run(
     `with decided as (update ${table} set status = $3, reason = nullif($4, '') where id = $1 returning *)
-     insert into decisions (report_id, reviewer_id, status, reason, created_at)
-     select id, $2, status, reason, $5 from decided`,
-    [id, reviewerId, review.status, review.reason, now],
+     insert into decisions (report_id, reviewer_id, status, reason, created_at, client_id)
+     select id, $2, status, reason, $5, $6 from decided`,
+    [id, reviewerId, review.status, review.reason, now, review.clientId],
   );
 }
 

@@ -62,23 +62,31 @@ export async function isRepeat(
   review: ReportReview,
 ): Promise<boolean> {
   const decisions = await listDecisions(sql, [report.id]);
-  return decisions.some(
-    ({ reviewerId, status }) => reviewerId === actor.id && status === review.status,
+  const own = decisions.filter(({ reviewerId }) => reviewerId === actor.id);
+  return own.some(({ clientId, status }) =>
+    review.clientId ? clientId === review.clientId : status === review.status,
   );
+}
+
+/** Of two reviewers who decide at once, the second is told. */
+export function mustStillBe(report: StoredReport, status: ReportStatus): void {
+  if (report.status !== status)
+    throw conflict('alreadyDecided', 'Someone has already decided on this. Look at it again.');
 }
 
 /** Checks that an officer may verify or reject a report that the caller has locked. */
 export function mustAwaitVerdict(
   actor: Actor,
   report: StoredReport,
-  { status }: ReportReview,
+  { status, from = 'pending', reason }: ReportReview,
 ): void {
   if (actor.role !== 'officer') throw forbidden('Only officers verify election reports.');
   mustNotBeOwn(actor, report);
   if (status !== 'verified' && status !== 'rejected')
     throw invalid({ status: 'Choose verified or rejected.' });
-  if (report.status !== 'pending')
-    throw conflict('alreadyDecided', `An officer has already ${report.status} this.`);
+  mustStillBe(report, from);
+  if (from !== 'pending' && !reason)
+    throw invalid({ reason: 'Say why you are overruling the decision.' });
 }
 
 /** Records who decided, when and why, and tells the officers and the reporter. */

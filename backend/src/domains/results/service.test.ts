@@ -135,3 +135,37 @@ test('a late copy of a decision does not undo the replacement that followed it',
 
   expect((await tallyOf(officer, contest)).votes).toEqual(OTHER_VOTES.votes);
 });
+
+test('a result that was verified in error can be overruled, and leaves the tally', async () => {
+  const [contest, officer] = [await givenContest(), await givenOfficer()];
+  const { id } = await givenVerifiedResult(contest);
+
+  await officer.post(`/results/${id}/review`, {
+    status: 'rejected',
+    from: 'verified',
+    reason: 'Forged.',
+  });
+
+  expect(await tallyOf(officer, contest)).toMatchObject({
+    votes: { OAK: 0 },
+    units: { verified: 0 },
+  });
+});
+
+test('an officer cannot replace a verified result that they have not seen', async () => {
+  const [contest, officer] = [await givenContest(), await givenOfficer()];
+  const [seen, newer, mine] = [
+    await givenVerifiedResult(contest),
+    await givenResult(contest),
+    await givenResult(contest),
+  ];
+  await verify(await givenOfficer(), newer, 'Clearer.');
+
+  const reply = await officer.post(`/results/${mine.id}/review`, {
+    status: 'verified',
+    reason: 'Clearer.',
+    replacesId: seen.id,
+  });
+
+  expect(reply.body.error.code).toBe('alreadyVerified');
+});

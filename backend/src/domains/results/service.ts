@@ -26,7 +26,7 @@ import {
 } from './queries.ts';
 
 /** Every party of the contest in its order, including those with no votes. */
-export const votesInFull = (parties: string[], votes: Figures['votes']): Figures['votes'] =>
+const votesInFull = (parties: string[], votes: Figures['votes']): Figures['votes'] =>
   Object.fromEntries(parties.map((party) => [party, votes[party] ?? 0]));
 
 export const inFull = (result: ResultRow): ResultRow => ({
@@ -85,14 +85,14 @@ async function standDownVerified(
   tx: Transaction,
   actor: Actor,
   id: string,
-  reason: string | undefined,
+  { reason, replacesId }: ReportReview,
 ): Promise<void> {
   const rival = await findRival(tx, id);
   if (rival?.status !== 'verified') return;
-  if (!reason)
+  if (!reason || (replacesId && replacesId !== rival.id))
     throw conflict(
       'alreadyVerified',
-      'This unit already has a verified result. Give a reason to replace it.',
+      'This unit has another verified result. Compare them, and give a reason to replace it.',
     );
   await decide(parts, tx, actor, 'results', rival, {
     status: 'rejected',
@@ -115,7 +115,7 @@ export async function reviewResult(
       if (review.status === 'verified') {
         if (!result.sheetPhotoUrl)
           throw conflict('noSheet', 'The photo of the sheet has not arrived yet.');
-        await standDownVerified(parts, tx, actor, id, review.reason);
+        await standDownVerified(parts, tx, actor, id, review);
       }
       await decide(parts, tx, actor, 'results', result, review);
     }),

@@ -139,11 +139,11 @@ export async function freeSlot(sql: Sql, id: string): Promise<void> {
   await sql.run('update tasks set accepted_count = accepted_count - 1 where id = $1', [id]);
 }
 
-/** Frees the slots of work that a departing member will never finish or be paid for. */
+/** A departing member's assignments go with them. */
 export async function freeSlotsOf(sql: Sql, userId: string): Promise<void> {
   await sql.run(
     `update tasks set accepted_count = accepted_count - 1 where id in (
-       select task_id from assignments where user_id = $1 and status in ('accepted', 'submitted')
+       select task_id from assignments where user_id = $1 and status in ('accepted', 'submitted', 'approved')
      )`,
     [userId],
   );

@@ -34,7 +34,8 @@ export function routes(app: App, parts: Parts): void {
   app.post(
     '/tasks/:id/accept',
     { schema: { params: IdParams, response: { 200: Assignment } } },
-    ({ actor, params }) => acceptTask(parts, actor, params.id),
+    (request) =>
+      acceptTask(parts, request.actor, request.params.id, timingOf(request, parts.now())),
   );
 
   app.post(

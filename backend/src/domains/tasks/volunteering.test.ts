@@ -145,3 +145,20 @@ test('a queued completion for a closed task is refused with the reason, and earn
   );
   expect(await pointsOf(volunteer)).toBe(2);
 });
+
+test('a task accepted and completed in time with no signal counts when both arrive late', async () => {
+  const [task, volunteer] = [
+    await givenTask({ deadline: fromNow(HOUR), slots: 1 }),
+    await givenVolunteer(),
+  ];
+  passTime(3 * HOUR);
+
+  await volunteer.post(`/tasks/${task.id}/accept`, {}, queuedFor(3 * HOUR));
+  await complete(volunteer, task, 3 * HOUR);
+
+  expect(await read(volunteer, task)).toMatchObject({
+    myStatus: 'submitted',
+    acceptedCount: 1,
+    slots: 1,
+  });
+});

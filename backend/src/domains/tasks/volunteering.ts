@@ -15,7 +15,12 @@ import * as assignments from './assignment-queries.ts';
 import { expireAssignments, findTask, freeSlot, reclaimSlot, takeSlot } from './queries.ts';
 import { lockAndReadTask } from './service.ts';
 
-export function acceptTask(parts: Parts, actor: Actor, taskId: string): Promise<Assignment> {
+export function acceptTask(
+  parts: Parts,
+  actor: Actor,
+  taskId: string,
+  timing: Timing,
+): Promise<Assignment> {
   return parts.db.transaction(async (tx) => {
     const task = await lockAndReadTask(parts, tx, actor, taskId);
     const latest = await assignments.findAssignment(tx, parts.now(), task.myAssignmentId);
@@ -23,8 +28,11 @@ export function acceptTask(parts: Parts, actor: Actor, taskId: string): Promise<
 
     if (!livesIn(actor, task.unitId))
       throw forbidden('This task is for volunteers who live in its area.');
-    if (task.status === 'closed') throw conflict('taskClosed', 'This task has closed.');
-    if (task.status === 'full') throw conflict('taskFull', 'This task is full.');
+    if (task.closedAt || !wasInTime(timing, new Date(task.deadline)))
+      throw conflict('taskClosed', 'This task has closed.');
+    if (task.acceptedCount >= task.slots) throw conflict('taskFull', 'This task is full.');
+    // It was accepted in time with no signal, and its completion may be right behind it.
+    if (task.status === 'closed') await expireAssignments(tx, taskId, parts.now());
 
     await lockUser(tx, actor.id);
     if ((await assignments.countAccepted(tx, parts.now(), actor.id)) >= MAX_ACCEPTED_TASKS) {

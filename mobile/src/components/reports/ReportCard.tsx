@@ -1,7 +1,7 @@
 import type { ReportSummary } from '@townbell/contract/reports';
 import type { ReactNode } from 'react';
 import { readableName } from '../../format/places';
-import { formatRecent } from '../../format/times';
+import { formatDay, formatRecent } from '../../format/times';
 import { dotted } from '../../format/words';
 import { useAppNavigation } from '../../navigation/routes';
 import { ConstructionIcon, SirenIcon, VoteIcon, type LucideIcon } from '../ui/icons';
@@ -24,7 +24,7 @@ export function ReportCard({ report }: { report: ReportSummary }): ReactNode {
       icon={ICONS[kind]}
       title={contestName ? resultTitle(contestName, unit) : incidentTitle(report)}
       caption={dotted(
-        formatRecent(report.madeAt),
+        report.dayOnly ? formatDay(report.madeAt) : formatRecent(report.madeAt),
         ...[unit.name, ...unit.trail].slice(-3).map(readableName),
       )}
       onPress={() =>

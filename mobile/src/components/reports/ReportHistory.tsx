@@ -1,18 +1,22 @@
 import type { Incident } from '@townbell/contract/incidents';
 import type { ReactNode } from 'react';
-import { formatMoment, formatRecent } from '../../format/times';
+import { formatDay, formatMoment, formatRecent } from '../../format/times';
 import { dotted } from '../../format/words';
 import { Facts } from '../ui/Facts';
 import { GavelIcon } from '../ui/icons';
 import { RowCard } from '../ui/Row';
 import { REPORT_PILLS } from './labels';
 
-type Props = Pick<Incident, 'madeAt' | 'createdAt' | 'reason' | 'reporter' | 'decisions'>;
+type Props = Pick<
+  Incident,
+  'madeAt' | 'createdAt' | 'dayOnly' | 'reason' | 'reporter' | 'decisions'
+>;
 
 /** When a report was made and received and, for officers, by whom and with what decisions. */
 export function ReportHistory({
   madeAt,
   createdAt,
+  dayOnly,
   reason,
   reporter,
   decisions,
@@ -21,8 +25,8 @@ export function ReportHistory({
     <>
       <Facts
         facts={{
-          Made: formatMoment(madeAt),
-          Received: formatMoment(createdAt),
+          Made: dayOnly ? formatDay(madeAt) : formatMoment(madeAt),
+          Received: !dayOnly && formatMoment(createdAt),
           Reporter: reporter === null ? 'Account deleted' : reporter?.fullName,
           Phone: reporter?.phone,
           Reviewer: !decisions && reason,

@@ -1,10 +1,11 @@
-import type { ReportReview } from '@townbell/contract/reports';
+import type { ReportReview, ReportStatus } from '@townbell/contract/reports';
 import type { ReactNode } from 'react';
 import { ReasonButton } from '../forms/ReasonButton';
 import { ButtonRow } from '../ui/Button';
 import { ConfirmButton } from '../ui/SheetButton';
 
 interface Props {
+  status: ReportStatus;
   onDecide: (review: ReportReview) => Promise<void>;
   verifyTitle?: string;
   /** Why it cannot be verified yet. */
@@ -14,12 +15,25 @@ interface Props {
 }
 
 export function VerdictButtons({
+  status,
   onDecide,
   verifyTitle = 'Verify',
   obstacle,
   replaces,
 }: Props): ReactNode {
   const verify = (reason?: string): Promise<void> => onDecide({ status: 'verified', reason });
+  if (status !== 'pending') {
+    const opposite = status === 'verified' ? 'rejected' : 'verified';
+    return (
+      <ReasonButton
+        variant="outline"
+        title="Overrule"
+        hint="The earlier decision is kept, with this reason."
+        answer={`Mark as ${opposite}`}
+        onSubmit={(reason) => onDecide({ status: opposite, reason })}
+      />
+    );
+  }
   return (
     <ButtonRow>
       <ReasonButton

@@ -36,11 +36,7 @@ function AuditCard({
       <Row
         icon={ScrollTextIcon}
         title={AUDIT_ACTIONS[action]}
-        caption={dotted(
-          formatRecent(createdAt),
-          describeDetail(detail),
-          !actorId && 'by a former member',
-        )}
+        caption={dotted(formatRecent(createdAt), describeDetail(detail))}
       />
       <View className="min-h-4 flex-row justify-end gap-5">
         {link('Who did it', actorId)}

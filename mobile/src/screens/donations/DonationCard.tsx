@@ -21,7 +21,7 @@ const PILLS: Record<DonationStatus, PillProps> = {
 };
 
 const FLAGS: Record<DonationFlag, string> = {
-  mismatch: 'Wrong amount, currency or reference',
+  mismatch: 'Wrong amount or currency, or paid twice',
   refund: 'Refund',
   chargeback: 'Chargeback',
 };

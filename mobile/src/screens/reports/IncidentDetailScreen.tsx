@@ -75,16 +75,19 @@ export function IncidentDetailScreen({ route }: RouteProps<'IncidentDetail'>): R
 
   function footer(incident: Incident): ReactNode {
     const decide: Decide = (review) =>
-      enqueue(reviewReport('incidents', id, incidentTitle(incident), review));
+      enqueue(
+        reviewReport('incidents', id, incidentTitle(incident), {
+          ...review,
+          from: incident.status,
+        }),
+      );
     const isOwn = incident.clientId !== undefined;
     if (isOwn || isDeciding) return null;
     if (incident.kind === 'civic')
       return (
         organises(me, incident.unit) && <CivicButtons status={incident.status} onDecide={decide} />
       );
-    return (
-      me.role === 'officer' && incident.status === 'pending' && <VerdictButtons onDecide={decide} />
-    );
+    return me.role === 'officer' && <VerdictButtons status={incident.status} onDecide={decide} />;
   }
 
   return (

@@ -14,8 +14,7 @@ export function ResultDetailScreen({ route }: RouteProps<'ResultDetail'>): React
   const isOfficer = useMe().role === 'officer';
   const queued = useQueuedFor(reportSubject(id));
   const isDeciding = usePendingAction(reportSubject(id)) !== undefined;
-  const mayDecide = (result: Result): boolean =>
-    isOfficer && !isDeciding && result.status === 'pending' && !result.clientId;
+  const mayDecide = (result: Result): boolean => isOfficer && !isDeciding && !result.clientId;
 
   return (
     <DetailScreen

@@ -57,12 +57,17 @@ export function ResultVerdict({
   const enqueue = useEnqueue();
   async function decide(review: ReportReview): Promise<void> {
     await enqueue(
-      reviewReport('results', result.id, resultTitle(result.contestName, result.unit), review),
+      reviewReport('results', result.id, resultTitle(result.contestName, result.unit), {
+        ...review,
+        from: result.status,
+        replacesId: result.rival?.status === 'verified' ? result.rival.id : undefined,
+      }),
     );
     onDecided?.();
   }
   return (
     <VerdictButtons
+      status={result.status}
       onDecide={decide}
       verifyTitle={onDecided && 'Verify and next'}
       obstacle={result.sheetPhotoUrl ? undefined : 'Waiting for the sheet'}
