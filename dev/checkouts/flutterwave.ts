@@ -21,13 +21,11 @@ export class StandInFlutterwave extends StandInProcessor {
     this.app.post('/v3/payments', ({ body }, reply) => {
       const request = NewPayment.safeParse(body).data;
       if (!request)
-        return reply
-          .code(400)
-          .send({
-            status: 'error',
-            message: 'One or more required parameters missing',
-            data: null,
-          });
+        return reply.code(400).send({
+          status: 'error',
+          message: 'One or more required parameters missing',
+          data: null,
+        });
       const link = this.open({
         reference: request.tx_ref,
         email: request.customer.email,
