@@ -197,6 +197,19 @@ test('"Verify and next" verifies one result and hands over the next', async () =
   await waitFor(async () => expect(await countRows('decisions')).toBe(1));
 });
 
+test('an officer overrules a verdict, and both decisions stay on the record', async () => {
+  await givenVerifiedResult(await givenContest());
+  await openSituationRoom('Feed');
+  await tap(`Governor result, ${HOME}`);
+
+  await tap('Overrule');
+  await fill({ Reason: 'The stamp is forged.' });
+  await tap('Mark as rejected');
+
+  await see('Rejected by Ngozi Umeh');
+  await see('Verified by Ngozi Umeh');
+});
+
 test('an open tally moves when another officer verifies a result', async () => {
   const contest = await givenContest();
   await openSituationRoom('Tally');

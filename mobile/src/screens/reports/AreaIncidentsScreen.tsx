@@ -30,7 +30,7 @@ export function AreaIncidentsScreen(): ReactNode {
       ) : (
         <Notice
           tone="note"
-          text="To protect observers, these show only the ward. Officers verify them."
+          text="To protect observers, these show only the ward and day. Officers verify them."
         />
       )}
     </>
