@@ -29,6 +29,9 @@ export const NATION: UnitRef = { id: '1', level: 'national', name: 'Nigeria', co
 export const isWithin = (unit: Pick<UnitRef, 'code'>, area: Pick<UnitRef, 'code'>): boolean =>
   unit.code.startsWith(area.code);
 
+/** How much of `24/11/01/002` is the code of each level. */
+export const CODE_LENGTH = { state: 2, lga: 5, ward: 8, pu: 12 };
+
 const SEPARATED_CODE = /^(\d{1,2})(?: (\d{1,2})(?: (\d{1,2})(?: (\d{1,3}))?)?)?$/;
 const UNBROKEN_CODE = /^(\d{2})(\d{2})(\d{2})(\d{3})$/;
 

@@ -61,9 +61,10 @@ function findHeader<Name extends string>(text: Buffer, columns: Columns<Name>): 
       skip_records_with_error: true,
     };
     for (const [index, cells] of parse(text, options).entries()) {
+      const simplified = cells.map(simplify);
       const positionOf = (name: Name): number =>
         columns.headings[name]
-          .map((heading) => cells.map(simplify).indexOf(simplify(heading)))
+          .map((heading) => simplified.indexOf(simplify(heading)))
           .find((position) => position >= 0) ?? -1;
       const missing = columns.required.filter((name) => positionOf(name) < 0);
       if (missing.length === 0) {

@@ -1,3 +1,4 @@
+import { CODE_LENGTH } from '@townbell/contract/places';
 import { managedCode, type Actor } from './access.ts';
 
 /*
@@ -5,18 +6,15 @@ import { managedCode, type Actor } from './access.ts';
  * of them is planned once and gets the index that suits it. `parameter` is one such as `$2`.
  */
 
-const LGA_CODE_LENGTH = 5;
-const WARD_CODE_LENGTH = 8;
-
 export const equalsIfGiven = (column: string, parameter: string, value?: string): string =>
   value === undefined ? `${parameter}::text is null` : `${column} = ${parameter}`;
 
 /** For a column of unit codes that has an index on each of its state, LGA and ward prefixes. */
 export function inArea(column: string, parameter: string, areaCode: string): string {
   if (!areaCode) return `${parameter} = ''`;
-  if (areaCode.length <= WARD_CODE_LENGTH)
+  if (areaCode.length <= CODE_LENGTH.ward)
     return `left(${column}, ${areaCode.length}) = ${parameter}`;
-  const ward = (code: string): string => `left(${code}, ${WARD_CODE_LENGTH})`;
+  const ward = (code: string): string => `left(${code}, ${CODE_LENGTH.ward})`;
   return `${ward(column)} = ${ward(parameter)} and ${column} = ${parameter}`;
 }
 
@@ -26,7 +24,7 @@ export function inArea(column: string, parameter: string, areaCode: string): str
  */
 export function unitInArea(column: string, parameter: string, areaCode: string): string {
   if (!areaCode) return `${parameter} = ''`;
-  return areaCode.length >= LGA_CODE_LENGTH
+  return areaCode.length >= CODE_LENGTH.lga
     ? `${column} = any(array(select id from units where code between ${parameter} and ${parameter} || '~'))`
     : `${column} in (select id from units where starts_with(code, ${parameter}))`;
 }

@@ -1,4 +1,4 @@
-import { readUnitCode } from '@townbell/contract/places';
+import { CODE_LENGTH, readUnitCode } from '@townbell/contract/places';
 import { readTable, type Columns, type TableRow } from '../../core/csv-reading.ts';
 import { invalid, type Refusal } from '../../core/errors.ts';
 
@@ -32,7 +32,6 @@ const COLUMNS: Columns<Column> = {
   required: ['code', 'state', 'lga', 'ward', 'pu'],
 };
 
-const CODE_LENGTH: Record<RegisterLevel, number> = { state: 2, lga: 5, ward: 8, pu: 12 };
 const MAX_NAME_LENGTH = 300;
 
 export const badRow = (row: number, problem: string): Refusal =>

@@ -1,4 +1,5 @@
 import {
+  CODE_LENGTH,
   isWithin,
   readUnitCode,
   type Level,
@@ -64,7 +65,7 @@ function CodeEntry({ choice }: { choice: PlaceChoice }): ReactNode {
   function enter(text: string): void {
     setTyped(text);
     const code = readUnitCode(text);
-    if (code?.split('/').length === 4) choice.setCode(code);
+    if (code?.length === CODE_LENGTH.pu) choice.setCode(code);
   }
 
   return (
