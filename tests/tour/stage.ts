@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import serveFolder from '@fastify/static';
 import { startCheckouts } from '@townbell/dev/checkouts/start';
@@ -29,10 +30,10 @@ export async function setStage() {
   const preview = fastify().register(serveFolder, { root: path.resolve('dev/dist') });
   const previewUrl = await preview.listen({ host: '127.0.0.1', port: 0 });
 
-  await dropDatabases(databaseName('tour'));
+  const name = `tour_${process.pid}`;
   const checkouts = await startCheckouts();
   const server = await startDevServer({
-    name: 'tour',
+    name,
     env: { PORT: '0', ...checkouts.env },
     extend: previewSupport,
   });
@@ -41,7 +42,8 @@ export async function setStage() {
   async function strike() {
     await browser.close();
     await Promise.all([preview.close(), server.stop(), checkouts.stop()]);
-    await dropDatabases(databaseName('tour'));
+    await dropDatabases(databaseName(name));
+    await rm(server.parts.settings.MEDIA_DIR, { recursive: true, force: true });
   }
   return { browser, serverUrl: server.url, appUrl: `${previewUrl}/?server=${server.url}`, strike };
 }

@@ -3,15 +3,22 @@ import type { ParentKind, Upload } from '@townbell/contract/media';
 import type { Download, KeptFile } from '../device/device';
 import { useDevice, useWorkspace } from '../store/context';
 import type { WriteMethod } from './client';
+import { useClientIds } from './client-ids';
 import { refreshTopics } from './topics';
 
 type Send = <Reply>(method: WriteMethod, path: string, body?: object) => Promise<Reply>;
 
-/** For writes that make no sense later, and so skip the outbox. `topics` are refetched after each. */
+/**
+ * For writes that make no sense later, and so skip the outbox. Each is sent with a `clientId`,
+ * which makes Retry safe. `topics` are refetched afterwards.
+ */
 export function useSend(...topics: Topic[]): Send {
   const { api, queryClient } = useWorkspace();
+  const withClientId = useClientIds();
   return async <Reply>(method: WriteMethod, path: string, body?: object) => {
-    const reply = await api.send<Reply>(method, path, body);
+    const reply = await withClientId([method, path, body], (clientId) =>
+      api.send<Reply>(method, path, { clientId, ...body }),
+    );
     await refreshTopics(queryClient, topics);
     return reply;
   };
@@ -27,8 +34,11 @@ type SendFile = <Reply>(
 export function useUpload(...topics: Topic[]): SendFile {
   const { api, queryClient } = useWorkspace();
   const { files } = useDevice();
+  const withClientId = useClientIds();
   return async <Reply>(path: string, fields: Record<string, string>, file: KeptFile) => {
-    const reply = await api.upload<Reply>(path, fields, { ...file, uri: files.uriOf(file.name) });
+    const reply = await withClientId([path, fields, file], (clientId) =>
+      api.upload<Reply>(path, { clientId, ...fields }, { ...file, uri: files.uriOf(file.name) }),
+    );
     await refreshTopics(queryClient, topics);
     return reply;
   };

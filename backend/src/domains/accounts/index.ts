@@ -1,5 +1,6 @@
 import type { Domain } from '../../core/domain.ts';
 import { forgetOldGuesses } from '../../core/guesses.ts';
+import { deleteOldIdempotencyKeys } from '../../core/idempotency.ts';
 import { routes } from './routes.ts';
 import { readUser } from './service.ts';
 import { deleteExpiredSessions } from './session-queries.ts';
@@ -9,6 +10,7 @@ export const accounts: Domain = {
   exportMember: async (parts, userId) => ({ profile: await readUser(parts, userId) }),
   jobs: [
     { name: 'forgetOldGuesses', schedule: '7 * * * *', run: forgetOldGuesses },
+    { name: 'deleteOldIdempotencyKeys', schedule: '27 2 * * *', run: deleteOldIdempotencyKeys },
     {
       name: 'endIdleSessions',
       schedule: '17 2 * * *',

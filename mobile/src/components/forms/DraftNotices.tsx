@@ -4,15 +4,38 @@ import { View } from 'react-native';
 import { Notice } from '../ui/Notice';
 import { ConfirmButton } from '../ui/SheetButton';
 import { Text } from '../ui/Text';
+import type { Description } from './stale-edits';
 import type { DraftForm } from './use-draft-form';
 
-type Props = Pick<DraftForm<FieldValues, unknown>, 'wasRestored' | 'refusal' | 'startAgain'>;
+type Props = Pick<
+  DraftForm<FieldValues, unknown>,
+  'wasRestored' | 'refusal' | 'changes' | 'startAgain'
+>;
+
+function ChangesCard({ changes }: { changes: Description }): ReactNode {
+  return (
+    <View accessibilityLiveRegion="polite" className="gap-1 rounded-md bg-caution-soft p-3">
+      <Text variant="label" color="caution">
+        Changed while you were editing
+      </Text>
+      {Object.entries(changes).map(([label, text]) => (
+        <Text key={label} variant="caption" color="ink" numberOfLines={6} selectable>
+          {label} is now: {text || 'empty'}
+        </Text>
+      ))}
+      <Text variant="caption" color="caution">
+        What you typed is kept, and the rest is up to date. Check it, then save again.
+      </Text>
+    </View>
+  );
+}
 
 /** Says why a form did not open empty. */
-export function DraftNotices({ wasRestored, refusal, startAgain }: Props): ReactNode {
+export function DraftNotices({ wasRestored, refusal, changes, startAgain }: Props): ReactNode {
   return (
     <>
       {refusal ? <Notice tone="bad" text={`Not accepted: ${refusal}`} /> : null}
+      {changes && <ChangesCard changes={changes} />}
       {wasRestored && (
         <View className="flex-row items-center rounded-md bg-brand-soft pl-3">
           <Text variant="caption" color="brand" className="flex-1">

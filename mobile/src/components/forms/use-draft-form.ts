@@ -6,6 +6,7 @@ import type { Write } from '../../outbox/item';
 import { useWorkspace } from '../../store/context';
 import type { FormAddress } from '../../store/drafts';
 import { tell } from '../ui/toast';
+import type { Description } from './stale-edits';
 import { usePlainForm, type Form } from './use-submit';
 
 export interface DraftForm<Values extends FieldValues, Output> {
@@ -14,6 +15,8 @@ export interface DraftForm<Values extends FieldValues, Output> {
   wasRestored: boolean;
   /** Why the server refused the item that this form is mending. */
   refusal: string | undefined;
+  /** What someone else changed while this edit was open. */
+  changes?: Description;
   save: () => Promise<void>;
   startAgain: () => Promise<void>;
   forget: () => Promise<void>;
