@@ -1,6 +1,7 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { z } from 'zod';
 import { chosenId, optionalText, text, Timestamp } from './common.ts';
+import { withoutInvisible } from './invisible.ts';
 import { isWithin, NATION, UnitRef } from './places.ts';
 
 export const Role = z.enum(['volunteer', 'coordinator', 'groupLeader', 'officer', 'admin']);
@@ -13,14 +14,17 @@ const PHONE_ADVICE = 'Enter a Nigerian number, like 0803 123 4567.';
 
 export const Phone = z
   .string(PHONE_ADVICE)
+  .overwrite(withoutInvisible)
   .trim()
   .max(40, PHONE_ADVICE)
   .transform((typed) => parsePhoneNumberFromString(typed, 'NG')?.number.toString() ?? '')
   // A number one digit short keeps its leading 0, and would otherwise pass as ten digits.
   .pipe(z.string().regex(/^\+234[1-9]\d{9}$/, PHONE_ADVICE));
 
-export const Email = text('your email', 254)
-  .toLowerCase()
+export const Email = z
+  .string('Enter your email.')
+  .overwrite(withoutInvisible)
+  .pipe(text('your email', 254).toLowerCase())
   .pipe(z.email('Enter an email like amina@example.com.'));
 
 export const FullName = text('a full name', 100)
@@ -39,7 +43,7 @@ const unlessBlank = (
   z
     .string()
     .nullable()
-    .transform((typed) => typed?.trim() || undefined)
+    .transform((typed) => withoutInvisible(typed ?? '').trim() || undefined)
     .pipe(schema.optional())
     .optional();
 

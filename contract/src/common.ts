@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { withoutInvisible } from './invisible.ts';
 
 const ID_PATTERN = /^[1-9]\d{0,17}$/;
 
@@ -38,8 +39,9 @@ export const optionalText = (noun: string, max: number): z.ZodString =>
 export const text = (noun: string, max: number): z.ZodString =>
   optionalText(noun, max).min(1, `Enter ${noun}.`);
 
-/** Undoes the letter case, spaces and hyphens that people add when they type a code. */
-export const tidyCode = (typed: string): string => typed.replace(/[\s-]/g, '').toUpperCase();
+/** Undoes the letter case, spaces and hyphens that people add when they type or paste a code. */
+export const tidyCode = (typed: string): string =>
+  withoutInvisible(typed).replace(/[\s-]/g, '').toUpperCase();
 
 /** A reviewer's words on a decision. */
 export const Reason = optionalText('a reason', 500);
