@@ -1,4 +1,4 @@
-import { matchesSearch } from '@townbell/contract/names';
+import { matchesPlaceSearch } from '@townbell/contract/names';
 import type { Unit } from '@townbell/contract/places';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -58,7 +58,9 @@ export function LevelPicker({ label, places, chosen, onChoose }: Props): ReactNo
     );
   }
 
-  const matches = units.filter((unit) => matchesSearch(labelOf(unit), search));
+  const matches = units.filter((unit) =>
+    matchesPlaceSearch({ name: labelOf(unit), code: unit.code }, search),
+  );
   return (
     <View className="gap-2">
       <Input
