@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { sendPage } from '@townbell/backend/core/pages';
+import { HTML_TYPE, pageHtml } from '@townbell/backend/core/pages';
 import { formatNaira, PROCESSOR_LABELS, type ProcessorName } from '@townbell/contract/donations';
 import { fastify } from 'fastify';
 
@@ -18,6 +18,23 @@ export interface Payment {
 
 /** What the payer is charged on top, as when a merchant passes its fees on. */
 export const FEE_KOBO = 7550;
+
+const UNKNOWN_CHECKOUT_PAGE = pageHtml(
+  'No such checkout',
+  '<p>A stand-in forgets its checkouts when it restarts.</p>',
+);
+
+function checkoutPage(name: ProcessorName, { reference, amountKobo, attempts }: Payment): string {
+  const wasDeclined = attempts.at(-1)?.isPaid === false;
+  return pageHtml(
+    `Stand-in for ${PROCESSOR_LABELS[name]}`,
+    `<p>${formatNaira(amountKobo)}. No money moves here.</p>
+    ${wasDeclined ? '<p role="alert">The payment was declined.</p>' : ''}
+    <p><a class="button" href="/checkout/${reference}/pay">Pay</a></p>
+    <p><a class="button" href="/checkout/${reference}/decline">Decline</a></p>
+    <p><a class="button" href="/checkout/${reference}/close">Close</a></p>`,
+  );
+}
 
 /** What the two stand-in processors share: payments, a checkout page, and faults on demand. */
 export abstract class StandInProcessor {
@@ -49,22 +66,9 @@ export abstract class StandInProcessor {
       '/checkout/:reference/:choice?',
       async ({ params }, reply) => {
         const payment = this.payments.get(params.reference);
-        if (!payment)
-          return sendPage(
-            reply.code(404),
-            'No such checkout',
-            '<p>A stand-in forgets its checkouts when it restarts.</p>',
-          );
+        if (!payment) return reply.code(404).type(HTML_TYPE).send(UNKNOWN_CHECKOUT_PAGE);
         if (params.choice) return reply.redirect(await this.choose(payment, params.choice));
-        const buttons = ['pay', 'decline', 'close'].map(
-          (choice) =>
-            `<p><a class="button" href="/checkout/${payment.reference}/${choice}">${choice}</a></p>`,
-        );
-        return sendPage(
-          reply,
-          `Stand-in for ${PROCESSOR_LABELS[name]}`,
-          `<p>${formatNaira(payment.amountKobo)}. No money moves here.</p>${buttons.join('')}`,
-        );
+        return reply.type(HTML_TYPE).send(checkoutPage(name, payment));
       },
     );
   }

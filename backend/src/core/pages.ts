@@ -12,17 +12,20 @@ const STYLE = `
   .button { border: 0; background: #e3ae26; color: #0a2a18; font-weight: 600; text-align: center; text-decoration: none }
   [role=alert] { padding: 12px; border-radius: 12px; background: #fde8e6; color: #b42318 }`;
 
-/** One of the few public web pages. `html` must have had all that is not ours escaped. */
-export function sendPage(reply: FastifyReply, title: string, html: string): FastifyReply {
-  reply.helmet();
-  return reply.type('text/html; charset=utf-8').send(
-    `<!doctype html>
+/** A whole web page. `html` must have had all that is not ours escaped. */
+export const pageHtml = (title: string, html: string): string => `<!doctype html>
 <html lang="en">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${escapeHtml(title)} · Townbell</title>
 <style>${STYLE}</style>
 <header>Townbell</header>
 <main><h1>${escapeHtml(title)}</h1>${html}</main>
-</html>`,
-  );
+</html>`;
+
+export const HTML_TYPE = 'text/html; charset=utf-8';
+
+/** Sends one of the server's few public web pages, with a browser's security headers. */
+export function sendPage(reply: FastifyReply, title: string, html: string): FastifyReply {
+  reply.helmet();
+  return reply.type(HTML_TYPE).send(pageHtml(title, html));
 }

@@ -15,6 +15,12 @@ async function givenPaidDonation(processor) {
 }
 
 describe.each(PROCESSORS)('%s', (processor) => {
+  test("the stand-in's checkout page shows the amount", async () => {
+    const { checkoutUrl } = await givenDonation(processor);
+
+    expect(await (await fetch(checkoutUrl)).text()).toContain('₦5,000');
+  });
+
   test('a webhook alone credits the payer', async () => {
     const { standIn, choose, outcome } = await givenDonation(processor);
     standIn.sendsWebhooks = true;
