@@ -36,7 +36,7 @@ export type LiveEvent =
   | { type: 'leaderboard.updated'; scope: Scope; items: Standing[]; me?: Standing }
   | { type: 'incident.created' | 'result.created' | 'report.photo'; id: string }
   | { type: 'incident.status' | 'result.status'; id: string; status: ReportStatus }
-  /** Something of this member's own has changed. */
-  | { type: 'changed'; topics: Topic[] }
+  /** These reads are stale. The phone waits a random part of `spreadMs` before it refetches. */
+  | { type: 'changed'; topics: Topic[]; spreadMs?: number }
   | { type: 'error'; message: string }
   | { type: 'pong' };

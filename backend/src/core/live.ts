@@ -1,12 +1,15 @@
 import type { WebSocket } from '@fastify/websocket';
+import type { Role } from '@townbell/contract/accounts';
 import type { LiveEvent, Topic } from '@townbell/contract/live';
+import type { Level, UnitRef } from '@townbell/contract/places';
+import { SECOND } from '@townbell/contract/time';
 import type { Actor } from './access.ts';
+import { audiencesOf, coordinatorsOf, type Audience } from './audiences.ts';
 import type { Database, Transaction } from './database.ts';
 import type { Logger } from './log.ts';
 import { Relay } from './relay.ts';
 
-/** A set of sockets: every officer's, one member's, or one sign-in's. */
-export type Audience = 'officers' | `member:${string}` | `session:${string}`;
+export type { Audience };
 
 /** A member has moved on a unit's board. `points` is the higher of what they had and now have. */
 export interface BoardChange {
@@ -21,6 +24,20 @@ type Signal =
 
 /** The close code that asks a phone to connect again, and so to refetch. */
 const SERVICE_RESTART = 1012;
+
+/** How long the phones of a unit take to refetch, so that they do not all ask at once. */
+const SPREAD_MS: Record<Level, number> = {
+  pu: SECOND,
+  ward: 2 * SECOND,
+  lga: 5 * SECOND,
+  state: 15 * SECOND,
+  national: 60 * SECOND,
+};
+
+/** Coordinators, officers and admins are few, even nationwide. */
+const STAFF_SPREAD_MS = 2 * SECOND;
+
+const COORDINATORS_HEAR_EVERY_MS = 10 * SECOND;
 
 /** What may wait in our memory for one socket, beyond what the system's own buffer holds. */
 export const MOST_BYTES_UNSENT = 32 * 1024;
@@ -58,6 +75,29 @@ export class Live {
     this.publish(tx, [`member:${userId}`], { type: 'changed', topics });
   }
 
+  /** The same for all who live in a unit or below it. The nation is everyone. */
+  refreshResidents(tx: Transaction, unit: Pick<UnitRef, 'id' | 'level'>, topics: Topic[]): void {
+    const spreadMs = SPREAD_MS[unit.level];
+    this.publish(tx, [`residents:${unit.id}`], { type: 'changed', topics, spreadMs });
+  }
+
+  /**
+   * The same for coordinators whose scope holds a unit, and for admins. The notice names no unit
+   * and leaves on the clock's next beat, so it does not say where or just when someone acted.
+   */
+  refreshCoordinators(tx: Transaction, unit: Pick<UnitRef, 'code'>, topics: Topic[]): void {
+    const event: LiveEvent = { type: 'changed', topics, spreadMs: STAFF_SPREAD_MS };
+    tx.onCommit.push(() => {
+      const untilBeat = COORDINATORS_HEAR_EVERY_MS - (Date.now() % COORDINATORS_HEAR_EVERY_MS);
+      setTimeout(() => this.publishNow(coordinatorsOf(unit), event), untilBeat).unref();
+    });
+  }
+
+  /** The same for all who have a role. To reach volunteers, refresh the nation's residents. */
+  refreshRole(tx: Transaction, role: Exclude<Role, 'volunteer'>, topics: Topic[]): void {
+    this.publish(tx, [`${role}s`], { type: 'changed', topics, spreadMs: STAFF_SPREAD_MS });
+  }
+
   /** Closes sockets whose access has changed. Those still entitled connect again. */
   disconnect(tx: Transaction, audience: Audience): void {
     tx.onCommit.push(() => this.relay.send({ kind: 'disconnect', to: [audience] }));
@@ -76,16 +116,18 @@ export class Live {
   }
 
   join(socket: WebSocket, actor: Actor): void {
-    const audiences: Audience[] = [`member:${actor.id}`, `session:${actor.sessionId}`];
-    if (actor.role === 'officer') audiences.push('officers');
+    const audiences = audiencesOf(actor);
     for (const audience of audiences) {
       const group = this.sockets.get(audience) ?? new Set();
       this.sockets.set(audience, group.add(socket));
-      socket.once('close', () => {
-        group.delete(socket);
-        if (group.size === 0) this.sockets.delete(audience);
-      });
     }
+    socket.once('close', () => {
+      for (const audience of audiences) {
+        const group = this.sockets.get(audience);
+        group?.delete(socket);
+        if (group?.size === 0) this.sockets.delete(audience);
+      }
+    });
   }
 
   private deliver(signal: Signal): void {
@@ -96,9 +138,11 @@ export class Live {
     const sockets = new Set(
       signal.to.flatMap((audience) => [...(this.sockets.get(audience) ?? [])]),
     );
-    for (const socket of sockets) {
-      if (signal.kind === 'event') sendOrDrop(socket, JSON.stringify(signal.event));
-      else socket.close(SERVICE_RESTART);
+    if (signal.kind === 'disconnect') {
+      for (const socket of sockets) socket.close(SERVICE_RESTART);
+      return;
     }
+    const message = Buffer.from(JSON.stringify(signal.event));
+    for (const socket of sockets) sendOrDrop(socket, message);
   }
 }

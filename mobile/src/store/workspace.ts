@@ -2,8 +2,9 @@ import { hashKey, QueryClient } from '@tanstack/react-query';
 import type { SignedIn, User } from '@townbell/contract/accounts';
 import { SECOND } from '@townbell/contract/time';
 import { Api, type ApiOptions } from '../api/client';
+import { followChanges } from '../api/live-changes';
 import { LiveLink } from '../api/live-link';
-import { isOutdated, refreshTopics, topicsChangedBy } from '../api/topics';
+import { isOutdated, refreshTopics } from '../api/topics';
 import type { Device, Network } from '../device/device';
 import { httpCourier } from '../outbox/courier';
 import { Outbox } from '../outbox/outbox';
@@ -104,7 +105,7 @@ export async function openWorkspace({
       );
     },
   });
-  live.subscribe((event) => void refreshTopics(queryClient, topicsChangedBy(event)));
+  const stopFollowing = followChanges(live, queryClient);
 
   function wake(): void {
     outbox.sendNow();
@@ -113,6 +114,7 @@ export async function openWorkspace({
   }
 
   function close(): void {
+    stopFollowing();
     live.disconnect();
     outbox.close();
     cache.close();
