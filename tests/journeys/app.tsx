@@ -6,7 +6,7 @@ import { StandInPhone } from '@townbell/dev/device/stand-in-phone';
 import { App } from '@townbell/mobile/App.tsx';
 import { aPhoto } from '../support/files.ts';
 import { ok, world } from '../support/world.ts';
-import { networkOf } from './network.ts';
+import { networkOf, newLink } from './network.ts';
 
 // Importing this file gives each test a fresh server and a fresh phone.
 
@@ -17,12 +17,16 @@ export { screen, waitFor };
 
 export let phone;
 
+/** The phone's link to the server. A test can have it drop a request, or lose or hold a reply. */
+export let link;
+
 export const dataUri = (bytes) =>
   `data:application/octet-stream;base64,${Buffer.from(bytes).toString('base64')}`;
 
 beforeEach(async () => {
   globalThis.world = await globalThis.outside.startWorld();
   phone = new StandInPhone(memoryStorage(), async () => dataUri(await aPhoto()));
+  link = newLink();
   // Replies and live events arrive when they will, as on a phone, and not inside `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
@@ -83,7 +87,7 @@ function endApp() {
 }
 
 export function openApp() {
-  running = render(<App device={phone.device} network={networkOf(phone)} />);
+  running = render(<App device={phone.device} network={networkOf(phone, link)} />);
 }
 
 /** Ends the app without warning and starts it again. */

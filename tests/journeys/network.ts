@@ -1,9 +1,13 @@
+import { RoughLink } from '@townbell/dev/network/rough-link';
 import { world } from '../support/world.ts';
 
 const { outside } = globalThis;
 
+export const newLink = () =>
+  new RoughLink(outside.httpAdapter, { seed: 1, delayMs: [0, 0], repeatsWrites: false });
+
 /** The real server over real sockets, for as long as the phone has signal. */
-export function networkOf(phone) {
+export function networkOf(phone, link = newLink()) {
   const sockets = new Set();
   phone.device.watchSignal((hasSignal) => {
     if (!hasSignal) for (const socket of sockets) socket.terminate();
@@ -14,7 +18,7 @@ export function networkOf(phone) {
 
     async adapter(config) {
       if (!phone.hasSignal) throw new Error('Network Error');
-      const reply = await outside.httpAdapter(config);
+      const reply = await link.adapter(config);
       phone.onReply?.(config.url);
       return reply;
     },
