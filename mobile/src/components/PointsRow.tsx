@@ -1,8 +1,10 @@
 import type { PointsEntry, PointsReason } from '@townbell/contract/points';
 import type { ReactNode } from 'react';
+import { plainWords } from '../format/labels';
 import { formatRecent } from '../format/times';
 import { dotted, formatSigned } from '../format/words';
 import {
+  AwardIcon,
   CalendarDaysIcon,
   GraduationCapIcon,
   HeartHandshakeIcon,
@@ -24,7 +26,10 @@ const REASONS: Record<PointsReason, { label: string; icon: LucideIcon }> = {
 };
 
 export function PointsRow({ entry }: { entry: PointsEntry }): ReactNode {
-  const { label, icon } = REASONS[entry.reason];
+  const { label, icon } =
+    entry.reason in REASONS
+      ? REASONS[entry.reason]
+      : { label: plainWords(entry.reason), icon: AwardIcon };
   return (
     <Row
       icon={icon}

@@ -3,6 +3,7 @@ import { formatInLagos } from '@townbell/contract/time';
 import type { ReactNode } from 'react';
 import { eventSubject } from '../../api/events';
 import { useQueuedFor } from '../../api/queued';
+import { labelOf } from '../../format/labels';
 import { dotted } from '../../format/words';
 import { useAppNavigation } from '../../navigation/routes';
 import { QueuedPill } from '../outbox/QueuedPill';
@@ -41,7 +42,7 @@ export function EventPills({
   if (event.cancelledAt) return <Pill tone="bad" label="Cancelled" />;
   return (
     <PillRow>
-      <Pill tone="plain" label={EVENT_TYPES[event.type]} />
+      <Pill tone="plain" label={labelOf(EVENT_TYPES, event.type)} />
       {event.myStatus === 'going' && <Pill tone="good" label="Going" />}
       {event.myStatus === 'checkedIn' && <Pill tone="good" label="Checked in" />}
       {event.hasMoved && <Pill tone="caution" label="Time or place changed" />}

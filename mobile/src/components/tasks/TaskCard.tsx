@@ -3,19 +3,20 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useQueuedFor } from '../../api/queued';
 import { taskSubject } from '../../api/tasks';
+import { labelOf } from '../../format/labels';
 import { LEVEL_LABELS } from '../../format/places';
 import { daysFromToday, formatSoon } from '../../format/times';
 import { dotted, formatSigned } from '../../format/words';
 import { useAppNavigation } from '../../navigation/routes';
 import { QueuedPill } from '../outbox/QueuedPill';
 import { Card } from '../ui/Card';
-import { Pill, type PillProps } from '../ui/Pill';
+import { Pill, pillOf, type PillProps } from '../ui/Pill';
 import { Text } from '../ui/Text';
 import { ASSIGNMENT_PILLS, slotsLeft, TASK_PILLS } from './labels';
 
 function pillFor({ myStatus, status, deadline }: TaskSummary): PillProps | undefined {
-  if (myStatus) return ASSIGNMENT_PILLS[myStatus];
-  if (status !== 'open') return TASK_PILLS[status];
+  if (myStatus) return pillOf(ASSIGNMENT_PILLS, myStatus);
+  if (status !== 'open') return pillOf(TASK_PILLS, status);
   return daysFromToday(deadline) === 0 ? { tone: 'caution', label: 'Due today' } : undefined;
 }
 
@@ -34,7 +35,7 @@ export function TaskCard({ task }: { task: TaskSummary }): ReactNode {
       <View className="flex-row items-center gap-3">
         <Text variant="caption" className="flex-1">
           {dotted(
-            LEVEL_LABELS[task.level],
+            labelOf(LEVEL_LABELS, task.level),
             task.status === 'open' && slotsLeft(task),
             `due ${formatSoon(task.deadline)}`,
           )}

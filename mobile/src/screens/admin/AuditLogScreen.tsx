@@ -1,4 +1,3 @@
-import { Role } from '@townbell/contract/accounts';
 import { AUDIT_ACTIONS, type AuditEntry } from '@townbell/contract/audit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -10,14 +9,14 @@ import { LinkButton } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { ScrollTextIcon } from '../../components/ui/icons';
 import { Row } from '../../components/ui/Row';
+import { labelOf } from '../../format/labels';
 import { formatRecent } from '../../format/times';
 import { countOf, dotted } from '../../format/words';
 import { useAppNavigation } from '../../navigation/routes';
 
 function describeDetail({ role, status, points }: AuditEntry['detail']): string {
-  const newRole = Role.safeParse(role).data;
   return dotted(
-    newRole && ROLE_LABELS[newRole],
+    typeof role === 'string' && labelOf(ROLE_LABELS, role),
     typeof status === 'string' && status,
     typeof points === 'number' && countOf(points, 'point'),
   );
@@ -35,7 +34,7 @@ function AuditCard({
     <Card className="pb-0">
       <Row
         icon={ScrollTextIcon}
-        title={AUDIT_ACTIONS[action]}
+        title={labelOf(AUDIT_ACTIONS, action)}
         caption={dotted(formatRecent(createdAt), describeDetail(detail))}
       />
       <View className="min-h-4 flex-row justify-end gap-5">

@@ -15,6 +15,7 @@ import { Heading } from '../../components/ui/Heading';
 import { Pill } from '../../components/ui/Pill';
 import { Row } from '../../components/ui/Row';
 import { ConfirmButton } from '../../components/ui/SheetButton';
+import { labelOf } from '../../format/labels';
 import { nameOf } from '../../format/places';
 import { formatDay } from '../../format/times';
 import { countOf, dotted } from '../../format/words';
@@ -28,7 +29,7 @@ function Summary({ member }: { member: User }): ReactNode {
       <Row
         lead={<Avatar name={fullName} large />}
         title={fullName}
-        caption={dotted(ROLE_LABELS[role], scopeUnit && nameOf(scopeUnit))}
+        caption={dotted(labelOf(ROLE_LABELS, role), scopeUnit && nameOf(scopeUnit))}
         tail={suspended && <Pill tone="bad" label="Suspended" />}
       />
       <Facts

@@ -17,6 +17,7 @@ import { SearchIcon, UsersIcon } from '../../components/ui/icons';
 import { Pill } from '../../components/ui/Pill';
 import { Chevron, RowCard } from '../../components/ui/Row';
 import { SheetButton } from '../../components/ui/SheetButton';
+import { labelOf } from '../../format/labels';
 import { readableName } from '../../format/places';
 import { dotted } from '../../format/words';
 import { useAppNavigation } from '../../navigation/routes';
@@ -74,7 +75,10 @@ export function MembersScreen(): ReactNode {
           <RowCard
             lead={<Avatar name={fullName} />}
             title={fullName}
-            caption={dotted(ROLE_LABELS[member.role], ...(homeUnit?.trail.map(readableName) ?? []))}
+            caption={dotted(
+              labelOf(ROLE_LABELS, member.role),
+              ...(homeUnit?.trail.map(readableName) ?? []),
+            )}
             tail={suspended ? <Pill tone="bad" label="Suspended" /> : <Chevron />}
             onPress={() => navigation.navigate('MemberDetail', { id })}
           />

@@ -12,6 +12,7 @@ import { Heading } from '../../components/ui/Heading';
 import { ClipboardCheckIcon, RadioTowerIcon, UsersIcon } from '../../components/ui/icons';
 import { Chevron, Row, RowCard } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
+import { labelOf } from '../../format/labels';
 import { countOf } from '../../format/words';
 import { useAppNavigation } from '../../navigation/routes';
 
@@ -75,7 +76,7 @@ export function OverviewScreen(): ReactNode {
             {Role.options.map((role) => (
               <Row
                 key={role}
-                title={ROLE_LABELS[role]}
+                title={labelOf(ROLE_LABELS, role)}
                 tail={<Text>{formatNumber(roles[role] ?? 0)}</Text>}
               />
             ))}

@@ -8,6 +8,7 @@ import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
 import { AwardIcon, PlusIcon } from '../../components/ui/icons';
 import { Chevron, RowCard } from '../../components/ui/Row';
+import { labelOf } from '../../format/labels';
 import { useAppNavigation } from '../../navigation/routes';
 
 export function ManageBadgesScreen(): ReactNode {
@@ -34,7 +35,7 @@ export function ManageBadgesScreen(): ReactNode {
           <RowCard
             icon={AwardIcon}
             title={badge.name}
-            caption={`${METRIC_LABELS[badge.metric]}: ${formatNumber(badge.threshold)} or more`}
+            caption={`${labelOf(METRIC_LABELS, badge.metric)}: ${formatNumber(badge.threshold)} or more`}
             tail={<Chevron />}
             onPress={() => navigation.navigate('BadgeForm', { badge: Badge.parse(badge) })}
           />

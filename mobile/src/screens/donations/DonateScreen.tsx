@@ -20,6 +20,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { Gradient } from '../../components/ui/Gradient';
 import { HeartHandshakeIcon } from '../../components/ui/icons';
 import { Text } from '../../components/ui/Text';
+import { labelOf } from '../../format/labels';
 import { countOf } from '../../format/words';
 import { useAppNavigation } from '../../navigation/routes';
 
@@ -87,7 +88,9 @@ function Donate({ processors }: { processors: ProcessorName[] }): ReactNode {
         control={control}
         name="processor"
         label="Pay with"
-        choices={Object.fromEntries(processors.map((name) => [name, PROCESSOR_LABELS[name]]))}
+        choices={Object.fromEntries(
+          processors.map((name) => [name, labelOf(PROCESSOR_LABELS, name)]),
+        )}
       />
     </FormScreen>
   );

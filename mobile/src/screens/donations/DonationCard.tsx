@@ -8,9 +8,10 @@ import {
 } from '@townbell/contract/donations';
 import type { ReactNode } from 'react';
 import { Card } from '../../components/ui/Card';
-import { Pill, type PillProps } from '../../components/ui/Pill';
+import { Pill, pillOf, type PillProps } from '../../components/ui/Pill';
 import { Row } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
+import { labelOf } from '../../format/labels';
 import { formatRecent } from '../../format/times';
 import { dotted } from '../../format/words';
 
@@ -38,11 +39,13 @@ export function DonationCard({
     <Card onPress={onPress} className="gap-1">
       <Row
         title={formatNaira(amountKobo)}
-        caption={dotted(formatRecent(createdAt), PROCESSOR_LABELS[processor])}
-        tail={<Pill {...PILLS[status]} />}
+        caption={dotted(formatRecent(createdAt), labelOf(PROCESSOR_LABELS, processor))}
+        tail={<Pill {...pillOf(PILLS, status)} />}
       />
       <Text variant="caption">{reference}</Text>
-      {'flag' in donation && donation.flag && <Pill tone="bad" label={FLAGS[donation.flag]} />}
+      {'flag' in donation && donation.flag && (
+        <Pill tone="bad" label={labelOf(FLAGS, donation.flag)} />
+      )}
     </Card>
   );
 }

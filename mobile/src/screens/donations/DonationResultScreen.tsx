@@ -11,9 +11,15 @@ import { DetailScreen } from '../../components/layout/DetailScreen';
 import { Button } from '../../components/ui/Button';
 import { EmptyState, type EmptyStateProps } from '../../components/ui/EmptyState';
 import { Facts } from '../../components/ui/Facts';
-import { CircleCheckIcon, CircleXIcon, HourglassIcon } from '../../components/ui/icons';
+import {
+  CircleCheckIcon,
+  CircleXIcon,
+  HourglassIcon,
+  ReceiptTextIcon,
+} from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
 import { tell } from '../../components/ui/toast';
+import { labelOf, plainWords } from '../../format/labels';
 import { formatMoment } from '../../format/times';
 import { countOf } from '../../format/words';
 import { useAppNavigation, type RouteProps } from '../../navigation/routes';
@@ -43,7 +49,8 @@ function outcomeOf({ status, amountKobo }: Donation): EmptyStateProps {
       hint: 'The payment did not go through. You can open the checkout and try again.',
     },
   };
-  return outcomes[status];
+  if (status in outcomes) return outcomes[status];
+  return { icon: ReceiptTextIcon, title: plainWords(status), hint: 'Update Townbell to see more.' };
 }
 
 export function DonationResultScreen({ route }: RouteProps<'DonationResult'>): ReactNode {
@@ -80,13 +87,13 @@ export function DonationResultScreen({ route }: RouteProps<'DonationResult'>): R
           {donation.lastCheckFailed && donation.status !== 'success' && (
             <Notice
               tone="caution"
-              text={`${PROCESSOR_LABELS[donation.processor]} is not answering. We will keep asking, so do not pay twice.`}
+              text={`${labelOf(PROCESSOR_LABELS, donation.processor)} is not answering. We will keep asking, so do not pay twice.`}
             />
           )}
           <Facts
             facts={{
               Amount: formatNaira(donation.amountKobo),
-              Through: PROCESSOR_LABELS[donation.processor],
+              Through: labelOf(PROCESSOR_LABELS, donation.processor),
               Started: formatMoment(donation.createdAt),
               Reference: reference,
             }}

@@ -6,9 +6,10 @@ import type {
 } from '@townbell/contract/groups';
 import type { ReactNode } from 'react';
 import { UsersIcon } from '../../components/ui/icons';
-import { Pill, type PillProps } from '../../components/ui/Pill';
+import { Pill, pillOf, type PillProps } from '../../components/ui/Pill';
 import { RowCard } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
+import { labelOf } from '../../format/labels';
 import { nameOf } from '../../format/places';
 import { countOf, dotted } from '../../format/words';
 import { useAppNavigation } from '../../navigation/routes';
@@ -28,7 +29,7 @@ export const GROUP_PILLS: Record<GroupStatus, PillProps> = {
 };
 
 export const describeGroup = ({ category, unit, memberCount }: GroupListing): string =>
-  dotted(GROUP_CATEGORIES[category], nameOf(unit), countOf(memberCount, 'member'));
+  dotted(labelOf(GROUP_CATEGORIES, category), nameOf(unit), countOf(memberCount, 'member'));
 
 /** For a group's leader and for admins. */
 export function GroupCard({ group }: { group: SupportGroup }): ReactNode {
@@ -40,7 +41,7 @@ export function GroupCard({ group }: { group: SupportGroup }): ReactNode {
       caption={describeGroup(group)}
       onPress={() => navigation.navigate('GroupDetail', { id: group.id })}
     >
-      <Pill {...GROUP_PILLS[group.status]} />
+      <Pill {...pillOf(GROUP_PILLS, group.status)} />
       {group.reviewNote ? <Text variant="caption">Review note: {group.reviewNote}</Text> : null}
     </RowCard>
   );

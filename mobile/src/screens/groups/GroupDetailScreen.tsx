@@ -14,9 +14,10 @@ import { Facts } from '../../components/ui/Facts';
 import { Heading } from '../../components/ui/Heading';
 import { FileTextIcon, UsersIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
-import { Pill } from '../../components/ui/Pill';
+import { Pill, pillOf } from '../../components/ui/Pill';
 import { Chevron, RowCard } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
+import { labelOf } from '../../format/labels';
 import { fullNameOf } from '../../format/places';
 import { useAppNavigation, type RouteProps } from '../../navigation/routes';
 import { GROUP_CATEGORIES, GROUP_PILLS } from './GroupCard';
@@ -94,7 +95,7 @@ export function GroupDetailScreen({ route }: RouteProps<'GroupDetail'>): ReactNo
     <DetailScreen title="Support group" read={useGroup(id)} footer={footer}>
       {(group) => (
         <>
-          <Pill {...GROUP_PILLS[group.status]} />
+          <Pill {...pillOf(GROUP_PILLS, group.status)} />
           <Text role="heading" variant="headline">
             {group.name}
           </Text>
@@ -105,7 +106,7 @@ export function GroupDetailScreen({ route }: RouteProps<'GroupDetail'>): ReactNo
           <Text>{group.description}</Text>
           <Facts
             facts={{
-              Category: GROUP_CATEGORIES[group.category],
+              Category: labelOf(GROUP_CATEGORIES, group.category),
               Area: fullNameOf(group.unit),
               Members: formatNumber(group.memberCount),
               Leader: group.leaderName,

@@ -2,6 +2,7 @@ import { formatNaira, type DonationStatus } from '@townbell/contract/donations';
 import type { ReactNode } from 'react';
 import { useInterruptedDonation } from '../../api/donations';
 import { Notice } from '../../components/ui/Notice';
+import { plainWords } from '../../format/labels';
 import { useAppNavigation } from '../../navigation/routes';
 
 const WORDS: Record<DonationStatus, string> = {
@@ -16,6 +17,7 @@ export function DonationNotice(): ReactNode {
   const { donation, forget } = useInterruptedDonation();
   if (!donation) return null;
   const { status, amountKobo, reference } = donation;
+  const outcome = status in WORDS ? WORDS[status] : `is marked “${plainWords(status)}”`;
 
   function open(): void {
     forget();
@@ -24,7 +26,7 @@ export function DonationNotice(): ReactNode {
   return (
     <Notice
       tone={status === 'success' ? 'good' : 'caution'}
-      text={`Your donation of ${formatNaira(amountKobo)} ${WORDS[status]}.`}
+      text={`Your donation of ${formatNaira(amountKobo)} ${outcome}.`}
       link={{ title: 'See it', onPress: open }}
     />
   );

@@ -9,6 +9,7 @@ import { Avatar } from '../../components/ui/Avatar';
 import { Heading } from '../../components/ui/Heading';
 import { Chevron, Row, RowCard } from '../../components/ui/Row';
 import { Touch } from '../../components/ui/Touch';
+import { labelOf } from '../../format/labels';
 import { dotted } from '../../format/words';
 import { useAppNavigation, useOpenScreen } from '../../navigation/routes';
 import { shadows } from '../../theme/theme';
@@ -36,7 +37,7 @@ export function MenuScreen(): ReactNode {
         <RowCard
           lead={<Avatar name={fullName} />}
           title={fullName}
-          caption={dotted(ROLE_LABELS[role], 'See your profile')}
+          caption={dotted(labelOf(ROLE_LABELS, role), 'See your profile')}
           tail={<Chevron />}
           onPress={() => navigation.navigate('Profile')}
         />

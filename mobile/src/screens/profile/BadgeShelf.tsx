@@ -12,6 +12,7 @@ import { Row } from '../../components/ui/Row';
 import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
+import { labelOf } from '../../format/labels';
 import { formatDay } from '../../format/times';
 
 const progressOf = ({ count, threshold }: BadgeProgress): string =>
@@ -56,7 +57,7 @@ export function BadgeShelf(): ReactNode {
               <Text variant="caption">
                 {opened.earnedAt
                   ? `Earned on ${formatDay(opened.earnedAt)}`
-                  : `${METRIC_LABELS[opened.metric]}: ${progressOf(opened)}`}
+                  : `${labelOf(METRIC_LABELS, opened.metric)}: ${progressOf(opened)}`}
               </Text>
             </Sheet>
           )}

@@ -16,6 +16,7 @@ import { Heading } from '../../components/ui/Heading';
 import { MapPinIcon, ShieldCheckIcon } from '../../components/ui/icons';
 import { Chevron, Row, RowCard } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
+import { labelOf } from '../../format/labels';
 import { nameOf, whereIs } from '../../format/places';
 import { formatDay } from '../../format/times';
 import { countOf, dotted } from '../../format/words';
@@ -55,7 +56,7 @@ export function ProfileScreen(): ReactNode {
             {me.fullName}
           </Text>
           <Text variant="caption" color="brand-soft">
-            {dotted(ROLE_LABELS[me.role], me.scopeUnit && nameOf(me.scopeUnit))}
+            {dotted(labelOf(ROLE_LABELS, me.role), me.scopeUnit && nameOf(me.scopeUnit))}
           </Text>
           <Text variant="heading" color="accent">
             {countOf(me.points, 'point')}

@@ -12,7 +12,7 @@ import { Button, ButtonRow } from '../../components/ui/Button';
 import { Facts } from '../../components/ui/Facts';
 import { PencilIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
-import { Pill, PillRow } from '../../components/ui/Pill';
+import { Pill, pillOf, PillRow } from '../../components/ui/Pill';
 import { ConfirmButton } from '../../components/ui/SheetButton';
 import { Text } from '../../components/ui/Text';
 import { fullNameOf } from '../../format/places';
@@ -55,8 +55,8 @@ export function TaskDetailScreen({ route }: RouteProps<'TaskDetail'>): ReactNode
         <>
           <PillRow>
             <Pill tone="accent" label={countOf(task.points, 'point')} />
-            <Pill {...TASK_PILLS[task.status]} />
-            {task.myStatus && <Pill {...ASSIGNMENT_PILLS[task.myStatus]} />}
+            <Pill {...pillOf(TASK_PILLS, task.status)} />
+            {task.myStatus && <Pill {...pillOf(ASSIGNMENT_PILLS, task.myStatus)} />}
           </PillRow>
           <Text role="heading" variant="headline">
             {task.title}
