@@ -7,7 +7,7 @@ export const previewSupport: Extension = async (app) => {
   await app.register(cors, {
     origin: true,
     methods: ['GET', 'POST', 'PUT', 'DELETE'],
-    exposedHeaders: [SERVER_HEADER, 'etag'],
+    exposedHeaders: [SERVER_HEADER, 'etag', 'date'],
   });
   app.addHook('onRequest', (request, _reply, done) => {
     const token = request.headers['sec-websocket-protocol'];

@@ -87,10 +87,10 @@ test.each([
   expect([reply.status, isClearRefusal(reply)]).toEqual([status, true]);
 });
 
-test.each(['-5', 'soon', '1e99'])('a Queued-For of %s is refused', async (seconds) => {
+test.each(['-5', 'soon', '1e99'])('a Queued-For of %s does not lose a report', async (seconds) => {
   const reply = await sendIncident(await givenVolunteer(), {}, { 'Queued-For': seconds });
 
-  expect(reply.body.error.fields).toHaveProperty('Queued-For');
+  expect(reply.status).toBe(200);
 });
 
 test('an oversized socket message closes that socket', async () => {

@@ -2,6 +2,7 @@ import { memoryStorage } from '@townbell/dev/device/memory-storage';
 import { Api } from '@townbell/mobile/api/client';
 import { httpCourier } from '@townbell/mobile/outbox/courier';
 import { Outbox } from '@townbell/mobile/outbox/outbox';
+import { ServerClock } from '@townbell/mobile/store/server-clock';
 import { FakeServer } from './fake-server.ts';
 
 /** One phone's storage and files, and the outbox of whoever is signed in on it. */
@@ -24,14 +25,16 @@ export class OutboxRig {
     this.outbox?.close();
     const api = new Api({ network: this.server.network, tokens: this.server.tokensFor(memberId) });
     const { storage, files } = this;
+    this.clock = new ServerClock(storage);
     this.outbox = new Outbox({
       storage,
       files,
       memberId,
       courier: httpCourier(api, files),
+      clock: this.clock,
       onAnswered: async () => undefined,
     });
-    await this.outbox.open();
+    await Promise.all([this.clock.open(), this.outbox.open()]);
     this.outbox.tidy();
     this.outbox.sendNow();
   }

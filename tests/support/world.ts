@@ -14,6 +14,13 @@ export const newClientId = () => `client-${++lastId}`;
 /** The headers of a request that waited on the phone for that many milliseconds. */
 export const queuedFor = (ms) => ({ 'Queued-For': String(ms / 1000) });
 
+/** The same with the phone's last contact, since when its clock has gone forward by `clockJump`. */
+export const queuedSinceContact = ({ waited, contactAgo, clockJump = 0 }) => ({
+  ...queuedFor(waited),
+  'Last-Contact': fromNow(-contactAgo),
+  'Since-Contact': String((contactAgo + clockJump) / 1000),
+});
+
 export const times = (count, act) => Promise.all(Array.from({ length: count }, (_, i) => act(i)));
 
 export const statusesOf = (replies) => replies.map((reply) => reply.status).sort();

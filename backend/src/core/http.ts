@@ -47,7 +47,7 @@ const isPublic = (request: FastifyRequest): boolean =>
   request.routeOptions.config.access === 'public';
 
 /** A Fastify instance with everything that is common to all routes, and no routes yet. */
-export async function createHttp({ settings, db, log }: Parts): Promise<App> {
+export async function createHttp({ settings, db, log, now }: Parts): Promise<App> {
   const loggerInstance: FastifyBaseLogger = log;
   const app = fastify({
     loggerInstance,
@@ -68,6 +68,8 @@ export async function createHttp({ settings, db, log }: Parts): Promise<App> {
 
   app.addHook('onRequest', (_request, reply, done) => {
     reply.headers(HEADERS_OF_EVERY_REPLY);
+    // Phones date their queued work from this, so it comes from the clock that judges that work.
+    reply.header('date', now().toUTCString());
     done();
   });
 

@@ -20,6 +20,8 @@ export interface ApiOptions {
   tokens?: Tokens;
   /** Told after each request whether our server answered. */
   onReach?: (reached: boolean) => void;
+  /** Told the server's time at each of its replies. */
+  onServerTime?: (time: number) => void;
   onRenewed?: (tokens: Tokens) => Promise<void>;
   /** The server has refused to renew this sign-in. */
   onEnded?: () => void;
@@ -146,6 +148,8 @@ export class Api {
       if (!reply.headers[SERVER_HEADER])
         throw new Error('The reply came from a carrier or a proxy.');
       this.options.onReach?.(true);
+      const serverTime = Date.parse(String(reply.headers.date));
+      if (serverTime) this.options.onServerTime?.(serverTime);
       return reply;
     } catch (cause) {
       if (!this.closing.signal.aborted) this.options.onReach?.(false);

@@ -1,4 +1,5 @@
 import { QUEUED_FOR_HEADER } from '@townbell/contract/common';
+import { LAST_CONTACT_HEADER, SINCE_CONTACT_HEADER } from '@townbell/contract/last-contact';
 import { SECOND } from '@townbell/contract/time';
 import { ApiError } from '../api/api-error';
 import type { Api } from '../api/client';
@@ -16,15 +17,21 @@ export interface Courier {
   expectFiles: (item: OutboxItem, count: number) => Promise<unknown>;
 }
 
+/** Less than 0 when the phone's clock has been put back, which the server needs to know. */
+const secondsSince = (time: number): string => String(Math.trunc((Date.now() - time) / SECOND));
+
+const timingHeaders = ({ madeAt, lastContact }: OutboxItem): Record<string, string> => ({
+  [QUEUED_FOR_HEADER]: secondsSince(madeAt),
+  ...(lastContact && {
+    [LAST_CONTACT_HEADER]: new Date(lastContact.serverTime).toISOString(),
+    [SINCE_CONTACT_HEADER]: secondsSince(lastContact.phoneTime),
+  }),
+});
+
 export const httpCourier = (api: Api, files: Pick<Files, 'exists' | 'uriOf'>): Courier => ({
-  sendWords({ method, path, payload, clientId, madeAt }) {
-    const waited = Math.max(0, Math.floor((Date.now() - madeAt) / SECOND));
-    return api.send(
-      method ?? 'post',
-      path,
-      { ...payload, clientId },
-      { [QUEUED_FOR_HEADER]: String(waited) },
-    );
+  sendWords(item) {
+    const { method, path, payload, clientId } = item;
+    return api.send(method ?? 'post', path, { ...payload, clientId }, timingHeaders(item));
   },
 
   async sendFile({ parentKind = '', parentId = '' }, { clientId, name, type }, onProgress) {

@@ -2,6 +2,7 @@ import type { Topic } from '@townbell/contract/live';
 import type { ParentKind } from '@townbell/contract/media';
 import type { KeptFile } from '../device/device';
 import type { FormAddress } from '../store/drafts';
+import type { Contact } from '../store/server-clock';
 
 /**
  * A piece of field work, described in full. A new kind is one function that returns this, and an
@@ -39,7 +40,10 @@ export interface OutboxItem extends Omit<Write, 'attach'> {
   clientId: string;
   /** Its place in the queue. The phone's clock is not trusted for order. */
   sequence: number;
+  /** By the phone's clock. */
   madeAt: number;
+  /** The server's last answer before it was made. It cannot be older than that. */
+  lastContact?: Contact;
   words: 'waiting' | 'sent' | 'refused';
   parentKind?: ParentKind;
   /** Known once the words are in. */

@@ -1,6 +1,7 @@
 import uuid from 'react-native-uuid';
 import type { Files, KeptFile, Storage } from '../device/device';
 import { noteFault } from '../store/faults';
+import type { ServerClock } from '../store/server-clock';
 import type { Courier } from './courier';
 import { isDelivered, type OutboxItem, type QueuedFile, type Write } from './item';
 import { Queue } from './queue';
@@ -11,6 +12,7 @@ interface OutboxOptions {
   files: Pick<Files, 'remove'>;
   memberId: string;
   courier: Courier;
+  clock: Pick<ServerClock, 'lastContact'>;
   /** The server has taken or refused part of this item. Gives `outdated` if screens cannot show that yet. */
   onAnswered: (item: OutboxItem) => Promise<'outdated' | undefined>;
 }
@@ -59,13 +61,14 @@ export class Outbox {
       ({ kind, subject, words, form }) =>
         words === 'refused' && !form && kind === write.kind && subject === write.subject,
     );
-    await this.enqueue(write, uuid.v4(), Date.now());
+    const { lastContact } = this.options.clock;
+    await this.enqueue(write, { clientId: uuid.v4(), madeAt: Date.now(), lastContact });
     for (const item of superseded) await this.erase(item);
   }
 
   /** Sends a refused item again with new words. It keeps its id and the time it was first made. */
   async mend(clientId: string, write: Write): Promise<void> {
-    await this.enqueue(write, clientId, this.refusedItem(clientId).madeAt);
+    await this.enqueue(write, this.refusedItem(clientId));
   }
 
   async discard(clientId: string): Promise<void> {
@@ -91,14 +94,14 @@ export class Outbox {
 
   private async enqueue(
     { attach, ...write }: Write,
-    clientId: string,
-    madeAt: number,
+    { clientId, madeAt, lastContact }: Pick<OutboxItem, 'clientId' | 'madeAt' | 'lastContact'>,
   ): Promise<void> {
     await this.queue.put({
       ...write,
       ...FRESH_START,
       clientId,
       madeAt,
+      lastContact,
       sequence: this.queue.nextSequence(),
       words: 'waiting',
       parentKind: attach?.parentKind,

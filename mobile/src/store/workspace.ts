@@ -11,6 +11,7 @@ import { Outbox } from '../outbox/outbox';
 import { Drafts, type FormAddress } from './drafts';
 import { noteFault } from './faults';
 import { ReplyCache } from './reply-cache';
+import { ServerClock } from './server-clock';
 
 export const ME_KEY = ['me'];
 
@@ -20,6 +21,7 @@ const NOT_LIVE: unknown[] = ['me', 'places', 'position'];
 /** All that belongs to one sign-in. Nothing in it outlives the sign-in or meets another's token. */
 export interface Workspace {
   api: Api;
+  clock: ServerClock;
   queryClient: QueryClient;
   cache: ReplyCache;
   outbox: Outbox;
@@ -56,7 +58,13 @@ export async function openWorkspace({
   ...listeners
 }: WorkspaceOptions): Promise<Workspace> {
   const { user, ...tokens } = signedIn;
-  const api = new Api({ network, tokens, ...listeners });
+  const clock = new ServerClock(device.storage);
+  const api = new Api({
+    network,
+    tokens,
+    onServerTime: (time) => clock.noteContact(time),
+    ...listeners,
+  });
 
   // The phone's word on its signal is only a hint, so a request is always tried.
   const queryClient = new QueryClient({
@@ -72,12 +80,13 @@ export async function openWorkspace({
     files: device.files,
     memberId: user.id,
     courier: httpCourier(api, device.files),
+    clock,
     async onAnswered({ topics }) {
       await refreshTopics(queryClient, topics);
       return isOutdated(queryClient, topics) ? 'outdated' : undefined;
     },
   });
-  await Promise.all([cache.open(), drafts.open(), outbox.open()]);
+  await Promise.all([clock.open(), cache.open(), drafts.open(), outbox.open()]);
   const interruptedForm = await drafts.resumeFromCamera(device.camera);
 
   let { role } = user;
@@ -123,6 +132,7 @@ export async function openWorkspace({
 
   return {
     api,
+    clock,
     queryClient,
     cache,
     outbox,

@@ -1,0 +1,43 @@
+import { MINUTE } from '@townbell/contract/time';
+import type { Storage } from '../device/device';
+import { noteFault } from './faults';
+import { Shelf } from './shelf';
+
+/** What the two clocks read when the server answered. */
+export interface Contact {
+  serverTime: number;
+  phoneTime: number;
+}
+
+const SAVE_EVERY = MINUTE;
+
+/** The server's time as the phone last heard it. Cheap phones lose their own with their battery. */
+export class ServerClock {
+  lastContact: Contact | undefined;
+  private savedServerTime = 0;
+  private readonly shelf: Shelf<Contact>;
+
+  constructor(storage: Storage) {
+    // Under the session's prefix, so that signing out removes it.
+    this.shelf = new Shelf(storage, 'session:clock:');
+  }
+
+  async open(): Promise<void> {
+    const saved = await this.shelf.all().catch(noteFault);
+    if (saved) this.lastContact ??= saved.get('lastContact');
+  }
+
+  noteContact(serverTime: number): void {
+    this.lastContact = { serverTime, phoneTime: Date.now() };
+    if (Math.abs(serverTime - this.savedServerTime) < SAVE_EVERY) return;
+    this.savedServerTime = serverTime;
+    this.shelf.put('lastContact', this.lastContact).catch(noteFault);
+  }
+
+  /** The time of the last contact, plus what the phone has counted since. */
+  now(): number {
+    if (!this.lastContact) return Date.now();
+    const { serverTime, phoneTime } = this.lastContact;
+    return serverTime + Math.max(0, Date.now() - phoneTime);
+  }
+}
