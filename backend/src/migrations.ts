@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { runMigrations } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
 import type { Database } from './core/database.ts';
+import { advanceIdSequences } from './core/id-sequences.ts';
 import { workerLogger } from './core/jobs.ts';
 import type { Logger } from './core/log.ts';
 
@@ -12,6 +13,8 @@ const FOLDER = fileURLToPath(new URL('../migrations', import.meta.url));
 
 /** Applies what is pending, all or nothing, and gives the names of what it applied. */
 export async function migrate(db: Database, log: Logger): Promise<string[]> {
+  // A migration can add rows, and may be the first thing to run on a restored backup.
+  await advanceIdSequences(db);
   await runMigrations({ pgPool: db.pool, logger: workerLogger(log) });
   const dbClient = await db.pool.connect();
   try {

@@ -3,6 +3,7 @@ import { connect, type Database } from './core/database.ts';
 import type { App } from './core/domain.ts';
 import { SetupError } from './core/errors.ts';
 import { FileStore } from './core/file-store.ts';
+import { advanceIdSequences } from './core/id-sequences.ts';
 import { startJobs } from './core/jobs.ts';
 import { Live } from './core/live.ts';
 import { createLogger, type Logger } from './core/log.ts';
@@ -29,9 +30,11 @@ export interface Server {
   stop: () => Promise<void>;
 }
 
-export async function requireMigrated(db: Database): Promise<void> {
+/** Every process that adds rows calls this first. */
+export async function prepareDatabase(db: Database): Promise<void> {
   const [pending] = await pendingMigrations(db);
   if (pending) throw new SetupError(`Migration ${pending} is pending. Run: npm run migrate`);
+  await advanceIdSequences(db);
 }
 
 /** The first key that a database meets is its key. Any other could open nothing in it. */
@@ -55,7 +58,7 @@ export async function openParts(options: ServerOptions): Promise<Parts> {
   const db = await connect(settings.DATABASE_URL, log);
   const vault = new Vault(settings.DATA_KEY);
   try {
-    await requireMigrated(db);
+    await prepareDatabase(db);
     await requireSameKey(db, vault);
   } catch (error) {
     await db.pool.end();

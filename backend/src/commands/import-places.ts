@@ -3,7 +3,7 @@ import { formatNumber } from '@townbell/contract/common';
 import { SetupError } from '../core/errors.ts';
 import { DOMAINS } from '../domains/index.ts';
 import { importRegister } from '../domains/places/import.ts';
-import { requireMigrated } from '../server.ts';
+import { prepareDatabase } from '../server.ts';
 import { databaseUrl, runCommand, withDatabase } from './run-command.ts';
 
 await runCommand(async () => {
@@ -14,7 +14,7 @@ await runCommand(async () => {
   const { totals, added, recoded, updated, absent } = await withDatabase(
     databaseUrl(),
     async (db) => {
-      await requireMigrated(db);
+      await prepareDatabase(db);
       return importRegister(db, bytes, DOMAINS, console.log);
     },
   );
