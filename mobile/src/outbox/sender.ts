@@ -6,6 +6,12 @@ import type { Queue } from './queue';
 
 type Change = (item: OutboxItem) => Partial<OutboxItem>;
 
+/** How one try ended. It is answered when the server has taken or refused what was sent. */
+interface Outcome {
+  isAnswered: boolean;
+  change: Change;
+}
+
 export const FRESH_START = {
   attempts: 0,
   nextAttemptAt: 0,
@@ -21,14 +27,17 @@ export const swapFile =
     files: files.flatMap((file) => (file.clientId === clientId ? replacements : file)),
   });
 
-const tryLater =
-  (error: unknown): Change =>
-  ({ attempts }) => ({
+const answered = (change: Change): Outcome => ({ isAnswered: true, change });
+
+const tryLater = (error: unknown): Outcome => ({
+  isAnswered: false,
+  change: ({ attempts }) => ({
     attempts: attempts + 1,
     nextAttemptAt: Date.now() + waitAfter(attempts + 1),
     lastError: messageOf(error),
     wasUnreachable: failureOf(error) === 'unreachable',
-  });
+  }),
+});
 
 /** Sends words and files in separate lanes, so that an urgent report never waits behind photos. */
 export class Sender {
@@ -63,44 +72,46 @@ export class Sender {
     this.filesLane.close();
   }
 
-  private async sendWords(item: OutboxItem): Promise<Change> {
+  private async sendWords(item: OutboxItem): Promise<Outcome> {
     try {
       const { id } = await this.courier.sendWords(item);
-      return () => ({ ...FRESH_START, words: 'sent', parentId: id });
+      return answered(() => ({ ...FRESH_START, words: 'sent', parentId: id }));
     } catch (error) {
       if (failureOf(error) !== 'refused') return tryLater(error);
-      return () => ({ ...FRESH_START, words: 'refused', lastError: messageOf(error) });
+      return answered(() => ({ ...FRESH_START, words: 'refused', lastError: messageOf(error) }));
     }
   }
 
-  private async sendFile(item: OutboxItem): Promise<Change> {
+  private async sendFile(item: OutboxItem): Promise<Outcome> {
     const file = fileToSend(item);
-    if (!file) return () => FRESH_START;
+    if (!file) return answered(() => FRESH_START);
     const showProgress = (fraction: number): void =>
       this.queue.state.setState({ upload: { clientId: item.clientId, fraction } });
     try {
       if (file.state === 'dropped') {
         await this.courier.expectFiles(item, item.files.length - 1);
-        return swapFile(file.clientId);
+        return answered(swapFile(file.clientId));
       }
       showProgress(0);
       await this.courier.sendFile(item, file, showProgress);
-      return swapFile(file.clientId, { ...file, state: 'sent' });
+      return answered(swapFile(file.clientId, { ...file, state: 'sent' }));
     } catch (error) {
       if (failureOf(error) !== 'refused') return tryLater(error);
-      if (file.state === 'dropped') return swapFile(file.clientId);
-      return swapFile(file.clientId, { ...file, state: 'refused', refusal: messageOf(error) });
+      if (file.state === 'dropped') return answered(swapFile(file.clientId));
+      return answered(
+        swapFile(file.clientId, { ...file, state: 'refused', refusal: messageOf(error) }),
+      );
     } finally {
       this.queue.state.setState({ upload: undefined });
     }
   }
 
-  private async record({ clientId }: OutboxItem, change: Change): Promise<void> {
+  private async record({ clientId }: OutboxItem, { isAnswered, change }: Outcome): Promise<void> {
     // Once closed, the stored item may be in the hands of this member's next sign-in.
     if (this.isClosed) return;
     const stored = this.queue.update(clientId, change);
     const item = this.queue.find(clientId);
-    if (item?.attempts === 0) {
+    if (item && isAnswered) {
       this.onAnswered(item);
       void this.filesLane.run();
     }
