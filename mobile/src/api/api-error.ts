@@ -1,4 +1,5 @@
 import type { RefusalBody } from '@townbell/contract/common';
+import { isOutOfSpace } from '../device/out-of-space';
 
 /**
  * `refused`: our server said no, and asking again will not help.
@@ -30,8 +31,16 @@ export const unreachable = (cause?: unknown): ApiError =>
 export const failureOf = (error: unknown): Failure | undefined =>
   error instanceof ApiError ? error.failure : undefined;
 
+export const codeOf = (error: unknown): string | undefined =>
+  error instanceof ApiError ? error.detail.code : undefined;
+
+/** The server says that this does not exist, or that the user may not see it. */
+export const isGone = (error: unknown): boolean =>
+  codeOf(error) === 'notFound' || codeOf(error) === 'forbidden';
+
 /** Words fit to show for any error. */
-export const messageOf = (error: unknown): string =>
-  error instanceof ApiError
-    ? error.message
-    : 'That did not work. Check that your phone has free space, and try again.';
+export function messageOf(error: unknown): string {
+  if (error instanceof ApiError) return error.message;
+  if (isOutOfSpace(error)) return 'Your phone is full. Free some space, and try again.';
+  return 'That did not work. Try again.';
+}

@@ -12,6 +12,7 @@ import type { Topic } from '@townbell/contract/live';
 import { useMemo } from 'react';
 import { useWorkspace } from '../store/context';
 import type { Api } from './client';
+import { newestRow } from './listings';
 
 /** One thing to read from the server. */
 export interface Source {
@@ -99,14 +100,9 @@ export function usePagedRead<Item>(
   };
 }
 
-function rowsIn<Item>(data: unknown): Item[] {
-  const list = data as Page<Item> | InfiniteData<Page<Item>> | undefined;
-  return list && 'pages' in list ? list.pages.flatMap((page) => page.items) : (list?.items ?? []);
-}
-
 /**
- * One record of the list at `path`. Whichever is newer shows, the record as last read or its
- * row in a list, so anything that was listed opens with no signal.
+ * One record of a kind whose lists hold whole records. Its row in a list stands in until the record
+ * itself has been read more lately, so anything that was listed opens with no signal.
  */
 export function useRecordRead<Item extends { id: string }>(
   topic: Topic,
@@ -116,16 +112,7 @@ export function useRecordRead<Item extends { id: string }>(
   const { queryClient } = useWorkspace();
   const source = { topic, path: `${path}/${id}` };
   const read = useRead<Item>(source);
-
-  let newest = {
-    data: read.data,
-    at: read.data ? (queryClient.getQueryState(keyOf(source))?.dataUpdatedAt ?? 0) : -1,
-  };
-  for (const { queryKey, state } of queryClient.getQueryCache().findAll({ queryKey: [topic] })) {
-    if (queryKey[1] !== path && queryKey[1] !== `/me${path}`) continue;
-    const listed = rowsIn<Item>(state.data).find((item) => item.id === id);
-    if (listed && state.dataUpdatedAt > newest.at)
-      newest = { data: listed, at: state.dataUpdatedAt };
-  }
-  return { ...read, data: newest.data };
+  const readAt = queryClient.getQueryState(keyOf(source))?.dataUpdatedAt ?? 0;
+  const listed = newestRow(queryClient, path, id);
+  return listed && listed.readAt > readAt ? { ...read, data: listed.row as Item } : read;
 }

@@ -1,9 +1,20 @@
+import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { Storage } from '../device/device';
 import { Shelf } from '../store/shelf';
 import type { OutboxItem } from './item';
 
 export const OUTBOX_PREFIX = 'outbox:';
+
+/** The least that a stored item must have to be shown and sent. */
+export const StoredItem = z.object({
+  clientId: z.string(),
+  sequence: z.number(),
+  madeAt: z.number(),
+  path: z.string(),
+  words: z.enum(['waiting', 'sent', 'refused']),
+  files: z.array(z.object({ name: z.string() })),
+});
 
 export interface QueueState {
   /** In the order they were made. */
@@ -18,11 +29,13 @@ const inOrder = (items: OutboxItem[]): OutboxItem[] =>
 /** One member's queued items: in memory for screens, and on the phone under one key each. */
 export class Queue {
   readonly state = createStore<QueueState>(() => ({ items: [] }));
+  /** How many stored items could not be read, and so cannot be sent. */
+  unreadableCount = 0;
   private readonly shelf: Shelf<OutboxItem>;
   private lastSequence = 0;
 
   constructor(storage: Storage, memberId: string) {
-    this.shelf = new Shelf(storage, `${OUTBOX_PREFIX}${memberId}:`);
+    this.shelf = new Shelf(storage, `${OUTBOX_PREFIX}${memberId}:`, StoredItem);
   }
 
   get items(): OutboxItem[] {
@@ -30,7 +43,9 @@ export class Queue {
   }
 
   async open(): Promise<void> {
-    this.state.setState({ items: inOrder([...(await this.shelf.all()).values()]) });
+    const { values, unreadableKeys } = await this.shelf.read();
+    this.unreadableCount = unreadableKeys.length;
+    this.state.setState({ items: inOrder([...values.values()]) });
     this.lastSequence = this.items.at(-1)?.sequence ?? 0;
   }
 

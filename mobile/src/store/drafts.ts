@@ -1,10 +1,21 @@
+import { z } from 'zod';
 import type { Camera, KeptFile, Storage } from '../device/device';
 import { noteFault } from './faults';
 import { Shelf } from './shelf';
 
 export const DRAFTS_PREFIX = 'draft:';
 
-type Values = Record<string, unknown>;
+export const StoredDraft = z.record(z.string(), z.unknown());
+type Values = z.infer<typeof StoredDraft>;
+
+const isKeptFile = (value: object): value is KeptFile => 'name' in value && 'type' in value;
+
+/** The photos and documents among a form's values, however deep their fields are. */
+export function filesIn(values: unknown): KeptFile[] {
+  if (typeof values !== 'object' || values === null) return [];
+  const nested = Object.values(values).flatMap(filesIn);
+  return isKeptFile(values) ? [values, ...nested] : nested;
+}
 
 /** A screen and its parameters: enough to open a form again. */
 export interface FormAddress {
@@ -21,6 +32,8 @@ interface CameraTrip {
   room: number;
 }
 
+const StoredTrip = z.object({ form: z.object({ name: z.string() }), photos: z.array(z.unknown()) });
+
 const keyOf = ({ name, params = {} }: FormAddress): string => `${name}${JSON.stringify(params)}`;
 
 /** What one member has typed and not yet sent. Read from memory, and saved as it changes. */
@@ -32,8 +45,8 @@ export class Drafts {
   private values = new Map<string, Values>();
 
   constructor(storage: Storage, memberId: string) {
-    this.shelf = new Shelf(storage, `${DRAFTS_PREFIX}${memberId}:form:`);
-    this.trips = new Shelf(storage, `${DRAFTS_PREFIX}${memberId}:camera:`);
+    this.shelf = new Shelf(storage, `${DRAFTS_PREFIX}${memberId}:form:`, StoredDraft);
+    this.trips = new Shelf(storage, `${DRAFTS_PREFIX}${memberId}:camera:`, StoredTrip);
   }
 
   async open(): Promise<void> {

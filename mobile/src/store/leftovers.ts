@@ -1,26 +1,54 @@
-import type { Device } from '../device/device';
-import { OUTBOX_PREFIX } from '../outbox/queue';
-import { DRAFTS_PREFIX } from './drafts';
-import { keysUnder, Shelf } from './shelf';
+import type { Device, Storage } from '../device/device';
+import type { OutboxItem } from '../outbox/item';
+import { OUTBOX_PREFIX, StoredItem } from '../outbox/queue';
+import { DRAFTS_PREFIX, filesIn, StoredDraft } from './drafts';
+import { noteFault } from './faults';
+import { Shelf } from './shelf';
+import { readUnder } from './stored-values';
 
-const UNSENT_WORK = [OUTBOX_PREFIX, DRAFTS_PREFIX];
+/** By the key of each unreadable draft or queued item, the names of the files that may be its own. */
+const SET_ASIDE_PREFIX = 'setAside:';
 
-/** Deletes the kept photos and documents that no member's draft or queued item mentions. */
+/** The files of every user's drafts and queued items, and the keys of those that cannot be read. */
+async function readUnsentWork(
+  storage: Storage,
+): Promise<{ fileNames: Set<string>; unreadableKeys: string[] }> {
+  const items = await readUnder<OutboxItem>(storage, OUTBOX_PREFIX, StoredItem);
+  const drafts = await readUnder(storage, DRAFTS_PREFIX, StoredDraft);
+  const files = [
+    ...[...items.values.values()].flatMap((item) => [...item.files, ...filesIn(item.form?.values)]),
+    ...[...drafts.values.values()].flatMap(filesIn),
+  ];
+  return {
+    fileNames: new Set(files.map(({ name }) => name)),
+    unreadableKeys: [...items.unreadableKeys, ...drafts.unreadableKeys],
+  };
+}
+
+/**
+ * Deletes the kept photos and documents that belong to no draft or queued item. One that cannot be
+ * read cannot say which are its own, so it keeps all that had no owner when it was first found.
+ */
 export async function sweepFiles({ storage, files }: Device): Promise<void> {
-  const unused = new Set(files.names());
-  if (unused.size === 0) return;
-  for (const prefix of UNSENT_WORK) {
-    for (const key of await keysUnder(storage, prefix)) {
-      const json = await storage.get(key);
-      for (const name of unused) if (json?.includes(name)) unused.delete(name);
-    }
-  }
-  for (const name of unused) files.remove(name);
+  const names = files.names();
+  if (names.length === 0) return;
+  const { fileNames, unreadableKeys } = await readUnsentWork(storage);
+  const ownerless = names.filter((name) => !fileNames.has(name));
+
+  const setAside = new Shelf<string[]>(storage, SET_ASIDE_PREFIX);
+  const setAsideEarlier = await setAside.all();
+  const spared = new Set(unreadableKeys.flatMap((key) => setAsideEarlier.get(key) ?? ownerless));
+  for (const name of ownerless) if (!spared.has(name)) files.remove(name);
+
+  for (const key of setAsideEarlier.keys())
+    if (!unreadableKeys.includes(key)) await setAside.remove(key);
+  for (const key of unreadableKeys)
+    if (!setAsideEarlier.has(key)) await setAside.put(key, ownerless).catch(noteFault);
 }
 
 /** For a member who has deleted their account. */
 export async function eraseUnsentWork(device: Device, memberId: string): Promise<void> {
-  for (const prefix of UNSENT_WORK)
+  for (const prefix of [OUTBOX_PREFIX, DRAFTS_PREFIX])
     await new Shelf(device.storage, `${prefix}${memberId}:`).clear();
   await sweepFiles(device);
 }

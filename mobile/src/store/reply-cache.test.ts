@@ -2,6 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { memoryStorage } from '@townbell/dev/device/memory-storage';
 import { OutboxRig } from '@townbell/tests/outbox-rig';
 import { expect, onTestFinished, test } from 'vitest';
+import { ApiError } from '../api/api-error';
 import { ReplyCache } from './reply-cache';
 import { Shelf } from './shelf';
 
@@ -85,4 +86,49 @@ test('a cache that cannot be read is dropped', async () => {
   await openCache(storage);
 
   expect(await storage.keys()).toEqual([]);
+});
+
+test('one unreadable reply does not cost the others', async () => {
+  const storage = memoryStorage();
+  await read(await openCache(storage), 'contests', 'essential');
+  await storage.set('cache:amina:home', '{broken');
+
+  expect(namesIn(await openCache(storage))).toEqual(['contests']);
+});
+
+const ARTICLE = ['news', '/news/4', {}];
+const NEWS = ['news', '/news', {}];
+const HOME = ['home', '/home', {}];
+
+/** Saves an article with its lists, restarts, has the server refuse it, and restarts again. */
+async function cacheAfterRefusal(code) {
+  const storage = memoryStorage();
+  const fetchInto = async (queryKey, queryFn) => {
+    const queryClient = await openCache(storage);
+    await queryClient.prefetchQuery({ queryKey, queryFn, meta: { keep: 'ordinary' } });
+    await new Promise(setImmediate);
+  };
+  const rows = [{ id: '4' }, { id: '3' }];
+  await fetchInto(ARTICLE, () => ({ id: '4' }));
+  await fetchInto(NEWS, () => ({ pages: [{ items: rows }], pageParams: [null] }));
+  await fetchInto(HOME, () => ({ news: rows, tasks: rows }));
+  await fetchInto(ARTICLE, () => Promise.reject(new ApiError('refused', { code, message: 'No.' })));
+  return openCache(storage);
+}
+
+test.each(['notFound', 'forbidden'])('a read refused as %s leaves the cache', async (code) => {
+  expect((await cacheAfterRefusal(code)).getQueryData(ARTICLE)).toBeUndefined();
+});
+
+test('a record that is gone leaves its saved list', async () => {
+  const { pages } = (await cacheAfterRefusal('notFound')).getQueryData(NEWS);
+
+  expect(pages).toEqual([{ items: [{ id: '3' }] }]);
+});
+
+test('an article that is gone leaves Home, and a task with the same id stays', async () => {
+  expect((await cacheAfterRefusal('notFound')).getQueryData(HOME)).toEqual({
+    news: [{ id: '3' }],
+    tasks: [{ id: '4' }, { id: '3' }],
+  });
 });

@@ -1,19 +1,14 @@
-import type { InfiniteData, Query, QueryClient, QueryKey } from '@tanstack/react-query';
+import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
+import { isGone } from '../api/api-error';
+import { removeFromLists } from '../api/listings';
 import type { Storage } from '../device/device';
 import { noteFault } from './faults';
-import { CACHE_PREFIX, Shelf } from './shelf';
+import { CACHE_PREFIX, evictionOrder, StoredReply, type SavedReply } from './saved-replies';
+import { Shelf } from './shelf';
 
 /** Android allows 6 MB in all and cannot read back a value over 2 MB. Sealing adds a third. */
 const MAX_TOTAL_CHARACTERS = 1_500_000;
 const MAX_REPLY_CHARACTERS = 500_000;
-
-interface SavedReply {
-  queryKey: QueryKey;
-  data: unknown;
-  savedAt: number;
-  /** Needed for field work with no signal, and so the last to give way. */
-  essential: boolean;
-}
 
 type Usage = Pick<SavedReply, 'savedAt' | 'essential'> & { size: number };
 
@@ -36,26 +31,28 @@ export class ReplyCache {
   private unsubscribe: (() => void) | undefined;
 
   constructor(
-    storage: Storage,
+    private readonly storage: Storage,
     memberId: string,
     private readonly queryClient: QueryClient,
   ) {
-    this.shelf = new Shelf(storage, `${CACHE_PREFIX}${memberId}:`);
+    this.shelf = new Shelf(storage, `${CACHE_PREFIX}${memberId}:`, StoredReply);
   }
 
   async open(): Promise<void> {
-    // A cache that cannot be read must not keep the member from their outbox.
-    const saved = await this.shelf.all().catch(noteFault);
-    if (!saved) await this.clear();
-    for (const [hash, reply] of saved ?? []) {
+    const { values, unreadableKeys } = await this.shelf.read();
+    // Unlike unsent work, a reply can be fetched again.
+    for (const key of unreadableKeys) await this.storage.remove([key]).catch(noteFault);
+    for (const [hash, reply] of values) {
       this.queryClient.setQueryData(reply.queryKey, reply.data, {
         updatedAt: Math.min(reply.savedAt, Date.now()),
       });
       this.usage.set(hash, usageOf(reply));
     }
     this.unsubscribe = this.queryClient.getQueryCache().subscribe((event) => {
-      if (event.type === 'updated' && event.action.type === 'success')
-        this.save(event.query as Query);
+      if (event.type !== 'updated') return;
+      const { action } = event;
+      if (action.type === 'success') this.save(event.query as Query);
+      if (action.type === 'error' && isGone(action.error)) this.forget(event.query as Query);
     });
   }
 
@@ -64,16 +61,19 @@ export class ReplyCache {
   }
 
   clear(): Promise<void> {
+    this.usage.clear();
     return this.shelf.clear();
   }
 
   private save({ queryHash, queryKey, state, meta }: Query): void {
-    if (!meta?.keep) return;
+    // A reply restored from the phone has no `meta` until a screen asks for it.
+    const earlier = this.usage.get(queryHash);
+    if (!meta?.keep && !earlier) return;
     const reply = {
       queryKey,
       data: firstPageOnly(state.data),
-      savedAt: Date.now(),
-      essential: meta.keep === 'essential',
+      savedAt: state.dataUpdatedAt,
+      essential: meta?.keep ? meta.keep === 'essential' : earlier?.essential,
     };
     const usage = usageOf(reply);
     if (usage.size > MAX_REPLY_CHARACTERS) return;
@@ -83,16 +83,26 @@ export class ReplyCache {
     this.shelf.put(queryHash, reply).catch(noteFault);
   }
 
+  /** What the server has withdrawn must not come back when there is no signal. */
+  private forget(query: Query): void {
+    if (!query.meta?.keep) return;
+    query.setState({ data: undefined, dataUpdatedAt: 0 });
+    this.remove(query.queryHash);
+    removeFromLists(this.queryClient, query.queryKey);
+  }
+
+  private remove(hash: string): void {
+    this.usage.delete(hash);
+    this.shelf.remove(hash).catch(noteFault);
+  }
+
   private makeRoom(needed: number): void {
-    const firstToGo = [...this.usage].sort(
-      ([, a], [, b]) => Number(a.essential) - Number(b.essential) || a.savedAt - b.savedAt,
-    );
+    const firstToGo = [...this.usage].sort(([, a], [, b]) => evictionOrder(a, b));
     let total = firstToGo.reduce((sum, [, { size }]) => sum + size, needed);
     for (const [hash, { size }] of firstToGo) {
       if (total <= MAX_TOTAL_CHARACTERS) return;
       total -= size;
-      this.usage.delete(hash);
-      this.shelf.remove(hash).catch(noteFault);
+      this.remove(hash);
     }
   }
 }

@@ -1,10 +1,8 @@
+import type { z } from 'zod';
 import type { Storage } from '../device/device';
-
-/** Where saved replies are kept. They are all that the phone can afford to lose. */
-export const CACHE_PREFIX = 'cache:';
-
-export const keysUnder = async (storage: Storage, prefix: string): Promise<string[]> =>
-  (await storage.keys()).filter((key) => key.startsWith(prefix));
+import { isOutOfSpace } from '../device/out-of-space';
+import { keysToEvictFor } from './saved-replies';
+import { encode, keysUnder, readUnder, type StoredValues } from './stored-values';
 
 /** JSON values under one prefix of the phone's storage, one key each, written in the order asked. */
 export class Shelf<Value> {
@@ -13,29 +11,30 @@ export class Shelf<Value> {
   constructor(
     private readonly storage: Storage,
     private readonly prefix: string,
+    /** What a value must look like for the app to use it. */
+    private readonly shape?: z.ZodType,
   ) {}
 
-  async all(): Promise<Map<string, Value>> {
-    const values = new Map<string, Value>();
-    const read = async (key: string): Promise<void> => {
-      const json = await this.storage.get(key);
-      if (json !== null) values.set(key.slice(this.prefix.length), JSON.parse(json) as Value);
-    };
-    await Promise.all((await keysUnder(this.storage, this.prefix)).map(read));
-    return values;
+  /** A value that cannot be read is left in storage, and tried again at the next start. */
+  read(): Promise<StoredValues<Value>> {
+    return readUnder(this.storage, this.prefix, this.shape);
   }
 
-  /** When storage is full, the cache gives way. */
+  async all(): Promise<Map<string, Value>> {
+    return (await this.read()).values;
+  }
+
+  /** When storage is full, saved replies give way one at a time until the value fits. */
   put(name: string, value: Value): Promise<void> {
-    const json = JSON.stringify(value);
+    const key = this.prefix + name;
+    const json = encode(value);
     return this.inTurn(async () => {
-      try {
-        await this.storage.set(this.prefix + name, json);
-      } catch (error) {
-        if (this.prefix.startsWith(CACHE_PREFIX)) throw error;
-        await this.storage.remove(await keysUnder(this.storage, CACHE_PREFIX));
-        await this.storage.set(this.prefix + name, json);
+      if (await this.setIfRoom(key, json)) return;
+      for (const evicted of await keysToEvictFor(this.storage, key)) {
+        await this.storage.remove([evicted]);
+        if (await this.setIfRoom(key, json)) return;
       }
+      throw new Error('The disk is full.');
     });
   }
 
@@ -45,6 +44,16 @@ export class Shelf<Value> {
 
   clear(): Promise<void> {
     return this.inTurn(async () => this.storage.remove(await keysUnder(this.storage, this.prefix)));
+  }
+
+  private async setIfRoom(key: string, json: string): Promise<boolean> {
+    try {
+      await this.storage.set(key, json);
+      return true;
+    } catch (error) {
+      if (isOutOfSpace(error)) return false;
+      throw error;
+    }
   }
 
   /** Sealing takes time, so without turns a removal could overtake the write before it. */

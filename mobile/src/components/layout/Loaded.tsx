@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { failureOf, messageOf } from '../../api/api-error';
+import { codeOf, failureOf, messageOf } from '../../api/api-error';
 import type { Read } from '../../api/reading';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { CircleAlertIcon, RotateCwIcon, WifiOffIcon } from '../ui/icons';
+import { CircleAlertIcon, InfoIcon, RotateCwIcon, WifiOffIcon } from '../ui/icons';
 import { Skeleton } from '../ui/Skeleton';
 
 /** The last reply stands in when there is no signal, but not once the server has said no. */
@@ -15,11 +15,24 @@ interface Props<Data> {
   children: (data: Data) => ReactNode;
 }
 
+/** Asking again would get the same answer, so there is no Retry. */
+function Refused({ error }: { error: Error }): ReactNode {
+  const words =
+    codeOf(error) === 'notFound'
+      ? {
+          title: 'This is no longer available',
+          hint: 'It has been withdrawn or deleted, or is no longer open to you.',
+        }
+      : { title: 'This cannot be shown', hint: messageOf(error) };
+  return <EmptyState icon={InfoIcon} tone="plain" {...words} />;
+}
+
 /** Shows a read's data, or that it is loading or has failed. */
 export function Loaded<Data>({ read, children }: Props<Data>): ReactNode {
   const data = usableData(read);
   if (data !== undefined) return children(data);
   if (!read.error) return <Skeleton />;
+  if (failureOf(read.error) === 'refused') return <Refused error={read.error} />;
   return (
     <EmptyState
       icon={failureOf(read.error) === 'unreachable' ? WifiOffIcon : CircleAlertIcon}

@@ -6,10 +6,18 @@ import { QueuedCard } from '../../components/outbox/QueuedCard';
 import { Button } from '../../components/ui/Button';
 import { CircleCheckIcon, SendIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
+import { countOf } from '../../format/words';
 import { useWorkspace } from '../../store/context';
 
+const ALL_SENT = {
+  icon: CircleCheckIcon,
+  title: 'Everything is sent',
+  hint: 'Work that you do with no signal waits here until it can go.',
+};
+
 export function OutboxScreen(): ReactNode {
-  const { wake } = useWorkspace();
+  const { wake, outbox } = useWorkspace();
+  const { unreadableCount } = outbox.queue;
   const items = useQueued().map((item) => ({ ...item, id: item.clientId }));
   const hasItems = items.length > 0;
 
@@ -18,6 +26,23 @@ export function OutboxScreen(): ReactNode {
     return Promise.resolve();
   }
 
+  const notices = (
+    <>
+      {unreadableCount > 0 && (
+        <Notice
+          tone="caution"
+          text={`${countOf(unreadableCount, 'item')} saved on this phone cannot be read, and may not have been sent. If something of yours is missing, send it again.`}
+        />
+      )}
+      {hasItems && (
+        <Notice
+          tone="note"
+          text="Keep Townbell open. It sends these by itself when there is signal."
+        />
+      )}
+    </>
+  );
+
   return (
     <Screen
       title="Outbox"
@@ -25,19 +50,8 @@ export function OutboxScreen(): ReactNode {
     >
       <List
         read={{ data: items, error: null, refetch: sendNow }}
-        header={
-          hasItems && (
-            <Notice
-              tone="note"
-              text="Keep Townbell open. It sends these by itself when there is signal."
-            />
-          )
-        }
-        empty={{
-          icon: CircleCheckIcon,
-          title: 'Everything is sent',
-          hint: 'Work that you do with no signal waits here until it can go.',
-        }}
+        header={(hasItems || unreadableCount > 0) && notices}
+        empty={unreadableCount > 0 ? undefined : ALL_SENT}
         renderItem={(item) => <QueuedCard item={item} />}
       />
     </Screen>
