@@ -1,8 +1,10 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { z } from 'zod';
-import { chosenId, optionalText, text, Timestamp } from './common.ts';
+import { chosenId, optionalText, text, Timestamp, wholeNumber } from './common.ts';
 import { withoutInvisible } from './invisible.ts';
 import { isWithin, NATION, UnitRef } from './places.ts';
+import { CONSENT_VERSION } from './privacy.ts';
+import { Repeatable, Versioned } from './writes.ts';
 
 export const Role = z.enum(['volunteer', 'coordinator', 'groupLeader', 'officer', 'admin']);
 export type Role = z.infer<typeof Role>;
@@ -47,22 +49,28 @@ const unlessBlank = (
     .pipe(schema.optional())
     .optional();
 
-export const Registration = z.object({
+/** Names the privacy notice that the member was shown. */
+export const Consent = z.object({ consentVersion: wholeNumber(1, CONSENT_VERSION) });
+
+export const Registration = Repeatable.extend({
   fullName: FullName,
   phone: Phone,
   email: Email,
   password: NewPassword,
   referralCode: unlessBlank(optionalText('a referral code', 20)),
   consent: z.boolean('Tick the box to join.').refine(Boolean, 'Tick the box to join.'),
+  consentVersion: Consent.shape.consentVersion.optional(),
 });
 export type Registration = z.infer<typeof Registration>;
 
-export const Credentials = z
-  .object({ phone: unlessBlank(Phone), email: unlessBlank(Email), password: Password })
-  .refine(({ phone, email }) => phone ?? email, {
-    path: ['phone'],
-    error: 'Enter your phone number or your email.',
-  });
+export const Credentials = Repeatable.extend({
+  phone: unlessBlank(Phone),
+  email: unlessBlank(Email),
+  password: Password,
+}).refine(({ phone, email }) => phone ?? email, {
+  path: ['phone'],
+  error: 'Enter your phone number or your email.',
+});
 export type Credentials = z.infer<typeof Credentials>;
 
 const CONTACT_ADVICE = 'Enter a phone number or an email.';
@@ -73,16 +81,21 @@ export const Contact = z
   .transform((typed) => (typed.includes('@') ? Email : Phone).safeParse(typed).data)
   .pipe(z.string(CONTACT_ADVICE));
 
-export const PasswordProof = z.object({ password: Password });
+export const PasswordProof = Repeatable.extend({ password: Password });
 export type PasswordProof = z.infer<typeof PasswordProof>;
 
-export const ProfileEdit = PasswordProof.extend({ fullName: FullName, phone: Phone, email: Email });
+export const ProfileEdit = PasswordProof.extend({
+  ...Versioned.shape,
+  fullName: FullName,
+  phone: Phone,
+  email: Email,
+});
 export type ProfileEdit = z.infer<typeof ProfileEdit>;
 
 export const PasswordChange = PasswordProof.extend({ newPassword: NewPassword });
 export type PasswordChange = z.infer<typeof PasswordChange>;
 
-export const PasswordReset = z.object({
+export const PasswordReset = Repeatable.extend({
   contact: Contact,
   code: text('the code', 40),
   password: NewPassword,
@@ -94,7 +107,11 @@ export type ResetCode = z.infer<typeof ResetCode>;
 
 export const RefreshRequest = z.object({ refreshToken: text('a refresh token', 200) });
 
-export const HomeUnitChoice = z.object({ unitId: chosenId('Choose your polling unit.') });
+/** The code of the 401 that answers a refresh once the account has been deleted. */
+export const ACCOUNT_DELETED = 'accountDeleted';
+
+export const HomeUnitChoice = Repeatable.extend({ unitId: chosenId('Choose your polling unit.') });
+export type HomeUnitChoice = z.infer<typeof HomeUnitChoice>;
 
 export const DAYS_BETWEEN_MOVES = 30;
 
@@ -104,6 +121,8 @@ export const User = z.object({
   /** Null once an admin has freed the number for its rightful owner. */
   phone: z.string().nullable(),
   email: z.string(),
+  /** Rises when the name, phone or email changes. */
+  version: z.number(),
   role: Role,
   scopeUnitId: z.string().nullable(),
   scopeUnit: UnitRef.nullable(),
@@ -118,6 +137,7 @@ export const User = z.object({
   lastLoginAwardDate: z.string().nullable(),
   suspended: z.boolean(),
   consentAt: Timestamp,
+  consentVersion: z.number(),
   createdAt: Timestamp,
 });
 export type User = z.infer<typeof User>;

@@ -2,19 +2,22 @@ import { z } from 'zod';
 import { Contact, Role, User } from './accounts.ts';
 import { Id, PageQuery } from './common.ts';
 import type { Level } from './places.ts';
+import { Repeatable } from './writes.ts';
 
 export const SCOPE_LEVELS: readonly Level[] = ['state', 'lga', 'ward'];
 export const SCOPE_ADVICE = 'Choose the state, LGA or ward that they coordinate.';
 
-export const RoleChange = z
-  .object({ role: Role, scopeUnitId: Id.nullish() })
-  .refine(({ role, scopeUnitId }) => role !== 'coordinator' || scopeUnitId, {
+export const RoleChange = Repeatable.extend({ role: Role, scopeUnitId: Id.nullish() }).refine(
+  ({ role, scopeUnitId }) => role !== 'coordinator' || scopeUnitId,
+  {
     path: ['scopeUnitId'],
     error: SCOPE_ADVICE,
-  });
+  },
+);
 export type RoleChange = z.infer<typeof RoleChange>;
 
-export const Suspension = z.object({ suspended: z.boolean() });
+export const Suspension = Repeatable.extend({ suspended: z.boolean() });
+export type Suspension = z.infer<typeof Suspension>;
 
 /** A body and not a query, so that no proxy logs the number. */
 export const MemberLookup = z.object({ contact: Contact });

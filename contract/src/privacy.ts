@@ -4,7 +4,7 @@ export const Operator = z.object({ name: z.string().nullable(), email: z.string(
 export type Operator = z.infer<typeof Operator>;
 
 /** Stored with each consent. Raise it whenever a notice here changes in meaning. */
-export const CONSENT_VERSION = 1;
+export const CONSENT_VERSION = 2;
 
 export const CONSENT_NOTICE =
   'Townbell keeps your name, phone number, email, polling unit and what you do in the app, ' +
@@ -35,6 +35,7 @@ export const privacyNotice = (
     heading: 'Who sees it',
     text:
       'Other members see your first name, initial and points. Coordinators see your task completions, and your name when you RSVP or check in. ' +
+      'Coordinators and administrators see the words, ward and day of an incident report, and the place and photos of a civic one. ' +
       'Administrators see your details, points and donations, but not which reports are yours. Only Situation Room officers see who made a report. ' +
       'If you donate, Paystack or Flutterwave is given your email and the amount.',
   },

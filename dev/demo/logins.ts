@@ -1,4 +1,5 @@
 import type { Registration, Role } from '@townbell/contract/accounts';
+import { CONSENT_VERSION } from '@townbell/contract/privacy';
 
 export const DEMO_PASSWORD = 'townbell-demo';
 
@@ -8,6 +9,7 @@ const person = (fullName: string, number: number, mailbox: string): Registration
   email: `${mailbox}@example.com`,
   password: DEMO_PASSWORD,
   consent: true,
+  consentVersion: CONSENT_VERSION,
 });
 
 export const LOGINS: Record<Role, Registration> = {

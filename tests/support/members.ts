@@ -1,3 +1,4 @@
+import { CONSENT_VERSION } from '@townbell/contract/privacy';
 import { times, world } from './world.ts';
 
 /** Codes in `harness/register.csv`. Members live at HOME unless a test says otherwise. */
@@ -22,6 +23,7 @@ export function aRegistration(details = {}) {
     email: `member${joined}@example.com`,
     password: PASSWORD,
     consent: true,
+    consentVersion: CONSENT_VERSION,
     ...details,
   };
 }

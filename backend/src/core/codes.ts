@@ -6,3 +6,7 @@ const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 /** A random code for a person to read out or type. */
 export const makeCode = (length: number): string =>
   Array.from({ length }, () => ALPHABET.charAt(randomInt(ALPHABET.length))).join('');
+
+/** Spells secret bytes as a code, one character for each. */
+export const codeFrom = (bytes: Uint8Array): string =>
+  Array.from(bytes, (byte) => ALPHABET.charAt(byte % ALPHABET.length)).join('');

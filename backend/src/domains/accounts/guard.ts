@@ -1,8 +1,17 @@
+import { DONE } from '@townbell/contract/common';
 import type { App } from '../../core/domain.ts';
 import { forbidden, unauthenticated } from '../../core/errors.ts';
 import type { Parts } from '../../core/parts.ts';
-import { findActor } from './session-queries.ts';
+import type { EndReason } from './end-reasons.ts';
+import { findActor, findEndedSession } from './session-queries.ts';
 import { readAccessToken } from './sessions.ts';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** The route ends its caller's sign-in for this reason, so a repeat is told that it is done. */
+    endsSession?: EndReason;
+  }
+}
 
 /**
  * Every route needs a sign-in unless its `access` is public. The member is read on each request,
@@ -11,14 +20,20 @@ import { readAccessToken } from './sessions.ts';
 export function requireSignIn(app: App, { db, now }: Parts): void {
   app.decorateRequest('actor');
 
-  app.addHook('onRequest', async (request) => {
-    const { access } = request.routeOptions.config;
+  app.addHook('onRequest', async (request, reply) => {
+    const { access, endsSession } = request.routeOptions.config;
     if (access === 'public' || request.is404) return;
 
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     if (!token) throw unauthenticated();
-    const actor = await findActor(db, readAccessToken(app.jwt, token, now()));
-    if (!actor) throw unauthenticated();
+    const session = readAccessToken(app.jwt, token, now());
+    const actor = await findActor(db, session);
+    if (!actor) {
+      const isRepeat =
+        endsSession && (await findEndedSession(db, session.id))?.reason === endsSession;
+      if (isRepeat) return reply.send(DONE);
+      throw unauthenticated();
+    }
     if (access && !access.includes(actor.role)) throw forbidden();
     request.actor = actor;
   });

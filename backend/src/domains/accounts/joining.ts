@@ -1,15 +1,18 @@
-import type { Credentials, Registration } from '@townbell/contract/accounts';
+import type { Registration } from '@townbell/contract/accounts';
 import { tidyCode } from '@townbell/contract/common';
 import { makeCode } from '../../core/codes.ts';
 import { brokenUniqueKey, type Sql } from '../../core/database.ts';
-import { conflict, forbidden, invalid, unauthenticated } from '../../core/errors.ts';
-import { limitGuesses } from '../../core/guesses.ts';
+import { invalid, Refusal } from '../../core/errors.ts';
+import { once } from '../../core/once.ts';
 import type { Parts } from '../../core/parts.ts';
 import type { Vault } from '../../core/vault.ts';
-import { hashPassword, passwordMatches } from './passwords.ts';
-import { findByReferralCode, findLogin, insertUser, type SealedIdentity } from './queries.ts';
+import { checkRepeat } from './credentials.ts';
+import { hashPassword } from './passwords.ts';
+import { findByReferralCode, insertUser, type SealedIdentity } from './queries.ts';
 
 const REFERRAL_CODE_LENGTH = 7;
+/** Someone who does not say which notice they read is shown the current one. */
+const FIRST_CONSENT_VERSION = 1;
 
 type Identity = Pick<Registration, 'fullName' | 'phone' | 'email'>;
 
@@ -24,13 +27,16 @@ export const sealIdentity = (
   emailHash: vault.fingerprint(email),
 });
 
+/** It does not say which is taken, so one try cannot test both a number and an email. */
 export function explainTakenIdentity(error: unknown): never {
   const key = brokenUniqueKey(error);
-  if (key === 'users_phone_key')
-    throw conflict('phoneTaken', 'That phone number already has an account.', 'phone');
-  if (key === 'users_email_key')
-    throw conflict('emailTaken', 'That email already has an account.', 'email');
-  throw error;
+  if (key !== 'users_phone_key' && key !== 'users_email_key') throw error;
+  const message = 'That phone number or email already has an account.';
+  throw new Refusal(409, {
+    code: 'contactTaken',
+    message,
+    fields: { phone: message, email: message },
+  });
 }
 
 async function referrerId(sql: Sql, code: string | undefined): Promise<string | null> {
@@ -50,6 +56,8 @@ export async function createAccount(
     ...sealIdentity(vault, registration),
     referredBy: await referrerId(db, registration.referralCode),
     passwordHash: await hashPassword(registration.password),
+    clientId: registration.clientId,
+    consentVersion: registration.consentVersion ?? FIRST_CONSENT_VERSION,
   };
   let user: { id: string } | undefined;
   while (!user) {
@@ -59,20 +67,8 @@ export async function createAccount(
   return user.id;
 }
 
-/** Gives the id of the member whose credentials these are. Every mismatch gets the same answer. */
-export async function checkCredentials(
-  parts: Parts,
-  { phone, email, password }: Credentials,
-): Promise<string> {
-  const hashOf = (value?: string): Buffer | null => (value ? parts.vault.fingerprint(value) : null);
-  // Counted by what was typed, not by account: a shared count would link a phone to its email.
-  const login = await limitGuesses(parts, `sign-in:${phone ?? email ?? ''}`, async () => {
-    const candidate = await findLogin(parts.db, hashOf(phone), hashOf(email));
-    const matches = await passwordMatches(candidate?.passwordHash, password);
-    if (!candidate || !matches)
-      throw unauthenticated('Those details do not match an account. Check them and try again.');
-    return candidate;
-  });
-  if (login.suspended) throw forbidden('This account is suspended. Contact an administrator.');
-  return login.id;
-}
+export const register = (parts: Parts, registration: Registration): Promise<string> =>
+  once(
+    () => createAccount(parts, registration),
+    () => checkRepeat(parts, registration.phone, registration),
+  );

@@ -1,5 +1,4 @@
 import { type Role, type User } from '@townbell/contract/accounts';
-import { CONSENT_VERSION } from '@townbell/contract/privacy';
 import type { Sql, Transaction } from '../../core/database.ts';
 
 export interface UserRow extends Omit<
@@ -20,22 +19,17 @@ export interface SealedIdentity {
   emailHash: Buffer;
 }
 
-export interface Login {
-  id: string;
-  passwordHash: string;
-  suspended: boolean;
-}
-
 export const findUser = (sql: Sql, id: string): Promise<UserRow | undefined> =>
   sql.first(
     `select m.id, m.sealed_name as "sealedName", m.sealed_phone as "sealedPhone",
-       m.sealed_email as "sealedEmail", m.role, m.points,
+       m.sealed_email as "sealedEmail", m.version, m.role, m.points,
        m.scope_unit_id as "scopeUnitId", unit_ref(scope) as "scopeUnit",
        m.home_unit_id as "homeUnitId", unit_ref(home) as "homeUnit",
        m.home_unit_changed_at as "homeUnitChangedAt", m.referral_code as "referralCode",
        m.referred_by as "referredBy", m.last_login_award_date as "lastLoginAwardDate",
        m.suspended_at is not null as suspended,
-       m.consent_at as "consentAt", m.created_at as "createdAt"
+       m.consent_at as "consentAt", m.consent_version as "consentVersion",
+       m.created_at as "createdAt"
      from users m
      left join units home on home.id = m.home_unit_id
      left join units scope on scope.id = m.scope_unit_id
@@ -48,25 +42,13 @@ export async function lockUser(tx: Transaction, id: string): Promise<void> {
   await tx.run('select from users where id = $1 for no key update', [id]);
 }
 
-/** The account that has every identifier given. */
-export const findLogin = (
-  sql: Sql,
-  phoneHash: Buffer | null,
-  emailHash: Buffer | null,
-): Promise<Login | undefined> =>
-  sql.first(
-    `select id, password_hash as "passwordHash", suspended_at is not null as suspended
-     from users
-     where (phone_hash = $1 or email_hash = $2)
-       and ($1 is null or phone_hash = $1) and ($2 is null or email_hash = $2)`,
-    [phoneHash, emailHash],
-  );
-
 export const findByReferralCode = (sql: Sql, code: string): Promise<{ id: string } | undefined> =>
   sql.first('select id from users where referral_code = $1', [code]);
 
 interface NewUser extends SealedIdentity {
   passwordHash: string;
+  clientId: string | undefined;
+  consentVersion: number;
   referralCode: string;
   referredBy: string | null;
 }
@@ -79,8 +61,9 @@ export const insertUser = (
 ): Promise<{ id: string } | undefined> =>
   sql.first(
     `insert into users (sealed_name, sealed_phone, sealed_email, phone_hash, email_hash,
-       password_hash, referral_code, referred_by, consent_version, consent_at, created_at)
-     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $10)
+       password_hash, password_client_id, referral_code, referred_by, consent_version,
+       consent_at, created_at)
+     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $11)
      on conflict (referral_code) do nothing returning id`,
     [
       user.sealedName,
@@ -89,9 +72,10 @@ export const insertUser = (
       user.phoneHash,
       user.emailHash,
       user.passwordHash,
+      user.clientId,
       user.referralCode,
       user.referredBy,
-      CONSENT_VERSION,
+      user.consentVersion,
       now,
     ],
   );
@@ -133,20 +117,6 @@ export async function markLoginDay(sql: Sql, id: string, day: string): Promise<b
 export const findByContact = (sql: Sql, hash: Buffer): Promise<{ id: string } | undefined> =>
   sql.first('select id from users where $1 in (phone_hash, email_hash)', [hash]);
 
-export const findPasswordHash = (
-  sql: Sql,
-  id: string,
-): Promise<{ passwordHash: string } | undefined> =>
-  sql.first('select password_hash as "passwordHash" from users where id = $1', [id]);
-
-export async function updatePasswordHash(
-  sql: Sql,
-  id: string,
-  passwordHash: string,
-): Promise<void> {
-  await sql.run('update users set password_hash = $2 where id = $1', [id, passwordHash]);
-}
-
 export async function updateIdentity(
   sql: Sql,
   id: string,
@@ -154,14 +124,30 @@ export async function updateIdentity(
 ): Promise<void> {
   const { sealedName, sealedPhone, sealedEmail, phoneHash, emailHash } = identity;
   await sql.run(
-    `update users set (sealed_name, sealed_phone, sealed_email, phone_hash, email_hash) = ($2, $3, $4, $5, $6)
+    `update users set version = version + 1,
+       (sealed_name, sealed_phone, sealed_email, phone_hash, email_hash) = ($2, $3, $4, $5, $6)
      where id = $1`,
     [id, sealedName, sealedPhone, sealedEmail, phoneHash, emailHash],
   );
 }
 
 export async function clearPhone(sql: Sql, id: string): Promise<void> {
-  await sql.run('update users set sealed_phone = null, phone_hash = null where id = $1', [id]);
+  await sql.run(
+    'update users set sealed_phone = null, phone_hash = null, version = version + 1 where id = $1',
+    [id],
+  );
+}
+
+export async function updateConsent(
+  sql: Sql,
+  id: string,
+  version: number,
+  now: Date,
+): Promise<void> {
+  await sql.run(
+    'update users set consent_version = $2, consent_at = $3 where id = $1 and consent_version < $2',
+    [id, version, now],
+  );
 }
 
 export async function updateSuspension(sql: Sql, id: string, since: Date | null): Promise<void> {

@@ -1,9 +1,10 @@
-import type { ResetCode } from '@townbell/contract/accounts';
+import { randomUUID } from 'node:crypto';
 import { tidyCode } from '@townbell/contract/common';
 import { DAY } from '@townbell/contract/time';
-import { makeCode } from '../../core/codes.ts';
+import { codeFrom } from '../../core/codes.ts';
 import type { Sql } from '../../core/database.ts';
 import { invalid } from '../../core/errors.ts';
+import type { IdempotencyKey } from '../../core/idempotency.ts';
 import type { Parts } from '../../core/parts.ts';
 import type { Vault } from '../../core/vault.ts';
 
@@ -13,21 +14,40 @@ type Issuer = 'member' | 'admin';
 
 const hashOf = (vault: Vault, code: string): Buffer => vault.fingerprint(`reset:${tidyCode(code)}`);
 
+interface CodeRequest {
+  issuerId: string;
+  userId: string;
+  clientId: string | undefined;
+}
+
+/**
+ * The code is worked out from the `clientId`, so a repeat is shown the same one. The key to save it
+ * under holds only the code's hash, so nothing that is stored gives the code away.
+ */
+export function prepareResetCode(
+  vault: Vault,
+  { issuerId, userId, clientId = randomUUID() }: CodeRequest,
+): { code: string; key: IdempotencyKey } {
+  const secret = vault.fingerprint(`reset code:${issuerId}:${userId}:${clientId}`);
+  const code = [0, 4, 8].map((start) => codeFrom(secret.subarray(start, start + 4))).join('-');
+  const codeHash = hashOf(vault, code).toString('hex');
+  return { code, key: { userId: issuerId, clientId: codeHash, action: 'resetCode.issue' } };
+}
+
 /** Replaces that issuer's earlier code. A member's own lasts until it is used. */
-export async function issueResetCode(
+export async function saveResetCode(
   { vault, now }: Parts,
   sql: Sql,
   userId: string,
   issuer: Issuer,
-): Promise<ResetCode> {
-  const code = [makeCode(4), makeCode(4), makeCode(4)].join('-');
+  code: string,
+): Promise<void> {
   const expiresAt = issuer === 'admin' ? new Date(now().getTime() + ADMINS_CODE_LASTS) : null;
   await sql.run(
     `insert into reset_codes (user_id, issuer, code_hash, expires_at) values ($1, $2, $3, $4)
      on conflict (user_id, issuer) do update set code_hash = $3, expires_at = $4`,
     [userId, issuer, hashOf(vault, code), expiresAt],
   );
-  return { code };
 }
 
 /** Uses the code up, and gives its member's id. */

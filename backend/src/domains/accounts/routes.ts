@@ -13,29 +13,36 @@ import {
   User,
 } from '@townbell/contract/accounts';
 import { DONE, Done } from '@townbell/contract/common';
+import type { Repeatable } from '@townbell/contract/writes';
 import type { App } from '../../core/domain.ts';
 import type { Parts } from '../../core/parts.ts';
-import { checkCredentials, createAccount } from './joining.ts';
-import { changePassword, editProfile, makeRecoveryCode, resetPassword } from './security.ts';
+import { checkCredentials } from './credentials.ts';
+import { register } from './joining.ts';
+import { editProfile } from './profile.ts';
+import { registrationLimit } from './registration-limit.ts';
+import { changePassword, makeRecoveryCode, resetPassword } from './security.ts';
 import { moveHome, readUser, recordVisit } from './service.ts';
-import { endSession, endSessionsOf, refreshSession, startSession } from './sessions.ts';
+import { refreshSession, signOut, signOutEverywhere, startSession } from './sessions.ts';
 
 export function routes(app: App, parts: Parts): void {
-  async function signIn(userId: string): Promise<SignedIn> {
+  async function signIn(userId: string, { clientId }: Repeatable): Promise<SignedIn> {
     const user = await recordVisit(parts, userId);
-    return { ...(await startSession(parts, app.jwt, userId)), user };
+    return { ...(await startSession(parts, app.jwt, userId, clientId)), user };
   }
 
   app.post(
     '/auth/register',
-    { config: { access: 'public' }, schema: { body: Registration, response: { 200: SignedIn } } },
-    async ({ body }) => signIn(await createAccount(parts, body)),
+    {
+      config: { access: 'public', rateLimit: registrationLimit(parts.settings) },
+      schema: { body: Registration, response: { 200: SignedIn } },
+    },
+    async ({ body }) => signIn(await register(parts, body), body),
   );
 
   app.post(
     '/auth/login',
     { config: { access: 'public' }, schema: { body: Credentials, response: { 200: SignedIn } } },
-    async ({ body }) => signIn(await checkCredentials(parts, body)),
+    async ({ body }) => signIn(await checkCredentials(parts, body), body),
   );
 
   app.post(
@@ -47,22 +54,26 @@ export function routes(app: App, parts: Parts): void {
   app.post(
     '/auth/reset',
     { config: { access: 'public' }, schema: { body: PasswordReset, response: { 200: SignedIn } } },
-    async ({ body }) => signIn(await resetPassword(parts, body)),
+    async ({ body }) => signIn(await resetPassword(parts, body), body),
   );
 
   app.post(
     '/auth/logout-everywhere',
-    { schema: { response: { 200: Done } } },
+    { config: { endsSession: 'signedOutEverywhere' }, schema: { response: { 200: Done } } },
     async ({ actor }) => {
-      await parts.db.transaction((tx) => endSessionsOf(parts, tx, actor.id));
+      await signOutEverywhere(parts, actor);
       return DONE;
     },
   );
 
-  app.post('/auth/logout', { schema: { response: { 200: Done } } }, async ({ actor }) => {
-    await endSession(parts, actor.sessionId);
-    return DONE;
-  });
+  app.post(
+    '/auth/logout',
+    { config: { endsSession: 'signedOut' }, schema: { response: { 200: Done } } },
+    async ({ actor }) => {
+      await signOut(parts, actor);
+      return DONE;
+    },
+  );
 
   app.get('/me', { schema: { response: { 200: User } } }, ({ actor }) => readUser(parts, actor.id));
 
@@ -92,6 +103,6 @@ export function routes(app: App, parts: Parts): void {
   app.post(
     '/me/recovery-code',
     { schema: { body: PasswordProof, response: { 200: ResetCode } } },
-    ({ actor, body }) => makeRecoveryCode(parts, actor.id, body.password),
+    ({ actor, body }) => makeRecoveryCode(parts, actor.id, body),
   );
 }

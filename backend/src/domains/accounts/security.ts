@@ -1,63 +1,54 @@
 import type {
   PasswordChange,
+  PasswordProof,
   PasswordReset,
-  ProfileEdit,
   ResetCode,
-  User,
 } from '@townbell/contract/accounts';
 import { DONE, type Done } from '@townbell/contract/common';
 import type { Actor } from '../../core/access.ts';
 import type { Transaction } from '../../core/database.ts';
-import { found, invalid } from '../../core/errors.ts';
 import { limitGuesses } from '../../core/guesses.ts';
+import { idempotentTransaction } from '../../core/idempotency.ts';
+import { once } from '../../core/once.ts';
 import type { Parts } from '../../core/parts.ts';
-import { placeOnBoards } from '../leaderboard/service.ts';
-import { explainTakenIdentity, sealIdentity } from './joining.ts';
-import { hashPassword, passwordMatches } from './passwords.ts';
-import { findPasswordHash, updateIdentity, updatePasswordHash } from './queries.ts';
-import { deleteResetCodes, issueResetCode, redeemResetCode } from './reset-codes.ts';
-import { readUser } from './service.ts';
+import { checkRepeat, confirmPassword, endLockOut } from './credentials.ts';
+import { findPassword, updatePassword } from './password-queries.ts';
+import { hashPassword } from './passwords.ts';
+import {
+  deleteResetCodes,
+  prepareResetCode,
+  redeemResetCode,
+  saveResetCode,
+} from './reset-codes.ts';
 import { endSessionsOf } from './sessions.ts';
-
-/** A stolen phone must not be enough to take over or destroy an account. */
-export function confirmPassword(parts: Parts, userId: string, password: string): Promise<void> {
-  return limitGuesses(parts, `password:${userId}`, async () => {
-    const { passwordHash } = found(await findPasswordHash(parts.db, userId), 'member');
-    if (!(await passwordMatches(passwordHash, password)))
-      throw invalid({ password: 'That is not your password.' });
-  });
-}
-
-export async function editProfile(parts: Parts, userId: string, edit: ProfileEdit): Promise<User> {
-  await confirmPassword(parts, userId, edit.password);
-  await parts.db.transaction(async (tx) => {
-    await updateIdentity(tx, userId, sealIdentity(parts.vault, edit)).catch(explainTakenIdentity);
-    await placeOnBoards(parts, tx, userId);
-  });
-  return readUser(parts, userId);
-}
 
 /** Whoever knew the old password may hold a sign-in or a recovery code, so those end with it. */
 async function replacePassword(
   parts: Parts,
   tx: Transaction,
   userId: string,
-  password: string,
+  { password, clientId }: PasswordProof,
   keptSessionId?: string,
 ): Promise<void> {
-  await updatePasswordHash(tx, userId, await hashPassword(password));
+  const passwordHash = await hashPassword(password);
+  await updatePassword(tx, userId, { passwordHash, clientId: clientId ?? null });
   await deleteResetCodes(tx, userId);
-  await endSessionsOf(parts, tx, userId, keptSessionId);
+  await endSessionsOf(parts, tx, userId, 'passwordChanged', keptSessionId);
+  await endLockOut(parts, tx, userId);
 }
 
 export async function changePassword(
   parts: Parts,
   actor: Actor,
-  { password, newPassword }: PasswordChange,
+  { password, newPassword, clientId }: PasswordChange,
 ): Promise<Done> {
-  await confirmPassword(parts, actor.id, password);
+  // Once the change is made the old password is gone, so a repeat proves itself with the new one.
+  const isRepeat = (await findPassword(parts.db, actor.id))?.clientId === clientId;
+  await confirmPassword(parts, actor.id, isRepeat ? newPassword : password);
+  if (isRepeat) return DONE;
+
   await parts.db.transaction((tx) =>
-    replacePassword(parts, tx, actor.id, newPassword, actor.sessionId),
+    replacePassword(parts, tx, actor.id, { password: newPassword, clientId }, actor.sessionId),
   );
   return DONE;
 }
@@ -65,22 +56,23 @@ export async function changePassword(
 export async function makeRecoveryCode(
   parts: Parts,
   userId: string,
-  password: string,
+  { password, clientId }: PasswordProof,
 ): Promise<ResetCode> {
   await confirmPassword(parts, userId, password);
-  return issueResetCode(parts, parts.db, userId, 'member');
+  const { code, key } = prepareResetCode(parts.vault, { issuerId: userId, userId, clientId });
+  await idempotentTransaction(parts, key, (tx) => saveResetCode(parts, tx, userId, 'member', code));
+  return { code };
 }
 
 /** Gives the id of the member whose password was reset. */
-export function resetPassword(
-  parts: Parts,
-  { contact, code, password }: PasswordReset,
-): Promise<string> {
-  return limitGuesses(parts, `reset:${contact}`, () =>
+export function resetPassword(parts: Parts, reset: PasswordReset): Promise<string> {
+  const redeem = (): Promise<string> =>
     parts.db.transaction(async (tx) => {
-      const userId = await redeemResetCode(parts, tx, contact, code);
-      await replacePassword(parts, tx, userId, password);
+      const userId = await redeemResetCode(parts, tx, reset.contact, reset.code);
+      await replacePassword(parts, tx, userId, reset);
       return userId;
-    }),
+    });
+  return limitGuesses(parts, `reset:${reset.contact}`, () =>
+    once(redeem, () => checkRepeat(parts, reset.contact, reset)),
   );
 }

@@ -1,10 +1,15 @@
-import { DAYS_BETWEEN_MOVES, type Role, type User } from '@townbell/contract/accounts';
+import {
+  ACCOUNT_DELETED,
+  DAYS_BETWEEN_MOVES,
+  type Role,
+  type User,
+} from '@townbell/contract/accounts';
 import { DAILY_LOGIN_POINTS, REFERRAL_POINTS } from '@townbell/contract/points';
 import { DAY, formatInLagos, lagosDay } from '@townbell/contract/time';
 import type { Transaction } from '../../core/database.ts';
 import { conflict, found } from '../../core/errors.ts';
 import type { Parts } from '../../core/parts.ts';
-import { placeOnBoards } from '../leaderboard/service.ts';
+import { placeOnBoards, takeOffBoards } from '../leaderboard/service.ts';
 import { chosenPollingUnit } from '../places/service.ts';
 import { award } from '../points/service.ts';
 import {
@@ -114,7 +119,12 @@ export async function suspendOrRestore(
   suspended: boolean,
 ): Promise<void> {
   await updateSuspension(tx, userId, suspended ? parts.now() : null);
-  if (suspended) await endSessionsOf(parts, tx, userId);
+  if (suspended) {
+    await endSessionsOf(parts, tx, userId, 'suspended');
+    await takeOffBoards(parts, tx, userId);
+  } else {
+    await placeOnBoards(parts, tx, userId);
+  }
 }
 
 export async function releasePhone(
@@ -128,13 +138,13 @@ export async function releasePhone(
 
 /** Deletes the member once `tidyUp` has run. Nothing of theirs can arrive in between. */
 export async function closeAccount(
-  { live }: Parts,
+  parts: Parts,
   tx: Transaction,
   userId: string,
   tidyUp: () => Promise<void>,
 ): Promise<void> {
   await lockUserForDeletion(tx, userId);
   await tidyUp();
+  await endSessionsOf(parts, tx, userId, ACCOUNT_DELETED);
   await deleteUser(tx, userId);
-  live.disconnect(tx, `member:${userId}`);
 }

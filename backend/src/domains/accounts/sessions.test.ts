@@ -1,5 +1,5 @@
 import { DAY, MINUTE } from '@townbell/contract/time';
-import { givenVolunteer } from '@townbell/tests/members';
+import { givenAdmin, givenVolunteer, PASSWORD } from '@townbell/tests/members';
 import { listenAs } from '@townbell/tests/sockets';
 import { countRows, passTime, world } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
@@ -60,4 +60,35 @@ test('a sign-in unused for 180 days is removed', async () => {
   await world().runJob('endIdleSessions');
 
   expect(await countRows('sessions')).toBe(0);
+});
+
+test.each([
+  ['signedOutByAnotherPhone', (other) => other.post('/auth/logout-everywhere')],
+  [
+    'passwordChanged',
+    (other) => other.put('/me/password', { password: PASSWORD, newPassword: 'quite another one' }),
+  ],
+  [
+    'suspended',
+    async ({ id }) => (await givenAdmin()).put(`/users/${id}/suspension`, { suspended: true }),
+  ],
+  ['accountDeleted', (other) => other.delete('/me', { password: PASSWORD })],
+])('a phone that is signed out learns the reason: %s', async (reason, act) => {
+  const member = await givenVolunteer();
+
+  await act(await world().signIn({ phone: member.user.phone, password: PASSWORD }));
+
+  expect(await refresh(member.tokens)).toMatchObject({
+    status: 401,
+    body: { error: { code: reason } },
+  });
+});
+
+test('the record of an ended sign-in is removed after 180 days', async () => {
+  await (await givenVolunteer()).post('/auth/logout');
+  passTime(180 * DAY);
+
+  await world().runJob('endIdleSessions');
+
+  expect(await countRows('ended_sessions')).toBe(0);
 });

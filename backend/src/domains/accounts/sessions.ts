@@ -2,13 +2,16 @@ import { randomBytes } from 'node:crypto';
 import type { JWT } from '@fastify/jwt';
 import type { Tokens } from '@townbell/contract/accounts';
 import { DAY, MINUTE, SECOND } from '@townbell/contract/time';
+import type { Actor } from '../../core/access.ts';
 import type { Transaction } from '../../core/database.ts';
 import { unauthenticated } from '../../core/errors.ts';
 import type { Parts } from '../../core/parts.ts';
+import { sessionEnded, type EndReason } from './end-reasons.ts';
 import {
-  deleteSession,
-  deleteSessionsOf,
+  findEndedSessionByToken,
   insertSession,
+  markSessionEnded,
+  markSessionsEnded,
   rotateSession,
   type Session,
 } from './session-queries.ts';
@@ -41,19 +44,25 @@ export function readAccessToken(jwt: JWT, token: string, now: Date): Session {
   return { id: claims.sid, userId: claims.sub };
 }
 
+/** Check the password first, even for a repeat, which gets the refresh token that the first got. */
 export async function startSession(
   { db, vault, now }: Parts,
   jwt: JWT,
   userId: string,
+  clientId: string | undefined,
 ): Promise<Tokens> {
-  const refreshToken = randomBytes(32).toString('base64url');
-  const session = await insertSession(
-    db,
+  const token = randomBytes(32).toString('base64url');
+  const session = await insertSession(db, {
     userId,
-    vault.fingerprint(`refresh:${refreshToken}`),
-    idleLimit(now()),
-  );
-  return { accessToken: signAccessToken(jwt, session, now()), refreshToken };
+    clientId,
+    tokenHash: vault.fingerprint(`refresh:${token}`),
+    sealedToken: vault.seal(token),
+    expiresAt: idleLimit(now()),
+  });
+  return {
+    accessToken: signAccessToken(jwt, session, now()),
+    refreshToken: vault.open(session.sealedToken),
+  };
 }
 
 /** A token always has the same successor, so a refresh whose reply was lost can be repeated. */
@@ -63,29 +72,43 @@ export async function refreshSession(
   used: string,
 ): Promise<Tokens> {
   const refreshToken = vault.fingerprint(`successor:${used}`).toString('base64url');
+  const usedHash = vault.fingerprint(`refresh:${used}`);
   const session = await rotateSession(db, {
-    usedHash: vault.fingerprint(`refresh:${used}`),
+    usedHash,
     nextHash: vault.fingerprint(`refresh:${refreshToken}`),
     now: now(),
     expiresAt: idleLimit(now()),
   });
-  if (!session) throw unauthenticated('Your sign-in has ended. Sign in again.');
+  if (!session) {
+    const ended = await findEndedSessionByToken(db, usedHash);
+    throw ended
+      ? sessionEnded(ended.reason)
+      : unauthenticated('Your sign-in has expired. Sign in again.');
+  }
   return { accessToken: signAccessToken(jwt, session, now()), refreshToken };
-}
-
-export function endSession({ db, live }: Parts, sessionId: string): Promise<void> {
-  return db.transaction(async (tx) => {
-    await deleteSession(tx, sessionId);
-    live.disconnect(tx, `session:${sessionId}`);
-  });
 }
 
 export async function endSessionsOf(
   { live }: Parts,
   tx: Transaction,
   userId: string,
+  reason: EndReason,
   keptSessionId?: string,
 ): Promise<void> {
-  await deleteSessionsOf(tx, userId, keptSessionId);
+  await markSessionsEnded(tx, userId, reason, keptSessionId);
   live.disconnect(tx, `member:${userId}`);
+}
+
+export function signOut({ db, live }: Parts, { sessionId }: Actor): Promise<void> {
+  return db.transaction(async (tx) => {
+    await markSessionEnded(tx, sessionId, 'signedOut');
+    live.disconnect(tx, `session:${sessionId}`);
+  });
+}
+
+export function signOutEverywhere(parts: Parts, actor: Actor): Promise<void> {
+  return parts.db.transaction(async (tx) => {
+    await markSessionEnded(tx, actor.sessionId, 'signedOutEverywhere');
+    await endSessionsOf(parts, tx, actor.id, 'signedOutByAnotherPhone');
+  });
 }

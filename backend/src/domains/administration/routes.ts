@@ -10,6 +10,7 @@ import {
 import { IdParams, pageOf, PageQuery } from '@townbell/contract/common';
 import { PointsEntry } from '@townbell/contract/points';
 import { lagosDay } from '@townbell/contract/time';
+import { OptionalBody } from '@townbell/contract/writes';
 import type { App } from '../../core/domain.ts';
 import { found } from '../../core/errors.ts';
 import { toPage } from '../../core/paging.ts';
@@ -82,30 +83,30 @@ export function routes(app: App, parts: Parts): void {
   app.put(
     '/users/:id/suspension',
     { config, schema: { params: IdParams, body: Suspension, response } },
-    ({ actor, params, body }) => setSuspended(parts, actor, params.id, body.suspended),
+    ({ actor, params, body }) => setSuspended(parts, actor, params.id, body),
   );
 
   app.put(
     '/users/:id/home-unit',
     { config, schema: { params: IdParams, body: HomeUnitChoice, response } },
-    ({ actor, params, body }) => correctHomeUnit(parts, actor, params.id, body.unitId),
+    ({ actor, params, body }) => correctHomeUnit(parts, actor, params.id, body),
   );
 
   app.delete(
     '/users/:id/phone',
-    { config, schema: { params: IdParams, response } },
-    ({ actor, params }) => freePhone(parts, actor, params.id),
+    { config, schema: { params: IdParams, body: OptionalBody, response } },
+    ({ actor, params, body }) => freePhone(parts, actor, params.id, body?.clientId),
   );
 
   app.post(
     '/users/:id/reset-code',
-    { config, schema: { params: IdParams, response: { 200: ResetCode } } },
-    ({ actor, params }) => grantResetCode(parts, actor, params.id),
+    { config, schema: { params: IdParams, body: OptionalBody, response: { 200: ResetCode } } },
+    ({ actor, params, body }) => grantResetCode(parts, actor, params.id, body?.clientId),
   );
 
   app.post(
     '/points/:id/reversal',
-    { config, schema: { params: IdParams, response: { 200: PointsEntry } } },
-    ({ actor, params }) => takeBackPoints(parts, actor, params.id),
+    { config, schema: { params: IdParams, body: OptionalBody, response: { 200: PointsEntry } } },
+    ({ actor, params, body }) => takeBackPoints(parts, actor, params.id, body?.clientId),
   );
 }

@@ -1,12 +1,18 @@
-import type { ResetCode, User } from '@townbell/contract/accounts';
-import { SCOPE_ADVICE, SCOPE_LEVELS, type RoleChange } from '@townbell/contract/administration';
+import type { HomeUnitChoice, ResetCode, User } from '@townbell/contract/accounts';
+import {
+  SCOPE_ADVICE,
+  SCOPE_LEVELS,
+  type RoleChange,
+  type Suspension,
+} from '@townbell/contract/administration';
 import type { PointsEntry } from '@townbell/contract/points';
 import type { Actor } from '../../core/access.ts';
 import type { Transaction } from '../../core/database.ts';
 import { conflict, forbidden, found, invalid } from '../../core/errors.ts';
+import { idempotentTransaction } from '../../core/idempotency.ts';
 import type { Parts } from '../../core/parts.ts';
 import { findUser } from '../accounts/queries.ts';
-import { issueResetCode } from '../accounts/reset-codes.ts';
+import { prepareResetCode, saveResetCode } from '../accounts/reset-codes.ts';
 import {
   assignRole,
   moveHome,
@@ -16,6 +22,7 @@ import {
 } from '../accounts/service.ts';
 import { audit, type AuditedAction } from '../audit/service.ts';
 import { chosenUnit } from '../places/service.ts';
+import { findEntry } from '../points/queries.ts';
 import { reverseEntry } from '../points/service.ts';
 import { listActiveAdmins } from './queries.ts';
 
@@ -31,12 +38,14 @@ export async function mustLeaveAnAdmin(tx: Transaction, leavingId: string): Prom
 async function changeMember(
   parts: Parts,
   actor: Actor,
+  clientId: string | undefined,
   entry: Required<Pick<AuditedAction, 'subjectId'>> & AuditedAction,
   change: (tx: Transaction) => Promise<void>,
 ): Promise<User> {
   if (entry.subjectId === actor.id)
     throw forbidden('Only another administrator can change your account.');
-  await parts.db.transaction(async (tx) => {
+  const key = { userId: actor.id, clientId, action: `${entry.action}:${entry.subjectId}` };
+  await idempotentTransaction(parts, key, async (tx) => {
     found(await findUser(tx, entry.subjectId), 'member');
     await change(tx);
     await audit(parts, tx, actor, entry);
@@ -48,12 +57,13 @@ export function setRole(
   parts: Parts,
   actor: Actor,
   id: string,
-  { role, scopeUnitId }: RoleChange,
+  { role, scopeUnitId, clientId }: RoleChange,
 ): Promise<User> {
   const scopeId = role === 'coordinator' && scopeUnitId ? scopeUnitId : null;
   return changeMember(
     parts,
     actor,
+    clientId,
     { action: 'member.setRole', subjectId: id, detail: { role, scopeId } },
     async (tx) => {
       if (scopeId && !SCOPE_LEVELS.includes((await chosenUnit(tx, scopeId, 'scopeUnitId')).level))
@@ -68,11 +78,12 @@ export function setSuspended(
   parts: Parts,
   actor: Actor,
   id: string,
-  suspended: boolean,
+  { suspended, clientId }: Suspension,
 ): Promise<User> {
   return changeMember(
     parts,
     actor,
+    clientId,
     { action: suspended ? 'member.suspend' : 'member.restore', subjectId: id },
     async (tx) => {
       await mustLeaveAnAdmin(tx, id);
@@ -85,36 +96,55 @@ export function correctHomeUnit(
   parts: Parts,
   actor: Actor,
   id: string,
-  unitId: string,
+  { unitId, clientId }: HomeUnitChoice,
 ): Promise<User> {
-  return changeMember(parts, actor, { action: 'member.moveHome', subjectId: id }, (tx) =>
+  return changeMember(parts, actor, clientId, { action: 'member.moveHome', subjectId: id }, (tx) =>
     moveHome(parts, tx, id, unitId, { isCorrection: true }),
   );
 }
 
-export function freePhone(parts: Parts, actor: Actor, id: string): Promise<User> {
-  return changeMember(parts, actor, { action: 'member.freePhone', subjectId: id }, (tx) =>
+export function freePhone(
+  parts: Parts,
+  actor: Actor,
+  id: string,
+  clientId?: string,
+): Promise<User> {
+  return changeMember(parts, actor, clientId, { action: 'member.freePhone', subjectId: id }, (tx) =>
     releasePhone(parts, tx, id),
   );
 }
 
-export function grantResetCode(parts: Parts, actor: Actor, id: string): Promise<ResetCode> {
+export async function grantResetCode(
+  parts: Parts,
+  actor: Actor,
+  id: string,
+  clientId?: string,
+): Promise<ResetCode> {
   if (id === actor.id) throw forbidden('Make your own recovery code under Account and privacy.');
-  return parts.db.transaction(async (tx) => {
+  const { code, key } = prepareResetCode(parts.vault, { issuerId: actor.id, userId: id, clientId });
+  await idempotentTransaction(parts, key, async (tx) => {
     found(await findUser(tx, id), 'member');
     await audit(parts, tx, actor, { action: 'member.resetCode', subjectId: id });
-    return issueResetCode(parts, tx, id, 'admin');
+    await saveResetCode(parts, tx, id, 'admin', code);
   });
+  return { code };
 }
 
-export function takeBackPoints(parts: Parts, actor: Actor, entryId: string): Promise<PointsEntry> {
-  return parts.db.transaction(async (tx) => {
+export async function takeBackPoints(
+  parts: Parts,
+  actor: Actor,
+  entryId: string,
+  clientId?: string,
+): Promise<PointsEntry> {
+  const key = { userId: actor.id, clientId, action: `member.reversePoints:${entryId}` };
+  const reversalId = await idempotentTransaction(parts, key, async (tx) => {
     const reversal = await reverseEntry(parts, tx, entryId);
     await audit(parts, tx, actor, {
       action: 'member.reversePoints',
       subjectId: reversal.userId,
       detail: { entryId, points: -reversal.amount },
     });
-    return reversal;
+    return reversal.id;
   });
+  return found(await findEntry(parts.db, reversalId), 'points entry');
 }

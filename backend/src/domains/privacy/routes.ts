@@ -1,16 +1,15 @@
 import formbody from '@fastify/formbody';
-import { Contact, PasswordProof } from '@townbell/contract/accounts';
-import { Done, DONE } from '@townbell/contract/common';
+import { ACCOUNT_DELETED, Contact, PasswordProof } from '@townbell/contract/accounts';
+import { Done } from '@townbell/contract/common';
 import { Operator } from '@townbell/contract/privacy';
 import { z } from 'zod';
 import type { App, Domain } from '../../core/domain.ts';
 import { Refusal, validated } from '../../core/errors.ts';
 import { sendPage } from '../../core/pages.ts';
 import type { Parts } from '../../core/parts.ts';
-import { checkCredentials } from '../accounts/joining.ts';
-import { confirmPassword } from '../accounts/security.ts';
+import { checkCredentials, credentialsOf } from '../accounts/credentials.ts';
 import { DELETED_PAGE, deletionForm, privacyPage } from './pages.ts';
-import { eraseMember, exportMember } from './service.ts';
+import { deleteOwnAccount, eraseMember, exportMember } from './service.ts';
 
 const DeletionRequest = PasswordProof.extend({ contact: Contact });
 
@@ -23,12 +22,11 @@ export function routes(app: App, parts: Parts, domains: readonly Domain[]): void
 
   app.delete(
     '/me',
-    { schema: { body: PasswordProof, response: { 200: Done } } },
-    async ({ actor, body }) => {
-      await confirmPassword(parts, actor.id, body.password);
-      await eraseMember(parts, domains, actor.id);
-      return DONE;
+    {
+      config: { endsSession: ACCOUNT_DELETED },
+      schema: { body: PasswordProof, response: { 200: Done } },
     },
+    ({ actor, body }) => deleteOwnAccount(parts, domains, actor.id, body.password),
   );
 
   const config = { access: 'public' } as const;
@@ -53,9 +51,7 @@ export function routes(app: App, parts: Parts, domains: readonly Domain[]): void
     forms.post('/delete-account', { config }, async ({ body }, reply) => {
       try {
         const { contact, password } = validated(DeletionRequest, body);
-        const credentials = contact.includes('@')
-          ? { email: contact, password }
-          : { phone: contact, password };
+        const credentials = credentialsOf(contact, password);
         await eraseMember(parts, domains, await checkCredentials(parts, credentials));
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;

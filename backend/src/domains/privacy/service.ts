@@ -1,5 +1,9 @@
+import { DONE, type Done } from '@townbell/contract/common';
 import type { Domain } from '../../core/domain.ts';
+import { once } from '../../core/once.ts';
 import type { Parts } from '../../core/parts.ts';
+import { confirmPassword } from '../accounts/credentials.ts';
+import { findUser } from '../accounts/queries.ts';
 import { closeAccount } from '../accounts/service.ts';
 import { mustLeaveAnAdmin } from '../administration/service.ts';
 
@@ -25,4 +29,20 @@ export function eraseMember(
       for (const domain of domains) await domain.eraseMember?.(parts, tx, userId);
     });
   });
+}
+
+export function deleteOwnAccount(
+  parts: Parts,
+  domains: readonly Domain[],
+  userId: string,
+  password: string,
+): Promise<Done> {
+  return once(
+    async () => {
+      await confirmPassword(parts, userId, password);
+      await eraseMember(parts, domains, userId);
+      return DONE;
+    },
+    async () => ((await findUser(parts.db, userId)) ? undefined : DONE),
+  );
 }

@@ -1,0 +1,66 @@
+import { givenAdmin, givenVolunteer, givenVolunteers, PASSWORD } from '@townbell/tests/members';
+import { ok, times, world } from '@townbell/tests/world';
+import { expect, test } from 'vitest';
+
+/** An edit that begins from the profile as it was on joining. */
+const edit = (member, change) =>
+  member.put('/me', { ...member.user, password: PASSWORD, ...change });
+
+test('a member signs in with the number that they changed to', async () => {
+  const member = await givenVolunteer();
+
+  await edit(member, { phone: '0812 345 6789' });
+
+  expect((await world().signIn({ phone: '+2348123456789', password: PASSWORD })).id).toBe(
+    member.id,
+  );
+});
+
+test("a member cannot change to another's email", async () => {
+  const [member, other] = await givenVolunteers(2);
+
+  expect((await edit(member, { email: other.user.email })).body.error.code).toBe('contactTaken');
+});
+
+test('an edit from a stale copy is refused', async () => {
+  const member = await givenVolunteer();
+  await ok(edit(member, { fullName: 'Amina Yusuf' }));
+
+  expect((await edit(member, { email: 'new@example.org' })).body.error.code).toBe('staleVersion');
+});
+
+test('a stale copy cannot take back a number that an admin freed', async () => {
+  const member = await givenVolunteer();
+  await ok((await givenAdmin()).delete(`/users/${member.id}/phone`));
+
+  expect((await edit(member, { fullName: 'Amina Yusuf' })).body.error.code).toBe('staleVersion');
+});
+
+test('a repeated edit is not taken for a stale one', async () => {
+  const member = await givenVolunteer();
+  const change = { clientId: 'edit', fullName: 'Amina Yusuf' };
+  const first = await ok(edit(member, change));
+
+  expect(await ok(edit(member, change))).toEqual(first);
+});
+
+test('an edit that names no version is taken', async () => {
+  const member = await givenVolunteer();
+  await ok(edit(member, { fullName: 'Amina Yusuf' }));
+
+  expect((await edit(member, { version: undefined })).status).toBe(200);
+});
+
+test.each([
+  ['another number is refused', { phone: '0812 345 6789' }, 429],
+  ['a change of name is still taken', { fullName: 'Amina Yusuf' }, 200],
+])('after ten tries at a new number in a day, %s', async (_, change, status) => {
+  const [member, other] = await givenVolunteers(2);
+  await times(10, () => edit(member, { phone: other.user.phone }));
+
+  expect((await edit(member, change)).status).toBe(status);
+});
+
+test('a registration that names no notice is consent to the first', async () => {
+  expect((await givenVolunteer({ consentVersion: undefined })).user.consentVersion).toBe(1);
+});

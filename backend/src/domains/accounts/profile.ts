@@ -1,0 +1,41 @@
+import type { ProfileEdit, User } from '@townbell/contract/accounts';
+import { DAY } from '@townbell/contract/time';
+import { found } from '../../core/errors.ts';
+import { countGuess, type GuessLimit } from '../../core/guesses.ts';
+import { idempotentTransaction } from '../../core/idempotency.ts';
+import type { Parts } from '../../core/parts.ts';
+import { mustBeCurrent } from '../../core/versions.ts';
+import { placeOnBoards } from '../leaderboard/service.ts';
+import { confirmPassword } from './credentials.ts';
+import { explainTakenIdentity, sealIdentity } from './joining.ts';
+import { findUser, lockUser, updateConsent, updateIdentity } from './queries.ts';
+import { readUser } from './service.ts';
+
+/** Each try at a new phone or email, taken or not, shows whether its owner is a member. */
+const CONTACT_CHANGES: GuessLimit = {
+  max: 10,
+  windowMs: DAY,
+  message: () => 'That is too many changes of phone number or email. Try again in a day.',
+};
+
+export async function editProfile(parts: Parts, userId: string, edit: ProfileEdit): Promise<User> {
+  await confirmPassword(parts, userId, edit.password);
+  const { phone, email } = await readUser(parts, userId);
+  if (edit.phone !== phone || edit.email !== email)
+    await countGuess(parts, `contact change:${userId}`, CONTACT_CHANGES);
+
+  const key = { userId, clientId: edit.clientId, action: 'profile.edit' };
+  await idempotentTransaction(parts, key, async (tx) => {
+    await lockUser(tx, userId);
+    mustBeCurrent(found(await findUser(tx, userId), 'member'), edit);
+    await updateIdentity(tx, userId, sealIdentity(parts.vault, edit)).catch(explainTakenIdentity);
+    await placeOnBoards(parts, tx, userId);
+    parts.live.refresh(tx, userId, ['me']);
+  });
+  return readUser(parts, userId);
+}
+
+export async function recordConsent(parts: Parts, userId: string, version: number): Promise<User> {
+  await updateConsent(parts.db, userId, version, parts.now());
+  return readUser(parts, userId);
+}
