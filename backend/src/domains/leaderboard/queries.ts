@@ -54,7 +54,8 @@ export const saveStanding = (sql: Sql, userId: string): Promise<BoardChange[]> =
        insert into standings (user_id, points, last_entry_id, state_id, lga_id, ward_id, sealed_name)
        select m.id, m.points, (select coalesce(max(id), 0) from points_entries where user_id = m.id),
          home.path[2], home.path[3], home.path[4], m.sealed_name
-       from users m join units home on home.id = m.home_unit_id where m.id = $1
+       from users m join units home on home.id = m.home_unit_id
+       where m.id = $1 and m.suspended_at is null
        on conflict (user_id) do update set
          points = excluded.points, last_entry_id = excluded.last_entry_id, sealed_name = excluded.sealed_name,
          state_id = excluded.state_id, lga_id = excluded.lga_id, ward_id = excluded.ward_id

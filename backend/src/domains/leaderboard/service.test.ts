@@ -1,4 +1,5 @@
 import {
+  givenAdmin,
   givenVolunteer,
   givenVolunteers,
   IN_OTHER_LGA,
@@ -8,8 +9,8 @@ import {
 } from '@townbell/tests/members';
 import { listenAs } from '@townbell/tests/sockets';
 import { earnPoints } from '@townbell/tests/tasks';
-import { world } from '@townbell/tests/world';
-import { expect, test } from 'vitest';
+import { ok, world } from '@townbell/tests/world';
+import { describe, expect, test } from 'vitest';
 
 const boardFor = async (member, scope = 'ward') =>
   (await member.get(`/leaderboard?scope=${scope}`)).body;
@@ -118,4 +119,44 @@ test('those watching a board are sent it when a member deletes their account', a
 
   const event = await socket.hears('leaderboard.updated', ({ items }) => items.length === 1);
   expect(event.me.rank).toBe(1);
+});
+
+test('a board leaves out the title that a name is stored with', async () => {
+  const member = await givenVolunteer({ fullName: 'Alhaji Musa Yakubu' });
+
+  expect((await boardFor(member)).items).toMatchObject([{ name: 'Musa Y.' }]);
+});
+
+describe('a suspended member', () => {
+  async function givenSuspendedLeader() {
+    const leader = await givenVolunteer({ fullName: 'Sani Dogo' });
+    const friend = await givenVolunteer({ referralCode: leader.user.referralCode });
+    const admin = await givenAdmin({ home: null });
+    const setSuspended = (suspended) =>
+      ok(admin.put(`/users/${leader.id}/suspension`, { suspended }));
+    await setSuspended(true);
+    return { friend, setSuspended };
+  }
+
+  test.each(['ward', 'national'])('leaves the %s board', async (scope) => {
+    const { friend } = await givenSuspendedLeader();
+
+    expect((await boardFor(friend, scope)).items).toMatchObject([{ rank: 1, name: 'Amina B.' }]);
+  });
+
+  test('is not put back by points that come meanwhile', async () => {
+    const { friend } = await givenSuspendedLeader();
+
+    await earnPoints(friend, 10);
+
+    expect((await boardFor(friend)).items.map((row) => row.name)).not.toContain('Sani D.');
+  });
+
+  test('returns to their place when restored', async () => {
+    const { friend, setSuspended } = await givenSuspendedLeader();
+
+    await setSuspended(false);
+
+    expect((await boardFor(friend)).items[0].name).toBe('Sani D.');
+  });
 });

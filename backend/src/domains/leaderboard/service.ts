@@ -38,7 +38,7 @@ export async function readBoard(
   return { items: [...top.values()], me };
 }
 
-/** Call it when a member's points, home unit or name have changed. */
+/** Call it when a member's points, home unit or name have changed. The suspended stay off. */
 export async function placeOnBoards(
   { live }: Parts,
   tx: Transaction,
