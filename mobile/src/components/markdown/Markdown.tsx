@@ -8,6 +8,7 @@ import { PhotoTile } from '../photos/PhotoTile';
 import { Button } from '../ui/Button';
 import { ImageIcon } from '../ui/icons';
 import { tell } from '../ui/toast';
+import { escapeLiteralStars } from './literal-stars';
 
 const isWebLink = (href: string): boolean => /^https?:\/\//i.test(href);
 
@@ -89,5 +90,6 @@ const STYLES: MarkedStyles = {
 export function Markdown({ children }: { children: string }): ReactNode {
   const { openPage } = useDevice().handoff;
   const renderer = useMemo(() => new CarefulRenderer(openPage), [openPage]);
-  return <View>{useMarkdown(children, { renderer, styles: STYLES, colorScheme: 'light' })}</View>;
+  const markdown = escapeLiteralStars(children);
+  return <View>{useMarkdown(markdown, { renderer, styles: STYLES, colorScheme: 'light' })}</View>;
 }
