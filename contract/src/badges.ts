@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { text, Timestamp, wholeNumber } from './common.ts';
+import { Repeatable, Versioned } from './writes.ts';
 
 /** There is no metric for reports, since a badge for them would expose reporters. */
 export const BadgeMetric = z.enum(
@@ -28,11 +29,18 @@ export const BadgeDetails = z.object({
 });
 export type BadgeDetails = z.infer<typeof BadgeDetails>;
 
+export const NewBadge = BadgeDetails.extend(Repeatable.shape);
+export type NewBadge = z.infer<typeof NewBadge>;
+
+export const BadgeEdit = BadgeDetails.extend(Versioned.shape);
+export type BadgeEdit = z.infer<typeof BadgeEdit>;
+
 export const Badge = BadgeGoal.extend({
   id: z.string(),
   name: z.string(),
   description: z.string(),
   rule: z.string(),
+  version: z.number(),
 });
 export type Badge = z.infer<typeof Badge>;
 

@@ -29,6 +29,7 @@ export type Topic =
   | 'places'
   | 'points'
   | 'results'
+  | 'retractions'
   | 'tasks';
 
 /** What the server sends. Events about reports carry ids alone, and never name a reporter. */
@@ -36,6 +37,7 @@ export type LiveEvent =
   | { type: 'leaderboard.updated'; scope: Scope; items: Standing[]; me?: Standing }
   | { type: 'incident.created' | 'result.created' | 'report.photo'; id: string }
   | { type: 'incident.status' | 'result.status'; id: string; status: ReportStatus }
+  | { type: 'article.retracted'; id: string }
   /** These reads are stale. The phone waits a random part of `spreadMs` before it refetches. */
   | { type: 'changed'; topics: Topic[]; spreadMs?: number }
   | { type: 'error'; message: string }

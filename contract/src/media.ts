@@ -12,7 +12,12 @@ export type ParentKind = z.infer<typeof ParentKind>;
 export const ParentRef = z.object({ parentKind: ParentKind, parentId: Id });
 export type ParentRef = z.infer<typeof ParentRef>;
 
-export const UploadFields = ParentRef.extend({ clientId: ClientId });
+export const MediaUrl = z
+  .string()
+  .regex(/^\/media\/[\w-]{36}$/, 'That is not the address of a file.');
+
+/** `replaces` is a file of the same record, which is deleted only once the new one is in. */
+export const UploadFields = ParentRef.extend({ clientId: ClientId, replaces: MediaUrl.optional() });
 export type UploadFields = z.infer<typeof UploadFields>;
 
 /** Lowers the number of files that a record waits for, after the member drops one. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ClientId, text, Timestamp } from './common.ts';
+import { Versioned } from './writes.ts';
 
 export const ArticleDetails = z.object({
   title: text('a title', 140),
@@ -12,7 +13,10 @@ export type ArticleDetails = z.infer<typeof ArticleDetails>;
 export const NewArticle = ArticleDetails.extend({ clientId: ClientId });
 export type NewArticle = z.infer<typeof NewArticle>;
 
-export const ArticleEdit = ArticleDetails.extend({ keepImage: z.boolean().default(true) });
+export const ArticleEdit = ArticleDetails.extend({
+  ...Versioned.shape,
+  keepImage: z.boolean().default(true),
+});
 export type ArticleEdit = z.infer<typeof ArticleEdit>;
 
 export const Headline = z.object({
@@ -26,5 +30,9 @@ export const Headline = z.object({
 export type Headline = z.infer<typeof Headline>;
 
 /** `body` is Markdown. */
-export const Article = Headline.extend({ body: z.string(), authorId: z.string().nullable() });
+export const Article = Headline.extend({
+  body: z.string(),
+  authorId: z.string().nullable(),
+  version: z.number(),
+});
 export type Article = z.infer<typeof Article>;

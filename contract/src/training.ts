@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { Id, optionalText, text, Timestamp, wholeNumber } from './common.ts';
+import { Repeatable, Versioned } from './writes.ts';
 
 export const MAX_MODULE_PICTURES = 20;
 
@@ -16,12 +17,24 @@ export const ModuleDetails = z.object({
 });
 export type ModuleDetails = z.infer<typeof ModuleDetails>;
 
+export const NewModule = ModuleDetails.extend(Repeatable.shape);
+export type NewModule = z.infer<typeof NewModule>;
+
+export const ModuleEdit = ModuleDetails.extend(Versioned.shape);
+export type ModuleEdit = z.infer<typeof ModuleEdit>;
+
 /** Anything else, such as a YouTube link, is a web page that no player can open. */
 export const isPlayable = (videoUrl: string): boolean =>
   /^https:\/\/[^?#]+\/[^?#]+\.(mp4|m4v|mov|m3u8)([?#]|$)/i.test(videoUrl);
 
-export const Retirement = z.object({ retired: z.boolean() });
-export const ModuleOrder = z.object({ ids: z.array(Id).max(1000) });
+export const Retirement = Repeatable.extend({ retired: z.boolean() });
+export type Retirement = z.infer<typeof Retirement>;
+
+const ModuleIds = z.array(Id).max(1000);
+
+/** `seenIds` is the list as the admin saw it. If it has changed since, the new order is refused. */
+export const ModuleOrder = Repeatable.extend({ ids: ModuleIds, seenIds: ModuleIds.optional() });
+export type ModuleOrder = z.infer<typeof ModuleOrder>;
 
 export const TrainingModule = z.object({
   id: z.string(),
@@ -32,6 +45,7 @@ export const TrainingModule = z.object({
   videoUrl: z.string().nullable(),
   points: z.number(),
   retired: z.boolean(),
+  version: z.number(),
   completedAt: Timestamp.nullable(),
 });
 export type TrainingModule = z.infer<typeof TrainingModule>;

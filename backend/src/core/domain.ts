@@ -19,6 +19,8 @@ export type App = FastifyInstance<
 export interface MediaParent {
   kind: ParentKind;
   acceptsPdf?: boolean;
+  /** Whether a new file may take the place of one that is in. Never so for evidence. */
+  allowsReplacing?: boolean;
   /** How many files the record takes in all. Undefined when it is not the actor's to add to. */
   fileLimit: (sql: Sql, actor: Actor, id: string) => Promise<number | undefined>;
   mayRead: (sql: Sql, actor: Actor, id: string) => Promise<boolean>;

@@ -1,7 +1,8 @@
 import type { Badge, BadgeDetails, BadgeProgress } from '@townbell/contract/badges';
 import type { Sql } from '../../core/database.ts';
 
-const BADGE = `b.id, b.name, b.description, b.metric, b.threshold, b.metric || '>=' || b.threshold as rule`;
+const BADGE = `b.id, b.name, b.description, b.metric, b.threshold, b.version,
+  b.metric || '>=' || b.threshold as rule`;
 
 /** Each badge with member $1's count toward it. A reversed entry cancels out the one it reverses. */
 const STANDING = `
@@ -58,13 +59,20 @@ export const insertBadge = (sql: Sql, { name, description, rule }: BadgeDetails)
     [name, description, rule.metric, rule.threshold],
   );
 
+export const findBadge = (sql: Sql, id: string): Promise<Badge | undefined> =>
+  sql.first(`select ${BADGE} from badges b where id = $1`, [id]);
+
+export const lockBadge = (sql: Sql, id: string): Promise<Badge | undefined> =>
+  sql.first(`select ${BADGE} from badges b where id = $1 for no key update`, [id]);
+
 export const updateBadge = (
   sql: Sql,
   id: string,
   { name, description, rule }: BadgeDetails,
-): Promise<Badge | undefined> =>
-  sql.first(
-    `update badges b set name = $2, description = $3, metric = $4, threshold = $5 where id = $1 returning ${BADGE}`,
+): Promise<Badge> =>
+  sql.one(
+    `update badges b set name = $2, description = $3, metric = $4, threshold = $5, version = version + 1
+     where id = $1 returning ${BADGE}`,
     [id, name, description, rule.metric, rule.threshold],
   );
 

@@ -1,10 +1,11 @@
-import { Badge, BadgeDetails, BadgeProgress } from '@townbell/contract/badges';
+import { Badge, BadgeEdit, BadgeProgress, NewBadge } from '@townbell/contract/badges';
 import { Done, DONE, IdParams, pageOf } from '@townbell/contract/common';
+import { OptionalBody } from '@townbell/contract/writes';
 import type { App } from '../../core/domain.ts';
 import { wholeList } from '../../core/paging.ts';
 import type { Parts } from '../../core/parts.ts';
-import { deleteBadge, insertBadge, markSeen, updateBadge } from './queries.ts';
-import { changeBadge, readBadges } from './service.ts';
+import { markSeen } from './queries.ts';
+import { createBadge, editBadge, readBadge, readBadges, removeBadge } from './service.ts';
 
 export function routes(app: App, parts: Parts): void {
   app.get('/badges', { schema: { response: { 200: pageOf(BadgeProgress) } } }, async ({ actor }) =>
@@ -23,21 +24,23 @@ export function routes(app: App, parts: Parts): void {
   const config = { access: ['admin'] } as const;
   const response = { 200: Badge };
 
-  app.post('/badges', { config, schema: { body: BadgeDetails, response } }, ({ actor, body }) =>
-    changeBadge(parts, actor, 'badge.create', (tx) => insertBadge(tx, body)),
+  app.get('/badges/:id', { config, schema: { params: IdParams, response } }, ({ params }) =>
+    readBadge(parts, params.id),
+  );
+
+  app.post('/badges', { config, schema: { body: NewBadge, response } }, ({ actor, body }) =>
+    createBadge(parts, actor, body),
   );
 
   app.put(
     '/badges/:id',
-    { config, schema: { params: IdParams, body: BadgeDetails, response } },
-    ({ actor, params, body }) =>
-      changeBadge(parts, actor, 'badge.edit', (tx) => updateBadge(tx, params.id, body)),
+    { config, schema: { params: IdParams, body: BadgeEdit, response } },
+    ({ actor, params, body }) => editBadge(parts, actor, params.id, body),
   );
 
   app.delete(
     '/badges/:id',
-    { config, schema: { params: IdParams, response } },
-    ({ actor, params }) =>
-      changeBadge(parts, actor, 'badge.delete', (tx) => deleteBadge(tx, params.id)),
+    { config, schema: { params: IdParams, body: OptionalBody, response } },
+    ({ actor, params, body }) => removeBadge(parts, actor, params.id, body?.clientId),
   );
 }

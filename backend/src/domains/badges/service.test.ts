@@ -2,7 +2,7 @@ import { aBadge } from '@townbell/tests/content';
 import { givenDonation } from '@townbell/tests/donations';
 import { givenAdmin, givenVolunteer } from '@townbell/tests/members';
 import { earnPoints } from '@townbell/tests/tasks';
-import { countRows } from '@townbell/tests/world';
+import { countRows, ok, statusesOf, times } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 
 const badgeNamed = async (member, name) =>
@@ -62,3 +62,40 @@ test.each(['reports>=1', 'points>0', 'points>=1 or true', 'process.exit()'])(
     expect(reply.body.error.fields).toEqual({ rule: 'A rule looks like events>=10.' });
   },
 );
+
+async function givenBadge() {
+  const admin = await givenAdmin();
+  const badge = await ok(admin.post('/badges', aBadge('tasks>=2')));
+  return { admin, badge, path: `/badges/${badge.id}` };
+}
+
+test('a new badge that is sent twice is one badge', async () => {
+  const admin = await givenAdmin();
+
+  await times(2, () => ok(admin.post('/badges', { ...aBadge('tasks>=2'), clientId: 'same' })));
+
+  expect(await countRows(`badges where name = 'Bookworm'`)).toBe(1);
+});
+
+test('an edit that is sent twice is one edit', async () => {
+  const { admin, badge, path } = await givenBadge();
+  await ok(admin.put(path, { ...badge, clientId: 'same' }));
+
+  expect(await ok(admin.put(path, { ...badge, clientId: 'same' }))).toMatchObject({ version: 2 });
+});
+
+test('of two edits from one copy, one is refused', async () => {
+  const { admin, badge, path } = await givenBadge();
+
+  const replies = await times(2, (i) => admin.put(path, { ...badge, name: `Name ${i}` }));
+
+  expect(statusesOf(replies)).toEqual([200, 409]);
+});
+
+test('a deletion that is sent twice succeeds twice', async () => {
+  const { admin, path } = await givenBadge();
+
+  const replies = await times(2, () => admin.delete(path, { clientId: 'same' }));
+
+  expect(statusesOf(replies)).toEqual([200, 200]);
+});

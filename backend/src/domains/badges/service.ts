@@ -1,11 +1,19 @@
-import type { AuditAction } from '@townbell/contract/audit';
-import type { Badge, BadgeProgress } from '@townbell/contract/badges';
+import type { Badge, BadgeEdit, BadgeProgress, NewBadge } from '@townbell/contract/badges';
 import type { Actor } from '../../core/access.ts';
-import type { Transaction } from '../../core/database.ts';
 import { found } from '../../core/errors.ts';
+import { idempotentTransaction } from '../../core/idempotency.ts';
 import type { Parts } from '../../core/parts.ts';
+import { mustBeCurrent } from '../../core/versions.ts';
 import { audit } from '../audit/service.ts';
-import { listBadgeProgress, syncBadges } from './queries.ts';
+import {
+  deleteBadge,
+  findBadge,
+  insertBadge,
+  listBadgeProgress,
+  lockBadge,
+  syncBadges,
+  updateBadge,
+} from './queries.ts';
 
 /**
  * A new or changed badge reaches each member when their app next reads this, which it does on
@@ -20,15 +28,45 @@ export async function readBadges({ db, now }: Parts, userId: string): Promise<Ba
   return listBadgeProgress(db, userId);
 }
 
-export function changeBadge(
+export const readBadge = async ({ db }: Parts, id: string): Promise<Badge> =>
+  found(await findBadge(db, id), 'badge');
+
+export async function createBadge(parts: Parts, actor: Actor, badge: NewBadge): Promise<Badge> {
+  const key = { userId: actor.id, clientId: badge.clientId, action: 'badge.create' };
+  const badgeId = await idempotentTransaction(parts, key, async (tx) => {
+    const { id, rule } = await insertBadge(tx, badge);
+    await audit(parts, tx, actor, { action: 'badge.create', subjectId: id, detail: { rule } });
+    return id;
+  });
+  return readBadge(parts, badgeId);
+}
+
+export async function editBadge(
   parts: Parts,
   actor: Actor,
-  action: AuditAction,
-  change: (tx: Transaction) => Promise<Badge | undefined>,
+  id: string,
+  edit: BadgeEdit,
 ): Promise<Badge> {
-  return parts.db.transaction(async (tx) => {
-    const badge = found(await change(tx), 'badge');
-    await audit(parts, tx, actor, { action, subjectId: badge.id, detail: { rule: badge.rule } });
+  const key = { userId: actor.id, clientId: edit.clientId, action: `badge.edit:${id}` };
+  await idempotentTransaction(parts, key, async (tx) => {
+    mustBeCurrent(found(await lockBadge(tx, id), 'badge'), edit);
+    const { rule } = await updateBadge(tx, id, edit);
+    await audit(parts, tx, actor, { action: 'badge.edit', subjectId: id, detail: { rule } });
+  });
+  return readBadge(parts, id);
+}
+
+export function removeBadge(
+  parts: Parts,
+  actor: Actor,
+  id: string,
+  clientId: string | undefined,
+): Promise<Badge> {
+  const key = { userId: actor.id, clientId, action: `badge.delete:${id}` };
+  return idempotentTransaction(parts, key, async (tx) => {
+    const badge = found(await deleteBadge(tx, id), 'badge');
+    const detail = { rule: badge.rule };
+    await audit(parts, tx, actor, { action: 'badge.delete', subjectId: id, detail });
     return badge;
   });
 }

@@ -76,16 +76,37 @@ export const insertMedia = (
     ],
   );
 
+export async function listUrlsUploadedBy(
+  sql: Sql,
+  { parentKind, parentId }: ParentRef,
+  ownerId: string,
+): Promise<string[]> {
+  const rows = await sql.rows<{ url: string }>(
+    `select ${URL} as url from media where parent_kind = $1 and parent_id = $2 and owner_id = $3`,
+    [parentKind, parentId, ownerId],
+  );
+  return rows.map(({ url }) => url);
+}
+
+export const deleteMediaAt = (
+  sql: Sql,
+  { parentKind, parentId }: ParentRef,
+  urls: string[],
+): Promise<{ id: string }[]> =>
+  sql.rows(
+    `delete from media where parent_kind = $1 and parent_id = $2 and ${URL} = any($3) returning id`,
+    [parentKind, parentId, urls],
+  );
+
 export const deleteMedia = (
   sql: Sql,
   kind: ParentKind,
   parentIds: string[],
-  keptUrls: string[],
 ): Promise<{ id: string }[]> =>
-  sql.rows(
-    `delete from media where parent_kind = $1 and parent_id = any($2) and ${URL} <> all($3) returning id`,
-    [kind, parentIds, keptUrls],
-  );
+  sql.rows('delete from media where parent_kind = $1 and parent_id = any($2) returning id', [
+    kind,
+    parentIds,
+  ]);
 
 export async function disownMedia(sql: Sql, ownerId: string): Promise<void> {
   await sql.run('update media set owner_id = null, client_id = null where owner_id = $1', [

@@ -170,3 +170,11 @@ test('a media folder that cannot be written never yields a success', async () =>
 
   expect([reply.status, await countRows('media')]).toEqual([500, 0]);
 });
+
+test('a photo that was sent as evidence cannot be replaced', async () => {
+  const { id, owner, send } = await givenRecord();
+  const { url } = (await send(await aPhoto())).body;
+  const fields = { clientId: 'swap', parentKind: 'assignment', parentId: id, replaces: url };
+
+  expect((await owner.postFile('/media', fields, await aPhoto())).status).toBe(403);
+});

@@ -1,13 +1,19 @@
 import { createHash, randomUUID } from 'node:crypto';
-import type { ExpectedFiles, ParentKind, Upload, UploadFields } from '@townbell/contract/media';
+import type {
+  ExpectedFiles,
+  ParentKind,
+  ParentRef,
+  Upload,
+  UploadFields,
+} from '@townbell/contract/media';
 import type { Actor } from '../../core/access.ts';
 import type { Transaction } from '../../core/database.ts';
 import type { Domain, MediaParent } from '../../core/domain.ts';
-import { conflict, found, notFound } from '../../core/errors.ts';
+import { conflict, forbidden, found, notFound } from '../../core/errors.ts';
 import { once, wasRefused } from '../../core/once.ts';
 import type { Parts } from '../../core/parts.ts';
 import { cleanFile, makeThumbnail, type StoredFile } from './cleaning.ts';
-import { deleteMedia, findMedia, findUpload, insertMedia } from './queries.ts';
+import { deleteMedia, deleteMediaAt, findMedia, findUpload, insertMedia } from './queries.ts';
 
 export interface IncomingFile extends UploadFields {
   /** Called only once the member is known to own the record. */
@@ -29,6 +35,8 @@ async function attach(
     await parent.fileLimit(parts.db, actor, incoming.parentId),
     'record of yours',
   );
+  if (incoming.replaces && !parent.allowsReplacing)
+    throw forbidden('A file that has been sent cannot be replaced.');
   const { bytes, contentType } = await cleanFile(await incoming.readBytes(), parent.acceptsPdf);
   const sha256 = createHash('sha256').update(bytes).digest('hex');
   const file = { ...incoming, id: randomUUID(), ownerId: actor.id, contentType, sha256 };
@@ -37,6 +45,7 @@ async function attach(
   try {
     return await parts.db.transaction(async (tx) => {
       await tx.lock(`media:${parent.kind}:${file.parentId}`);
+      if (file.replaces) await removeFilesAt(parts, tx, file, [file.replaces]);
       const upload = await insertMedia(tx, file, limit, parts.now());
       if (!upload)
         throw conflict('tooManyFiles', 'This already has as many files as it said to expect.');
@@ -103,15 +112,7 @@ export async function readFile(
   return { bytes: await readStored(parts, id), contentType };
 }
 
-/** Deletes the files of these records, but for `keptUrls`. The bytes go once `tx` commits. */
-export async function removeFiles(
-  { files, log }: Parts,
-  tx: Transaction,
-  kind: ParentKind,
-  parentIds: string[],
-  keptUrls: string[] = [],
-): Promise<void> {
-  const removed = await deleteMedia(tx, kind, parentIds, keptUrls);
+function eraseOnCommit({ files, log }: Parts, tx: Transaction, removed: { id: string }[]): void {
   tx.onCommit.push(async () => {
     for (const name of removed.flatMap(({ id }) => [id, thumbnailName(id)])) {
       await files
@@ -119,4 +120,24 @@ export async function removeFiles(
         .catch((err: unknown) => log.error({ err, file: name }, 'a deleted file is still on disk'));
     }
   });
+}
+
+/** Deletes all the files of these records. The bytes go once `tx` commits. */
+export async function removeFiles(
+  parts: Parts,
+  tx: Transaction,
+  kind: ParentKind,
+  parentIds: string[],
+): Promise<void> {
+  eraseOnCommit(parts, tx, await deleteMedia(tx, kind, parentIds));
+}
+
+/** The same for some of one record's files. */
+export async function removeFilesAt(
+  parts: Parts,
+  tx: Transaction,
+  parent: ParentRef,
+  urls: string[],
+): Promise<void> {
+  eraseOnCommit(parts, tx, await deleteMediaAt(tx, parent, urls));
 }

@@ -4,7 +4,7 @@ import { before, PAGE_LIMIT } from '../../core/paging.ts';
 import { mediaUrls } from '../media/queries.ts';
 
 const HEADLINE = `n.id, title, official, pinned, published_at as "publishedAt", (${mediaUrls('news', 'n.id')})[1] as "imageUrl"`;
-const ARTICLE = `${HEADLINE}, body, author_id as "authorId"`;
+const ARTICLE = `${HEADLINE}, body, author_id as "authorId", version`;
 
 /** Pinned first, then newest first. */
 export const listHeadlines = (sql: Sql, cursor?: string): Promise<Headline[]> =>
@@ -51,16 +51,25 @@ export const insertArticle = (
     ],
   );
 
-export const updateArticle = (
-  sql: Sql,
-  id: string,
-  article: ArticleDetails,
-): Promise<Article | undefined> =>
-  sql.first(
-    `update news n set title = $2, body = $3, official = $4, pinned = $5
-     where id = $1 and not retracted returning ${ARTICLE}`,
+export async function updateArticle(sql: Sql, id: string, article: ArticleDetails): Promise<void> {
+  await sql.run(
+    `update news set title = $2, body = $3, official = $4, pinned = $5, version = version + 1
+     where id = $1`,
     [id, article.title, article.body, article.official, article.pinned],
   );
+}
 
-export const markRetracted = (sql: Sql, id: string): Promise<object | undefined> =>
-  sql.first('update news set retracted = true where id = $1 returning id', [id]);
+export const lockArticle = (
+  sql: Sql,
+  id: string,
+): Promise<{ version: number; retracted: boolean } | undefined> =>
+  sql.first('select version, retracted from news where id = $1 for no key update', [id]);
+
+export async function markRetracted(sql: Sql, id: string): Promise<void> {
+  await sql.run('update news set retracted = true where id = $1', [id]);
+}
+
+export async function listRetractedIds(sql: Sql): Promise<string[]> {
+  const rows = await sql.rows<{ id: string }>('select id from news where retracted order by id');
+  return rows.map(({ id }) => id);
+}

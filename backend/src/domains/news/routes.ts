@@ -1,10 +1,10 @@
-import { Done, IdParams, pageOf, PageQuery } from '@townbell/contract/common';
+import { Done, Id, IdParams, pageOf, PageQuery } from '@townbell/contract/common';
 import { Article, ArticleEdit, Headline, NewArticle } from '@townbell/contract/news';
 import type { App } from '../../core/domain.ts';
 import { found } from '../../core/errors.ts';
-import { toPage } from '../../core/paging.ts';
+import { toPage, wholeList } from '../../core/paging.ts';
 import type { Parts } from '../../core/parts.ts';
-import { findArticle, listHeadlines } from './queries.ts';
+import { findArticle, listHeadlines, listRetractedIds } from './queries.ts';
 import { editArticle, publishArticle, retractArticle } from './service.ts';
 
 export function routes(app: App, parts: Parts): void {
@@ -12,6 +12,10 @@ export function routes(app: App, parts: Parts): void {
     '/news',
     { schema: { querystring: PageQuery, response: { 200: pageOf(Headline) } } },
     async ({ query }) => toPage(await listHeadlines(parts.db, query.cursor)),
+  );
+
+  app.get('/news/retracted', { schema: { response: { 200: pageOf(Id) } } }, async () =>
+    wholeList(await listRetractedIds(parts.db)),
   );
 
   app.get(

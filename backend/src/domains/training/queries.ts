@@ -4,7 +4,7 @@ import type { Sql } from '../../core/database.ts';
 /** Modules as member $1 sees them. */
 const MODULES = `
   select m.id, m.title, m.position as "order", m.body, m.video_url as "videoUrl", m.points, m.retired,
-    p.completed_at as "completedAt"
+    m.version, p.completed_at as "completedAt"
   from modules m left join training_progress p on p.module_id = m.id and p.user_id = $1`;
 
 export const listModules = (
@@ -30,22 +30,21 @@ export const insertModule = (
     [title, body, videoUrl, points],
   );
 
-export const updateModule = (
+export async function updateModule(
   sql: Sql,
   id: string,
   { title, body, videoUrl, points }: ModuleDetails,
-): Promise<{ id: string } | undefined> =>
-  sql.first(
-    'update modules set title = $2, body = $3, video_url = $4, points = $5 where id = $1 returning id',
+): Promise<void> {
+  await sql.run(
+    `update modules set title = $2, body = $3, video_url = $4, points = $5, version = version + 1
+     where id = $1`,
     [id, title, body, videoUrl, points],
   );
+}
 
-export const updateRetired = (
-  sql: Sql,
-  id: string,
-  retired: boolean,
-): Promise<{ id: string } | undefined> =>
-  sql.first('update modules set retired = $2 where id = $1 returning id', [id, retired]);
+export async function updateRetired(sql: Sql, id: string, retired: boolean): Promise<void> {
+  await sql.run('update modules set retired = $2 where id = $1', [id, retired]);
+}
 
 /** Modules that `ids` leaves out follow those that it names. */
 export async function updateOrder(sql: Sql, ids: string[]): Promise<void> {

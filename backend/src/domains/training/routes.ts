@@ -1,7 +1,8 @@
 import { IdParams, pageOf } from '@townbell/contract/common';
 import {
-  ModuleDetails,
+  ModuleEdit,
   ModuleOrder,
+  NewModule,
   Retirement,
   TrainingModule,
   TrainingProgress,
@@ -9,8 +10,9 @@ import {
 import type { App } from '../../core/domain.ts';
 import { wholeList } from '../../core/paging.ts';
 import type { Parts } from '../../core/parts.ts';
-import { insertModule, listModules, updateModule, updateRetired } from './queries.ts';
-import { changeModule, completeModule, readModule, reorderModules } from './service.ts';
+import { createModule, editModule, reorderModules, setRetired } from './editing.ts';
+import { listModules } from './queries.ts';
+import { completeModule, readModule } from './service.ts';
 
 export function routes(app: App, parts: Parts): void {
   const one = { 200: TrainingModule };
@@ -37,32 +39,25 @@ export function routes(app: App, parts: Parts): void {
     wholeList(await listModules(parts.db, actor.id, true)),
   );
 
-  app.post(
-    '/modules',
-    { config, schema: { body: ModuleDetails, response: one } },
-    ({ actor, body }) =>
-      changeModule(parts, actor, 'module.create', (tx) => insertModule(tx, body)),
+  app.post('/modules', { config, schema: { body: NewModule, response: one } }, ({ actor, body }) =>
+    createModule(parts, actor, body),
   );
 
   app.put(
     '/modules/:id',
-    { config, schema: { params: IdParams, body: ModuleDetails, response: one } },
-    ({ actor, params, body }) =>
-      changeModule(parts, actor, 'module.edit', (tx) => updateModule(tx, params.id, body)),
+    { config, schema: { params: IdParams, body: ModuleEdit, response: one } },
+    ({ actor, params, body }) => editModule(parts, actor, params.id, body),
   );
 
   app.put(
     '/modules/:id/retirement',
     { config, schema: { params: IdParams, body: Retirement, response: one } },
-    ({ actor, params, body: { retired } }) =>
-      changeModule(parts, actor, retired ? 'module.retire' : 'module.restore', (tx) =>
-        updateRetired(tx, params.id, retired),
-      ),
+    ({ actor, params, body }) => setRetired(parts, actor, params.id, body),
   );
 
   app.put(
     '/modules/order',
     { config, schema: { body: ModuleOrder, response: many } },
-    async ({ actor, body }) => wholeList(await reorderModules(parts, actor, body.ids)),
+    async ({ actor, body }) => wholeList(await reorderModules(parts, actor, body)),
   );
 }

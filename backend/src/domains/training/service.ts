@@ -1,13 +1,10 @@
-import type { AuditAction } from '@townbell/contract/audit';
 import type { TrainingModule, TrainingProgress } from '@townbell/contract/training';
 import type { Actor } from '../../core/access.ts';
-import type { Sql, Transaction } from '../../core/database.ts';
+import type { Sql } from '../../core/database.ts';
 import { conflict, found, notFound } from '../../core/errors.ts';
 import type { Parts } from '../../core/parts.ts';
-import { audit } from '../audit/service.ts';
-import { removeFiles } from '../media/service.ts';
 import { award } from '../points/service.ts';
-import { findModule, listModules, saveProgress, updateOrder } from './queries.ts';
+import { findModule, saveProgress } from './queries.ts';
 
 export async function readModule(sql: Sql, actor: Actor, id: string): Promise<TrainingModule> {
   const module = await findModule(sql, actor.id, id);
@@ -30,34 +27,5 @@ export function completeModule(parts: Parts, actor: Actor, id: string): Promise<
       title,
     });
     return saveProgress(tx, actor.id, id, parts.now());
-  });
-}
-
-/** Makes an admin's change to one module, and gives the module as it then is. */
-export function changeModule(
-  parts: Parts,
-  actor: Actor,
-  action: AuditAction,
-  change: (tx: Transaction) => Promise<{ id: string } | undefined>,
-): Promise<TrainingModule> {
-  return parts.db.transaction(async (tx) => {
-    const { id } = found(await change(tx), 'module');
-    await audit(parts, tx, actor, { action, subjectId: id });
-    const module = await readModule(tx, actor, id);
-    // A picture that the text no longer shows is deleted.
-    await removeFiles(parts, tx, 'module', [id], module.body.match(/\/media\/[\w-]+/g) ?? []);
-    return module;
-  });
-}
-
-export function reorderModules(
-  parts: Parts,
-  actor: Actor,
-  ids: string[],
-): Promise<TrainingModule[]> {
-  return parts.db.transaction(async (tx) => {
-    await updateOrder(tx, ids);
-    await audit(parts, tx, actor, { action: 'modules.reorder' });
-    return listModules(tx, actor.id, false);
   });
 }
