@@ -16,6 +16,7 @@ import {
   takePhotos,
   tap,
 } from './app.tsx';
+import { beFirstToRefetch, phoneHasSaved } from './refetching.ts';
 
 async function openModule(details = {}) {
   const module = await givenModule(details);
@@ -42,9 +43,22 @@ test('check 11: marking a module complete twice awards its points once', async (
   expect(await pointsOf(member)).toBe(27);
 });
 
-test('a module that was never opened can be read with no signal', async () => {
+test('a module added while another screen is open can be read with no signal', async () => {
+  beFirstToRefetch();
   await openAppAs(await givenVolunteer());
+  await phoneHasCached('/modules');
+  const { title } = await givenModule({ body: 'Count aloud.' });
+  await phoneHasSaved('/modules', title);
+  phone.setSignal(false);
+
   await tap('Training');
+  await tap(title);
+
+  await see('Count aloud.');
+});
+
+test('training that was never opened can be read with no signal', async () => {
+  await openAppAs(await givenVolunteer());
   await phoneHasCached('/modules');
   phone.setSignal(false);
 

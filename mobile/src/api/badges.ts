@@ -1,15 +1,15 @@
-import { ruleFor, type Badge, type BadgeProgress } from '@townbell/contract/badges';
+import type { Badge, BadgeProgress } from '@townbell/contract/badges';
 import type { Write } from '../outbox/item';
-import { useListRead, type Read } from './reading';
-import { useSave, useSend } from './sending';
+import { useListRead, useRecordRead, type Read } from './reading';
+import { useRecordApi, type RecordApi } from './records';
+import { useSend } from './sending';
 
 export const useBadges = (): Read<BadgeProgress[]> =>
   useListRead({ topic: 'badges', path: '/badges' });
 
-export function useSaveBadge(id?: string): (badge: Omit<Badge, 'id' | 'rule'>) => Promise<Badge> {
-  const save = useSave<Badge>('badges', id);
-  return ({ name, description, ...goal }) => save({ name, description, rule: ruleFor(goal) });
-}
+export const useBadge = (id: string): Read<Badge> => useRecordRead('badges', '/badges', id);
+
+export const useBadgeApi = (): RecordApi<Badge> => useRecordApi('/badges', 'badges');
 
 export function useDeleteBadge(): (id: string) => Promise<Badge> {
   const send = useSend('badges');

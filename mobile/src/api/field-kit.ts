@@ -3,6 +3,7 @@ import { DAY } from '@townbell/contract/time';
 import { useWorkspace } from '../store/context';
 import { useMe } from './accounts';
 import { OPEN_CONTESTS } from './contests';
+import { useKeptContent } from './kept-content';
 import { ownPlaces } from './places';
 import { pagesFor, queryFor } from './reading';
 import { MY_REPORTS } from './reports';
@@ -15,4 +16,5 @@ export function useFieldKit(): void {
   useQuery(queryFor(api, OPEN_CONTESTS));
   useInfiniteQuery(pagesFor(api, MY_REPORTS));
   useInfiniteQuery(pagesFor(api, tasksIn({ view: 'nearby' })));
+  useKeptContent();
 }

@@ -11,14 +11,22 @@ import type {
 import type { KeptFile } from '../device/device';
 import type { Write } from '../outbox/item';
 import { useNameSearch } from './name-search';
-import { useListRead, usePagedRead, useRead, type PagedRead, type Read } from './reading';
+import {
+  useListRead,
+  usePagedRead,
+  useRead,
+  type PagedRead,
+  type Read,
+  type Source,
+} from './reading';
 import { useSend, useUpload } from './sending';
 
 export const useGroupsNearby = (): PagedRead<GroupListing> =>
   usePagedRead({ topic: 'groups', path: '/groups' });
 
-export const useMyGroups = (): Read<SupportGroup[]> =>
-  useListRead({ topic: 'groups', path: '/me/groups' });
+export const MY_GROUPS: Source = { topic: 'groups', path: '/me/groups', essential: true };
+
+export const useMyGroups = (): Read<SupportGroup[]> => useListRead(MY_GROUPS);
 
 export const useGroup = (id: string): Read<SupportGroup> =>
   useRead({ topic: 'groups', path: `/groups/${id}` });

@@ -1,28 +1,49 @@
 import type { Done } from '@townbell/contract/common';
-import type { Article, ArticleDetails, ArticleEdit, Headline } from '@townbell/contract/news';
+import type { Article, ArticleDetails, Headline } from '@townbell/contract/news';
+import { useEffect } from 'react';
 import type { KeptFile } from '../device/device';
 import type { Write } from '../outbox/item';
+import { ApiError } from './api-error';
 import { usePagedRead, useRead, type PagedRead, type Read } from './reading';
-import { useAttach, useSend } from './sending';
+import { useRecordApi, type RecordApi } from './records';
+import { useIsPublished, useNoteRetraction } from './retractions';
+import { useSend, useUpload } from './sending';
 
-export const useNews = (): PagedRead<Headline> => usePagedRead({ topic: 'news', path: '/news' });
+export function useNews(): PagedRead<Headline> {
+  const read = usePagedRead<Headline>({ topic: 'news', path: '/news' });
+  const isPublished = useIsPublished();
+  return { ...read, data: read.data?.filter(isPublished) };
+}
 
-export const useArticle = (id: string): Read<Article> =>
-  useRead({ topic: 'news', path: `/news/${id}` });
+const RETRACTED = new ApiError('refused', {
+  code: 'notFound',
+  message: 'This article has been retracted.',
+});
 
-export function useEditArticle(
-  id: string,
-): (edit: ArticleEdit, newImage: KeptFile | undefined) => Promise<void> {
-  const send = useSend('news', 'home');
-  const attach = useAttach('news', id, 'news', 'home');
-  return async (edit, newImage) => {
-    await send('put', `/news/${id}`, { ...edit, keepImage: edit.keepImage && !newImage });
-    if (newImage) await attach(newImage);
+export function useArticle(id: string): Read<Article> {
+  const read = useRead<Article>({ topic: 'news', path: `/news/${id}` });
+  const isPublished = useIsPublished();
+  const noteRetraction = useNoteRetraction();
+  const isGone = read.error instanceof ApiError && read.error.detail.code === 'notFound';
+  useEffect(() => {
+    if (isGone) noteRetraction(id);
+  }, [id, isGone, noteRetraction]);
+  return isPublished({ id }) ? read : { ...read, data: undefined, error: RETRACTED };
+}
+
+export const useArticleApi = (): RecordApi<Article> => useRecordApi('/news', 'news', 'home');
+
+/** The article keeps the picture that it has until the new one is in. */
+export function useSetPicture(): (article: Article, picture: KeptFile) => Promise<unknown> {
+  const upload = useUpload('news', 'home');
+  return ({ id, imageUrl }, picture) => {
+    const fields = { clientId: picture.name, parentKind: 'news', parentId: id };
+    return upload('/media', imageUrl ? { ...fields, replaces: imageUrl } : fields, picture);
   };
 }
 
 export function useRetractArticle(id: string): () => Promise<Done> {
-  const send = useSend('news', 'home');
+  const send = useSend('news', 'home', 'retractions');
   return () => send('delete', `/news/${id}`);
 }
 

@@ -1,10 +1,12 @@
-import type { ModuleDetails, TrainingModule } from '@townbell/contract/training';
+import type { TrainingModule } from '@townbell/contract/training';
 import type { Write } from '../outbox/item';
-import { useListRead, useRecordRead, type Read } from './reading';
-import { useSave, useSend } from './sending';
+import { useListRead, useRecordRead, type Read, type Source } from './reading';
+import { useRecordApi, type RecordApi } from './records';
+import { useSend } from './sending';
 
-export const useModules = (): Read<TrainingModule[]> =>
-  useListRead({ topic: 'modules', path: '/modules', essential: true });
+export const MODULES: Source = { topic: 'modules', path: '/modules', essential: true };
+
+export const useModules = (): Read<TrainingModule[]> => useListRead(MODULES);
 
 export const useRetiredModules = (): Read<TrainingModule[]> =>
   useListRead({ topic: 'modules', path: '/modules/retired' });
@@ -12,17 +14,16 @@ export const useRetiredModules = (): Read<TrainingModule[]> =>
 export const useModule = (id: string): Read<TrainingModule> =>
   useRecordRead('modules', '/modules', id);
 
-export const useSaveModule = (id?: string): ((details: ModuleDetails) => Promise<TrainingModule>) =>
-  useSave('modules', id);
+export const useModuleApi = (): RecordApi<TrainingModule> => useRecordApi('/modules', 'modules');
 
 export function useModuleTools(): {
   retire: (id: string, retired: boolean) => Promise<unknown>;
-  reorder: (ids: string[]) => Promise<unknown>;
+  reorder: (ids: string[], seenIds: string[]) => Promise<unknown>;
 } {
   const send = useSend('modules');
   return {
     retire: (id, retired) => send('put', `/modules/${id}/retirement`, { retired }),
-    reorder: (ids) => send('put', '/modules/order', { ids }),
+    reorder: (ids, seenIds) => send('put', '/modules/order', { ids, seenIds }),
   };
 }
 

@@ -3,7 +3,6 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { Badge } from '@townbell/contract/badges';
 
 type ById = { id: string };
 
@@ -74,7 +73,7 @@ export type MemberRoutes = {
   NewModule: undefined;
   EditModule: ById;
   ManageBadges: undefined;
-  BadgeForm: { badge?: Badge };
+  BadgeForm: Partial<ById>;
 
   News: undefined;
   Article: ById;

@@ -3,9 +3,10 @@ import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import uuid from 'react-native-uuid';
 import type { z } from 'zod';
-import { ApiError } from '../../api/api-error';
+import { ApiError, failureOf } from '../../api/api-error';
 import type { Editable, RecordApi } from '../../api/records';
 import { useWorkspace } from '../../store/context';
+import { noteFault } from '../../store/faults';
 import { changesBetween, mergeEdits, type Description } from './stale-edits';
 import { useDraftForm, useFormAddress, type DraftForm } from './use-draft-form';
 
@@ -21,13 +22,22 @@ interface Options<Saved extends Editable, Values> {
 
 /** Kept among the form's values, and so in its draft. */
 interface Origin<Saved> {
-  /** The copy that an edit began from. Null when a draft does not say. */
+  /** Null until the server is known to have the record. */
+  id: string | null;
+  /** The copy that an edit began from. Null when that is not known. */
   record: Saved | null;
-  /** The id under which a new record is sent, however often it is tried. */
+  /** The id under which this save is sent, however often it is tried. */
   clientId: string;
-  /** The JSON of a new record as it was first sent, which is how the server may have it. */
+  /** The JSON of a save that got no answer, which is how the server may have the record. */
   firstSent: string | null;
 }
+
+const originAt = <Saved extends Editable>(record: Saved | undefined): Origin<Saved> => ({
+  id: record?.id ?? null,
+  record: record ?? null,
+  clientId: uuid.v4(),
+  firstSent: null,
+});
 
 export interface RecordForm<Saved, Values extends FieldValues, Output> extends DraftForm<
   Values,
@@ -37,7 +47,6 @@ export interface RecordForm<Saved, Values extends FieldValues, Output> extends D
   saveRecord: (details: object) => Promise<Saved>;
 }
 
-const FIRST_VERSION = 1;
 /** No record has this version, so an edit that names it is always compared with the latest first. */
 const UNKNOWN_VERSION = 0;
 
@@ -52,59 +61,72 @@ export function useRecordForm<Saved extends Editable, Values extends FieldValues
   const { drafts } = useWorkspace();
   const address = useFormAddress();
   const [changes, setChanges] = useState<Description>();
-  const [firstOrigin] = useState<Origin<Saved>>(() => ({
-    record: drafts.get(address) ? null : (record ?? null),
-    clientId: uuid.v4(),
-    firstSent: null,
-  }));
+  // A draft brings its own origin. If it has none, the copy that it began from is not known.
+  const [firstOrigin] = useState(() =>
+    drafts.get(address) ? { ...originAt(record), record: null } : originAt(record),
+  );
   const draft = useDraftForm(schema, { ...valuesOf(record), origin: firstOrigin });
   const { form } = draft;
 
   const origin = (): Origin<Saved> => form.getValues().origin as Origin<Saved>;
 
-  function fill(values: Partial<Values>, change: Partial<Origin<Saved>>): void {
-    form.reset({ ...values, origin: { ...origin(), ...change } } as unknown as Values);
+  function fill(values: Partial<Values>, newOrigin: Origin<Saved>): void {
+    form.reset({ ...values, origin: newOrigin } as unknown as Values);
+  }
+
+  /** A phone with no room for the draft can still save to the server. */
+  async function remember(newOrigin: Origin<Saved>, values = form.getValues()): Promise<void> {
+    fill(values, newOrigin);
+    await draft.save().catch(noteFault);
   }
 
   async function catchUpWith(latest: Saved): Promise<void> {
     const original = origin().record;
     setChanges(changesBetween(original ? describe(original) : {}, describe(latest)));
-    fill(mergeEdits(original ? valuesOf(original) : {}, form.getValues(), valuesOf(latest)), {
-      record: latest,
-    });
-    await draft.save();
+    const merged = mergeEdits(
+      original ? valuesOf(original) : {},
+      form.getValues(),
+      valuesOf(latest),
+    );
+    await remember(originAt(latest), merged);
   }
 
-  async function edit(id: string, details: object): Promise<Saved> {
+  async function send(details: object): Promise<Saved> {
+    const before = origin();
+    const { id, clientId } = before;
+    const version = before.record?.version ?? UNKNOWN_VERSION;
+    await remember({ ...before, firstSent: before.firstSent ?? JSON.stringify(details) });
     try {
-      return await api.edit({ id, version: origin().record?.version ?? UNKNOWN_VERSION }, details);
+      return await (id
+        ? api.edit({ id, version }, { ...details, clientId })
+        : api.create(details, clientId));
     } catch (error) {
-      if (error instanceof ApiError && error.detail.code === STALE_VERSION)
+      if (id && error instanceof ApiError && error.detail.code === STALE_VERSION)
         await catchUpWith(await api.read(id));
+      else if (failureOf(error) === 'refused') await remember(before);
       throw error;
     }
   }
 
-  async function create(details: object): Promise<Saved> {
-    const firstSent = origin().firstSent ?? JSON.stringify(details);
-    fill(form.getValues(), { firstSent });
-    await draft.save();
-    const made = await api.create(details, origin().clientId);
-    if (firstSent === JSON.stringify(details)) return made;
+  async function saveRecord(details: object): Promise<Saved> {
+    const { record: original, firstSent } = origin();
+    const saved = await send(details);
+    if (firstSent === null || firstSent === JSON.stringify(details)) return saved;
 
-    // The server answers a repeat with the record as it has it, so later typing goes as an edit.
-    if (made.version === FIRST_VERSION) fill(form.getValues(), { record: made });
-    return edit(made.id, details);
+    // The server ignores the details of a repeat, so what was typed since goes as a further edit.
+    const isOursAlone = saved.version === (original?.version ?? 0) + 1;
+    await remember({ ...originAt(saved), record: isOursAlone ? saved : original });
+    return send(details);
   }
 
   return {
     ...draft,
     changes,
-    saveRecord: (details) => (record ? edit(record.id, details) : create(details)),
+    saveRecord,
     async startAgain() {
       await draft.startAgain();
       setChanges(undefined);
-      fill(valuesOf(record), { record: record ?? null, clientId: uuid.v4(), firstSent: null });
+      fill(valuesOf(record), originAt(record));
       await draft.forget();
     },
   };

@@ -1,13 +1,23 @@
-import { BadgeDetails, BadgeGoal, BadgeMetric } from '@townbell/contract/badges';
+import {
+  BadgeDetails,
+  BadgeGoal,
+  BadgeMetric,
+  ruleFor,
+  type Badge,
+} from '@townbell/contract/badges';
 import { typedNumber } from '@townbell/contract/typed-numbers';
 import type { ReactNode } from 'react';
-import { useDeleteBadge, useSaveBadge } from '../../api/badges';
+import type { z } from 'zod';
+import { useBadge, useBadgeApi, useDeleteBadge } from '../../api/badges';
 import { METRIC_LABELS } from '../../components/badges/labels';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { FormScreen } from '../../components/forms/FormScreen';
+import type { Description } from '../../components/forms/stale-edits';
 import { TextField } from '../../components/forms/TextField';
-import { useDraftForm } from '../../components/forms/use-draft-form';
+import { useRecordForm } from '../../components/forms/use-record-form';
+import { WithRecord } from '../../components/layout/WithRecord';
 import { ConfirmButton } from '../../components/ui/SheetButton';
+import { labelOf } from '../../format/labels';
 import { useAppNavigation, type RouteProps } from '../../navigation/routes';
 
 const BadgeFields = BadgeDetails.omit({ rule: true }).extend({
@@ -15,24 +25,41 @@ const BadgeFields = BadgeDetails.omit({ rule: true }).extend({
   threshold: typedNumber(BadgeGoal.shape.threshold),
 });
 
-export function BadgeFormScreen({ route }: RouteProps<'BadgeForm'>): ReactNode {
-  const { badge } = route.params;
+const valuesOf = (badge: Badge | undefined): Partial<z.input<typeof BadgeFields>> => ({
+  name: badge?.name ?? '',
+  description: badge?.description ?? '',
+  metric: badge?.metric,
+  threshold: String(badge?.threshold ?? ''),
+});
+
+const describe = ({ name, description, metric, threshold }: Badge): Description => ({
+  Name: name,
+  Description: description,
+  'What to count': labelOf(METRIC_LABELS, metric),
+  'How many': String(threshold),
+});
+
+function BadgeForm({ badge }: { badge?: Badge }): ReactNode {
   const navigation = useAppNavigation();
+  const api = useBadgeApi();
   const deleteBadge = useDeleteBadge();
-  const draft = useDraftForm(BadgeFields, {
-    name: '',
-    description: '',
-    ...badge,
-    threshold: String(badge?.threshold ?? ''),
-  });
+  const draft = useRecordForm(BadgeFields, { record: badge, api, valuesOf, describe });
   const { control } = draft.form;
+
+  async function remove(id: string): Promise<void> {
+    await deleteBadge(id);
+    await draft.forget();
+    navigation.goBack();
+  }
 
   return (
     <FormScreen
       title={badge ? 'Edit badge' : 'New badge'}
       draft={draft}
       submitTitle="Save badge"
-      onSubmit={useSaveBadge(badge?.id)}
+      onSubmit={({ name, description, ...goal }) =>
+        draft.saveRecord({ name, description, rule: ruleFor(goal) })
+      }
     >
       <TextField control={control} name="name" label="Name" />
       <TextField control={control} name="description" label="Description" />
@@ -50,9 +77,22 @@ export function BadgeFormScreen({ route }: RouteProps<'BadgeForm'>): ReactNode {
           question="Delete this badge?"
           consequence="Everyone who has earned it loses it."
           answer="Yes, delete it"
-          onPress={() => deleteBadge(badge.id).then(() => navigation.goBack())}
+          onPress={() => remove(badge.id)}
         />
       )}
     </FormScreen>
   );
+}
+
+function EditBadge({ id }: { id: string }): ReactNode {
+  return (
+    <WithRecord title="Edit badge" read={useBadge(id)}>
+      {(badge) => <BadgeForm badge={badge} />}
+    </WithRecord>
+  );
+}
+
+export function BadgeFormScreen({ route }: RouteProps<'BadgeForm'>): ReactNode {
+  const { id } = route.params;
+  return id ? <EditBadge id={id} /> : <BadgeForm />;
 }

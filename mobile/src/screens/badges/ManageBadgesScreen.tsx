@@ -10,9 +10,27 @@ import { AwardIcon, PlusIcon } from '../../components/ui/icons';
 import { Chevron, RowCard } from '../../components/ui/Row';
 import { labelOf } from '../../format/labels';
 import { useAppNavigation } from '../../navigation/routes';
+import { useWorkspace } from '../../store/context';
 
 export function ManageBadgesScreen(): ReactNode {
   const navigation = useAppNavigation();
+  const { drafts } = useWorkspace();
+
+  async function edit(badge: Badge): Promise<void> {
+    const params = { id: badge.id };
+    // The first release filed a draft under the whole badge, and not under its id.
+    const oldAddress = {
+      name: 'BadgeForm',
+      params: { badge: Badge.omit({ version: true }).safeParse(badge).data ?? badge },
+    };
+    const oldDraft = drafts.get(oldAddress);
+    if (oldDraft) {
+      await drafts.save({ name: 'BadgeForm', params }, oldDraft);
+      await drafts.forget(oldAddress);
+    }
+    navigation.navigate('BadgeForm', params);
+  }
+
   return (
     <Screen
       title="Manage badges"
@@ -37,7 +55,7 @@ export function ManageBadgesScreen(): ReactNode {
             title={badge.name}
             caption={`${labelOf(METRIC_LABELS, badge.metric)}: ${formatNumber(badge.threshold)} or more`}
             tail={<Chevron />}
-            onPress={() => navigation.navigate('BadgeForm', { badge: Badge.parse(badge) })}
+            onPress={() => edit(badge)}
           />
         )}
       />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHome } from '../../api/home';
+import { useIsPublished } from '../../api/retractions';
 import { Celebration } from '../../components/badges/Celebration';
 import { EventCard } from '../../components/events/EventCard';
 import { HeadlineCard } from '../../components/HeadlineCard';
@@ -23,6 +24,7 @@ import { UnsentNotice } from './UnsentNotice';
 
 function Sections({ home }: { home: Home }): ReactNode {
   const navigation = useAppNavigation();
+  const news = home.news.filter(useIsPublished());
   return (
     <>
       <Heading title="Your next event" />
@@ -57,10 +59,10 @@ function Sections({ home }: { home: Home }): ReactNode {
         title="Latest news"
         link={{ title: 'All news', onPress: () => navigation.navigate('News') }}
       />
-      {home.news.map((headline) => (
+      {news.map((headline) => (
         <HeadlineCard key={headline.id} headline={headline} />
       ))}
-      {home.news.length === 0 && (
+      {news.length === 0 && (
         <RowCard icon={NewspaperIcon} title="No news yet" caption="Announcements appear here." />
       )}
     </>

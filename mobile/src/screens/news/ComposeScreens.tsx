@@ -1,17 +1,40 @@
 import { ArticleEdit, type Article } from '@townbell/contract/news';
 import type { ReactNode } from 'react';
-import { publishArticle, useArticle, useEditArticle } from '../../api/news';
+import type { z } from 'zod';
+import { publishArticle, useArticle, useArticleApi, useSetPicture } from '../../api/news';
 import { CheckField } from '../../components/forms/CheckField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { KeptFiles, PhotoField } from '../../components/forms/PhotoField';
+import type { Description } from '../../components/forms/stale-edits';
 import { TextField } from '../../components/forms/TextField';
 import { useDraftForm, type DraftOf } from '../../components/forms/use-draft-form';
+import { useRecordForm } from '../../components/forms/use-record-form';
 import { WithRecord } from '../../components/layout/WithRecord';
 import { MarkdownField } from '../../components/markdown/MarkdownField';
+import { PhotoTile } from '../../components/photos/PhotoTile';
 import { Notice } from '../../components/ui/Notice';
 import { useAppNavigation, type RouteProps } from '../../navigation/routes';
 
-const ArticleFields = ArticleEdit.extend({ image: KeptFiles });
+const ArticleFields = ArticleEdit.omit({ clientId: true, version: true }).extend({
+  image: KeptFiles,
+});
+
+const valuesOf = (article?: Article): z.input<typeof ArticleFields> => ({
+  title: article?.title ?? '',
+  body: article?.body ?? '',
+  official: article?.official ?? false,
+  pinned: article?.pinned ?? false,
+  keepImage: true,
+  image: [],
+});
+
+const describe = ({ title, body, official, pinned, imageUrl }: Article): Description => ({
+  Title: title,
+  Article: body,
+  'The Official tag': official ? 'on' : 'off',
+  'The pin': pinned ? 'on' : 'off',
+  'The picture': imageUrl ? 'added' : 'removed',
+});
 
 function Fields({ form: { control } }: Pick<DraftOf<typeof ArticleFields>, 'form'>): ReactNode {
   return (
@@ -31,13 +54,7 @@ function Fields({ form: { control } }: Pick<DraftOf<typeof ArticleFields>, 'form
 
 export function ComposeScreen(): ReactNode {
   const navigation = useAppNavigation();
-  const draft = useDraftForm(ArticleFields, {
-    title: '',
-    body: '',
-    official: false,
-    pinned: false,
-    image: [],
-  });
+  const draft = useDraftForm(ArticleFields, valuesOf());
   return (
     <FormScreen
       title="Compose"
@@ -52,22 +69,27 @@ export function ComposeScreen(): ReactNode {
 }
 
 function EditArticleForm({ article }: { article: Article }): ReactNode {
-  const save = useEditArticle(article.id);
-  const draft = useDraftForm(ArticleFields, { ...article, keepImage: true, image: [] });
+  const api = useArticleApi();
+  const setPicture = useSetPicture();
+  const draft = useRecordForm(ArticleFields, { record: article, api, valuesOf, describe });
+
+  async function save({ image, ...edit }: z.output<typeof ArticleFields>): Promise<void> {
+    const saved = await draft.saveRecord(edit);
+    if (image[0]) await setPicture(saved, image[0]);
+  }
+
   return (
-    <FormScreen
-      title="Edit article"
-      draft={draft}
-      submitTitle="Save changes"
-      onSubmit={({ image, ...edit }) => save(edit, image[0])}
-    >
+    <FormScreen title="Edit article" draft={draft} submitTitle="Save changes" onSubmit={save}>
       <Fields form={draft.form} />
       {article.imageUrl ? (
-        <CheckField
-          control={draft.form.control}
-          name="keepImage"
-          label="Keep the current picture, unless I add another"
-        />
+        <>
+          <PhotoTile source={article.imageUrl} label="the current picture" />
+          <CheckField
+            control={draft.form.control}
+            name="keepImage"
+            label="Keep the current picture, unless I add another"
+          />
+        </>
       ) : null}
     </FormScreen>
   );

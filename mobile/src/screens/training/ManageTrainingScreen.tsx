@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { failureOf } from '../../api/api-error';
 import { useModules, useModuleTools, useRetiredModules } from '../../api/training';
 import { List } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
@@ -19,9 +20,14 @@ export function ManageTrainingScreen(): ReactNode {
   const { reorder } = useModuleTools();
 
   /** The server puts the modules that are named first, and keeps the rest in their order. */
-  function moveUp(id: string, index: number): Promise<unknown> {
-    const above = reads.listed.data?.slice(0, index - 1) ?? [];
-    return reorder([...above.map((module) => module.id), id]);
+  async function moveUp(id: string, index: number): Promise<void> {
+    const seenIds = reads.listed.data?.map((module) => module.id) ?? [];
+    try {
+      await reorder([...seenIds.slice(0, index - 1), id], seenIds);
+    } catch (error) {
+      if (failureOf(error) === 'refused') await reads.listed.refetch();
+      throw error;
+    }
   }
 
   return (

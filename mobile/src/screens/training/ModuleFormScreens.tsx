@@ -1,11 +1,14 @@
 import { ModuleDetails, type TrainingModule } from '@townbell/contract/training';
 import { typedNumber } from '@townbell/contract/typed-numbers';
 import type { ReactNode } from 'react';
+import type { z } from 'zod';
 import { useAttach } from '../../api/sending';
-import { useModule, useModuleTools, useSaveModule } from '../../api/training';
+import { useModule, useModuleApi, useModuleTools } from '../../api/training';
 import { FormScreen } from '../../components/forms/FormScreen';
+import type { Description } from '../../components/forms/stale-edits';
 import { TextField } from '../../components/forms/TextField';
-import { useDraftForm, type DraftOf } from '../../components/forms/use-draft-form';
+import type { DraftOf } from '../../components/forms/use-draft-form';
+import { useRecordForm } from '../../components/forms/use-record-form';
 import { WithRecord } from '../../components/layout/WithRecord';
 import { MarkdownField } from '../../components/markdown/MarkdownField';
 import { Button, ButtonRow } from '../../components/ui/Button';
@@ -15,6 +18,20 @@ import type { RouteProps } from '../../navigation/routes';
 import { useDevice } from '../../store/context';
 
 const ModuleFields = ModuleDetails.extend({ points: typedNumber(ModuleDetails.shape.points) });
+
+const valuesOf = (module: TrainingModule | undefined): z.input<typeof ModuleFields> => ({
+  title: module?.title ?? '',
+  points: String(module?.points ?? ''),
+  videoUrl: module?.videoUrl ?? '',
+  body: module?.body ?? '',
+});
+
+const describe = ({ title, points, videoUrl, body }: TrainingModule): Description => ({
+  Title: title,
+  Points: String(points),
+  'Video link': videoUrl ?? '',
+  Lesson: body,
+});
 
 /** These need the module to exist already. */
 function ModuleTools({
@@ -46,20 +63,15 @@ function ModuleTools({
 }
 
 function ModuleForm({ module }: { module?: TrainingModule }): ReactNode {
-  const draft = useDraftForm(ModuleFields, {
-    title: '',
-    body: '',
-    videoUrl: '',
-    ...module,
-    points: String(module?.points ?? ''),
-  });
+  const api = useModuleApi();
+  const draft = useRecordForm(ModuleFields, { record: module, api, valuesOf, describe });
   const { control } = draft.form;
   return (
     <FormScreen
       title={module ? 'Edit module' : 'New module'}
       draft={draft}
       submitTitle="Save module"
-      onSubmit={useSaveModule(module?.id)}
+      onSubmit={draft.saveRecord}
     >
       <TextField control={control} name="title" label="Title" />
       <TextField control={control} name="points" label="Points" kind="number" />

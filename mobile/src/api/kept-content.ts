@@ -1,0 +1,14 @@
+import { useQuery } from '@tanstack/react-query';
+import { useWorkspace } from '../store/context';
+import { MY_GROUPS } from './groups';
+import { queryFor } from './reading';
+import { useFollowRetractions } from './retractions';
+import { MODULES } from './training';
+
+/** Keeps the training text, the member's groups and news of retractions current on any screen. */
+export function useKeptContent(): void {
+  const { api } = useWorkspace();
+  useQuery(queryFor(api, MODULES));
+  useQuery(queryFor(api, MY_GROUPS));
+  useFollowRetractions();
+}
