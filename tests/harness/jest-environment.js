@@ -1,12 +1,21 @@
 import 'tsx/esm';
 import ReactNativeEnvironment from '@react-native/jest-preset/jest/react-native-env.js';
 import axios from 'axios';
+import sharp from 'sharp';
 
 /** Jest's sandbox has no network, so the server and Node's own HTTP parts are handed in from here. */
 export default class extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
     const { startWorld } = await import('./start-world.ts');
-    this.global.outside = { startWorld, httpAdapter: axios.getAdapter('http'), FormData, fetch };
+    const { startReleasedWorld } = await import('./released-world.ts');
+    this.global.outside = {
+      startWorld,
+      startReleasedWorld,
+      httpAdapter: axios.getAdapter('http'),
+      FormData,
+      fetch,
+      sharp,
+    };
   }
 }

@@ -14,12 +14,13 @@ import { freshDatabase, scratchFolder } from './databases.ts';
 /**
  * The real server on a fresh database, with a clock that tests can move. Journeys run inside
  * Jest's sandbox, so whatever needs Node's own network or native code is reached through here.
+ * `installation` holds the settings of an existing database and its files, to start on those.
  */
-export async function startWorld() {
+export async function startWorld(installation = {}) {
   const checkouts = await startCheckouts();
   const env = {
     ...checkouts.env,
-    DATABASE_URL: await freshDatabase(),
+    DATABASE_URL: installation.DATABASE_URL ?? (await freshDatabase()),
     PORT: '0',
     TOKEN_SECRET: randomBytes(32).toString('base64'),
     DATA_KEY: randomBytes(32).toString('base64'),
@@ -27,6 +28,7 @@ export async function startWorld() {
     RATE_LIMIT_PER_MINUTE: '100000',
     OPERATOR_NAME: 'The Test Movement',
     OPERATOR_EMAIL: 'privacy@example.org',
+    ...installation,
   };
   const logLines = [];
   const log = createLogger('info', { write: (line) => logLines.push(line) });
