@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 import type { z } from 'zod';
-import { connect, type Database } from '../core/database.ts';
+import { connect, NO_QUERY_TIMEOUT, type Database } from '../core/database.ts';
 import { Refusal, SetupError } from '../core/errors.ts';
 import { createLogger, type Logger } from '../core/log.ts';
 import type { Parts } from '../core/parts.ts';
@@ -25,7 +25,7 @@ export async function withDatabase<Result>(
   work: (db: Database, log: Logger) => Promise<Result>,
 ): Promise<Result> {
   const log = createLogger('warn');
-  const db = await connect(url, log);
+  const db = await connect(url, log, NO_QUERY_TIMEOUT);
   try {
     return await work(db, log);
   } finally {

@@ -1,3 +1,4 @@
+import { MINUTE, SECOND } from '@townbell/contract/time';
 import pg from 'pg';
 import { SetupError } from './errors.ts';
 import type { Logger } from './log.ts';
@@ -7,6 +8,9 @@ pg.types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (value) => new Date(value)
 pg.types.setTypeParser(pg.types.builtins.DATE, (value) => value);
 
 const DEADLOCK = '40P01';
+
+/** For commands, since one statement of a migration or an import may rightly take minutes. */
+export const NO_QUERY_TIMEOUT = 0;
 
 const statementNames = new Map<string, string>();
 
@@ -96,8 +100,19 @@ export class Database extends Sql {
   }
 }
 
-export async function connect(url: string, log: Logger): Promise<Database> {
-  const pool = new pg.Pool({ connectionString: url, max: 16, connectionTimeoutMillis: 10_000 });
+/**
+ * A link that is silently dropped raises no error. Keep-alive finds that out while it is idle, and
+ * `queryTimeout` while a query waits on it.
+ */
+export async function connect(url: string, log: Logger, queryTimeout = MINUTE): Promise<Database> {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: 16,
+    connectionTimeoutMillis: 10 * SECOND,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND,
+    query_timeout: queryTimeout,
+  });
   const noteLoss = (err: Error): void => log.warn({ err }, 'database connection lost');
   pool.on('error', noteLoss);
   pool.on('connect', (client) => client.on('error', noteLoss));

@@ -6,6 +6,8 @@ import type { Logger } from './log.ts';
 const CHANNEL = 'townbell_live';
 const FLUSH_EVERY_MS = 100;
 const RECONNECT_AFTER_MS = 1000;
+/** A listener on a silently dropped link hears nothing, so it is asked for a sign of life. */
+const HEARTBEAT_MS = 5000;
 /** PostgreSQL refuses a notification of 8,000 bytes or more. Signals are short ASCII. */
 const MAX_PAYLOAD = 7000;
 
@@ -20,7 +22,7 @@ function pack(lines: Iterable<string>): string[] {
     }
     payload += payload ? `\n${line}` : line;
   }
-  return [...payloads, payload];
+  return payload ? [...payloads, payload] : payloads;
 }
 
 interface Receiver<Signal> {
@@ -38,6 +40,7 @@ export class Relay<Signal> {
   private listener: pg.Client | undefined;
   private running: Promise<void> | undefined;
   private stopped = false;
+  private lastAnswerAt = 0;
 
   constructor(
     private readonly db: Database,
@@ -51,7 +54,7 @@ export class Relay<Signal> {
   }
 
   async start(): Promise<void> {
-    await this.listen();
+    this.listener = await this.listen();
     this.running = this.run();
   }
 
@@ -66,19 +69,20 @@ export class Relay<Signal> {
       await sleep(FLUSH_EVERY_MS);
       try {
         if (!this.listener) {
-          await this.listen();
+          this.listener = await this.listen();
           this.receiver.onGap();
         }
-        await this.flush();
+        await this.flush(this.listener);
       } catch (err) {
         this.log.warn({ err }, 'live events are waiting for the database');
+        await this.listener?.end();
         await sleep(RECONNECT_AFTER_MS);
       }
     }
   }
 
-  private async listen(): Promise<void> {
-    const client = new pg.Client(this.db.pool.options);
+  private async listen(): Promise<pg.Client> {
+    const client = new pg.Client({ ...this.db.pool.options, query_timeout: HEARTBEAT_MS });
     client.on('error', (err) => this.log.warn({ err }, 'live events lost their connection'));
     client.on('end', () => {
       if (this.listener === client) this.listener = undefined;
@@ -87,19 +91,26 @@ export class Relay<Signal> {
       for (const line of payload.split('\n')) this.receiver.onSignal(JSON.parse(line) as Signal);
     });
     await client.connect();
-    await client.query(`listen ${CHANNEL}`);
-    this.listener = client;
+    try {
+      await client.query(`listen ${CHANNEL}`);
+    } catch (error) {
+      await client.end();
+      throw error;
+    }
+    return client;
   }
 
-  private async flush(): Promise<void> {
-    if (this.waiting.size === 0) return;
+  /** After a quiet spell it sends even an empty batch, which is the heartbeat. */
+  private async flush(listener: pg.Client): Promise<void> {
+    if (this.waiting.size === 0 && performance.now() - this.lastAnswerAt < HEARTBEAT_MS) return;
     const batch = this.waiting;
     this.waiting = new Set();
     try {
-      await this.db.run('select pg_notify($1, payload) from unnest($2::text[]) payload', [
+      await listener.query('select pg_notify($1, payload) from unnest($2::text[]) payload', [
         CHANNEL,
         pack(batch),
       ]);
+      this.lastAnswerAt = performance.now();
     } catch (error) {
       this.waiting = new Set([...batch, ...this.waiting]);
       throw error;
