@@ -45,3 +45,13 @@ test('only the soonest 60 are set', async () => {
 
   expect([hours.length, Math.max(...hours)]).toEqual([60, 31 * 24 - 1]);
 });
+
+test('after a cold start, reminders that the phone still lists are set again', async () => {
+  const going = [startingIn(48 * HOUR)];
+  const restarted = new RecordingNotifier();
+  restarted.reminders = (await afterSyncs(going)).reminders;
+
+  await syncReminders(restarted, going);
+
+  expect(restarted.calls.map(([call]) => call)).toEqual(['cancel', 'schedule', 'schedule']);
+});

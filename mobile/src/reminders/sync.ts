@@ -32,6 +32,12 @@ const summaryOf = (reminders: Reminder[]): string =>
     .sort()
     .join();
 
+/**
+ * The notifiers that have been synced since the app started. `scheduled` lists saved requests, whose
+ * alarms Android may have dropped while the app was stopped, so the first sync sets every one again.
+ */
+const syncedSinceStart = new WeakSet<Notifier>();
+
 /** Makes the phone's reminders match the events that the member is going to. */
 export async function syncReminders(notifier: Notifier, going: Going[]): Promise<void> {
   const wanted = remindersFor(going);
@@ -40,8 +46,9 @@ export async function syncReminders(notifier: Notifier, going: Going[]): Promise
   for (const eventId of new Set([...wanted, ...scheduled].map((reminder) => reminder.eventId))) {
     const isForEvent = (reminder: Reminder): boolean => reminder.eventId === eventId;
     const [want, have] = [wanted.filter(isForEvent), scheduled.filter(isForEvent)];
-    if (summaryOf(want) === summaryOf(have)) continue;
+    if (syncedSinceStart.has(notifier) && summaryOf(want) === summaryOf(have)) continue;
     if (have.length > 0) await notifier.cancel(eventId);
     for (const { at, title, body } of want) await notifier.schedule(eventId, at, { title, body });
   }
+  syncedSinceStart.add(notifier);
 }
