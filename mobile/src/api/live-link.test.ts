@@ -47,3 +47,15 @@ test('after a drop, the link watches its board again and asks for a refetch', as
   expect(sockets[1].send).toHaveBeenCalledWith('{"type":"leaderboard.watch","scope":"ward"}');
   expect(onOpen).toHaveBeenCalledTimes(2);
 });
+
+test('a socket given up while it was connecting is closed once it opens', async () => {
+  const { link, sockets } = await givenOpenLink();
+  sockets[0].onclose();
+  await vi.advanceTimersByTimeAsync(2 * SECOND);
+  link.disconnect();
+  sockets[1].close.mockClear();
+
+  sockets[1].onopen();
+
+  expect(sockets[1].close).toHaveBeenCalledOnce();
+});

@@ -47,11 +47,13 @@ export class LiveLink {
 
   disconnect(): void {
     clearTimeout(this.timer);
-    if (this.socket) {
-      this.socket.onopen = null;
-      this.socket.onmessage = null;
-      this.socket.onclose = null;
-      this.socket.close();
+    const { socket } = this;
+    if (socket) {
+      // Android ignores a close while the socket is still connecting.
+      socket.onopen = () => socket.close();
+      socket.onmessage = null;
+      socket.onclose = null;
+      socket.close();
     }
     this.socket = undefined;
     this.attempt = undefined;
