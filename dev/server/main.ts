@@ -49,7 +49,9 @@ await runCommand(async () => {
       cwd: isPreview ? 'dev' : 'mobile',
       env: {
         EXPO_PUBLIC_API_URL: PUBLIC_URL,
-        EXPO_OFFLINE: '1',
+        // This lets Expo start with no internet. EXPO_OFFLINE would too, but it drops the Expo
+        // sign-in that Expo Go needs on an iPhone.
+        EXPO_NO_DEPENDENCY_VALIDATION: '1',
         EXPO_NO_TELEMETRY: '1',
         ...process.env,
       },
