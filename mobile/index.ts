@@ -1,8 +1,9 @@
 import './global.css';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { createElement } from 'react';
+import { createElement, useEffect, type ReactNode } from 'react';
 import { App } from './src/App';
+import { secureLeftoverFiles } from './src/device/files';
 import { phone } from './src/device/phone';
 import { phoneNetwork } from './src/device/phone-network';
 import { noteFault } from './src/store/faults';
@@ -11,5 +12,11 @@ const serverUrl: unknown = process.env.EXPO_PUBLIC_API_URL;
 if (typeof serverUrl !== 'string') throw new Error('Build the app with EXPO_PUBLIC_API_URL set.');
 const network = phoneNetwork(serverUrl);
 
+function Root(): ReactNode {
+  // In an effect, because on Android the image cache can be cleared only once there is a screen.
+  useEffect(() => void secureLeftoverFiles().catch(noteFault), []);
+  return createElement(App, { device: phone, network });
+}
+
 preventAutoHideAsync().catch(noteFault);
-registerRootComponent(() => createElement(App, { device: phone, network }));
+registerRootComponent(Root);

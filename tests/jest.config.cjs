@@ -12,6 +12,7 @@ const SHIPPED_AS_SOURCE = [
   'marked',
   'github-slugger',
   '@jsamr',
+  'qr/',
 ];
 
 const project = (platform) => ({

@@ -40,6 +40,7 @@ export class StandInPhone {
   endsAppAtCamera = false;
 
   private readonly signal = new Listeners<boolean>();
+  private readonly cachedPhotos = new Map<string, Uint8Array>();
   private hasLostPhoto = false;
 
   constructor(
@@ -50,6 +51,10 @@ export class StandInPhone {
     this.device = {
       storage,
       files: this.files(),
+      photoCache: {
+        get: (path) => later(() => this.cachedPhotos.get(path)),
+        put: (path, bytes) => later(() => void this.cachedPhotos.set(path, bytes)),
+      },
       camera: this.camera(),
       locator: this.locator(),
       handoff: this.handoff(),
@@ -85,10 +90,16 @@ export class StandInPhone {
   private files(): Files {
     return {
       uriOf: (name) => this.kept.get(name) ?? '',
+      open: ({ name }) =>
+        later(() => {
+          const uri = this.kept.get(name);
+          if (!uri) throw new Error(`There is no file ${name}.`);
+          return uri;
+        }),
       exists: (name) => this.kept.has(name),
       remove: (name) => this.kept.delete(name),
       names: () => [...this.kept.keys()],
-      clearCaches: () => later(() => undefined),
+      clearCaches: () => later(() => this.cachedPhotos.clear()),
     };
   }
 

@@ -1,11 +1,11 @@
+import './fake-storage.ts';
 import { camera } from '@townbell/mobile/device/camera';
 import { files } from '@townbell/mobile/device/files';
+import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import { disk, Paths } from './fake-file-system.ts';
+import { disk, diskShows, Paths } from './fake-file-system.ts';
 
-jest.mock('expo-file-system', () => require('./fake-file-system.ts'));
-jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -13,38 +13,44 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 
 const ORIGINAL = `${Paths.cache.uri}/ImagePicker/original.heic`;
+const IMAGE_CACHE = `${Paths.cache.uri}/image_manager_disk_cache/1`;
 
-function givenPhotoInView(width = 800, height = 600) {
+function givenPhotoInView() {
   const uri = `${Paths.cache.uri}/ImageManipulator/encoded.jpg`;
+  const shrunk = { release: jest.fn() };
   const image = {
-    width,
-    height,
     release: jest.fn(),
-    saveAsync: jest.fn(async () => disk.add(uri) && { uri }),
+    saveAsync: jest.fn(async () => disk.set(uri, Buffer.from('pixels')) && { uri }),
   };
-  const context = {
+  disk.set(ORIGINAL, Buffer.from('pixels and tags'));
+  Image.loadAsync.mockImplementation(
+    async () => disk.set(IMAGE_CACHE, disk.get(ORIGINAL)) && shrunk,
+  );
+  Image.clearDiskCache.mockImplementation(async () => disk.delete(IMAGE_CACHE));
+  ImageManipulator.manipulate.mockReturnValue({
     renderAsync: async () => image,
-    resize: jest.fn(() => context),
     release: jest.fn(),
-  };
-  disk.clear();
-  disk.add(ORIGINAL);
-  ImageManipulator.manipulate.mockReturnValue(context);
+  });
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   ImagePicker.launchCameraAsync.mockResolvedValue({ assets: [{ uri: ORIGINAL, width: 0 }] });
-  return { image, context };
+  return { image, shrunk };
 }
 
-test.each([
-  [4000, 3000, [[{ width: 1600 }]]],
-  [3000, 4000, [[{ height: 1600 }]]],
-  [1600, 900, []],
-])('a photo of %i by %i is resized as %j', async (width, height, resizes) => {
-  const { context } = givenPhotoInView(width, height);
+test('a photo is shrunk to 1600 px as it is decoded, and never held at full size', async () => {
+  const { shrunk } = givenPhotoInView();
 
   await camera.take();
 
-  expect(context.resize.mock.calls).toEqual(resizes);
+  expect(Image.loadAsync).toHaveBeenCalledWith(ORIGINAL, { maxWidth: 1600, maxHeight: 1600 });
+  expect(ImageManipulator.manipulate.mock.calls).toEqual([[shrunk]]);
+});
+
+test('taking a photo leaves no readable copy of it', async () => {
+  givenPhotoInView();
+
+  await camera.take();
+
+  expect(diskShows('pixels')).toBe(false);
 });
 
 test('even a small photo is encoded afresh as JPEG, and its tagged original is deleted', async () => {
@@ -58,14 +64,14 @@ test('even a small photo is encoded afresh as JPEG, and its tagged original is d
 
 test("a kept photo is still found after the cache is emptied and an update moves the app's folder", async () => {
   givenPhotoInView();
-  const [{ name }] = await camera.take();
+  const [photo] = await camera.take();
 
-  const documents = [...disk].filter((uri) => uri.startsWith(Paths.document.uri));
+  const documents = [...disk].filter(([uri]) => uri.startsWith(Paths.document.uri));
   disk.clear();
-  for (const uri of documents) disk.add(uri.replace('/app/', '/updated/'));
+  for (const [uri, bytes] of documents) disk.set(uri.replace('/app/', '/updated/'), bytes);
   Paths.document.uri = 'file:///updated/documents';
 
-  expect(disk.has(files.uriOf(name))).toBe(true);
+  expect(await files.open(photo)).toContain(btoa('pixels'));
 });
 
 test('a refused camera says so', async () => {

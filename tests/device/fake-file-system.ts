@@ -1,33 +1,48 @@
-/** expo-file-system's classes, over a set of URIs. `move` is asynchronous, as the real one is. */
-export const disk = new Set();
+/** expo-file-system's classes, over a map from each URI to its bytes. */
+export const disk = new Map();
 
 export const Paths = {
   document: { uri: 'file:///app/documents' },
   cache: { uri: 'file:///app/cache' },
 };
 
+const urisUnder = (uri) => [...disk.keys()].filter((each) => `${each}/`.startsWith(`${uri}/`));
+
+/** Whether that text can be read in any file. */
+export const diskShows = (text) => [...disk.values()].some((bytes) => bytes.includes(text));
+
 export class File {
+  static createDownloadTask = jest.fn((_url, file) => ({
+    downloadAsync: async () => file.write('downloaded'),
+  }));
+
   size = 1;
 
   constructor(...parts) {
     this.uri = parts.map((part) => part.uri ?? part).join('/');
     this.name = this.uri.split('/').at(-1);
-    this.extension = /\.\w+$/.exec(this.name)?.[0] ?? '';
   }
 
   get exists() {
-    return [...disk].some((uri) => uri.startsWith(this.uri));
+    return urisUnder(this.uri).length > 0;
+  }
+
+  get lastModified() {
+    return [...disk.keys()].indexOf(this.uri);
   }
 
   delete() {
     if (!this.exists) throw new Error('No such file');
-    for (const uri of disk) if (uri.startsWith(this.uri)) disk.delete(uri);
+    for (const uri of urisUnder(this.uri)) disk.delete(uri);
   }
 
-  async move(target) {
-    await Promise.resolve();
-    this.delete();
-    disk.add(target.uri);
+  async bytes() {
+    if (!this.exists) throw new Error('No such file');
+    return Uint8Array.from(disk.get(this.uri));
+  }
+
+  write(content) {
+    disk.set(this.uri, Buffer.from(content));
   }
 }
 
@@ -35,6 +50,6 @@ export class Directory extends File {
   create = jest.fn();
 
   list() {
-    return [...disk].filter((uri) => uri.startsWith(this.uri)).map((uri) => new File(uri));
+    return urisUnder(this.uri).map((uri) => new File(uri));
   }
 }

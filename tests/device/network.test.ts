@@ -1,19 +1,27 @@
+import './fake-storage.ts';
+import { keep } from '@townbell/mobile/device/files';
 import { phoneNetwork } from '@townbell/mobile/device/phone-network';
 import PhoneFormData from 'react-native/Libraries/Network/FormData';
+import { disk } from './fake-file-system.ts';
 
 const network = phoneNetwork('https://townbell.test/');
 
-test("an upload's file goes last, by its URI and with a type", async () => {
+test("an upload's file goes last, unsealed in memory and with a type", async () => {
   globalThis.FormData = PhoneFormData;
+  disk.set('file:///a.jpg', Buffer.from('photo'));
 
   const form = await network.formWithFile(
     { clientId: 'c' },
-    { uri: 'file:///kept/a.jpg', name: 'a.jpg', type: 'image/jpeg' },
+    { name: await keep('file:///a.jpg'), type: 'image/jpeg' },
   );
 
   expect(form.getParts()).toMatchObject([
     { fieldName: 'clientId' },
-    { fieldName: 'file', uri: 'file:///kept/a.jpg', headers: { 'content-type': 'image/jpeg' } },
+    {
+      fieldName: 'file',
+      uri: `data:image/jpeg;base64,${btoa('photo')}`,
+      headers: { 'content-type': 'image/jpeg' },
+    },
   ]);
 });
 

@@ -62,3 +62,24 @@ test.each(['https://elsewhere.test/photo', '//elsewhere.test/photo'])(
     expect(new URL(givenApi().api.signed(path).url).host).toBe('townbell.test');
   },
 );
+
+test.each([
+  ['once', false, { progress: 0.75, event: { loaded: 750, total: 1000 } }],
+  ['twice', true, { progress: 1, event: { loaded: 1500, total: 1000 } }],
+])(
+  "an upload's progress is true where each byte is counted %s",
+  async (_, countsUploadsTwice, report) => {
+    const server = new FakeServer();
+    function adapter(config) {
+      config.onUploadProgress?.(report);
+      return server.network.adapter(config);
+    }
+    const network = { ...server.network, adapter, countsUploadsTwice };
+    const api = new Api({ network, tokens: server.tokensFor('amina') });
+    const onProgress = vi.fn();
+
+    await api.upload('/media', {}, { name: 'a.jpg' }, onProgress);
+
+    expect(onProgress).toHaveBeenCalledWith(0.75);
+  },
+);

@@ -1,11 +1,19 @@
 import type { Tokens } from '@townbell/contract/accounts';
 import { RefusalBody, SERVER_HEADER } from '@townbell/contract/common';
 import { MINUTE, SECOND } from '@townbell/contract/time';
-import { create, type AxiosInstance, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import {
+  create,
+  type AxiosInstance,
+  type AxiosProgressEvent,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
 import type { KeptFile, Network } from '../device/device';
 import { ApiError, unreachable } from './api-error';
 
 const REQUEST_TIMEOUT = 30 * SECOND;
+/** A timeout covers the whole download, and a large photo takes this long at 50 kbit/s. */
+export const PHOTO_TIMEOUT = 2 * MINUTE;
 /** On Android a timeout covers the whole upload, and 10 MB takes this long at 50 kbit/s. */
 const UPLOAD_TIMEOUT = 30 * MINUTE;
 /** An upload that has made no progress for this long is on a dead link. */
@@ -80,6 +88,15 @@ export class Api {
     return reply.data as Body;
   }
 
+  async getBytes(path: string): Promise<Uint8Array> {
+    const reply = await this.request({
+      url: path,
+      responseType: 'arraybuffer',
+      timeout: PHOTO_TIMEOUT,
+    });
+    return new Uint8Array(reply.data as ArrayBuffer);
+  }
+
   async send<Body>(
     method: WriteMethod,
     path: string,
@@ -109,11 +126,11 @@ export class Api {
         data,
         timeout: UPLOAD_TIMEOUT,
         signal: giveUp.signal,
-        onUploadProgress({ progress = 0 }) {
+        onUploadProgress: (progress) => {
           if (giveUp.signal.aborted) return;
           clearTimeout(stall);
           stall = setTimeout(abort, UPLOAD_STALL);
-          onProgress?.(progress);
+          onProgress?.(this.fractionSent(progress));
         },
       });
       return reply.data as Body;
@@ -127,6 +144,13 @@ export class Api {
   /** Ends what is in flight, and fails whatever is asked later. */
   close(): void {
     this.closing.abort();
+  }
+
+  private fractionSent({ progress = 0, event }: AxiosProgressEvent): number {
+    if (!this.options.network.countsUploadsTwice) return progress;
+    // Axios caps its own figure at the total, so only the raw event shows the second half.
+    const { loaded, total } = event as ProgressEvent;
+    return loaded / (2 * total);
   }
 
   private async request(config: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {

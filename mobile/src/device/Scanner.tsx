@@ -3,11 +3,15 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'rea
 import { StyleSheet } from 'react-native';
 import { noteFault } from '../store/faults';
 import type { ScannerProps } from './device';
+import { readCodeInView } from './qr-codes';
+
+/** Leaves time between frames for taps and typing. */
+const REST_MS = 400;
 
 export function Scanner({ onScan, onRefused }: ScannerProps): ReactNode {
+  const camera = useRef<CameraView>(null);
   const [isAllowed, setAllowed] = useState(false);
-  // The camera reports a code many times a second for as long as it is in view.
-  const hasScanned = useRef(false);
+  const [isReady, setReady] = useState(false);
 
   const refuse = useEffectEvent(onRefused);
   useEffect(() => {
@@ -17,17 +21,34 @@ export function Scanner({ onScan, onRefused }: ScannerProps): ReactNode {
     );
   }, []);
 
+  const report = useEffectEvent(onScan);
+  useEffect(() => {
+    if (!isReady) return undefined;
+    let isStopped = false;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    async function look(): Promise<void> {
+      const text = camera.current && (await readCodeInView(camera.current).catch(noteFault));
+      if (isStopped) return;
+      if (text) report(text);
+      else timer = setTimeout(() => void look(), REST_MS);
+    }
+    void look();
+    return () => {
+      isStopped = true;
+      clearTimeout(timer);
+    };
+  }, [isReady]);
+
   if (!isAllowed) return null;
   return (
     <CameraView
+      ref={camera}
       style={StyleSheet.absoluteFill}
-      barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
+      pictureSize="640x480"
+      animateShutter={false}
+      onCameraReady={() => setReady(true)}
       onMountError={onRefused}
-      onBarcodeScanned={({ data }) => {
-        if (hasScanned.current) return;
-        hasScanned.current = true;
-        onScan(data);
-      }}
     />
   );
 }

@@ -1,30 +1,32 @@
 import { MAX_PHOTO_EDGE } from '@townbell/contract/media';
 import { Directory, File, Paths } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { Image } from 'expo-image';
+import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { tell } from '../components/ui/toast';
 import { noteFault } from '../store/faults';
 import type { Camera, KeptFile } from './device';
-import { keep, removeIfThere } from './files';
+import { keep } from './files';
+import { saveAsJpeg } from './jpeg';
+import { removeIfThere } from './sealed-files';
 
 const JPEG_QUALITY = 0.6;
 const QUICKEST_CANCEL_MS = 200;
 
 /** Every photo is encoded afresh, however small: that is what drops its GPS and other tags. */
 async function keepAsJpeg(uri: string): Promise<KeptFile> {
-  const context = ImageManipulator.manipulate(uri);
+  // This shrinks as it decodes. The manipulator would first need 200 MB for 50 megapixels.
+  const shrunk = await Image.loadAsync(uri, {
+    maxWidth: MAX_PHOTO_EDGE,
+    maxHeight: MAX_PHOTO_EDGE,
+  });
   try {
-    let image = await context.renderAsync();
-    if (Math.max(image.width, image.height) > MAX_PHOTO_EDGE) {
-      const longerSide = image.width > image.height ? 'width' : 'height';
-      image.release();
-      image = await context.resize({ [longerSide]: MAX_PHOTO_EDGE }).renderAsync();
-    }
-    const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-    image.release();
-    return { name: await keep(saved.uri, '.jpg'), type: 'image/jpeg' };
+    const jpeg = await saveAsJpeg(ImageManipulator.manipulate(shrunk), JPEG_QUALITY);
+    return { name: await keep(jpeg, '.jpg'), type: 'image/jpeg' };
   } finally {
-    context.release();
+    shrunk.release();
+    // Loading left an unsealed copy there. Nothing else of ours uses that cache.
+    await Image.clearDiskCache();
   }
 }
 

@@ -16,13 +16,22 @@ export interface Storage {
   keys: () => Promise<readonly string[]>;
 }
 
+/** The photos and documents of drafts and queued items. They are sealed on the phone. */
 export interface Files {
   uriOf: (name: string) => string;
+  /** Gives the file's content as a `data:` URI. */
+  open: (file: KeptFile) => Promise<string>;
   exists: (name: string) => boolean;
   remove: (name: string) => void;
   names: () => string[];
   /** Removes downloaded photos, shared exports and the pickers' copies. */
   clearCaches: () => Promise<void>;
+}
+
+/** The latest photos from our server, sealed, so that a member pays for each only once. */
+export interface PhotoCache {
+  get: (path: string) => Promise<Uint8Array | undefined>;
+  put: (path: string, bytes: Uint8Array) => Promise<void>;
 }
 
 /** Each photo comes back kept: a JPEG within 1600 px, with no metadata. None means cancelled. */
@@ -101,6 +110,7 @@ export interface ScannerProps {
 export interface Device {
   storage: Storage;
   files: Files;
+  photoCache: PhotoCache;
   camera: Camera;
   locator: Locator;
   notifier: Notifier;
@@ -126,6 +136,8 @@ export type Socket = Pick<WebSocket, 'onopen' | 'onmessage' | 'onclose' | 'send'
 export interface Network {
   serverUrl: string;
   adapter: AxiosRequestConfig['adapter'];
+  /** The adapter's progress events count each byte of an upload twice. */
+  countsUploadsTwice?: boolean;
   openSocket: (url: string, accessToken: string) => Socket;
   formWithFile: (
     fields: Record<string, string>,

@@ -5,7 +5,7 @@ import type { Device } from './device';
 import { keep } from './files';
 
 export const pickDocument: Device['pickDocument'] = async (types) => {
-  // On Android the picker's own copy lands where Expo Go will not let us move it from.
+  // On Android the picker's own copy lands where Expo Go will not let us delete it.
   const { assets } = await getDocumentAsync({
     type: types,
     copyToCacheDirectory: Platform.OS === 'ios',

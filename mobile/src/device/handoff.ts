@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { openBrowserAsync } from 'expo-web-browser';
@@ -7,6 +7,7 @@ import { Linking, Platform, Share } from 'react-native';
 import { colors } from '../theme/theme';
 import type { Handoff } from './device';
 import { SHARED_FOLDER } from './files';
+import { ensureFolder, removeIfThere } from './sealed-files';
 
 const GRANT_READ_PERMISSION = 1;
 
@@ -16,12 +17,14 @@ export const handoff: Handoff = {
   },
 
   async shareDownload({ url, headers, fileName, mimeType }) {
-    const folder = new Directory(Paths.cache, SHARED_FOLDER);
-    folder.create({ idempotent: true });
-    const file = await File.downloadFileAsync(url, new File(folder, fileName), {
+    // Another app has to read this file, so it cannot be sealed. The next start deletes it.
+    const file = new File(ensureFolder(Paths.cache, SHARED_FOLDER), fileName);
+    removeIfThere(file);
+    // On Android a task outlasts 60 s of silence, where `downloadFileAsync` gives up after 10.
+    await File.createDownloadTask(url, file, {
       headers,
-      idempotent: true,
-    });
+      sessionType: 'foreground',
+    }).downloadAsync();
     const share = (): Promise<void> => shareAsync(file.uri, { mimeType });
     if (Platform.OS !== 'android' || mimeType !== 'application/pdf') return share();
     // Android's share sheet has no viewer. It is still the way out on a phone with no PDF app.

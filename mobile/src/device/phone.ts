@@ -12,8 +12,10 @@ import { files } from './files';
 import { handoff } from './handoff';
 import { locator } from './locator';
 import { notifier } from './notifier';
+import { photoCache } from './photo-cache';
 import { Scanner } from './Scanner';
 import { sealedStorage } from './sealed-storage';
+import { phoneVault } from './vault';
 import { VideoPlayer } from './VideoPlayer';
 
 function watchForeground(listener: (inFront: boolean) => void): () => void {
@@ -49,8 +51,9 @@ function KeepAwake(): null {
 
 /** The real device. */
 export const phone: Device = {
-  storage: sealedStorage(),
+  storage: sealedStorage(phoneVault),
   files,
+  photoCache,
   camera,
   locator,
   notifier,

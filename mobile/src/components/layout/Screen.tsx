@@ -1,8 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
-import { BackHandler, KeyboardAvoidingView, View } from 'react-native';
+import { BackHandler, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '../../navigation/routes';
+import { AboveKeyboard } from '../ui/AboveKeyboard';
 import { IconButton } from '../ui/Button';
 import { ArrowLeftIcon } from '../ui/icons';
 import { Text } from '../ui/Text';
@@ -42,7 +43,7 @@ export function Screen({ title, action, footer, isTab, onBack, children }: Scree
   const hasBack = !isTab && navigation.canGoBack();
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <AboveKeyboard>
       <View
         className={`flex-1 ${footer ? 'bg-card' : 'bg-canvas'}`}
         style={{ paddingBottom: isTab ? 0 : insets.bottom }}
@@ -68,6 +69,6 @@ export function Screen({ title, action, footer, isTab, onBack, children }: Scree
         <View className="flex-1 bg-canvas">{children}</View>
         {footer ? <View className="gap-2 border-t border-line px-4 py-3">{footer}</View> : null}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }

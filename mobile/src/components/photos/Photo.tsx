@@ -1,72 +1,67 @@
-import { Image, type ImageSource } from 'expo-image';
-import { useState, type ReactNode } from 'react';
-import type { KeptFile } from '../../device/device';
-import { useDevice, useWorkspace } from '../../store/context';
+import { Image } from 'expo-image';
+import { useEffect, useState, type ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { PHOTO_TIMEOUT } from '../../api/client';
 import { colors } from '../../theme/theme';
 import { RotateCwIcon } from '../ui/icons';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
-
-/** A path on our server, a web address, or a file on the phone. */
-export type PhotoSource = string | KeptFile;
+import type { PressHandler } from '../ui/use-press';
+import { usePhotoUri, type PhotoSize, type PhotoSource } from './use-photo';
 
 interface Props {
   source: PhotoSource;
   label: string;
   /** A thumbnail costs a twentieth of the data, and is cropped to fill its box. */
-  size?: 'thumbnail' | 'full';
+  size?: PhotoSize;
   fit?: 'cover' | 'contain';
 }
 
-/** Fills its parent with a photo. Our token goes only with a path on our own server. */
-export function Photo({ source, label, size = 'full', fit = 'cover' }: Props): ReactNode {
-  const { api } = useWorkspace();
-  const { files } = useDevice();
-  const [tries, setTries] = useState(0);
-  const [hasFailed, setFailed] = useState(false);
+function Retry({ label, onPress }: { label: string; onPress: PressHandler }): ReactNode {
+  return (
+    <Touch
+      aria-label={`${label} did not load. Retry`}
+      className="flex-1 items-center justify-center gap-1 bg-well"
+      onPress={onPress}
+    >
+      <RotateCwIcon size={20} color={colors.muted} />
+      <Text variant="tiny" color="muted">
+        Retry
+      </Text>
+    </Touch>
+  );
+}
 
-  function imageSource(): ImageSource {
-    if (typeof source !== 'string') return { uri: files.uriOf(source.name) };
-    if (!source.startsWith('/media/')) return { uri: source };
-    const { url, headers } = api.signed(`${source}?size=${size}`);
-    return { uri: url, headers, cacheKey: url };
-  }
+function Picture({ uri, label, fit }: Pick<Props, 'label' | 'fit'> & { uri: string }): ReactNode {
+  const [state, setState] = useState<'loading' | 'shown' | 'failed'>('loading');
 
-  /** The usual cause of a failure is an expired token, which any ordinary request renews. */
-  async function retry(): Promise<void> {
-    await api.get('/me');
-    setTries(tries + 1);
-    setFailed(false);
-  }
+  // Android's image view waits for a web address without limit.
+  useEffect(() => {
+    if (state !== 'loading') return undefined;
+    const timer = setTimeout(() => setState('failed'), PHOTO_TIMEOUT);
+    return () => clearTimeout(timer);
+  }, [state]);
 
-  function fail(): void {
-    if (tries === 0) retry().catch(() => setFailed(true));
-    else setFailed(true);
-  }
-
-  if (hasFailed) {
-    return (
-      <Touch
-        aria-label={`${label} did not load. Retry`}
-        className="flex-1 items-center justify-center gap-1 bg-well"
-        onPress={retry}
-      >
-        <RotateCwIcon size={20} color={colors.muted} />
-        <Text variant="tiny" color="muted">
-          Retry
-        </Text>
-      </Touch>
-    );
-  }
+  if (state === 'failed') return <Retry label={label} onPress={() => setState('loading')} />;
   return (
     <Image
-      key={tries}
-      source={imageSource()}
+      source={{ uri }}
+      // Its own disk cache is not sealed.
+      cachePolicy="memory"
       accessibilityLabel={label}
       contentFit={fit}
       allowDownscaling={fit === 'cover'}
       style={{ flex: 1 }}
-      onError={fail}
+      onLoad={() => setState('shown')}
+      onError={() => setState('failed')}
     />
   );
+}
+
+/** Fills its parent with a photo. */
+export function Photo({ source, label, size = 'full', fit = 'cover' }: Props): ReactNode {
+  const { data: uri, isError, refetch } = usePhotoUri(source, size);
+  if (uri) return <Picture key={JSON.stringify(source)} uri={uri} label={label} fit={fit} />;
+  if (isError) return <Retry label={label} onPress={() => refetch()} />;
+  return <ActivityIndicator color={colors.muted} style={{ flex: 1 }} />;
 }

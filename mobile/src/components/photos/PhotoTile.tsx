@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
-import { Photo, type PhotoSource } from './Photo';
+import { Photo } from './Photo';
 import { PhotoViewer } from './PhotoViewer';
+import type { PhotoSource } from './use-photo';
 
 interface Props {
   source: PhotoSource;

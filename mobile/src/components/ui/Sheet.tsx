@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './Button';
 import { XIcon } from './icons';
 import { Text } from './Text';
@@ -23,7 +24,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
       animationType="fade"
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <AboveKeyboard>
         <View className="flex-1 bg-ink/50" style={{ paddingTop: insets.top }}>
           <Pressable accessible={false} className="min-h-6 flex-1" onPress={onClose} />
           <View className="shrink rounded-t-xl bg-canvas" style={{ paddingBottom: insets.bottom }}>
@@ -38,7 +39,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
             </ScrollView>
           </View>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
       {/* A modal covers the app's own toasts. */}
       <Toasts />
     </Modal>
