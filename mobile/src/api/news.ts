@@ -3,7 +3,7 @@ import type { Article, ArticleDetails, Headline } from '@townbell/contract/news'
 import { useEffect } from 'react';
 import type { KeptFile } from '../device/device';
 import type { Write } from '../outbox/item';
-import { ApiError } from './api-error';
+import { ApiError, codeOf } from './api-error';
 import { usePagedRead, useRead, type PagedRead, type Read } from './reading';
 import { useRecordApi, type RecordApi } from './records';
 import { useIsPublished, useNoteRetraction } from './retractions';
@@ -16,7 +16,7 @@ export function useNews(): PagedRead<Headline> {
 }
 
 const RETRACTED = new ApiError('refused', {
-  code: 'notFound',
+  code: 'retracted',
   message: 'This article has been retracted.',
 });
 
@@ -24,7 +24,7 @@ export function useArticle(id: string): Read<Article> {
   const read = useRead<Article>({ topic: 'news', path: `/news/${id}` });
   const isPublished = useIsPublished();
   const noteRetraction = useNoteRetraction();
-  const isGone = read.error instanceof ApiError && read.error.detail.code === 'notFound';
+  const isGone = codeOf(read.error) === 'notFound';
   useEffect(() => {
     if (isGone) noteRetraction(id);
   }, [id, isGone, noteRetraction]);
