@@ -6,6 +6,7 @@ import { invalid, Refusal } from '../../core/errors.ts';
 import { once } from '../../core/once.ts';
 import type { Parts } from '../../core/parts.ts';
 import type { Vault } from '../../core/vault.ts';
+import { refuseCommonPassword } from './common-passwords.ts';
 import { checkRepeat } from './credentials.ts';
 import { hashPassword } from './passwords.ts';
 import { findByReferralCode, insertUser, type SealedIdentity } from './queries.ts';
@@ -52,6 +53,7 @@ export async function createAccount(
   { db, vault, now }: Parts,
   registration: Registration,
 ): Promise<string> {
+  refuseCommonPassword(registration.password);
   const details = {
     ...sealIdentity(vault, registration),
     referredBy: await referrerId(db, registration.referralCode),

@@ -11,6 +11,7 @@ import { limitGuesses } from '../../core/guesses.ts';
 import { idempotentTransaction } from '../../core/idempotency.ts';
 import { once } from '../../core/once.ts';
 import type { Parts } from '../../core/parts.ts';
+import { refuseCommonPassword } from './common-passwords.ts';
 import { checkRepeat, confirmPassword, endLockOut } from './credentials.ts';
 import { findPassword, updatePassword } from './password-queries.ts';
 import { hashPassword } from './passwords.ts';
@@ -42,6 +43,7 @@ export async function changePassword(
   actor: Actor,
   { password, newPassword, clientId }: PasswordChange,
 ): Promise<Done> {
+  refuseCommonPassword(newPassword, 'newPassword');
   // Once the change is made the old password is gone, so a repeat proves itself with the new one.
   const isRepeat = (await findPassword(parts.db, actor.id))?.clientId === clientId;
   await confirmPassword(parts, actor.id, isRepeat ? newPassword : password);
@@ -66,6 +68,7 @@ export async function makeRecoveryCode(
 
 /** Gives the id of the member whose password was reset. */
 export function resetPassword(parts: Parts, reset: PasswordReset): Promise<string> {
+  refuseCommonPassword(reset.password);
   const redeem = (): Promise<string> =>
     parts.db.transaction(async (tx) => {
       const userId = await redeemResetCode(parts, tx, reset.contact, reset.code);
