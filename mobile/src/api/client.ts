@@ -32,7 +32,7 @@ export interface ApiOptions {
   onServerTime?: (time: number) => void;
   onRenewed?: (tokens: Tokens) => Promise<void>;
   /** The server has refused to renew this sign-in. */
-  onEnded?: () => void;
+  onEnded?: (reason: RefusalBody['error']) => void;
 }
 
 /** The one way to the server. It resolves with a reply's body, or rejects with an ApiError. */
@@ -204,7 +204,7 @@ export class Api {
       url: '/auth/refresh',
       data: { refreshToken },
     });
-    if (reply.status === 401) this.options.onEnded?.();
+    if (reply.status === 401) this.options.onEnded?.(this.errorFor(reply).detail);
     if (reply.status >= 400) throw this.errorFor(reply);
     await this.options.onRenewed?.(reply.data as Tokens);
     this.tokens = reply.data as Tokens;
