@@ -34,8 +34,19 @@ module.exports = {
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 160, backgroundColor: colors['brand-deep'] },
     ],
+    // Listed before expo-notifications so that it runs after it.
+    './plugins/no-push-entitlement.js',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: colors.brand }],
-    ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
+    // Leaving out its scanner, ML Kit, also takes `buildFromSource` in package.json.
+    [
+      'expo-camera',
+      {
+        cameraPermission,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
     [
       'expo-image-picker',
       {
@@ -51,11 +62,25 @@ module.exports = {
           'Townbell uses your location to show how far events are, to check you in, and on reports when you ask it to.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never asked for, but the library links CoreMotion, and Apple refuses that with no purpose.
+        motionUsagePermission:
+          'Townbell does not read your motion activity, and works fully if you refuse.',
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    './no-icloud-backup.js',
+    [
+      'expo-build-properties',
+      {
+        android: {
+          enableMinifyInReleaseBuilds: true,
+          // The camera's code still names ML Kit's classes, and R8 stops at a class that is missing.
+          extraProguardRules: '-dontwarn com.google.mlkit.**',
+        },
+        ios: { enableSceneSupport: true },
+      },
+    ],
+    './plugins/http2-ping.js',
+    './plugins/no-icloud-backup.js',
     'expo-video',
     'expo-web-browser',
     '@react-native-community/datetimepicker',
