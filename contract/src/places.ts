@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { Id } from './common.ts';
+import { withoutInvisible } from './invisible.ts';
 
 export const Level = z.enum(['national', 'state', 'lga', 'ward', 'pu']);
 export type Level = z.infer<typeof Level>;
@@ -32,12 +33,18 @@ export const isWithin = (unit: Pick<UnitRef, 'code'>, area: Pick<UnitRef, 'code'
 /** How much of `24/11/01/002` is the code of each level. */
 export const CODE_LENGTH = { state: 2, lga: 5, ward: 8, pu: 12 };
 
+/** Words that are copied along with a code, such as `PU:` or `Polling unit code`. */
+const LABEL = /^(?:(?:pu|polling|unit|code|delim|no)[\s.:#]*)+/i;
 const SEPARATED_CODE = /^(\d{1,2})(?: (\d{1,2})(?: (\d{1,2})(?: (\d{1,3}))?)?)?$/;
 const UNBROKEN_CODE = /^(\d{2})(\d{2})(\d{2})(\d{3})$/;
 
 /** Reads `24-11-01-002`, `24 11 1 2` or `241101002` as `24/11/01/002`; null if it is no code. */
 export function readUnitCode(typed: string): string | null {
-  const spaced = typed.replace(/[\s/.\-–]+/g, ' ').trim();
+  const spaced = withoutInvisible(typed)
+    .trim()
+    .replace(LABEL, '')
+    .replace(/[\s/.\-\u2010-\u2015]+/g, ' ')
+    .trim();
   const [, state, lga, ward, pu] = SEPARATED_CODE.exec(spaced) ?? UNBROKEN_CODE.exec(spaced) ?? [];
   if (!state) return null;
   return [

@@ -133,7 +133,7 @@ test("with no signal, another polling unit in the member's own LGA can be picked
 
   await tap('Nearest polling unit');
   await fill({ 'Polling unit code': IN_OTHER_WARD });
-  await tap('Use this place');
+  await tap('Use Yam Stalls (24/11/02/001)');
 
   await see('Yam Stalls');
 });

@@ -44,7 +44,7 @@ test('check 1: a new member picks a polling unit, and Home shows 2 points and th
   await chooseBySearch('LGA', 'har', 'Harbour');
   await chooseBySearch('Ward', 'bell', 'Bell Square');
   await chooseBySearch('Polling Unit', 'hall', '002 · Town Hall II');
-  await tap('Save polling unit');
+  await tap('Save Town Hall II (24/11/01/002)');
 
   await seeLabel('2 points');
   await see('Bell Square · Harbour · Lagos');
@@ -55,7 +55,7 @@ test("the code on a voter's card fills in every level", async () => {
   await signInAs(await givenVolunteer({ home: null }));
 
   await fill({ 'Polling unit code': '24-11-02-001' });
-  await tap('Save polling unit');
+  await tap('Save Yam Stalls (24/11/02/001)');
 
   await see('Market Side · Harbour · Lagos');
 });
@@ -165,7 +165,7 @@ test('after a change of polling unit, Profile says when it can next be changed',
   await tap('Change polling unit');
 
   await fill({ 'Polling unit code': IN_OTHER_STATE });
-  await tap('Save polling unit');
+  await tap('Save Dye Pits (19/01/01/001)');
   await tap('Yes, change it');
 
   await see(/You can change this again on/);

@@ -6,7 +6,9 @@ import { MapPinIcon } from '../ui/icons';
 import type { LabelProps } from '../ui/Labelled';
 import { Selector } from '../ui/Selector';
 import { Sheet } from '../ui/Sheet';
-import { PlaceChooser, usePlaceChoice } from './PlaceChooser';
+import { choiceLabel } from './labels';
+import { PlaceChooser } from './PlaceChooser';
+import { usePlaceChoice } from './use-place-choice';
 
 export interface PlaceLimits {
   /** Only this place and those inside it are offered. */
@@ -33,11 +35,7 @@ function PlaceSheetContent({
     <>
       <PlaceChooser choice={choice} byCode={levels[0] === 'pu'} />
       <Button
-        title={
-          isAllowed && choice.unit.level !== 'pu'
-            ? `Use all of ${nameOf(choice.unit)}`
-            : 'Use this place'
-        }
+        title={isAllowed ? `Use ${choiceLabel(choice.unit)}` : 'Use this place'}
         disabled={!isAllowed}
         onPress={() => onChange(UnitRef.parse(choice.unit))}
       />

@@ -4,7 +4,9 @@ import type { ReactNode } from 'react';
 import { useChooseHomeUnit, useMe } from '../../api/accounts';
 import { Body } from '../../components/layout/Body';
 import { Screen } from '../../components/layout/Screen';
-import { PlaceChooser, usePlaceChoice } from '../../components/places/PlaceChooser';
+import { choiceLabel } from '../../components/places/labels';
+import { PlaceChooser } from '../../components/places/PlaceChooser';
+import { usePlaceChoice } from '../../components/places/use-place-choice';
 import { SignOutButton } from '../../components/SignOutButton';
 import { Button } from '../../components/ui/Button';
 import { ConfirmButton } from '../../components/ui/SheetButton';
@@ -17,9 +19,10 @@ export function LocationPickerScreen(): ReactNode {
   const { homeUnit } = useMe();
   const chooseHomeUnit = useChooseHomeUnit();
   const choice = usePlaceChoice(NATION, 'pu', homeUnit?.code);
+  const isNewUnit = choice.unit.level === 'pu' && choice.unit.id !== homeUnit?.id;
   const button = {
-    title: 'Save polling unit',
-    disabled: choice.unit.level !== 'pu' || choice.unit.id === homeUnit?.id,
+    title: isNewUnit ? `Save ${choiceLabel(choice.unit)}` : 'Save polling unit',
+    disabled: !isNewUnit,
   };
 
   async function move(): Promise<void> {
@@ -31,7 +34,7 @@ export function LocationPickerScreen(): ReactNode {
     <ConfirmButton
       {...button}
       variant="primary"
-      question="Change your polling unit?"
+      question={`Change to ${choiceLabel(choice.unit)}?`}
       consequence={`You cannot change it again for ${DAYS_BETWEEN_MOVES} days.`}
       answer="Yes, change it"
       onPress={move}
