@@ -1,7 +1,9 @@
 import type { Topic } from '@townbell/contract/live';
 import type { ParentKind, Upload } from '@townbell/contract/media';
 import type { Download, KeptFile } from '../device/device';
+import { isOutOfSpace } from '../device/out-of-space';
 import { useDevice, useWorkspace } from '../store/context';
+import { ApiError } from './api-error';
 import type { WriteMethod } from './client';
 import { useClientIds } from './client-ids';
 import { refreshTopics } from './topics';
@@ -63,6 +65,12 @@ export function useSave<Reply>(
     id ? send('put', `/${topic}/${id}`, details) : send('post', `/${topic}`, details);
 }
 
+function explainDownload(cause: unknown): never {
+  if (isOutOfSpace(cause)) throw cause;
+  const message = 'The download did not finish. Check your signal and try again.';
+  throw new ApiError('unreachable', { code: 'downloadFailed', message }, { cause });
+}
+
 /** Downloads a file from our server and offers it on the share sheet. */
 export function useShareFile(): (
   path: string,
@@ -73,7 +81,7 @@ export function useShareFile(): (
   return async (path, as) => {
     // The download cannot renew an expired token, so an ordinary request goes first.
     await api.get('/me');
-    await handoff.shareDownload({ ...api.signed(path), ...as });
+    await handoff.shareDownload({ ...api.signed(path), ...as }).catch(explainDownload);
   };
 }
 

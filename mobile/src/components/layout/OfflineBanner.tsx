@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useIsOnline } from '../../store/context';
+import { useIsOnline, WorkspaceContext } from '../../store/context';
 import { colors } from '../../theme/theme';
 import { WifiOffIcon } from '../ui/icons';
 import { Text } from '../ui/Text';
 
 export function OfflineBanner(): ReactNode {
+  // Drafts and the outbox belong to a sign-in, so before one nothing is saved.
+  const isSignedIn = use(WorkspaceContext) !== undefined;
   if (useIsOnline()) return null;
   return (
     <View
@@ -14,7 +16,9 @@ export function OfflineBanner(): ReactNode {
     >
       <WifiOffIcon size={16} color={colors.card} />
       <Text variant="caption" color="card" className="flex-1">
-        Offline. Your work is saved on this phone.
+        {isSignedIn
+          ? 'Offline. Your work is saved on this phone.'
+          : 'Offline. You need signal to go on.'}
       </Text>
     </View>
   );
