@@ -45,13 +45,13 @@ export const seeNoMore = (text) =>
   waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 
 /** Presses the control of that name once it is enabled. With several, the topmost. */
-export async function tap(name) {
+export async function tap(name, touch = undefined) {
   const controls = await screen.findAllByRole(/^(button|tab|radio|checkbox|link)$/, {
     name,
     disabled: false,
     busy: false,
   });
-  fireEvent.press(controls.at(-1));
+  fireEvent.press(controls.at(-1), { nativeEvent: { ...touch } });
 }
 
 /** Types into each field, by its label. */

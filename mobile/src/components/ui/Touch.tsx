@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
 import { useDevice } from '../../store/context';
+import { isSecondTap } from './double-tap';
 import { usePress, type PressHandler } from './use-press';
 
 interface Props extends Omit<PressableProps, 'onPress'> {
   onPress: PressHandler;
 }
 
-/** The base of everything that can be tapped: it dims, and gives a light haptic. */
+/** The base of all that can be tapped: it dims, gives a light haptic and ignores a double tap. */
 export function Touch({ onPress, className = '', role = 'button', ...props }: Props): ReactNode {
   const { tapFeedback } = useDevice();
   const { press } = usePress(onPress);
@@ -15,7 +16,8 @@ export function Touch({ onPress, className = '', role = 'button', ...props }: Pr
     <Pressable
       role={role}
       className={`active:opacity-70 ${className}`}
-      onPress={() => {
+      onPress={(event) => {
+        if (isSecondTap(event)) return;
         tapFeedback();
         press();
       }}
