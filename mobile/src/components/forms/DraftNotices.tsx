@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { Notice } from '../ui/Notice';
+import { Problem } from '../ui/ScrollArea';
 import { ConfirmButton } from '../ui/SheetButton';
 import { Text } from '../ui/Text';
 import type { Description } from './stale-edits';
@@ -10,13 +11,15 @@ import type { DraftForm } from './use-draft-form';
 type Props = Pick<
   DraftForm<FieldValues, unknown>,
   'wasRestored' | 'refusal' | 'changes' | 'startAgain'
->;
+> & { hasErrors: boolean };
+
+const CHANGED = 'Changed while you were editing';
 
 function ChangesCard({ changes }: { changes: Description }): ReactNode {
   return (
     <View accessibilityLiveRegion="polite" className="gap-1 rounded-md bg-caution-soft p-3">
       <Text variant="label" color="caution">
-        Changed while you were editing
+        {CHANGED}
       </Text>
       {Object.entries(changes).map(([label, text]) => (
         <Text key={label} variant="caption" color="ink" numberOfLines={6} selectable>
@@ -31,11 +34,22 @@ function ChangesCard({ changes }: { changes: Description }): ReactNode {
 }
 
 /** Says why a form did not open empty. */
-export function DraftNotices({ wasRestored, refusal, changes, startAgain }: Props): ReactNode {
+export function DraftNotices({
+  wasRestored,
+  refusal,
+  changes,
+  startAgain,
+  hasErrors,
+}: Props): ReactNode {
   return (
     <>
       {refusal ? <Notice tone="bad" text={`Not accepted: ${refusal}`} /> : null}
-      {changes && <ChangesCard changes={changes} />}
+      {changes && (
+        // The card stays after it has been read, and must not draw the form away from an error.
+        <Problem message={hasErrors ? undefined : CHANGED}>
+          <ChangesCard changes={changes} />
+        </Problem>
+      )}
       {wasRestored && (
         <View className="flex-row items-center rounded-md bg-brand-soft pl-3">
           <Text variant="caption" color="brand" className="flex-1">

@@ -4,11 +4,10 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useWorkspace } from '../../store/context';
 import { Body } from '../layout/Body';
 import { Screen } from '../layout/Screen';
-import { Text } from '../ui/Text';
 import { DraftNotices } from './DraftNotices';
 import { SubmitButton } from './SubmitButton';
 import type { DraftForm } from './use-draft-form';
-import { useSubmit, type Form, type Submission } from './use-submit';
+import { useSubmit, type Submission } from './use-submit';
 
 export interface FormScreenProps<Values extends FieldValues, Output> {
   title: string;
@@ -29,7 +28,7 @@ export function useFinish<Values extends FieldValues, Output>({
   // The screen can still be tapped while it slides away.
   const isFinished = useRef(false);
   const { drafts } = useWorkspace();
-  const { submit, problem } = useSubmit(draft.form, async (values) => {
+  const submission = useSubmit(draft.form, async (values) => {
     if (isFinished.current) return;
     await onSubmit(values);
     isFinished.current = true;
@@ -38,21 +37,24 @@ export function useFinish<Values extends FieldValues, Output>({
     if (onDone) onDone();
     else navigation.goBack();
   });
-  return { problem, submit: () => drafts.photosAdded.then(submit) };
+  return { ...submission, submit: () => drafts.photosAdded.then(submission.submit) };
 }
 
-/** A field at fault may be scrolled out of sight, so the footer says that there is one. */
-export function FaultHint<Values extends FieldValues, Output>({
-  form,
+/** A draft's notices, and then its fields. */
+export function FormBody<Values extends FieldValues, Output>({
+  draft,
+  children,
 }: {
-  form: Form<Values, Output>;
+  draft: DraftForm<Values, Output>;
+  children: ReactNode;
 }): ReactNode {
-  const { errors } = useFormState({ control: form.control });
-  if (Object.keys(errors).length === 0) return null;
+  const { errors } = useFormState({ control: draft.form.control });
   return (
-    <Text variant="caption" color="bad" className="text-center">
-      Something above needs another look.
-    </Text>
+    // An emptied field falls back to the value it was mounted with, so Start again mounts them anew.
+    <Body key={draft.wasRestored ? 'restored' : 'new'}>
+      <DraftNotices {...draft} hasErrors={Object.keys(errors).length > 0} />
+      {children}
+    </Body>
   );
 }
 
@@ -60,18 +62,10 @@ export function FormScreen<Values extends FieldValues, Output>(
   props: FormScreenProps<Values, Output> & { children: ReactNode },
 ): ReactNode {
   const { title, draft, submitTitle, children } = props;
-  const footer = (
-    <>
-      <FaultHint form={draft.form} />
-      <SubmitButton title={submitTitle} submission={useFinish(props)} />
-    </>
-  );
+  const footer = <SubmitButton title={submitTitle} submission={useFinish(props)} />;
   return (
     <Screen title={title} footer={footer}>
-      <Body>
-        <DraftNotices {...draft} />
-        {children}
-      </Body>
+      <FormBody draft={draft}>{children}</FormBody>
     </Screen>
   );
 }

@@ -1,14 +1,13 @@
 import { useEffect, type ReactNode } from 'react';
 import type { FieldValues, Path } from 'react-hook-form';
 import { View } from 'react-native';
-import { Body } from '../layout/Body';
 import { Screen } from '../layout/Screen';
 import { Button, ButtonRow } from '../ui/Button';
+import { scrollToFirstProblem } from '../ui/ScrollArea';
 import { Text } from '../ui/Text';
-import { DraftNotices } from './DraftNotices';
 import { useField } from './field';
-import { FaultHint, useFinish, type FormScreenProps } from './FormScreen';
-import { SubmitButton } from './SubmitButton';
+import { FormBody, useFinish, type FormScreenProps } from './FormScreen';
+import { SubmitProblem } from './SubmitButton';
 
 export interface Step<Values extends FieldValues> {
   /** Reads on from "Next:". */
@@ -29,7 +28,7 @@ export function SteppedFormScreen<Values extends { step: number }, Output>(
   props: Props<Values, Output>,
 ): ReactNode {
   const { title, draft, submitTitle, steps, otherAction } = props;
-  const { control, trigger, subscribe, getFieldState } = draft.form;
+  const { control, trigger, subscribe, getFieldState, clearErrors } = draft.form;
   const { value: index, onChange: goTo } = useField<number, Values, Output>({
     control,
     name: 'step' as Path<Values>,
@@ -47,19 +46,34 @@ export function SteppedFormScreen<Values extends { step: number }, Output>(
     return subscribe({ formState: { values: true }, callback: recheck });
   }, [fields, getFieldState, subscribe, trigger]);
 
+  /** Each step is checked again on the way forward, so the errors of the others can wait. */
+  function open(step: number): void {
+    clearErrors(steps.flatMap((other, i) => (i === step ? [] : other.fields)));
+    goTo(step);
+  }
+
   async function goOn(): Promise<void> {
-    if (await trigger(fields, { shouldFocus: true })) goTo(index + 1);
+    if (await trigger(fields)) open(index + 1);
+    else scrollToFirstProblem();
+  }
+
+  async function finish(): Promise<void> {
+    await submission.submit();
+    const atFault = steps.findIndex((step) =>
+      step.fields.some((name) => getFieldState(name).invalid),
+    );
+    if (atFault >= 0) open(atFault);
   }
 
   const footer = (
     <>
-      <FaultHint form={draft.form} />
+      <SubmitProblem submission={submission} />
       <ButtonRow>
         {otherAction}
         {nextStep ? (
           <Button grow title={`Next: ${nextStep.name}`} onPress={goOn} />
         ) : (
-          <SubmitButton grow title={submitTitle} submission={submission} />
+          <Button grow title={submitTitle} onPress={finish} />
         )}
       </ButtonRow>
     </>
@@ -73,14 +87,13 @@ export function SteppedFormScreen<Values extends { step: number }, Output>(
           Step {index + 1} of {steps.length}
         </Text>
       }
-      onBack={index > 0 ? () => goTo(index - 1) : undefined}
+      onBack={index > 0 ? () => open(index - 1) : undefined}
       footer={footer}
     >
       <View className="h-1 bg-brand" style={{ width: `${((index + 1) / steps.length) * 100}%` }} />
-      <Body key={index}>
-        <DraftNotices {...draft} />
+      <FormBody key={index} draft={draft}>
         {steps[index]?.content}
-      </Body>
+      </FormBody>
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 import { Input, type InputProps } from '../ui/Input';
+import { messagesIn } from './error-messages';
 import type { FieldProps } from './field';
 
 interface Props<Values extends FieldValues, Output>
@@ -31,7 +32,7 @@ export function TextField<Values extends FieldValues, Output>({
       value={value ?? ''}
       onChangeText={onChange}
       onBlur={onBlur}
-      error={fieldState.error?.message}
+      error={messagesIn(fieldState.error)[0]}
       {...returnKey}
       {...input}
     />

@@ -1,4 +1,5 @@
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+import { messagesIn } from './error-messages';
 
 export interface FieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -18,5 +19,5 @@ export function useField<Value, Values extends FieldValues, Output>({
   name,
 }: Pick<FieldProps<Values, Output>, 'control' | 'name'>): Field<Value> {
   const { field, fieldState } = useController({ control, name });
-  return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
+  return { value: field.value, onChange: field.onChange, error: messagesIn(fieldState.error)[0] };
 }

@@ -3,14 +3,17 @@ import { useRef, useState } from 'react';
 import {
   get,
   useForm,
+  useFormState,
   type DefaultValues,
   type FieldValues,
   type Path,
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { ApiError, messageOf } from '../../api/api-error';
+import { ApiError, failureOf, messageOf } from '../../api/api-error';
 import { noteFault } from '../../store/faults';
+import { scrollToFirstProblem, useUnshownMessage } from '../ui/ScrollArea';
+import { messagesIn } from './error-messages';
 
 export type Form<Values extends FieldValues, Output> = UseFormReturn<Values, unknown, Output>;
 
@@ -19,41 +22,54 @@ export const usePlainForm = <Values extends FieldValues, Output>(
   schema: z.ZodType<Output, Values>,
   defaultValues: NoInfer<DefaultValues<Values>>,
 ): Form<Values, Output> =>
-  useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  useForm<Values, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues,
+    // The first text field at fault may not be the first error, and focus would scroll to it.
+    shouldFocusError: false,
+  });
 
 export interface Submission {
   submit: () => Promise<void>;
-  /** What went wrong that belongs to no one field. */
+  /** What went wrong that no field on screen shows. */
   problem: string | undefined;
+  /** False when sending the same again would get the same answer. */
+  canRetry?: boolean;
 }
+
+/** A list is one field, so a refusal of `parties.3` belongs to `parties`. */
+const fieldAt = (path: string): string => path.replace(/\.\d+(\..*)?$/, '');
 
 /** Checks a form and sends it. The server's refusals land on the fields that they name. */
 export function useSubmit<Values extends FieldValues, Output>(
   form: Form<Values, Output>,
   send: (values: Output) => unknown,
 ): Submission {
-  const [problem, setProblem] = useState<string>();
+  const [failure, setFailure] = useState<Omit<Submission, 'submit'>>();
+  const { errors } = useFormState({ control: form.control });
+  const unshownError = useUnshownMessage(messagesIn(errors));
   // The return key and the button are two ways in, so the button's own guard is not enough.
   const isSending = useRef(false);
 
   function showFailure(error: unknown): void {
     if (!(error instanceof ApiError)) noteFault(error);
     const refusals = Object.entries((error instanceof ApiError && error.detail.fields) || {});
-    const ours = refusals.filter(([name]) => get(form.getValues(), name) !== undefined);
-    for (const [name, message] of ours)
-      form.setError(name as Path<Values>, { message }, { shouldFocus: true });
-    if (ours.length === 0) setProblem(messageOf(error));
+    const ours = refusals.filter(([path]) => get(form.getValues(), fieldAt(path)) !== undefined);
+    for (const [path, message] of ours) form.setError(fieldAt(path) as Path<Values>, { message });
+    if (ours.length === 0)
+      setFailure({ problem: messageOf(error), canRetry: failureOf(error) !== 'refused' });
   }
 
   async function submit(): Promise<void> {
     if (isSending.current) return;
     isSending.current = true;
-    setProblem(undefined);
+    setFailure(undefined);
     await form
       .handleSubmit((values) => send(values))()
       .catch(showFailure);
     isSending.current = false;
+    scrollToFirstProblem();
   }
 
-  return { submit, problem };
+  return { submit, problem: unshownError, ...failure };
 }

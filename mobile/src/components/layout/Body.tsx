@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollArea } from '../ui/ScrollArea';
 import { usePullToRefresh } from './use-pull-to-refresh';
 
 interface Props {
@@ -10,8 +10,8 @@ interface Props {
 /** A screen's scrolling content. */
 export function Body({ children, onRefresh }: Props): ReactNode {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" refreshControl={usePullToRefresh(onRefresh)}>
-      <View className="gap-3 p-4">{children}</View>
-    </ScrollView>
+    <ScrollArea className="gap-3 p-4" refreshControl={usePullToRefresh(onRefresh)}>
+      {children}
+    </ScrollArea>
   );
 }

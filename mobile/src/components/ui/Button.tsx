@@ -44,6 +44,7 @@ export function Button({
         className={`min-h-[50px] flex-row items-center justify-center gap-2 rounded-lg px-4 py-2 ${box}`}
         disabled={disabled}
         aria-busy={isBusy}
+        testID={`${variant}-button`}
         onPress={press}
         onPressIn={() => scale.set(withSpring(0.97))}
         onPressOut={() => scale.set(withSpring(1))}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Problem } from './ScrollArea';
 import { Text } from './Text';
 
 export interface LabelProps {
@@ -17,7 +17,7 @@ export function Labelled({
 }: LabelProps & { children: ReactNode }): ReactNode {
   const note = error ?? hint;
   return (
-    <View className="gap-1.5">
+    <Problem message={error} className="gap-1.5">
       <Text variant="label">{label}</Text>
       {children}
       {note ? (
@@ -25,7 +25,7 @@ export function Labelled({
           {note}
         </Text>
       ) : null}
-    </View>
+    </Problem>
   );
 }
 

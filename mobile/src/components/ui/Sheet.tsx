@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './Button';
+import { isSecondTap } from './double-tap';
 import { XIcon } from './icons';
+import { ScrollArea } from './ScrollArea';
 import { Text } from './Text';
 import { Toasts } from './toast';
 
@@ -26,7 +28,14 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
     >
       <AboveKeyboard>
         <View className="flex-1 bg-ink/50" style={{ paddingTop: insets.top }}>
-          <Pressable accessible={false} className="min-h-6 flex-1" onPress={onClose} />
+          <Pressable
+            accessible={false}
+            className="min-h-6 flex-1"
+            testID="backdrop"
+            onPress={(event) => {
+              if (!isSecondTap(event)) onClose();
+            }}
+          />
           <View className="shrink rounded-t-xl bg-canvas" style={{ paddingBottom: insets.bottom }}>
             <View className="flex-row items-center pl-4 pr-1 pt-2">
               <Text role="heading" variant="heading" className="flex-1">
@@ -34,9 +43,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
               </Text>
               <IconButton label="Close" icon={XIcon} onPress={onClose} />
             </View>
-            <ScrollView keyboardShouldPersistTaps="handled">
-              <View className="gap-3 p-4 pt-1">{children}</View>
-            </ScrollView>
+            <ScrollArea className="gap-3 p-4 pt-1">{children}</ScrollArea>
           </View>
         </View>
       </AboveKeyboard>
