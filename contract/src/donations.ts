@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { formatNumber, PageQuery, Timestamp } from './common.ts';
 import { readWholeNumber } from './typed-numbers.ts';
+import { Repeatable } from './writes.ts';
 
 export const KOBO_PER_NAIRA = 100;
 
@@ -39,7 +40,7 @@ export type DonationStatus = z.infer<typeof DonationStatus>;
 export const DonationFlag = z.enum(['mismatch', 'refund', 'chargeback']);
 export type DonationFlag = z.infer<typeof DonationFlag>;
 
-export const NewDonation = z.object({ amountKobo: AmountKobo, processor: ProcessorName });
+export const NewDonation = Repeatable.extend({ amountKobo: AmountKobo, processor: ProcessorName });
 export type NewDonation = z.infer<typeof NewDonation>;
 
 export const ReferenceParams = z.object({
@@ -53,7 +54,8 @@ export const Donation = z.object({
   processor: ProcessorName,
   reference: z.string(),
   status: DonationStatus,
-  /** Null once it is paid. */
+  flag: DonationFlag.nullable(),
+  /** Null once it is paid or flagged, so that nobody pays twice. */
   checkoutUrl: z.string().nullable(),
   /** The processor gave no usable answer when it was last asked. */
   lastCheckFailed: z.boolean(),
@@ -61,9 +63,11 @@ export const Donation = z.object({
 });
 export type Donation = z.infer<typeof Donation>;
 
-export const LedgerEntry = Donation.omit({ checkoutUrl: true }).extend({
-  flag: DonationFlag.nullable(),
-});
+/** Money has moved, though it does not count as paid. "Pending" or "Failed" would invite paying again. */
+export const isBeingChecked = ({ status, flag }: Pick<Donation, 'status' | 'flag'>): boolean =>
+  Boolean(flag) && status !== 'success';
+
+export const LedgerEntry = Donation.omit({ checkoutUrl: true });
 export type LedgerEntry = z.infer<typeof LedgerEntry>;
 
 export const LedgerQuery = PageQuery.extend({ view: z.enum(['all', 'flagged']).default('all') });

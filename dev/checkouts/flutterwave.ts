@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { KOBO_PER_NAIRA } from '@townbell/contract/donations';
 import { z } from 'zod';
 import { FEE_KOBO, StandInProcessor, type Attempt, type Payment } from './stand-in.ts';
@@ -12,8 +12,12 @@ const NewPayment = z.object({
 
 const NOT_FOUND = { status: 'error', message: 'No transaction was found for this id', data: null };
 
+const flwRefOf = (attemptId: number): string => `FLW-MOCK-${attemptId}`;
+
 export class StandInFlutterwave extends StandInProcessor {
   readonly webhookHash = randomUUID();
+  /** The dashboard's "Enable v3 webhooks". */
+  usesV3Webhooks = true;
 
   constructor() {
     super('flutterwave');
@@ -61,11 +65,30 @@ export class StandInFlutterwave extends StandInProcessor {
     );
   }
 
+  /** Announces a refund of the payment under that reference. Verify goes on saying that it is paid. */
+  refund(reference: string): Promise<number> {
+    const payment = this.payments.get(reference);
+    const paid = payment?.attempts.find(({ isPaid }) => isPaid);
+    if (!payment || !paid) throw new Error(`Nothing was paid under ${reference}.`);
+    return this.sendWebhook(payment.returnUrl, {
+      id: randomInt(1_000_000),
+      AmountRefunded: payment.amountKobo / KOBO_PER_NAIRA,
+      status: 'processing',
+      FlwRef: flwRefOf(paid.id),
+      // Not the id that verify gives for the payment.
+      TransactionId: randomInt(10_000_000),
+    });
+  }
+
   protected proofOf(): Record<string, string> {
     return { 'verif-hash': this.webhookHash };
   }
 
-  protected webhookFor(_payment: Payment, attempt: Attempt): object {
+  protected webhookFor({ reference }: Payment, attempt: Attempt): object {
+    if (!this.usesV3Webhooks) {
+      const status = attempt.isPaid ? 'successful' : 'failed';
+      return { id: attempt.id, txRef: reference, flwRef: flwRefOf(attempt.id), status };
+    }
     return {
       event: 'charge.completed',
       data: this.allAttempts().find(({ id }) => id === attempt.id),
@@ -83,7 +106,7 @@ export class StandInFlutterwave extends StandInProcessor {
       attempts.map(({ id, isPaid }) => ({
         id,
         tx_ref: reference,
-        flw_ref: `FLW-MOCK-${id}`,
+        flw_ref: flwRefOf(id),
         status: isPaid ? 'successful' : 'failed',
         currency: 'NGN',
         amount: amountKobo / KOBO_PER_NAIRA,

@@ -44,8 +44,8 @@ export abstract class StandInProcessor {
   sendsWebhooks = true;
   /** Fields to put in every verify reply, in place of the true ones. */
   verifyOverride: object = {};
-  /** What to answer every API call with. Status 0 drops the connection. */
-  outage: { status: number; body?: object | string } | undefined;
+  /** What to answer API calls with: all, or those that match `only`. Status 0 drops the connection. */
+  outage: { status: number; body?: object | string; only?: RegExp } | undefined;
   apiCalls = 0;
 
   protected readonly app = fastify({ forceCloseConnections: true });
@@ -56,8 +56,10 @@ export abstract class StandInProcessor {
     this.app.addHook('onRequest', async ({ url, headers, socket }, reply) => {
       if (url.startsWith('/checkout/')) return;
       this.apiCalls += 1;
-      if (this.outage?.status === 0) socket.destroy();
-      else if (this.outage) await reply.code(this.outage.status).send(this.outage.body);
+      const isSpared = this.outage?.only && !this.outage.only.test(url);
+      const outage = isSpared ? undefined : this.outage;
+      if (outage?.status === 0) socket.destroy();
+      else if (outage) await reply.code(outage.status).send(outage.body);
       else if (headers.authorization !== `Bearer ${this.secretKey}`)
         await reply.code(401).send({ message: 'Invalid key' });
     });

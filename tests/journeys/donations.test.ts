@@ -2,14 +2,16 @@ import { PROCESSOR_LABELS } from '@townbell/contract/donations';
 import { MINUTE, SECOND } from '@townbell/contract/time';
 import { atCheckout, givenDonation, PROCESSORS } from '../support/donations.ts';
 import { givenAdmin, givenVolunteer } from '../support/members.ts';
-import { passTime, world } from '../support/world.ts';
+import { countRows, passTime, world } from '../support/world.ts';
 import {
   fill,
   handedOff,
+  link,
   openAppAs,
   openMenu,
   phone,
   restartApp,
+  screen,
   see,
   seeLabel,
   sharedText,
@@ -70,6 +72,26 @@ test('a declined payment shows as failed, and its checkout can be opened again',
   await tap('Open the checkout again');
 
   expect(await handedOff('openPage')).toBe(checkoutUrl);
+});
+
+test('a payment of the wrong amount does not invite paying again', async () => {
+  world().checkouts.paystack.verifyOverride = { amount: 400_000 };
+
+  await atCheckout(await startCheckout('paystack'), 'pay');
+
+  await see(/Do not pay again/);
+  expect(screen.queryByText('Open the checkout again')).toBeNull();
+});
+
+test('Retry after a lost reply starts no second donation', async () => {
+  await openAppAs(await givenVolunteer());
+  void link.loseReply('POST /donations');
+  for (const name of ['Donate', '₦5,000', 'Pay ₦5,000']) await tap(name);
+
+  await tap(/Retry$/);
+
+  await see('Pending');
+  expect(await countRows('donations')).toBe(1);
 });
 
 test('when the app is ended during a checkout, its next start asks how the payment went', async () => {

@@ -20,6 +20,7 @@ import {
   type Read,
   type Source,
 } from './reading';
+import { useSend } from './sending';
 
 const POLL_EVERY = 4 * SECOND;
 /** After this many polls, live events and returning to the app do the asking. */
@@ -50,9 +51,10 @@ export const useDonation = (reference: string): Read<Donation> =>
 const LAST_CHECKOUT = { name: 'DonationResult' };
 
 export function useStartDonation(): (wanted: NewDonation) => Promise<Donation> {
-  const { api, drafts, queryClient } = useWorkspace();
+  const { drafts, queryClient } = useWorkspace();
+  const send = useSend();
   return async (wanted) => {
-    const donation = await api.send<Donation>('post', '/donations', wanted);
+    const donation = await send<Donation>('post', '/donations', wanted);
     await drafts.save(LAST_CHECKOUT, { reference: donation.reference, startedAt: Date.now() });
     queryClient.setQueryData(keyOf(donationAt(donation.reference)), donation);
     return donation;

@@ -28,12 +28,13 @@ const Verified = z.union([
   z.object({ message: z.string().regex(/no transaction was found/i) }).transform(() => undefined),
 ]);
 
-const Listed = z.object({ data: z.array(Attempt).nullish() });
+const Listed = z.object({ status: z.literal('success'), data: z.array(Attempt).nullish() });
 
 const Webhook = z.union([
+  // A refund's `TransactionId` is not the id of the payment. Only `FlwRef` names it.
   z
-    .object({ AmountRefunded: z.unknown(), TransactionId: ProcessorKey })
-    .transform(({ TransactionId }): Prompt => ({ key: TransactionId, flag: 'refund' })),
+    .object({ AmountRefunded: z.coerce.number(), FlwRef: ProcessorKey })
+    .transform(({ FlwRef }): Prompt => ({ key: FlwRef, flag: 'refund' })),
   z
     .object({
       event: z.string().startsWith('chargeback.'),
@@ -43,6 +44,10 @@ const Webhook = z.union([
   z
     .object({ data: z.object({ tx_ref: ProcessorKey, id: ProcessorKey.optional() }) })
     .transform(({ data }): Prompt => ({ key: data.tx_ref, attemptId: data.id })),
+  // The same news, from an account that has "Enable v3 webhooks" off.
+  z
+    .object({ txRef: ProcessorKey, id: ProcessorKey.optional() })
+    .transform(({ txRef, id }): Prompt => ({ key: txRef, attemptId: id })),
 ]);
 
 export function flutterwave(origin: string, secretKey: string, webhookHash: string): Processor {
@@ -94,7 +99,7 @@ export function flutterwave(origin: string, secretKey: string, webhookHash: stri
         attempt.tx_ref === reference &&
         attempt.currency === 'NGN' &&
         Math.round(attempt.amount * KOBO_PER_NAIRA) >= amountKobo;
-      return isAsAsked ? { status: 'success', aliases } : { flag: 'mismatch' };
+      return isAsAsked ? { status: 'success', aliases } : { flag: 'mismatch', aliases };
     },
 
     isAuthentic: (headers) => isSameSecret(headers['verif-hash'], webhookHash),

@@ -1,6 +1,6 @@
 import type {
   Donation,
-  LedgerEntry,
+  DonationFlag,
   LedgerQuery,
   LedgerTotals,
   NewDonation,
@@ -8,16 +8,26 @@ import type {
 } from '@townbell/contract/donations';
 import type { Sql } from '../../core/database.ts';
 import { before, PAGE_LIMIT } from '../../core/paging.ts';
-import type { Verdict } from './processor.ts';
+import type { PaymentState } from './verdicts.ts';
 
-export type DonationRow = Donation & LedgerEntry & { aliases: string[] };
+export type DonationRow = Donation & PaymentState;
 
 const COLUMNS = `id, user_id as "userId", amount_kobo as "amountKobo", processor, reference, status, flag,
-  case when status <> 'success' then checkout_url end as "checkoutUrl",
+  case when status <> 'success' and flag is null then checkout_url end as "checkoutUrl",
   aliases, last_check_failed as "lastCheckFailed", created_at as "createdAt"`;
 
 export const findDonation = (sql: Sql, reference: string): Promise<DonationRow | undefined> =>
   sql.first(`select ${COLUMNS} from donations where reference = $1`, [reference]);
+
+export const findDonationByClientId = (
+  sql: Sql,
+  userId: string,
+  clientId: string | undefined,
+): Promise<DonationRow | undefined> =>
+  sql.first(`select ${COLUMNS} from donations where user_id = $1 and client_id = $2`, [
+    userId,
+    clientId,
+  ]);
 
 export const findDonationByKey = (
   sql: Sql,
@@ -66,8 +76,9 @@ export const insertDonation = (
   now: Date,
 ): Promise<DonationRow> =>
   sql.one(
-    `insert into donations (user_id, amount_kobo, processor, reference, checkout_url, created_at, next_check_at)
-     values ($1, $2, $3, $4, $5, $6, $6) returning ${COLUMNS}`,
+    `insert into donations
+       (user_id, amount_kobo, processor, reference, checkout_url, created_at, next_check_at, client_id)
+     values ($1, $2, $3, $4, $5, $6, $6, $7) returning ${COLUMNS}`,
     [
       donation.userId,
       donation.amountKobo,
@@ -75,6 +86,7 @@ export const insertDonation = (
       donation.reference,
       donation.checkoutUrl,
       now,
+      donation.clientId,
     ],
   );
 
@@ -107,21 +119,41 @@ export const takeDueChecks = (
     [now, limit, processor],
   );
 
-/** Success is final. A second payment under the same reference is flagged. */
-export const saveVerdict = (
+export const lockDonation = (sql: Sql, id: string): Promise<DonationRow> =>
+  sql.one(`select ${COLUMNS} from donations where id = $1 for no key update`, [id]);
+
+export const savePaymentState = (
   sql: Sql,
   id: string,
-  { status, flag, aliases }: Verdict,
+  { status, flag, aliases }: PaymentState,
 ): Promise<DonationRow> =>
   sql.one(
-    `update donations set status = case when status = 'success' then status else coalesce($2, status) end,
-       flag = case
-         when flag = 'chargeback' then flag
-         when status = 'success' and not aliases @> $4 then 'mismatch'
-         else coalesce($3, flag) end,
-       aliases = array(select distinct unnest(aliases || $4)), last_check_failed = false
+    `update donations set status = $2, flag = $3, aliases = $4, last_check_failed = false
      where id = $1 returning ${COLUMNS}`,
     [id, status, flag, aliases],
+  );
+
+export async function insertUnmatchedFlag(
+  sql: Sql,
+  processor: ProcessorName,
+  key: string,
+  flag: DonationFlag,
+): Promise<void> {
+  await sql.run(
+    `insert into unmatched_payment_flags (processor, payment_key, flag) values ($1, $2, $3)
+     on conflict do nothing`,
+    [processor, key, flag],
+  );
+}
+
+export const takeUnmatchedFlags = (
+  sql: Sql,
+  processor: ProcessorName,
+  key: string,
+): Promise<{ flag: DonationFlag }[]> =>
+  sql.rows(
+    'delete from unmatched_payment_flags where processor = $1 and payment_key = $2 returning flag',
+    [processor, key],
   );
 
 export const markCheckFailed = (sql: Sql, id: string): Promise<DonationRow> =>
@@ -129,5 +161,7 @@ export const markCheckFailed = (sql: Sql, id: string): Promise<DonationRow> =>
 
 /** A checkout page shows its payer's email. */
 export async function forgetCheckouts(sql: Sql, userId: string): Promise<void> {
-  await sql.run('update donations set checkout_url = null where user_id = $1', [userId]);
+  await sql.run('update donations set checkout_url = null, client_id = null where user_id = $1', [
+    userId,
+  ]);
 }

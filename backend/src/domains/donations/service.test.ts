@@ -118,11 +118,6 @@ test.each([
   ],
   [
     'flutterwave',
-    'refund',
-    ({ standIn }) => ({ AmountRefunded: 5000, TransactionId: standIn.allAttempts()[0].id }),
-  ],
-  [
-    'flutterwave',
     'chargeback',
     ({ standIn }) => ({
       event: 'chargeback.initiated',

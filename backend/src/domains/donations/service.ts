@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { IncomingHttpHeaders } from 'node:http';
 import {
-  pointsForDonation,
   PROCESSOR_LABELS,
   type Donation,
   type NewDonation,
@@ -10,22 +9,23 @@ import {
 import { SECOND } from '@townbell/contract/time';
 import type { Actor } from '../../core/access.ts';
 import { invalid, notFound, unauthenticated, unavailable } from '../../core/errors.ts';
+import { once } from '../../core/once.ts';
 import type { Parts } from '../../core/parts.ts';
 import type { Settings } from '../../core/settings.ts';
 import { readUser } from '../accounts/service.ts';
-import { award } from '../points/service.ts';
 import { flutterwave } from './flutterwave.ts';
 import { paystack } from './paystack.ts';
 import { ProcessorTrouble, type Processor } from './processor.ts';
 import {
   findDonation,
+  findDonationByClientId,
   findDonationByKey,
   insertDonation,
   markCheckFailed,
-  saveVerdict,
   takeDueChecks,
   takeTurnToCheck,
 } from './queries.ts';
+import { flagPayment, settleDonation } from './settling.ts';
 
 /** Polls and the return page ask a processor about one donation no more often than this. */
 const CHECK_AT_MOST_EVERY = 3 * SECOND;
@@ -59,7 +59,7 @@ function noteTrouble(
   );
 }
 
-export async function startDonation(
+async function openCheckout(
   parts: Parts,
   actor: Actor,
   wanted: NewDonation,
@@ -84,6 +84,20 @@ export async function startDonation(
   return insertDonation(parts.db, { ...donation, checkoutUrl }, parts.now());
 }
 
+export async function startDonation(
+  parts: Parts,
+  actor: Actor,
+  wanted: NewDonation,
+  publicUrl: string,
+): Promise<Donation> {
+  const findEarlier = (): Promise<Donation | undefined> =>
+    findDonationByClientId(parts.db, actor.id, wanted.clientId);
+  // Looking first spares the processor a second checkout that nobody would open.
+  return (
+    (await findEarlier()) ?? once(() => openCheckout(parts, actor, wanted, publicUrl), findEarlier)
+  );
+}
+
 /** Asks the processor what happened. Nothing else ever changes a donation's status. */
 async function verifyAndSettle(
   parts: Parts,
@@ -94,22 +108,7 @@ async function verifyAndSettle(
     ?.verify(donation, attemptId)
     .catch((error: unknown) => noteTrouble(parts, donation, error));
   if (!verdict) return markCheckFailed(parts.db, donation.id);
-
-  return parts.db.transaction(async (tx) => {
-    const settled = await saveVerdict(tx, donation.id, verdict);
-    const { userId, amountKobo } = settled;
-    if (!userId || settled.status === donation.status) return settled;
-    if (settled.status === 'success') {
-      await award(parts, tx, {
-        userId,
-        amount: pointsForDonation(amountKobo),
-        reason: 'donation',
-        refId: settled.id,
-      });
-    }
-    parts.live.refresh(tx, userId, ['donations', 'badges']);
-    return settled;
-  });
+  return settleDonation(parts, donation, verdict);
 }
 
 /** For prompts that anyone can repeat at will. */
@@ -157,12 +156,18 @@ export async function receiveWebhook(
   if (!processor?.isAuthentic(headers, body))
     throw unauthenticated('That webhook is not signed correctly.');
 
-  // Every payment on the merchant's account is announced, not only ours.
   const prompt = processor.readWebhook(parseJson(body));
-  const donation = prompt && (await findDonationByKey(parts.db, name, prompt.key));
+  if (!prompt) {
+    // The body is not logged, since it can hold the payer's details.
+    parts.log.warn(`${PROCESSOR_LABELS[name]}: it sent a webhook that we do not understand`);
+    return;
+  }
+  if (prompt.flag) await flagPayment(parts, name, prompt.key, prompt.flag);
+
+  // Every payment on the merchant's account is announced, not only ours.
+  const donation = await findDonationByKey(parts.db, name, prompt.key);
   if (!donation) return;
 
-  if (prompt.flag) await saveVerdict(parts.db, donation.id, { flag: prompt.flag });
   const isNewAttempt =
     prompt.attemptId !== undefined && !donation.aliases.includes(prompt.attemptId);
   if (donation.status === 'success' && !isNewAttempt) return;

@@ -1,5 +1,6 @@
 import {
   formatNaira,
+  isBeingChecked,
   PROCESSOR_LABELS,
   type Donation,
   type DonationFlag,
@@ -21,7 +22,9 @@ const PILLS: Record<DonationStatus, PillProps> = {
   failed: { tone: 'bad', label: 'Failed' },
 };
 
-const FLAGS: Record<DonationFlag, string> = {
+const BEING_CHECKED: PillProps = { tone: 'caution', label: 'Being checked' };
+
+export const FLAG_LABELS: Record<DonationFlag, string> = {
   mismatch: 'Wrong amount or currency, or paid twice',
   refund: 'Refund',
   chargeback: 'Chargeback',
@@ -34,18 +37,17 @@ export function DonationCard({
   donation: Donation | LedgerEntry;
   onPress?: () => void;
 }): ReactNode {
-  const { amountKobo, processor, createdAt, reference, status } = donation;
+  const { amountKobo, processor, createdAt, reference, status, flag } = donation;
+  const pill = isBeingChecked(donation) ? BEING_CHECKED : pillOf(PILLS, status);
   return (
     <Card onPress={onPress} className="gap-1">
       <Row
         title={formatNaira(amountKobo)}
         caption={dotted(formatRecent(createdAt), labelOf(PROCESSOR_LABELS, processor))}
-        tail={<Pill {...pillOf(PILLS, status)} />}
+        tail={<Pill {...pill} />}
       />
       <Text variant="caption">{reference}</Text>
-      {'flag' in donation && donation.flag && (
-        <Pill tone="bad" label={labelOf(FLAGS, donation.flag)} />
-      )}
+      {flag && <Pill tone="bad" label={labelOf(FLAG_LABELS, flag)} />}
     </Card>
   );
 }

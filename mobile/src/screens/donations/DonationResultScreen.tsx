@@ -1,5 +1,6 @@
 import {
   formatNaira,
+  isBeingChecked,
   pointsForDonation,
   PROCESSOR_LABELS,
   type Donation,
@@ -25,8 +26,18 @@ import { countOf } from '../../format/words';
 import { useAppNavigation, type RouteProps } from '../../navigation/routes';
 import { useDevice } from '../../store/context';
 import { noteFault } from '../../store/faults';
+import { FLAG_LABELS } from './DonationCard';
 
-function outcomeOf({ status, amountKobo }: Donation): EmptyStateProps {
+const BEING_CHECKED: EmptyStateProps = {
+  icon: ReceiptTextIcon,
+  tone: 'caution',
+  title: 'Being checked',
+  hint: 'A payment was made, and an administrator needs to look at it. Do not pay again.',
+};
+
+function outcomeOf(donation: Donation): EmptyStateProps {
+  if (isBeingChecked(donation)) return BEING_CHECKED;
+  const { status, amountKobo } = donation;
   const points = pointsForDonation(amountKobo);
   const outcomes: Record<DonationStatus, EmptyStateProps> = {
     success: {
@@ -94,6 +105,7 @@ export function DonationResultScreen({ route }: RouteProps<'DonationResult'>): R
             facts={{
               Amount: formatNaira(donation.amountKobo),
               Through: labelOf(PROCESSOR_LABELS, donation.processor),
+              Note: donation.flag && labelOf(FLAG_LABELS, donation.flag),
               Started: formatMoment(donation.createdAt),
               Reference: reference,
             }}

@@ -1,4 +1,9 @@
-import { formatNaira, type DonationStatus } from '@townbell/contract/donations';
+import {
+  formatNaira,
+  isBeingChecked,
+  type Donation,
+  type DonationStatus,
+} from '@townbell/contract/donations';
 import type { ReactNode } from 'react';
 import { useInterruptedDonation } from '../../api/donations';
 import { Notice } from '../../components/ui/Notice';
@@ -11,13 +16,18 @@ const WORDS: Record<DonationStatus, string> = {
   failed: 'failed',
 };
 
+function outcomeOf(donation: Donation): string {
+  const { status } = donation;
+  if (isBeingChecked(donation)) return 'is being checked. Do not pay again';
+  return status in WORDS ? WORDS[status] : `is marked “${plainWords(status)}”`;
+}
+
 /** Android may end the app while its payer is in a bank app. This tells them how it went. */
 export function DonationNotice(): ReactNode {
   const navigation = useAppNavigation();
   const { donation, forget } = useInterruptedDonation();
   if (!donation) return null;
   const { status, amountKobo, reference } = donation;
-  const outcome = status in WORDS ? WORDS[status] : `is marked “${plainWords(status)}”`;
 
   function open(): void {
     forget();
@@ -26,7 +36,7 @@ export function DonationNotice(): ReactNode {
   return (
     <Notice
       tone={status === 'success' ? 'good' : 'caution'}
-      text={`Your donation of ${formatNaira(amountKobo)} ${outcome}.`}
+      text={`Your donation of ${formatNaira(amountKobo)} ${outcomeOf(donation)}.`}
       link={{ title: 'See it', onPress: open }}
     />
   );
