@@ -15,7 +15,7 @@ type Props = Pick<
 
 const CHANGED = 'Changed while you were editing';
 
-function ChangesCard({ changes }: { changes: Description }): ReactNode {
+export function ChangesCard({ changes }: { changes: Description }): ReactNode {
   return (
     <View accessibilityLiveRegion="polite" className="gap-1 rounded-md bg-caution-soft p-3">
       <Text variant="label" color="caution">
