@@ -13,6 +13,7 @@ export const AUDIT_ACTIONS = {
   'badge.edit': 'Edited a badge',
   'contest.close': 'Closed a contest',
   'contest.create': 'Added a contest',
+  'contest.delete': 'Deleted a contest',
   'contest.edit': 'Edited a contest',
   'contest.reopen': 'Reopened a contest',
   'event.cancel': 'Cancelled an event',
@@ -34,11 +35,14 @@ export const AUDIT_ACTIONS = {
   'module.restore': 'Restored a module',
   'module.retire': 'Retired a module',
   'modules.reorder': 'Reordered the modules',
+  'pollingDay.close': 'Closed a polling day',
+  'pollingDay.open': 'Opened a polling day',
   'results.export': 'Exported results',
   'rsvp.checkIn': 'Checked a member in by hand',
   'task.close': 'Closed a task',
   'task.create': 'Posted a task',
   'task.edit': 'Edited a task',
+  'units.export': 'Exported the units not tallied',
 };
 export type AuditAction = keyof typeof AUDIT_ACTIONS;
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { arithmeticFaults } from './figures.ts';
+import { arithmeticFaults, readCount } from './figures.ts';
 
 const faultsOf = (figures) =>
   Object.keys(
@@ -36,4 +36,12 @@ test('any sheet built up from its ballots has no fault', () => {
     ),
     { seed: 1 },
   );
+});
+
+test.each(['NIL', 'nil', 'Nill', '-', ' — ', '0'])('"%s" on a sheet is 0', (typed) => {
+  expect(readCount(typed)).toBe(0);
+});
+
+test.each(['', '-5', 'none yet'])('"%s" is not taken for a figure', (typed) => {
+  expect(readCount(typed)).toBeNaN();
 });

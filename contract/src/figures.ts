@@ -1,10 +1,15 @@
 import { z } from 'zod';
 import { formatNumber, text, wholeNumber } from './common.ts';
+import { readWholeNumber } from './typed-numbers.ts';
 
 export const MAX_PARTIES = 100;
 
 /** Far above any polling unit's register. */
 export const Count = wholeNumber(0, 100_000);
+
+/** Reads a figure as it is copied from a sheet, where NIL or a dash is 0. NaN if it is no figure. */
+export const readCount = (typed: string): number =>
+  /^(nill?|zero|[-–—−]+)$/i.test(typed.trim()) ? 0 : readWholeNumber(typed);
 
 export const PartyCode = text('a party code', 12)
   .toUpperCase()
@@ -27,6 +32,24 @@ export type Figures = z.infer<typeof Figures>;
 export const totalVotes = (votes: Figures['votes']): number =>
   Object.values(votes).reduce((sum, count) => sum + count, 0);
 
+/** The votes that were typed, in the order of the ballot, and then any for parties not on it. */
+export function inBallotOrder(votes: Figures['votes'], ballot: string[]): Figures['votes'] {
+  const place = (party: string): number =>
+    ballot.includes(party) ? ballot.indexOf(party) : ballot.length;
+  return Object.fromEntries(Object.entries(votes).sort(([a], [b]) => place(a) - place(b)));
+}
+
+/** True when two sheets would add the same to a tally. */
+export function sameFigures(a: Figures, b: Figures): boolean {
+  const parties = Object.keys({ ...a.votes, ...b.votes });
+  return (
+    a.registered === b.registered &&
+    a.accredited === b.accredited &&
+    a.rejected === b.rejected &&
+    parties.every((party) => (a.votes[party] ?? 0) === (b.votes[party] ?? 0))
+  );
+}
+
 /** What a sheet's arithmetic gets wrong, by the field at fault. The form and the server both ask this. */
 export function arithmeticFaults({
   registered,
@@ -43,6 +66,10 @@ export function arithmeticFaults({
   }
   return faults;
 }
+
+/** What does not add up, in words. Empty for a sheet that does. */
+export const describeFaults = (figures: Figures): string =>
+  Object.values(arithmeticFaults(figures)).join(' ');
 
 export function requireArithmetic(figures: Figures, context: z.RefinementCtx): void {
   for (const [field, message] of Object.entries(arithmeticFaults(figures)))

@@ -44,6 +44,8 @@ export const NewElectionIncident = IncidentDetails.extend({
   severity: Severity,
   /** From a result sheet that does not add up. They never enter a tally. */
   figures: Figures.optional(),
+  /** The contest whose sheet that is. */
+  contestId: chosenId('Choose a contest.').optional(),
 });
 export type NewElectionIncident = z.infer<typeof NewElectionIncident>;
 
@@ -75,6 +77,8 @@ export const Incident = ReportBase.extend({
   category: z.string().nullable(),
   description: z.string(),
   figures: Figures.nullable(),
+  contestId: z.string().nullable(),
+  contestName: z.string().nullable(),
   /** How many photos to expect. `photoUrls` holds those that have arrived. */
   photoCount: z.number(),
   photoUrls: z.array(z.string()),

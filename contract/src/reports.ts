@@ -29,6 +29,8 @@ export const ReportReview = z
     from: ReportStatus.optional(),
     /** The verified result that the officer means to replace. */
     replacesId: Id.optional(),
+    /** The unit's other results that the officer saw, and rejects by verifying this one. */
+    rejectIds: z.array(Id).max(100).optional(),
     clientId: ClientId.optional(),
   })
   .refine(({ status, reason }) => (status !== 'rejected' && status !== 'dismissed') || reason, {
@@ -62,9 +64,12 @@ export const ReportBase = z.object({
   /** When the member made it. `createdAt` is when it reached us. */
   madeAt: Timestamp,
   createdAt: Timestamp,
+  /** The phone's clock was wrong, so `madeAt` is only an estimate. */
+  timeDoubtful: z.boolean(),
   /** Both times give only the day, to protect the reporter. */
   dayOnly: z.boolean().optional(),
-  /** Sent only to its reporter. */
+  /** Whether the reader made it. Only then is its `clientId` sent. */
+  isMine: z.boolean(),
   clientId: z.string().optional(),
 });
 
@@ -74,6 +79,10 @@ export const OfficerView = z.object({
   decisions: z.array(Decision).optional(),
 });
 export type OfficerView = z.infer<typeof OfficerView>;
+
+/** How a result compares with the unit's verified one, or else with an earlier one. */
+export const Duplicate = z.enum(['agrees', 'differs']).nullable();
+export type Duplicate = z.infer<typeof Duplicate>;
 
 /** A line in My Reports or the Situation Room's feed. */
 export const ReportSummary = ReportBase.extend({
@@ -85,7 +94,10 @@ export const ReportSummary = ReportBase.extend({
   contestName: z.string().nullable(),
   /** The start of an incident's description. */
   excerpt: z.string().nullable(),
-  duplicate: z.enum(['agrees', 'differs']).nullable(),
+  /** For officers only: it tells that someone else has reported from the unit. */
+  duplicate: Duplicate.optional(),
+  /** A result that is rejected only because a correction took its place. */
+  corrected: z.boolean(),
   photoCount: z.number(),
 });
 export type ReportSummary = z.infer<typeof ReportSummary>;
@@ -98,5 +110,11 @@ export const FeedQuery = PageQuery.extend({
   unitId: Id.optional(),
 });
 export type FeedQuery = z.infer<typeof FeedQuery>;
+
+export const FeedCountQuery = FeedQuery.omit({ cursor: true }).extend({ afterId: Id });
+export type FeedCountQuery = z.infer<typeof FeedCountQuery>;
+
+export const FeedCount = z.object({ count: z.number() });
+export type FeedCount = z.infer<typeof FeedCount>;
 
 export const AreaQuery = z.object({ unitId: Id.optional() });

@@ -4,9 +4,9 @@ import type { Page } from '@townbell/contract/common';
 import type { Contest } from '@townbell/contract/contests';
 import { totalVotes } from '@townbell/contract/figures';
 import type { Incident, NewElectionIncident } from '@townbell/contract/incidents';
-import { NATION, type Unit } from '@townbell/contract/places';
+import { CODE_LENGTH, NATION, type Unit } from '@townbell/contract/places';
 import type { Result } from '@townbell/contract/results';
-import { lagosDay } from '@townbell/contract/time';
+import { DAY, lagosDay } from '@townbell/contract/time';
 import { ok, type Member } from '../server/caller.ts';
 import { nth, type Cast } from './cast.ts';
 import { attachScenes, resultSheet } from './pictures.ts';
@@ -81,16 +81,33 @@ async function playResult(
   return result;
 }
 
+/** A general election today and a governorship in three weeks. Gives the presidential contest. */
+async function addContests(admin: Member): Promise<Contest> {
+  async function add(name: string, office: string, unitId: string, inDays = 0): Promise<Contest> {
+    const pollDate = lagosDay(Date.now() + inDays * DAY);
+    return ok(
+      admin.post<Contest>('/contests', {
+        name,
+        office,
+        pollDate,
+        unitIds: [unitId],
+        parties: PARTIES,
+      }),
+    );
+  }
+
+  const state = await admin.unit(DEMO_WARD.slice(0, CODE_LENGTH.state));
+  const lga = await admin.unit(DEMO_WARD.slice(0, CODE_LENGTH.lga));
+  const president = await add('President: practice', 'President', NATION.id);
+  await add('Senate: Lagos practice seat', 'Senate', state.id);
+  await add('Reps: Ikeja practice seat', 'House of Representatives', lga.id);
+  await add('Governor: Lagos practice', 'Governor', state.id, 21);
+  return president;
+}
+
 export async function seedReports(cast: Cast): Promise<void> {
   const { admin, volunteer, neighbours } = cast;
-  const contest = await ok(
-    admin.post<Contest>('/contests', {
-      name: 'Practice election',
-      pollDate: lagosDay(Date.now()),
-      unitIds: [NATION.id],
-      parties: PARTIES,
-    }),
-  );
+  const contest = await addContests(admin);
   const units = (
     await ok(admin.get<Page<Unit>>(`/units?parentId=${(await admin.unit(DEMO_WARD)).id}`))
   ).items;

@@ -60,9 +60,17 @@ export const ROUTES = [
   ['POST /auth/reset', ANYONE, () => ({ contact: 'a@example.com', code: 'X', password: PASSWORD })],
   ['GET /live', MEMBERS],
 
-  ...['', '/points', '/reports', '/export', '/units', '/events', '/donations', '/groups'].map(
-    (path) => [`GET /me${path}`, MEMBERS],
-  ),
+  ...[
+    '',
+    '/points',
+    '/reports',
+    '/sheets',
+    '/export',
+    '/units',
+    '/events',
+    '/donations',
+    '/groups',
+  ].map((path) => [`GET /me${path}`, MEMBERS]),
   ...[
     'home',
     'units',
@@ -70,6 +78,7 @@ export const ROUTES = [
     'tasks',
     'events',
     'contests',
+    'polling-days',
     'processors',
     'modules',
     'news',
@@ -111,6 +120,7 @@ export const ROUTES = [
   ['POST /events/{event.id}/cancel', IN_CHARGE],
 
   ['GET /reports', OFFICER],
+  ['GET /reports/count', OFFICER],
   ['GET /incidents', [...ORGANISING, ...OFFICER]],
   ['GET /incidents.csv', OFFICER],
   ['GET /incidents/{incident.id}', [...OFFICER, ...IN_CHARGE, ...OWNER]],
@@ -130,7 +140,11 @@ export const ROUTES = [
   ['POST /contests', ADMIN, ({ contest }) => ContestDetails.parse(contest)],
   ['PUT /contests/{contest.id}', ADMIN, ({ contest }) => ContestDetails.parse(contest)],
   ['PUT /contests/{contest.id}/status', ADMIN, () => ({ status: 'closed' })],
+  ['PUT /polling-days/{contest.pollDate}/status', ADMIN, () => ({ status: 'closed' })],
+  ['DELETE /contests/{laterContest.id}', ADMIN],
   ['GET /contests/{contest.id}/tally', OFFICER],
+  ['GET /contests/{contest.id}/units', OFFICER],
+  ['GET /contests/{contest.id}/units.csv', OFFICER],
   ['GET /contests/{contest.id}/results.csv', OFFICER],
   [
     'POST /results',
@@ -139,6 +153,8 @@ export const ROUTES = [
   ],
   ['GET /results/{result.id}', [...OFFICER, ...OWNER]],
   ['POST /results/next', OFFICER, ({ ward }) => ({ unitId: ward.id, skipIds: [] })],
+  ['POST /results/release', OFFICER, ({ result }) => ({ releaseIds: [result.id] })],
+  ['POST /results/{result.id}/correction', OFFICER, () => aResult({ rejected: 5 })],
   ['POST /results/{result.id}/review', OFFICER, verified],
 
   ['POST /donations', MEMBERS, () => ({ amountKobo: 10_000, processor: 'paystack' })],

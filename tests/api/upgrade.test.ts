@@ -89,3 +89,24 @@ test('a paid donation stays paid', async () => {
 
   expect(items).toMatchObject([{ amountKobo: 500_000, status: 'success' }]);
 });
+
+test("a contest's tally counts its earlier results and its irregular sheet", async () => {
+  const { contestId } = await read('officer', `/results/${RELEASED.verifiedResult}`);
+
+  expect(await read('officer', `/contests/${contestId}/tally`)).toMatchObject({
+    units: { verified: 1, pending: 2, irregular: 1 },
+    votes: { OAK: 141, ELM: 118, FIG: 47 },
+  });
+});
+
+test('the review line holds each unit that needs a review, but none that only corroborates', async () => {
+  const officer = await releasedUser('officer');
+  const skipIds = [];
+
+  for (let asked = 0; asked < 6; asked += 1) {
+    const { result } = await ok(officer.post('/results/next', { skipIds }));
+    if (result) skipIds.push(result.id);
+  }
+
+  expect(skipIds).toEqual(['3', '6', '7', '10']);
+});

@@ -1,38 +1,29 @@
+import { DAY, lagosDay } from '@townbell/contract/time';
+import { formatDay } from '@townbell/mobile/format/times';
+import { givenAdmin, givenOfficer, givenVolunteer, IN_OTHER_LGA, LGA } from '../support/members';
+import { changeParties, givenContest, givenResult, tallyOf, verify } from '../support/reports';
+import { countRows, world } from '../support/world';
 import {
-  givenAdmin,
-  givenOfficer,
-  givenVolunteer,
-  HOME,
-  IN_OTHER_WARD,
-} from '../support/members.ts';
-import { givenContest, givenResult, givenVerifiedResult } from '../support/reports.ts';
-import { countRows } from '../support/world.ts';
-import {
+  dataUri,
   fill,
   openAppAs,
   openMenu,
   phone,
   phoneHasCached,
-  pickTime,
   restartApp,
+  screen,
   see,
   seeLabel,
   seeNoMore,
-  sharedText,
   takePhotos,
   tap,
   waitFor,
-} from './app.tsx';
+} from './app';
+
+const COUNTS = { 'Registered voters': '750', 'Accredited voters': '312', 'Rejected ballots': '6' };
 
 async function enterCounts(accredited = '312') {
-  await tap('Result');
-  await tap('Governor');
-  await tap('Next: voters');
-  await fill({
-    'Registered voters': '750',
-    'Accredited voters': accredited,
-    'Rejected ballots': '6',
-  });
+  await fill({ ...COUNTS, 'Accredited voters': accredited });
   await tap('Next: party votes');
 }
 
@@ -48,17 +39,36 @@ async function photographAndSend(button = 'Send result') {
   await tap(button);
 }
 
+async function sendSheet() {
+  await enterCounts();
+  await enterVotes();
+  await photographAndSend();
+}
+
+async function openSheet(name = 'Governor') {
+  await tap('Result');
+  await tap(name);
+}
+
 async function openFormAsObserver() {
   const contest = await givenContest();
   await openAppAs(await givenVolunteer());
+  await openSheet();
   return contest;
 }
 
-async function openSituationRoom(tab) {
-  await openAppAs(await givenOfficer());
-  await openMenu('Situation Room');
-  await tap(tab);
+async function givenGeneralElection() {
+  const pollDate = lagosDay(Date.now());
+  await givenContest({ name: 'Senate: LAGOS WEST', office: 'Senate', pollDate, areas: [LGA] });
+  await givenContest({ name: 'Senate: LAGOS EAST', office: 'Senate', pollDate, areas: ['24/12'] });
+  await givenContest({ name: 'President', office: 'President', pollDate, areas: [''] });
+  await givenContest({ office: 'Governor', pollDate: lagosDay(Date.now() + 21 * DAY) });
 }
+
+const sheetsOffered = () =>
+  screen
+    .queryAllByText(/^(President|Governor|Lagos (West|East))$/)
+    .map((text) => text.props.children);
 
 test('check 5: more accredited than registered is blocked, with the error on the accredited field', async () => {
   await openFormAsObserver();
@@ -70,7 +80,7 @@ test('check 5: more accredited than registered is blocked, with the error on the
     'accessibilityHint',
     'Accredited cannot be more than the 750 registered.',
   );
-  await see('Step 2 of 5');
+  await see('Step 1 of 4');
 });
 
 test('the error goes as soon as the figure is put right', async () => {
@@ -102,35 +112,100 @@ test('more votes than accredited voters are blocked', async () => {
   await see('Votes and rejected ballots come to 524, more than the 312 accredited.');
 });
 
-test('a result can be made with no signal though its form was never opened, and arrives later', async () => {
-  await openFormAsObserver();
+test("after a restart with no signal, an observer is offered their unit's sheets for the nearest day", async () => {
+  await givenGeneralElection();
+  await openAppAs(await givenVolunteer());
   await phoneHasCached('/contests');
   phone.setSignal(false);
   restartApp();
-  await enterCounts();
-  await enterVotes();
-  await photographAndSend();
+
+  await tap('Result');
+
+  await waitFor(() => expect(sheetsOffered()).toEqual(['President', 'Lagos West']));
+});
+
+test("another polling day's sheets are one tap away", async () => {
+  await givenGeneralElection();
+  await openAppAs(await givenVolunteer());
+  await tap('Result');
+
+  await tap(formatDay(Date.now() + 21 * DAY));
+
+  await waitFor(() => expect(sheetsOffered()).toEqual(['Governor']));
+});
+
+test("one sheet's figures are not carried over to another", async () => {
+  await givenGeneralElection();
+  await openAppAs(await givenVolunteer());
+  await openSheet('President');
+  await fill(COUNTS);
+  await tap('Back');
+  await see('Unfinished');
+
+  await tap('Lagos West');
+
+  expect(await seeLabel('Registered voters')).toHaveDisplayValue('');
+});
+
+test('a result made with no signal can be read while it waits', async () => {
+  await openFormAsObserver();
+  phone.setSignal(false);
+  await sendSheet();
+
+  await tap('Waiting to send');
+
+  await seeLabel('OAK: 141');
+});
+
+test('a result made with no signal arrives later, with its sheet', async () => {
+  await openFormAsObserver();
+  phone.setSignal(false);
+  await sendSheet();
   await see('Waiting to send');
 
   phone.setSignal(true);
 
-  await tap('Pending');
-  await seeLabel('OAK: 141');
-  await seeLabel('Open the sheet');
+  await waitFor(async () =>
+    expect(await countRows('results r where sheet_url(r) is not null')).toBe(1),
+  );
 });
 
-test('a sheet that really breaks the rules goes as an incident, without retyping', async () => {
-  await openFormAsObserver();
+test('a sheet is marked as verified as soon as an officer verifies it', async () => {
+  const by = await givenVolunteer();
+  const result = await givenResult(await givenContest(), { by });
+  await openAppAs(by);
+  await tap('Result');
+  await see('Sent');
+
+  await verify(await givenOfficer(), result);
+
+  await see('Verified');
+});
+
+test('a sheet that really breaks the rules goes as irregular, without retyping', async () => {
+  const contest = await openFormAsObserver();
   await enterCounts('812');
 
-  await tap('Report it as an incident');
+  await tap('Yes, send it as irregular');
   await tap('Next: party votes');
   await enterVotes();
-  await photographAndSend('Send as an incident');
+  await photographAndSend('Send as irregular');
 
-  await tap('The result sheet for Governor does not add up.');
-  await seeLabel('Accredited: 812');
-  expect(await countRows('results')).toBe(0);
+  await see('Sent as irregular');
+  expect((await tallyOf(await givenOfficer(), contest)).units).toMatchObject({
+    irregular: 1,
+    pending: 0,
+  });
+});
+
+test('the choice to send as irregular does not outlast the figures that it was made on', async () => {
+  await openFormAsObserver();
+  await enterCounts('812');
+  await tap('Yes, send it as irregular');
+
+  await enterCounts('3120');
+
+  await see('Does the sheet really say this?');
 });
 
 test('when Android ends the app behind the camera, the form returns with its figures and the photo', async () => {
@@ -147,6 +222,44 @@ test('when Android ends the app behind the camera, the form returns with its fig
   await seeLabel('OAK: 141');
 });
 
+test('a draft asks for a party that is new, and drops one that has gone', async () => {
+  const contest = await openFormAsObserver();
+  await enterCounts();
+  await enterVotes();
+  await see('Step 3 of 4');
+  await changeParties(contest, ['OAK', 'FIG', 'ASH']);
+  restartApp();
+
+  await openSheet();
+  await see('The ballot has changed: added ASH · removed ELM.');
+  await fill({ ASH: 'NIL' });
+  await tap('Next: sheet photo');
+  await photographAndSend();
+
+  await see('Sent');
+  expect(await world().parts.db.rows('select votes from results')).toEqual([
+    { votes: { OAK: 141, FIG: 0, ASH: 0 } },
+  ]);
+});
+
+test('"Correct this" reopens the figures and photo, and the earlier result becomes Corrected', async () => {
+  const by = await givenVolunteer();
+  await givenResult(await givenContest(), { by });
+  await openAppAs(by);
+  await tap('Result');
+  await tap('Sent');
+
+  await tap('Correct this');
+  await tap('Next: party votes');
+  await fill({ OAK: '114' });
+  for (const button of ['Next: sheet photo', 'Next: last look', 'Send result']) await tap(button);
+
+  await see('Result sheets');
+  await tap('Back');
+  await openMenu('My reports');
+  await see('Corrected');
+});
+
 test('a result refused on arrival keeps its figures and photo, says why, and can be mended', async () => {
   const contest = await openFormAsObserver();
   await enterCounts();
@@ -154,103 +267,31 @@ test('a result refused on arrival keeps its figures and photo, says why, and can
   const admin = await givenAdmin();
   await admin.put(`/contests/${contest.id}`, {
     ...contest,
-    unitIds: [(await admin.unit('24/11/02')).id],
+    unitIds: [(await admin.unit('24/12')).id],
   });
   await photographAndSend();
+  await tap('Not accepted');
   await see('That polling unit does not vote in Governor.');
 
   await tap('Edit and send again');
+  await tap('Change unit or contest');
   await tap('Polling unit');
-  await fill({ 'Polling unit code': IN_OTHER_WARD });
-  await tap('Use this place');
-  await see('Yam Stalls');
-  for (const step of ['voters', 'party votes', 'sheet photo', 'last look'])
-    await tap(`Next: ${step}`);
+  await fill({ 'Polling unit code': IN_OTHER_LGA });
+  await tap(/^Use /);
+  await tap('Governor');
+  for (const step of ['party votes', 'sheet photo', 'last look']) await tap(`Next: ${step}`);
   await tap('Send result');
 
-  await see('Pending');
-  expect(await countRows('media')).toBe(1);
+  await waitFor(async () => expect(await countRows('media')).toBe(1));
 });
 
-test('Review next marks where a duplicate differs from the verified result', async () => {
-  const contest = await givenContest();
-  await givenVerifiedResult(contest);
-  await givenResult(contest, { votes: { OAK: 141, ELM: 18, FIG: 47 } });
-  await openSituationRoom('Review');
+test('a result whose photo is refused cannot be sent without one', async () => {
+  await openFormAsObserver();
+  phone.makePhoto = async () => dataUri('not a photo');
+  await sendSheet();
 
-  await tap('Review next');
+  await tap('File not accepted');
 
-  await seeLabel('ELM: 18, differs from 118');
-  await see('Replace verified');
-});
-
-test('"Verify and next" verifies one result and hands over the next', async () => {
-  const contest = await givenContest();
-  for (const at of [HOME, IN_OTHER_WARD]) await givenResult(contest, { at });
-  await openSituationRoom('Review');
-  await tap('Review next');
-
-  await tap('Verify and next');
-  await tap('Yes, verify');
-
-  await see('Yam Stalls');
-  await waitFor(async () => expect(await countRows('decisions')).toBe(1));
-});
-
-test('an officer overrules a verdict, and both decisions stay on the record', async () => {
-  await givenVerifiedResult(await givenContest());
-  await openSituationRoom('Feed');
-  await tap(`Governor result, ${HOME}`);
-
-  await tap('Overrule');
-  await fill({ Reason: 'The stamp is forged.' });
-  await tap('Mark as rejected');
-
-  await see('Rejected by Ngozi Umeh');
-  await see('Verified by Ngozi Umeh');
-});
-
-test('an open tally moves when another officer verifies a result', async () => {
-  const contest = await givenContest();
-  await openSituationRoom('Tally');
-  await see('0 of 5 units');
-
-  await givenVerifiedResult(contest);
-
-  await see('1 of 5 units');
-  await see('OAK ahead by 23');
-});
-
-test('a tally leads down to the sheet behind it', async () => {
-  await givenVerifiedResult(await givenContest());
-  await openSituationRoom('Tally');
-
-  for (const place of ['Harbour', 'Bell Square', 'Town Hall I', `Governor result, ${HOME}`])
-    await tap(place);
-
-  await seeLabel('Open the sheet');
-});
-
-test("the CSV that an officer shares holds the area's results", async () => {
-  await givenVerifiedResult(await givenContest());
-  await openSituationRoom('Tally');
-
-  await tap('Share CSV');
-
-  expect(await sharedText()).toContain('"24/11/01/001",750,312,6,141,118,47');
-});
-
-test('an admin makes a nationwide contest from the list of registered parties', async () => {
-  const admin = await openAppAs(await givenAdmin());
-  await openMenu('Contests');
-  await tap('New contest');
-
-  await fill({ Name: 'Presidential' });
-  await pickTime('Polling day', '2030-01-16T00:30:00+01:00');
-  await tap('Add an area');
-  await tap('Use all of Nigeria');
-  await tap('Save contest');
-
-  await see('Wed 16 Jan 2030 · Nigeria');
-  expect((await admin.get('/contests')).body.items[0].parties).toHaveLength(22);
+  await see('Take another');
+  expect(screen.queryByText('Send without it')).toBeNull();
 });

@@ -73,6 +73,42 @@ export async function givenResult(contest, { by, ...details } = {}) {
 export const verify = (officer, result, reason = undefined) =>
   officer.post(`/results/${result.id}/review`, { status: 'verified', reason });
 
+export const reject = (officer, { id, status }) =>
+  officer.post(`/results/${id}/review`, { status: 'rejected', from: status, reason: 'Forged.' });
+
+export const replace = (officer, verified, { id }) =>
+  ok(
+    officer.post(`/results/${id}/review`, {
+      status: 'verified',
+      reason: 'Misread digit.',
+      replacesId: verified.id,
+    }),
+  );
+
+/** An officer's correction of a result. */
+export const correct = (officer, { id }, figures) =>
+  ok(officer.post(`/results/${id}/correction`, aResult(figures)));
+
+export const resultAs = (reader, { id }) => ok(reader.get(`/results/${id}`));
+
+export const changeParties = async (contest, parties) =>
+  ok((await givenAdmin()).put(`/contests/${contest.id}`, { ...contest, parties }));
+
+/** A sheet with more accredited than registered, sent on as an incident with its photo. */
+export async function givenIrregularSheet(contest, details = {}) {
+  const by = await givenVolunteer();
+  const figures = aResult({ accredited: 812 });
+  const sheet = await givenIncident({
+    by,
+    contestId: contest.id,
+    figures,
+    photoCount: 1,
+    ...details,
+  });
+  await ok(by.upload('incident', sheet.id, await aPhoto()));
+  return sheet;
+}
+
 export const givenVerifiedResult = async (contest, details = {}) =>
   ok(verify(await givenOfficer(), await givenResult(contest, details)));
 

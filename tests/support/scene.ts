@@ -38,6 +38,7 @@ export async function givenScene(ownerDetails = {}) {
     contest,
     incident,
     group,
+    laterContest: await givenContest({ pollDate: '2090-02-06' }),
     ward: await owner.unit(WARD),
     home: await owner.unit(HOME),
     rsvp: await ok(rsvp(owner, event)),

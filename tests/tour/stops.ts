@@ -1,7 +1,7 @@
 // Where the tour goes. Each stop is `[route name, ...steps from Home]`, and a name may end in a
 // variation such as `.tally`. A step taps the control with that name, or fills fields by label.
 
-const RESULT_START = ['Result', 'Practice election', 'Next: voters'];
+const RESULT_START = ['Result', 'Senate'];
 const counts = (accredited) => ({
   'Registered voters': '750',
   'Accredited voters': accredited,
@@ -59,11 +59,14 @@ export const STOPS = {
     ['MyReports', GO_OFFLINE, ...INCIDENT, 'Send report'],
     ['Outbox', GO_OFFLINE, ...INCIDENT, 'Send report', 'Send now', 'Back', 'See what is waiting'],
     ['Outbox.empty', 'Menu', 'Outbox'],
-    ['SubmitResult', 'Result', 'Practice election'],
+    ['Sheets', 'Result'],
+    ['ResultDetail.own', 'Result', 'President'],
+    ['SubmitResult', ...RESULT_START],
     ['SubmitResult.error', ...RESULT_START, GO_OFFLINE, counts('812'), 'Next: party votes'],
     ['SubmitResult.votes', ...TO_VOTES],
     ['SubmitResult.photo', ...TO_PHOTO],
     ['SubmitResult.last', ...TO_PHOTO, 'Next: last look'],
+    ['QueuedSheet', ...TO_PHOTO, 'Next: last look', GO_OFFLINE, 'Send result', 'Senate'],
     ['Donate', ...PAYING],
     ['DonationResult', ...PAYING, 'Pay ₦5,000'],
     ['MyDonations', 'Menu', 'My donations'],
@@ -110,10 +113,14 @@ export const STOPS = {
     ['SituationRoom.filters', ...ROOM, 'More filters'],
     ['SituationRoom.review', ...ROOM, 'Review'],
     ['SituationRoom.tally', ...ROOM, 'Tally'],
-    ['Tally', ...ROOM, 'Tally', 'ALPHA ahead', 'Ikeja'],
+    ['SituationRoom.contest', ...ROOM, 'Tally', 'Contest', 'Senate'],
+    ['Tally', ...ROOM, 'Tally', 'Lagos', 'Ikeja'],
+    ['UnverifiedUnits', ...ROOM, 'Tally', 'Units not tallied'],
     ['IncidentDetail', ...ROOM, 'Intimidation'],
     ['ResultDetail', ...ROOM, '24/11/01/007'],
     ['ReviewResult', ...ROOM, 'Review', 'Review next'],
+    ['ReviewResult.single', ...ROOM, 'Review', 'Review next', 'Skip'],
+    ['CorrectResult', ...ROOM, '24/11/01/007', 'Correct'],
     ['Compose', 'Menu', 'Compose news'],
     ['EditArticle', 'Observer briefing', 'Edit article', 'Preview'],
   ],

@@ -1,10 +1,10 @@
 import { Id } from '@townbell/contract/common';
 import { NATION, UnitCode } from '@townbell/contract/places';
 import { z } from 'zod';
-import { found } from '../core/errors.ts';
-import { readContest } from '../domains/contests/service.ts';
+import { found, SetupError } from '../core/errors.ts';
+import { readContest } from '../domains/elections/contests/service.ts';
+import { writeEvidence } from '../domains/elections/tally/evidence.ts';
 import { findUnitByCode } from '../domains/places/queries.ts';
-import { writeEvidence } from '../domains/results/evidence.ts';
 import { readOptions, runCommand, withParts } from './run-command.ts';
 
 await runCommand(async () => {
@@ -16,9 +16,13 @@ await runCommand(async () => {
   await withParts(async (parts) => {
     const contest = await readContest(parts.db, options.contest);
     const { code } = found(await findUnitByCode(parts.db, options.unit ?? NATION.code), 'unit');
-    const { submissions, sheets } = await writeEvidence(parts, contest, code, options.out);
+    const { submissions, sheets, damaged } = await writeEvidence(parts, contest, code, options.out);
     console.log(
       `Submissions: ${submissions}. Sheets: ${sheets}. To check them, run in ${options.out}: sha256sum -c SHA256SUMS`,
     );
+    if (damaged.length > 0) {
+      const advice = 'The export is incomplete. Restore these sheets from a backup of MEDIA_DIR:';
+      throw new SetupError([advice, ...damaged].join('\n'));
+    }
   });
 });

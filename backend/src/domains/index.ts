@@ -3,9 +3,10 @@ import { accounts } from './accounts/index.ts';
 import { administration } from './administration/index.ts';
 import { auditLog } from './audit/index.ts';
 import { badges } from './badges/index.ts';
-import { contests } from './contests/index.ts';
 import { donations } from './donations/index.ts';
+import { elections } from './elections/index.ts';
 import { events } from './events/index.ts';
+import { feed } from './feed/index.ts';
 import { groups } from './groups/index.ts';
 import { home } from './home/index.ts';
 import { incidents } from './incidents/index.ts';
@@ -15,10 +16,7 @@ import { news } from './news/index.ts';
 import { places } from './places/index.ts';
 import { points } from './points/index.ts';
 import { privacy } from './privacy/index.ts';
-import { reports } from './reports/index.ts';
-import { results } from './results/index.ts';
 import { sockets } from './sockets/index.ts';
-import { tally } from './tally/index.ts';
 import { tasks } from './tasks/index.ts';
 import { training } from './training/index.ts';
 
@@ -31,11 +29,9 @@ export const DOMAINS: readonly Domain[] = [
   points,
   sockets,
   tasks,
-  reports,
+  elections,
   incidents,
-  contests,
-  results,
-  tally,
+  feed,
   events,
   donations,
   training,

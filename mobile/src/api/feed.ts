@@ -1,92 +1,72 @@
+import { useQuery, type InfiniteData } from '@tanstack/react-query';
 import type { Page } from '@townbell/contract/common';
-import type { FeedQuery, ReportSummary } from '@townbell/contract/reports';
+import type { FeedCount, FeedQuery, ReportStatus, ReportSummary } from '@townbell/contract/reports';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useWorkspace } from '../store/context';
 import { useIsLive, useLiveEvents } from './live';
-import { keyOf, useRead, type PagedRead, type Source } from './reading';
+import { keyOf, usePagedRead, type PagedRead, type Source } from './reading';
 import { useRefetchOn } from './reports';
 
 interface Feed extends PagedRead<ReportSummary> {
-  /** Reports that came after what is on screen. They wait until `showNew` is called. */
+  /** Reports that came after what is on screen. They wait until it is refetched. */
   newCount: number;
   /** The link was down, so rows on screen may have missed a decision. */
   isBehind: boolean;
-  showNew: () => void;
 }
 
-type Shown = Page<ReportSummary>;
+type Pages = InfiniteData<Page<ReportSummary>>;
 
-const withChanges = (shown: Shown, changes: Partial<ReportSummary>[]): Shown => ({
-  ...shown,
-  items: shown.items.map((item) => ({ ...item, ...changes.find(({ id }) => id === item.id) })),
-});
+function useNewCount(filters: FeedQuery, afterId: string | undefined): number {
+  const { api } = useWorkspace();
+  const { data, refetch } = useQuery({
+    queryKey: ['feed', 'count', filters, afterId],
+    queryFn: () => api.get<FeedCount>('/reports/count', { ...filters, afterId }),
+    enabled: afterId !== undefined,
+    gcTime: 0,
+  });
+  useRefetchOn(({ type }) => afterId !== undefined && type.endsWith('.created'), {
+    refetch: () => refetch({ cancelRefetch: false }),
+  });
+  return data?.count ?? 0;
+}
 
 /** The Situation Room's feed. Rows on screen change their status in place, but never move. */
 export function useFeed(filters: FeedQuery): Feed {
-  const { api, queryClient } = useWorkspace();
+  const { queryClient, live } = useWorkspace();
   const source: Source = { topic: 'feed', path: '/reports', params: filters };
-  const newest = useRead<Shown>(source, { staleTime: 0 });
-  const [shown, setShown] = useState<Shown>();
-  const [pageError, setPageError] = useState<Error | null>(null);
-
+  // A static query is fetched again only when we ask.
+  const read = usePagedRead<ReportSummary>(source, { staleTime: 'static' });
+  const [decided, setDecided] = useState<Record<string, ReportStatus>>({});
   const isLive = useIsLive();
-  const [hasGap, setGap] = useState(false);
+  const [hasGap, setGap] = useState(!isLive);
 
-  const [seen, setSeen] = useState({ filters, page: newest.data });
-  if (seen.filters !== filters || seen.page !== newest.data) {
-    setSeen({ filters, page: newest.data });
-    setShown(
-      seen.filters === filters && shown ? withChanges(shown, newest.data?.items ?? []) : undefined,
+  async function refetch(): Promise<void> {
+    queryClient.setQueryData<Pages>(
+      keyOf(source),
+      (saved) => saved && { pages: saved.pages.slice(0, 1), pageParams: [null] },
     );
+    if (hasGap) setDecided({});
+    setGap(!isLive);
+    await read.refetch();
   }
-  // With nothing on screen there is nothing to disturb.
-  if (!shown?.items.length && newest.data !== shown) setShown(newest.data);
-  if (!isLive && !hasGap) setGap(true);
-
-  function showNew(): void {
-    setShown(undefined);
-    setGap(false);
-  }
-
-  const refetch = (): Promise<void> =>
-    newest.refetch().then(() => setShown(queryClient.getQueryData<Shown>(keyOf(source))));
 
   // What the phone had saved gives way to the first fresh reply.
-  const startAfresh = useEffectEvent(refetch);
+  const startAfresh = useEffectEvent(read.refetch);
   useEffect(() => void startAfresh(), [filters]);
+  useEffect(() => live.state.subscribe(({ connected }) => !connected && setGap(true)), [live]);
 
-  useRefetchOn(({ type }) => type.endsWith('.created'), newest);
   useLiveEvents((event) => {
-    if (!('status' in event)) return;
-    const { id, status } = event;
-    setShown((current) => current && withChanges(current, [{ id, status }]));
+    if ('status' in event && read.data?.some(({ id }) => id === event.id))
+      setDecided((earlier) => ({ ...earlier, [event.id]: event.status }));
   });
+  // With nothing on screen there is nothing to disturb.
+  useRefetchOn(({ type }) => !read.data?.length && type.endsWith('.created'), read);
 
-  async function loadMore(): Promise<void> {
-    const cursor = shown?.nextCursor;
-    try {
-      const page = await api.get<Shown>('/reports', { ...filters, cursor });
-      setShown((current) =>
-        current && current.nextCursor === cursor
-          ? { ...page, items: [...current.items, ...page.items] }
-          : current,
-      );
-      setPageError(null);
-    } catch (error) {
-      setPageError(error as Error);
-    }
-  }
-
-  const latest = newest.data?.items ?? [];
-  const topId = Number(shown?.items[0]?.id);
   return {
-    data: shown?.items,
-    error: pageError ?? newest.error,
-    hasMore: Boolean(shown?.nextCursor),
-    loadMore,
+    ...read,
+    data: read.data?.map((report) => ({ ...report, status: decided[report.id] ?? report.status })),
     refetch,
+    newCount: useNewCount(filters, read.data?.[0]?.id),
     isBehind: hasGap && isLive,
-    newCount: latest.filter(({ id }) => Number(id) > topId).length,
-    showNew,
   };
 }

@@ -2,18 +2,18 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { DAY } from '@townbell/contract/time';
 import { useWorkspace } from '../store/context';
 import { useMe } from './accounts';
-import { OPEN_CONTESTS } from './contests';
 import { useKeptContent } from './kept-content';
 import { ownPlaces } from './places';
 import { pagesFor, queryFor } from './reading';
 import { MY_REPORTS } from './reports';
+import { useKeptSheets } from './results';
 import { tasksIn } from './tasks';
 
 /** Fetches what field work needs ahead of time, so that its screens work with no signal though never opened. */
 export function useFieldKit(): void {
   const { api } = useWorkspace();
   useQuery({ ...queryFor(api, ownPlaces(useMe().homeUnitId)), staleTime: 7 * DAY });
-  useQuery(queryFor(api, OPEN_CONTESTS));
+  useKeptSheets();
   useInfiniteQuery(pagesFor(api, MY_REPORTS));
   useInfiniteQuery(pagesFor(api, tasksIn({ view: 'nearby' })));
   useKeptContent();

@@ -82,7 +82,7 @@ export const pagesFor = <Item>(api: Api, source: Source): PagesQuery<Item> => ({
 
 export function usePagedRead<Item>(
   source: Source,
-  options?: { staleTime: number; enabled?: boolean },
+  options?: { staleTime: number | 'static'; enabled?: boolean },
 ): PagedRead<Item> {
   const { api } = useWorkspace();
   const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({

@@ -1,60 +1,40 @@
-import { useQuery } from '@tanstack/react-query';
-import type { NewResult, NextResult, Result, Tally } from '@townbell/contract/results';
-import { useState } from 'react';
-import type { KeptFile } from '../device/device';
-import type { Write } from '../outbox/item';
+import { useQueries } from '@tanstack/react-query';
+import type { Result, SentSheet } from '@townbell/contract/results';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 import { useWorkspace } from '../store/context';
-import { useRead, type Read } from './reading';
-import { isAbout, useRefetchOn } from './reports';
+import { useMe } from './accounts';
+import { contestsAround } from './contests';
+import { queryFor, useListRead, useRead, type Read, type Source } from './reading';
+import { useRefetchOn } from './reports';
+import { ReviewLine, type LineFilters, type LineState } from './review-line';
 
 export function useResult(id: string): Read<Result> {
   const read = useRead<Result>({ topic: 'results', path: `/results/${id}` }, { staleTime: 0 });
-  useRefetchOn(isAbout(id), read);
+  const ids = [id, ...(read.data?.submissions ?? []).map((submission) => submission.id)];
+  useRefetchOn((event) => 'id' in event && ids.includes(event.id), read);
   return read;
 }
 
-export function useTally(contestId: string, unitId: string | undefined): Read<Tally> {
-  const read = useRead<Tally>(
-    { topic: 'results', path: `/contests/${contestId}/tally`, params: { unitId } },
-    { staleTime: 0 },
-  );
-  useRefetchOn(({ type }) => type.startsWith('result.'), read);
-  return read;
-}
+const SENT_SHEETS: Source = { topic: 'myReports', path: '/me/sheets', essential: true };
 
-const SKIPS_REMEMBERED = 200;
+export const useSentSheets = (): Read<SentSheet[]> => useListRead(SENT_SHEETS);
 
-/** The result that the server has handed to this officer, and the way to move on from it. */
-export function useReviewLine(
-  unitId: string | undefined,
-): Read<NextResult> & { moveOn: (fromId: string) => void } {
+/** Keeps the user's own contests and sheets on the phone, and current. */
+export function useKeptSheets(): void {
   const { api } = useWorkspace();
-  // A decision may still be in the outbox, so decided results are named along with skipped ones.
-  const [skipIds, setSkipIds] = useState<string[]>([]);
-  const { data, error, refetch } = useQuery({
-    queryKey: ['reviewLine', unitId, skipIds],
-    queryFn: () => api.send<NextResult>('post', '/results/next', { unitId, skipIds }),
-    // Asking again could swap the sheet under the officer's thumb.
-    staleTime: 'static',
-    gcTime: 0,
-  });
-  return {
-    data,
-    error,
-    refetch,
-    moveOn: (fromId) => setSkipIds([...skipIds, fromId].slice(-SKIPS_REMEMBERED)),
-  };
+  const { homeUnit } = useMe();
+  const sources = homeUnit ? [SENT_SHEETS, contestsAround(homeUnit, homeUnit)] : [];
+  useQueries({ queries: sources.map((source) => queryFor(api, source)) });
 }
 
-export const submitResult = (
-  title: string,
-  result: Omit<NewResult, 'clientId'>,
-  sheet: KeptFile[],
-): Write => ({
-  kind: 'result.create',
-  title,
-  path: '/results',
-  payload: result,
-  attach: { parentKind: 'result', files: sheet },
-  topics: ['myReports'],
-});
+/** Keeps an officer in the review line for as long as the screen is mounted. */
+export function useReviewLine(filters: LineFilters): LineState & { line: ReviewLine } {
+  const { api, outbox } = useWorkspace();
+  const [line] = useState(() => new ReviewLine(api, outbox, filters));
+  useEffect(() => line.open(), [line]);
+  useRefetchOn(({ type }) => type === 'report.photo' || type === 'result.created', {
+    refetch: () => line.fill(),
+  });
+  return { ...useStore(line.state), line };
+}

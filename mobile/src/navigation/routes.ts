@@ -3,6 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { UnitRef } from '@townbell/contract/places';
 
 type ById = { id: string };
 
@@ -45,11 +46,15 @@ export type MemberRoutes = {
   IncidentDetail: ById;
   AreaIncidents: undefined;
 
-  SubmitResult: undefined;
+  Sheets: { unit: UnitRef } | undefined;
+  SubmitResult: { contestId?: string; puId?: string; mending?: string } | undefined;
+  QueuedSheet: { clientId: string };
   ResultDetail: ById;
   SituationRoom: undefined;
-  ReviewResult: { unitId: string };
+  ReviewResult: { unitId: string; office?: string };
+  CorrectResult: ById;
   Tally: { contestId: string; unitId: string };
+  UnverifiedUnits: { contestId: string; unitId: string };
   Contests: undefined;
   NewContest: undefined;
   EditContest: ById;

@@ -41,11 +41,15 @@ import { ElectionMonitoringScreen } from '../screens/reports/ElectionMonitoringS
 import { IncidentDetailScreen } from '../screens/reports/IncidentDetailScreen';
 import { MyReportsScreen } from '../screens/reports/MyReportsScreen';
 import { ReportIncidentScreen } from '../screens/reports/ReportIncidentScreen';
+import { CorrectResultScreen } from '../screens/results/CorrectResultScreen';
+import { QueuedSheetScreen } from '../screens/results/QueuedSheetScreen';
 import { ResultDetailScreen } from '../screens/results/ResultDetailScreen';
-import { ReviewResultScreen } from '../screens/results/ReviewResultScreen';
+import { SheetsScreen } from '../screens/results/SheetsScreen';
 import { SubmitResultScreen } from '../screens/results/SubmitResultScreen';
+import { ReviewResultScreen } from '../screens/review/ReviewResultScreen';
 import { SituationRoomScreen } from '../screens/situation-room/SituationRoomScreen';
 import { TallyScreen } from '../screens/situation-room/TallyView';
+import { UnverifiedUnitsScreen } from '../screens/situation-room/UnverifiedUnitsScreen';
 import { ManageTasksScreen } from '../screens/tasks/ManageTasksScreen';
 import { ReviewQueueScreen } from '../screens/tasks/ReviewQueueScreen';
 import { SubmitCompletionScreen } from '../screens/tasks/SubmitCompletionScreen';
@@ -93,11 +97,15 @@ export const MEMBER_SCREENS: Screens<MemberRoutes> = {
   IncidentDetail: IncidentDetailScreen,
   AreaIncidents: AreaIncidentsScreen,
 
+  Sheets: SheetsScreen,
   SubmitResult: SubmitResultScreen,
+  QueuedSheet: QueuedSheetScreen,
   ResultDetail: ResultDetailScreen,
   SituationRoom: SituationRoomScreen,
   ReviewResult: ReviewResultScreen,
+  CorrectResult: CorrectResultScreen,
   Tally: TallyScreen,
+  UnverifiedUnits: UnverifiedUnitsScreen,
   Contests: ContestsScreen,
   NewContest: NewContestScreen,
   EditContest: EditContestScreen,

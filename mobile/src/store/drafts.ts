@@ -57,6 +57,16 @@ export class Drafts {
     return this.values.get(keyOf(form));
   }
 
+  /** Every draft of one screen, whatever its parameters. */
+  allOf(name: string): { address: Required<FormAddress>; values: Values }[] {
+    return [...this.values]
+      .filter(([key]) => key.startsWith(`${name}{`))
+      .map(([key, values]) => ({
+        address: { name, params: JSON.parse(key.slice(name.length)) as object },
+        values,
+      }));
+  }
+
   save(form: FormAddress, values: Values): Promise<void> {
     this.values.set(keyOf(form), values);
     return this.shelf.put(keyOf(form), values);

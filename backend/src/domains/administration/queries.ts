@@ -45,7 +45,7 @@ export const countEverything = (sql: Sql, today: string): Promise<Overview> =>
          'completions', (select count(*) from assignments where status = 'submitted'),
          'groups', (select count(*) from groups where status = 'submitted'),
          'incidents', (select count(*) from incidents where status = 'pending'),
-         'results', (select count(*) from results where status = 'pending')
+         'results', (select count(*) from contest_units where review_ids <> '{}')
        ) as waiting`,
     [today],
   );

@@ -1,19 +1,25 @@
 import { Incident } from '@townbell/contract/incidents';
 import type { Domain } from '../../core/domain.ts';
-import { anonymise, followRecodedUnits } from '../reports/queries.ts';
-import { expectPhotos, findIncident, forgetWhereabouts, listIncidentsBy } from './queries.ts';
+import { isOwn } from '../reports/service.ts';
+import {
+  anonymiseIncidents,
+  expectPhotos,
+  findIncident,
+  listIncidentsBy,
+  recodeIncidents,
+} from './queries.ts';
 import { routes } from './routes.ts';
 import { sightOf, unsealed } from './visibility.ts';
 
 export const incidents: Domain = {
   routes,
-  onPlacesChanged: (tx) => followRecodedUnits(tx, 'incidents'),
+  onPlacesChanged: recodeIncidents,
 
   mediaParent: {
     kind: 'incident',
     async fileLimit(sql, actor, id) {
       const incident = await findIncident(sql, id);
-      return incident?.reporterId === actor.id ? incident.photoCount : undefined;
+      return incident && isOwn(actor, incident) ? incident.photoCount : undefined;
     },
     async mayRead(sql, actor, id) {
       const incident = await findIncident(sql, id);
@@ -25,11 +31,12 @@ export const incidents: Domain = {
 
   async exportMember({ db, vault }, userId) {
     const own = await listIncidentsBy(db, userId);
-    return { incidents: own.map((incident) => Incident.parse(unsealed(vault, incident))) };
+    return {
+      incidents: own.map((incident) =>
+        Incident.parse({ ...unsealed(vault, incident), isMine: true }),
+      ),
+    };
   },
 
-  async eraseMember(_parts, tx, userId) {
-    await forgetWhereabouts(tx, userId);
-    await anonymise(tx, 'incidents', userId);
-  },
+  eraseMember: (_parts, tx, userId) => anonymiseIncidents(tx, userId),
 };

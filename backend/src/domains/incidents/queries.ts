@@ -1,27 +1,26 @@
 import type { Incident, IncidentsQuery, NewIncident } from '@townbell/contract/incidents';
 import type { UnitRef } from '@townbell/contract/places';
+import type { ReportReview } from '@townbell/contract/reports';
 import type { Sql, Transaction } from '../../core/database.ts';
-import { equalsIfGiven, inArea } from '../../core/filters.ts';
 import { before, PAGE_LIMIT } from '../../core/paging.ts';
 import type { Timing } from '../../core/queued.ts';
 import { mediaUrls } from '../media/queries.ts';
-import { REPORT_COLUMNS, type Authorship } from '../reports/queries.ts';
+import { REPORT_COLUMNS, type Authorship } from '../reports/columns.ts';
 
-export interface IncidentRow extends Omit<Incident, 'addressText'>, Authorship {
+export interface IncidentRow extends Omit<Incident, 'addressText' | 'isMine'>, Authorship {
   sealedAddress: Buffer | null;
   /** The unit's ward, or the unit itself when it is a ward or wider. */
   ward: UnitRef;
 }
 
-const selectFrom = (source: string): string => `
-  select ${REPORT_COLUMNS}, r.kind, r.unit_id as "unitId", unit_ref(u) as unit,
-    (select unit_ref(w) from units w where w.id = coalesce(u.path[4], u.id)) as ward,
-    r.type, r.severity, r.category, r.description, r.figures, r.lat, r.lng,
-    r.sealed_address as "sealedAddress", r.photo_count as "photoCount",
-    ${mediaUrls('incident', 'r.id')} as "photoUrls"
-  from ${source} r join units u on u.id = r.unit_id`;
+const COLUMNS = `${REPORT_COLUMNS}, r.kind, r.unit_id as "unitId", unit_ref(u) as unit,
+  (select unit_ref(w) from units w where w.id = coalesce(ward_of(u), u.id)) as ward,
+  r.type, r.severity, r.category, r.description, r.figures, r.contest_id as "contestId",
+  (select name from contests where id = r.contest_id) as "contestName",
+  r.lat, r.lng, r.sealed_address as "sealedAddress", r.photo_count as "photoCount",
+  ${mediaUrls('incident', 'r.id')} as "photoUrls"`;
 
-const INCIDENTS = selectFrom('incidents');
+const INCIDENTS = `select ${COLUMNS} from incidents r join units u on u.id = r.unit_id`;
 
 export const findIncident = (sql: Sql, id: string): Promise<IncidentRow | undefined> =>
   sql.first(`${INCIDENTS} where r.id = $1`, [id]);
@@ -41,66 +40,76 @@ export const listIncidentsBy = (sql: Sql, userId: string): Promise<IncidentRow[]
 
 export const listIncidents = (
   sql: Sql,
-  query: IncidentsQuery,
+  { cursor, kind, status, type, severity }: IncidentsQuery,
   areaCode: string,
   limit = PAGE_LIMIT,
 ): Promise<IncidentRow[]> =>
-  sql.rows(
-    `${selectFrom(`(
-       select * from incidents
-       where id < $1 and ${inArea('unit_code', '$2', areaCode)}
-         and ${equalsIfGiven('kind', '$3', query.kind)} and ${equalsIfGiven('status', '$4', query.status)}
-         and ${equalsIfGiven('type', '$5', query.type)} and ${equalsIfGiven('severity', '$6', query.severity)}
-       order by id desc limit ${limit}
-     )`)} order by r.id desc`,
-    [before(query.cursor), areaCode, query.kind, query.status, query.type, query.severity],
+  sql.search(
+    `${INCIDENTS}
+     where r.id < $1 and in_area(r.unit_code, $2)
+       and ($3::text is null or r.kind = $3) and ($4::text is null or r.status = $4)
+       and ($5::text is null or r.type = $5) and ($6::text is null or r.severity = $6)
+     order by r.id desc limit $7`,
+    [before(cursor), areaCode, kind, status, type, severity, limit],
   );
 
 /** Undefined when the unit is not in the register. */
-export function insertIncident(
+export const insertIncident = (
   sql: Sql,
   reporterId: string,
   incident: NewIncident,
   sealedAddress: Buffer | null,
   timing: Timing,
-): Promise<IncidentRow | undefined> {
-  const particulars =
-    incident.kind === 'election'
-      ? ['pending', incident.type, incident.severity, incident.figures, null]
-      : ['open', null, null, null, incident.category];
-  const { unitId, clientId, kind, description, photoCount, lat, lng } = incident;
-  return sql.first(
-    `with added as (
-       insert into incidents (unit_id, reporter_id, client_id, kind, description, photo_count, lat, lng,
-         sealed_address, made_at, created_at, status, type, severity, figures, category, unit_code)
-       select id, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, code
-       from units where id = $1 returning *
-     ) ${selectFrom('added')}`,
-    [
-      unitId,
-      reporterId,
-      clientId,
-      kind,
-      description,
-      photoCount,
-      lat,
-      lng,
-      sealedAddress,
-      timing.madeAt,
-      timing.receivedAt,
-      ...particulars,
-    ],
+): Promise<IncidentRow | undefined> =>
+  sql.first(
+    `with r as (
+       insert into incidents (reporter_id, sealed_address, client_id, kind, status, unit_id, unit_code,
+         type, severity, category, description, figures, contest_id, photo_count, lat, lng,
+         made_at, created_at, time_doubtful)
+       select $1, $2, "clientId", kind, case kind when 'civic' then 'open' else 'pending' end, u.id, u.code,
+         type, severity, category, description, figures, "contestId", "photoCount", sent.lat, sent.lng,
+         "madeAt", "receivedAt", "isDoubtful"
+       from json_to_record($3) as sent (
+         "clientId" text, kind text, "unitId" bigint, type text, severity text, category text,
+         description text, figures json, "contestId" bigint, "photoCount" int, lat float, lng float,
+         "madeAt" timestamptz, "receivedAt" timestamptz, "isDoubtful" boolean
+       ) join units u on u.id = "unitId"
+       returning *
+     )
+     select ${COLUMNS} from r join units u on u.id = r.unit_id`,
+    // The address reaches the database only sealed.
+    [reporterId, sealedAddress, { ...incident, ...timing, addressText: undefined }],
   );
+
+export async function updateIncidentStatus(
+  sql: Sql,
+  id: string,
+  { status, reason }: ReportReview,
+): Promise<void> {
+  await sql.run(`update incidents set status = $2, reason = nullif($3, '') where id = $1`, [
+    id,
+    status,
+    reason,
+  ]);
 }
 
 export async function expectPhotos(sql: Sql, id: string, count: number): Promise<void> {
   await sql.run('update incidents set photo_count = $2 where id = $1', [id, count]);
 }
 
-/** Where a reporter stood, or an address that they typed, may be their own door. */
-export async function forgetWhereabouts(sql: Sql, userId: string): Promise<void> {
+/** Puts right each incident's copy of its unit's code, after a new register has changed some. */
+export async function recodeIncidents(sql: Sql): Promise<void> {
   await sql.run(
-    'update incidents set lat = null, lng = null, sealed_address = null where reporter_id = $1',
+    `update incidents r set unit_code = u.code from units u
+     where u.id = r.unit_id and u.previous_code is not null and r.unit_code <> u.code`,
+  );
+}
+
+/** Where a reporter stood, or an address that they typed, may be their own door, so those go too. */
+export async function anonymiseIncidents(sql: Sql, userId: string): Promise<void> {
+  await sql.run(
+    `update incidents set reporter_id = null, client_id = null, lat = null, lng = null, sealed_address = null
+     where reporter_id = $1`,
     [userId],
   );
 }

@@ -1,21 +1,28 @@
 import type { Page } from '@townbell/contract/common';
-import type { Incident, IncidentsQuery, NewIncident } from '@townbell/contract/incidents';
+import { describeFaults, type Figures } from '@townbell/contract/figures';
+import type {
+  Incident,
+  IncidentsQuery,
+  NewElectionIncident,
+  NewIncident,
+} from '@townbell/contract/incidents';
 import { CivicStatus, type ReportReview } from '@townbell/contract/reports';
 import { managedCode, mustManage, type Actor } from '../../core/access.ts';
-import type { Sql } from '../../core/database.ts';
+import type { Sql, Transaction } from '../../core/database.ts';
 import { found, invalid, notFound } from '../../core/errors.ts';
 import { once } from '../../core/once.ts';
 import { toPage } from '../../core/paging.ts';
 import type { Parts } from '../../core/parts.ts';
 import type { Timing } from '../../core/queued.ts';
+import { changeUnit, mustBelongToContest } from '../elections/service.ts';
 import { areaCode, chosenUnit, unknownPlace } from '../places/service.ts';
 import {
-  decide,
   isRepeat,
   mustAwaitVerdict,
   mustNotBeOwn,
   mustStillBe,
   officerView,
+  recordDecision,
 } from '../reports/service.ts';
 import {
   findIncident,
@@ -23,9 +30,20 @@ import {
   insertIncident,
   listIncidents,
   lockIncident,
+  updateIncidentStatus,
   type IncidentRow,
 } from './queries.ts';
 import { asSeenBy, sightOf } from './visibility.ts';
+
+/** The contest and figures of a result sheet that is sent on because it does not add up. */
+function irregularSheetIn(
+  incident: NewElectionIncident,
+): (Figures & { contestId: string; puId: string }) | undefined {
+  if (!incident.contestId) return undefined;
+  if (!incident.figures || !describeFaults(incident.figures))
+    throw invalid({ figures: 'A sheet that adds up is sent as a result.' });
+  return { ...incident.figures, contestId: incident.contestId, puId: incident.unitId };
+}
 
 export async function reportIncident(
   { db, vault, live }: Parts,
@@ -34,12 +52,35 @@ export async function reportIncident(
   timing: Timing,
 ): Promise<Incident> {
   const sealedAddress = incident.addressText ? vault.seal(incident.addressText) : null;
-  const create = async (): Promise<IncidentRow> => {
-    const added = await insertIncident(db, actor.id, incident, sealedAddress, timing);
+
+  async function insert(sql: Sql): Promise<IncidentRow> {
+    const added = await insertIncident(sql, actor.id, incident, sealedAddress, timing);
     if (!added) throw unknownPlace('unitId');
+    return added;
+  }
+
+  async function insertCivic(tx: Transaction): Promise<IncidentRow> {
+    const added = await insert(tx);
+    live.refreshCoordinators(tx, added.ward, ['incidents']);
+    return added;
+  }
+
+  function save(): Promise<IncidentRow> {
+    if (incident.kind === 'civic') return db.transaction(insertCivic);
+    const sheet = irregularSheetIn(incident);
+    if (!sheet) return insert(db);
+    return db.transaction(async (tx) => {
+      await mustBelongToContest(tx, sheet, 'unitId');
+      return changeUnit(tx, sheet, () => insert(tx));
+    });
+  }
+
+  async function create(): Promise<IncidentRow> {
+    const added = await save();
     live.publishNow(['officers'], { type: 'incident.created', id: added.id });
     return added;
-  };
+  }
+
   const saved = await once(create, () => findIncidentByClientId(db, actor.id, incident.clientId));
   return asSeenBy(vault, actor, saved);
 }
@@ -94,7 +135,12 @@ export async function reviewIncident(
       if (review.clientId && (await isRepeat(tx, actor, incident, review))) return;
       mustStillBe(incident, review.from ?? incident.status);
     }
-    await decide(parts, tx, actor, 'incidents', incident, review);
+
+    const save = (): Promise<void> => updateIncidentStatus(tx, id, review);
+    const { contestId, unitId: puId } = incident;
+    await (contestId ? changeUnit(tx, { contestId, puId }, save) : save());
+    await recordDecision(parts, tx, actor, 'incident', incident, review);
+    if (incident.kind === 'civic') parts.live.refreshCoordinators(tx, incident.ward, ['incidents']);
   });
   return readIncident(parts, actor, id);
 }

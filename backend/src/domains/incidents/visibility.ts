@@ -4,15 +4,15 @@ import { lagosDay } from '@townbell/contract/time';
 import { mayManage, type Actor } from '../../core/access.ts';
 import { notFound } from '../../core/errors.ts';
 import type { Vault } from '../../core/vault.ts';
-import type { Authorship } from '../reports/queries.ts';
-import { withOwnClientId } from '../reports/service.ts';
+import type { Authorship } from '../reports/columns.ts';
+import { isOwn, withOwnership } from '../reports/service.ts';
 import type { IncidentRow } from './queries.ts';
 
 /** `outline` is an election incident as a coordinator sees it. */
 type Sight = 'whole' | 'outline' | 'none';
 
 const isInsider = (actor: Actor, incident: IncidentRow): boolean =>
-  actor.role === 'officer' || incident.reporterId === actor.id;
+  actor.role === 'officer' || isOwn(actor, incident);
 
 export function sightOf(actor: Actor, incident: IncidentRow): Sight {
   if (isInsider(actor, incident)) return 'whole';
@@ -24,23 +24,36 @@ export function sightOf(actor: Actor, incident: IncidentRow): Sight {
  * A polling unit may have one member, and the minute of a report can be matched to the minute that
  * its reporter opened the app. So coordinators and admins get only the ward and the day.
  */
-function blurred(incident: Incident, ward: UnitRef): Incident {
+function blurred(incident: Omit<Incident, 'isMine'>, ward: UnitRef): Incident {
   const day = new Date(lagosDay(incident.madeAt)).toISOString();
-  return { ...incident, unit: ward, unitId: ward.id, madeAt: day, createdAt: day, dayOnly: true };
+  return {
+    ...incident,
+    unit: ward,
+    unitId: ward.id,
+    madeAt: day,
+    createdAt: day,
+    dayOnly: true,
+    isMine: false,
+  };
 }
 
-const outlineOf = (incident: IncidentRow): Incident => ({
+const outlineOf = (incident: IncidentRow): Omit<Incident, 'isMine'> => ({
   ...incident,
   addressText: null,
   lat: null,
   lng: null,
   figures: null,
+  contestId: null,
+  contestName: null,
   reason: null,
   photoCount: 0,
   photoUrls: [],
 });
 
-export const unsealed = (vault: Vault, incident: IncidentRow): Incident & Authorship => ({
+export const unsealed = (
+  vault: Vault,
+  incident: IncidentRow,
+): Omit<Incident, 'isMine'> & Authorship => ({
   ...incident,
   addressText: incident.sealedAddress && vault.open(incident.sealedAddress),
 });
@@ -48,7 +61,7 @@ export const unsealed = (vault: Vault, incident: IncidentRow): Incident & Author
 export function asSeenBy(vault: Vault, actor: Actor, incident: IncidentRow): Incident {
   const sight = sightOf(actor, incident);
   if (sight === 'none') throw notFound('report');
-  if (isInsider(actor, incident)) return withOwnClientId(unsealed(vault, incident), actor);
+  if (isInsider(actor, incident)) return withOwnership(unsealed(vault, incident), actor);
   return blurred(
     sight === 'outline' ? outlineOf(incident) : unsealed(vault, incident),
     incident.ward,

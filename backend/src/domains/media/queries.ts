@@ -2,7 +2,9 @@ import type { ParentKind, ParentRef, Upload, UploadFields } from '@townbell/cont
 import type { Sql } from '../../core/database.ts';
 
 export interface MediaRow extends ParentRef {
+  id: string;
   contentType: string;
+  sha256: string;
 }
 
 interface NewMedia extends UploadFields {
@@ -25,20 +27,9 @@ export const mediaUrls = (
 
 export const findMedia = (sql: Sql, id: string): Promise<MediaRow | undefined> =>
   sql.first(
-    `select parent_kind as "parentKind", parent_id as "parentId", content_type as "contentType"
+    `select id, parent_kind as "parentKind", parent_id as "parentId", content_type as "contentType", sha256
      from media where id = $1`,
     [id],
-  );
-
-export const listMedia = (
-  sql: Sql,
-  kind: ParentKind,
-  parentId: string,
-): Promise<{ id: string; contentType: string; sha256: string }[]> =>
-  sql.rows(
-    `select id, content_type as "contentType", sha256 from media
-     where parent_kind = $1 and parent_id = $2 order by position`,
-    [kind, parentId],
   );
 
 export const findUpload = (

@@ -7,13 +7,20 @@ import type {
   UploadFields,
 } from '@townbell/contract/media';
 import type { Actor } from '../../core/access.ts';
-import type { Transaction } from '../../core/database.ts';
+import type { Sql, Transaction } from '../../core/database.ts';
 import type { Domain, MediaParent } from '../../core/domain.ts';
 import { conflict, forbidden, found, notFound } from '../../core/errors.ts';
 import { once, wasRefused } from '../../core/once.ts';
 import type { Parts } from '../../core/parts.ts';
 import { cleanFile, makeThumbnail, type StoredFile } from './cleaning.ts';
-import { deleteMedia, deleteMediaAt, findMedia, findUpload, insertMedia } from './queries.ts';
+import {
+  deleteMedia,
+  deleteMediaAt,
+  findMedia,
+  findUpload,
+  insertMedia,
+  type MediaRow,
+} from './queries.ts';
 
 export interface IncomingFile extends UploadFields {
   /** Called only once the member is known to own the record. */
@@ -81,6 +88,10 @@ export async function expectFewerFiles(
   const limit = found(await parent.fileLimit(db, actor, expected.parentId), 'record of yours');
   if (expected.count < limit) await parent.expectFewer?.(db, expected.parentId, expected.count);
 }
+
+/** What the database holds about the file at one of our own URLs. */
+export const describeFile = async (sql: Sql, url: string): Promise<MediaRow> =>
+  found(await findMedia(sql, url.replace('/media/', '')), 'file');
 
 /** The bytes of a file that the database lists. */
 export async function readStored({ files }: Parts, id: string): Promise<Buffer> {

@@ -31,3 +31,6 @@ export const listAround = (sql: Sql, path: string[]): Promise<Unit[]> =>
      order by code`,
     [path],
   );
+
+export const findUnitsByCode = (sql: Sql, codes: string[]): Promise<UnitRow[]> =>
+  sql.rows(`${UNITS} where code = any($1)`, [codes]);

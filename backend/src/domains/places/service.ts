@@ -1,7 +1,15 @@
 import { NATION, type Level, type Unit, type UnitsQuery } from '@townbell/contract/places';
 import type { Sql } from '../../core/database.ts';
 import { invalid, type Refusal } from '../../core/errors.ts';
-import { findUnit, findUnitByCode, listChildren, type UnitRow } from './queries.ts';
+import {
+  findUnit,
+  findUnitByCode,
+  findUnitsByCode,
+  listChildren,
+  type UnitRow,
+} from './queries.ts';
+
+export { findUnits, listChildren, type UnitRow } from './queries.ts';
 
 export const unknownPlace = (field: string): Refusal =>
   invalid({ [field]: 'That place is not in the register.' });
@@ -33,3 +41,7 @@ export async function listUnits(sql: Sql, { code, parentId }: UnitsQuery): Promi
   const unit = await findUnitByCode(sql, code);
   return unit ? [unit] : [];
 }
+
+/** Those of these codes that are in the register, each with its unit. */
+export const unitsWithCodes = async (sql: Sql, codes: string[]): Promise<Map<string, UnitRow>> =>
+  new Map((await findUnitsByCode(sql, codes)).map((unit) => [unit.code, unit]));

@@ -18,10 +18,11 @@ export const PLACE_COLUMNS: CsvColumns<{ unit: UnitRef }> = {
 };
 
 export const OUTCOME_COLUMNS: CsvColumns<
-  Pick<ReportSummary, 'status' | 'reason' | 'madeAt' | 'createdAt'>
+  Pick<ReportSummary, 'status' | 'reason' | 'madeAt' | 'createdAt' | 'timeDoubtful'>
 > = {
   Status: ({ status }) => status,
   Reason: ({ reason }) => reason,
   'Made (Lagos time)': ({ madeAt }) => csvTime(madeAt),
   'Received (Lagos time)': ({ createdAt }) => csvTime(createdAt),
+  'Time made is doubtful': ({ timeDoubtful }) => (timeDoubtful ? 'yes' : null),
 };

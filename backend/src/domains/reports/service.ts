@@ -5,7 +5,12 @@ import { conflict, forbidden, invalid } from '../../core/errors.ts';
 import type { Audience } from '../../core/live.ts';
 import type { Parts } from '../../core/parts.ts';
 import { findUser } from '../accounts/queries.ts';
-import { listDecisions, saveDecision, type Authorship, type ReportTable } from './queries.ts';
+import type { Authorship } from './columns.ts';
+import { insertDecision, listDecisions } from './queries.ts';
+
+export { listDecisions, type DecisionRow } from './queries.ts';
+
+type ReportKind = 'incident' | 'result';
 
 /** An incident or a result, as far as what they have in common goes. */
 interface StoredReport extends Authorship {
@@ -13,14 +18,17 @@ interface StoredReport extends Authorship {
   status: ReportStatus;
 }
 
+export const isOwn = (user: Pick<Actor, 'id'>, report: Authorship): boolean =>
+  report.reporterId === user.id;
+
 /** The reporter's phone needs the clientId, to match a report with its copy in the outbox. */
-export const withOwnClientId = <Report extends Authorship>(
+export const withOwnership = <Report extends Authorship>(
   report: Report,
-  actor: Actor,
-): Report & { clientId?: string } =>
-  report.reporterId === actor.id
-    ? { ...report, clientId: report.reporterClientId ?? undefined }
-    : report;
+  reader: Pick<Actor, 'id'>,
+): Report & { isMine: boolean; clientId?: string } =>
+  isOwn(reader, report)
+    ? { ...report, isMine: true, clientId: report.reporterClientId ?? undefined }
+    : { ...report, isMine: false };
 
 /** The only place where a report is joined to a name. Anyone but an officer gets nothing. */
 export async function officerView(
@@ -31,7 +39,7 @@ export async function officerView(
 ): Promise<OfficerView> {
   if (actor.role !== 'officer') return {};
   const user = report.reporterId ? await findUser(sql, report.reporterId) : undefined;
-  const decisions = await listDecisions(sql, [report.id]);
+  const decisions = await listDecisions(sql, report.id);
   return {
     reporter: user
       ? {
@@ -61,7 +69,7 @@ export async function isRepeat(
   report: StoredReport,
   review: ReportReview,
 ): Promise<boolean> {
-  const decisions = await listDecisions(sql, [report.id]);
+  const decisions = await listDecisions(sql, report.id);
   const own = decisions.filter(({ reviewerId }) => reviewerId === actor.id);
   return own.some(({ clientId, status }) =>
     review.clientId ? clientId === review.clientId : status === review.status,
@@ -89,19 +97,28 @@ export function mustAwaitVerdict(
     throw invalid({ reason: 'Say why you are overruling the decision.' });
 }
 
-/** Records who decided, when and why, and tells the officers and the reporter. */
-export async function decide(
+/** Tells the officers and the reporter. */
+export function announceStatus(
+  { live }: Parts,
+  tx: Transaction,
+  kind: ReportKind,
+  { id, reporterId }: Pick<StoredReport, 'id' | 'reporterId'>,
+  status: ReportStatus,
+): void {
+  const audiences: Audience[] = reporterId ? ['officers', `member:${reporterId}`] : ['officers'];
+  live.publish(tx, audiences, { type: `${kind}.status`, id, status });
+  if (reporterId) live.refresh(tx, reporterId, ['myReports', `${kind}s`]);
+}
+
+/** Records who decided, when and why. The caller sets the status on the report itself. */
+export async function recordDecision(
   parts: Parts,
   tx: Transaction,
   actor: Actor,
-  table: ReportTable,
+  kind: ReportKind,
   report: StoredReport,
   review: ReportReview,
 ): Promise<void> {
-  const { id, reporterId } = report;
-  await saveDecision(tx, table, id, actor.id, review, parts.now());
-  const type = table === 'incidents' ? 'incident.status' : 'result.status';
-  const audiences: Audience[] = reporterId ? ['officers', `member:${reporterId}`] : ['officers'];
-  parts.live.publish(tx, audiences, { type, id, status: review.status });
-  if (reporterId) parts.live.refresh(tx, reporterId, ['myReports', table]);
+  await insertDecision(tx, report.id, actor.id, review, parts.now());
+  announceStatus(parts, tx, kind, report, review.status);
 }

@@ -23,7 +23,7 @@ export function useFinish<Values extends FieldValues, Output>({
   draft,
   onSubmit,
   onDone,
-}: FormScreenProps<Values, Output>): Submission {
+}: Omit<FormScreenProps<Values, Output>, 'title' | 'submitTitle'>): Submission {
   const navigation = useAppNavigation();
   // The screen can still be tapped while it slides away.
   const isFinished = useRef(false);

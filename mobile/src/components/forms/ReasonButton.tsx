@@ -1,7 +1,7 @@
 import { Reason } from '@townbell/contract/common';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import type { ButtonProps } from '../ui/Button';
+import { Button, type ButtonProps } from '../ui/Button';
 import { SheetButton } from '../ui/SheetButton';
 import { SheetForm } from './SheetForm';
 import { TextField } from './TextField';
@@ -13,6 +13,8 @@ interface Props extends Omit<ButtonProps, 'onPress'> {
   /** Says who will read the reason. */
   hint: string;
   answer: string;
+  /** Common reasons, each of which fills the field with a tap. */
+  suggestions?: string[];
   onSubmit: (reason: string) => Promise<void>;
 }
 
@@ -20,6 +22,7 @@ interface Props extends Omit<ButtonProps, 'onPress'> {
 export function ReasonButton({
   hint,
   answer,
+  suggestions = [],
   onSubmit,
   variant = 'danger',
   ...button
@@ -34,6 +37,14 @@ export function ReasonButton({
           onSubmit={({ reason }) => onSubmit(reason)}
           onDone={close}
         >
+          {suggestions.map((reason) => (
+            <Button
+              key={reason}
+              title={reason}
+              variant="outline"
+              onPress={() => form.setValue('reason', reason, { shouldValidate: true })}
+            />
+          ))}
           <TextField
             control={form.control}
             name="reason"

@@ -1,11 +1,12 @@
 import { CommonActions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useUploadFraction } from '../../api/queued';
+import { isSheet } from '../../api/report-writes';
 import type { KeptFile } from '../../device/device';
 import { formatRecent } from '../../format/times';
 import { countOf, dotted } from '../../format/words';
 import { useAppNavigation } from '../../navigation/routes';
-import type { OutboxItem, QueuedFile } from '../../outbox/item';
+import { isRefused, type OutboxItem, type QueuedFile } from '../../outbox/item';
 import { useDevice, useWorkspace } from '../../store/context';
 import { takePhoto } from '../photos/pickers';
 import { Button, ButtonRow } from '../ui/Button';
@@ -92,20 +93,23 @@ function RefusedFile({ item, file }: { item: OutboxItem; file: QueuedFile }): Re
           onPress={() => replace(camera.chooseFromGallery(1))}
         />
       </ButtonRow>
-      <ConfirmButton
-        title="Send without it"
-        question="Leave this file out?"
-        consequence="It cannot be added later."
-        answer="Yes, leave it out"
-        onPress={() => outbox.replaceFile(item.clientId, file)}
-      />
+      {!isSheet(item) && (
+        <ConfirmButton
+          title="Send without it"
+          question="Leave this file out?"
+          consequence="It cannot be added later."
+          answer="Yes, leave it out"
+          onPress={() => outbox.replaceFile(item.clientId, file)}
+        />
+      )}
     </>
   );
 }
 
 /** An item in the outbox: how far it has got and, if it was refused, the ways to mend it. */
 export function QueuedCard({ item }: { item: OutboxItem }): ReactNode {
-  const { title, madeAt, files, words } = item;
+  const navigation = useAppNavigation();
+  const { clientId, title, madeAt, files, words } = item;
   const fileCount =
     files.length > 0 && countOf(files.length, item.parentKind === 'group' ? 'document' : 'photo');
   return (
@@ -115,6 +119,13 @@ export function QueuedCard({ item }: { item: OutboxItem }): ReactNode {
       </Row>
       {words === 'sent' && files.length > 0 && <UploadProgress item={item} />}
       {item.attempts > 0 && !item.wasUnreachable && <Text variant="caption">{item.lastError}</Text>}
+      {isSheet(item) && !isRefused(item) && (
+        <Button
+          title="Read it"
+          variant="outline"
+          onPress={() => navigation.navigate('QueuedSheet', { clientId })}
+        />
+      )}
       {words === 'refused' && <RefusedWords item={item} />}
       {files
         .filter(({ state }) => state === 'refused')

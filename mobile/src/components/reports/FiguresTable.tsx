@@ -1,68 +1,59 @@
 import { formatNumber } from '@townbell/contract/common';
-import type { Figures } from '@townbell/contract/figures';
+import { totalVotes, type Figures } from '@townbell/contract/figures';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card } from '../ui/Card';
+import { shadows } from '../../theme/theme';
 import { Text } from '../ui/Text';
 
-function linesOf({ registered, accredited, votes, rejected }: Figures): Map<string, number> {
-  return new Map([
-    ['Registered', registered],
-    ['Accredited', accredited],
-    ...Object.entries(votes),
-    ['Rejected ballots', rejected],
-  ]);
+/** A figure as it is shown. One that nobody typed is never shown as 0. */
+export const figureText = (value: number | undefined): string =>
+  value === undefined ? 'Not typed' : formatNumber(value);
+
+function Figure({ label, value }: { label: string; value: number | undefined }): ReactNode {
+  return (
+    <View
+      accessible
+      aria-label={`${label}: ${figureText(value)}`}
+      className="w-[47%] flex-row flex-wrap items-baseline justify-between"
+    >
+      <Text variant="caption" color="ink">
+        {label}
+      </Text>
+      <Text variant={value === undefined ? 'caption' : 'strong'}>{figureText(value)}</Text>
+    </View>
+  );
 }
 
 interface Props {
   figures: Figures;
-  /** Another submission to show beside these, with the differences marked. */
-  other?: { heading: string; figures: Figures };
+  /** The ballot, when it may have parties that the figures lack. */
+  parties?: string[];
 }
 
-export function FiguresTable({ figures, other }: Props): ReactNode {
-  const otherLines = other && linesOf(other.figures);
+/** A sheet's figures in two columns, short enough to sit under its photo. */
+export function FiguresTable({ figures, parties = [] }: Props): ReactNode {
+  const { registered, accredited, rejected, votes } = figures;
+  const all = [...new Set([...parties, ...Object.keys(votes)])];
+  const withNone = all.filter((party) => votes[party] === 0);
+  const columns = 'flex-row flex-wrap justify-between gap-y-0.5';
+
   return (
-    <Card className="gap-0.5">
-      {other && (
-        <View className="flex-row justify-end gap-2">
-          <Text variant="caption" className="min-w-16 text-right">
-            This one
-          </Text>
-          <Text variant="caption" className="min-w-16 text-right">
-            {other.heading}
-          </Text>
-        </View>
-      )}
-      {[...linesOf(figures)].map(([label, value]) => {
-        const otherValue = otherLines?.get(label);
-        const differs = otherValue !== undefined && otherValue !== value;
-        const color = differs ? 'bad' : 'ink';
-        const spoken = differs
-          ? `${label}: ${value}, differs from ${otherValue}`
-          : `${label}: ${value}`;
-        return (
-          <View
-            key={label}
-            accessible
-            aria-label={spoken}
-            className={`-mx-2 flex-row gap-2 rounded-sm px-2 py-1 ${differs ? 'bg-bad-soft' : 'bg-card'}`}
-          >
-            <Text color={color} className="flex-1">
-              {label}
-            </Text>
-            <Text variant="strong" color={color} className="text-right">
-              {formatNumber(value)}
-            </Text>
-            {otherValue !== undefined && (
-              <Text color={color} className="min-w-16 text-right">
-                {differs && '≠ '}
-                {formatNumber(otherValue)}
-              </Text>
-            )}
-          </View>
-        );
-      })}
-    </Card>
+    <View className="gap-1.5 rounded-lg bg-card px-4 py-3" style={shadows.card}>
+      <View className={columns}>
+        <Figure label="Registered" value={registered} />
+        <Figure label="Accredited" value={accredited} />
+        <Figure label="Rejected" value={rejected} />
+        <Figure label="Valid votes" value={totalVotes(votes)} />
+      </View>
+      <View className="h-px bg-line" />
+      <View className={columns}>
+        {all
+          .filter((party) => votes[party] !== 0)
+          .map((party) => (
+            <Figure key={party} label={party} value={votes[party]} />
+          ))}
+      </View>
+      {withNone.length > 0 && <Text variant="caption">0 votes: {withNone.join(', ')}</Text>}
+    </View>
   );
 }

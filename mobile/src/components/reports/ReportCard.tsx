@@ -22,9 +22,12 @@ export function ReportCard({ report }: { report: ReportSummary }): ReactNode {
   return (
     <RowCard
       icon={ICONS[kind]}
-      title={contestName ? resultTitle(contestName, unit) : incidentTitle(report)}
+      title={
+        kind === 'result' && contestName ? resultTitle(contestName, unit) : incidentTitle(report)
+      }
       caption={dotted(
         report.dayOnly ? formatDay(report.madeAt) : formatRecent(report.madeAt),
+        report.timeDoubtful && 'time uncertain',
         ...[unit.name, ...unit.trail].slice(-3).map(readableName),
       )}
       onPress={() =>

@@ -4,12 +4,13 @@ import { formatDay, formatMoment, formatRecent } from '../../format/times';
 import { dotted } from '../../format/words';
 import { Facts } from '../ui/Facts';
 import { GavelIcon } from '../ui/icons';
+import { pillOf } from '../ui/Pill';
 import { RowCard } from '../ui/Row';
 import { REPORT_PILLS } from './labels';
 
 type Props = Pick<
   Incident,
-  'madeAt' | 'createdAt' | 'dayOnly' | 'reason' | 'reporter' | 'decisions'
+  'madeAt' | 'createdAt' | 'dayOnly' | 'timeDoubtful' | 'reason' | 'reporter' | 'decisions'
 >;
 
 /** When a report was made and received and, for officers, by whom and with what decisions. */
@@ -17,6 +18,7 @@ export function ReportHistory({
   madeAt,
   createdAt,
   dayOnly,
+  timeDoubtful,
   reason,
   reporter,
   decisions,
@@ -25,7 +27,10 @@ export function ReportHistory({
     <>
       <Facts
         facts={{
-          Made: dayOnly ? formatDay(madeAt) : formatMoment(madeAt),
+          Made: dotted(
+            dayOnly ? formatDay(madeAt) : formatMoment(madeAt),
+            timeDoubtful && "uncertain, as the phone's clock was wrong",
+          ),
           Received: !dayOnly && formatMoment(createdAt),
           Reporter: reporter === null ? 'Account deleted' : reporter?.fullName,
           Phone: reporter?.phone,
@@ -36,7 +41,7 @@ export function ReportHistory({
         <RowCard
           key={index}
           icon={GavelIcon}
-          title={`${REPORT_PILLS[decision.status].label} by ${decision.reviewerName ?? 'a former member'}`}
+          title={`${pillOf(REPORT_PILLS, decision.status).label} by ${decision.reviewerName ?? 'a former member'}`}
           caption={dotted(formatRecent(decision.createdAt), decision.reason)}
         />
       ))}

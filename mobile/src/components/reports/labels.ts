@@ -1,6 +1,8 @@
 import type { Incident } from '@townbell/contract/incidents';
 import type { UnitRef } from '@townbell/contract/places';
 import type { IncidentType, ReportStatus, Severity } from '@townbell/contract/reports';
+import { contestTitle } from '../../format/contests';
+import { labelOf } from '../../format/labels';
 import type { PillProps } from '../ui/Pill';
 
 export const INCIDENT_TYPES: Record<IncidentType, string> = {
@@ -23,13 +25,17 @@ export const REPORT_PILLS: Record<ReportStatus, PillProps> = {
   dismissed: { tone: 'plain', label: 'Dismissed' },
 };
 
+export const SENT_PILL: PillProps = { tone: 'note', label: 'Sent' };
+
 export function incidentTitle({
   type,
   category,
-}: Partial<Pick<Incident, 'type' | 'category'>>): string {
-  const name = type ? INCIDENT_TYPES[type] : category;
+  contestName,
+}: Partial<Pick<Incident, 'type' | 'category' | 'contestName'>>): string {
+  if (contestName) return `Irregular sheet, ${contestTitle(contestName)}`;
+  const name = type ? labelOf(INCIDENT_TYPES, type) : category;
   return name && name !== 'Other' ? name : 'Other incident';
 }
 
 export const resultTitle = (contestName: string, unit: UnitRef): string =>
-  `${contestName} result, ${unit.code}`;
+  `${contestTitle(contestName)} result, ${unit.code}`;

@@ -23,6 +23,8 @@ export interface ButtonProps {
   disabled?: boolean;
   /** Shares a row's width with its neighbours. */
   grow?: boolean;
+  /** Narrower, so that three fit in a row. */
+  compact?: boolean;
 }
 
 export function Button({
@@ -32,6 +34,7 @@ export function Button({
   icon: Icon,
   disabled,
   grow,
+  compact,
 }: ButtonProps): ReactNode {
   const { press, isBusy } = usePress(onPress);
   const scale = useSharedValue(1);
@@ -41,7 +44,7 @@ export function Button({
   return (
     <Animated.View style={[spring, grow && { flexGrow: 1, flexShrink: 1 }]}>
       <Touch
-        className={`min-h-[50px] flex-row items-center justify-center gap-2 rounded-lg px-4 py-2 ${box}`}
+        className={`min-h-[50px] flex-row items-center justify-center gap-2 rounded-lg py-2 ${compact ? 'px-2' : 'px-4'} ${box}`}
         disabled={disabled}
         aria-busy={isBusy}
         testID={`${variant}-button`}

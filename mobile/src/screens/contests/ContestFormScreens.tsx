@@ -1,20 +1,36 @@
-import { ContestDetails, REGISTERED_PARTIES, type Contest } from '@townbell/contract/contests';
+import {
+  ContestDetails,
+  OFFICES,
+  REGISTERED_PARTIES,
+  splitCodes,
+  type Contest,
+} from '@townbell/contract/contests';
 import type { UnitRef } from '@townbell/contract/places';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
-import { useContest, useSaveContest, useSetContestStatus } from '../../api/contests';
+import {
+  useContest,
+  useContestApi,
+  useDeleteContest,
+  useSetContestStatus,
+} from '../../api/contests';
+import { ChoiceField } from '../../components/forms/ChoiceField';
 import { DateField } from '../../components/forms/DateField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
-import { useDraftForm, type DraftOf } from '../../components/forms/use-draft-form';
+import { type DraftOf } from '../../components/forms/use-draft-form';
+import { useRecordForm } from '../../components/forms/use-record-form';
 import { WithRecord } from '../../components/layout/WithRecord';
 import { PlaceSelector } from '../../components/places/PlaceSelector';
 import { Button, LinkButton } from '../../components/ui/Button';
 import { RowCard } from '../../components/ui/Row';
+import { ConfirmButton } from '../../components/ui/SheetButton';
 import { Text } from '../../components/ui/Text';
+import { contestTitle } from '../../format/contests';
 import { nameOf, whereIs } from '../../format/places';
-import type { RouteProps } from '../../navigation/routes';
+import { daysFromToday, formatDay } from '../../format/times';
+import { useAppNavigation, type RouteProps } from '../../navigation/routes';
 
 const ContestFields = ContestDetails.extend({
   // Named as the server names it, so that a refusal lands on it.
@@ -22,10 +38,7 @@ const ContestFields = ContestDetails.extend({
     .array(z.custom<UnitRef>())
     .transform((areas) => areas.map(({ id }) => id))
     .pipe(ContestDetails.shape.unitIds),
-  parties: z
-    .string()
-    .transform((typed) => typed.split(/[\s,;]+/).filter(Boolean))
-    .pipe(ContestDetails.shape.parties),
+  parties: z.string().transform(splitCodes).pipe(ContestDetails.shape.parties),
 });
 
 function AreasField({ form: { control } }: Pick<DraftOf<typeof ContestFields>, 'form'>): ReactNode {
@@ -73,22 +86,55 @@ function StatusButton({ contest }: { contest: Contest }): ReactNode {
   );
 }
 
+function DeleteButton({ contest }: { contest: Contest }): ReactNode {
+  const navigation = useAppNavigation();
+  const deleteContest = useDeleteContest(contest.id);
+  return (
+    <ConfirmButton
+      title="Delete contest"
+      question={`Delete ${contestTitle(contest.name)}?`}
+      consequence="This cannot be undone. A contest that has results cannot be deleted."
+      answer="Yes, delete it"
+      onPress={() => deleteContest().then(() => navigation.goBack())}
+    />
+  );
+}
+
 function ContestForm({ contest }: { contest?: Contest }): ReactNode {
-  const draft = useDraftForm(ContestFields, {
-    name: contest?.name ?? '',
-    pollDate: contest?.pollDate ?? '',
-    unitIds: contest?.units ?? [],
-    parties: contest?.parties.join(', ') ?? REGISTERED_PARTIES,
+  const draft = useRecordForm(ContestFields, {
+    record: contest,
+    api: useContestApi(),
+    valuesOf: (saved) => ({
+      name: saved?.name ?? '',
+      office: saved?.office ?? '',
+      pollDate: saved?.pollDate ?? '',
+      unitIds: saved?.units ?? [],
+      parties: saved?.parties.join(', ') ?? REGISTERED_PARTIES,
+    }),
+    describe: (saved) => ({
+      Name: saved.name,
+      Office: saved.office ?? '',
+      'Polling day': formatDay(saved.pollDate),
+      Area: saved.units.map(nameOf).join(', '),
+      Ballot: saved.parties.join(', '),
+    }),
   });
+  const offices = [...OFFICES, contest?.office ?? ''].filter(Boolean);
   const { control } = draft.form;
   return (
     <FormScreen
       title={contest ? 'Edit contest' : 'New contest'}
       draft={draft}
       submitTitle="Save contest"
-      onSubmit={useSaveContest(contest?.id)}
+      onSubmit={draft.saveRecord}
     >
-      <TextField control={control} name="name" label="Name" placeholder="Presidential" />
+      <TextField control={control} name="name" label="Name" placeholder="Senate: Lagos West" />
+      <ChoiceField
+        control={control}
+        name="office"
+        label="Office"
+        choices={{ ...Object.fromEntries(offices.map((office) => [office, office])), '': 'Other' }}
+      />
       <DateField control={control} name="pollDate" label="Polling day" mode="date" />
       <AreasField form={draft.form} />
       <TextField
@@ -99,6 +145,7 @@ function ContestForm({ contest }: { contest?: Contest }): ReactNode {
         hint="In the order of the sheet, with commas between."
       />
       {contest && <StatusButton contest={contest} />}
+      {contest && daysFromToday(contest.pollDate) > 0 && <DeleteButton contest={contest} />}
     </FormScreen>
   );
 }

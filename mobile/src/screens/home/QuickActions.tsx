@@ -14,7 +14,7 @@ import { colors, shadows } from '../../theme/theme';
 
 const ACTIONS: { label: string; icon: LucideIcon; screen: PlainRoute }[] = [
   { label: 'Report', icon: SirenIcon, screen: 'ReportIncident' },
-  { label: 'Result', icon: VoteIcon, screen: 'SubmitResult' },
+  { label: 'Result', icon: VoteIcon, screen: 'Sheets' },
   { label: 'Training', icon: GraduationCapIcon, screen: 'Training' },
   { label: 'Donate', icon: HeartHandshakeIcon, screen: 'Donate' },
 ];

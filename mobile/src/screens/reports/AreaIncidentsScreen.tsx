@@ -51,8 +51,7 @@ export function AreaIncidentsScreen(): ReactNode {
             report={{
               ...incident,
               excerpt: incident.description,
-              contestName: null,
-              duplicate: null,
+              corrected: false,
             }}
           />
         )}

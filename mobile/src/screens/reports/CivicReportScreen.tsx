@@ -2,11 +2,12 @@ import { CIVIC_CATEGORIES, LOCATION_ADVICE } from '@townbell/contract/incidents'
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useMe } from '../../api/accounts';
-import { reportIncident } from '../../api/incidents';
+import { reportIncident } from '../../api/report-writes';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useDraftForm } from '../../components/forms/use-draft-form';
 import { incidentTitle } from '../../components/reports/labels';
+import { Notice } from '../../components/ui/Notice';
 import { useAppNavigation } from '../../navigation/routes';
 import { blankIncident, EmergencyNotice, IncidentFields, IncidentForm } from './IncidentFields';
 
@@ -43,6 +44,10 @@ export function CivicReportScreen(): ReactNode {
       onDone={() => navigation.popTo('MyReports')}
     >
       <EmergencyNotice />
+      <Notice
+        tone="note"
+        text="Coordinators will see your words, photos, and the address or location that you give, but not your name."
+      />
       <ChoiceField control={control} name="category" label="Category" choices={CATEGORIES} />
       <IncidentFields control={control} />
     </FormScreen>

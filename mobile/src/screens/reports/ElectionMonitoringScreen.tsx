@@ -38,7 +38,7 @@ export function ElectionMonitoringScreen(): ReactNode {
           icon={VoteIcon}
           title="Submit result"
           caption="The figures and a photo of form EC8A"
-          {...opens('SubmitResult')}
+          {...opens('Sheets')}
         />
         <RowCard
           icon={FileTextIcon}

@@ -5,21 +5,23 @@ import type { ReactNode } from 'react';
 import { useMe } from '../../api/accounts';
 import { useIncident } from '../../api/incidents';
 import { useEnqueue, usePendingAction, useQueuedFor } from '../../api/queued';
-import { reportSubject, reviewReport } from '../../api/reports';
+import { reportSubject, reviewReport } from '../../api/report-writes';
 import { ReasonButton } from '../../components/forms/ReasonButton';
 import { DetailScreen } from '../../components/layout/DetailScreen';
 import { QueuedCards } from '../../components/outbox/QueuedCard';
 import { PhotoStrip } from '../../components/photos/PhotoStrip';
 import { FiguresTable } from '../../components/reports/FiguresTable';
 import { incidentTitle } from '../../components/reports/labels';
+import { OverruleButton } from '../../components/reports/OverruleButton';
 import { ReportHistory } from '../../components/reports/ReportHistory';
 import { ReportPills } from '../../components/reports/ReportPills';
-import { VerdictButtons } from '../../components/reports/VerdictButtons';
 import { Button, ButtonRow } from '../../components/ui/Button';
 import { Facts } from '../../components/ui/Facts';
+import { ConfirmButton } from '../../components/ui/SheetButton';
 import { Text } from '../../components/ui/Text';
 import { formatPosition, fullNameOf } from '../../format/places';
 import type { RouteProps } from '../../navigation/routes';
+import { CorrectIrregularButton } from '../results/CorrectButtons';
 
 type Decide = (review: ReportReview) => Promise<void>;
 
@@ -38,6 +40,35 @@ function CivicButtons({ status, onDecide }: { status: ReportStatus; onDecide: De
         grow
         title={status === 'open' ? 'Start review' : 'Mark resolved'}
         onPress={() => onDecide({ status: status === 'open' ? 'inReview' : 'resolved' })}
+      />
+    </ButtonRow>
+  );
+}
+
+function ElectionButtons({
+  status,
+  onDecide,
+}: {
+  status: ReportStatus;
+  onDecide: Decide;
+}): ReactNode {
+  if (status !== 'pending') return <OverruleButton status={status} onDecide={onDecide} />;
+  return (
+    <ButtonRow>
+      <ReasonButton
+        title="Reject"
+        hint="The reporter will read this."
+        answer="Reject report"
+        onSubmit={(reason) => onDecide({ status: 'rejected', reason })}
+      />
+      <ConfirmButton
+        grow
+        variant="primary"
+        title="Verify"
+        question="Verify this report?"
+        consequence="The decision is recorded under your name."
+        answer="Yes, verify"
+        onPress={() => onDecide({ status: 'verified' })}
       />
     </ButtonRow>
   );
@@ -81,13 +112,14 @@ export function IncidentDetailScreen({ route }: RouteProps<'IncidentDetail'>): R
           from: incident.status,
         }),
       );
-    const isOwn = incident.clientId !== undefined;
-    if (isOwn || isDeciding) return null;
+    if (incident.isMine)
+      return incident.contestId && <CorrectIrregularButton incident={incident} />;
+    if (isDeciding) return null;
     if (incident.kind === 'civic')
       return (
         organises(me, incident.unit) && <CivicButtons status={incident.status} onDecide={decide} />
       );
-    return me.role === 'officer' && <VerdictButtons status={incident.status} onDecide={decide} />;
+    return me.role === 'officer' && <ElectionButtons status={incident.status} onDecide={decide} />;
   }
 
   return (

@@ -1,6 +1,8 @@
+import type { ReportStatus } from '@townbell/contract/reports';
 import type { ReactNode } from 'react';
 import { useQueued } from '../../api/queued';
-import { isReport, useMyReports } from '../../api/reports';
+import { isReport } from '../../api/report-writes';
+import { useMyReports } from '../../api/reports';
 import { List } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
 import { QueuedCards } from '../../components/outbox/QueuedCard';
@@ -8,6 +10,8 @@ import { ReportCard } from '../../components/reports/ReportCard';
 import { LinkButton } from '../../components/ui/Button';
 import { FileTextIcon } from '../../components/ui/icons';
 import { useWorkspace } from '../../store/context';
+
+const UNDECIDED: ReportStatus[] = ['pending', 'open'];
 
 const EMPTY = {
   icon: FileTextIcon,
@@ -20,9 +24,11 @@ export function MyReportsScreen(): ReactNode {
   const read = useMyReports();
   const queued = useQueued(isReport);
   const hasQueued = queued.length > 0;
-  // The server may have a report's words while its photos are still here. It shows once.
+  // The server may have a report's words while its photos are still here. Until there is a
+  // decision to tell of, it shows only as the queued item.
   const arrived = read.data?.filter(
-    (report) => !queued.some((item) => item.clientId === report.clientId),
+    ({ clientId, status }) =>
+      !UNDECIDED.includes(status) || !queued.some((item) => item.clientId === clientId),
   );
 
   return (

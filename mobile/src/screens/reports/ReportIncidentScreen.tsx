@@ -1,7 +1,7 @@
 import { IncidentType, Severity } from '@townbell/contract/reports';
 import type { ReactNode } from 'react';
 import { useMe } from '../../api/accounts';
-import { reportIncident } from '../../api/incidents';
+import { reportIncident } from '../../api/report-writes';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useDraftForm } from '../../components/forms/use-draft-form';

@@ -1,33 +1,49 @@
 import type { Result } from '@townbell/contract/results';
 import type { ReactNode } from 'react';
-import { useMe } from '../../api/accounts';
-import { usePendingAction, useQueuedFor } from '../../api/queued';
-import { reportSubject } from '../../api/reports';
 import { useResult } from '../../api/results';
 import { DetailScreen } from '../../components/layout/DetailScreen';
-import { QueuedCards } from '../../components/outbox/QueuedCard';
+import { usableData } from '../../components/layout/Loaded';
+import { PhotoTile } from '../../components/photos/PhotoTile';
+import { FiguresTable } from '../../components/reports/FiguresTable';
+import { ReportHistory } from '../../components/reports/ReportHistory';
+import { ReportPills } from '../../components/reports/ReportPills';
+import { Notice } from '../../components/ui/Notice';
 import type { RouteProps } from '../../navigation/routes';
-import { ResultSheet, ResultVerdict } from './ResultSheet';
+import { OfficersResult } from '../review/OfficersResult';
+import { CorrectResultButton } from './CorrectButtons';
+import { SheetHeading } from './SheetHeading';
+
+function OwnResult({ result }: { result: Result }): ReactNode {
+  const { contestName, unit, parties, sheetPhotoUrl, correctsId } = result;
+  return (
+    <>
+      <SheetHeading contestName={contestName} unit={unit}>
+        <ReportPills {...result} kind="result" />
+      </SheetHeading>
+      {correctsId && <Notice tone="note" text="An officer typed these figures from your photo." />}
+      <FiguresTable figures={result} parties={parties} />
+      {sheetPhotoUrl ? (
+        <PhotoTile source={sheetPhotoUrl} label="the sheet" />
+      ) : (
+        <Notice tone="note" text="The photo of the sheet is on the way." />
+      )}
+      <ReportHistory {...result} />
+    </>
+  );
+}
 
 export function ResultDetailScreen({ route }: RouteProps<'ResultDetail'>): ReactNode {
-  const { id } = route.params;
-  const isOfficer = useMe().role === 'officer';
-  const queued = useQueuedFor(reportSubject(id));
-  const isDeciding = usePendingAction(reportSubject(id)) !== undefined;
-  const mayDecide = (result: Result): boolean => isOfficer && !isDeciding && !result.clientId;
+  const read = useResult(route.params.id);
+  const result = usableData(read);
+  if (result?.submissions && !result.isMine) return <OfficersResult result={result} />;
 
   return (
     <DetailScreen
       title="Result"
-      read={useResult(id)}
-      footer={(result) => mayDecide(result) && <ResultVerdict result={result} />}
+      read={read}
+      footer={(own) => own.isMine && !own.corrected && <CorrectResultButton result={own} />}
     >
-      {(result) => (
-        <>
-          <QueuedCards items={queued} />
-          <ResultSheet result={result} />
-        </>
-      )}
+      {(own) => <OwnResult result={own} />}
     </DetailScreen>
   );
 }

@@ -1,194 +1,97 @@
-import type { Contest } from '@townbell/contract/contests';
-import { arithmeticFaults } from '@townbell/contract/figures';
+import { arithmeticFaults, describeFaults } from '@townbell/contract/figures';
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
-import type { z } from 'zod';
-import { useOpenContests } from '../../api/contests';
-import { useField } from '../../components/forms/field';
 import { PhotoField } from '../../components/forms/PhotoField';
-import { PlaceField } from '../../components/forms/PlaceField';
-import { TextField } from '../../components/forms/TextField';
-import { Loaded } from '../../components/layout/Loaded';
+import type { Form } from '../../components/forms/use-submit';
 import { PhotoTile } from '../../components/photos/PhotoTile';
 import { FiguresTable } from '../../components/reports/FiguresTable';
-import { Button } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
-import { Chips } from '../../components/ui/Chips';
-import { byId } from '../../components/ui/choices';
-import { EmptyState } from '../../components/ui/EmptyState';
 import { Heading } from '../../components/ui/Heading';
-import { VoteIcon } from '../../components/ui/icons';
-import { Labelled } from '../../components/ui/Labelled';
 import { Notice } from '../../components/ui/Notice';
-import { Pill } from '../../components/ui/Pill';
-import { Row } from '../../components/ui/Row';
+import { Problem } from '../../components/ui/ScrollArea';
 import { Text } from '../../components/ui/Text';
-import { nameOf, whereIs } from '../../format/places';
-import { figuresOf, type ResultDraft, type ResultForm, type TypedResult } from './result-form';
+import { CountFields, PartyFields } from './FigureFields';
+import { MoveSheetButton } from './MoveSheetButton';
+import {
+  figuresBehind,
+  figuresOf,
+  isConfirmed,
+  type FaultyField,
+  type TypedResult,
+} from './result-form';
+import { SheetHeading } from './SheetHeading';
 
 interface Props {
-  form: ResultDraft['form'];
+  form: Form<TypedResult, TypedResult>;
 }
 
 /** Everything typed so far, kept current as it changes. */
-function useTyped({ control, getValues }: Props['form']): TypedResult {
+export function useTyped({ control, getValues }: Props['form']): TypedResult {
   useWatch({ control });
   return getValues();
 }
 
-export function ContestStep({ form: { control } }: Props): ReactNode {
-  const { value, onChange, error } = useField<
-    Contest | null,
-    TypedResult,
-    z.output<typeof ResultForm>
-  >({ control, name: 'contest' });
-  return (
-    <Loaded read={useOpenContests()}>
-      {(contests) =>
-        contests.length === 0 && !value ? (
-          <EmptyState
-            icon={VoteIcon}
-            title="No contest is open"
-            hint="Contests appear here before polling day. Open the app with signal beforehand to get them."
-          />
-        ) : (
-          <>
-            <Heading title="Which sheet is this?" />
-            <Labelled label="Contest" error={error}>
-              <Chips
-                choices={byId(contests)}
-                value={value?.id}
-                onChange={(id) => onChange(contests.find((contest) => contest.id === id) ?? null)}
-              />
-            </Labelled>
-            <PlaceField
-              control={control}
-              name="unit"
-              label="Polling unit"
-              levels={['pu']}
-              hint="Check that this code and name are the ones on the sheet."
-            />
-          </>
-        )
-      }
-    </Loaded>
-  );
-}
-
-function SheetCard({ form }: Props): ReactNode {
-  const { contest, unit } = form.getValues();
-  if (!contest || !unit) return null;
-  return (
-    <Card>
-      <Pill tone="brand" label={contest.name} />
-      <Row title={nameOf(unit)} caption={whereIs(unit)} />
-    </Card>
-  );
-}
-
 /** Beside an arithmetic error: the way on for a sheet that really is wrong. */
-function IncidentOffer({ form, field }: Props & { field: 'accredited' | 'votes' }): ReactNode {
+function IrregularOffer({ form, field }: Props & { field: FaultyField }): ReactNode {
   const typed = useTyped(form);
   const { errors } = useFormState({ control: form.control });
+
   if (!arithmeticFaults(figuresOf(typed))[field]) return null;
-  if (typed.isAsWritten)
+  if (isConfirmed(field, typed))
     return (
-      <Notice
-        tone="note"
-        text="Go on copying the sheet as it is. It will be sent as an incident."
-      />
+      <Notice tone="note" text="Go on copying the sheet as it is. It will be sent as irregular." />
     );
   if (!errors[field]) return null;
   return (
-    <>
+    <Problem message={errors[field].message} className="gap-3">
       {field === 'votes' && <Text color="bad">{errors.votes?.message}</Text>}
       <Notice
         tone="caution"
         text="Does the sheet really say this?"
         link={{
-          title: 'Report it as an incident',
-          onPress: () => form.setValue('isAsWritten', true),
+          title: 'Yes, send it as irregular',
+          onPress: () => form.setValue(`confirmed.${field}`, figuresBehind(field, typed)),
         }}
       />
-    </>
+    </Problem>
   );
 }
 
-export function CountsStep({ form }: Props): ReactNode {
-  const { control, setFocus } = form;
+export function CountsStep({ form, mayMove }: Props & { mayMove: boolean }): ReactNode {
+  const { contest, unit } = useTyped(form);
   return (
     <>
-      <SheetCard form={form} />
-      <Heading title="Copy the figures from the sheet" />
-      <TextField
-        control={control}
-        name="registered"
-        label="Registered voters"
-        kind="number"
-        onNext={() => setFocus('accredited')}
+      <SheetHeading contestName={contest.name} unit={unit} />
+      {mayMove && <MoveSheetButton form={form} />}
+      <CountFields
+        form={form}
+        afterAccredited={<IrregularOffer form={form} field="accredited" />}
       />
-      <TextField
-        control={control}
-        name="accredited"
-        label="Accredited voters"
-        kind="number"
-        onNext={() => setFocus('rejected')}
-      />
-      <IncidentOffer form={form} field="accredited" />
-      <TextField control={control} name="rejected" label="Rejected ballots" kind="number" />
     </>
-  );
-}
-
-function RestAreZero({ form }: Props): ReactNode {
-  const { contest, parties } = useTyped(form);
-  const blanks = contest?.parties.filter((party) => !parties[party]?.trim()) ?? [];
-  if (blanks.length === 0) return null;
-  return (
-    <Button
-      title="The rest are 0"
-      variant="outline"
-      onPress={() => blanks.forEach((party) => form.setValue(`parties.${party}`, '0'))}
-    />
   );
 }
 
 export function VotesStep({ form }: Props): ReactNode {
-  const parties = form.getValues('contest')?.parties ?? [];
   return (
     <>
       <Heading title="Votes for each party" />
-      <View className="flex-row flex-wrap justify-between gap-y-3">
-        {parties.map((party, index) => {
-          const next = parties[index + 1];
-          return (
-            <View key={party} className="w-[48%]">
-              <TextField
-                control={form.control}
-                name={`parties.${party}`}
-                label={party}
-                kind="number"
-                onNext={next ? () => form.setFocus(`parties.${next}`) : undefined}
-              />
-            </View>
-          );
-        })}
-      </View>
-      <RestAreZero form={form} />
-      <IncidentOffer form={form} field="votes" />
+      <Text variant="caption">NIL or a dash counts as 0.</Text>
+      <PartyFields form={form} parties={useTyped(form).contest.parties} />
+      <IrregularOffer form={form} field="votes" />
     </>
   );
 }
 
 export function PhotoStep({ form }: Props): ReactNode {
+  const { sentPhoto, photos } = useTyped(form);
+  const keepsPhoto = sentPhoto && photos.length === 0;
   return (
     <>
-      <Heading title="Photograph the sheet" />
+      <Heading title={keepsPhoto ? 'The photo that you sent' : 'Photograph the sheet'} />
+      {keepsPhoto && <PhotoTile source={sentPhoto.url} label="the sheet" />}
       <PhotoField
         control={form.control}
         name="photos"
-        label="Result sheet"
+        label={keepsPhoto ? 'A new photo (optional)' : 'Result sheet'}
         max={1}
         hint="Get all four corners in, with no glare. Tap the photo to check that each figure can be read."
       />
@@ -196,18 +99,27 @@ export function PhotoStep({ form }: Props): ReactNode {
   );
 }
 
-export function LastLookStep({ form }: Props): ReactNode {
-  const typed = form.getValues();
-  const [sheet] = typed.photos;
+/** A sheet as it is about to be sent, or as it waits in the outbox. */
+export function TypedSheet({
+  typed,
+  children,
+}: {
+  typed: TypedResult;
+  children?: ReactNode;
+}): ReactNode {
+  const photo = typed.photos[0] ?? typed.sentPhoto?.url;
+  const figures = figuresOf(typed);
+  const faults = describeFaults(figures);
   return (
     <>
-      <SheetCard form={form} />
-      {sheet && <PhotoTile large source={sheet} label="the sheet" />}
-      <FiguresTable figures={figuresOf(typed)} />
-      <Notice
-        tone="note"
-        text="Check each figure against the sheet. Once sent it cannot be changed, and a correction is a new submission."
-      />
+      <SheetHeading contestName={typed.contest.name} unit={typed.unit}>
+        {children}
+      </SheetHeading>
+      {faults ? (
+        <Notice tone="caution" text={`${faults} Officers will see it, but it is not tallied.`} />
+      ) : null}
+      <FiguresTable figures={figures} />
+      {photo && <PhotoTile large source={photo} label="the sheet" />}
     </>
   );
 }

@@ -1,98 +1,77 @@
-import { covers, type Contest } from '@townbell/contract/contests';
-import { arithmeticFaults, Figures, requireArithmetic } from '@townbell/contract/figures';
+import type { Contest } from '@townbell/contract/contests';
+import { arithmeticFaults, describeFaults, type Figures } from '@townbell/contract/figures';
 import type { UnitRef } from '@townbell/contract/places';
-import { readWholeNumber } from '@townbell/contract/typed-numbers';
 import { z } from 'zod';
-import { reportIncident } from '../../api/incidents';
-import { submitResult } from '../../api/results';
-import { KeptFiles } from '../../components/forms/PhotoField';
-import type { DraftOf } from '../../components/forms/use-draft-form';
-import { resultTitle } from '../../components/reports/labels';
-import type { Write } from '../../outbox/item';
+import type { KeptFile } from '../../device/device';
+import { FigureBoxes, readFigures, requireCounts, typedFigures } from './typed-figures';
 
-const Typed = z.object({
+export type SheetContest = Pick<Contest, 'id' | 'name' | 'parties'>;
+
+const Typed = FigureBoxes.extend({
   step: z.number(),
   /** A copy, so that a draft can still be finished after its contest has closed. */
-  contest: z.custom<Contest | null>(),
-  unit: z.custom<UnitRef | null>(),
-  registered: z.string(),
-  accredited: z.string(),
-  rejected: z.string(),
-  parties: z.record(z.string(), z.string().optional()),
-  /** Holds nothing, but gives the error about the votes' total a field of its own. */
-  votes: z.null(),
-  photos: KeptFiles,
-  /** The member has confirmed that the sheet itself breaks the arithmetic. */
-  isAsWritten: z.boolean(),
+  contest: z.custom<SheetContest>(),
+  unit: z.custom<UnitRef>(),
+  photos: z.array(z.custom<KeptFile>()),
+  /** In a correction, the photo that the server already has. A new one takes its place. */
+  sentPhoto: z.object({ resultId: z.string(), url: z.string() }).nullable(),
+  /** For each fault of arithmetic that the observer has confirmed, the figures that they meant. */
+  confirmed: z.object({ accredited: z.string().optional(), votes: z.string().optional() }),
 });
 export type TypedResult = z.infer<typeof Typed>;
 
-export const blankResult = (unit: UnitRef | null): TypedResult => ({
+export type FaultyField = keyof TypedResult['confirmed'];
+
+export const blankResult = ({ id, name, parties }: SheetContest, unit: UnitRef): TypedResult => ({
+  ...typedFigures(),
   step: 0,
-  contest: null,
+  contest: { id, name, parties },
   unit,
-  registered: '',
-  accredited: '',
-  rejected: '',
-  parties: {},
-  votes: null,
   photos: [],
-  isAsWritten: false,
+  sentPhoto: null,
+  confirmed: {},
 });
 
-/** A blank is NaN and not 0: a skipped party must not pass for one with no votes. */
-export const figuresOf = (typed: TypedResult): Figures => ({
-  registered: readWholeNumber(typed.registered),
-  accredited: readWholeNumber(typed.accredited),
-  rejected: readWholeNumber(typed.rejected),
-  votes: Object.fromEntries(
-    (typed.contest?.parties ?? []).map((party) => [
-      party,
-      readWholeNumber(typed.parties[party] ?? ''),
-    ]),
-  ),
-});
+export const figuresOf = (typed: TypedResult): Figures => readFigures(typed, typed.contest.parties);
 
-export const breaksArithmetic = (figures: Figures): boolean =>
-  Object.keys(arithmeticFaults(figures)).length > 0;
-
-export const ResultForm = Typed.transform((typed, context) => {
-  const { contest, unit, photos } = typed;
-  const figures = figuresOf(typed);
-  const fault = (path: PropertyKey[], message: string): void =>
-    context.addIssue({ code: 'custom', path, message });
-
-  if (!contest) fault(['contest'], 'Choose a contest.');
-  if (!unit) fault(['unit'], 'Choose a polling unit.');
-  if (!contest || !unit) return z.NEVER;
-
-  if (!covers(contest, unit))
-    fault(['unit'], `This polling unit does not vote in ${contest.name}.`);
-  for (const { path, message } of Figures.safeParse(figures).error?.issues ?? []) {
-    fault(
-      path.map((part) => (part === 'votes' ? 'parties' : part)),
-      message,
-    );
-  }
-  if (!typed.isAsWritten) requireArithmetic(figures, context);
-  if (photos.length === 0) fault(['photos'], 'Add a photo of the sheet.');
-  return { contest, unit, figures, photos };
-});
-
-export type ResultDraft = DraftOf<typeof ResultForm>;
-
-/** A sheet that does not add up goes to the officers as an incident, and never into a tally. */
-export function writeFor({ contest, unit, figures, photos }: z.output<typeof ResultForm>): Write {
-  if (!breaksArithmetic(figures))
-    return submitResult(
-      resultTitle(contest.name, unit),
-      { contestId: contest.id, puId: unit.id, ...figures },
-      photos,
-    );
-  const description = `The result sheet for ${contest.name} does not add up.`;
-  return reportIncident(
-    'Sheet that does not add up',
-    { kind: 'election', type: 'other', severity: 'medium', unitId: unit.id, description, figures },
-    photos,
+/** The figures that a fault is made of. If one of them changes, it has to be confirmed again. */
+export function figuresBehind(field: FaultyField, typed: TypedResult): string {
+  const { registered, accredited, rejected, votes } = figuresOf(typed);
+  return JSON.stringify(
+    field === 'accredited' ? [registered, accredited] : [accredited, rejected, votes],
   );
+}
+
+export const isConfirmed = (field: FaultyField, typed: TypedResult): boolean =>
+  typed.confirmed[field] === figuresBehind(field, typed);
+
+export const ResultForm = Typed.superRefine((typed, context) => {
+  const figures = figuresOf(typed);
+  requireCounts(figures, context);
+
+  for (const field of ['accredited', 'votes'] as const) {
+    const message = arithmeticFaults(figures)[field];
+    if (message && !isConfirmed(field, typed))
+      context.addIssue({ code: 'custom', path: [field], message });
+  }
+
+  // An irregular sheet goes as an incident, which cannot share a result's photo.
+  const reusesPhoto = typed.sentPhoto && !describeFaults(figures);
+  if (typed.photos.length === 0 && !reusesPhoto)
+    context.addIssue({ code: 'custom', path: ['photos'], message: 'Add a photo of the sheet.' });
+});
+
+/** What must be right before each step can be left. */
+export const STEP_FIELDS: Record<'counts' | 'votes' | 'photo', (keyof TypedResult)[]> = {
+  counts: ['registered', 'accredited', 'rejected'],
+  votes: ['parties', 'votes'],
+  photo: ['photos'],
+};
+
+/** The step that a draft was left on, or an earlier one that still needs something. */
+export function stepToShow(typed: TypedResult): number {
+  const atFault = ResultForm.safeParse(typed).error?.issues.map(({ path }) => path[0]) ?? [];
+  const steps = Object.values(STEP_FIELDS);
+  const first = steps.findIndex((fields) => fields.some((field) => atFault.includes(field)));
+  return Math.min(typed.step, first < 0 ? steps.length : first);
 }

@@ -1,4 +1,4 @@
-import { NATION, type UnitRef } from '@townbell/contract/places';
+import { type UnitRef } from '@townbell/contract/places';
 import type { FeedQuery, ReportStatus } from '@townbell/contract/reports';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -30,28 +30,33 @@ const TYPES: Choices<Type | 'all'> = {
   civic: 'Civic reports',
 };
 
-interface Props {
+export interface FeedChoice {
   filters: FeedQuery;
-  onChange: (filters: FeedQuery) => void;
+  /** The place that `filters` names by its id. */
+  place: UnitRef;
 }
 
-export function FeedFilters({ filters, onChange }: Props): ReactNode {
-  const [place, setPlace] = useState(NATION);
+export interface FeedChoiceProps {
+  choice: FeedChoice;
+  onChange: (choice: FeedChoice) => void;
+}
+
+export function FeedFilters({ choice: { filters, place }, onChange }: FeedChoiceProps): ReactNode {
   const [isOpen, setOpen] = useState(false);
   const shareCsv = useShareCsv();
   const { status = 'all', type = 'all', severity = 'all' } = filters;
 
-  function choosePlace(unit: UnitRef): void {
-    setPlace(unit);
-    onChange({ ...filters, unitId: unit.id });
-  }
+  const filterBy = (change: FeedQuery): void =>
+    onChange({ place, filters: { ...filters, ...change } });
+  const choosePlace = (unit: UnitRef): void =>
+    onChange({ place: unit, filters: { ...filters, unitId: unit.id } });
 
   return (
     <>
       <Chips
         choices={STATUSES}
         value={status}
-        onChange={(choice) => onChange({ ...filters, status: unlessAll(choice) })}
+        onChange={(choice) => filterBy({ status: unlessAll(choice) })}
       />
       <View className="-my-3 flex-row items-center gap-3">
         <Text variant="caption" className="flex-1">
@@ -68,14 +73,14 @@ export function FeedFilters({ filters, onChange }: Props): ReactNode {
             <Chips
               choices={TYPES}
               value={type}
-              onChange={(choice) => onChange({ ...filters, type: unlessAll(choice) })}
+              onChange={(choice) => filterBy({ type: unlessAll(choice) })}
             />
           </Labelled>
           <Labelled label="Severity">
             <Chips
               choices={{ all: 'Any', ...SEVERITIES }}
               value={severity}
-              onChange={(choice) => onChange({ ...filters, severity: unlessAll(choice) })}
+              onChange={(choice) => filterBy({ severity: unlessAll(choice) })}
             />
           </Labelled>
           <PlaceSelector label="Place" value={place} onChange={choosePlace} />

@@ -1,5 +1,5 @@
-import type { FeedQuery, ReportSummary } from '@townbell/contract/reports';
-import { useRef, useState, type ReactNode } from 'react';
+import type { ReportSummary } from '@townbell/contract/reports';
+import { useRef, type ReactNode } from 'react';
 import { View, type FlatList } from 'react-native';
 import { useFeed } from '../../api/feed';
 import { List } from '../../components/layout/List';
@@ -8,15 +8,14 @@ import { Button } from '../../components/ui/Button';
 import { ArrowUpIcon, RadioTowerIcon } from '../../components/ui/icons';
 import { countOf } from '../../format/words';
 import { shadows } from '../../theme/theme';
-import { FeedFilters } from './FeedFilters';
+import { FeedFilters, type FeedChoiceProps } from './FeedFilters';
 
-export function FeedTab(): ReactNode {
-  const [filters, setFilters] = useState<FeedQuery>({});
-  const feed = useFeed(filters);
+export function FeedTab({ choice, onChange }: FeedChoiceProps): ReactNode {
+  const feed = useFeed(choice.filters);
   const list = useRef<FlatList<ReportSummary>>(null);
 
-  function showNew(): void {
-    feed.showNew();
+  async function showNew(): Promise<void> {
+    await feed.refetch();
     list.current?.scrollToOffset({ offset: 0 });
   }
 
@@ -25,13 +24,14 @@ export function FeedTab(): ReactNode {
       <List
         ref={list}
         read={feed}
-        header={<FeedFilters filters={filters} onChange={setFilters} />}
+        header={<FeedFilters choice={choice} onChange={onChange} />}
         empty={{
           icon: RadioTowerIcon,
           title: 'No reports here yet',
           hint: 'New ones that match these filters appear as they arrive.',
         }}
-        renderItem={(report) => <ReportCard report={report} />}
+        // Without the reviewer's reason, a row is as tall after a decision as before it.
+        renderItem={(report) => <ReportCard report={{ ...report, reason: null }} />}
       />
       {/* Floats, so that its coming moves nothing. */}
       {(feed.newCount > 0 || feed.isBehind) && (

@@ -1,25 +1,35 @@
-import { NATION } from '@townbell/contract/places';
-import { useState, type ReactNode } from 'react';
+import { NATION, type UnitRef } from '@townbell/contract/places';
+import type { ReactNode } from 'react';
+import { usePollingDays } from '../../api/contests';
 import { useQueued } from '../../api/queued';
+import { isDecision } from '../../api/report-writes';
 import { Body } from '../../components/layout/Body';
 import { QueuedCards } from '../../components/outbox/QueuedCard';
 import { PlaceSelector } from '../../components/places/PlaceSelector';
 import { Button } from '../../components/ui/Button';
-import { ClipboardCheckIcon } from '../../components/ui/icons';
-import { RowCard } from '../../components/ui/Row';
+import { Chips } from '../../components/ui/Chips';
+import { Labelled } from '../../components/ui/Labelled';
+import { Text } from '../../components/ui/Text';
+import { useRemembered } from '../../components/use-remembered';
+import { officeChoices } from '../../format/contests';
 import { useAppNavigation } from '../../navigation/routes';
 
 export function ReviewTab(): ReactNode {
   const navigation = useAppNavigation();
-  const [area, setArea] = useState(NATION);
-  const decisions = useQueued((item) => item.kind === 'report.review');
+  const [area = NATION, setArea] = useRemembered<UnitRef>('ReviewArea');
+  const [chosenOffice = '', setOffice] = useRemembered<string>('ReviewOffice');
+  const offices = officeChoices(usePollingDays().data ?? []);
+  const office = chosenOffice in offices ? chosenOffice : '';
+
   return (
     <Body>
-      <RowCard
-        icon={ClipboardCheckIcon}
-        title="Check each sheet against its figures"
-        caption="You get the oldest waiting result, and no other officer is handed it for five minutes."
-      />
+      <Text color="muted">
+        Check each sheet against its figures. You get the unit that has waited longest, and no other
+        officer is handed it.
+      </Text>
+      <Labelled label="Office">
+        <Chips choices={offices} value={office} onChange={setOffice} />
+      </Labelled>
       <PlaceSelector
         label="Results from"
         value={area}
@@ -28,9 +38,11 @@ export function ReviewTab(): ReactNode {
       />
       <Button
         title="Review next"
-        onPress={() => navigation.navigate('ReviewResult', { unitId: area.id })}
+        onPress={() =>
+          navigation.navigate('ReviewResult', { unitId: area.id, office: office || undefined })
+        }
       />
-      <QueuedCards items={decisions} />
+      <QueuedCards items={useQueued(isDecision)} />
     </Body>
   );
 }

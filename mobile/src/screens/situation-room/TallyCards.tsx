@@ -1,29 +1,36 @@
 import { formatNumber } from '@townbell/contract/common';
 import { totalVotes } from '@townbell/contract/figures';
-import type { AreaTally, Tally } from '@townbell/contract/results';
+import {
+  mayShowLead,
+  PERCENT_BEFORE_A_LEAD,
+  type AreaTally,
+  type Tally,
+} from '@townbell/contract/tally';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { REPORT_PILLS } from '../../components/reports/labels';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Gradient } from '../../components/ui/Gradient';
+import { HourglassIcon } from '../../components/ui/icons';
 import { Pill, type PillProps } from '../../components/ui/Pill';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Row, RowCard } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
+import { contestTitle } from '../../format/contests';
 import { nameOf } from '../../format/places';
 import { countOf, dotted } from '../../format/words';
 import { byVotes, formatShare, percentOf, whoIsAhead } from './tally-words';
 
 export function CoverageCard({ tally }: { tally: Tally }): ReactNode {
-  const { total, verified, pending } = tally.units;
+  const { total, verified, pending, irregular } = tally.units;
   const widthOf = (count: number): { width: `${number}%` } => ({
     width: `${(100 * count) / Math.max(total, 1)}%`,
   });
   return (
     <Gradient className="gap-1.5 rounded-lg p-4">
       <Text variant="caption" color="brand-soft">
-        {dotted(nameOf(tally.unit), 'unofficial')}
+        {dotted(contestTitle(tally.contestName), nameOf(tally.unit), 'unofficial')}
       </Text>
       <Text variant="title" color="card">
         {formatNumber(verified)} of {countOf(total, 'unit')}
@@ -36,7 +43,8 @@ export function CoverageCard({ tally }: { tally: Tally }): ReactNode {
         {dotted(
           `${formatNumber(verified)} verified`,
           `${formatNumber(pending)} waiting`,
-          `${formatNumber(total - verified - pending)} silent`,
+          `${formatNumber(irregular)} irregular`,
+          `${formatNumber(total - verified - pending - irregular)} silent`,
         )}
       </Text>
     </Gradient>
@@ -49,6 +57,11 @@ export function PartiesCard({ tally }: { tally: Tally }): ReactNode {
   const [showsAll, setShowsAll] = useState(false);
   const parties = byVotes(tally);
   const cast = totalVotes(tally.votes);
+
+  if (!mayShowLead(tally.units)) {
+    const caption = `Votes are shown once ${PERCENT_BEFORE_A_LEAD}% of this area's units are verified.`;
+    return <RowCard icon={HourglassIcon} title={whoIsAhead(tally)} caption={caption} />;
+  }
   return (
     <Card className="gap-3">
       <Row
@@ -86,9 +99,13 @@ export function PartiesCard({ tally }: { tally: Tally }): ReactNode {
   );
 }
 
-function coveragePill({ unit, units: { total, verified, pending } }: AreaTally): PillProps {
-  if (verified === 0)
-    return pending > 0 ? { tone: 'caution', label: 'Waiting' } : { tone: 'plain', label: 'Silent' };
+function coveragePill({
+  unit,
+  units: { total, verified, pending, irregular },
+}: AreaTally): PillProps {
+  if (verified === 0 && pending > 0) return { tone: 'caution', label: 'Waiting' };
+  if (verified === 0 && irregular > 0) return { tone: 'bad', label: 'Irregular' };
+  if (verified === 0) return { tone: 'plain', label: 'Silent' };
   if (unit.level === 'pu') return REPORT_PILLS.verified;
   return {
     tone: 2 * verified >= total ? 'brand' : 'caution',

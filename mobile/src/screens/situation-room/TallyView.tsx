@@ -1,19 +1,13 @@
-import { useState, type ReactNode } from 'react';
-import { useContests } from '../../api/contests';
-import { useTally } from '../../api/results';
+import { type ReactNode } from 'react';
 import { useShareCsv } from '../../api/sending';
-import { Body } from '../../components/layout/Body';
+import { useTally } from '../../api/tally';
 import { List } from '../../components/layout/List';
-import { Loaded } from '../../components/layout/Loaded';
 import { Screen } from '../../components/layout/Screen';
 import { LivePill } from '../../components/LivePill';
 import { ReportCard } from '../../components/reports/ReportCard';
-import { Chips } from '../../components/ui/Chips';
-import { byId } from '../../components/ui/choices';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { Button } from '../../components/ui/Button';
 import { Heading } from '../../components/ui/Heading';
 import { VoteIcon } from '../../components/ui/icons';
-import { Pill } from '../../components/ui/Pill';
 import { useAppNavigation, type RouteProps } from '../../navigation/routes';
 import { AreaCard, CoverageCard, PartiesCard } from './TallyCards';
 
@@ -38,7 +32,18 @@ export function TallyView({ contestId, unitId, children }: Props): ReactNode {
       {tally && (
         <>
           <CoverageCard tally={tally} />
-          {tally.units.verified > 0 && <PartiesCard tally={tally} />}
+          {tally.unit.level !== 'pu' && (
+            <>
+              {tally.units.verified > 0 && <PartiesCard tally={tally} />}
+              <Button
+                title="Units not tallied"
+                variant="outline"
+                onPress={() =>
+                  navigation.push('UnverifiedUnits', { contestId, unitId: tally.unit.id })
+                }
+              />
+            </>
+          )}
           <Heading
             title={tally.unit.level === 'pu' ? 'Sheets' : 'By place'}
             link={{
@@ -79,43 +84,9 @@ export function TallyView({ contestId, unitId, children }: Props): ReactNode {
 }
 
 export function TallyScreen({ route }: RouteProps<'Tally'>): ReactNode {
-  const contest = useContests().data?.find(({ id }) => id === route.params.contestId);
   return (
     <Screen title="Tally" action={<LivePill />}>
-      <TallyView {...route.params}>
-        {contest && <Pill tone="brand" label={contest.name} />}
-      </TallyView>
+      <TallyView {...route.params} />
     </Screen>
-  );
-}
-
-export function TallyTab(): ReactNode {
-  const read = useContests();
-  const [chosenId, setChosenId] = useState<string>();
-  const contests = read.data ?? [];
-  const contest = contests.find(({ id }) => id === chosenId) ?? contests[0];
-
-  if (!contest) {
-    return (
-      <Body onRefresh={read.refetch}>
-        <Loaded read={read}>
-          {() => (
-            <EmptyState
-              icon={VoteIcon}
-              title="No contests yet"
-              hint="An administrator sets them up before polling day."
-            />
-          )}
-        </Loaded>
-      </Body>
-    );
-  }
-  return (
-    <TallyView
-      contestId={contest.id}
-      unitId={contest.unitIds.length === 1 ? contest.unitIds[0] : undefined}
-    >
-      <Chips choices={byId(contests)} value={contest.id} onChange={setChosenId} />
-    </TallyView>
   );
 }

@@ -1,5 +1,5 @@
 import { formatNumber } from '@townbell/contract/common';
-import type { AreaTally } from '@townbell/contract/results';
+import { mayShowLead, type AreaTally } from '@townbell/contract/tally';
 
 /** Rounded down, so that 100% always means every unit. */
 export const percentOf = (part: number, whole: number): number =>
@@ -15,6 +15,7 @@ export const byVotes = ({ votes }: Pick<AreaTally, 'votes'>): [string, number][]
 export function whoIsAhead(tally: Pick<AreaTally, 'votes' | 'units'>): string {
   const [first, second] = byVotes(tally);
   if (tally.units.verified === 0 || !first) return 'No verified result yet';
+  if (!mayShowLead(tally.units)) return 'Too few units to say who leads';
   if (first[1] === 0) return 'No votes were cast';
   const lead = first[1] - (second?.[1] ?? 0);
   if (lead > 0) return `${first[0]} ahead by ${formatNumber(lead)}`;

@@ -1,0 +1,54 @@
+import { Result } from '@townbell/contract/results';
+import type { Domain } from '../../core/domain.ts';
+import { isOwn } from '../reports/service.ts';
+import { recodeContests } from './contests/queries.ts';
+import { contestRoutes } from './contests/routes.ts';
+import {
+  anonymiseResults,
+  findResultRef,
+  listResultsBy,
+  recodeResults,
+} from './results/queries.ts';
+import { asSeenBy } from './results/reading.ts';
+import { resultRoutes } from './results/routes.ts';
+import { receiveSheet } from './results/submitting.ts';
+import { tallyRoutes } from './tally/routes.ts';
+import { rebuildTotals } from './units/queries.ts';
+
+/** Contests, where each polling unit stands in one, results and their review, and the tally. */
+export const elections: Domain = {
+  routes(app, parts) {
+    contestRoutes(app, parts);
+    resultRoutes(app, parts);
+    tallyRoutes(app, parts);
+  },
+
+  async onPlacesChanged(tx) {
+    await recodeContests(tx);
+    await recodeResults(tx);
+    await rebuildTotals(tx);
+  },
+
+  mediaParent: {
+    kind: 'result',
+    async fileLimit(sql, actor, id) {
+      const result = await findResultRef(sql, id);
+      if (!result || !isOwn(actor, result)) return undefined;
+      return result.sharesPhoto ? 0 : 1;
+    },
+    async mayRead(sql, actor, id) {
+      if (actor.role === 'officer') return true;
+      const result = await findResultRef(sql, id);
+      return result !== undefined && isOwn(actor, result);
+    },
+    onAttached: receiveSheet,
+  },
+
+  async exportMember({ db }, userId) {
+    const own = await listResultsBy(db, userId);
+    const observer = { id: userId, role: 'volunteer' } as const;
+    return { results: own.map((result) => Result.parse(asSeenBy(observer, result))) };
+  },
+
+  eraseMember: (_parts, tx, userId) => anonymiseResults(tx, userId),
+};

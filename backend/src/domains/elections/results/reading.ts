@@ -1,0 +1,61 @@
+import { inBallotOrder, sameFigures } from '@townbell/contract/figures';
+import type { Result, UnitSubmission } from '@townbell/contract/results';
+import type { Actor } from '../../../core/access.ts';
+import { found, notFound } from '../../../core/errors.ts';
+import type { Parts } from '../../../core/parts.ts';
+import { isOwn, officerView, withOwnership } from '../../reports/service.ts';
+import { listIrregularIds } from '../units/irregular-queries.ts';
+import { needsReview, rivalOf } from '../units/status.ts';
+import { flagsOf } from './flags.ts';
+import { findResult, listResultsBeside, type ResultContext, type ResultRow } from './queries.ts';
+
+/** Anyone can send a result for any unit, so only officers may learn that it has others. */
+export const asSeenBy = (actor: Pick<Actor, 'id' | 'role'>, result: ResultRow): Result => ({
+  ...withOwnership(result, actor),
+  votes: inBallotOrder(result.votes, result.parties),
+  duplicate: actor.role === 'officer' ? result.duplicate : undefined,
+});
+
+function asSubmission(
+  officer: Actor,
+  result: ResultRow & ResultContext,
+  all: ResultRow[],
+): UnitSubmission {
+  const agreeing = all.filter((other) => other.status !== 'rejected' && sameFigures(other, result));
+  return {
+    ...result,
+    votes: inBallotOrder(result.votes, result.parties),
+    needsReview: needsReview(result, all),
+    mayReview: result.reporterId !== officer.id && result.correctedBy !== officer.id,
+    observers: new Set(agreeing.map(({ reporterId }) => reporterId)).size,
+    flags: flagsOf(result),
+  };
+}
+
+async function readAsOfficer(parts: Parts, officer: Actor, id: string): Promise<Result> {
+  const all = await listResultsBeside(parts.db, id);
+  const result = found(
+    all.find((other) => other.id === id),
+    'result',
+  );
+  const [history, irregularIds] = await Promise.all([
+    officerView(parts, parts.db, officer, result),
+    listIrregularIds(parts.db, result),
+  ]);
+  return {
+    ...asSeenBy(officer, result),
+    ...history,
+    irregularIds,
+    rival: rivalOf(result, all) ?? null,
+    submissions: all
+      .filter((other) => other === result || other.status !== 'rejected')
+      .map((other) => asSubmission(officer, other, all)),
+  };
+}
+
+export async function readResult(parts: Parts, actor: Actor, id: string): Promise<Result> {
+  if (actor.role === 'officer') return readAsOfficer(parts, actor, id);
+  const result = found(await findResult(parts.db, id), 'result');
+  if (!isOwn(actor, result)) throw notFound('result');
+  return asSeenBy(actor, result);
+}

@@ -1,0 +1,73 @@
+import { MAX_RESULTS_PER_SHEET, type NewResult, type Result } from '@townbell/contract/results';
+import type { Actor } from '../../../core/access.ts';
+import type { Sql, Transaction } from '../../../core/database.ts';
+import { conflict, found, invalid } from '../../../core/errors.ts';
+import { once } from '../../../core/once.ts';
+import type { Parts } from '../../../core/parts.ts';
+import type { Timing } from '../../../core/queued.ts';
+import { announceStatus, isOwn } from '../../reports/service.ts';
+import { mustBelongToContest } from '../contests/ballot.ts';
+import { changeUnit } from '../units/service.ts';
+import * as queries from './queries.ts';
+import { asSeenBy } from './reading.ts';
+
+async function mustHaveThatPhoto(
+  sql: Sql,
+  actor: Actor,
+  result: NewResult,
+  earlierId: string,
+): Promise<void> {
+  const earlier = await queries.findResult(sql, earlierId);
+  const isSameSheet = earlier?.contestId === result.contestId && earlier.puId === result.puId;
+  if (!isSameSheet || !isOwn(actor, earlier) || !earlier.sheetPhotoUrl)
+    throw invalid({ sheetFromId: 'That photo cannot be used again. Add a photo of the sheet.' });
+}
+
+/** A correction replaces nothing until its photo is in: until then it could not be verified. */
+async function supersedeEarlier(
+  parts: Parts,
+  tx: Transaction,
+  id: string,
+  reporterId: string | null,
+): Promise<void> {
+  for (const earlier of await queries.supersedeEarlierResults(tx, id))
+    announceStatus(parts, tx, 'result', { id: earlier.id, reporterId }, 'rejected');
+}
+
+export async function submitResult(
+  parts: Parts,
+  actor: Actor,
+  result: NewResult,
+  timing: Timing,
+): Promise<Result> {
+  async function insert(tx: Transaction): Promise<queries.ResultRow> {
+    await mustBelongToContest(tx, result, 'puId');
+    if (result.sheetFromId) await mustHaveThatPhoto(tx, actor, result, result.sheetFromId);
+
+    return changeUnit(tx, result, async () => {
+      const added = await queries.insertResult(tx, actor.id, result, timing);
+      if (!added) {
+        const message = `You can send ${MAX_RESULTS_PER_SHEET} results for one sheet, and you have.`;
+        throw conflict('tooManyResults', message);
+      }
+      if (added.sheetPhotoUrl) await supersedeEarlier(parts, tx, added.id, actor.id);
+      parts.live.publish(tx, ['officers'], { type: 'result.created', id: added.id });
+      return added;
+    });
+  }
+
+  const saved = await once(
+    () => parts.db.transaction(insert),
+    () => queries.findResultByClientId(parts.db, actor.id, result.clientId),
+  );
+  if (actor.role !== 'officer') return asSeenBy(actor, saved);
+  // Officers are told whether it is a duplicate, which is settled only after it is saved.
+  return asSeenBy(actor, found(await queries.findResult(parts.db, saved.id), 'result'));
+}
+
+/** With its photo in, a result joins the review line. */
+export async function receiveSheet(parts: Parts, tx: Transaction, id: string): Promise<void> {
+  const result = found(await queries.findResultRef(tx, id), 'result');
+  await changeUnit(tx, result, () => supersedeEarlier(parts, tx, id, result.reporterId));
+  parts.live.publish(tx, ['officers'], { type: 'report.photo', id });
+}

@@ -1,0 +1,98 @@
+import { covers, type Contest } from '@townbell/contract/contests';
+import { totalVotes } from '@townbell/contract/figures';
+import { isWithin, NATION, type UnitRef } from '@townbell/contract/places';
+import { mayShowLead, type AreaTally, type Tally } from '@townbell/contract/tally';
+import type { Actor } from '../../../core/access.ts';
+import type { Sql } from '../../../core/database.ts';
+import { chosenUnit, findUnits, listChildren, type UnitRow } from '../../places/service.ts';
+import { withOwnership } from '../../reports/service.ts';
+import { readContest } from '../contests/service.ts';
+import type { Subtotal } from '../units/status.ts';
+import * as queries from './queries.ts';
+
+function addUp(
+  contest: Contest,
+  unit: UnitRef,
+  subtotals: Subtotal[],
+  unitsInContest: number,
+): AreaTally {
+  const sum = (figure: Exclude<keyof Subtotal, 'votes'>): number =>
+    subtotals.reduce((total, subtotal) => total + subtotal[figure], 0);
+
+  // A party that has left the ballot is listed too, if a verified sheet gives it votes.
+  const votes = Object.fromEntries(contest.parties.map((party) => [party, 0]));
+  for (const subtotal of subtotals) {
+    for (const [party, count] of Object.entries(subtotal.votes))
+      if (count > 0) votes[party] = (votes[party] ?? 0) + count;
+  }
+
+  const [verified, pending, irregular] = [sum('verified'), sum('pending'), sum('irregular')];
+  // A unit that has reported still counts if a new register moves it out of the contest's area.
+  const total = Math.max(unitsInContest, verified + pending + irregular);
+  return {
+    unit,
+    units: { total, verified, pending, irregular },
+    registered: sum('registered'),
+    accredited: sum('accredited'),
+    rejected: sum('rejected'),
+    votes,
+  };
+}
+
+/** How many of a place's polling units lie in these areas. */
+function unitsInAreas(place: UnitRow, areas: UnitRow[]): number {
+  if (covers({ units: areas }, place)) return place.puCount;
+  return areas
+    .filter((area) => isWithin(area, place))
+    .reduce((total, area) => total + area.puCount, 0);
+}
+
+function countQuarterStates({ parties }: Contest, states: AreaTally[]): Record<string, number> {
+  const counted = states.filter(({ units, votes }) => mayShowLead(units) && totalVotes(votes) > 0);
+  const hasQuarter = (party: string, { votes }: AreaTally): boolean =>
+    4 * (votes[party] ?? 0) >= totalVotes(votes);
+  return Object.fromEntries(
+    parties.map((party) => [party, counted.filter((state) => hasQuarter(party, state)).length]),
+  );
+}
+
+function listSubtotals(
+  sql: Sql,
+  contestId: string,
+  unit: UnitRef,
+): Promise<queries.PlaceSubtotal[]> {
+  if (unit.level === 'national') return queries.listStateSubtotals(sql, contestId);
+  if (unit.level === 'state' || unit.level === 'lga')
+    return queries.listAreaSubtotals(sql, contestId, unit.id);
+  return queries.listUnitSubtotals(sql, contestId, unit.id);
+}
+
+export async function readTally(
+  sql: Sql,
+  actor: Actor,
+  contestId: string,
+  unitId = NATION.id,
+): Promise<Tally> {
+  const [contest, unit] = await Promise.all([readContest(sql, contestId), chosenUnit(sql, unitId)]);
+  const [areas, places, subtotals, submissions] = await Promise.all([
+    covers(contest, unit) ? [unit] : findUnits(sql, contest.unitIds),
+    listChildren(sql, unit.id),
+    listSubtotals(sql, contest.id, unit),
+    unit.level === 'pu' ? queries.listSubmissions(sql, contest.id, unit.id) : [],
+  ]);
+
+  const children = places
+    .map((place) => {
+      const own = subtotals.filter(({ placeId }) => placeId === place.id);
+      return addUp(contest, place, own, unitsInAreas(place, areas));
+    })
+    .filter(({ units }) => units.total > 0);
+  const isWholeNation = unit.level === 'national' && covers(contest, NATION);
+  return {
+    ...addUp(contest, unit, subtotals, unitsInAreas(unit, areas)),
+    contestName: contest.name,
+    children,
+    quarterStates: isWholeNation ? countQuarterStates(contest, children) : null,
+    submissions: submissions.map((submission) => withOwnership(submission, actor)),
+  };
+}

@@ -1,0 +1,120 @@
+import type { Duplicate } from '@townbell/contract/reports';
+import type { Transaction } from '../../../core/database.ts';
+import type { Subtotal, UnitResult, UnitState } from './status.ts';
+
+/** One polling unit in one contest. */
+export interface ContestUnit {
+  contestId: string;
+  puId: string;
+}
+
+/** Gives the unit's state, and makes others who would change its results wait for `tx`. */
+export const lockUnit = (tx: Transaction, { contestId, puId }: ContestUnit): Promise<UnitState> =>
+  tx.one(
+    `insert into contest_units (contest_id, pu_id, unit_code)
+     select $1, id, code from units where id = $2
+     on conflict (contest_id, pu_id) do update set unit_code = excluded.unit_code
+     returning status, verified_id as "verifiedId", review_ids as "reviewIds"`,
+    [contestId, puId],
+  );
+
+/** Its results come oldest first. */
+export const findUnitSheets = (
+  tx: Transaction,
+  { contestId, puId }: ContestUnit,
+): Promise<{ results: UnitResult[]; hasIrregularSheet: boolean }> =>
+  tx.one(
+    `select
+       (select coalesce(json_agg(result), '[]') from (
+          select r.id::text, status, registered, accredited, rejected, votes, duplicate,
+            superseded_by is not null as corrected, sheet_url(r) as "sheetPhotoUrl"
+          from results r where contest_id = $1 and pu_id = $2 order by r.id
+        ) result) as results,
+       exists (
+         select from incidents where contest_id = $1 and unit_id = $2 and status <> 'rejected'
+       ) as "hasIrregularSheet"`,
+    [contestId, puId],
+  );
+
+export async function updateUnitState(
+  tx: Transaction,
+  { contestId, puId }: ContestUnit,
+  { status, verifiedId, reviewIds }: UnitState,
+): Promise<void> {
+  await tx.run(
+    `update contest_units set status = $3, verified_id = $4, review_ids = $5,
+       held_by = case when $5::bigint[] <> '{}' then held_by end
+     where contest_id = $1 and pu_id = $2`,
+    [contestId, puId, status, verifiedId, reviewIds],
+  );
+}
+
+export async function updateDuplicate(
+  tx: Transaction,
+  id: string,
+  duplicate: Duplicate,
+): Promise<void> {
+  await tx.run('update results set duplicate = $2 where id = $1', [id, duplicate]);
+}
+
+/** Adds to the totals of the unit's LGA and ward. */
+export async function addToTotals(
+  tx: Transaction,
+  { contestId, puId }: ContestUnit,
+  change: Subtotal,
+): Promise<void> {
+  await tx.run(
+    `insert into area_tallies as total
+       (contest_id, area_id, verified, pending, irregular, registered, accredited, rejected, votes)
+     select $1, unnest(array[lga_of(u), ward_of(u)]),
+       verified, pending, irregular, registered, accredited, rejected, votes
+     from units u, jsonb_populate_record(null::area_tallies, $3) where u.id = $2
+     on conflict (contest_id, area_id) do update set
+       verified = total.verified + excluded.verified,
+       pending = total.pending + excluded.pending,
+       irregular = total.irregular + excluded.irregular,
+       registered = total.registered + excluded.registered,
+       accredited = total.accredited + excluded.accredited,
+       rejected = total.rejected + excluded.rejected,
+       votes = add_votes(total.votes, excluded.votes, 1)`,
+    [contestId, puId, change],
+  );
+}
+
+/** Counts everything afresh, for when a new register has moved units. */
+export async function rebuildTotals(tx: Transaction): Promise<void> {
+  await tx.run(
+    `update contest_units set unit_code = u.code from units u
+     where u.id = pu_id and u.previous_code is not null and unit_code <> u.code`,
+  );
+  await tx.run('lock table area_tallies in exclusive mode');
+  await tx.run('delete from area_tallies');
+  await tx.run(
+    `with reported as (
+       select cu.contest_id, unnest(array[lga_of(u), ward_of(u)]) as area_id, cu.status,
+         r.registered, r.accredited, r.rejected, r.votes
+       from contest_units cu join units u on u.id = cu.pu_id left join results r on r.id = cu.verified_id
+     ),
+     counts as (
+       select contest_id, area_id,
+         count(*) filter (where status = 'verified') as verified,
+         count(*) filter (where status = 'pending') as pending,
+         count(*) filter (where status = 'irregular') as irregular,
+         coalesce(sum(registered), 0) as registered,
+         coalesce(sum(accredited), 0) as accredited,
+         coalesce(sum(rejected), 0) as rejected
+       from reported group by contest_id, area_id
+     ),
+     by_party as (
+       select contest_id, area_id, key as party, sum(value::integer) as total
+       from reported, jsonb_each(votes) group by contest_id, area_id, key
+     ),
+     by_area as (
+       select contest_id, area_id, jsonb_object_agg(party, total) as votes
+       from by_party group by contest_id, area_id
+     )
+     insert into area_tallies
+       (contest_id, area_id, verified, pending, irregular, registered, accredited, rejected, votes)
+     select counts.*, coalesce(votes, '{}') from counts left join by_area using (contest_id, area_id)`,
+  );
+}

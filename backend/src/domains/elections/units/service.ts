@@ -1,0 +1,32 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Transaction } from '../../../core/database.ts';
+import * as queries from './queries.ts';
+import { changeInTotals, duplicateOf, stateOf } from './status.ts';
+
+/**
+ * Every change to a unit's results or irregular sheets runs inside this. It locks the unit, and
+ * afterwards puts right all that follows from them: duplicates, the review line and the tally.
+ *
+ * Adding up every sheet on each read is too slow, and one national total would make every officer
+ * queue for one row. So the tally is kept for each ward and each LGA.
+ */
+export async function changeUnit<Outcome>(
+  tx: Transaction,
+  unit: queries.ContestUnit,
+  change: () => Promise<Outcome>,
+): Promise<Outcome> {
+  const before = await queries.lockUnit(tx, unit);
+  const outcome = await change();
+
+  const { results, hasIrregularSheet } = await queries.findUnitSheets(tx, unit);
+  for (const result of results) {
+    const duplicate = duplicateOf(result, results);
+    if (duplicate !== result.duplicate) await queries.updateDuplicate(tx, result.id, duplicate);
+  }
+
+  const after = stateOf(results, hasIrregularSheet);
+  if (!isDeepStrictEqual(after, before)) await queries.updateUnitState(tx, unit, after);
+  if (after.status !== before.status || after.verifiedId !== before.verifiedId)
+    await queries.addToTotals(tx, unit, changeInTotals(before, after, results));
+  return outcome;
+}

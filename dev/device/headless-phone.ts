@@ -1,0 +1,56 @@
+import type { Tokens } from '@townbell/contract/accounts';
+import { Api } from '@townbell/mobile/api/client';
+import type { Network } from '@townbell/mobile/device/device';
+import { httpCourier } from '@townbell/mobile/outbox/courier';
+import { Outbox } from '@townbell/mobile/outbox/outbox';
+import { ServerClock } from '@townbell/mobile/store/server-clock';
+import { memoryStorage } from './memory-storage';
+
+interface Options extends Pick<Network, 'serverUrl' | 'adapter'> {
+  userId: string;
+  tokens: Tokens;
+  /** What every file on this phone holds. */
+  photo: Blob;
+}
+
+/** The app's own HTTP client and outbox, running in Node with no screens. */
+export async function openHeadlessPhone({
+  serverUrl,
+  adapter,
+  userId,
+  tokens,
+  photo,
+}: Options): Promise<{ api: Api; outbox: Outbox }> {
+  const network: Network = {
+    serverUrl,
+    adapter,
+    openSocket() {
+      throw new Error('The outbox opens no socket.');
+    },
+    formWithFile(fields, { name }) {
+      const form = new FormData();
+      for (const [field, value] of Object.entries(fields)) form.append(field, value);
+      form.append('file', photo, name);
+      return Promise.resolve(form);
+    },
+  };
+  const removed = new Set<string>();
+  const files = {
+    exists: (name: string): boolean => !removed.has(name),
+    remove: (name: string): void => void removed.add(name),
+    uriOf: (name: string): string => name,
+  };
+  const storage = memoryStorage();
+  const clock = new ServerClock(storage);
+  const api = new Api({ network, tokens, onServerTime: (time) => clock.noteContact(time) });
+  const outbox = new Outbox({
+    storage,
+    clock,
+    files,
+    memberId: userId,
+    courier: httpCourier(api, files),
+    onAnswered: () => Promise.resolve(undefined),
+  });
+  await outbox.open();
+  return { api, outbox };
+}

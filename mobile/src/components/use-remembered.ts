@@ -1,0 +1,16 @@
+import { useState } from 'react';
+import { useWorkspace } from '../store/context';
+import { noteFault } from '../store/faults';
+
+/** Like `useState`, but the user's choice is still there when they come back, even after a restart. */
+export function useRemembered<Value>(name: string): [Value | undefined, (value: Value) => void] {
+  const { drafts } = useWorkspace();
+  const address = { name: `Remembered${name}` };
+  const [value, setValue] = useState(drafts.get(address)?.value as Value | undefined);
+
+  function remember(chosen: Value): void {
+    setValue(chosen);
+    drafts.save(address, { value: chosen }).catch(noteFault);
+  }
+  return [value, remember];
+}
