@@ -1,12 +1,25 @@
 import { z } from 'zod';
 import { chosenId, ClientId, instant, PageQuery, text, Timestamp } from './common.ts';
 import { UnitRef } from './places.ts';
-import { formatDistance, metresBetween, Position } from './positions.ts';
+import {
+  formatDistance,
+  isInNigeria,
+  metresBetween,
+  NOT_IN_NIGERIA,
+  Position,
+} from './positions.ts';
 import { MINUTE } from './time.ts';
+import { Repeatable, Versioned } from './writes.ts';
 
 export const EVENT_POINTS = 10;
 export const CHECK_IN_CODE_LENGTH = 6;
 const CHECK_IN_METRES = 300;
+
+export const END_HAS_PASSED = 'Choose an end that is still to come.';
+
+/** Whoever made an event holds its code, so earns nothing from it. */
+export const pointsForCheckIn = (event: CivicEvent, userId: string): number =>
+  event.createdBy === userId ? 0 : event.points;
 
 export const checkInOpensAt = ({ startsAt }: { startsAt: string }): Date =>
   new Date(Date.parse(startsAt) - 30 * MINUTE);
@@ -34,8 +47,13 @@ export function requireEndAfterStart(
     });
 }
 
-export const EventDetails = EventFields.extend(Position.shape).superRefine(requireEndAfterStart);
+export const EventDetails = EventFields.extend(Position.shape)
+  .superRefine(requireEndAfterStart)
+  .refine(isInNigeria, { path: ['lat'], error: NOT_IN_NIGERIA });
 export type EventDetails = z.infer<typeof EventDetails>;
+
+export const EventEdit = EventDetails.safeExtend(Versioned.shape);
+export type EventEdit = z.infer<typeof EventEdit>;
 
 export const NewEvent = EventDetails.safeExtend({
   clientId: ClientId,
@@ -47,10 +65,16 @@ export const EventsQuery = PageQuery.extend({
   /**
    * `nearby`: the home unit and above. `managed`: a coordinator's scope and below, with events
    * that ended in the last week. `all`: what is still to come in both.
+   * `soon`: up to ten in a coordinator's scope that are on or start within a day, their own first.
    */
-  view: z.enum(['all', 'nearby', 'managed']).default('all'),
+  view: z.enum(['all', 'nearby', 'managed', 'soon']).default('all'),
 });
 export type EventsQuery = z.infer<typeof EventsQuery>;
+
+export const MyEventsQuery = z.object({
+  /** Also list the cancelled events that the user was going to. */
+  withCancelled: z.stringbool('withCancelled is true or false.').default(false),
+});
 
 export const RsvpStatus = z.enum(['going', 'cancelled', 'checkedIn']);
 export type RsvpStatus = z.infer<typeof RsvpStatus>;
@@ -70,14 +94,16 @@ export const CivicEvent = z.object({
   points: z.number(),
   createdBy: z.string().nullable(),
   cancelledAt: Timestamp.nullable(),
+  version: z.number(),
   myStatus: RsvpStatus.nullable(),
   /** Its time or place changed after the reader said that they were going. */
   hasMoved: z.boolean(),
 });
 export type CivicEvent = z.infer<typeof CivicEvent>;
 
-export const RsvpChoice = z.object({
+export const RsvpChoice = Repeatable.extend({
   status: RsvpStatus.exclude(['checkedIn']),
+  /** Whether the phone may show reminders. It sets them itself, so this is only a record. */
   reminderSet: z.boolean().default(false),
 });
 export type RsvpChoice = z.infer<typeof RsvpChoice>;
@@ -91,10 +117,12 @@ export const Rsvp = z.object({
   checkedInAt: Timestamp.nullable(),
   /** Checked in during the event, but the news reached us after its end or a change of code. */
   arrivedLate: z.boolean(),
+  /** The phone's clock jumped, or put the check-in outside the event's hours. */
+  timeIsDoubtful: z.boolean(),
 });
 export type Rsvp = z.infer<typeof Rsvp>;
 
-export const Attendee = Rsvp.extend({ fullName: z.string() });
+export const Attendee = Rsvp.omit({ reminderSet: true }).extend({ fullName: z.string() });
 export type Attendee = z.infer<typeof Attendee>;
 
 export const CheckInCode = z.object({ code: text('the code', 200) });

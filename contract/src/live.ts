@@ -13,7 +13,9 @@ export type LiveRequest = z.infer<typeof LiveRequest>;
 /** A family of reads that go stale together. On the phone, the first part of a query's key. */
 export type Topic =
   | 'admin'
+  | 'attendance'
   | 'badges'
+  | 'completions'
   | 'contests'
   | 'donations'
   | 'events'

@@ -22,18 +22,25 @@ export function formatDistance(metres: number): string {
     : `${formatNumber(Math.round(metres / 1000))} km`;
 }
 
-const DECIMAL_DEGREES = /(-?\d{1,3}[.,]\d{3,})/g;
-const DEGREES_MINUTES_SECONDS = /(\d{1,3})°\s*(\d{1,2})['′’]\s*([\d.]+)/g;
+export const NOT_IN_NIGERIA =
+  'That is not in Nigeria. The latitude comes first, as in 6.6018, 3.3515.';
 
-/** Reads coordinates as a maps app copies them: decimal, in a link, or as 6°36'06.5"N 3°21'05.4"E. */
-export function readPosition(typed: string): Position | undefined {
-  const sexagesimal = [...typed.matchAll(DEGREES_MINUTES_SECONDS)].map(
-    ([, degrees, minutes, seconds]) =>
-      Number(degrees) + Number(minutes) / 60 + Number(seconds) / 3600,
-  );
-  const decimal = [...typed.matchAll(DECIMAL_DEGREES)].map(([degrees]) =>
-    Number(degrees.replace(',', '.')),
-  );
-  const [lat, lng] = sexagesimal.length > 0 ? sexagesimal : decimal;
-  return Position.safeParse({ lat, lng }).data;
+/** Nigeria's outline as [lat, lng], clockwise from Badagry, drawn a little outside the border. */
+// prettier-ignore
+const OUTLINE: [number, number][] = [
+  [6.2, 2.55], [9.2, 2.55], [10.5, 3.35], [12.6, 3.4], [13.7, 4], [14.05, 5.5], [13.85, 6.6],
+  [13.5, 7.9], [13.1, 9.3], [13.55, 10.3], [13.45, 12.3], [13.95, 13.6], [13.1, 14.35],
+  [12.2, 14.85], [11.4, 14.8], [11, 14], [9.6, 13.45], [8.6, 13], [7.2, 12.1], [6.35, 11.65],
+  [6.3, 11], [6.6, 10.1], [5.7, 9.1], [4.8, 8.9], [4.3, 8.5], [4.1, 5.7], [5.1, 5.1], [6.1, 4.4],
+];
+
+/** A line due east from a point inside the outline crosses it an odd number of times. */
+export function isInNigeria({ lat, lng }: Position): boolean {
+  const crossed = OUTLINE.filter(([toLat, toLng], index) => {
+    const [fromLat, fromLng] = OUTLINE.at(index - 1) ?? [toLat, toLng];
+    const spansLatitude = Math.min(fromLat, toLat) <= lat && lat < Math.max(fromLat, toLat);
+    const lngAtLatitude = fromLng + ((lat - fromLat) / (toLat - fromLat)) * (toLng - fromLng);
+    return spansLatitude && lngAtLatitude > lng;
+  });
+  return crossed.length % 2 === 1;
 }

@@ -1,9 +1,12 @@
 import { z } from 'zod';
 import { chosenId, ClientId, instant, PageQuery, text, Timestamp, wholeNumber } from './common.ts';
 import { Level, UnitRef } from './places.ts';
+import { Versioned } from './writes.ts';
 
 export const MAX_ACCEPTED_TASKS = 5;
 export const MAX_COMPLETION_PHOTOS = 3;
+
+export const DEADLINE_HAS_PASSED = 'Choose a deadline that is still to come.';
 
 export const TaskStatus = z.enum(['open', 'full', 'closed']);
 export type TaskStatus = z.infer<typeof TaskStatus>;
@@ -25,6 +28,9 @@ export const TaskDetails = z.object({
   slots: wholeNumber(1, 100_000),
 });
 export type TaskDetails = z.infer<typeof TaskDetails>;
+
+export const TaskEdit = TaskDetails.extend(Versioned.shape);
+export type TaskEdit = z.infer<typeof TaskEdit>;
 
 export const NewTask = TaskDetails.extend({
   clientId: ClientId,
@@ -56,12 +62,16 @@ export const Assignment = z.object({
   taskId: z.string(),
   userId: z.string(),
   status: AssignmentStatus,
+  /** What approval pays: the task's points when it was accepted. */
+  points: z.number(),
   note: z.string().nullable(),
   /** How many photos to expect. `photoUrls` holds those that have arrived. */
   photoCount: z.number(),
   photoUrls: z.array(z.string()),
   /** Made before the deadline, but reached the server after it. */
   arrivedLate: z.boolean(),
+  /** The phone's clock jumped, so we cannot be sure when the completion was made. */
+  timeIsDoubtful: z.boolean(),
   reviewerId: z.string().nullable(),
   reason: z.string().nullable(),
   updatedAt: Timestamp,
@@ -78,8 +88,12 @@ export const TaskSummary = z.object({
   slots: z.number(),
   acceptedCount: z.number(),
   status: TaskStatus,
+  /** Set when a coordinator closed it. A task past its deadline is closed too, but can be extended. */
+  closedAt: Timestamp.nullable(),
   /** The status of the reader's latest assignment. */
   myStatus: AssignmentStatus.nullable(),
+  /** What the reader's assignment pays, while they have one that is accepted, sent or approved. */
+  myPoints: z.number().nullable(),
 });
 export type TaskSummary = z.infer<typeof TaskSummary>;
 
@@ -88,8 +102,7 @@ export const Task = TaskSummary.extend({
   unit: UnitRef,
   description: z.string(),
   createdBy: z.string().nullable(),
-  /** Set when a coordinator closed it. A task past its deadline is closed too, but can be extended. */
-  closedAt: Timestamp.nullable(),
+  version: z.number(),
   /** The reviewer's words on the reader's latest assignment. */
   myReason: z.string().nullable(),
 });
@@ -98,6 +111,5 @@ export type Task = z.infer<typeof Task>;
 export const WaitingCompletion = Assignment.extend({
   volunteerName: z.string(),
   taskTitle: z.string(),
-  points: z.number(),
 });
 export type WaitingCompletion = z.infer<typeof WaitingCompletion>;

@@ -141,6 +141,7 @@ export class StandInPhone {
       copy: record('copy'),
       openPage: record('openPage'),
       openDirections: record('openDirections'),
+      showPlace: record('showPlace'),
       openSettings: record('openSettings'),
     };
   }

@@ -1,6 +1,6 @@
 import { HOUR } from '@townbell/contract/time';
-import { givenCoordinator, WARD } from './members.ts';
-import { fromNow, newClientId, ok } from './world.ts';
+import { givenCoordinator, givenVolunteer, WARD } from './members.ts';
+import { fromNow, newClientId, ok, world } from './world.ts';
 
 export const VENUE = { lat: 6.6018, lng: 3.3515 };
 
@@ -24,5 +24,28 @@ export async function givenEvent({ area = WARD, startsIn = 0, ...details } = {})
   return { event, code, coordinator };
 }
 
+/** An event from 15:00 to 17:00 in Lagos, with the clock stopped at `time` on that day. */
+export async function givenEventAt(time) {
+  world().setTime('2030-01-12T09:00:00+01:00');
+  const given = { ...(await givenEvent({ startsIn: 6 * HOUR })), member: await givenVolunteer() };
+  world().setTime(`2030-01-12T${time}+01:00`);
+  return given;
+}
+
 export const rsvp = (member, event, status = 'going') =>
   member.put(`/events/${event.id}/rsvp`, { status });
+
+/** That many members going to the event, all called Guest. Registering each would take minutes. */
+export async function givenCrowd(event, count) {
+  const { db, vault } = world().parts;
+  await db.run(
+    `with guests as (
+       insert into users (sealed_name, sealed_email, email_hash, password_hash, referral_code,
+         consent_at, consent_version, created_at)
+       select $3, $3, sha256(n::text::bytea), '', 'guest' || n, now(), 1, now()
+       from generate_series(1, $2) n returning id
+     )
+     insert into rsvps (event_id, user_id, status) select $1, id, 'going' from guests`,
+    [event.id, count, vault.seal('Guest')],
+  );
+}

@@ -1,52 +1,54 @@
+import { useQuery } from '@tanstack/react-query';
+import type { Page } from '@townbell/contract/common';
 import type {
-  Attendee,
   CheckIn,
-  CheckInCode,
   CivicEvent,
-  EventDetails,
   EventsQuery,
   NewEvent,
   RsvpChoice,
 } from '@townbell/contract/events';
 import { useMemo } from 'react';
 import { isRefused, type Write } from '../outbox/item';
-import { useNameSearch } from './name-search';
+import { useWorkspace } from '../store/context';
 import { useQueued } from './queued';
-import { usePagedRead, useRead, useRecordRead, type PagedRead, type Read } from './reading';
+import {
+  queryFor,
+  usePagedRead,
+  useRecordRead,
+  type PagedRead,
+  type Read,
+  type Source,
+} from './reading';
+import { useRecordApi, type RecordApi } from './records';
 import { useSend } from './sending';
 
+export const MY_EVENTS: Source = {
+  topic: 'events',
+  path: '/me/events',
+  params: { withCancelled: true },
+  essential: true,
+};
+
+export const eventsIn = (view: EventsQuery['view']): Source => ({
+  topic: 'events',
+  path: '/events',
+  params: { view },
+});
+
 export const useEvents = (view: EventsQuery['view']): PagedRead<CivicEvent> =>
-  usePagedRead({ topic: 'events', path: '/events', params: { view } });
+  usePagedRead(eventsIn(view));
 
 export const useCivicEvent = (id: string): Read<CivicEvent> =>
   useRecordRead('events', '/events', id);
 
-export const useCheckInCode = (id: string): Read<CheckInCode> =>
-  useRead(
-    { topic: 'events', path: `/events/${id}/checkin-code`, essential: true },
-    { staleTime: 0 },
-  );
+export const useEventApi = (): RecordApi<CivicEvent> => useRecordApi('/events', 'events', 'home');
 
-export const useAttendees = (id: string, search: string): PagedRead<Attendee> =>
-  useNameSearch({ topic: 'events', path: `/events/${id}/attendees` }, search);
-
-interface EventTools {
-  edit: (details: EventDetails) => Promise<CivicEvent>;
-  cancel: () => Promise<CivicEvent>;
-  renewCode: () => Promise<CheckInCode>;
-}
-
-export function useEventTools(id: string): EventTools {
+export function useCancelEvent(id: string): () => Promise<CivicEvent> {
   const send = useSend('events', 'home');
-  return {
-    edit: (details) => send('put', `/events/${id}`, details),
-    cancel: () => send('post', `/events/${id}/cancel`),
-    renewCode: () => send('post', `/events/${id}/checkin-code`),
-  };
+  return () => send('post', `/events/${id}/cancel`);
 }
 
 export const eventSubject = (id: string): string => `event:${id}`;
-export const rsvpSubject = (id: string): string => `rsvp:${id}`;
 
 export const answerEvent = (event: CivicEvent, choice: RsvpChoice): Write => ({
   kind: 'event.rsvp',
@@ -69,6 +71,22 @@ export function useQueuedAnswers(): Map<string, CivicEvent> {
   );
 }
 
+/** The events that the user said they would go to, soonest first, with queued RSVPs counted. */
+export function useMyEvents(): CivicEvent[] | undefined {
+  const { api } = useWorkspace();
+  const confirmed = useQuery(queryFor<Page<CivicEvent>>(api, MY_EVENTS)).data?.items;
+  const answers = useQueuedAnswers();
+  return useMemo(() => {
+    if (!confirmed) return undefined;
+    const byId = new Map(confirmed.map((event) => [event.id, event]));
+    for (const [id, answered] of answers)
+      byId.set(id, { ...(byId.get(id) ?? answered), myStatus: answered.myStatus });
+    return [...byId.values()]
+      .filter(({ myStatus }) => myStatus !== 'cancelled')
+      .sort((a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt));
+  }, [answers, confirmed]);
+}
+
 export const checkInAt = ({ id, title }: CivicEvent, proof: CheckIn): Write => ({
   kind: 'event.checkIn',
   subject: eventSubject(id),
@@ -76,14 +94,6 @@ export const checkInAt = ({ id, title }: CivicEvent, proof: CheckIn): Write => (
   path: `/events/${id}/checkin`,
   payload: proof,
   topics: ['events', 'home'],
-});
-
-export const checkInByHand = ({ id, fullName }: Attendee): Write => ({
-  kind: 'rsvp.checkIn',
-  subject: rsvpSubject(id),
-  title: `Check-in: ${fullName}`,
-  path: `/rsvps/${id}/checkin`,
-  topics: ['events'],
 });
 
 export const createEvent = (event: Omit<NewEvent, 'clientId'>): Write => ({

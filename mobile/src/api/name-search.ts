@@ -4,22 +4,28 @@ import { usePagedRead, type PagedRead, type Source } from './reading';
 
 const TYPING_PAUSE_MS = 400;
 
+export interface NameSearch<Item> extends PagedRead<Item> {
+  /** How many names were searched, when the list has more and the server could not be asked. */
+  searchedOnly?: number;
+}
+
 /**
  * A list of people narrowed by name. The phone searches what it holds at once, which works with
- * no signal, and asks the server only when there is more to the list than that.
+ * no signal, and asks the server only when that is not the whole list.
  */
-export function useNameSearch<Item extends { fullName: string }>(
+export function useSearchBeyond<Item extends { fullName: string }>(
+  held: PagedRead<Item>,
+  isWhole: boolean,
   source: Source,
   search: string,
-): PagedRead<Item> {
+): NameSearch<Item> {
   const [settled, setSettled] = useState(search);
   useEffect(() => {
     const timer = setTimeout(setSettled, TYPING_PAUSE_MS, search);
     return () => clearTimeout(timer);
   }, [search]);
 
-  const held = usePagedRead<Item>(source, { staleTime: 0 });
-  const needsServer = search !== '' && settled === search && held.hasMore;
+  const needsServer = search !== '' && settled === search && !isWhole;
   const searched = usePagedRead<Item>(
     { ...source, params: { search: settled } },
     { staleTime: 0, enabled: needsServer },
@@ -28,8 +34,18 @@ export function useNameSearch<Item extends { fullName: string }>(
   if (search === '') return held;
   if (needsServer && searched.data) return searched;
   const matches = held.data?.filter(({ fullName }) => matchesSearch(fullName, search));
-  const isInconclusive = held.hasMore && matches?.length === 0;
-  return isInconclusive
-    ? { ...searched, data: undefined }
-    : { ...held, data: matches, hasMore: false };
+  const onPhone = { ...held, data: matches, hasMore: false };
+  if (needsServer && searched.error)
+    return { ...onPhone, refetch: searched.refetch, searchedOnly: held.data?.length };
+  const isAwaitingServer = !isWhole && matches?.length === 0;
+  return isAwaitingServer ? { ...onPhone, data: undefined, error: null } : onPhone;
+}
+
+/** The same for a list that is read a page at a time. */
+export function useNameSearch<Item extends { fullName: string }>(
+  source: Source,
+  search: string,
+): NameSearch<Item> {
+  const held = usePagedRead<Item>(source, { staleTime: 0 });
+  return useSearchBeyond(held, !held.hasMore, source, search);
 }

@@ -1,15 +1,18 @@
 import type { Approval } from '@townbell/contract/common';
 import type {
+  AssignmentStatus,
   NewTask,
   Task,
-  TaskDetails,
   TasksQuery,
   TaskSummary,
   WaitingCompletion,
 } from '@townbell/contract/tasks';
 import type { KeptFile } from '../device/device';
 import type { Write } from '../outbox/item';
+import { useWorkspace } from '../store/context';
+import { useQueued } from './queued';
 import { usePagedRead, useRecordRead, type PagedRead, type Read, type Source } from './reading';
+import { useRecordApi, type RecordApi } from './records';
 import { useSend } from './sending';
 
 export const tasksIn = (params: TasksQuery): Source => ({ topic: 'tasks', path: '/tasks', params });
@@ -19,12 +22,9 @@ export const useTasks = (params: TasksQuery): PagedRead<Task> => usePagedRead(ta
 export const useTask = (id: string): Read<Task> => useRecordRead('tasks', '/tasks', id);
 
 export const useReviewQueue = (): PagedRead<WaitingCompletion> =>
-  usePagedRead({ topic: 'tasks', path: '/assignments' }, { staleTime: 0 });
+  usePagedRead({ topic: 'completions', path: '/assignments' }, { staleTime: 0 });
 
-export function useEditTask(id: string): (details: TaskDetails) => Promise<Task> {
-  const send = useSend('tasks', 'home');
-  return (details) => send('put', `/tasks/${id}`, details);
-}
+export const useTaskApi = (): RecordApi<Task> => useRecordApi('/tasks', 'tasks', 'home');
 
 export function useCloseTask(id: string): () => Promise<Task> {
   const send = useSend('tasks', 'home');
@@ -34,11 +34,42 @@ export function useCloseTask(id: string): () => Promise<Task> {
 export const taskSubject = (id: string): string => `task:${id}`;
 export const assignmentSubject = (id: string): string => `assignment:${id}`;
 
-export const acceptTask = ({ id, title }: TaskSummary): Write => ({
+/** What the user's assignment will be once each kind of queued action has arrived. */
+export const STATUS_AFTER: Record<string, AssignmentStatus | null> = {
+  'task.accept': 'accepted',
+  'task.withdraw': null,
+  'task.complete': 'submitted',
+};
+
+/** The tasks in hand or in review, as they will be once all that is queued has arrived. */
+export function useMyTasks(): PagedRead<Task> {
+  const confirmed = useTasks({ view: 'mine' });
+  const queued = useQueued(({ kind, words }) => kind in STATUS_AFTER && words !== 'refused');
+  if (queued.length === 0) return confirmed;
+
+  const bySubject = new Map(confirmed.data?.map((task) => [taskSubject(task.id), task]));
+  for (const { kind, subject = '', expected } of queued) {
+    const task = bySubject.get(subject) ?? (expected as Task | undefined);
+    if (task) bySubject.set(subject, { ...task, myStatus: STATUS_AFTER[kind] ?? null });
+  }
+  return { ...confirmed, data: [...bySubject.values()].filter(({ myStatus }) => myStatus) };
+}
+
+/** How many tasks count toward the user's limit. */
+export function useAcceptedCount(): number {
+  const { clock } = useWorkspace();
+  const { data = [] } = useMyTasks();
+  return data.filter(
+    ({ myStatus, deadline }) => myStatus === 'accepted' && !clock.hasPassed(deadline),
+  ).length;
+}
+
+export const acceptTask = (task: Task): Write => ({
   kind: 'task.accept',
-  subject: taskSubject(id),
-  title: `Accept: ${title}`,
-  path: `/tasks/${id}/accept`,
+  subject: taskSubject(task.id),
+  title: `Accept: ${task.title}`,
+  path: `/tasks/${task.id}/accept`,
+  expected: { ...task, myStatus: 'accepted' },
   topics: ['tasks', 'home'],
 });
 
@@ -78,5 +109,6 @@ export const reviewCompletion = (completion: WaitingCompletion, review: Approval
   title: `${review.status === 'approved' ? 'Approve' : 'Reject'}: ${completion.volunteerName}`,
   path: `/assignments/${completion.id}/review`,
   payload: review,
-  topics: ['tasks'],
+  // A rejection frees a slot.
+  topics: review.status === 'approved' ? ['completions'] : ['completions', 'tasks'],
 });

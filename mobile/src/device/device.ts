@@ -90,6 +90,8 @@ export interface Handoff {
   /** Shows a web page or a checkout. How it closed says nothing about what happened there. */
   openPage: (url: string) => Promise<void>;
   openDirections: (place: { lat: number; lng: number }) => Promise<void>;
+  /** Opens the maps app with a pin on the place. */
+  showPlace: (place: { lat: number; lng: number }) => Promise<void>;
   openSettings: () => Promise<void>;
 }
 

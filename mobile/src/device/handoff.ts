@@ -49,5 +49,10 @@ export const handoff: Handoff = {
     );
   },
 
+  async showPlace({ lat, lng }) {
+    const at = `${lat},${lng}`;
+    await Linking.openURL(Platform.OS === 'ios' ? `maps://?ll=${at}&q=${at}` : `geo:${at}?q=${at}`);
+  },
+
   openSettings: () => Linking.openSettings(),
 };

@@ -1,9 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import type { Page } from '@townbell/contract/common';
-import type { CivicEvent } from '@townbell/contract/events';
 import { useEffect, useRef } from 'react';
-import { useQueuedAnswers } from '../api/events';
-import { queryFor } from '../api/reading';
+import { useMyEvents } from '../api/events';
 import type { Permission } from '../device/device';
 import { useAppNavigation } from '../navigation/routes';
 import { useDevice, useWorkspace } from '../store/context';
@@ -36,21 +33,18 @@ export function useReminderPermission(): {
 /** Keeps reminders in step with the server and the outbox, and opens the event of one that is tapped. */
 export function useReminders(): void {
   const { notifier } = useDevice();
-  const { api } = useWorkspace();
   const navigation = useAppNavigation();
   const { permission } = useReminderPermission();
-  const answers = useQueuedAnswers();
-  const confirmed = useQuery(
-    queryFor<Page<CivicEvent>>(api, { topic: 'events', path: '/me/events', essential: true }),
-  ).data?.items;
+  const myEvents = useMyEvents();
   const lastSync = useRef(Promise.resolve());
 
   useEffect(() => {
-    if (!confirmed || permission !== 'granted') return;
-    const events = [...confirmed.filter(({ id }) => !answers.has(id)), ...answers.values()];
-    const going = events.filter(({ myStatus }) => myStatus === 'going');
+    if (!myEvents || permission !== 'granted') return;
+    const going = myEvents.filter(
+      ({ myStatus, cancelledAt }) => myStatus === 'going' && !cancelledAt,
+    );
     lastSync.current = lastSync.current.then(() => syncReminders(notifier, going)).catch(noteFault);
-  }, [answers, confirmed, notifier, permission]);
+  }, [myEvents, notifier, permission]);
 
   useEffect(
     () => notifier.onOpened((id) => navigation.navigate('EventDetail', { id })),

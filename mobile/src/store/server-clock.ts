@@ -40,4 +40,8 @@ export class ServerClock {
     const { serverTime, phoneTime } = this.lastContact;
     return serverTime + Math.max(0, Date.now() - phoneTime);
   }
+
+  hasPassed(time: string): boolean {
+    return Date.parse(time) < this.now();
+  }
 }

@@ -1,32 +1,36 @@
 import type { Page, SearchQuery } from '@townbell/contract/common';
 import type { Attendee, Rsvp, RsvpChoice } from '@townbell/contract/events';
 import type { Actor } from '../../core/access.ts';
-import type { Sql } from '../../core/database.ts';
-import { conflict } from '../../core/errors.ts';
+import { idempotentTransaction } from '../../core/idempotency.ts';
 import { pageByName } from '../../core/name-search.ts';
 import type { Parts } from '../../core/parts.ts';
-import type { Timing } from '../../core/queued.ts';
+import { creditedAt, type Timing } from '../../core/queued.ts';
+import { refreshAttendance } from './refreshing.ts';
 import { listAttendees, readRsvpOf, saveRsvp } from './rsvp-queries.ts';
-import { mustNotBeCancelled, readEvent, readManagedEvent } from './service.ts';
+import { mustNotBeCancelled, mustNotHaveEnded, readEvent, readManagedEvent } from './service.ts';
 
-/** Long pages, so that most events' whole list is on the phone for use with no signal. */
-const ATTENDEES_PER_PAGE = 100;
+/** Long pages, since a coordinator's phone fetches the whole list for use with no signal. */
+const ATTENDEES_PER_PAGE = 500;
 
 export async function answerEvent(
-  sql: Sql,
+  parts: Parts,
   actor: Actor,
   id: string,
   choice: RsvpChoice,
-  { madeAt }: Timing,
+  timing: Timing,
 ): Promise<Rsvp> {
-  const event = await readEvent(sql, actor, id);
-  const isJoining = choice.status === 'going' && (event.myStatus ?? 'cancelled') === 'cancelled';
-  if (isJoining) {
-    mustNotBeCancelled(event);
-    if (madeAt > new Date(event.endsAt)) throw conflict('eventEnded', 'This event has ended.');
-  }
-  await saveRsvp(sql, id, actor.id, choice);
-  return readRsvpOf(sql, id, actor.id);
+  const key = { userId: actor.id, clientId: choice.clientId, action: `event.rsvp:${id}` };
+  await idempotentTransaction(parts, key, async (tx) => {
+    const event = await readEvent(tx, actor, id);
+    const isJoining = choice.status === 'going' && (event.myStatus ?? 'cancelled') === 'cancelled';
+    if (isJoining) {
+      mustNotBeCancelled(event);
+      mustNotHaveEnded(event, creditedAt(timing));
+    }
+    await saveRsvp(tx, id, actor.id, choice);
+    refreshAttendance(parts, tx, event);
+  });
+  return readRsvpOf(parts.db, id, actor.id);
 }
 
 export async function readAttendees(

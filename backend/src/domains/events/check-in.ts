@@ -1,35 +1,44 @@
 import { tidyCode } from '@townbell/contract/common';
 import {
   checkInOpensAt,
+  pointsForCheckIn,
   presenceFault,
   type CheckIn,
   type CheckInFix,
   type CivicEvent,
   type Rsvp,
 } from '@townbell/contract/events';
-import { formatInLagos } from '@townbell/contract/time';
+import { DAY, formatInLagos } from '@townbell/contract/time';
 import type { Actor } from '../../core/access.ts';
 import type { Sql, Transaction } from '../../core/database.ts';
 import { conflict, forbidden, found } from '../../core/errors.ts';
 import { limitGuesses } from '../../core/guesses.ts';
+import { idempotentTransaction } from '../../core/idempotency.ts';
 import type { Parts } from '../../core/parts.ts';
-import { wasInTime, type Timing } from '../../core/queued.ts';
+import { creditedAt, type Timing } from '../../core/queued.ts';
 import { audit } from '../audit/service.ts';
 import { award } from '../points/service.ts';
-import { findEventWithCode, wasCodeRenewedSince } from './queries.ts';
+import { isCodeOfAnyEvent, listCodesReplacedSince, readCode } from './code-queries.ts';
+import { refreshAttendance } from './refreshing.ts';
 import { findRsvp, readRsvpOf, saveCheckIn } from './rsvp-queries.ts';
 import { mustNotBeCancelled, readEvent, readManagedEvent } from './service.ts';
 
-function requireWindow(event: CivicEvent, timing: Timing): void {
+/**
+ * The phone's clock may be wrong, so a check-in counts if the event's window overlaps the time
+ * from the phone's last contact to its arrival. It has a day after the end to arrive.
+ */
+function requireWindow(event: CivicEvent, { earliestAt, receivedAt }: Timing): void {
   mustNotBeCancelled(event);
   const opensAt = checkInOpensAt(event);
-  if (timing.madeAt < opensAt)
+  if (receivedAt < opensAt)
     throw conflict(
       'tooEarly',
       `Check-in opens at ${formatInLagos(opensAt, "HH:mm 'on' EEE d MMM")}.`,
     );
-  if (!wasInTime(timing, new Date(event.endsAt)))
+  if (earliestAt > new Date(event.endsAt))
     throw conflict('tooLate', 'Check-in closed when the event ended.');
+  if (receivedAt.getTime() > Date.parse(event.endsAt) + DAY)
+    throw conflict('tooLate', 'A check-in has to reach us within a day of the event.');
 }
 
 function requirePresence(event: CivicEvent, fix: CheckInFix, { receivedAt }: Timing): void {
@@ -42,12 +51,15 @@ function requirePresence(event: CivicEvent, fix: CheckInFix, { receivedAt }: Tim
 async function requireCode(
   sql: Sql,
   event: CivicEvent,
-  code: string,
-  { madeAt }: Timing,
+  typed: string,
+  timing: Timing,
 ): Promise<void> {
-  const owner = await findEventWithCode(sql, tidyCode(code), event.id, madeAt);
-  if (!owner) throw conflict('wrongCode', "That is not this event's check-in code.");
-  if (owner.id !== event.id) throw conflict('otherEvent', 'That code is for another event.');
+  const code = tidyCode(typed);
+  if (code === (await readCode(sql, event.id)).code) return;
+  if ((await listCodesReplacedSince(sql, event.id, creditedAt(timing))).includes(code)) return;
+  throw (await isCodeOfAnyEvent(sql, code))
+    ? conflict('otherEvent', 'That code is for another event.')
+    : conflict('wrongCode', "That is not this event's check-in code.");
 }
 
 async function recordCheckIn(
@@ -59,16 +71,21 @@ async function recordCheckIn(
 ): Promise<Rsvp> {
   await award(parts, tx, {
     userId,
-    amount: event.points,
+    amount: pointsForCheckIn(event, userId),
     reason: 'event',
     refId: event.id,
     title: event.title,
   });
-  // The phone is taken at its word on how long it waited, so the coordinator sees when that mattered.
-  const arrivedLate =
-    timing.receivedAt > new Date(event.endsAt) ||
-    (await wasCodeRenewedSince(tx, event.id, timing.madeAt));
-  await saveCheckIn(tx, event.id, userId, timing.madeAt, arrivedLate);
+  // The phone is taken at its word on when it was, so the coordinator sees when that mattered.
+  const { madeAt, receivedAt, isDoubtful } = timing;
+  const endsAt = new Date(event.endsAt);
+  const replacedCodes = await listCodesReplacedSince(tx, event.id, madeAt);
+  await saveCheckIn(tx, event.id, userId, {
+    at: madeAt,
+    arrivedLate: receivedAt > endsAt || replacedCodes.length > 0,
+    timeIsDoubtful: isDoubtful || madeAt < checkInOpensAt(event) || madeAt > endsAt,
+  });
+  refreshAttendance(parts, tx, event);
   return readRsvpOf(tx, event.id, userId);
 }
 
@@ -91,21 +108,24 @@ export async function checkIn(
   return parts.db.transaction((tx) => recordCheckIn(parts, tx, event, actor.id, timing));
 }
 
-export function checkInByHand(
+export async function checkInByHand(
   parts: Parts,
   actor: Actor,
   rsvpId: string,
+  clientId: string | undefined,
   timing: Timing,
 ): Promise<Rsvp> {
-  return parts.db.transaction(async (tx) => {
+  const key = { userId: actor.id, clientId, action: `rsvp.checkIn:${rsvpId}` };
+  await idempotentTransaction(parts, key, async (tx) => {
     const rsvp = found(await findRsvp(tx, rsvpId), 'RSVP');
     const event = await readManagedEvent(tx, actor, rsvp.eventId);
     if (rsvp.userId === actor.id) throw forbidden('You cannot check yourself in by hand.');
-    if (rsvp.status === 'checkedIn') return rsvp;
+    if (rsvp.status === 'checkedIn') return;
 
     requireWindow(event, timing);
     await audit(parts, tx, actor, { action: 'rsvp.checkIn', subjectId: rsvpId });
     parts.live.refresh(tx, rsvp.userId, ['events']);
-    return recordCheckIn(parts, tx, event, rsvp.userId, timing);
+    await recordCheckIn(parts, tx, event, rsvp.userId, timing);
   });
+  return found(await findRsvp(parts.db, rsvpId), 'RSVP');
 }

@@ -1,22 +1,24 @@
 import {
   EVENT_POINTS,
-  type CheckInCode,
   type CivicEvent,
   type EventDetails,
   type EventsQuery,
   type NewEvent,
 } from '@townbell/contract/events';
 import { DAY } from '@townbell/contract/time';
-import type { Actor } from '../../core/access.ts';
-import type { Sql } from '../../core/database.ts';
-import { inView } from '../../core/filters.ts';
+import { managedCode, type Actor } from '../../core/access.ts';
+import type { Sql, Transaction } from '../../core/database.ts';
+import { inView, unitInArea } from '../../core/filters.ts';
 import { PAGE_LIMIT } from '../../core/paging.ts';
+
+/** A phone keeps the code and attendance list of each, and a state may have hundreds. */
+const MOST_TO_RUN_SOON = 10;
 
 /** Events as member $1 sees them. */
 const EVENTS = `
   select e.id, e.unit_id as "unitId", unit_ref(u) as unit, e.title, e.type, e.venue, e.lat, e.lng,
     e.starts_at as "startsAt", e.ends_at as "endsAt", ${EVENT_POINTS} as points,
-    e.created_by as "createdBy", e.cancelled_at as "cancelledAt",
+    e.created_by as "createdBy", e.cancelled_at as "cancelledAt", e.version,
     mine.status as "myStatus", coalesce(mine.event_moved, false) as "hasMoved"
   from events e
   join units u on u.id = e.unit_id
@@ -45,23 +47,39 @@ export function listEvents(
   now: Date,
   { view, cursor }: EventsQuery,
 ): Promise<CivicEvent[]> {
+  if (view === 'soon') return listToRunSoon(sql, actor, now);
   const since = view === 'managed' ? new Date(now.getTime() - 7 * DAY) : now;
   const area = inView('e.unit_id', 4, actor, view);
   return sql.rows(pageWhere(area.condition), [actor.id, since, cursor, ...area.values]);
 }
 
-/** The events still to come that a member is going to, soonest first. */
+/** The events still to come that a user is going to, soonest first. */
 export const listGoing = (
   sql: Sql,
   userId: string,
   now: Date,
   limit: number,
+  withCancelled = false,
 ): Promise<CivicEvent[]> =>
   sql.rows(
-    `${EVENTS} where mine.status <> 'cancelled' and e.cancelled_at is null and e.ends_at >= $2
+    `${EVENTS} where mine.status <> 'cancelled' and e.ends_at >= $2 and ($3 or e.cancelled_at is null)
      order by e.starts_at, e.id limit ${limit}`,
-    [userId, now],
+    [userId, now, withCancelled],
   );
+
+/** Events in a coordinator's scope that are on, or start within a day: their own, then those near home. */
+async function listToRunSoon(sql: Sql, actor: Actor, now: Date): Promise<CivicEvent[]> {
+  const scope = managedCode(actor);
+  if (scope === null) return [];
+  return sql.rows(
+    `${EVENTS}
+     where e.ends_at >= $2 and e.starts_at <= $2 + interval '1 day' and e.cancelled_at is null
+       and ${unitInArea('e.unit_id', '$3', scope)}
+     order by e.created_by is not distinct from $1 desc, e.unit_id = any($4) desc, e.starts_at, e.id
+     limit ${MOST_TO_RUN_SOON}`,
+    [actor.id, now, scope, actor.homePath],
+  );
+}
 
 const valuesOf = (event: EventDetails): unknown[] => [
   event.title,
@@ -92,43 +110,18 @@ export async function updateEvent(sql: Sql, id: string, event: EventDetails): Pr
        where e.id = $8 and r.event_id = $8 and r.status = 'going'
          and (e.starts_at, e.venue, e.lat, e.lng) <> ($3, $5, $6, $7)
      )
-     update events set (title, type, starts_at, ends_at, venue, lat, lng) = ($1, $2, $3, $4, $5, $6, $7)
+     update events set (title, type, starts_at, ends_at, venue, lat, lng) = ($1, $2, $3, $4, $5, $6, $7),
+       version = version + 1
      where id = $8`,
     [...valuesOf(event), id],
   );
 }
 
 export async function markCancelled(sql: Sql, id: string, now: Date): Promise<void> {
-  await sql.run('update events set cancelled_at = coalesce(cancelled_at, $2) where id = $1', [
-    id,
-    now,
-  ]);
+  await sql.run('update events set cancelled_at = $2 where id = $1', [id, now]);
 }
 
-export const readCode = (sql: Sql, id: string): Promise<CheckInCode> =>
-  sql.one('select checkin_code as code from events where id = $1', [id]);
-
-export async function replaceCode(sql: Sql, id: string, code: string, now: Date): Promise<void> {
-  await sql.run(
-    'update events set previous_code = checkin_code, checkin_code = $2, code_renewed_at = $3 where id = $1',
-    [id, code, now],
-  );
+/** Makes coordinators' writes to one event take turns. */
+export async function lockEvent(tx: Transaction, id: string): Promise<void> {
+  await tx.run('select from events where id = $1 for no key update', [id]);
 }
-
-/** The event that a code was for at `madeAt`. Should two events share it, `likelyId` is preferred. */
-export const findEventWithCode = (
-  sql: Sql,
-  code: string,
-  likelyId: string,
-  madeAt: Date,
-): Promise<{ id: string } | undefined> =>
-  sql.first(
-    `select id from events
-     where checkin_code = $1 or (id = $2 and previous_code = $1 and code_renewed_at > $3)
-     order by id = $2 desc limit 1`,
-    [code, likelyId, madeAt],
-  );
-
-export const wasCodeRenewedSince = async (sql: Sql, id: string, time: Date): Promise<boolean> =>
-  (await sql.first('select from events where id = $1 and code_renewed_at > $2', [id, time])) !==
-  undefined;

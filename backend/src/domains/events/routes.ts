@@ -5,12 +5,14 @@ import {
   CheckIn,
   CheckInCode,
   CivicEvent,
-  EventDetails,
+  EventEdit,
   EventsQuery,
+  MyEventsQuery,
   NewEvent,
   Rsvp,
   RsvpChoice,
 } from '@townbell/contract/events';
+import { OptionalBody } from '@townbell/contract/writes';
 import type { App } from '../../core/domain.ts';
 import { toPage, wholeList } from '../../core/paging.ts';
 import type { Parts } from '../../core/parts.ts';
@@ -39,8 +41,11 @@ function memberRoutes(app: App, parts: Parts): void {
     async ({ actor, query }) => toPage(await listEvents(db, actor, now(), query)),
   );
 
-  app.get('/me/events', { schema: { response: { 200: pageOf(CivicEvent) } } }, async ({ actor }) =>
-    wholeList(await listGoing(db, actor.id, now(), MOST_GOING_LISTED)),
+  app.get(
+    '/me/events',
+    { schema: { querystring: MyEventsQuery, response: { 200: pageOf(CivicEvent) } } },
+    async ({ actor, query }) =>
+      wholeList(await listGoing(db, actor.id, now(), MOST_GOING_LISTED, query.withCancelled)),
   );
 
   app.get(
@@ -53,7 +58,7 @@ function memberRoutes(app: App, parts: Parts): void {
     '/events/:id/rsvp',
     { schema: { params: IdParams, body: RsvpChoice, response: { 200: Rsvp } } },
     (request) =>
-      answerEvent(db, request.actor, request.params.id, request.body, timingOf(request, now())),
+      answerEvent(parts, request.actor, request.params.id, request.body, timingOf(request, now())),
   );
 
   app.post(
@@ -75,7 +80,7 @@ function coordinatorRoutes(app: App, parts: Parts): void {
 
   app.put(
     '/events/:id',
-    { config, schema: { params: IdParams, body: EventDetails, response: { 200: CivicEvent } } },
+    { config, schema: { params: IdParams, body: EventEdit, response: { 200: CivicEvent } } },
     ({ actor, params, body }) => editEvent(parts, actor, params.id, body),
   );
 
@@ -85,14 +90,16 @@ function coordinatorRoutes(app: App, parts: Parts): void {
     ({ actor, params }) => cancelEvent(parts, actor, params.id),
   );
 
-  const codeRoute = { config, schema: { params: IdParams, response: { 200: CheckInCode } } };
-
-  app.get('/events/:id/checkin-code', codeRoute, ({ actor, params }) =>
-    readCheckInCode(parts.db, actor, params.id),
+  app.get(
+    '/events/:id/checkin-code',
+    { config, schema: { params: IdParams, response: { 200: CheckInCode } } },
+    ({ actor, params }) => readCheckInCode(parts.db, actor, params.id),
   );
 
-  app.post('/events/:id/checkin-code', codeRoute, ({ actor, params }) =>
-    renewCheckInCode(parts, actor, params.id),
+  app.post(
+    '/events/:id/checkin-code',
+    { config, schema: { params: IdParams, body: OptionalBody, response: { 200: CheckInCode } } },
+    ({ actor, params, body }) => renewCheckInCode(parts, actor, params.id, body?.clientId),
   );
 
   app.get(
@@ -106,9 +113,15 @@ function coordinatorRoutes(app: App, parts: Parts): void {
 
   app.post(
     '/rsvps/:id/checkin',
-    { config, schema: { params: IdParams, response: { 200: Rsvp } } },
+    { config, schema: { params: IdParams, body: OptionalBody, response: { 200: Rsvp } } },
     (request) =>
-      checkInByHand(parts, request.actor, request.params.id, timingOf(request, parts.now())),
+      checkInByHand(
+        parts,
+        request.actor,
+        request.params.id,
+        request.body?.clientId,
+        timingOf(request, parts.now()),
+      ),
   );
 }
 

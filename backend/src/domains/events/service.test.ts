@@ -81,3 +81,27 @@ test('the attendance list can be searched without tone marks', async () => {
 
   expect(found.body.items).toMatchObject([{ fullName: 'Ọláyínká Adé' }]);
 });
+
+test('an event outside Nigeria is refused', async () => {
+  await expect(givenEvent({ lat: 0, lng: 0 })).rejects.toThrow('That is not in Nigeria.');
+});
+
+test('a late copy of an RSVP does not undo its cancellation', async () => {
+  const [{ event }, member] = [await givenEvent(), await givenVolunteer()];
+  const go = () => member.put(`/events/${event.id}/rsvp`, { status: 'going', clientId: 'same' });
+  await go();
+  await rsvp(member, event, 'cancelled');
+
+  expect((await go()).body.status).toBe('cancelled');
+});
+
+test("the events to run soon are those in a coordinator's scope within a day, their own first", async () => {
+  await givenEvent({ title: "Another's" });
+  await givenEvent({ title: 'Next week', startsIn: 7 * DAY });
+  await givenEvent({ title: 'Elsewhere', area: '19' });
+  const { coordinator } = await givenEvent({ title: 'Own', startsIn: 20 * HOUR });
+
+  const { items } = (await coordinator.get('/events?view=soon')).body;
+
+  expect(items.map(({ title }) => title)).toEqual(['Own', "Another's"]);
+});

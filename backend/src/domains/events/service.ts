@@ -1,28 +1,34 @@
 import {
   CHECK_IN_CODE_LENGTH,
+  END_HAS_PASSED,
   type CheckInCode,
   type CivicEvent,
   type EventDetails,
+  type EventEdit,
   type NewEvent,
 } from '@townbell/contract/events';
+import { lagosDay } from '@townbell/contract/time';
 import { livesIn, mayManage, mustManage, type Actor } from '../../core/access.ts';
 import { makeCode } from '../../core/codes.ts';
 import type { Sql, Transaction } from '../../core/database.ts';
 import { conflict, found, invalid, notFound } from '../../core/errors.ts';
+import { idempotentTransaction } from '../../core/idempotency.ts';
 import { once } from '../../core/once.ts';
 import type { Parts } from '../../core/parts.ts';
+import { mustBeCurrent } from '../../core/versions.ts';
 import { audit } from '../audit/service.ts';
 import { chosenUnit } from '../places/service.ts';
+import { readCode, replaceCode } from './code-queries.ts';
 import {
   findEvent,
   findEventByClientId,
   insertEvent,
+  lockEvent,
   markCancelled,
-  readCode,
-  replaceCode,
   updateEvent,
 } from './queries.ts';
-import { listGoers } from './rsvp-queries.ts';
+import { refreshAttendance, refreshCode, refreshEvent } from './refreshing.ts';
+import { resetCheckIns } from './rsvp-queries.ts';
 
 /** An event is seen by those who live in its area, coordinate it, or once answered it. */
 export async function readEvent(sql: Sql, actor: Actor, id: string): Promise<CivicEvent> {
@@ -39,20 +45,35 @@ export async function readManagedEvent(sql: Sql, actor: Actor, id: string): Prom
   return event;
 }
 
+async function lockAndReadManagedEvent(
+  tx: Transaction,
+  actor: Actor,
+  id: string,
+): Promise<CivicEvent> {
+  await lockEvent(tx, id);
+  return readManagedEvent(tx, actor, id);
+}
+
+export function mustNotHaveEnded(event: CivicEvent, time: Date): void {
+  if (time > new Date(event.endsAt)) throw conflict('eventEnded', 'This event has ended.');
+}
+
 export function mustNotBeCancelled(event: CivicEvent): void {
   if (event.cancelledAt) throw conflict('eventCancelled', 'This event was cancelled.');
 }
 
 function requireFutureEnd({ endsAt }: EventDetails, now: Date): void {
-  if (new Date(endsAt) <= now) throw invalid({ endsAt: 'Choose an end that is still to come.' });
+  if (new Date(endsAt) <= now) throw invalid({ endsAt: END_HAS_PASSED });
 }
 
 export function createEvent(parts: Parts, actor: Actor, event: NewEvent): Promise<CivicEvent> {
   const create = async (tx: Transaction): Promise<CivicEvent> => {
-    mustManage(actor, await chosenUnit(tx, event.unitId));
+    const unit = await chosenUnit(tx, event.unitId);
+    mustManage(actor, unit);
     requireFutureEnd(event, parts.now());
     const { id } = await insertEvent(tx, actor.id, event, makeCode(CHECK_IN_CODE_LENGTH));
     await audit(parts, tx, actor, { action: 'event.create', subjectId: id });
+    parts.live.refreshCoordinators(tx, unit, ['events']);
     return readEvent(tx, actor, id);
   };
   return once(
@@ -61,32 +82,40 @@ export function createEvent(parts: Parts, actor: Actor, event: NewEvent): Promis
   );
 }
 
-/** Their phones then put their reminders right. */
-async function tellGoers({ live }: Parts, tx: Transaction, id: string): Promise<void> {
-  for (const { userId } of await listGoers(tx, id)) live.refresh(tx, userId, ['events', 'home']);
-}
+/** A start that only slips on the day is no postponement: those who checked in are still there. */
+const isPostponed = (event: CivicEvent, { startsAt }: EventDetails): boolean =>
+  new Date(startsAt) >= new Date(event.endsAt) || lagosDay(startsAt) > lagosDay(event.startsAt);
 
-export function editEvent(
+export async function editEvent(
   parts: Parts,
   actor: Actor,
   id: string,
-  details: EventDetails,
+  edit: EventEdit,
 ): Promise<CivicEvent> {
-  return parts.db.transaction(async (tx) => {
-    mustNotBeCancelled(await readManagedEvent(tx, actor, id));
-    requireFutureEnd(details, parts.now());
-    await updateEvent(tx, id, details);
-    await tellGoers(parts, tx, id);
+  const key = { userId: actor.id, clientId: edit.clientId, action: `event.edit:${id}` };
+  await idempotentTransaction(parts, key, async (tx) => {
+    const event = await lockAndReadManagedEvent(tx, actor, id);
+    mustNotBeCancelled(event);
+    mustBeCurrent(event, edit);
+    requireFutureEnd(edit, parts.now());
+    await updateEvent(tx, id, edit);
+    if (isPostponed(event, edit)) {
+      await resetCheckIns(tx, id);
+      refreshAttendance(parts, tx, event);
+    }
+    await refreshEvent(parts, tx, event);
     await audit(parts, tx, actor, { action: 'event.edit', subjectId: id });
-    return readEvent(tx, actor, id);
   });
+  return readEvent(parts.db, actor, id);
 }
 
 export function cancelEvent(parts: Parts, actor: Actor, id: string): Promise<CivicEvent> {
   return parts.db.transaction(async (tx) => {
-    await readManagedEvent(tx, actor, id);
+    const event = await lockAndReadManagedEvent(tx, actor, id);
+    if (event.cancelledAt) return event;
+    mustNotHaveEnded(event, parts.now());
     await markCancelled(tx, id, parts.now());
-    await tellGoers(parts, tx, id);
+    await refreshEvent(parts, tx, event);
     await audit(parts, tx, actor, { action: 'event.cancel', subjectId: id });
     return readEvent(tx, actor, id);
   });
@@ -97,11 +126,18 @@ export async function readCheckInCode(sql: Sql, actor: Actor, id: string): Promi
   return readCode(sql, id);
 }
 
-export function renewCheckInCode(parts: Parts, actor: Actor, id: string): Promise<CheckInCode> {
-  return parts.db.transaction(async (tx) => {
-    await readManagedEvent(tx, actor, id);
+export async function renewCheckInCode(
+  parts: Parts,
+  actor: Actor,
+  id: string,
+  clientId: string | undefined,
+): Promise<CheckInCode> {
+  const key = { userId: actor.id, clientId, action: `event.renewCode:${id}` };
+  await idempotentTransaction(parts, key, async (tx) => {
+    const event = await lockAndReadManagedEvent(tx, actor, id);
     await replaceCode(tx, id, makeCode(CHECK_IN_CODE_LENGTH), parts.now());
+    refreshCode(parts, tx, event);
     await audit(parts, tx, actor, { action: 'event.renewCode', subjectId: id });
-    return readCode(tx, id);
   });
+  return readCheckInCode(parts.db, actor, id);
 }

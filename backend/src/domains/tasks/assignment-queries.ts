@@ -1,13 +1,18 @@
 import type { Approval } from '@townbell/contract/common';
-import type { Assignment, Completion, WaitingCompletion } from '@townbell/contract/tasks';
+import type { Assignment, Completion, Task, WaitingCompletion } from '@townbell/contract/tasks';
 import { managedCode, type Actor } from '../../core/access.ts';
 import type { Sql } from '../../core/database.ts';
 import { unitInArea } from '../../core/filters.ts';
 import { after, PAGE_LIMIT } from '../../core/paging.ts';
+import type { Timing } from '../../core/queued.ts';
 import { mediaUrls } from '../media/queries.ts';
 
 export interface AssignmentRow extends Assignment {
   dueAt: string;
+  /** True even once it is overdue, until it is ended. See `slots.ts`. */
+  holdsSlot: boolean;
+  /** The accept was made with no signal, and arrived after the deadline. */
+  acceptedLate: boolean;
 }
 
 export interface WaitingRow extends Omit<WaitingCompletion, 'volunteerName'> {
@@ -16,9 +21,11 @@ export interface WaitingRow extends Omit<WaitingCompletion, 'volunteerName'> {
 
 /** An assignment `a` at time $1. */
 const COLUMNS = `a.id, a.task_id as "taskId", a.user_id as "userId",
-  assignment_status(a, $1) as status, a.note, a.photo_count as "photoCount",
+  assignment_status(a, $1) as status, a.points, a.note, a.photo_count as "photoCount",
   ${mediaUrls('assignment', 'a.id')} as "photoUrls", a.arrived_late as "arrivedLate",
-  a.reviewer_id as "reviewerId", a.reason, a.updated_at as "updatedAt", a.due_at as "dueAt"`;
+  a.reviewer_id as "reviewerId", a.reason, a.updated_at as "updatedAt", a.due_at as "dueAt",
+  a.time_is_doubtful as "timeIsDoubtful", a.accepted_late as "acceptedLate",
+  a.status in ('accepted', 'submitted', 'approved') as "holdsSlot"`;
 
 export const findAssignment = (
   sql: Sql,
@@ -58,7 +65,7 @@ export async function listWaiting(
     ? `a.task_id = any(array(select id from tasks where ${unitInArea('unit_id', '$3', managed)}))`
     : `$3 = ''`;
   return sql.rows(
-    `select ${COLUMNS}, t.title as "taskTitle", t.points,
+    `select ${COLUMNS}, t.title as "taskTitle",
        (select sealed_name from users where id = a.user_id) as "sealedName"
      from assignments a join tasks t on t.id = a.task_id
      where a.status = 'submitted' and a.user_id <> $2 and a.id > $4 and ${inScope}
@@ -66,6 +73,15 @@ export async function listWaiting(
     [now, actor.id, managed, after(cursor)],
   );
 }
+
+/** Those at work on a task who have since moved out of its unit. */
+export const listHoldersLivingElsewhere = (sql: Sql, task: Task): Promise<{ userId: string }[]> =>
+  sql.rows(
+    `select a.user_id as "userId"
+     from assignments a join users on users.id = a.user_id join units home on home.id = users.home_unit_id
+     where a.task_id = $1 and a.status = 'accepted' and $2 <> all(home.path)`,
+    [task.id, task.unitId],
+  );
 
 export const findPhotoAccess = (
   sql: Sql,
@@ -93,26 +109,27 @@ export const insertAssignment = (
   userId: string,
 ): Promise<Assignment> =>
   sql.one(
-    `insert into assignments as a (updated_at, task_id, user_id, status, due_at)
-     select $1, id, $3, 'accepted', deadline from tasks where id = $2 returning ${COLUMNS}`,
+    `insert into assignments as a (updated_at, task_id, user_id, status, due_at, points, accepted_late)
+     select $1, id, $3, 'accepted', deadline, points, deadline < $1 from tasks where id = $2
+     returning ${COLUMNS}`,
     [now, taskId, userId],
   );
 
-export async function deleteAssignment(sql: Sql, id: string | null): Promise<void> {
+export async function deleteAssignment(sql: Sql, id: string): Promise<void> {
   await sql.run('delete from assignments where id = $1', [id]);
 }
 
 export const saveCompletion = (
   sql: Sql,
-  now: Date,
+  { receivedAt, isDoubtful }: Timing,
   id: string,
   completion: Completion,
 ): Promise<Assignment> =>
   sql.one(
     `update assignments a set status = 'submitted', updated_at = $1, arrived_late = due_at < $1,
-       client_id = $3, note = $4, photo_count = $5
+       client_id = $3, note = $4, photo_count = $5, time_is_doubtful = $6
      where id = $2 returning ${COLUMNS}`,
-    [now, id, completion.clientId, completion.note, completion.photoCount],
+    [receivedAt, id, completion.clientId, completion.note, completion.photoCount, isDoubtful],
   );
 
 export const saveReview = (

@@ -2,8 +2,8 @@ import { mayManage } from '../../core/access.ts';
 import type { Domain } from '../../core/domain.ts';
 import { removeFiles } from '../media/service.ts';
 import { findPhotoAccess, listAssignmentsOf, updatePhotoCount } from './assignment-queries.ts';
-import { freeSlotsOf } from './queries.ts';
 import { routes } from './routes.ts';
+import { freeSlotsOf } from './slots.ts';
 
 export const tasks: Domain = {
   routes,
@@ -20,6 +20,10 @@ export const tasks: Domain = {
       return assignment.userId === actor.id || mayManage(actor, assignment);
     },
     expectFewer: updatePhotoCount,
+    async onAttached({ live }, tx, id) {
+      const assignment = await findPhotoAccess(tx, id);
+      if (assignment) live.refreshCoordinators(tx, { code: assignment.code }, ['completions']);
+    },
   },
 
   exportMember: async ({ db, now }, userId) => ({

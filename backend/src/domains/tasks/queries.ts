@@ -8,19 +8,20 @@ export interface TaskRow extends Task {
   myAssignmentId: string | null;
 }
 
-/** Tasks as member $1 sees them at time $2. Past the deadline, unfinished work holds no slot. */
+/** Tasks as user $1 sees them at time $2. `acceptedCount` leaves out assignments that have expired. */
 const TASKS = `
   select t.id, t.unit_id as "unitId", unit_ref(u) as unit, u.level, t.title, t.description,
-    t.points, t.deadline, t.slots, task_status(t, $2) as status,
+    t.points, t.deadline, t.slots, task_status(t, $2) as status, t.version,
     t.created_by as "createdBy", t.closed_at as "closedAt",
-    case when t.deadline >= $2 then t.accepted_count else (
-      select count(*)::int from assignments where task_id = t.id and status in ('submitted', 'approved')
-    ) end as "acceptedCount",
-    mine.id as "myAssignmentId", mine.status as "myStatus", mine.reason as "myReason"
+    t.accepted_count - (
+      select count(*)::int from assignments where task_id = t.id and status = 'accepted' and due_at < $2
+    ) as "acceptedCount",
+    mine.id as "myAssignmentId", mine.status as "myStatus", mine.reason as "myReason",
+    case when mine.status not in ('rejected', 'expired') then mine.points end as "myPoints"
   from tasks t
   join units u on u.id = t.unit_id
   left join lateral (
-    select a.id, assignment_status(a, $2) as status, a.reason from assignments a
+    select a.id, assignment_status(a, $2) as status, a.reason, a.points from assignments a
     where a.user_id = $1 and a.task_id = t.id order by a.id desc limit 1
   ) mine on true`;
 
@@ -76,7 +77,7 @@ export const listSuggestedTasks = (sql: Sql, actor: Actor, now: Date): Promise<T
     [actor.id, now, actor.homePath],
   );
 
-/** Every write to a task or its assignments takes this lock first, so none can race or deadlock. */
+/** Makes the writes to one task and its assignments take turns. */
 export async function lockTask(tx: Transaction, id: string): Promise<void> {
   await tx.run('select from tasks where id = $1 for no key update', [id]);
 }
@@ -100,51 +101,13 @@ export const insertTask = (sql: Sql, createdBy: string, task: NewTask): Promise<
 export async function updateTask(sql: Sql, id: string, task: TaskDetails): Promise<void> {
   await sql.run(
     `with moved as (update assignments set due_at = $5 where task_id = $1 and status = 'accepted')
-     update tasks set title = $2, description = $3, points = $4, deadline = $5, slots = $6 where id = $1`,
+     update tasks set title = $2, description = $3, points = $4, deadline = $5, slots = $6,
+       version = version + 1
+     where id = $1`,
     [id, task.title, task.description, task.points, task.deadline, task.slots],
   );
 }
 
 export async function markClosed(sql: Sql, id: string, now: Date): Promise<void> {
   await sql.run('update tasks set closed_at = $2 where id = $1', [id, now]);
-}
-
-/** Ends the unfinished assignments that are overdue or whose task is closed, and frees their slots. */
-export async function expireAssignments(sql: Sql, id: string, now: Date): Promise<void> {
-  await sql.run(
-    `with expired as (
-       update assignments a set status = 'expired', updated_at = $2 from tasks t
-       where t.id = $1 and a.task_id = $1 and a.status = 'accepted' and task_status(t, $2) = 'closed'
-       returning a.id
-     )
-     update tasks set accepted_count = accepted_count - (select count(*) from expired) where id = $1`,
-    [id, now],
-  );
-}
-
-export async function takeSlot(sql: Sql, id: string): Promise<void> {
-  await sql.run('update tasks set accepted_count = accepted_count + 1 where id = $1', [id]);
-}
-
-/** Takes a slot, adding one if another member has taken the last. */
-export async function reclaimSlot(sql: Sql, id: string): Promise<void> {
-  await sql.run(
-    `update tasks set accepted_count = accepted_count + 1, slots = greatest(slots, accepted_count + 1)
-     where id = $1`,
-    [id],
-  );
-}
-
-export async function freeSlot(sql: Sql, id: string): Promise<void> {
-  await sql.run('update tasks set accepted_count = accepted_count - 1 where id = $1', [id]);
-}
-
-/** A departing member's assignments go with them. */
-export async function freeSlotsOf(sql: Sql, userId: string): Promise<void> {
-  await sql.run(
-    `update tasks set accepted_count = accepted_count - 1 where id in (
-       select task_id from assignments where user_id = $1 and status in ('accepted', 'submitted', 'approved')
-     )`,
-    [userId],
-  );
 }

@@ -9,8 +9,8 @@ import { rewardReferrer } from '../accounts/service.ts';
 import { audit } from '../audit/service.ts';
 import { award } from '../points/service.ts';
 import { findAssignment, listWaiting, saveReview } from './assignment-queries.ts';
-import { freeSlot } from './queries.ts';
 import { lockAndReadTask } from './service.ts';
+import { freeSlot } from './slots.ts';
 
 export async function readReviewQueue(
   { db, vault, now }: Parts,
@@ -47,7 +47,7 @@ export function reviewCompletion(
     if (review.status === 'approved') {
       await award(parts, tx, {
         userId,
-        amount: task.points,
+        amount: current.points,
         reason: 'task',
         refId: taskId,
         title: task.title,
@@ -62,6 +62,7 @@ export function reviewCompletion(
       detail: { status: review.status },
     });
     parts.live.refresh(tx, userId, ['tasks']);
+    parts.live.refreshCoordinators(tx, task.unit, ['completions']);
     return saveReview(tx, parts.now(), id, actor.id, review);
   });
 }

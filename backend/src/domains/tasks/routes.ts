@@ -5,10 +5,11 @@ import {
   Completion,
   NewTask,
   Task,
-  TaskDetails,
+  TaskEdit,
   TasksQuery,
   WaitingCompletion,
 } from '@townbell/contract/tasks';
+import { OptionalBody } from '@townbell/contract/writes';
 import type { App } from '../../core/domain.ts';
 import { toPage } from '../../core/paging.ts';
 import type { Parts } from '../../core/parts.ts';
@@ -33,15 +34,21 @@ export function routes(app: App, parts: Parts): void {
 
   app.post(
     '/tasks/:id/accept',
-    { schema: { params: IdParams, response: { 200: Assignment } } },
+    { schema: { params: IdParams, body: OptionalBody, response: { 200: Assignment } } },
     (request) =>
-      acceptTask(parts, request.actor, request.params.id, timingOf(request, parts.now())),
+      acceptTask(
+        parts,
+        request.actor,
+        request.params.id,
+        request.body?.clientId,
+        timingOf(request, parts.now()),
+      ),
   );
 
   app.post(
     '/tasks/:id/withdraw',
-    { schema: { params: IdParams, response: { 200: Task } } },
-    ({ actor, params }) => withdrawFromTask(parts, actor, params.id),
+    { schema: { params: IdParams, body: OptionalBody, response: { 200: Task } } },
+    ({ actor, params, body }) => withdrawFromTask(parts, actor, params.id, body?.clientId),
   );
 
   app.post(
@@ -67,7 +74,7 @@ export function routes(app: App, parts: Parts): void {
 
   app.put(
     '/tasks/:id',
-    { config, schema: { params: IdParams, body: TaskDetails, response: { 200: Task } } },
+    { config, schema: { params: IdParams, body: TaskEdit, response: { 200: Task } } },
     ({ actor, params, body }) => editTask(parts, actor, params.id, body),
   );
 

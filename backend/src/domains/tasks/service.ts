@@ -1,12 +1,21 @@
-import type { NewTask, Task, TaskDetails } from '@townbell/contract/tasks';
+import {
+  DEADLINE_HAS_PASSED,
+  type NewTask,
+  type Task,
+  type TaskEdit,
+} from '@townbell/contract/tasks';
 import { livesIn, mayManage, mustManage, type Actor } from '../../core/access.ts';
 import type { Sql, Transaction } from '../../core/database.ts';
 import { conflict, found, invalid, notFound } from '../../core/errors.ts';
+import { idempotentTransaction } from '../../core/idempotency.ts';
 import { once } from '../../core/once.ts';
 import type { Parts } from '../../core/parts.ts';
+import { mustBeCurrent } from '../../core/versions.ts';
 import { audit } from '../audit/service.ts';
 import { chosenUnit } from '../places/service.ts';
+import { listHoldersLivingElsewhere } from './assignment-queries.ts';
 import * as queries from './queries.ts';
+import { endUnfinishedAssignments } from './slots.ts';
 
 /** A task is seen by those who live in its area, coordinate it, or once took it. */
 export async function readTask(
@@ -33,8 +42,7 @@ export async function lockAndReadTask(
 }
 
 function requireFutureDeadline(deadline: string, now: Date): void {
-  if (new Date(deadline) <= now)
-    throw invalid({ deadline: 'Choose a deadline that is still to come.' });
+  if (new Date(deadline) <= now) throw invalid({ deadline: DEADLINE_HAS_PASSED });
 }
 
 export function createTask(parts: Parts, actor: Actor, task: NewTask): Promise<Task> {
@@ -55,30 +63,41 @@ export function createTask(parts: Parts, actor: Actor, task: NewTask): Promise<T
   );
 }
 
-export function editTask(
+/** Has the phones that show a task refetch it. */
+async function refreshTask({ live }: Parts, tx: Transaction, task: Task): Promise<void> {
+  live.refreshResidents(tx, task.unit, ['tasks', 'home']);
+  live.refreshCoordinators(tx, task.unit, ['tasks']);
+  for (const { userId } of await listHoldersLivingElsewhere(tx, task))
+    live.refresh(tx, userId, ['tasks']);
+}
+
+export async function editTask(
   parts: Parts,
   actor: Actor,
   id: string,
-  details: TaskDetails,
+  edit: TaskEdit,
 ): Promise<Task> {
-  return parts.db.transaction(async (tx) => {
+  const key = { userId: actor.id, clientId: edit.clientId, action: `task.edit:${id}` };
+  await idempotentTransaction(parts, key, async (tx) => {
     const task = await lockAndReadTask(parts, tx, actor, id);
     mustManage(actor, task.unit);
     if (task.closedAt)
       throw conflict('taskClosed', 'This task was closed, so it cannot be changed.');
-    requireFutureDeadline(details.deadline, parts.now());
-    if (details.slots < task.acceptedCount) {
+    mustBeCurrent(task, edit);
+    requireFutureDeadline(edit.deadline, parts.now());
+    if (edit.slots < task.acceptedCount) {
       throw invalid({ slots: `Volunteers already hold ${task.acceptedCount} slots.` });
     }
-    await queries.expireAssignments(tx, id, parts.now());
-    await queries.updateTask(tx, id, details);
+    await refreshTask(parts, tx, task);
+    if (task.status === 'closed') await endUnfinishedAssignments(tx, id, parts.now());
+    await queries.updateTask(tx, id, edit);
     await audit(parts, tx, actor, {
       action: 'task.edit',
       subjectId: id,
-      detail: { points: details.points },
+      detail: { points: edit.points },
     });
-    return readTask(parts, tx, actor, id);
   });
+  return readTask(parts, parts.db, actor, id);
 }
 
 /** Ends a task early. Completions that are already in can still be reviewed. */
@@ -87,8 +106,9 @@ export function closeTask(parts: Parts, actor: Actor, id: string): Promise<Task>
     const task = await lockAndReadTask(parts, tx, actor, id);
     mustManage(actor, task.unit);
     if (task.closedAt) return task;
+    await refreshTask(parts, tx, task);
     await queries.markClosed(tx, id, parts.now());
-    await queries.expireAssignments(tx, id, parts.now());
+    await endUnfinishedAssignments(tx, id, parts.now());
     await audit(parts, tx, actor, { action: 'task.close', subjectId: id });
     return readTask(parts, tx, actor, id);
   });

@@ -7,32 +7,34 @@ import {
 import { livesIn, type Actor } from '../../core/access.ts';
 import type { Transaction } from '../../core/database.ts';
 import { conflict, forbidden, found } from '../../core/errors.ts';
+import { idempotentTransaction } from '../../core/idempotency.ts';
 import { once } from '../../core/once.ts';
 import type { Parts } from '../../core/parts.ts';
 import { wasInTime, type Timing } from '../../core/queued.ts';
 import { lockUser } from '../accounts/queries.ts';
 import * as assignments from './assignment-queries.ts';
-import { expireAssignments, findTask, freeSlot, reclaimSlot, takeSlot } from './queries.ts';
+import { findTask } from './queries.ts';
 import { lockAndReadTask } from './service.ts';
+import { freeSlot, takeExtraSlot, takeSlot } from './slots.ts';
 
-export function acceptTask(
+export async function acceptTask(
   parts: Parts,
   actor: Actor,
   taskId: string,
+  clientId: string | undefined,
   timing: Timing,
 ): Promise<Assignment> {
-  return parts.db.transaction(async (tx) => {
+  const key = { userId: actor.id, clientId, action: `task.accept:${taskId}` };
+  const accepted = await idempotentTransaction(parts, key, async (tx) => {
     const task = await lockAndReadTask(parts, tx, actor, taskId);
     const latest = await assignments.findAssignment(tx, parts.now(), task.myAssignmentId);
-    if (latest && latest.status !== 'rejected' && latest.status !== 'expired') return latest;
+    if (latest?.holdsSlot) return { ...latest, note: null, reason: null };
 
     if (!livesIn(actor, task.unitId))
       throw forbidden('This task is for volunteers who live in its area.');
     if (task.closedAt || !wasInTime(timing, new Date(task.deadline)))
       throw conflict('taskClosed', 'This task has closed.');
-    if (task.acceptedCount >= task.slots) throw conflict('taskFull', 'This task is full.');
-    // It was accepted in time with no signal, and its completion may be right behind it.
-    if (task.status === 'closed') await expireAssignments(tx, taskId, parts.now());
+    if (!(await takeSlot(tx, taskId))) throw conflict('taskFull', 'This task is full.');
 
     await lockUser(tx, actor.id);
     if ((await assignments.countAccepted(tx, parts.now(), actor.id)) >= MAX_ACCEPTED_TASKS) {
@@ -41,23 +43,40 @@ export function acceptTask(
         `You can hold ${MAX_ACCEPTED_TASKS} tasks at a time. Finish or withdraw from one first.`,
       );
     }
-    await takeSlot(tx, taskId);
     return assignments.insertAssignment(tx, parts.now(), taskId, actor.id);
   });
+  // Withdrawing deletes the row, so a late copy is answered from the outcome, which holds no words.
+  return (await assignments.findAssignment(parts.db, parts.now(), accepted.id)) ?? accepted;
 }
 
-export function withdrawFromTask(parts: Parts, actor: Actor, taskId: string): Promise<Task> {
-  return parts.db.transaction(async (tx) => {
+export async function withdrawFromTask(
+  parts: Parts,
+  actor: Actor,
+  taskId: string,
+  clientId: string | undefined,
+): Promise<Task> {
+  const key = { userId: actor.id, clientId, action: `task.withdraw:${taskId}` };
+  await idempotentTransaction(parts, key, async (tx) => {
     const task = await lockAndReadTask(parts, tx, actor, taskId);
     if (task.myStatus === 'submitted' || task.myStatus === 'approved') {
       throw conflict('alreadySubmitted', 'You have already sent in this task.');
     }
-    if (task.myStatus !== 'accepted') return task;
-    await assignments.deleteAssignment(tx, task.myAssignmentId);
+    const assignment = await assignments.findAssignment(tx, parts.now(), task.myAssignmentId);
+    if (!assignment?.holdsSlot) return;
+    await assignments.deleteAssignment(tx, assignment.id);
     await freeSlot(tx, taskId);
-    // Not `readTask`: a member who has moved away sees the task no more once they withdraw.
-    return found(await findTask(tx, actor.id, parts.now(), taskId), 'task');
   });
+  // Not `readTask`: a member who has moved away sees the task no more once they withdraw.
+  return found(await findTask(parts.db, actor.id, parts.now(), taskId), 'task');
+}
+
+/** For work that was done in time, but arrives after the task was reopened to others. */
+async function regainSlot(tx: Transaction, assignment: assignments.AssignmentRow): Promise<void> {
+  if (await takeSlot(tx, assignment.taskId)) return;
+  // Only someone who was told in time that the slot was theirs is owed one.
+  if (assignment.acceptedLate)
+    throw conflict('taskFull', 'This task filled up before your completion arrived.');
+  await takeExtraSlot(tx, assignment.taskId);
 }
 
 export function submitCompletion(
@@ -76,18 +95,19 @@ export function submitCompletion(
       );
     const assignment = await assignments.findAssignment(tx, parts.now(), task.myAssignmentId);
     if (!assignment || assignment.status === 'rejected')
-      throw conflict('notAccepted', 'Accept this task first.');
+      throw conflict(
+        'notAccepted',
+        'You have no slot on this task. Accept it first, if one is free.',
+      );
     if (assignment.status === 'submitted' || assignment.status === 'approved') {
       throw conflict('alreadySubmitted', 'You have already sent in this task.');
     }
     if (!wasInTime(timing, new Date(assignment.dueAt)))
       throw conflict('taskExpired', 'The deadline for this task has passed.');
 
-    if (assignment.status === 'expired') {
-      await expireAssignments(tx, taskId, parts.now());
-      await reclaimSlot(tx, taskId);
-    }
-    return assignments.saveCompletion(tx, timing.receivedAt, assignment.id, completion);
+    if (!assignment.holdsSlot) await regainSlot(tx, assignment);
+    parts.live.refreshCoordinators(tx, task.unit, ['completions']);
+    return assignments.saveCompletion(tx, timing, assignment.id, completion);
   };
   return once(
     () => parts.db.transaction(submit),

@@ -12,10 +12,9 @@ import { QueuedPill } from '../outbox/QueuedPill';
 import { Card } from '../ui/Card';
 import { Pill, pillOf, type PillProps } from '../ui/Pill';
 import { Text } from '../ui/Text';
-import { ASSIGNMENT_PILLS, slotsLeft, TASK_PILLS } from './labels';
+import { assignmentPill, pointsOf, slotsLeft, TASK_PILLS } from './labels';
 
-function pillFor({ myStatus, status, deadline }: TaskSummary): PillProps | undefined {
-  if (myStatus) return pillOf(ASSIGNMENT_PILLS, myStatus);
+function pillFor({ status, deadline }: TaskSummary): PillProps | undefined {
   if (status !== 'open') return pillOf(TASK_PILLS, status);
   return daysFromToday(deadline) === 0 ? { tone: 'caution', label: 'Due today' } : undefined;
 }
@@ -23,14 +22,14 @@ function pillFor({ myStatus, status, deadline }: TaskSummary): PillProps | undef
 export function TaskCard({ task }: { task: TaskSummary }): ReactNode {
   const navigation = useAppNavigation();
   const queued = useQueuedFor(taskSubject(task.id)).at(-1);
-  const pill = pillFor(task);
+  const pill = assignmentPill(task) ?? pillFor(task);
   return (
     <Card className="gap-1.5" onPress={() => navigation.navigate('TaskDetail', { id: task.id })}>
       <View className="flex-row gap-3">
         <Text variant="strong" className="flex-1">
           {task.title}
         </Text>
-        <Pill tone="accent" label={formatSigned(task.points)} />
+        <Pill tone="accent" label={formatSigned(pointsOf(task))} />
       </View>
       <View className="flex-row items-center gap-3">
         <Text variant="caption" className="flex-1">

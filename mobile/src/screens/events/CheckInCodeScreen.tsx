@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { useCheckInCode, useCivicEvent, useEventTools } from '../../api/events';
+import { useCheckInCode, useRenewCode } from '../../api/attendance';
+import { useCivicEvent } from '../../api/events';
 import { DetailScreen } from '../../components/layout/DetailScreen';
 import { Card } from '../../components/ui/Card';
 import { ConfirmButton } from '../../components/ui/SheetButton';
@@ -12,7 +13,7 @@ import { colors } from '../../theme/theme';
 
 export function CheckInCodeScreen({ route }: RouteProps<'CheckInCode'>): ReactNode {
   const { id } = route.params;
-  const { renewCode } = useEventTools(id);
+  const renewCode = useRenewCode(id);
   const { KeepAwake } = useDevice();
   const event = useCivicEvent(id).data;
   const size = Math.min(useWindowDimensions().width - 64, 360);

@@ -15,7 +15,9 @@ import { useEnqueue } from '../../api/queued';
 import { SheetForm } from '../../components/forms/SheetForm';
 import { TextField } from '../../components/forms/TextField';
 import { usePlainForm } from '../../components/forms/use-submit';
-import { DetailScreen } from '../../components/layout/DetailScreen';
+import { Body } from '../../components/layout/Body';
+import { Screen } from '../../components/layout/Screen';
+import { WithRecord } from '../../components/layout/WithRecord';
 import { LocateButton } from '../../components/LocateButton';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
@@ -67,32 +69,9 @@ function Ways({ event }: { event: CivicEvent }): ReactNode {
     else await send(fix);
   }
 
-  return (
+  const footer = (
     <>
-      {camera === 'refused' ? (
-        <Notice
-          tone="caution"
-          text="The camera is not available. Type the code under the QR code instead."
-        />
-      ) : (
-        <>
-          <Text color="muted">
-            Point your camera at the QR code that the coordinator is showing.
-          </Text>
-          <View className="h-60 items-center justify-center overflow-hidden rounded-lg bg-ink">
-            {camera === 'stopped' && (
-              <Button title="Scan again" onPress={() => setCamera('scanning')} />
-            )}
-            {camera === 'scanning' && isFocused && (
-              <Scanner onScan={sendScanned} onRefused={() => setCamera('refused')} />
-            )}
-          </View>
-        </>
-      )}
       {problem ? <Notice tone="bad" text={problem} /> : null}
-      <SheetForm form={form} submitTitle="Send code" variant="outline" onSubmit={send}>
-        <TextField control={form.control} name="code" label="Check-in code" kind="code" />
-      </SheetForm>
       <LocateButton
         title="Check in by location"
         alternative="Use the QR code."
@@ -100,12 +79,42 @@ function Ways({ event }: { event: CivicEvent }): ReactNode {
       />
     </>
   );
+
+  return (
+    <Screen title="Check in" footer={footer}>
+      <Body>
+        {camera === 'refused' ? (
+          <Notice
+            tone="caution"
+            text="The camera is not available. Type the code under the QR code instead."
+          />
+        ) : (
+          <>
+            <Text color="muted">
+              Point your camera at the QR code that the coordinator is showing.
+            </Text>
+            <View className="h-52 items-center justify-center overflow-hidden rounded-lg bg-ink">
+              {camera === 'stopped' && (
+                <Button title="Scan again" onPress={() => setCamera('scanning')} />
+              )}
+              {camera === 'scanning' && isFocused && (
+                <Scanner onScan={sendScanned} onRefused={() => setCamera('refused')} />
+              )}
+            </View>
+          </>
+        )}
+        <SheetForm form={form} submitTitle="Send code" variant="outline" onSubmit={send}>
+          <TextField control={form.control} name="code" label="Check-in code" kind="code" />
+        </SheetForm>
+      </Body>
+    </Screen>
+  );
 }
 
 export function CheckInScreen({ route }: RouteProps<'CheckIn'>): ReactNode {
   return (
-    <DetailScreen title="Check in" read={useCivicEvent(route.params.id)}>
+    <WithRecord title="Check in" read={useCivicEvent(route.params.id)}>
       {(event) => <Ways event={event} />}
-    </DetailScreen>
+    </WithRecord>
   );
 }

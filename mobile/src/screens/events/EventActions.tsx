@@ -1,16 +1,17 @@
-import type { CivicEvent } from '@townbell/contract/events';
+import { pointsForCheckIn, type CivicEvent } from '@townbell/contract/events';
 import type { ReactNode } from 'react';
-import { answerEvent, useQueuedAnswers } from '../../api/events';
-import { useEnqueue } from '../../api/queued';
+import { useMe } from '../../api/accounts';
+import { useHasPassed } from '../../api/clock';
+import { answerEvent, eventSubject, useQueuedAnswers } from '../../api/events';
+import { useEnqueue, useHeldUpFor } from '../../api/queued';
 import { Button, ButtonRow } from '../../components/ui/Button';
 import { BellIcon, BellRingIcon, QrCodeIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
 import { Chevron, RowCard } from '../../components/ui/Row';
 import { useAppNavigation } from '../../navigation/routes';
 import { useReminderPermission } from '../../reminders/use-reminders';
+import { useIsOnline } from '../../store/context';
 import { RemindersOffHint } from './EventsScreen';
-
-const hasEnded = (event: CivicEvent): boolean => Date.parse(event.endsAt) < Date.now();
 
 function useRsvp(event: CivicEvent): {
   isGoing: boolean;
@@ -28,35 +29,65 @@ function useRsvp(event: CivicEvent): {
   };
 }
 
-/** Check-in is offered at any hour: the phone's clock may be wrong, so the server decides. */
+/** A position counts only if it arrives before the end, but a scan can arrive a day late. */
+function ScanTooNotice({ event }: { event: CivicEvent }): ReactNode {
+  const checkIns = useHeldUpFor(eventSubject(event.id)).filter(
+    ({ kind }) => kind === 'event.checkIn',
+  );
+  const hasScan = checkIns.some(({ payload = {} }) => 'code' in payload);
+  if (checkIns.length === 0 || hasScan) return null;
+  return (
+    <Notice
+      tone="caution"
+      text="Scan the QR code before you leave. A check-in by location counts only if it is sent before the event ends."
+    />
+  );
+}
+
 export function EventActions({ event }: { event: CivicEvent }): ReactNode {
   const navigation = useAppNavigation();
   const { isGoing, go, cancel } = useRsvp(event);
+  const hasEnded = useHasPassed(event.endsAt);
+  const isOnline = useIsOnline();
+  const points = pointsForCheckIn(event, useMe().id);
+  const openCheckIn = (): void => navigation.navigate('CheckIn', { id: event.id });
+
   if (event.cancelledAt) return <Notice tone="bad" text="The coordinator cancelled this event." />;
-  if (event.myStatus === 'checkedIn')
-    return <Notice tone="good" text={`You are checked in, and earned ${event.points} points.`} />;
+  if (event.myStatus === 'checkedIn') {
+    const earned = points > 0 ? `, and earned ${points} points` : '';
+    return <Notice tone="good" text={`You are checked in${earned}.`} />;
+  }
+  if (hasEnded) {
+    // With no signal the phone's clock may be wrong, so the server is left to decide.
+    const link = isOnline ? undefined : { title: 'Still on? Check in', onPress: openCheckIn };
+    return <Notice tone="plain" text="This event has ended." link={link} />;
+  }
   return (
-    <ButtonRow>
-      {isGoing ? (
-        <Button grow title="Cancel RSVP" variant="outline" onPress={cancel} />
-      ) : (
-        <Button grow title="RSVP" onPress={go} />
-      )}
-      <Button
-        grow
-        title="Check in"
-        icon={QrCodeIcon}
-        variant={isGoing ? 'primary' : 'outline'}
-        onPress={() => navigation.navigate('CheckIn', { id: event.id })}
-      />
-    </ButtonRow>
+    <>
+      <ScanTooNotice event={event} />
+      <ButtonRow>
+        {isGoing ? (
+          <Button grow title="Cancel RSVP" variant="outline" onPress={cancel} />
+        ) : (
+          <Button grow title="RSVP" onPress={go} />
+        )}
+        <Button
+          grow
+          title="Check in"
+          icon={QrCodeIcon}
+          variant={isGoing ? 'primary' : 'outline'}
+          onPress={openCheckIn}
+        />
+      </ButtonRow>
+    </>
   );
 }
 
 export function ReminderControl({ event }: { event: CivicEvent }): ReactNode {
   const { isGoing, go } = useRsvp(event);
   const { permission } = useReminderPermission();
-  if (event.cancelledAt !== null || event.myStatus === 'checkedIn' || hasEnded(event)) return null;
+  const hasEnded = useHasPassed(event.endsAt);
+  if (event.cancelledAt !== null || event.myStatus === 'checkedIn' || hasEnded) return null;
   if (permission === 'refused') return <RemindersOffHint />;
   if (isGoing && permission === 'granted')
     return (

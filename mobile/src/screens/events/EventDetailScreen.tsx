@@ -1,10 +1,11 @@
 import { organises } from '@townbell/contract/accounts';
-import type { CivicEvent } from '@townbell/contract/events';
+import { pointsForCheckIn, type CivicEvent } from '@townbell/contract/events';
 import { lagosDay } from '@townbell/contract/time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useMe } from '../../api/accounts';
-import { eventSubject, useCivicEvent, useEventTools } from '../../api/events';
+import { useHasPassed } from '../../api/clock';
+import { eventSubject, useCancelEvent, useCivicEvent } from '../../api/events';
 import { useQueuedFor } from '../../api/queued';
 import { DateTile, EventPills } from '../../components/events/EventCard';
 import { useDistanceTo } from '../../components/events/use-distance';
@@ -35,9 +36,11 @@ function formatSpan({ startsAt, endsAt }: CivicEvent): string {
   return `${formatMoment(startsAt)} to ${end}`;
 }
 
-function CoordinatorTools({ event: { id, unit, cancelledAt } }: { event: CivicEvent }): ReactNode {
+function CoordinatorTools({ event }: { event: CivicEvent }): ReactNode {
+  const { id, unit, cancelledAt, endsAt } = event;
   const navigation = useAppNavigation();
-  const { cancel } = useEventTools(id);
+  const cancel = useCancelEvent(id);
+  const hasEnded = useHasPassed(endsAt);
   if (!organises(useMe(), unit) || cancelledAt) return null;
   return (
     <>
@@ -62,14 +65,16 @@ function CoordinatorTools({ event: { id, unit, cancelledAt } }: { event: CivicEv
           icon={PencilIcon}
           onPress={() => navigation.navigate('EditEvent', { id })}
         />
-        <ConfirmButton
-          grow
-          title="Cancel event"
-          question="Cancel this event?"
-          consequence="Those who are going will see that it is off. This cannot be undone."
-          answer="Yes, cancel it"
-          onPress={cancel}
-        />
+        {!hasEnded && (
+          <ConfirmButton
+            grow
+            title="Cancel event"
+            question="Cancel this event?"
+            consequence="Those who are going will see that it is off. This cannot be undone."
+            answer="Yes, cancel it"
+            onPress={cancel}
+          />
+        )}
       </ButtonRow>
     </>
   );
@@ -78,6 +83,7 @@ function CoordinatorTools({ event: { id, unit, cancelledAt } }: { event: CivicEv
 function About({ event }: { event: CivicEvent }): ReactNode {
   const { handoff } = useDevice();
   const { title, venue, lat, lng } = event;
+  const points = pointsForCheckIn(event, useMe().id);
   return (
     <>
       <View className="flex-row items-center gap-3">
@@ -93,7 +99,7 @@ function About({ event }: { event: CivicEvent }): ReactNode {
           When: formatSpan(event),
           Venue: dotted(venue, useDistanceTo(event)),
           For: fullNameOf(event.unit),
-          Points: `${event.points} for checking in`,
+          Points: points > 0 ? `${points} for checking in` : 'None for you, as you made this event',
         }}
       />
       <ButtonRow>

@@ -1,34 +1,57 @@
 import { organisedArea } from '@townbell/contract/accounts';
-import { EventFields, requireEndAfterStart, type CivicEvent } from '@townbell/contract/events';
-import { readPosition, type Position } from '@townbell/contract/positions';
+import {
+  END_HAS_PASSED,
+  EventFields,
+  requireEndAfterStart,
+  type CivicEvent,
+} from '@townbell/contract/events';
+import { TypedPosition } from '@townbell/contract/typed-positions';
 import type { ReactNode } from 'react';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { useMe } from '../../api/accounts';
-import { createEvent, useCivicEvent, useEventTools } from '../../api/events';
+import { createEvent, useCivicEvent, useEventApi } from '../../api/events';
 import { EVENT_TYPES } from '../../components/events/EventCard';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { DateField } from '../../components/forms/DateField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { chosenPlace, PlaceField } from '../../components/forms/PlaceField';
+import type { Description } from '../../components/forms/stale-edits';
 import { TextField } from '../../components/forms/TextField';
 import { useDraftForm, type DraftOf } from '../../components/forms/use-draft-form';
+import { useRecordForm } from '../../components/forms/use-record-form';
 import { WithRecord } from '../../components/layout/WithRecord';
 import { LocateButton } from '../../components/LocateButton';
+import { Button } from '../../components/ui/Button';
+import { NavigationIcon } from '../../components/ui/icons';
+import { labelOf } from '../../format/labels';
 import { formatPosition } from '../../format/places';
+import { formatMoment } from '../../format/times';
 import { useAppNavigation, type RouteProps } from '../../navigation/routes';
+import { useDevice, useWorkspace } from '../../store/context';
 
 const EventForm = EventFields.extend({
   unit: chosenPlace('Choose an area.'),
-  position: z
-    .string()
-    .transform(readPosition)
-    .pipe(
-      z.custom<Position>(Boolean, 'Use your location, or paste coordinates like 6.6018, 3.3515.'),
-    ),
+  position: TypedPosition,
 }).superRefine(requireEndAfterStart);
 
+/** A new event is queued, so the server's own check would come only after the form had closed. */
+function useEventForm(): typeof EventForm {
+  const { clock } = useWorkspace();
+  return EventForm.refine(({ endsAt }) => !clock.hasPassed(endsAt), {
+    path: ['endsAt'],
+    error: END_HAS_PASSED,
+  });
+}
+
 function Fields({ form }: Pick<DraftOf<typeof EventForm>, 'form'>): ReactNode {
-  const { control, setValue } = form;
+  const { control, getValues, setValue, trigger } = form;
+  const { handoff } = useDevice();
+
+  async function showOnMap(): Promise<void> {
+    if (await trigger('position'))
+      await handoff.showPlace(TypedPosition.parse(getValues('position')));
+  }
+
   return (
     <>
       <TextField control={control} name="title" label="Title" />
@@ -48,6 +71,12 @@ function Fields({ form }: Pick<DraftOf<typeof EventForm>, 'form'>): ReactNode {
         alternative="Paste the coordinates instead."
         onLocated={(fix) => setValue('position', formatPosition(fix), { shouldValidate: true })}
       />
+      <Button
+        title="Check it on a map"
+        variant="outline"
+        icon={NavigationIcon}
+        onPress={showOnMap}
+      />
     </>
   );
 }
@@ -55,7 +84,7 @@ function Fields({ form }: Pick<DraftOf<typeof EventForm>, 'form'>): ReactNode {
 export function NewEventScreen(): ReactNode {
   const navigation = useAppNavigation();
   const area = organisedArea(useMe()) ?? undefined;
-  const draft = useDraftForm(EventForm, {
+  const draft = useDraftForm(useEventForm(), {
     unit: area,
     title: '',
     startsAt: '',
@@ -79,14 +108,35 @@ export function NewEventScreen(): ReactNode {
   );
 }
 
+const describe = (event: CivicEvent): Description => ({
+  Title: event.title,
+  Type: labelOf(EVENT_TYPES, event.type),
+  Start: formatMoment(event.startsAt),
+  End: formatMoment(event.endsAt),
+  Venue: event.venue,
+  Position: formatPosition(event),
+});
+
 function EditEventForm({ event }: { event: CivicEvent }): ReactNode {
-  const { edit } = useEventTools(event.id);
-  const draft = useDraftForm(EventForm, { ...event, position: formatPosition(event) });
+  const draft = useRecordForm(useEventForm(), {
+    record: event,
+    api: useEventApi(),
+    valuesOf: ({ unit, title, type, startsAt, endsAt, venue, lat, lng }: CivicEvent = event) => ({
+      unit,
+      title,
+      type,
+      startsAt,
+      endsAt,
+      venue,
+      position: formatPosition({ lat, lng }),
+    }),
+    describe,
+  });
 
   function save({ position, ...fields }: z.output<typeof EventForm>): Promise<CivicEvent> {
     // The form shows rounded coordinates, and rounding is no reason to tell members that it moved.
     const { lat, lng } = formatPosition(position) === formatPosition(event) ? event : position;
-    return edit({ ...fields, lat, lng });
+    return draft.saveRecord({ ...EventFields.parse(fields), lat, lng });
   }
 
   return (

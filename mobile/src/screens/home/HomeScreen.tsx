@@ -4,8 +4,8 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHome } from '../../api/home';
 import { useIsPublished } from '../../api/retractions';
+import { useMyTasks } from '../../api/tasks';
 import { Celebration } from '../../components/badges/Celebration';
-import { EventCard } from '../../components/events/EventCard';
 import { HeadlineCard } from '../../components/HeadlineCard';
 import { LightStatusBar } from '../../components/layout/LightStatusBar';
 import { Loaded } from '../../components/layout/Loaded';
@@ -13,11 +13,12 @@ import { OfflineBanner } from '../../components/layout/OfflineBanner';
 import { usePullToRefresh } from '../../components/layout/use-pull-to-refresh';
 import { TaskCard } from '../../components/tasks/TaskCard';
 import { Heading } from '../../components/ui/Heading';
-import { CalendarDaysIcon, ListChecksIcon, NewspaperIcon } from '../../components/ui/icons';
+import { ListChecksIcon, NewspaperIcon } from '../../components/ui/icons';
 import { RowCard } from '../../components/ui/Row';
 import { useAppNavigation } from '../../navigation/routes';
 import { DonationNotice } from './DonationNotice';
 import { HomeHeader } from './HomeHeader';
+import { NextEvent } from './NextEvent';
 import { QuickActions } from './QuickActions';
 import { StandingCard } from './StandingCard';
 import { UnsentNotice } from './UnsentNotice';
@@ -25,19 +26,11 @@ import { UnsentNotice } from './UnsentNotice';
 function Sections({ home }: { home: Home }): ReactNode {
   const navigation = useAppNavigation();
   const news = home.news.filter(useIsPublished());
+  const myTasks = useMyTasks().data;
   return (
     <>
       <Heading title="Your next event" />
-      {home.nextEvent ? (
-        <EventCard event={home.nextEvent} />
-      ) : (
-        <RowCard
-          icon={CalendarDaysIcon}
-          title="No upcoming events"
-          caption="RSVP to one, and it appears here."
-          onPress={() => navigation.navigate('Tabs', { screen: 'Events' })}
-        />
-      )}
+      <NextEvent fromHome={home.nextEvent} />
       <Heading
         title="Open tasks near you"
         link={{
@@ -46,7 +39,7 @@ function Sections({ home }: { home: Home }): ReactNode {
         }}
       />
       {home.tasks.map((task) => (
-        <TaskCard key={task.id} task={task} />
+        <TaskCard key={task.id} task={myTasks?.find(({ id }) => id === task.id) ?? task} />
       ))}
       {home.tasks.length === 0 && (
         <RowCard

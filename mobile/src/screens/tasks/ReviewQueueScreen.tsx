@@ -23,7 +23,7 @@ function CompletionCard({ completion }: { completion: WaitingCompletion }): Reac
   const enqueue = useEnqueue();
   const decided = usePendingAction(assignmentSubject(completion.id));
   const decide = (review: Approval): Promise<void> => enqueue(reviewCompletion(completion, review));
-  const { volunteerName, taskTitle, points, updatedAt } = completion;
+  const { volunteerName, taskTitle, points, updatedAt, arrivedLate, timeIsDoubtful } = completion;
 
   return (
     <Card className="gap-3">
@@ -33,7 +33,17 @@ function CompletionCard({ completion }: { completion: WaitingCompletion }): Reac
         caption={dotted(taskTitle, formatRecent(updatedAt))}
         tail={<Pill tone="accent" label={formatSigned(points)} />}
       />
-      {completion.arrivedLate && <Pill tone="caution" label="Made in time, but arrived late" />}
+      {arrivedLate && (
+        <Pill
+          tone="caution"
+          label={timeIsDoubtful ? 'Arrived late' : 'Made in time, but arrived late'}
+        />
+      )}
+      {timeIsDoubtful && (
+        <Text variant="caption" color="caution">
+          The phone’s clock was wrong, so we cannot be sure when this was done.
+        </Text>
+      )}
       <Text>{completion.note}</Text>
       <PhotoStrip {...completion} />
       {decided ? (

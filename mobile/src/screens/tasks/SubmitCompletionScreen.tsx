@@ -7,6 +7,8 @@ import { KeptFiles, PhotoField } from '../../components/forms/PhotoField';
 import { TextField } from '../../components/forms/TextField';
 import { useDraftForm } from '../../components/forms/use-draft-form';
 import { WithRecord } from '../../components/layout/WithRecord';
+import { pointsOf } from '../../components/tasks/labels';
+import { UnconfirmedSlotNotice } from '../../components/tasks/UnconfirmedSlotNotice';
 import { ListChecksIcon } from '../../components/ui/icons';
 import { RowCard } from '../../components/ui/Row';
 import { countOf } from '../../format/words';
@@ -27,8 +29,9 @@ function CompletionForm({ task }: { task: Task }): ReactNode {
       <RowCard
         icon={ListChecksIcon}
         title={task.title}
-        caption={`${countOf(task.points, 'point')} once approved`}
+        caption={`${countOf(pointsOf(task), 'point')} once approved`}
       />
+      <UnconfirmedSlotNotice taskId={task.id} />
       <TextField control={control} name="note" label="What did you do?" kind="paragraph" />
       <PhotoField control={control} name="photos" label="Photos" max={MAX_COMPLETION_PHOTOS} />
     </FormScreen>

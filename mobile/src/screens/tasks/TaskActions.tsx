@@ -1,39 +1,46 @@
-import type { User } from '@townbell/contract/accounts';
 import { isWithin } from '@townbell/contract/places';
-import type { AssignmentStatus, Task } from '@townbell/contract/tasks';
+import { MAX_ACCEPTED_TASKS, type Task } from '@townbell/contract/tasks';
 import type { ReactNode } from 'react';
 import { useMe } from '../../api/accounts';
+import { useHasPassed } from '../../api/clock';
 import { useEnqueue, usePendingAction } from '../../api/queued';
-import { acceptTask, taskSubject, withdrawFromTask } from '../../api/tasks';
+import {
+  acceptTask,
+  STATUS_AFTER,
+  taskSubject,
+  useAcceptedCount,
+  withdrawFromTask,
+} from '../../api/tasks';
+import { UnconfirmedSlotNotice } from '../../components/tasks/UnconfirmedSlotNotice';
 import { Button, ButtonRow } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { ConfirmButton } from '../../components/ui/SheetButton';
 import { useAppNavigation } from '../../navigation/routes';
 
-/** What the member's assignment will be once each queued action has arrived. */
-const STATUS_AFTER: Record<string, AssignmentStatus | null> = {
-  'task.accept': 'accepted',
-  'task.withdraw': null,
-  'task.complete': 'submitted',
-};
-
-function whyNotAcceptable(task: Task, me: User): string | undefined {
-  if (task.status !== 'open')
-    return task.status === 'full' ? 'This task is full' : 'This task has closed';
-  return me.homeUnit && isWithin(me.homeUnit, task.unit)
-    ? undefined
-    : 'For volunteers who live there';
+/** Why the user cannot accept the task, if they cannot. */
+function useObstacle(task: Task): string | undefined {
+  const { homeUnit } = useMe();
+  const isOverdue = useHasPassed(task.deadline);
+  const acceptedCount = useAcceptedCount();
+  if (task.status === 'full') return 'This task is full';
+  if (task.status !== 'open' || isOverdue) return 'This task has closed';
+  if (!homeUnit || !isWithin(homeUnit, task.unit)) return 'For volunteers who live there';
+  if (acceptedCount >= MAX_ACCEPTED_TASKS)
+    return `Finish one of your ${MAX_ACCEPTED_TASKS} tasks first`;
+  return undefined;
 }
 
 /** A volunteer's next step. With no signal they can accept a task and go straight on to finish it. */
 export function TaskActions({ task }: { task: Task }): ReactNode {
   const navigation = useAppNavigation();
   const enqueue = useEnqueue();
-  const obstacle = whyNotAcceptable(task, useMe());
+  const obstacle = useObstacle(task);
   const pending = usePendingAction(taskSubject(task.id));
   const status = pending ? STATUS_AFTER[pending.kind] : task.myStatus;
 
   if (status === 'approved') return <Notice tone="good" text="Approved. The points are yours." />;
+  if (status === 'submitted' && pending?.words === 'waiting')
+    return <Notice tone="note" text="Your completion is saved, and is waiting to be sent." />;
   if (status === 'submitted')
     return <Notice tone="note" text="A coordinator will review your completion." />;
   if (status !== 'accepted')
@@ -45,19 +52,22 @@ export function TaskActions({ task }: { task: Task }): ReactNode {
       />
     );
   return (
-    <ButtonRow>
-      <ConfirmButton
-        title="Withdraw"
-        question="Withdraw from this task?"
-        consequence="Your slot goes to whoever takes it next."
-        answer="Yes, withdraw"
-        onPress={() => enqueue(withdrawFromTask(task))}
-      />
-      <Button
-        grow
-        title="Submit completion"
-        onPress={() => navigation.navigate('SubmitCompletion', { id: task.id })}
-      />
-    </ButtonRow>
+    <>
+      <UnconfirmedSlotNotice taskId={task.id} />
+      <ButtonRow>
+        <ConfirmButton
+          title="Withdraw"
+          question="Withdraw from this task?"
+          consequence="Your slot goes to whoever takes it next."
+          answer="Yes, withdraw"
+          onPress={() => enqueue(withdrawFromTask(task))}
+        />
+        <Button
+          grow
+          title="Submit completion"
+          onPress={() => navigation.navigate('SubmitCompletion', { id: task.id })}
+        />
+      </ButtonRow>
+    </>
   );
 }

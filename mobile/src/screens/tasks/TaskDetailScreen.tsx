@@ -7,7 +7,7 @@ import { useQueuedFor } from '../../api/queued';
 import { taskSubject, useCloseTask, useTask } from '../../api/tasks';
 import { DetailScreen } from '../../components/layout/DetailScreen';
 import { QueuedCards } from '../../components/outbox/QueuedCard';
-import { ASSIGNMENT_PILLS, slotsLeft, TASK_PILLS } from '../../components/tasks/labels';
+import { assignmentPill, pointsOf, slotsLeft, TASK_PILLS } from '../../components/tasks/labels';
 import { Button, ButtonRow } from '../../components/ui/Button';
 import { Facts } from '../../components/ui/Facts';
 import { PencilIcon } from '../../components/ui/icons';
@@ -20,6 +20,17 @@ import { formatMoment } from '../../format/times';
 import { countOf } from '../../format/words';
 import { useAppNavigation, type RouteProps } from '../../navigation/routes';
 import { TaskActions } from './TaskActions';
+
+function Pills({ task }: { task: Task }): ReactNode {
+  const mine = assignmentPill(task);
+  return (
+    <PillRow>
+      <Pill tone="accent" label={countOf(pointsOf(task), 'point')} />
+      <Pill {...pillOf(TASK_PILLS, task.status)} />
+      {mine && <Pill {...mine} />}
+    </PillRow>
+  );
+}
 
 function CoordinatorTools({ task }: { task: Task }): ReactNode {
   const navigation = useAppNavigation();
@@ -53,11 +64,7 @@ export function TaskDetailScreen({ route }: RouteProps<'TaskDetail'>): ReactNode
     <DetailScreen title="Task" read={useTask(id)} footer={(task) => <TaskActions task={task} />}>
       {(task) => (
         <>
-          <PillRow>
-            <Pill tone="accent" label={countOf(task.points, 'point')} />
-            <Pill {...pillOf(TASK_PILLS, task.status)} />
-            {task.myStatus && <Pill {...pillOf(ASSIGNMENT_PILLS, task.myStatus)} />}
-          </PillRow>
+          <Pills task={task} />
           <Text role="heading" variant="headline">
             {task.title}
           </Text>

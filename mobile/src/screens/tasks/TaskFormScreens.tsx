@@ -1,16 +1,21 @@
 import { organisedArea } from '@townbell/contract/accounts';
-import { TaskDetails, type Task } from '@townbell/contract/tasks';
+import { formatNumber } from '@townbell/contract/common';
+import { DEADLINE_HAS_PASSED, TaskDetails, type Task } from '@townbell/contract/tasks';
 import { typedNumber } from '@townbell/contract/typed-numbers';
 import type { ReactNode } from 'react';
 import { useMe } from '../../api/accounts';
-import { createTask, useEditTask, useTask } from '../../api/tasks';
+import { createTask, useTask, useTaskApi } from '../../api/tasks';
 import { DateField } from '../../components/forms/DateField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { chosenPlace, PlaceField } from '../../components/forms/PlaceField';
+import type { Description } from '../../components/forms/stale-edits';
 import { TextField } from '../../components/forms/TextField';
 import { useDraftForm, type DraftOf } from '../../components/forms/use-draft-form';
+import { useRecordForm } from '../../components/forms/use-record-form';
 import { WithRecord } from '../../components/layout/WithRecord';
+import { formatMoment } from '../../format/times';
 import { useAppNavigation, type RouteProps } from '../../navigation/routes';
+import { useWorkspace } from '../../store/context';
 
 const TaskFields = TaskDetails.extend({
   unit: chosenPlace('Choose an area.'),
@@ -18,6 +23,17 @@ const TaskFields = TaskDetails.extend({
   slots: typedNumber(TaskDetails.shape.slots),
 });
 type TaskDraft = DraftOf<typeof TaskFields>;
+
+/** A new task is queued, so the server's own check would come only after the form had closed. */
+function useTaskFields(): typeof TaskFields {
+  const { clock } = useWorkspace();
+  return TaskFields.extend({
+    deadline: TaskFields.shape.deadline.refine(
+      (time) => !clock.hasPassed(time),
+      DEADLINE_HAS_PASSED,
+    ),
+  });
+}
 
 function Fields({ draft }: { draft: TaskDraft }): ReactNode {
   const { control, setFocus } = draft.form;
@@ -41,7 +57,7 @@ function Fields({ draft }: { draft: TaskDraft }): ReactNode {
         name="points"
         label="Points"
         kind="number"
-        hint="From 1 to 500."
+        hint="From 1 to 500. Fixed for each volunteer when they accept."
         onNext={() => setFocus('slots')}
       />
       <TextField
@@ -59,7 +75,7 @@ function Fields({ draft }: { draft: TaskDraft }): ReactNode {
 export function NewTaskScreen(): ReactNode {
   const navigation = useAppNavigation();
   const area = organisedArea(useMe()) ?? undefined;
-  const draft = useDraftForm(TaskFields, {
+  const draft = useDraftForm(useTaskFields(), {
     unit: area,
     title: '',
     description: '',
@@ -83,22 +99,34 @@ export function NewTaskScreen(): ReactNode {
   );
 }
 
+const describe = (task: Task): Description => ({
+  Title: task.title,
+  Description: task.description,
+  Points: String(task.points),
+  Slots: formatNumber(task.slots),
+  Deadline: formatMoment(task.deadline),
+});
+
 function EditTaskForm({ task }: { task: Task }): ReactNode {
-  const { unit, title, description, deadline, points, slots } = task;
-  const draft = useDraftForm(TaskFields, {
-    unit,
-    title,
-    description,
-    deadline,
-    points: String(points),
-    slots: String(slots),
+  const draft = useRecordForm(useTaskFields(), {
+    record: task,
+    api: useTaskApi(),
+    valuesOf: ({ unit, title, description, deadline, points, slots }: Task = task) => ({
+      unit,
+      title,
+      description,
+      deadline,
+      points: String(points),
+      slots: String(slots),
+    }),
+    describe,
   });
   return (
     <FormScreen
       title="Edit task"
       draft={draft}
       submitTitle="Save changes"
-      onSubmit={useEditTask(task.id)}
+      onSubmit={(fields) => draft.saveRecord(TaskDetails.parse(fields))}
     >
       <Fields draft={draft} />
     </FormScreen>

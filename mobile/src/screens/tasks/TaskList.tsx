@@ -1,8 +1,9 @@
 import type { Level } from '@townbell/contract/places';
-import type { TasksQuery, TaskStatus } from '@townbell/contract/tasks';
+import type { Task, TasksQuery, TaskStatus } from '@townbell/contract/tasks';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useTasks } from '../../api/tasks';
+import type { PagedRead } from '../../api/reading';
+import { useMyTasks, useTasks } from '../../api/tasks';
 import { List } from '../../components/layout/List';
 import { TaskCard } from '../../components/tasks/TaskCard';
 import { LinkButton } from '../../components/ui/Button';
@@ -31,6 +32,15 @@ interface Props {
   empty: Pick<EmptyStateProps, 'title' | 'hint'>;
   /** Shown above the filters. */
   children: ReactNode;
+}
+
+/** The tasks in hand are few and kept on the phone, so they are filtered there. */
+function useFilteredTasks(query: TasksQuery): PagedRead<Task> {
+  const { view, level } = query;
+  const mine = useMyTasks();
+  const listed = useTasks(view === 'mine' ? { view } : query);
+  if (view !== 'mine') return listed;
+  return { ...mine, data: mine.data?.filter((task) => !level || task.level === level) };
 }
 
 /** Tasks with their filters. A member's own tasks are already sorted by status, so have no such filter. */
@@ -63,7 +73,7 @@ export function TaskList({ view, empty, children }: Props): ReactNode {
 
   return (
     <List
-      read={useTasks({ view, ...filters })}
+      read={useFilteredTasks({ view, ...filters })}
       header={header}
       empty={{ icon: ListChecksIcon, ...nothing }}
       renderItem={(task) => <TaskCard task={task} />}

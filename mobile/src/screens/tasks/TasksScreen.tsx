@@ -3,7 +3,7 @@ import { MAX_ACCEPTED_TASKS } from '@townbell/contract/tasks';
 import { useState, type ReactNode } from 'react';
 import { useMe } from '../../api/accounts';
 import { useQueued } from '../../api/queued';
-import { useTasks } from '../../api/tasks';
+import { useAcceptedCount } from '../../api/tasks';
 import { Screen } from '../../components/layout/Screen';
 import { QueuedCards } from '../../components/outbox/QueuedCard';
 import { LinkButton } from '../../components/ui/Button';
@@ -32,10 +32,7 @@ export function TasksScreen(): ReactNode {
   const navigation = useAppNavigation();
   const [view, setView] = useState<keyof typeof VIEWS>('nearby');
   const isOrganiser = organisedArea(useMe()) !== null;
-  // Read whichever view is open, which also keeps the tasks in hand on the phone for use offline.
-  const held = useTasks({ view: 'mine' }).data?.filter(
-    (task) => task.myStatus === 'accepted',
-  ).length;
+  const held = useAcceptedCount();
   const newTasks = useQueued((item) => item.kind === 'task.create');
 
   return (

@@ -1,0 +1,74 @@
+import type { UseQueryOptions } from '@tanstack/react-query';
+import type { Page } from '@townbell/contract/common';
+import type { Attendee, CheckInCode } from '@townbell/contract/events';
+import type { Write } from '../outbox/item';
+import { useWorkspace } from '../store/context';
+import type { Api } from './client';
+import { useSearchBeyond, type NameSearch } from './name-search';
+import { keyOf, queryFor, useRead, type Read, type Source } from './reading';
+import { useSend } from './sending';
+
+/** About as many as fit in one saved reply. The rest of a longer list is found by searching. */
+const MOST_ATTENDEES_KEPT = 2000;
+
+export const checkInCodeOf = (eventId: string): Source => ({
+  topic: 'events',
+  path: `/events/${eventId}/checkin-code`,
+  essential: true,
+});
+
+export const useCheckInCode = (eventId: string): Read<CheckInCode> =>
+  useRead(checkInCodeOf(eventId), { staleTime: 0 });
+
+/** The reply is kept at once: if the signal went before a refetch, the dead code would stay on show. */
+export function useRenewCode(eventId: string): () => Promise<void> {
+  const { queryClient } = useWorkspace();
+  const send = useSend();
+  const source = checkInCodeOf(eventId);
+  return async () => {
+    queryClient.setQueryData(keyOf(source), await send<CheckInCode>('post', source.path));
+  };
+}
+
+const attendeesOf = (eventId: string): Source => ({
+  topic: 'attendance',
+  path: `/events/${eventId}/attendees`,
+});
+
+/** Reads an attendance list whole, so that it can be searched with no signal. */
+export function attendanceQuery(api: Api, eventId: string): UseQueryOptions<Page<Attendee>> {
+  const source = attendeesOf(eventId);
+  return {
+    ...queryFor<Page<Attendee>>(api, source),
+    async queryFn() {
+      let list = await api.get<Page<Attendee>>(source.path);
+      while (list.nextCursor && list.items.length < MOST_ATTENDEES_KEPT) {
+        const next = await api.get<Page<Attendee>>(source.path, { cursor: list.nextCursor });
+        list = { ...next, items: [...list.items, ...next.items] };
+      }
+      return list;
+    },
+  };
+}
+
+export function useAttendees(
+  eventId: string,
+  search: string,
+): NameSearch<Attendee> & { isWhole: boolean } {
+  const { api } = useWorkspace();
+  const source = attendeesOf(eventId);
+  const read = useRead(source, { ...attendanceQuery(api, eventId), staleTime: 0 });
+  const isWhole = !read.data?.nextCursor;
+  const held = { ...read, data: read.data?.items, hasMore: false, loadMore: read.refetch };
+  return { ...useSearchBeyond(held, isWhole, source, search), isWhole };
+}
+
+export const rsvpSubject = (id: string): string => `rsvp:${id}`;
+
+export const checkInByHand = ({ id, fullName }: Attendee): Write => ({
+  kind: 'rsvp.checkIn',
+  subject: rsvpSubject(id),
+  title: `Check-in: ${fullName}`,
+  path: `/rsvps/${id}/checkin`,
+  topics: ['attendance'],
+});

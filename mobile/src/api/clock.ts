@@ -1,0 +1,14 @@
+import { SECOND } from '@townbell/contract/time';
+import { useSyncExternalStore } from 'react';
+import { useWorkspace } from '../store/context';
+
+function watchTime(onTick: () => void): () => void {
+  const timer = setInterval(onTick, 10 * SECOND);
+  return () => clearInterval(timer);
+}
+
+/** By the server's clock, as well as the phone knows it. */
+export function useHasPassed(time: string): boolean {
+  const { clock } = useWorkspace();
+  return useSyncExternalStore(watchTime, () => clock.hasPassed(time));
+}
