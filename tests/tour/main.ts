@@ -1,6 +1,7 @@
 import { readFile, rm } from 'node:fs/promises';
 import { LOGINS } from '@townbell/dev/demo/logins';
 import { register, signIn } from '@townbell/dev/server/caller';
+import { CHECKOUTS, tryCheckout } from './checkouts.ts';
 import { setStage } from './stage.ts';
 import { STOPS } from './stops.ts';
 import { visit } from './visit.ts';
@@ -41,6 +42,8 @@ async function tourNextRoles() {
 }
 
 await Promise.all([tourNextRoles(), tourNextRoles()]);
+for (const checkout of CHECKOUTS.filter(({ name }) => only.test(name)))
+  faults.push(...(await tryCheckout(stage, checkout)));
 await stage.strike();
 
 console.log(
