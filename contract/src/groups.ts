@@ -6,11 +6,14 @@ import {
   ClientId,
   Id,
   IdParams,
+  pageOf,
   PageQuery,
   text,
   wholeNumber,
 } from './common.ts';
+import { MediaUrl } from './media.ts';
 import { UnitRef } from './places.ts';
+import { Repeatable, Versioned } from './writes.ts';
 
 export const MAX_GROUP_DOCUMENTS = 2;
 export const MAX_IMPORT_ROWS = 5000;
@@ -34,10 +37,19 @@ export const GroupApplication = z.object({
   leaderPhone: Phone,
   memberCount: wholeNumber(1, 10_000_000),
   description: text('a description', 4000),
-  /** When an application is sent again, 0 keeps the documents that it has. */
+  /** How many new documents will follow. */
   documentCount: wholeNumber(0, MAX_GROUP_DOCUMENTS).default(0),
 });
 export type GroupApplication = z.infer<typeof GroupApplication>;
+
+export const GroupResubmission = GroupApplication.extend({
+  version: Versioned.shape.version,
+  /** The earlier documents that stay. If it is left out, they all do, unless new ones follow. */
+  keptUrls: z.array(MediaUrl).max(MAX_GROUP_DOCUMENTS).optional(),
+});
+export type GroupResubmission = z.infer<typeof GroupResubmission>;
+
+export const TOO_MANY_DOCUMENTS = `An application has ${MAX_GROUP_DOCUMENTS} documents at most. Leave one out.`;
 
 /** What any member may see of an approved group. */
 export const GroupListing = z.object({
@@ -63,11 +75,15 @@ export const SupportGroup = GroupListing.extend({
   /** Those of `documentUrls` that are PDFs. */
   pdfUrls: z.array(z.string()),
   reviewNote: z.string().nullable(),
+  version: z.number(),
 });
 export type SupportGroup = z.infer<typeof SupportGroup>;
 
 /** `submission` is the clientId of the application that the admin read. */
-export const GroupReview = Approval.safeExtend({ submission: ClientId.nullish() });
+export const GroupReview = Approval.safeExtend({
+  ...Repeatable.shape,
+  submission: ClientId.nullish(),
+});
 export type GroupReview = z.infer<typeof GroupReview>;
 
 export const ApplicationsQuery = PageQuery.extend({ status: GroupStatus.default('submitted') });
@@ -75,20 +91,63 @@ export const ApplicationsQuery = PageQuery.extend({ status: GroupStatus.default(
 export const GroupMemberDetails = z.object({ fullName: FullName, phone: Phone });
 export type GroupMemberDetails = z.infer<typeof GroupMemberDetails>;
 
-export const GroupMemberParams = IdParams.extend({ memberId: Id });
+export const NewGroupMember = GroupMemberDetails.extend(Repeatable.shape);
+export type NewGroupMember = z.infer<typeof NewGroupMember>;
 
-export const GroupMember = z.object({ id: z.string(), fullName: z.string(), phone: z.string() });
+export const GroupMemberEdit = GroupMemberDetails.extend(Versioned.shape);
+export type GroupMemberEdit = z.infer<typeof GroupMemberEdit>;
+
+export const GroupMemberParams = IdParams.extend({ memberId: Id });
+export type GroupMemberParams = z.infer<typeof GroupMemberParams>;
+
+export const GroupMember = z.object({
+  id: z.string(),
+  fullName: z.string(),
+  phone: z.string(),
+  version: z.number(),
+});
 export type GroupMember = z.infer<typeof GroupMember>;
 
-export const ImportMode = z.object({
-  mode: z.enum(['preview', 'save'], 'Send mode as preview or save.'),
-});
+/** `total` counts the whole list, whatever was searched for. */
+export const GroupMemberPage = pageOf(GroupMember).extend({ total: z.number() });
+export type GroupMemberPage = z.infer<typeof GroupMemberPage>;
 
-export const ImportReport = z.object({
+const COLUMN_ADVICE = 'Name a column by its position, counting from 0.';
+
+/** Columns that are left out are guessed. */
+export const ImportFields = Repeatable.extend({
+  mode: z.enum(['preview', 'save'], 'Send mode as preview or save.'),
+  /** Such as `1,0`. The cells are joined in that order to make a name. */
+  nameColumns: z
+    .string()
+    .regex(/^\d{1,3}(,\d{1,3})*$/, COLUMN_ADVICE)
+    .transform((positions) => positions.split(',').map(Number))
+    .optional(),
+  phoneColumn: z
+    .string()
+    .regex(/^\d{1,3}$/, COLUMN_ADVICE)
+    .transform(Number)
+    .optional(),
+});
+export type ImportFields = z.infer<typeof ImportFields>;
+
+export const MemberColumns = z.object({
+  nameColumns: z.array(z.number()),
+  phoneColumn: z.number(),
+});
+export type MemberColumns = z.infer<typeof MemberColumns>;
+
+export const ImportReport = MemberColumns.extend({
   /** How many were added or, in a preview, would be. */
   added: z.number(),
   /** Rows whose phone number is in the list already, or earlier in the file. */
   repeats: z.number(),
   badRows: z.array(z.object({ row: z.number(), problem: z.string() })),
+  /** Rows with more than one phone number, of which the first is taken. */
+  withExtraNumbers: z.number(),
+  /** Each column that is not empty, with its heading or else its first cell. */
+  columns: z.array(z.object({ position: z.number(), label: z.string() })),
+  /** The first member, as they were read. */
+  sample: GroupMember.pick({ fullName: true, phone: true }).optional(),
 });
 export type ImportReport = z.infer<typeof ImportReport>;

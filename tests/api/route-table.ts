@@ -187,6 +187,7 @@ export const ROUTES = [
   ['GET /groups/{group.id}/members', OWNER],
   ['POST /groups/{group.id}/members', OWNER, ({ listed }) => listed],
   ['POST /groups/{group.id}/members/import', OWNER, () => ({ mode: 'save', file: aMemberCsv(1) })],
+  ['GET /groups/{group.id}/members/{listed.id}', OWNER],
   ['PUT /groups/{group.id}/members/{listed.id}', OWNER, ({ listed }) => listed],
   ['DELETE /groups/{group.id}/members/{listed.id}', OWNER],
 

@@ -1,5 +1,6 @@
 import { isUtf8 } from 'node:buffer';
-import { CsvError, parse, type Options } from 'csv-parse/sync';
+import { formatNumber } from '@townbell/contract/common';
+import { CsvError, parse, type Info, type Options } from 'csv-parse/sync';
 import { invalid, type Refusal } from './errors.ts';
 
 /** The columns to read, each with the headings that it may go by, best first. */
@@ -17,6 +18,14 @@ export interface TableRow<Name extends string> {
   overflows: boolean;
 }
 
+/** A row that is not blank, before any meaning is given to its columns. */
+export interface Row {
+  /** As a spreadsheet numbers it. */
+  row: number;
+  /** Trimmed. */
+  cells: string[];
+}
+
 interface Header<Name extends string> {
   delimiter: string;
   row: number;
@@ -24,8 +33,14 @@ interface Header<Name extends string> {
   positions: [Name, number][];
 }
 
-const DELIMITERS = [',', ';', '\t', '|'];
-const ROWS_SEARCHED_FOR_HEADER = 20;
+/** The comma is last, since it is the likeliest to turn up inside a cell. */
+const DELIMITERS = ['\t', ';', '|', ','];
+/** Indexed by byte. A table, since it may be consulted ten million times for one file. */
+const IS_BLANK = Array.from({ length: 256 }, (_, byte) =>
+  [' ', '\r', '\n', ...DELIMITERS].includes(String.fromCharCode(byte)),
+);
+export const ROWS_SEARCHED_FOR_HEADER = 20;
+const BYTES_SEARCHED_FOR_HEADER = 64 * 1024;
 const AS_SPREADSHEETS_SAVE: Options = {
   bom: true,
   relax_column_count: true,
@@ -49,18 +64,28 @@ function asUtf8(bytes: Uint8Array): Buffer {
   return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }
 
+/** A spreadsheet can save a million empty rows under the last real one. Parsing them would be slow. */
+function withoutBlankEnd(text: Buffer): Buffer {
+  let end = text.length;
+  while (end > 0 && IS_BLANK[text[end - 1] ?? 0]) end -= 1;
+  if (end === 0) throw badFile('This file is empty.');
+  return text.subarray(0, end);
+}
+
+const firstRows = (text: Buffer, delimiter: string): string[][] =>
+  parse(text.subarray(0, BYTES_SEARCHED_FOR_HEADER), {
+    ...AS_SPREADSHEETS_SAVE,
+    delimiter,
+    to: ROWS_SEARCHED_FOR_HEADER,
+    skip_records_with_error: true,
+  });
+
 /** The header is the early row, under whichever separator, that has the required columns. */
 function findHeader<Name extends string>(text: Buffer, columns: Columns<Name>): Header<Name> {
   const names = Object.keys(columns.headings) as Name[];
   let fewestMissing = columns.required;
   for (const delimiter of DELIMITERS) {
-    const options = {
-      ...AS_SPREADSHEETS_SAVE,
-      delimiter,
-      to: ROWS_SEARCHED_FOR_HEADER,
-      skip_records_with_error: true,
-    };
-    for (const [index, cells] of parse(text, options).entries()) {
+    for (const [index, cells] of firstRows(text, delimiter).entries()) {
       const simplified = cells.map(simplify);
       const positionOf = (name: Name): number =>
         columns.headings[name]
@@ -78,34 +103,68 @@ function findHeader<Name extends string>(text: Buffer, columns: Columns<Name>): 
   throw badFile(`The file has no column headed ${headings.join(' or ')}.`);
 }
 
+function forEachRow(text: Buffer, delimiter: string, onRow: (row: Row) => void): void {
+  const readRecord = (record: string[], { records, empty_lines }: Info): null => {
+    const row = records + empty_lines;
+    // A stray opening quote runs on to the next one, and would swallow the rows between.
+    if (record.some((cell) => cell.includes('"') && /[\r\n]/.test(cell))) throw strayQuote(row);
+    const cells = record.map((cell) => cell.trim());
+    if (cells.some(Boolean)) onRow({ row, cells });
+    return null;
+  };
+  try {
+    parse(text, {
+      ...AS_SPREADSHEETS_SAVE,
+      delimiter,
+      skip_empty_lines: true,
+      on_record: readRecord,
+    });
+  } catch (error) {
+    if (error instanceof CsvError)
+      throw strayQuote(Number(error.records) + Number(error.empty_lines) + 1);
+    throw error;
+  }
+}
+
 /** Reads a CSV as people save one: any separator, heading case or column order, a title, blank rows. */
 export function readTable<Name extends string>(
   bytes: Uint8Array,
   columns: Columns<Name>,
   onRow: (row: TableRow<Name>) => void,
 ): void {
-  const text = asUtf8(bytes);
+  const text = withoutBlankEnd(asUtf8(bytes));
   const header = findHeader(text, columns);
-  let row = 0;
-  const readRecord = (record: string[]): null => {
-    row += 1;
-    // A stray opening quote runs on to the next one, and would swallow the rows between.
-    if (record.some((cell) => cell.includes('"') && /[\r\n]/.test(cell))) throw strayQuote(row);
-    const lastFilled = record.findLastIndex((cell) => cell.trim() !== '');
-    if (row > header.row && lastFilled >= 0) {
-      const entries = header.positions.map(([name, position]) => [
-        name,
-        record[position]?.trim() ?? '',
-      ]);
-      const cells = Object.fromEntries(entries) as Record<Name, string>;
-      onRow({ row, cells, overflows: lastFilled >= header.width });
-    }
-    return null;
-  };
-  try {
-    parse(text, { ...AS_SPREADSHEETS_SAVE, delimiter: header.delimiter, on_record: readRecord });
-  } catch (error) {
-    if (error instanceof CsvError) throw strayQuote(row + 1);
-    throw error;
-  }
+  forEachRow(text, header.delimiter, ({ row, cells }) => {
+    if (row <= header.row) return;
+    const entries = header.positions.map(([name, position]) => [name, cells[position] ?? '']);
+    onRow({
+      row,
+      cells: Object.fromEntries(entries) as Record<Name, string>,
+      overflows: cells.findLastIndex(Boolean) >= header.width,
+    });
+  });
+}
+
+/** The separator that splits the most rows. */
+function guessDelimiter(text: Buffer): string {
+  const rowsSplit = DELIMITERS.map(
+    (delimiter) => firstRows(text, delimiter).filter((cells) => cells.length > 1).length,
+  );
+  return DELIMITERS[rowsSplit.indexOf(Math.max(...rowsSplit))] ?? ',';
+}
+
+/** Reads a small CSV whose headings are not known beforehand, or which has none. */
+export function readRows(bytes: Uint8Array, most: { megabytes: number; lines: number }): Row[] {
+  const text = withoutBlankEnd(asUtf8(bytes));
+  const isTooLong =
+    text.length > most.megabytes * 1024 * 1024 ||
+    text.toString('latin1').split(/\r\n?|\n/, most.lines + 1).length > most.lines;
+  if (isTooLong)
+    throw badFile(
+      `A CSV can have ${formatNumber(most.lines)} lines, blank ones included, and ${most.megabytes} MB at most.`,
+    );
+
+  const rows: Row[] = [];
+  forEachRow(text, guessDelimiter(text), (row) => rows.push(row));
+  return rows;
 }

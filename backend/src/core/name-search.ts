@@ -14,6 +14,8 @@ export async function pageByName<Row extends { id: string; sealedName: Buffer }>
   { search = '', cursor: start }: SearchQuery,
   size: number,
   readBatch: (cursor: string | undefined, limit: number) => Promise<Row[]>,
+  /** Another way for a row to match, such as by its phone number. */
+  alsoMatches: (row: Row) => boolean = () => false,
 ): Promise<Page<Row & { fullName: string }>> {
   const matches: (Row & { fullName: string })[] = [];
   for await (const row of everyRow(
@@ -21,7 +23,8 @@ export async function pageByName<Row extends { id: string; sealedName: Buffer }>
     search ? NAMES_PER_BATCH : size + 1,
   )) {
     const fullName = vault.open(row.sealedName);
-    if (!search || matchesSearch(fullName, search)) matches.push({ ...row, fullName });
+    if (!search || matchesSearch(fullName, search) || alsoMatches(row))
+      matches.push({ ...row, fullName });
     if (matches.length > size) break;
   }
   return toPage(matches, size);

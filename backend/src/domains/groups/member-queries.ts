@@ -1,4 +1,4 @@
-import type { GroupMember, GroupMemberDetails } from '@townbell/contract/groups';
+import type { GroupMemberDetails, GroupMemberParams } from '@townbell/contract/groups';
 import type { Sql } from '../../core/database.ts';
 import { before } from '../../core/paging.ts';
 import type { Vault } from '../../core/vault.ts';
@@ -7,7 +7,10 @@ export interface MemberRow {
   id: string;
   sealedName: Buffer;
   sealedPhone: Buffer;
+  version: number;
 }
+
+const MEMBER = 'id, sealed_name as "sealedName", sealed_phone as "sealedPhone", version';
 
 export const phoneHashIn = (vault: Vault, groupId: string, phone: string): Buffer =>
   vault.fingerprint(`group:${groupId}:${phone}`);
@@ -19,10 +22,24 @@ export const listMembers = (
   limit: number,
 ): Promise<MemberRow[]> =>
   sql.rows(
-    `select id, sealed_name as "sealedName", sealed_phone as "sealedPhone" from group_members
+    `select ${MEMBER} from group_members
      where group_id = $1 and id < $2 order by id desc limit $3`,
     [groupId, before(cursor), limit],
   );
+
+export const findMember = (
+  sql: Sql,
+  { id, memberId }: GroupMemberParams,
+): Promise<MemberRow | undefined> =>
+  sql.first(`select ${MEMBER} from group_members where group_id = $1 and id = $2`, [id, memberId]);
+
+export async function countMembers(sql: Sql, groupId: string): Promise<number> {
+  const { count } = await sql.one<{ count: number }>(
+    'select count(*)::int from group_members where group_id = $1',
+    [groupId],
+  );
+  return count;
+}
 
 export async function listPhoneHashes(sql: Sql, groupId: string): Promise<Set<string>> {
   const rows = await sql.rows<{ hash: string }>(
@@ -49,17 +66,19 @@ export const insertMembers = (
     ],
   );
 
-export const updateMember = (
+export async function updateMember(
   sql: Sql,
   vault: Vault,
-  groupId: string,
-  { id, fullName, phone }: GroupMember,
-): Promise<{ id: string } | undefined> =>
-  sql.first(
-    `update group_members set sealed_name = $3, sealed_phone = $4, phone_hash = $5
-     where group_id = $1 and id = $2 returning id`,
-    [groupId, id, vault.seal(fullName), vault.seal(phone), phoneHashIn(vault, groupId, phone)],
+  { id, memberId }: GroupMemberParams,
+  { fullName, phone }: GroupMemberDetails,
+): Promise<void> {
+  await sql.run(
+    `update group_members
+     set sealed_name = $3, sealed_phone = $4, phone_hash = $5, version = version + 1
+     where group_id = $1 and id = $2`,
+    [id, memberId, vault.seal(fullName), vault.seal(phone), phoneHashIn(vault, id, phone)],
   );
+}
 
 export async function deleteMember(sql: Sql, groupId: string, id: string): Promise<void> {
   await sql.run('delete from group_members where group_id = $1 and id = $2', [groupId, id]);

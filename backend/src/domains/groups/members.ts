@@ -1,20 +1,28 @@
-import {
-  DONE,
-  formatNumber,
-  type Done,
-  type Page,
-  type SearchQuery,
-} from '@townbell/contract/common';
-import type { GroupMember, GroupMemberDetails, ImportReport } from '@townbell/contract/groups';
+import { DONE, formatNumber, type Done, type SearchQuery } from '@townbell/contract/common';
+import type {
+  GroupMember,
+  GroupMemberDetails,
+  GroupMemberEdit,
+  GroupMemberPage,
+  GroupMemberParams,
+  ImportFields,
+  ImportReport,
+  NewGroupMember,
+} from '@townbell/contract/groups';
+import { matchesPhoneSearch } from '@townbell/contract/phone-search';
 import type { Actor } from '../../core/access.ts';
 import { brokenUniqueKey, type Sql, type Transaction } from '../../core/database.ts';
 import { conflict, found, type Refusal } from '../../core/errors.ts';
+import { idempotentTransaction } from '../../core/idempotency.ts';
 import { pageByName } from '../../core/name-search.ts';
 import type { Parts } from '../../core/parts.ts';
 import type { Vault } from '../../core/vault.ts';
+import { mustBeCurrent } from '../../core/versions.ts';
 import { readMemberFile } from './member-file.ts';
 import {
+  countMembers,
   deleteMember,
+  findMember,
   insertMembers,
   listMembers,
   listPhoneHashes,
@@ -61,13 +69,18 @@ export async function readMembers(
   actor: Actor,
   groupId: string,
   query: SearchQuery,
-): Promise<Page<GroupMember>> {
+): Promise<GroupMemberPage> {
   await mustLead(db, actor, groupId);
-  const page = await pageByName(vault, query, MEMBERS_PER_PAGE, (cursor, limit) =>
-    listMembers(db, groupId, cursor, limit),
+  const page = await pageByName(
+    vault,
+    query,
+    MEMBERS_PER_PAGE,
+    (cursor, limit) => listMembers(db, groupId, cursor, limit),
+    ({ sealedPhone }) => matchesPhoneSearch(vault.open(sealedPhone), query.search ?? ''),
   );
   return {
     ...page,
+    total: await countMembers(db, groupId),
     items: page.items.map((member) => ({ ...member, phone: vault.open(member.sealedPhone) })),
   };
 }
@@ -83,36 +96,53 @@ export async function readAllMembers(
   }));
 }
 
-export function addMember(
+export async function readMember(
   { db, vault }: Parts,
   actor: Actor,
-  groupId: string,
-  member: GroupMemberDetails,
+  which: GroupMemberParams,
 ): Promise<GroupMember> {
-  return db.transaction(async (tx) => {
+  await mustLead(db, actor, which.id);
+  const { sealedName, sealedPhone, ...member } = found(await findMember(db, which), 'member');
+  return { ...member, fullName: vault.open(sealedName), phone: vault.open(sealedPhone) };
+}
+
+export async function addMember(
+  parts: Parts,
+  actor: Actor,
+  groupId: string,
+  member: NewGroupMember,
+): Promise<GroupMember> {
+  const key = { userId: actor.id, clientId: member.clientId, action: `groupMember.add:${groupId}` };
+  const memberId = await idempotentTransaction(parts, key, async (tx) => {
     await mustLead(tx, actor, groupId);
-    const [added] = await insertMembers(
-      tx,
-      vault,
-      groupId,
-      await onlyNew(tx, vault, groupId, [member]),
-    );
+    const fresh = await onlyNew(tx, parts.vault, groupId, [member]);
+    const [added] = await insertMembers(tx, parts.vault, groupId, fresh);
     if (!added) throw alreadyListed();
-    return { ...member, id: added.id };
+    return added.id;
   });
+  return readMember(parts, actor, { id: groupId, memberId });
 }
 
 export async function editMember(
-  { db, vault }: Parts,
+  parts: Parts,
   actor: Actor,
-  groupId: string,
-  member: GroupMember,
+  which: GroupMemberParams,
+  edit: GroupMemberEdit,
 ): Promise<GroupMember> {
-  await mustLead(db, actor, groupId);
-  const edited = await updateMember(db, vault, groupId, member).catch((error: unknown) => {
-    throw brokenUniqueKey(error) ? alreadyListed() : error;
+  const key = {
+    userId: actor.id,
+    clientId: edit.clientId,
+    action: `groupMember.edit:${which.memberId}`,
+  };
+  await idempotentTransaction(parts, key, async (tx) => {
+    await mustLead(tx, actor, which.id);
+    await tx.lock(`group:${which.id}`);
+    mustBeCurrent(found(await findMember(tx, which), 'member'), edit);
+    await updateMember(tx, parts.vault, which, edit).catch((error: unknown) => {
+      throw brokenUniqueKey(error) ? alreadyListed() : error;
+    });
   });
-  return { ...member, ...found(edited, 'member') };
+  return readMember(parts, actor, which);
 }
 
 export async function removeMember(
@@ -127,17 +157,19 @@ export async function removeMember(
 }
 
 export async function importMembers(
-  { db, vault }: Parts,
+  parts: Parts,
   actor: Actor,
   groupId: string,
-  mode: 'preview' | 'save',
+  { mode, clientId, ...columns }: ImportFields,
   readBytes: () => Promise<Buffer>,
 ): Promise<ImportReport> {
-  await mustLead(db, actor, groupId);
-  const { members, badRows } = await readMemberFile(await readBytes());
-  return db.transaction(async (tx) => {
-    const fresh = await onlyNew(tx, vault, groupId, members);
-    if (mode === 'save') await insertMembers(tx, vault, groupId, fresh);
-    return { added: fresh.length, repeats: members.length - fresh.length, badRows };
+  await mustLead(parts.db, actor, groupId);
+  const { members, ...report } = await readMemberFile(await readBytes(), columns);
+  const key = { userId: actor.id, clientId, action: `groupMembers.${mode}:${groupId}` };
+  const added = await idempotentTransaction(parts, key, async (tx) => {
+    const fresh = await onlyNew(tx, parts.vault, groupId, members);
+    if (mode === 'save') await insertMembers(tx, parts.vault, groupId, fresh);
+    return fresh.length;
   });
+  return { ...report, added, repeats: members.length - added };
 }

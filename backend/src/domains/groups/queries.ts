@@ -22,7 +22,7 @@ const LISTING = `g.id, g.name, g.category, g.unit_id as "unitId", unit_ref(u) as
 const GROUPS = `
   select ${LISTING}, g.client_id as "clientId", g.leader_id as "leaderId",
     g.sealed_leader_name as "sealedName", g.sealed_leader_phone as "sealedPhone",
-    g.review_note as "reviewNote", g.reviewer_id as "reviewerId",
+    g.review_note as "reviewNote", g.reviewer_id as "reviewerId", g.version,
     g.document_count as "documentCount", ${mediaUrls('group', 'g.id')} as "documentUrls",
     ${mediaUrls('group', 'g.id', 'application/pdf')} as "pdfUrls"
   from groups g join units u on u.id = g.unit_id`;
@@ -100,7 +100,9 @@ export async function updateApplication(
   application: GroupApplication,
 ): Promise<void> {
   await sql.run(
-    `update groups set (${APPLIED}) = ($1, $2, $3, $4, $5, $6, $7, $8, $9), status = 'submitted' where id = $10`,
+    `update groups set (${APPLIED}) = ($1, $2, $3, $4, $5, $6, $7, $8, $9),
+       status = 'submitted', version = version + 1
+     where id = $10`,
     [...valuesOf(vault, application), id],
   );
 }

@@ -1,21 +1,16 @@
-import { Done, IdParams, pageOf, PageQuery, SearchQuery } from '@townbell/contract/common';
+import { IdParams, pageOf, PageQuery } from '@townbell/contract/common';
 import {
   ApplicationsQuery,
   GroupApplication,
   GroupListing,
-  GroupMember,
-  GroupMemberDetails,
-  GroupMemberParams,
+  GroupResubmission,
   GroupReview,
-  ImportMode,
-  ImportReport,
   SupportGroup,
 } from '@townbell/contract/groups';
 import type { App } from '../../core/domain.ts';
-import { withUpload } from '../../core/multipart.ts';
 import { toPage, wholeList } from '../../core/paging.ts';
 import type { Parts } from '../../core/parts.ts';
-import { addMember, editMember, importMembers, readMembers, removeMember } from './members.ts';
+import { memberListRoutes } from './member-routes.ts';
 import { listApplications, listGroupsLedBy, listGroupsNear, type GroupRow } from './queries.ts';
 import { applyForGroup, openGroup, readGroup, resubmitGroup, reviewGroup } from './service.ts';
 
@@ -47,7 +42,7 @@ function groupRoutes(app: App, parts: Parts): void {
 
   app.put(
     '/groups/:id',
-    { schema: { params: IdParams, body: GroupApplication, response } },
+    { schema: { params: IdParams, body: GroupResubmission, response } },
     ({ actor, params, body }) => resubmitGroup(parts, actor, params.id, body),
   );
 
@@ -63,61 +58,6 @@ function groupRoutes(app: App, parts: Parts): void {
     '/groups/:id/review',
     { config, schema: { params: IdParams, body: GroupReview, response } },
     ({ actor, params, body }) => reviewGroup(parts, actor, params.id, body),
-  );
-}
-
-function memberListRoutes(app: App, parts: Parts): void {
-  app.get(
-    '/groups/:id/members',
-    {
-      schema: {
-        params: IdParams,
-        querystring: SearchQuery,
-        response: { 200: pageOf(GroupMember) },
-      },
-    },
-    ({ actor, params, query }) => readMembers(parts, actor, params.id, query),
-  );
-
-  app.post(
-    '/groups/:id/members',
-    { schema: { params: IdParams, body: GroupMemberDetails, response: { 200: GroupMember } } },
-    ({ actor, params, body }) => addMember(parts, actor, params.id, body),
-  );
-
-  app.put(
-    '/groups/:id/members/:memberId',
-    {
-      schema: {
-        params: GroupMemberParams,
-        body: GroupMemberDetails,
-        response: { 200: GroupMember },
-      },
-    },
-    ({ actor, params, body }) =>
-      editMember(parts, actor, params.id, { ...body, id: params.memberId }),
-  );
-
-  app.delete(
-    '/groups/:id/members/:memberId',
-    { schema: { params: GroupMemberParams, response: { 200: Done } } },
-    ({ actor, params }) => removeMember(parts, actor, params.id, params.memberId),
-  );
-
-  app.post(
-    '/groups/:id/members/import',
-    {
-      schema: {
-        description: 'Multipart form data: mode (preview or save), then a CSV file.',
-        consumes: ['multipart/form-data'],
-        params: IdParams,
-        response: { 200: ImportReport },
-      },
-    },
-    (request) =>
-      withUpload(request, ImportMode, ({ mode }, readBytes) =>
-        importMembers(parts, request.actor, request.params.id, mode, readBytes),
-      ),
   );
 }
 

@@ -77,3 +77,46 @@ test('a late copy of a rejection does not reject the resubmission', async () => 
 
   expect((await reject()).body.error.code).toBe('resubmitted');
 });
+
+async function givenRejectedWithDocuments() {
+  const { leader, group } = await givenApplication({ documentCount: 2 });
+  const upload = () => ok(leader.upload('group', group.id, aPdf()));
+  const reject = async () => ok((await givenAdmin()).post(`/groups/${group.id}/review`, REJECT));
+  const urls = [(await upload()).url, (await upload()).url];
+  await reject();
+  const resubmit = (details) =>
+    leader.put(`/groups/${group.id}`, anApplication({ unitId: group.unitId, ...details }));
+  return { leader, group, urls, upload, reject, resubmit };
+}
+
+test('replacing one of two documents keeps the other', async () => {
+  const { leader, group, urls, upload, resubmit } = await givenRejectedWithDocuments();
+
+  await ok(resubmit({ keptUrls: [urls[1]], documentCount: 1 }));
+  const { url } = await upload();
+
+  expect((await ok(leader.get(`/groups/${group.id}`))).documentUrls).toEqual([urls[1], url]);
+});
+
+test('a third document is refused', async () => {
+  const { urls, resubmit } = await givenRejectedWithDocuments();
+
+  expect((await resubmit({ keptUrls: urls, documentCount: 1 })).status).toBe(400);
+});
+
+test('a resubmission from an older copy is refused', async () => {
+  const { group, reject, resubmit } = await givenRejectedWithDocuments();
+  await ok(resubmit({ version: group.version }));
+  await reject();
+
+  expect((await resubmit({ version: group.version })).body.error.code).toBe('staleVersion');
+});
+
+test('a late copy of the first application, after a resubmission, makes no second group', async () => {
+  const { leader, group, resubmit } = await givenRejectedWithDocuments();
+  await ok(resubmit());
+
+  const late = await givenApplication({ by: leader, clientId: group.clientId });
+
+  expect(late.group.id).toBe(group.id);
+});

@@ -1,14 +1,23 @@
-import type { GroupApplication, GroupReview, SupportGroup } from '@townbell/contract/groups';
+import {
+  MAX_GROUP_DOCUMENTS,
+  TOO_MANY_DOCUMENTS,
+  type GroupApplication,
+  type GroupResubmission,
+  type GroupReview,
+  type SupportGroup,
+} from '@townbell/contract/groups';
 import type { Actor } from '../../core/access.ts';
 import type { Sql, Transaction } from '../../core/database.ts';
-import { conflict, forbidden, found, notFound } from '../../core/errors.ts';
+import { conflict, forbidden, found, invalid, notFound } from '../../core/errors.ts';
+import { idempotentTransaction } from '../../core/idempotency.ts';
 import { once } from '../../core/once.ts';
 import type { Parts } from '../../core/parts.ts';
 import type { Vault } from '../../core/vault.ts';
+import { mustBeCurrent } from '../../core/versions.ts';
 import { findUser, lockUser } from '../accounts/queries.ts';
 import { assignRole } from '../accounts/service.ts';
 import { audit } from '../audit/service.ts';
-import { removeFiles } from '../media/service.ts';
+import { removeFilesAt } from '../media/service.ts';
 import { chosenUnit } from '../places/service.ts';
 import {
   findGroup,
@@ -50,47 +59,65 @@ export async function readOwnGroup(sql: Sql, actor: Actor, id: string): Promise<
   return group;
 }
 
-export async function applyForGroup(
+function announceApplication({ live }: Parts, tx: Transaction, leaderId: string): void {
+  live.refresh(tx, leaderId, ['groups']);
+  live.refreshRole(tx, 'admin', ['groups']);
+}
+
+/** A group keeps the `clientId` of its latest submission alone, so a key covers the earlier ones. */
+async function submitOnce(
   parts: Parts,
   actor: Actor,
-  application: GroupApplication,
+  clientId: string,
+  submit: (tx: Transaction) => Promise<{ id: string }>,
 ): Promise<SupportGroup> {
-  const { db, vault } = parts;
-  async function create(): Promise<{ id: string }> {
-    await chosenUnit(db, application.unitId);
-    if ((await listGroupsLedBy(db, actor.id)).length >= MAX_GROUPS_LED)
-      throw conflict('tooManyGroups', `One member can apply for ${MAX_GROUPS_LED} groups at most.`);
-    return insertGroup(db, vault, actor.id, application);
-  }
-  const { id } = await once(create, () => findGroupByClientId(db, actor.id, application.clientId));
+  const key = { userId: actor.id, clientId, action: 'group.submit' };
+  const { id } = await once(
+    () => idempotentTransaction(parts, key, submit),
+    () => findGroupByClientId(parts.db, actor.id, clientId),
+  );
   return readGroup(parts, actor, id);
 }
 
-export async function resubmitGroup(
+export function applyForGroup(
+  parts: Parts,
+  actor: Actor,
+  application: GroupApplication,
+): Promise<SupportGroup> {
+  return submitOnce(parts, actor, application.clientId, async (tx) => {
+    await chosenUnit(tx, application.unitId);
+    if ((await listGroupsLedBy(tx, actor.id)).length >= MAX_GROUPS_LED)
+      throw conflict('tooManyGroups', `One member can apply for ${MAX_GROUPS_LED} groups at most.`);
+    announceApplication(parts, tx, actor.id);
+    return insertGroup(tx, parts.vault, actor.id, application);
+  });
+}
+
+export function resubmitGroup(
   parts: Parts,
   actor: Actor,
   id: string,
-  application: GroupApplication,
+  application: GroupResubmission,
 ): Promise<SupportGroup> {
-  async function resubmit(tx: Transaction): Promise<{ id: string }> {
+  return submitOnce(parts, actor, application.clientId, async (tx) => {
     await tx.lock(`group:${id}`);
     const group = await readOwnGroup(tx, actor, id);
-    if (group.status !== 'rejected' || group.clientId === application.clientId) {
+    mustBeCurrent(group, application);
+    if (group.status !== 'rejected' || group.clientId === application.clientId)
       throw conflict('notRejected', 'Only an application that was rejected can be sent again.');
-    }
     await chosenUnit(tx, application.unitId);
-    if (application.documentCount > 0) await removeFiles(parts, tx, 'group', [id]);
-    await updateApplication(tx, parts.vault, id, {
-      ...application,
-      documentCount: application.documentCount || group.documentCount,
-    });
-    return group;
-  }
-  const saved = await once(
-    () => parts.db.transaction(resubmit),
-    () => findGroupByClientId(parts.db, actor.id, application.clientId),
-  );
-  return readGroup(parts, actor, saved.id);
+
+    const { documentUrls } = group;
+    const keptUrls = application.keptUrls ?? (application.documentCount > 0 ? [] : documentUrls);
+    const droppedUrls = documentUrls.filter((url) => !keptUrls.includes(url));
+    const documentCount = documentUrls.length - droppedUrls.length + application.documentCount;
+    if (documentCount > MAX_GROUP_DOCUMENTS) throw invalid({ documentCount: TOO_MANY_DOCUMENTS });
+
+    await removeFilesAt(parts, tx, { parentKind: 'group', parentId: id }, droppedUrls);
+    await updateApplication(tx, parts.vault, id, { ...application, documentCount });
+    announceApplication(parts, tx, actor.id);
+    return { id };
+  });
 }
 
 async function promoteLeader(parts: Parts, tx: Transaction, leaderId: string): Promise<void> {
@@ -105,7 +132,8 @@ export async function reviewGroup(
   id: string,
   review: GroupReview,
 ): Promise<SupportGroup> {
-  await parts.db.transaction(async (tx) => {
+  const key = { userId: actor.id, clientId: review.clientId, action: `group.review:${id}` };
+  await idempotentTransaction(parts, key, async (tx) => {
     await tx.lock(`group:${id}`);
     const { leaderId, status, reviewerId, clientId } = found(await findGroup(tx, id), 'group');
     if (leaderId === actor.id) throw forbidden('Another administrator must review your own group.');
@@ -121,7 +149,7 @@ export async function reviewGroup(
       subjectId: id,
       detail: { status: review.status },
     });
-    parts.live.refresh(tx, leaderId, ['groups']);
+    announceApplication(parts, tx, leaderId);
     if (review.status === 'approved') await promoteLeader(parts, tx, leaderId);
   });
   return readGroup(parts, actor, id);

@@ -1,0 +1,3 @@
+import writeExcelFile from 'write-excel-file/node';
+
+export const aWorkbook = (rows) => writeExcelFile(rows).toBuffer();
