@@ -1,24 +1,29 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
 import type { Approval, Done } from '@townbell/contract/common';
 import type {
-  GroupApplication,
   GroupListing,
   GroupMember,
-  GroupMemberDetails,
+  GroupMemberPage,
+  GroupResubmission,
   GroupStatus,
   ImportReport,
+  MemberColumns,
   SupportGroup,
 } from '@townbell/contract/groups';
 import type { KeptFile } from '../device/device';
 import type { Write } from '../outbox/item';
+import { useWorkspace } from '../store/context';
 import { useNameSearch } from './name-search';
 import {
+  pagesFor,
   useListRead,
   usePagedRead,
-  useRead,
+  useRecordRead,
   type PagedRead,
   type Read,
   type Source,
 } from './reading';
+import { useRecordApi, type RecordApi } from './records';
 import { useSend, useUpload } from './sending';
 
 export const useGroupsNearby = (): PagedRead<GroupListing> =>
@@ -28,30 +33,48 @@ export const MY_GROUPS: Source = { topic: 'groups', path: '/me/groups', essentia
 
 export const useMyGroups = (): Read<SupportGroup[]> => useListRead(MY_GROUPS);
 
-export const useGroup = (id: string): Read<SupportGroup> =>
-  useRead({ topic: 'groups', path: `/groups/${id}` });
+export const useGroup = (id: string): Read<SupportGroup> => useRecordRead('groups', '/groups', id);
 
 export const useApplications = (status: GroupStatus): PagedRead<SupportGroup> =>
   usePagedRead({ topic: 'groups', path: '/group-applications', params: { status } });
 
-export const useGroupMembers = (id: string, search: string): PagedRead<GroupMember> =>
-  useNameSearch({ topic: 'groups', path: `/groups/${id}/members` }, search);
+const membersOf = (groupId: string): Source => ({
+  topic: 'groups',
+  path: `/groups/${groupId}/members`,
+});
 
-interface MemberListTools {
-  save: (details: GroupMemberDetails, memberId?: string) => Promise<GroupMember>;
-  remove: (memberId: string) => Promise<Done>;
-  sendFile: (file: KeptFile, mode: 'preview' | 'save') => Promise<ImportReport>;
+export const useGroupMembers = (groupId: string, search: string): PagedRead<GroupMember> =>
+  useNameSearch(membersOf(groupId), search);
+
+/** Each page of the list carries its total, so this costs no request of its own. */
+export function useMemberTotal(groupId: string): number | undefined {
+  const { data } = useInfiniteQuery(pagesFor(useWorkspace().api, membersOf(groupId)));
+  return (data?.pages[0] as GroupMemberPage | undefined)?.total;
 }
 
-export function useMemberListTools(groupId: string): MemberListTools {
+export const useMemberApi = (groupId: string): RecordApi<GroupMember> =>
+  useRecordApi(membersOf(groupId).path, 'groups');
+
+export function useRemoveMember(groupId: string): (memberId: string) => Promise<Done> {
   const send = useSend('groups');
+  return (memberId) => send('delete', `/groups/${groupId}/members/${memberId}`);
+}
+
+type SendMemberFile = (
+  file: KeptFile,
+  mode: 'preview' | 'save',
+  columns?: MemberColumns,
+) => Promise<ImportReport>;
+
+/** Without `columns`, the server guesses them. */
+export function useSendMemberFile(groupId: string): SendMemberFile {
   const upload = useUpload('groups');
-  const path = `/groups/${groupId}/members`;
-  return {
-    save: (details, memberId) =>
-      memberId ? send('put', `${path}/${memberId}`, details) : send('post', path, details),
-    remove: (memberId) => send('delete', `${path}/${memberId}`),
-    sendFile: (file, mode) => upload(`${path}/import`, { mode }, file),
+  return (file, mode, columns) => {
+    const chosen = columns && {
+      nameColumns: columns.nameColumns.join(),
+      phoneColumn: String(columns.phoneColumn),
+    };
+    return upload(`/groups/${groupId}/members/import`, { mode, ...chosen }, file);
   };
 }
 
@@ -59,7 +82,7 @@ export const groupSubject = (id: string): string => `group:${id}`;
 
 /** With `rejectedId`, sends that application again. */
 export const applyForGroup = (
-  application: Omit<GroupApplication, 'clientId' | 'documentCount'>,
+  application: Omit<GroupResubmission, 'clientId' | 'documentCount'>,
   documents: KeptFile[],
   rejectedId?: string,
 ): Write => ({

@@ -56,7 +56,7 @@ export function newestRow(
   path: string,
   id: string,
 ): { row: Row; readAt: number } | undefined {
-  const lists = repliesTo(queryClient, LISTINGS[path]?.lists);
+  const lists = repliesTo(queryClient, LISTINGS[path]?.lists ?? [path]);
   for (const { state } of lists.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)) {
     const row = rowsOf(state.data as List<Row>).find((each) => each.id === id);
     if (row) return { row, readAt: state.dataUpdatedAt };

@@ -29,19 +29,26 @@ export type DraftOf<Schema extends z.ZodType<unknown, FieldValues>> = DraftForm<
   z.output<Schema>
 >;
 
-/** Where the current screen's draft is kept. Mending an item has a draft of its own. */
-export function useFormAddress(): FormAddress {
+/**
+ * Where the current screen's draft is kept. Mending an item has a draft of its own. A screen that
+ * opens forms in sheets tells their drafts apart by `sheet`.
+ */
+export function useFormAddress(sheet?: string): FormAddress {
   const { name, params } = useRoute();
-  return useMemo(() => ({ name, params }), [name, params]);
+  return useMemo(
+    () => ({ name, params: sheet ? { ...params, sheet } : params }),
+    [name, params, sheet],
+  );
 }
 
 /** A form that is saved as it is typed, and so survives Back and the app being ended. */
 export function useDraftForm<Values extends FieldValues, Output>(
   schema: z.ZodType<Output, Values>,
   blank: NoInfer<Partial<Values>>,
+  sheet?: string,
 ): DraftForm<Values, Output> {
   const { drafts, outbox } = useWorkspace();
-  const address = useFormAddress();
+  const address = useFormAddress(sheet);
   const mendingId = (address.params as { mending?: string } | undefined)?.mending;
   const mending = mendingId ? outbox.queue.find(mendingId) : undefined;
 

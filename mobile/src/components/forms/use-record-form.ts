@@ -18,6 +18,8 @@ interface Options<Saved extends Editable, Values> {
   valuesOf: (record: Saved | undefined) => Partial<Values>;
   /** Used to say what someone else has changed. */
   describe: (record: Saved) => Description;
+  /** Names the draft of a form that is in a sheet. */
+  sheet?: string;
 }
 
 /** Kept among the form's values, and so in its draft. */
@@ -56,16 +58,16 @@ const UNKNOWN_VERSION = 0;
  */
 export function useRecordForm<Saved extends Editable, Values extends FieldValues, Output>(
   schema: z.ZodType<Output, Values>,
-  { record, api, valuesOf, describe }: Options<Saved, NoInfer<Values>>,
+  { record, api, valuesOf, describe, sheet }: Options<Saved, NoInfer<Values>>,
 ): RecordForm<Saved, Values, Output> {
   const { drafts } = useWorkspace();
-  const address = useFormAddress();
+  const address = useFormAddress(sheet);
   const [changes, setChanges] = useState<Description>();
   // A draft brings its own origin. If it has none, the copy that it began from is not known.
   const [firstOrigin] = useState(() =>
     drafts.get(address) ? { ...originAt(record), record: null } : originAt(record),
   );
-  const draft = useDraftForm(schema, { ...valuesOf(record), origin: firstOrigin });
+  const draft = useDraftForm(schema, { ...valuesOf(record), origin: firstOrigin }, sheet);
   const { form } = draft;
 
   const origin = (): Origin<Saved> => form.getValues().origin as Origin<Saved>;

@@ -1,39 +1,27 @@
-import {
-  GroupApplication,
-  MAX_GROUP_DOCUMENTS,
-  type SupportGroup,
-} from '@townbell/contract/groups';
-import { typedNumber } from '@townbell/contract/typed-numbers';
+import { MAX_GROUP_DOCUMENTS, type SupportGroup } from '@townbell/contract/groups';
 import type { ReactNode } from 'react';
-import { z } from 'zod';
-import { useMe } from '../../api/accounts';
 import { applyForGroup, useGroup } from '../../api/groups';
 import { ChoiceField } from '../../components/forms/ChoiceField';
-import { KeptFiles, PhotoField } from '../../components/forms/PhotoField';
-import { chosenPlace, PlaceField } from '../../components/forms/PlaceField';
+import { PhotoField } from '../../components/forms/PhotoField';
+import { PlaceField } from '../../components/forms/PlaceField';
 import { SteppedFormScreen, type Step } from '../../components/forms/SteppedFormScreen';
 import { TextField } from '../../components/forms/TextField';
-import { useDraftForm, type DraftOf } from '../../components/forms/use-draft-form';
+import { TicksField } from '../../components/forms/TicksField';
 import { WithRecord } from '../../components/layout/WithRecord';
 import { Button } from '../../components/ui/Button';
 import { useAppNavigation, type RouteProps } from '../../navigation/routes';
+import { documentLabels, Documents } from './Documents';
 import { GROUP_CATEGORIES } from './GroupCard';
-
-const ApplicationFields = GroupApplication.omit({
-  clientId: true,
-  unitId: true,
-  documentCount: true,
-}).extend({
-  step: z.number(),
-  unit: chosenPlace('Choose an area.'),
-  memberCount: typedNumber(GroupApplication.shape.memberCount),
-  documents: KeptFiles,
-});
+import {
+  useApplicationForm,
+  type ApplicationDraft,
+  type ApplicationValues,
+} from './use-application-form';
 
 function stepsOf(
-  { form: { control } }: DraftOf<typeof ApplicationFields>,
-  isResubmission: boolean,
-): Step<z.input<typeof ApplicationFields>>[] {
+  { form: { control } }: ApplicationDraft,
+  rejected: SupportGroup | undefined,
+): Step<ApplicationValues>[] {
   const group = (
     <>
       <TextField control={control} name="name" label="Group name" />
@@ -71,18 +59,29 @@ function stepsOf(
       />
     </>
   );
-  const hint = isResubmission
-    ? 'Add none to keep those you sent before. New ones replace them.'
-    : 'Such as a certificate of registration, or minutes.';
   const documents = (
-    <PhotoField
-      control={control}
-      name="documents"
-      label="Documents"
-      max={MAX_GROUP_DOCUMENTS}
-      acceptsPdf
-      hint={hint}
-    />
+    <>
+      {rejected && rejected.documentUrls.length > 0 && (
+        <>
+          <Documents group={rejected} />
+          <TicksField
+            control={control}
+            name="keptUrls"
+            label="Keep"
+            hint="Untick one to leave it out or replace it."
+            choices={documentLabels(rejected)}
+          />
+        </>
+      )}
+      <PhotoField
+        control={control}
+        name="documents"
+        label={rejected ? 'New documents' : 'Documents'}
+        max={MAX_GROUP_DOCUMENTS}
+        acceptsPdf
+        hint="Such as a certificate of registration, or minutes."
+      />
+    </>
   );
 
   return [
@@ -95,25 +94,14 @@ function stepsOf(
 
 function ApplicationForm({ rejected }: { rejected?: SupportGroup }): ReactNode {
   const navigation = useAppNavigation();
-  const me = useMe();
-  const draft = useDraftForm(ApplicationFields, {
-    name: '',
-    unit: null,
-    description: '',
-    ...rejected,
-    step: 0,
-    leaderName: rejected?.leaderName ?? me.fullName,
-    leaderPhone: rejected?.leaderPhone ?? me.phone ?? '',
-    memberCount: String(rejected?.memberCount ?? ''),
-    documents: [],
-  });
+  const draft = useApplicationForm(rejected);
   const showMyGroups = (): void => navigation.popTo('MyGroups');
 
   return (
     <SteppedFormScreen
       title="Register a group"
       draft={draft}
-      steps={stepsOf(draft, rejected !== undefined)}
+      steps={stepsOf(draft, rejected)}
       otherAction={
         <Button
           title="Save draft"
@@ -122,8 +110,14 @@ function ApplicationForm({ rejected }: { rejected?: SupportGroup }): ReactNode {
         />
       }
       submitTitle="Submit"
-      onSubmit={({ unit, documents, ...application }) =>
-        draft.enqueue(applyForGroup({ ...application, unitId: unit.id }, documents, rejected?.id))
+      onSubmit={({ unit, documents, original, changes: _, ...application }) =>
+        draft.enqueue(
+          applyForGroup(
+            { ...application, unitId: unit.id, version: original?.version },
+            documents,
+            rejected?.id,
+          ),
+        )
       }
       onDone={showMyGroups}
     />

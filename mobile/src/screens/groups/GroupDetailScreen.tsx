@@ -3,54 +3,21 @@ import type { SupportGroup } from '@townbell/contract/groups';
 import type { ReactNode } from 'react';
 import { useMe } from '../../api/accounts';
 import { groupSubject, reviewGroup, useGroup } from '../../api/groups';
-import { useEnqueue, useQueuedFor } from '../../api/queued';
-import { useShareFile } from '../../api/sending';
+import { useEnqueue, useQueued } from '../../api/queued';
 import { ApprovalButtons } from '../../components/ApprovalButtons';
 import { DetailScreen } from '../../components/layout/DetailScreen';
 import { QueuedCards } from '../../components/outbox/QueuedCard';
-import { PhotoStrip } from '../../components/photos/PhotoStrip';
 import { Button } from '../../components/ui/Button';
 import { Facts } from '../../components/ui/Facts';
-import { Heading } from '../../components/ui/Heading';
-import { FileTextIcon, UsersIcon } from '../../components/ui/icons';
+import { UsersIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
 import { Pill, pillOf } from '../../components/ui/Pill';
-import { Chevron, RowCard } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { labelOf } from '../../format/labels';
 import { fullNameOf } from '../../format/places';
 import { useAppNavigation, type RouteProps } from '../../navigation/routes';
+import { Documents } from './Documents';
 import { GROUP_CATEGORIES, GROUP_PILLS } from './GroupCard';
-
-function Documents({
-  group: { documentUrls, pdfUrls, documentCount },
-}: {
-  group: SupportGroup;
-}): ReactNode {
-  const shareFile = useShareFile();
-  if (documentCount === 0) return null;
-  return (
-    <>
-      <Heading title="Documents" />
-      {pdfUrls.map((url, index) => (
-        <RowCard
-          key={url}
-          icon={FileTextIcon}
-          title={`Open PDF ${index + 1}`}
-          tail={<Chevron />}
-          onPress={() =>
-            shareFile(url, { fileName: 'group-document.pdf', mimeType: 'application/pdf' })
-          }
-        />
-      ))}
-      <PhotoStrip
-        noun="document"
-        photoUrls={documentUrls.filter((url) => !pdfUrls.includes(url))}
-        photoCount={documentCount - pdfUrls.length}
-      />
-    </>
-  );
-}
 
 function ReviewButtons({ group }: { group: SupportGroup }): ReactNode {
   const enqueue = useEnqueue();
@@ -67,28 +34,30 @@ export function GroupDetailScreen({ route }: RouteProps<'GroupDetail'>): ReactNo
   const { id } = route.params;
   const navigation = useAppNavigation();
   const me = useMe();
-  const queued = useQueuedFor(groupSubject(id));
+  const queued = useQueued(
+    ({ subject, kind, parentId }) =>
+      subject === groupSubject(id) || (kind === 'group.apply' && parentId === id),
+  );
 
   function footer(group: SupportGroup): ReactNode {
+    const isLeader = group.leaderId === me.id;
+    if (isLeader && group.status === 'approved')
+      return (
+        <Button
+          title="Member list"
+          icon={UsersIcon}
+          onPress={() => navigation.navigate('GroupMembers', { id })}
+        />
+      );
     if (queued.length > 0) return null;
-    if (group.leaderId !== me.id)
-      return group.status === 'submitted' && <ReviewButtons group={group} />;
-    if (group.status === 'rejected')
+    if (isLeader && group.status === 'rejected')
       return (
         <Button
           title="Edit and submit again"
           onPress={() => navigation.navigate('ResubmitGroup', { id })}
         />
       );
-    return (
-      group.status === 'approved' && (
-        <Button
-          title="Member list"
-          icon={UsersIcon}
-          onPress={() => navigation.navigate('GroupMembers', { id })}
-        />
-      )
-    );
+    return !isLeader && group.status === 'submitted' && <ReviewButtons group={group} />;
   }
 
   return (

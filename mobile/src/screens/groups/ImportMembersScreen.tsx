@@ -1,13 +1,12 @@
 import { formatNumber } from '@townbell/contract/common';
-import { MAX_IMPORT_ROWS, type ImportReport } from '@townbell/contract/groups';
+import { MAX_IMPORT_ROWS, type ImportReport, type MemberColumns } from '@townbell/contract/groups';
 import { useState, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { messageOf } from '../../api/api-error';
-import { useMemberListTools } from '../../api/groups';
+import { useSendMemberFile } from '../../api/groups';
 import { Screen } from '../../components/layout/Screen';
 import { chooseDocument } from '../../components/photos/pickers';
 import { Button } from '../../components/ui/Button';
-import { Facts } from '../../components/ui/Facts';
 import { FileUpIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
@@ -16,13 +15,18 @@ import type { KeptFile } from '../../device/device';
 import { countOf } from '../../format/words';
 import { useAppNavigation, type RouteProps } from '../../navigation/routes';
 import { useDevice } from '../../store/context';
+import { ImportPreview } from './ImportPreview';
 
 export function ImportMembersScreen({ route }: RouteProps<'ImportMembers'>): ReactNode {
   const navigation = useAppNavigation();
   const device = useDevice();
-  const { sendFile } = useMemberListTools(route.params.id);
+  const sendFile = useSendMemberFile(route.params.id);
   const [preview, setPreview] = useState<ImportReport & { file: KeptFile }>();
   const [problem, setProblem] = useState<string>();
+
+  async function show(file: KeptFile, columns?: MemberColumns): Promise<void> {
+    setPreview({ ...(await sendFile(file, 'preview', columns)), file });
+  }
 
   async function choose(): Promise<void> {
     // Phones disagree about a CSV's type, so any file can be picked and the server judges it.
@@ -30,14 +34,11 @@ export function ImportMembersScreen({ route }: RouteProps<'ImportMembers'>): Rea
     if (!file) return;
     setPreview(undefined);
     setProblem(undefined);
-    await sendFile(file, 'preview').then(
-      (report) => setPreview({ ...report, file }),
-      (error: unknown) => setProblem(messageOf(error)),
-    );
+    await show(file).catch((error: unknown) => setProblem(messageOf(error)));
   }
 
-  async function save(file: KeptFile): Promise<void> {
-    const { added } = await sendFile(file, 'save');
+  async function save(file: KeptFile, columns: MemberColumns): Promise<void> {
+    const { added } = await sendFile(file, 'save', columns);
     device.files.remove(file.name);
     tell(`${countOf(added, 'member')} added.`);
     navigation.goBack();
@@ -45,10 +46,19 @@ export function ImportMembersScreen({ route }: RouteProps<'ImportMembers'>): Rea
 
   const header = (
     <View className="gap-3">
-      <Text>
-        Choose a CSV with a column headed Name and one headed Phone, and up to{' '}
-        {formatNumber(MAX_IMPORT_ROWS)} rows. Nothing is saved until you have seen what it holds.
-      </Text>
+      {preview ? (
+        <ImportPreview
+          fileName={preview.file.label}
+          report={preview}
+          onChangeColumns={(columns) => show(preview.file, columns)}
+        />
+      ) : (
+        <Text>
+          Choose a CSV or an Excel (.xlsx) file with up to {formatNumber(MAX_IMPORT_ROWS)} names and
+          phone numbers. Only a workbook’s first sheet is read. Nothing is saved until you have seen
+          what it holds.
+        </Text>
+      )}
       <Button
         title={preview ? 'Choose another file' : 'Choose a file'}
         variant="outline"
@@ -56,15 +66,6 @@ export function ImportMembersScreen({ route }: RouteProps<'ImportMembers'>): Rea
         onPress={choose}
       />
       {problem ? <Notice tone="bad" text={problem} /> : null}
-      {preview && (
-        <Facts
-          facts={{
-            File: preview.file.label,
-            New: countOf(preview.added, 'member'),
-            Skipped: `${countOf(preview.repeats, 'repeat')} and ${countOf(preview.badRows.length, 'bad row')}`,
-          }}
-        />
-      )}
     </View>
   );
 
@@ -76,7 +77,7 @@ export function ImportMembersScreen({ route }: RouteProps<'ImportMembers'>): Rea
           <Button
             title={`Import ${countOf(preview.added, 'member')}`}
             disabled={preview.added === 0}
-            onPress={() => save(preview.file)}
+            onPress={() => save(preview.file, preview)}
           />
         )
       }

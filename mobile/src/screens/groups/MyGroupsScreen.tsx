@@ -25,8 +25,10 @@ export function MyGroupsScreen(): ReactNode {
   const draft = useWorkspace().drafts.get({ name: 'GroupApplication' }) as
     { name?: string } | undefined;
   const openForm = (): void => navigation.navigate('GroupApplication');
+  // Until there is a verdict, an application that is still being sent shows as its queued item.
   const arrived = read.data?.filter(
-    (group) => !queued.some((item) => item.clientId === group.clientId),
+    (group) =>
+      group.status !== 'submitted' || !queued.some((item) => item.clientId === group.clientId),
   );
 
   const unsent = (draft !== undefined || queued.length > 0) && (
