@@ -1,10 +1,14 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import type { Home } from '@townbell/contract/home';
 import { BOARD_SIZE, type Board, type Scope } from '@townbell/contract/leaderboard';
 import { SECOND } from '@townbell/contract/time';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useWorkspace } from '../store/context';
+import { noteFault } from '../store/faults';
+import { HOME } from './home';
 import { useLiveEvents } from './live';
-import { keyOf, useRead, type Read, type Source } from './reading';
+import { keyOf, queryFor, useRead, type Read, type Source } from './reading';
 
 /** The socket carries only the top 100, so a member below it asks for their own rank this often. */
 const OWN_RANK_INTERVAL = 30 * SECOND;
@@ -40,4 +44,26 @@ export function useLiveBoard(scope: Scope): Read<Board> {
     refetchInterval: ({ state }) =>
       state.data && state.data.me.rank > BOARD_SIZE ? OWN_RANK_INTERVAL : false,
   });
+}
+
+/**
+ * The rank for Home. Once the phone holds the ward's board, the rank comes from that alone, so the
+ * two cannot disagree. A later reply for Home that gives another rank has the board read again.
+ */
+export function useWardRank({ wardRank }: Home): number {
+  const { api, queryClient } = useWorkspace();
+  const heldOnly = { enabled: false, subscribed: useIsFocused() };
+  const homeReadAt = useQuery({ ...queryFor<Home>(api, HOME), ...heldOnly }).dataUpdatedAt;
+  const board = useQuery({ ...queryFor<Board>(api, boardOf('ward')), ...heldOnly });
+  const rank = board.data?.me.rank ?? wardRank;
+  const isBoardBehind = rank !== wardRank && board.dataUpdatedAt < homeReadAt;
+
+  useEffect(() => {
+    if (isBoardBehind)
+      queryClient
+        .query({ ...queryFor<Board>(api, boardOf('ward')), staleTime: 0 })
+        .catch(noteFault);
+  }, [api, queryClient, isBoardBehind, homeReadAt]);
+
+  return rank;
 }

@@ -2,6 +2,7 @@ import { formatNumber } from '@townbell/contract/common';
 import type { Home } from '@townbell/contract/home';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useWardRank } from '../../api/leaderboard';
 import { MapPinIcon } from '../../components/ui/icons';
 import { Pill } from '../../components/ui/Pill';
 import { Text } from '../../components/ui/Text';
@@ -9,11 +10,9 @@ import { fullNameOf } from '../../format/places';
 import { countOf, formatSigned } from '../../format/words';
 import { colors, shadows } from '../../theme/theme';
 
-export function StandingCard({
-  home: { points, pointsToday, wardRank, ward },
-}: {
-  home: Home;
-}): ReactNode {
+export function StandingCard({ home }: { home: Home }): ReactNode {
+  const { points, pointsToday, ward } = home;
+  const wardRank = useWardRank(home);
   return (
     <View className="-mt-16 gap-2 rounded-lg bg-card p-4" style={shadows.raised}>
       <View className="flex-row flex-wrap items-center justify-between gap-3">
