@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import {
   givenAdmin,
   givenVolunteer,
@@ -150,6 +151,17 @@ describe('a suspended member', () => {
     await earnPoints(friend, 10);
 
     expect((await boardFor(friend)).items.map((row) => row.name)).not.toContain('Sani D.');
+  });
+
+  test('who was still on the boards is taken off by the upgrade', async () => {
+    const [suspended, other] = await givenVolunteers(2);
+    const { db } = world().parts;
+    await db.run('update users set suspended_at = now() where id = $1', [suspended.id]);
+    const migration = new URL('../../../migrations/017_suspended_off_boards.sql', import.meta.url);
+
+    await db.run(await readFile(migration, 'utf8'));
+
+    expect((await boardFor(other)).items).toHaveLength(1);
   });
 
   test('returns to their place when restored', async () => {
