@@ -6,8 +6,10 @@ import type {
   SignedIn,
   User,
 } from '@townbell/contract/accounts';
+import { CONSENT_VERSION } from '@townbell/contract/privacy';
 import { useSession, useWorkspace } from '../store/context';
 import { ME_KEY } from '../store/workspace';
+import { useClientIds } from './client-ids';
 
 /** The signed-in member. Always there, since the profile is saved with the sign-in. */
 export function useMe(): User {
@@ -22,14 +24,20 @@ export function useMe(): User {
 
 function useEntry(path: string): (body: object) => Promise<void> {
   const session = useSession();
-  return async (body) => session.enter(await session.publicApi.send<SignedIn>('post', path, body));
+  const withClientId = useClientIds();
+  return (body) =>
+    withClientId(body, async (clientId) =>
+      session.enter(await session.publicApi.send<SignedIn>('post', path, { ...body, clientId })),
+    );
 }
 
 export const useSignIn = (): ((credentials: Credentials) => Promise<void>) =>
   useEntry('/auth/login');
 
-export const useRegister = (): ((registration: Registration) => Promise<void>) =>
-  useEntry('/auth/register');
+export function useRegister(): (registration: Registration) => Promise<void> {
+  const enter = useEntry('/auth/register');
+  return (registration) => enter({ ...registration, consentVersion: CONSENT_VERSION });
+}
 
 export const useResetPassword = (): ((reset: PasswordReset) => Promise<void>) =>
   useEntry('/auth/reset');

@@ -6,42 +6,51 @@ import type {
   User,
 } from '@townbell/contract/accounts';
 import type { Done } from '@townbell/contract/common';
-import type { Operator } from '@townbell/contract/privacy';
+import { CONSENT_VERSION, type Operator } from '@townbell/contract/privacy';
 import { useEffect, useState } from 'react';
-import { useSession } from '../store/context';
+import { useSession, useWorkspace } from '../store/context';
 import { noteFault } from '../store/faults';
-import { eraseUnsentWork } from '../store/leftovers';
+import { ME_KEY } from '../store/workspace';
 import { useMe } from './accounts';
 import { useSend, useShareFile } from './sending';
 
 interface AccountTools {
+  readLatestDetails: () => Promise<User>;
   editDetails: (edit: ProfileEdit) => Promise<User>;
   changePassword: (change: PasswordChange) => Promise<Done>;
   makeRecoveryCode: (proof: PasswordProof) => Promise<ResetCode>;
   signOutEverywhere: () => Promise<void>;
+  agreeToNotice: () => Promise<User>;
   downloadData: () => Promise<void>;
   deleteAccount: (proof: PasswordProof) => Promise<void>;
 }
 
 export function useAccountTools(): AccountTools {
   const session = useSession();
+  const { api, queryClient } = useWorkspace();
   const { id } = useMe();
   const [send, sendAndRefetchMe] = [useSend(), useSend('me')];
   const shareFile = useShareFile();
   return {
+    async readLatestDetails() {
+      const user = await api.get<User>('/me');
+      queryClient.setQueryData(ME_KEY, user);
+      return user;
+    },
     editDetails: (edit) => sendAndRefetchMe('put', '/me', edit),
     changePassword: (change) => send('put', '/me/password', change),
     makeRecoveryCode: (proof) => send('post', '/me/recovery-code', proof),
+    agreeToNotice: () =>
+      sendAndRefetchMe('put', '/me/consent', { consentVersion: CONSENT_VERSION }),
     downloadData: () =>
       shareFile('/me/export', { fileName: 'townbell-my-data.json', mimeType: 'application/json' }),
     async signOutEverywhere() {
       await send('post', '/auth/logout-everywhere');
-      await session.leave();
+      await session.leave({ tone: 'good', text: 'You are signed out on every phone.' });
     },
     async deleteAccount(proof) {
       await send('delete', '/me', proof);
-      await session.leave();
-      await eraseUnsentWork(session.device, id);
+      await session.leaveDeletedAccount(id);
     },
   };
 }

@@ -1,17 +1,27 @@
-import type { SignedIn } from '@townbell/contract/accounts';
+import { ACCOUNT_DELETED, type SignedIn } from '@townbell/contract/accounts';
+import type { RefusalBody } from '@townbell/contract/common';
 import { createStore } from 'zustand/vanilla';
 import { Api } from '../api/client';
 import type { Device, Network } from '../device/device';
+import { isDelivered } from '../outbox/item';
 import { noteFault } from './faults';
-import { sweepFiles } from './leftovers';
+import { eraseUnsentWork, sweepFiles } from './leftovers';
 import { Shelf } from './shelf';
+import { SignOutQueue } from './sign-outs';
 import { openWorkspace, type Workspace } from './workspace';
+
+interface SignOutNotice {
+  tone: 'good' | 'caution';
+  text: string;
+}
 
 export interface SessionState {
   phase: 'starting' | 'failed' | 'ready';
   /** Undefined while nobody is signed in. */
   workspace: Workspace | undefined;
   online: boolean;
+  /** Why the last sign-in ended, when the member needs to be told. */
+  signOutNotice?: SignOutNotice;
 }
 
 /** Who is signed in on this phone, and whether the server can be reached. */
@@ -24,6 +34,7 @@ export class Session {
   /** For the calls that come before signing in. */
   readonly publicApi: Api;
   private readonly shelf: Shelf<SignedIn>;
+  private readonly signOuts: SignOutQueue;
   private readonly onReach = (online: boolean): void => this.state.setState({ online });
 
   constructor(
@@ -32,6 +43,7 @@ export class Session {
   ) {
     this.publicApi = new Api({ network, onReach: this.onReach });
     this.shelf = new Shelf(device.storage, 'session:');
+    this.signOuts = new SignOutQueue(device.storage, network);
   }
 
   /** Opens the saved sign-in, if there is one. Needs no signal. */
@@ -49,19 +61,21 @@ export class Session {
 
   /** Follows the phone's signal and the app's comings and goings. Gives the function that stops. */
   watch(): () => void {
+    this.signOuts.start().catch(noteFault);
     let isInFront = true;
     const stopWatchingSignal = this.device.watchSignal((hasSignal) => {
       this.onReach(hasSignal);
-      if (hasSignal && isInFront) this.workspace?.wake();
+      if (hasSignal && isInFront) this.wake();
     });
     const stopWatchingForeground = this.device.watchForeground((inFront) => {
       isInFront = inFront;
-      if (inFront) this.workspace?.wake();
+      if (inFront) this.wake();
       else this.workspace?.live.disconnect();
     });
     return () => {
       stopWatchingSignal();
       stopWatchingForeground();
+      this.signOuts.stop();
       this.workspace?.close();
     };
   }
@@ -71,26 +85,52 @@ export class Session {
     await this.open(signedIn);
   }
 
-  /** Signs out here at once, and on the server too if it can be reached. */
+  /** Signs out here at once, and on the server as soon as it can be reached. */
   async signOut(): Promise<void> {
-    const farewell = new Api({ network: this.network, tokens: this.workspace?.api.tokens });
+    const tokens = this.workspace?.api.tokens;
+    if (tokens) await this.signOuts.add(tokens);
     await this.leave();
-    farewell.send('post', '/auth/logout').catch(noteFault);
+    this.signOuts.sendNow();
   }
 
   /** Clears the sign-in and what it downloaded. Unsent work waits for its member's return. */
-  async leave(): Promise<void> {
+  async leave(signOutNotice?: SignOutNotice): Promise<void> {
     const { workspace, device } = this;
     if (!workspace) return;
     workspace.close();
     await workspace.cache.clear();
     await this.shelf.clear();
-    this.state.setState({ workspace: undefined });
+    this.state.setState({ workspace: undefined, signOutNotice });
 
     await sweepFiles(device);
     await device.files.clearCaches();
     for (const { eventId } of await device.notifier.scheduled())
       await device.notifier.cancel(eventId);
+  }
+
+  /** Only for when the server has said that the account is deleted. */
+  async leaveDeletedAccount(userId: string): Promise<void> {
+    this.workspace?.close();
+    // The sign-in goes last, so that if the app is ended now, the next start finishes the job.
+    await eraseUnsentWork(this.device, userId);
+    await this.leave({
+      tone: 'good',
+      text: 'Your account is deleted, with all that this phone held for it.',
+    });
+  }
+
+  private leaveBecause({ code, message }: RefusalBody['error'], userId: string): Promise<void> {
+    if (code === ACCOUNT_DELETED) return this.leaveDeletedAccount(userId);
+    const hasUnsent = this.workspace?.outbox.queue.items.some((item) => !isDelivered(item));
+    return this.leave({
+      tone: 'caution',
+      text: hasUnsent ? `${message} Your unsent work is kept until you sign in here.` : message,
+    });
+  }
+
+  private wake(): void {
+    this.signOuts.sendNow();
+    this.workspace?.wake();
   }
 
   private get workspace(): Workspace | undefined {
@@ -110,9 +150,9 @@ export class Session {
       onReach: this.onReach,
       onRenewed: save,
       onProfile: (user) => void save({ user }).catch(noteFault),
-      onEnded: () => void this.leave().catch(noteFault),
+      onEnded: (reason) => void this.leaveBecause(reason, signedIn.user.id).catch(noteFault),
     });
-    this.state.setState({ workspace });
+    this.state.setState({ workspace, signOutNotice: undefined });
     workspace.wake();
   }
 }

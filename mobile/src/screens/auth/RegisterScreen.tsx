@@ -30,7 +30,10 @@ export function RegisterScreen(): ReactNode {
   const { control, setFocus, formState } = form;
 
   return (
-    <Screen title="Create account">
+    <Screen
+      title="Create account"
+      footer={<SubmitButton title="Join Townbell" submission={submission} />}
+    >
       <Body>
         <TextField
           control={control}
@@ -81,8 +84,6 @@ export function RegisterScreen(): ReactNode {
             onPress={() => navigation.navigate('Privacy')}
           />
         </Card>
-        {/* Below the notice and not in a footer, so that nobody joins without passing it. */}
-        <SubmitButton title="Join Townbell" submission={submission} />
       </Body>
       <LeaveGuard when={formState.isDirty} />
     </Screen>

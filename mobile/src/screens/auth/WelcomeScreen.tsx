@@ -1,19 +1,46 @@
 import { Credentials } from '@townbell/contract/accounts';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import bell from '../../../assets/splash.png';
 import { useSignIn } from '../../api/accounts';
-import { SubmitButton } from '../../components/forms/SubmitButton';
+import { SubmitProblem } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
 import { usePlainForm, useSubmit } from '../../components/forms/use-submit';
 import { LightStatusBar } from '../../components/layout/LightStatusBar';
 import { OfflineBanner } from '../../components/layout/OfflineBanner';
-import { Button, LinkButton } from '../../components/ui/Button';
+import { AboveKeyboard } from '../../components/ui/AboveKeyboard';
+import { Button, ButtonRow, LinkButton } from '../../components/ui/Button';
 import { Gradient } from '../../components/ui/Gradient';
+import { Notice } from '../../components/ui/Notice';
+import { ScrollArea } from '../../components/ui/ScrollArea';
 import { Text } from '../../components/ui/Text';
 import { useAppNavigation } from '../../navigation/routes';
+import { useSession } from '../../store/context';
+
+/** The app's name and, in place of its motto, why the member finds themselves here. */
+function Masthead(): ReactNode {
+  const notice = useStore(useSession().state, (state) => state.signOutNotice);
+  return (
+    <View className="grow justify-center gap-2 px-5 py-4">
+      <View className="flex-row items-center justify-center gap-2">
+        <Image source={bell} style={{ width: 60, height: 60 }} />
+        <Text role="heading" variant="hero" color="card">
+          Townbell
+        </Text>
+      </View>
+      {notice ? (
+        <Notice {...notice} />
+      ) : (
+        <Text color="brand-soft" className="text-center">
+          {'Show up for your ward.\nStand watch over your vote.'}
+        </Text>
+      )}
+    </View>
+  );
+}
 
 export function WelcomeScreen(): ReactNode {
   const navigation = useAppNavigation();
@@ -26,25 +53,10 @@ export function WelcomeScreen(): ReactNode {
     <Gradient className="flex-1" style={{ paddingTop: insets.top }}>
       <LightStatusBar />
       <OfflineBanner />
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          bounces={false}
-          contentContainerStyle={{ flexGrow: 1 }}
-        >
-          <View className="grow items-center justify-center gap-1 p-5">
-            <Image source={bell} style={{ width: 84, height: 84 }} />
-            <Text role="heading" variant="hero" color="card">
-              Townbell
-            </Text>
-            <Text color="brand-soft" className="text-center">
-              {'Show up for your ward.\nStand watch over your vote.'}
-            </Text>
-          </View>
-          <View
-            className="gap-3 rounded-t-xl bg-canvas p-5"
-            style={{ paddingBottom: insets.bottom + 20 }}
-          >
+      <AboveKeyboard>
+        <ScrollArea className="grow" bounces={false} contentContainerStyle={{ flexGrow: 1 }}>
+          <Masthead />
+          <View className="gap-3 rounded-t-xl bg-canvas px-5 pt-5">
             <TextField
               control={control}
               name="phone"
@@ -67,21 +79,27 @@ export function WelcomeScreen(): ReactNode {
               kind="password"
               onDone={() => void submission.submit()}
             />
-            <View className="-my-3 items-end">
+            <View className="-mt-3 items-end">
               <LinkButton
                 title="Forgot password?"
                 onPress={() => navigation.navigate('ForgotPassword')}
               />
             </View>
-            <SubmitButton title="Sign in" submission={submission} />
+          </View>
+        </ScrollArea>
+        <View className="gap-2 bg-canvas px-5 pt-2" style={{ paddingBottom: insets.bottom + 16 }}>
+          <SubmitProblem submission={submission} />
+          <ButtonRow>
             <Button
+              grow
               title="Create account"
               variant="outline"
               onPress={() => navigation.navigate('Register')}
             />
-          </View>
-        </ScrollView>
-      </KeyboardAvoidingView>
+            <Button grow title="Sign in" onPress={submission.submit} />
+          </ButtonRow>
+        </View>
+      </AboveKeyboard>
     </Gradient>
   );
 }
