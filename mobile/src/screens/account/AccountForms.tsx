@@ -1,12 +1,6 @@
-import {
-  PasswordChange,
-  PasswordProof,
-  ProfileEdit,
-  type ResetCode,
-} from '@townbell/contract/accounts';
+import { PasswordChange, PasswordProof, type ResetCode } from '@townbell/contract/accounts';
 import { DELETION_NOTICE } from '@townbell/contract/privacy';
 import { useState, type ReactNode } from 'react';
-import { useMe } from '../../api/accounts';
 import { useAccountTools } from '../../api/own-account';
 import { SheetForm } from '../../components/forms/SheetForm';
 import { TextField } from '../../components/forms/TextField';
@@ -18,24 +12,6 @@ import { tell } from '../../components/ui/toast';
 
 export interface AccountFormProps {
   onDone: () => void;
-}
-
-export function DetailsForm({ onDone }: AccountFormProps): ReactNode {
-  const { fullName, phone, email } = useMe();
-  const form = usePlainForm(ProfileEdit, { fullName, phone: phone ?? '', email, password: '' });
-  return (
-    <SheetForm
-      form={form}
-      submitTitle="Save details"
-      onSubmit={useAccountTools().editDetails}
-      onDone={onDone}
-    >
-      <TextField control={form.control} name="fullName" label="Full name" kind="name" />
-      <TextField control={form.control} name="phone" label="Phone number" kind="phone" />
-      <TextField control={form.control} name="email" label="Email" kind="email" />
-      <TextField control={form.control} name="password" label="Your password" kind="password" />
-    </SheetForm>
-  );
 }
 
 export function PasswordForm({ onDone }: AccountFormProps): ReactNode {
@@ -94,7 +70,7 @@ export function RecoveryCodeForm({ onDone }: AccountFormProps): ReactNode {
   if (!made) {
     return (
       <ProofForm
-        explanation="Townbell sends no SMS or email. If you forget your password, this code lets you set a new one. It replaces any code that you made before."
+        explanation="Townbell sends no SMS or email. If you forget your password, this code lets you set a new one. It replaces any code that you made before, so if the signal drops, try again until you see the new one."
         submitTitle="Make my code"
         onSubmit={(proof) => makeRecoveryCode(proof).then(setMade)}
       />

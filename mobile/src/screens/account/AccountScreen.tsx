@@ -20,11 +20,11 @@ import { dotted } from '../../format/words';
 import { useAppNavigation } from '../../navigation/routes';
 import {
   DeletionForm,
-  DetailsForm,
   PasswordForm,
   RecoveryCodeForm,
   type AccountFormProps,
 } from './AccountForms';
+import { DetailsForm } from './DetailsForm';
 
 function FormRow({
   form: Form,
