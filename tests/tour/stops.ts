@@ -33,6 +33,7 @@ export const GO_OFFLINE = Symbol('go offline');
 export const STOPS = {
   guest: [
     ['Welcome'],
+    ['Welcome.errors', 'Sign in'],
     ['Register', 'Create account'],
     ['Register.errors', 'Create account', 'Join Townbell'],
     ['ForgotPassword', 'Forgot password?'],
@@ -52,9 +53,11 @@ export const STOPS = {
     ['SubmitCompletion', ...TASK, 'Submit completion', 'Take photo'],
     ['EventDetail', ...EVENT],
     ['CheckIn', ...EVENT, 'Check in'],
+    ['CheckIn.offline', ...EVENT, GO_OFFLINE, 'Check in'],
     ['EventDetail.refused', ...EVENT, 'Check in', { 'Check-in code': 'ABC234' }, 'Send code'],
     ['ElectionMonitoring', 'Menu', 'Election monitoring'],
     ['ReportIncident', ...INCIDENT],
+    ['ReportIncident.errors', 'Report', 'Take photo', 'Use my location', 'Send report'],
     ['CivicReport', 'Menu', 'Civic incident report', 'Use my location'],
     ['MyReports', GO_OFFLINE, ...INCIDENT, 'Send report'],
     ['Outbox', GO_OFFLINE, ...INCIDENT, 'Send report', 'Send now', 'Back', 'See what is waiting'],
@@ -87,6 +90,7 @@ export const STOPS = {
     ['ReviewQueue', 'Menu', 'Review completions'],
     ['ReviewQueue.photo', 'Menu', 'Review completions', 'Open photo 1'],
     ['NewEvent', 'Menu', 'New event'],
+    ['NewEvent.errors', 'Menu', 'New event', { Title: 'Ward walk' }, 'Town hall', 'Post event'],
     ['EditEvent', ...EVENT, 'Edit event'],
     ['ManageEvents', 'Menu', 'Manage events'],
     ['CheckInCode', ...EVENT, 'Show check-in code'],
@@ -96,6 +100,7 @@ export const STOPS = {
   groupLeader: [
     ['MyGroups', 'Menu', 'My groups'],
     ['GroupMembers', ...GUILD, 'Member list'],
+    ['GroupMembers.errors', ...GUILD, 'Member list', 'Add member', 'Save member'],
     ['ImportMembers', ...GUILD, 'Member list', 'Import CSV'],
     [
       'ResubmitGroup',
@@ -134,6 +139,14 @@ export const STOPS = {
     ['Contests', 'Menu', 'Contests'],
     ['NewContest', 'Menu', 'Contests', 'New contest'],
     ['EditContest', 'Menu', 'Contests', 'Practice election'],
+    [
+      'EditContest.errors',
+      'Menu',
+      'Contests',
+      'Practice election',
+      { 'Party codes': 'APC, P!P' },
+      'Save contest',
+    ],
     ['Ledger', 'Menu', 'Donation ledger'],
     ['ManageTraining', 'Menu', 'Manage training'],
     ['NewModule', 'Menu', 'Manage training', 'New module'],
