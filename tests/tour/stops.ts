@@ -138,7 +138,7 @@ export const STOPS = {
     ['GroupDetail', 'Menu', 'Group applications', 'Sample Nurses Forum'],
     ['Contests', 'Menu', 'Contests'],
     ['NewContest', 'Menu', 'Contests', 'New contest'],
-    ['EditContest', 'Menu', 'Contests', 'Practice election'],
+    ['EditContest', 'Menu', 'Contests', 'Governor'],
     [
       'EditContest.errors',
       'Menu',

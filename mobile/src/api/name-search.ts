@@ -1,8 +1,6 @@
 import { matchesSearch } from '@townbell/contract/names';
-import { useEffect, useState } from 'react';
 import { usePagedRead, type PagedRead, type Source } from './reading';
-
-const TYPING_PAUSE_MS = 400;
+import { useAfterPause } from './typing-pause';
 
 export interface NameSearch<Item> extends PagedRead<Item> {
   /** How many names were searched, when the list has more and the server could not be asked. */
@@ -19,12 +17,7 @@ export function useSearchBeyond<Item extends { fullName: string }>(
   source: Source,
   search: string,
 ): NameSearch<Item> {
-  const [settled, setSettled] = useState(search);
-  useEffect(() => {
-    const timer = setTimeout(setSettled, TYPING_PAUSE_MS, search);
-    return () => clearTimeout(timer);
-  }, [search]);
-
+  const settled = useAfterPause(search);
   const needsServer = search !== '' && settled === search && !isWhole;
   const searched = usePagedRead<Item>(
     { ...source, params: { search: settled } },

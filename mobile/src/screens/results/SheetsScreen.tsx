@@ -3,9 +3,12 @@ import { NATION, type UnitRef } from '@townbell/contract/places';
 import { useState, type ReactNode } from 'react';
 import { useMe } from '../../api/accounts';
 import { useUnitContests } from '../../api/contests';
+import { useQueued } from '../../api/queued';
+import { isSheet } from '../../api/report-writes';
 import { Body } from '../../components/layout/Body';
 import { Loaded } from '../../components/layout/Loaded';
 import { Screen } from '../../components/layout/Screen';
+import { QueuedCards } from '../../components/outbox/QueuedCard';
 import { PlaceSelector } from '../../components/places/PlaceSelector';
 import { Chips } from '../../components/ui/Chips';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -18,7 +21,8 @@ import { contestTitle, dayChoices, nearestPollDate } from '../../format/contests
 import { nameOf } from '../../format/places';
 import { dotted } from '../../format/words';
 import { useAppNavigation, type RouteProps } from '../../navigation/routes';
-import { isSameSheet, useSheetDrafts } from './sheet-drafts';
+import type { TypedResult } from './result-form';
+import { isSameSheet, typedIn, useSheetDrafts } from './sheet-drafts';
 import { SheetRow } from './SheetRow';
 
 /** An office that has two of these contests, as where INEC's lists do not settle a ward's seat. */
@@ -69,10 +73,11 @@ export function SheetsScreen({ route }: RouteProps<'Sheets'>): ReactNode {
   const contests = useUnitContests(unit);
   const { unfinished, resume } = useSheetDrafts();
 
-  // Those of another unit, or of a contest that has closed.
-  const elsewhere = unfinished.filter(
-    ({ typed }) => !contests.data?.some((contest) => isSameSheet(typed, contest, unit)),
-  );
+  /** True for a sheet of another unit, or of a contest that has closed. */
+  const isUnlisted = (typed: TypedResult): boolean =>
+    !contests.data?.some((contest) => isSameSheet(typed, contest, unit));
+  const elsewhere = unfinished.filter(({ typed }) => isUnlisted(typed));
+  const queued = useQueued((item) => isSheet(item) && isUnlisted(typedIn(item)));
 
   function chooseUnit(chosen: UnitRef): void {
     remember(chosen);
@@ -91,7 +96,8 @@ export function SheetsScreen({ route }: RouteProps<'Sheets'>): ReactNode {
         />
         <Loaded read={contests}>{(open) => <UnitSheets unit={unit} contests={open} />}</Loaded>
 
-        {elsewhere.length > 0 && <Heading title="Other unfinished sheets" />}
+        {elsewhere.length + queued.length > 0 && <Heading title="Your other sheets" />}
+        <QueuedCards items={queued} />
         {elsewhere.map((draft) => (
           <RowCard
             key={JSON.stringify(draft.address)}

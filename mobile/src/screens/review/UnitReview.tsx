@@ -10,7 +10,7 @@ import { Notice } from '../../components/ui/Notice';
 import { Pill, pillOf, PillRow, type PillProps } from '../../components/ui/Pill';
 import { Text } from '../../components/ui/Text';
 import { contestTitle } from '../../format/contests';
-import { fullNameOf, nameOf } from '../../format/places';
+import { nameOf, readableName } from '../../format/places';
 import { dotted } from '../../format/words';
 import { useAppNavigation } from '../../navigation/routes';
 import { nameSheets, sheetsToShow, type NamedSheet } from './comparing';
@@ -129,7 +129,7 @@ export function UnitReview({
               }}
             />
           ))}
-          <Text variant="caption">{fullNameOf(unit)}</Text>
+          <Text variant="caption">{dotted(...unit.trail.map(readableName))}</Text>
           {below}
         </View>
       </ScrollView>
