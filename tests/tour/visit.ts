@@ -1,7 +1,10 @@
+import { findOutOfView } from './in-view.ts';
 import { GO_OFFLINE } from './stops.ts';
 
 const CONTROLS =
   ':is(button, [role=button], [role=tab], [role=radio]):visible:not([aria-hidden=true] *)';
+/** The app ignores a second tap in one place within this time. */
+const DOUBLE_TAP_MS = 500;
 const TALLEST_PICTURE = 1600;
 
 /** A control whose whole name matches is preferred to one that only contains it. */
@@ -12,6 +15,7 @@ async function tap(page, name) {
   await labelled.or(containing).first().waitFor();
   const exact = labelled.or(controls.filter({ hasText: new RegExp(`^${name}$`) }));
   await ((await exact.count()) > 0 ? exact : containing).last().click();
+  await page.waitForTimeout(DOUBLE_TAP_MS);
 }
 
 async function settle(page) {
@@ -35,7 +39,7 @@ const hiddenHeight = () =>
 /** Goes to one stop on a fresh phone, saves its pictures, and gives what was wrong with it. */
 export async function visit({ browser, appUrl }, signedIn, [name, ...steps]) {
   const context = await browser.newContext({
-    viewport: { width: 360, height: 760 },
+    viewport: { width: 360, height: 640 },
     timezoneId: 'Asia/Tokyo',
   });
   const page = await context.newPage();
@@ -68,6 +72,7 @@ export async function visit({ browser, appUrl }, signedIn, [name, ...steps]) {
     }
 
     await settle(page);
+    faults.push(...(await findOutOfView(page, name.split('.')[0])));
     await page.screenshot({ path: `screenshots/360/${name}.png` });
     // The narrow picture is made tall enough to show what would have to be scrolled to.
     await page.setViewportSize({ width: 320, height: 640 });
