@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+import { readdir } from 'node:fs/promises';
+import { aPhoto } from '../support/files.ts';
+import { givenApplication } from '../support/groups.ts';
+import { IN_OTHER_WARD, PASSWORD } from '../support/members.ts';
+import { givenScene } from '../support/scene.ts';
+import { ok, world } from '../support/world.ts';
+import { callRoute, givenCallers, pathIn, ROUTES } from './route-table.ts';
+
+/** Every route in the table that is not a read. */
+export const WRITES = ROUTES.map(([route]) => route).filter((route) => !route.startsWith('GET'));
+
+const rightPassword = () => ({ password: PASSWORD });
+
+const anotherHome = async ({ owner }) => ({ unitId: (await owner.unit(IN_OTHER_WARD)).id });
+
+async function acceptTask({ task }, { volunteer }) {
+  await ok(volunteer.post(`/tasks/${task.id}/accept`));
+}
+
+/** Puts an application that is still in review in the place of the scene's approved group. */
+async function applyForGroup(scene) {
+  scene.group = (await givenApplication({ by: scene.owner, name: 'Harbour Weavers' })).group;
+}
+
+/**
+ * A row's request is only well formed. For it to succeed, some routes need more: each of these
+ * prepares the scene, and gives what to change in the body.
+ */
+const PREPARATIONS = {
+  'POST /delete-account': rightPassword,
+  'PUT /me': rightPassword,
+  'PUT /me/password': () => ({ password: PASSWORD, newPassword: 'ring it once again' }),
+  'POST /me/recovery-code': rightPassword,
+  'DELETE /me': rightPassword,
+  'PUT /me/home-unit': anotherHome,
+  'PUT /users/{owner.id}/home-unit': anotherHome,
+  'PUT /users/{owner.id}/role': () => ({ role: 'officer' }),
+  'PUT /users/{owner.id}/suspension': () => ({ suspended: true }),
+  async 'POST /auth/reset'({ owner }) {
+    const { code } = await ok(owner.post('/me/recovery-code', rightPassword()));
+    return { contact: owner.user.email, code, password: 'ring it once again' };
+  },
+  'POST /media': async () => ({ file: await aPhoto() }),
+  'PUT /media/expected': () => ({ count: 1 }),
+  'POST /tasks/{task.id}/withdraw': acceptTask,
+  'POST /tasks/{task.id}/completion': acceptTask,
+  'POST /groups/{group.id}/review': applyForGroup,
+  async 'PUT /groups/{group.id}'(scene, { admin }) {
+    await applyForGroup(scene);
+    const rejection = { status: 'rejected', reason: 'Say more about the group.' };
+    await ok(admin.post(`/groups/${scene.group.id}/review`, rejection));
+    return { name: 'Harbour Weavers Guild' };
+  },
+  'POST /groups/{group.id}/members': () => ({ phone: '+2348077650000' }),
+};
+
+/** A write that will succeed. `send` sends it as the app would, under one `clientId` each time. */
+export async function givenWrite(route) {
+  const [, allowed, bodyFor] = ROUTES.find(([name]) => name === route);
+  const scene = await givenScene();
+  const callers = await givenCallers(scene);
+  const caller = callers[allowed[0] ?? 'visitor'];
+  const prepared = await PREPARATIONS[route]?.(scene, callers);
+  const { file, ...body } = { ...bodyFor?.(scene), clientId: randomUUID(), ...prepared };
+  const [method] = route.split(' ');
+  const path = pathIn(scene, route);
+  if (file) return { send: () => caller.postFile(path, body, file) };
+  return { send: (changes = {}) => callRoute(caller, method, path, { ...body, ...changes }) };
+}
+
+/** A repeat still counts as a guess at a password, and reading a rank tidies the rank counts. */
+const BOOKKEEPING = ['guesses', 'count_changes', 'score_counts', 'block_counts'];
+
+/** All else that the server holds: each table's rows, and the names of its files. */
+export async function everythingStored() {
+  const { db, settings } = world().parts;
+  const entries = await readdir(settings.MEDIA_DIR, { recursive: true, withFileTypes: true });
+  const stored = { files: entries.flatMap((entry) => (entry.isFile() ? entry.name : [])).sort() };
+  const tables = await db.rows(
+    `select tablename from pg_tables where schemaname = 'public' and tablename <> all($1)`,
+    [BOOKKEEPING],
+  );
+  for (const { tablename } of tables)
+    stored[tablename] = await db.rows(`select to_jsonb(t) as row from ${tablename} t order by 1`);
+  return stored;
+}
