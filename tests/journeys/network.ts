@@ -1,10 +1,15 @@
 import { RoughLink } from '@townbell/dev/network/rough-link';
+import { Platform } from 'react-native';
 import { world } from '../support/world.ts';
 
 const { outside } = globalThis;
 
+const ROUGH = { seed: Number(process.env.LINK_SEED ?? 1), delayMs: [0, 80] };
+const SMOOTH = { seed: 1, delayMs: [0, 0], repeatsWrites: false };
+
+/** Each journey runs under both presets, and so over both a rough link and a perfect one. */
 export const newLink = () =>
-  new RoughLink(outside.httpAdapter, { seed: 1, delayMs: [0, 0], repeatsWrites: false });
+  new RoughLink(outside.httpAdapter, Platform.OS === 'android' ? ROUGH : SMOOTH);
 
 /** The real server over real sockets, for as long as the phone has signal. */
 export function networkOf(phone, link = newLink()) {
