@@ -5,10 +5,10 @@ import { useMe } from '../../api/accounts';
 import { ApiError } from '../../api/api-error';
 import { useAccountTools } from '../../api/own-account';
 import { ChangesCard } from '../../components/forms/DraftNotices';
-import { SheetForm } from '../../components/forms/SheetForm';
 import { changesBetween, mergeEdits, type Description } from '../../components/forms/stale-edits';
+import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
-import { usePlainForm } from '../../components/forms/use-submit';
+import { usePlainForm, useSubmit } from '../../components/forms/use-submit';
 import { Problem } from '../../components/ui/ScrollArea';
 import type { AccountFormProps } from './AccountForms';
 
@@ -44,18 +44,18 @@ export function DetailsForm({ onDone }: AccountFormProps): ReactNode {
     setOriginal(latest);
   }
 
-  async function save(edit: ProfileEdit): Promise<void> {
+  const submission = useSubmit(form, async (edit) => {
     try {
       await editDetails(edit);
+      onDone();
     } catch (error) {
-      if (error instanceof ApiError && error.detail.code === STALE_VERSION)
-        catchUpWith(await readLatestDetails());
-      throw error;
+      if (!(error instanceof ApiError && error.detail.code === STALE_VERSION)) throw error;
+      catchUpWith(await readLatestDetails());
     }
-  }
+  });
 
   return (
-    <SheetForm form={form} submitTitle="Save details" onSubmit={save} onDone={onDone}>
+    <>
       {changes && (
         <Problem message="Changed meanwhile">
           <ChangesCard changes={changes} />
@@ -65,6 +65,7 @@ export function DetailsForm({ onDone }: AccountFormProps): ReactNode {
       <TextField control={form.control} name="phone" label="Phone number" kind="phone" />
       <TextField control={form.control} name="email" label="Email" kind="email" />
       <TextField control={form.control} name="password" label="Your password" kind="password" />
-    </SheetForm>
+      <SubmitButton title="Save details" submission={submission} />
+    </>
   );
 }
