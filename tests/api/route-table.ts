@@ -87,6 +87,7 @@ export const ROUTES = [
   ].map((path) => [`GET /${path}`, MEMBERS]),
   ['POST /me/visit', MEMBERS],
   ['PUT /me', MEMBERS, () => aRegistration(wrongPassword())],
+  ['PUT /me/consent', MEMBERS, () => ({ consentVersion: 2 })],
   ['PUT /me/password', MEMBERS, () => ({ ...wrongPassword(), newPassword: PASSWORD })],
   ['POST /me/recovery-code', MEMBERS, wrongPassword],
   ['DELETE /me', MEMBERS, wrongPassword],

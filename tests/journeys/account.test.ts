@@ -1,3 +1,4 @@
+import { CONSENT_VERSION } from '@townbell/contract/privacy';
 import { givenAdmin, givenOfficer, givenVolunteer, PASSWORD } from '../support/members.ts';
 import { givenIncident } from '../support/reports.ts';
 import { earnPoints } from '../support/tasks.ts';
@@ -118,6 +119,26 @@ test('a change of password whose reply is lost completes on Retry', async () => 
   await tap('Retry');
 
   await see('Your password is changed.');
+});
+
+test('a member who agreed to an older notice reads the new one and agrees', async () => {
+  const member = await openAppAs(await givenVolunteer({ consentVersion: 1 }));
+
+  await tap(/Read the new notice/);
+  await tap('I agree');
+
+  await see('in your ward');
+  await seeNoMore('Read the new notice');
+  expect((await ok(member.get('/me'))).consentVersion).toBe(CONSENT_VERSION);
+});
+
+test('a new notice does not stand between a member and a report', async () => {
+  await openAppAs(await givenVolunteer({ consentVersion: 1 }));
+  await see('Read the new notice');
+
+  await tap('Report');
+
+  await see('Take photo');
 });
 
 test('the privacy notice, which names the operator, can be read before joining', async () => {

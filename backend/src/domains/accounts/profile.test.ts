@@ -1,3 +1,4 @@
+import { CONSENT_VERSION } from '@townbell/contract/privacy';
 import { givenAdmin, givenVolunteer, givenVolunteers, PASSWORD } from '@townbell/tests/members';
 import { ok, times, world } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
@@ -63,4 +64,22 @@ test.each([
 
 test('a registration that names no notice is consent to the first', async () => {
   expect((await givenVolunteer({ consentVersion: undefined })).user.consentVersion).toBe(1);
+});
+
+test('agreeing to the new notice records which, and when', async () => {
+  const member = await givenVolunteer({ consentVersion: 1 });
+  world().setTime(Date.now() + 1000);
+
+  expect(await ok(member.put('/me/consent', { consentVersion: CONSENT_VERSION }))).toMatchObject({
+    consentVersion: CONSENT_VERSION,
+    consentAt: world().now().toISOString(),
+  });
+});
+
+test('consent never goes back to an older notice', async () => {
+  const member = await givenVolunteer({ consentVersion: CONSENT_VERSION });
+
+  expect((await member.put('/me/consent', { consentVersion: 1 })).body.consentVersion).toBe(
+    CONSENT_VERSION,
+  );
 });

@@ -1,4 +1,5 @@
 import {
+  Consent,
   Credentials,
   HomeUnitChoice,
   PasswordChange,
@@ -18,7 +19,7 @@ import type { App } from '../../core/domain.ts';
 import type { Parts } from '../../core/parts.ts';
 import { checkCredentials } from './credentials.ts';
 import { register } from './joining.ts';
-import { editProfile } from './profile.ts';
+import { editProfile, recordConsent } from './profile.ts';
 import { registrationLimit } from './registration-limit.ts';
 import { changePassword, makeRecoveryCode, resetPassword } from './security.ts';
 import { moveHome, readUser, recordVisit } from './service.ts';
@@ -92,6 +93,12 @@ export function routes(app: App, parts: Parts): void {
 
   app.put('/me', { schema: { body: ProfileEdit, response: { 200: User } } }, ({ actor, body }) =>
     editProfile(parts, actor.id, body),
+  );
+
+  app.put(
+    '/me/consent',
+    { schema: { body: Consent, response: { 200: User } } },
+    ({ actor, body }) => recordConsent(parts, actor.id, body.consentVersion),
   );
 
   app.put(

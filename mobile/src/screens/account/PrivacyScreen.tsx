@@ -1,13 +1,15 @@
 import { privacyNotice } from '@townbell/contract/privacy';
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, use, type ReactNode } from 'react';
 import { useOperator } from '../../api/own-account';
 import { Body } from '../../components/layout/Body';
 import { Screen } from '../../components/layout/Screen';
 import { Text } from '../../components/ui/Text';
+import { WorkspaceContext } from '../../store/context';
+import { ConsentFooter, useHasNewNotice } from './Consent';
 
-export function PrivacyScreen(): ReactNode {
+function PrivacyNotice({ footer }: { footer?: ReactNode }): ReactNode {
   return (
-    <Screen title="Privacy notice">
+    <Screen title="Privacy notice" footer={footer}>
       <Body>
         {privacyNotice(useOperator()).map(({ heading, text }) => (
           <Fragment key={heading}>
@@ -22,4 +24,12 @@ export function PrivacyScreen(): ReactNode {
       </Body>
     </Screen>
   );
+}
+
+function SignedInPrivacyNotice(): ReactNode {
+  return <PrivacyNotice footer={useHasNewNotice() && <ConsentFooter />} />;
+}
+
+export function PrivacyScreen(): ReactNode {
+  return use(WorkspaceContext) ? <SignedInPrivacyNotice /> : <PrivacyNotice />;
 }

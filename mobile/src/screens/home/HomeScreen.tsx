@@ -16,6 +16,7 @@ import { Heading } from '../../components/ui/Heading';
 import { ListChecksIcon, NewspaperIcon } from '../../components/ui/icons';
 import { RowCard } from '../../components/ui/Row';
 import { useAppNavigation } from '../../navigation/routes';
+import { NewNoticePrompt } from '../account/Consent';
 import { DonationNotice } from './DonationNotice';
 import { HomeHeader } from './HomeHeader';
 import { NextEvent } from './NextEvent';
@@ -75,6 +76,7 @@ export function HomeScreen(): ReactNode {
           <QuickActions />
           <UnsentNotice />
           <DonationNotice />
+          <NewNoticePrompt />
           <Celebration />
           <Loaded read={home}>{(data) => <Sections home={data} />}</Loaded>
         </View>

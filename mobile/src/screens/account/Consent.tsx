@@ -1,0 +1,42 @@
+import { CONSENT_VERSION } from '@townbell/contract/privacy';
+import type { ReactNode } from 'react';
+import { useMe } from '../../api/accounts';
+import { useAccountTools } from '../../api/own-account';
+import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
+import { Text } from '../../components/ui/Text';
+import { useAppNavigation } from '../../navigation/routes';
+
+export const useHasNewNotice = (): boolean => useMe().consentVersion < CONSENT_VERSION;
+
+/** A line on Home and never a gate, since the member may have opened the app to report violence. */
+export function NewNoticePrompt(): ReactNode {
+  const navigation = useAppNavigation();
+  if (!useHasNewNotice()) return null;
+  return (
+    <Notice
+      tone="note"
+      text="Our privacy notice has changed since you agreed to it."
+      link={{ title: 'Read the new notice', onPress: () => navigation.navigate('Privacy') }}
+    />
+  );
+}
+
+export function ConsentFooter(): ReactNode {
+  const navigation = useAppNavigation();
+  const { agreeToNotice } = useAccountTools();
+
+  async function agree(): Promise<void> {
+    await agreeToNotice();
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <>
+      <Text variant="caption">
+        If you do not agree, you can delete your account under Account and privacy.
+      </Text>
+      <Button title="I agree" onPress={agree} />
+    </>
+  );
+}
