@@ -13,7 +13,7 @@ import type {
 import type { KeptFile } from '../device/device';
 import type { Write } from '../outbox/item';
 import { useWorkspace } from '../store/context';
-import { useNameSearch } from './name-search';
+import { useNameSearch, type NameSearch } from './name-search';
 import {
   pagesFor,
   useListRead,
@@ -43,7 +43,7 @@ const membersOf = (groupId: string): Source => ({
   path: `/groups/${groupId}/members`,
 });
 
-export const useGroupMembers = (groupId: string, search: string): PagedRead<GroupMember> =>
+export const useGroupMembers = (groupId: string, search: string): NameSearch<GroupMember> =>
   useNameSearch(membersOf(groupId), search);
 
 /** Each page of the list carries its total, so this costs no request of its own. */

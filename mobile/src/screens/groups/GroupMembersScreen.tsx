@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useGroupMembers, useMemberTotal } from '../../api/groups';
 import { List } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
+import { PartialSearchNotice } from '../../components/PartialSearchNotice';
 import { Avatar } from '../../components/ui/Avatar';
 import { Button, ButtonRow } from '../../components/ui/Button';
 import { UsersIcon } from '../../components/ui/icons';
@@ -17,6 +18,7 @@ export function GroupMembersScreen({ route }: RouteProps<'GroupMembers'>): React
   const { id } = route.params;
   const navigation = useAppNavigation();
   const [search, setSearch] = useState('');
+  const members = useGroupMembers(id, search);
   const [editing, setEditing] = useState<{ member?: GroupMember }>();
   const total = useMemberTotal(id);
   const footer = (
@@ -38,14 +40,17 @@ export function GroupMembersScreen({ route }: RouteProps<'GroupMembers'>): React
       footer={footer}
     >
       <List
-        read={useGroupMembers(id, search)}
+        read={members}
         header={
-          <Input
-            kind="search"
-            label="Search by name or phone"
-            value={search}
-            onChangeText={setSearch}
-          />
+          <>
+            <Input
+              kind="search"
+              label="Search by name or phone"
+              value={search}
+              onChangeText={setSearch}
+            />
+            <PartialSearchNotice searchedOnly={members.searchedOnly} />
+          </>
         }
         empty={{
           icon: UsersIcon,
