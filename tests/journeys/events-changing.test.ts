@@ -109,3 +109,14 @@ test('an end that has passed is caught while the event form is still open', asyn
   await see('Choose an end that is still to come.');
   await see('Post event');
 });
+
+test('a code on show changes when another coordinator renews it', async () => {
+  const { event, code, coordinator } = await givenEvent();
+  await openEventAs(await givenCoordinator());
+  await tap('Show check-in code');
+  await see(code);
+
+  const renewed = await ok(coordinator.post(`/events/${event.id}/checkin-code`));
+
+  await see(renewed.code);
+});

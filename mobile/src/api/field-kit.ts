@@ -3,11 +3,11 @@ import { DAY } from '@townbell/contract/time';
 import { useWorkspace } from '../store/context';
 import { useMe } from './accounts';
 import { useKeptContent } from './kept-content';
+import { useKeptTasksAndEvents } from './kept-tasks-and-events';
 import { ownPlaces } from './places';
 import { pagesFor, queryFor } from './reading';
 import { MY_REPORTS } from './reports';
 import { useKeptSheets } from './results';
-import { tasksIn } from './tasks';
 
 /** Fetches what field work needs ahead of time, so that its screens work with no signal though never opened. */
 export function useFieldKit(): void {
@@ -15,6 +15,6 @@ export function useFieldKit(): void {
   useQuery({ ...queryFor(api, ownPlaces(useMe().homeUnitId)), staleTime: 7 * DAY });
   useKeptSheets();
   useInfiniteQuery(pagesFor(api, MY_REPORTS));
-  useInfiniteQuery(pagesFor(api, tasksIn({ view: 'nearby' })));
+  useKeptTasksAndEvents();
   useKeptContent();
 }
