@@ -1,6 +1,6 @@
 import type { Tokens } from '@townbell/contract/accounts';
 import { Api } from '@townbell/mobile/api/client';
-import type { Network } from '@townbell/mobile/device/device';
+import type { KeptFile, Network } from '@townbell/mobile/device/device';
 import { httpCourier } from '@townbell/mobile/outbox/courier';
 import { Outbox } from '@townbell/mobile/outbox/outbox';
 import { ServerClock } from '@townbell/mobile/store/server-clock';
@@ -34,11 +34,9 @@ export async function openHeadlessPhone({
       return Promise.resolve(form);
     },
   };
-  const removed = new Set<string>();
   const files = {
-    exists: (name: string): boolean => !removed.has(name),
-    remove: (name: string): void => void removed.add(name),
-    uriOf: (name: string): string => name,
+    open: ({ name }: KeptFile): Promise<string> => Promise.resolve(name),
+    remove: (): void => undefined,
   };
   const storage = memoryStorage();
   const clock = new ServerClock(storage);

@@ -89,14 +89,12 @@ export class StandInPhone {
 
   private files(): Files {
     return {
-      uriOf: (name) => this.kept.get(name) ?? '',
       open: ({ name }) =>
         later(() => {
           const uri = this.kept.get(name);
           if (!uri) throw new Error(`There is no file ${name}.`);
           return uri;
         }),
-      exists: (name) => this.kept.has(name),
       remove: (name) => this.kept.delete(name),
       names: () => [...this.kept.keys()],
       clearCaches: () => later(() => this.cachedPhotos.clear()),

@@ -37,6 +37,13 @@ test('a kept file opens whole', async () => {
   expect(await open(await keep(givenPickedFile().uri))).toBe(AS_URI);
 });
 
+test('a damaged file does not open', async () => {
+  const name = await keep(givenPickedFile().uri);
+  for (const bytes of disk.values()) bytes[20] ^= 1;
+
+  await expect(open(name)).rejects.toThrow();
+});
+
 test("the member's own document stays where it is", async () => {
   const own = givenFile('content://documents/1');
 

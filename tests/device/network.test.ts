@@ -1,5 +1,5 @@
 import './fake-storage.ts';
-import { keep } from '@townbell/mobile/device/files';
+import { files, keep } from '@townbell/mobile/device/files';
 import { phoneNetwork } from '@townbell/mobile/device/phone-network';
 import PhoneFormData from 'react-native/Libraries/Network/FormData';
 import { disk } from './fake-file-system.ts';
@@ -9,10 +9,11 @@ const network = phoneNetwork('https://townbell.test/');
 test("an upload's file goes last, unsealed in memory and with a type", async () => {
   globalThis.FormData = PhoneFormData;
   disk.set('file:///a.jpg', Buffer.from('photo'));
+  const file = { name: await keep('file:///a.jpg'), type: 'image/jpeg' };
 
   const form = await network.formWithFile(
     { clientId: 'c' },
-    { name: await keep('file:///a.jpg'), type: 'image/jpeg' },
+    { ...file, uri: await files.open(file) },
   );
 
   expect(form.getParts()).toMatchObject([

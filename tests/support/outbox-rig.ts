@@ -11,9 +11,11 @@ export class OutboxRig {
   storage = memoryStorage();
   kept = new Set();
   files = {
-    exists: (name) => this.kept.has(name),
     remove: (name) => this.kept.delete(name),
-    uriOf: (name) => name,
+    open: async ({ name }) => {
+      if (!this.kept.has(name)) throw new Error(`There is no file ${name}.`);
+      return name;
+    },
   };
 
   get items() {

@@ -38,8 +38,9 @@ export function useUpload(...topics: Topic[]): SendFile {
   const { files } = useDevice();
   const withClientId = useClientIds();
   return async <Reply>(path: string, fields: Record<string, string>, file: KeptFile) => {
+    const uri = await files.open(file);
     const reply = await withClientId([path, fields, file], (clientId) =>
-      api.upload<Reply>(path, { clientId, ...fields }, { ...file, uri: files.uriOf(file.name) }),
+      api.upload<Reply>(path, { clientId, ...fields }, { ...file, uri }),
     );
     await refreshTopics(queryClient, topics);
     return reply;

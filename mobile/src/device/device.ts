@@ -18,10 +18,8 @@ export interface Storage {
 
 /** The photos and documents of drafts and queued items. They are sealed on the phone. */
 export interface Files {
-  uriOf: (name: string) => string;
-  /** Gives the file's content as a `data:` URI. */
+  /** Gives the file's content as a `data:` URI. Fails if it is missing or damaged. */
   open: (file: KeptFile) => Promise<string>;
-  exists: (name: string) => boolean;
   remove: (name: string) => void;
   names: () => string[];
   /** Removes downloaded photos, shared exports and the pickers' copies. */

@@ -49,8 +49,6 @@ export async function secureLeftoverFiles(): Promise<void> {
 }
 
 export const files: Files = {
-  uriOf: (name) => sealedFile(name).uri,
-  exists: (name) => sealedFile(name).exists || unsealedFile(name).exists,
   names: () => [...new Set([...namesIn(sealedFolder()), ...namesIn(unsealedFolder())])],
 
   async open({ name, type }) {

@@ -1,6 +1,5 @@
 import { Platform } from 'react-native';
 import type { Network } from './device';
-import { files } from './files';
 
 /** React Native's WebSocket takes headers, which the DOM's type for it does not show. */
 type PhoneWebSocket = new (
@@ -23,12 +22,11 @@ export const phoneNetwork = (serverUrl: string): Network => ({
       headers: { Authorization: `Bearer ${accessToken}` },
     }),
 
-  async formWithFile(fields, { name, type }) {
-    const uri = await files.open({ name, type });
+  formWithFile(fields, { uri, name, type }) {
     const form = new FormData();
     for (const [field, value] of Object.entries(fields)) form.append(field, value);
     // React Native reads a part of this shape from its URI.
     form.append('file', { uri, name, type } as unknown as Blob);
-    return form;
+    return Promise.resolve(form);
   },
 });

@@ -4,6 +4,7 @@ import { SECOND } from '@townbell/contract/time';
 import { ApiError } from '../api/api-error';
 import type { Api } from '../api/client';
 import type { Files } from '../device/device';
+import { noteFault } from '../store/faults';
 import type { OutboxItem, QueuedFile } from './item';
 
 /** The outbox's requests. Each is safe to repeat, and fails with an ApiError. */
@@ -28,23 +29,27 @@ const timingHeaders = ({ madeAt, lastContact }: OutboxItem): Record<string, stri
   }),
 });
 
-export const httpCourier = (api: Api, files: Pick<Files, 'exists' | 'uriOf'>): Courier => ({
+/** A file that is missing or damaged will never open, so trying it again would never end. */
+function refuseAsGone(fault: unknown): never {
+  noteFault(fault);
+  throw new ApiError('refused', {
+    code: 'fileGone',
+    message: 'This file is no longer on your phone.',
+  });
+}
+
+export const httpCourier = (api: Api, files: Pick<Files, 'open'>): Courier => ({
   sendWords(item) {
     const { method, path, payload, clientId } = item;
     return api.send(method ?? 'post', path, { ...payload, clientId }, timingHeaders(item));
   },
 
   async sendFile({ parentKind = '', parentId = '' }, { clientId, name, type }, onProgress) {
-    // Android reports a missing file just as it reports no signal, which would be retried for ever.
-    if (!files.exists(name))
-      throw new ApiError('refused', {
-        code: 'fileGone',
-        message: 'This file is no longer on your phone.',
-      });
+    const uri = await files.open({ name, type }).catch(refuseAsGone);
     return api.upload(
       '/media',
       { clientId, parentKind, parentId },
-      { name, type, uri: files.uriOf(name) },
+      { name, type, uri },
       onProgress,
     );
   },
