@@ -136,6 +136,8 @@ export const User = z.object({
   referredBy: z.string().nullable(),
   lastLoginAwardDate: z.string().nullable(),
   suspended: z.boolean(),
+  /** True from an admin's reset until an officer gives back, whether or not there are reports. */
+  reportsHidden: z.boolean(),
   consentAt: Timestamp,
   consentVersion: z.number(),
   createdAt: Timestamp,

@@ -28,6 +28,7 @@ export type Topic =
   | 'modules'
   | 'myReports'
   | 'news'
+  | 'officers'
   | 'places'
   | 'points'
   | 'results'

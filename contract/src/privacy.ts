@@ -8,12 +8,14 @@ export const CONSENT_VERSION = 2;
 
 export const CONSENT_NOTICE =
   'Townbell keeps your name, phone number, email, polling unit and what you do in the app, ' +
-  'to run the volunteer network. Being a member can reveal your political opinion. Your details ' +
-  'are encrypted and never sold, and you can download or delete them at any time.';
+  'to run the volunteer network. Being a member can reveal your political opinion. Your name, ' +
+  'phone number and email are encrypted. Nothing is sold, and you can download your data or ' +
+  'delete your account.';
 
 export const DELETION_NOTICE =
   'Deleting your account removes your details, points, task photos, group documents and member ' +
   'lists, and cannot be undone. Your reports and results stay, with no link to you. ' +
+  "So do your group's name, and any tasks, events or news that you posted. " +
   'Donations keep their amount, date and reference.';
 
 /** The one text behind both the app's screen and the public page. */
@@ -27,21 +29,35 @@ export const privacyNotice = (
   {
     heading: 'What is held',
     text:
-      'Your name, phone number, email and polling unit; your tasks, events, training, points and donations; ' +
-      'and the reports, photos and documents that you send. Your position is kept only when you add it to a report. ' +
+      'Your name, phone number, email and polling unit; who referred you; your tasks, events, training, points, badges and donations; ' +
+      'and the reports, photos, documents and member lists that you send. Your position is kept only when you add it to a report, or to an event that you organise. ' +
       'Being a member can reveal your political opinion.',
   },
   {
     heading: 'Who sees it',
     text:
-      'Other members see your first name, initial and points. Coordinators see your task completions, and your name when you RSVP or check in. ' +
-      'Coordinators and administrators see the words, ward and day of an incident report, and the place and photos of a civic one. ' +
-      'Administrators see your details, points and donations, but not which reports are yours. Only Situation Room officers see who made a report. ' +
+      'Other members see your first name, initial and points on the leaderboards of your area. Coordinators and administrators see your task completions, and your name when you RSVP or check in. ' +
+      'Administrators see your details, points, donations and group applications. ' +
       'If you donate, Paystack or Flutterwave is given your email and the amount.',
   },
   {
+    heading: 'Who sees your reports',
+    text:
+      'Situation Room officers see them whole. Coordinators and administrators see the words, type, ward and day of an incident, and also the address, position and photos of a civic one. ' +
+      'They are not shown which reports are yours, though your own words or photos could give you away. ' +
+      'An officer can ask for the name and phone number behind a report. Administrators appoint officers; the other officers can see each appointment and each request.',
+  },
+  {
+    heading: 'If an administrator resets your password',
+    text:
+      "Once an administrator's reset code is used, anything that you reported before is hidden from your account, and left out of your download, until an officer gives it back. " +
+      'Officers see your name and phone number so that they can check with you first. Your own recovery code hides nothing.',
+  },
+  {
     heading: 'How it is protected',
-    text: 'Names, phone numbers, emails, typed addresses and files are encrypted on our server. Hidden details such as GPS tags are removed from photos. The app has no trackers.',
+    text:
+      'Names, phone numbers, emails, the addresses in reports, and files are encrypted on our server. Drafts, unsent work and saved photos are encrypted on your phone. ' +
+      'Hidden details such as GPS tags are removed from photos. The app has no trackers.',
   },
   { heading: 'How long it is kept', text: `Until you delete your account. ${DELETION_NOTICE}` },
   {

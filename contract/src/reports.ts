@@ -39,9 +39,8 @@ export const ReportReview = z
   });
 export type ReportReview = z.infer<typeof ReportReview>;
 
-/** Only officers are ever sent this. */
+/** Sent only to an officer who asks, by "Show reporter". */
 export const Reporter = z.object({
-  id: z.string(),
   fullName: z.string(),
   phone: z.string().nullable(),
 });
@@ -73,9 +72,8 @@ export const ReportBase = z.object({
   clientId: z.string().optional(),
 });
 
-/** What one report gains when an officer reads it. The reporter is null once their account is deleted. */
+/** What one report gains when an officer reads it. */
 export const OfficerView = z.object({
-  reporter: Reporter.nullable().optional(),
   decisions: z.array(Decision).optional(),
 });
 export type OfficerView = z.infer<typeof OfficerView>;

@@ -140,6 +140,7 @@ export class StandInPhone {
       openPage: record('openPage'),
       openDirections: record('openDirections'),
       showPlace: record('showPlace'),
+      dial: record('dial'),
       openSettings: record('openSettings'),
     };
   }

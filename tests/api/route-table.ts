@@ -122,6 +122,11 @@ export const ROUTES = [
 
   ['GET /reports', OFFICER],
   ['GET /reports/count', OFFICER],
+  ['POST /reports/{incident.id}/reporter', OFFICER],
+  ['GET /officers', OFFICER],
+  ['GET /officers/log', OFFICER],
+  ['GET /admin-resets', OFFICER],
+  ['POST /admin-resets/{adminReset.id}/give-back', OFFICER],
   ['GET /incidents', [...ORGANISING, ...OFFICER]],
   ['GET /incidents.csv', OFFICER],
   ['GET /incidents/{incident.id}', [...OFFICER, ...IN_CHARGE, ...OWNER]],

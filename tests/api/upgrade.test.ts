@@ -110,3 +110,7 @@ test('the review line holds each unit that needs a review, but none that only co
 
   expect(skipIds).toEqual(['3', '6', '7', '10']);
 });
+
+test('an officer whose appointment is not in the audit log is listed with no date', async () => {
+  expect((await read('officer', '/officers')).items[0].appointedAt).toBeNull();
+});

@@ -61,7 +61,8 @@ export async function startWorld(installation = {}) {
     visitor: new Caller(url),
     register: (registration, homeCode) => register(url, registration, homeCode),
     signIn: (credentials) => signIn(url, credentials),
-    setRole: (userId, role, scopeUnitId) => updateRole(parts.db, userId, role, scopeUnitId),
+    setRole: (userId, role, scopeUnitId) =>
+      updateRole(parts.db, userId, role, scopeUnitId, parts.now()),
     /** Stops the server's clock at that time. */
     setTime(time) {
       stoppedClock = new Date(time).getTime();

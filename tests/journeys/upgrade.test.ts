@@ -86,6 +86,14 @@ test("an officer's queued verdict verifies its result", async () => {
   );
 });
 
+test("the reporters' names that an officer's phone had saved are dropped", async () => {
+  await openPhoneOf('officer', { hasSignal: false });
+
+  const { storage } = phone.device;
+  for (const key of await storage.keys())
+    expect(await storage.get(key)).not.toContain('"reporter"');
+});
+
 test("an admin's queued decision approves its group", async () => {
   await sendQueuedWorkOf('admin');
 

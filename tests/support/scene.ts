@@ -3,6 +3,7 @@ import { givenEvent, rsvp } from './events.ts';
 import { aPhoto } from './files.ts';
 import { givenApprovedGroup } from './groups.ts';
 import { givenVolunteer, HOME, WARD } from './members.ts';
+import { givenAdminReset } from './officers.ts';
 import { givenCivicReport, givenContest, givenIncident, givenResult } from './reports.ts';
 import { givenCompletion, givenTask } from './tasks.ts';
 import { ok } from './world.ts';
@@ -53,6 +54,7 @@ export async function givenScene(ownerDetails = {}) {
     ),
     entry: (await ok(owner.get('/me/points'))).items[0],
     badge: (await ok(owner.get('/badges'))).items[0],
+    adminReset: await givenAdminReset(),
     module: await givenModule(),
     article: await givenArticle(),
     taskPhoto: await fileOn('assignment', completion),

@@ -23,6 +23,11 @@ export interface MediaParent {
   allowsReplacing?: boolean;
   /** How many files the record takes in all. Undefined when it is not the actor's to add to. */
   fileLimit: (sql: Sql, actor: Actor, id: string) => Promise<number | undefined>;
+  /**
+   * Asked when `fileLimit` is undefined. With a number, the actor must not learn whose the record
+   * is: a file is kept if it fits that limit and dropped if not, and the answer is the same.
+   */
+  hiddenFileLimit?: (sql: Sql, actor: Actor, id: string) => Promise<number | undefined>;
   mayRead: (sql: Sql, actor: Actor, id: string) => Promise<boolean>;
   /** Lowers the number of files that the record waits for. */
   expectFewer?: (sql: Sql, id: string, count: number) => Promise<void>;
@@ -39,6 +44,10 @@ export interface Domain {
   onPlacesChanged?: (tx: Transaction) => Promise<void>;
   /** This domain's sections of "Download my data". */
   exportMember?: (parts: Parts, userId: string) => Promise<Record<string, unknown>>;
+  /** Runs when an admin's reset code is used, since the admin may now hold the account. */
+  hideReports?: (parts: Parts, tx: Transaction, userId: string) => Promise<void>;
+  /** Undoes `hideReports`, on an officer's word that the member holds the account. */
+  giveBackReports?: (parts: Parts, tx: Transaction, userId: string) => Promise<void>;
   /** Runs just before a member's row is deleted, for whatever foreign keys cannot do. */
   eraseMember?: (parts: Parts, tx: Transaction, userId: string) => Promise<void>;
 }

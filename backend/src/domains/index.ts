@@ -13,6 +13,7 @@ import { incidents } from './incidents/index.ts';
 import { leaderboard } from './leaderboard/index.ts';
 import { media } from './media/index.ts';
 import { news } from './news/index.ts';
+import { officers } from './officers/index.ts';
 import { places } from './places/index.ts';
 import { points } from './points/index.ts';
 import { privacy } from './privacy/index.ts';
@@ -32,6 +33,7 @@ export const DOMAINS: readonly Domain[] = [
   elections,
   incidents,
   feed,
+  officers,
   events,
   donations,
   training,

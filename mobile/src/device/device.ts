@@ -90,6 +90,8 @@ export interface Handoff {
   openDirections: (place: { lat: number; lng: number }) => Promise<void>;
   /** Opens the maps app with a pin on the place. */
   showPlace: (place: { lat: number; lng: number }) => Promise<void>;
+  /** Opens the phone's own dialler with the number in it. */
+  dial: (phone: string) => Promise<void>;
   openSettings: () => Promise<void>;
 }
 

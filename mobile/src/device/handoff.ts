@@ -54,5 +54,9 @@ export const handoff: Handoff = {
     await Linking.openURL(Platform.OS === 'ios' ? `maps://?ll=${at}&q=${at}` : `geo:${at}?q=${at}`);
   },
 
+  async dial(phone) {
+    await Linking.openURL(`tel:${phone}`);
+  },
+
   openSettings: () => Linking.openSettings(),
 };

@@ -50,6 +50,9 @@ export type MemberRoutes = {
   SubmitResult: { contestId?: string; puId?: string; mending?: string } | undefined;
   QueuedSheet: { clientId: string };
   ResultDetail: ById;
+  Officers: undefined;
+  OfficerLog: undefined;
+  ResetAccounts: undefined;
   SituationRoom: undefined;
   ReviewResult: { unitId: string; office?: string };
   CorrectResult: ById;

@@ -32,6 +32,9 @@ import { MyGroupsScreen } from '../screens/groups/MyGroupsScreen';
 import { ArticleScreen } from '../screens/news/ArticleScreen';
 import { ComposeScreen, EditArticleScreen } from '../screens/news/ComposeScreens';
 import { NewsScreen } from '../screens/news/NewsScreen';
+import { OfficerLogScreen } from '../screens/officers/OfficerLogScreen';
+import { OfficersScreen } from '../screens/officers/OfficersScreen';
+import { ResetAccountsScreen } from '../screens/officers/ResetAccountsScreen';
 import { OutboxScreen } from '../screens/outbox/OutboxScreen';
 import { LocationPickerScreen } from '../screens/profile/LocationPickerScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
@@ -101,6 +104,9 @@ export const MEMBER_SCREENS: Screens<MemberRoutes> = {
   SubmitResult: SubmitResultScreen,
   QueuedSheet: QueuedSheetScreen,
   ResultDetail: ResultDetailScreen,
+  Officers: OfficersScreen,
+  OfficerLog: OfficerLogScreen,
+  ResetAccounts: ResetAccountsScreen,
   SituationRoom: SituationRoomScreen,
   ReviewResult: ReviewResultScreen,
   CorrectResult: CorrectResultScreen,

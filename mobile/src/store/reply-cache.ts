@@ -3,7 +3,13 @@ import { isGone } from '../api/api-error';
 import { removeFromLists } from '../api/listings';
 import type { Storage } from '../device/device';
 import { noteFault } from './faults';
-import { CACHE_PREFIX, evictionOrder, StoredReply, type SavedReply } from './saved-replies';
+import {
+  CACHE_PREFIX,
+  evictionOrder,
+  namesReporter,
+  StoredReply,
+  type SavedReply,
+} from './saved-replies';
 import { Shelf } from './shelf';
 
 /** Android allows 6 MB in all and cannot read back a value over 2 MB. Sealing adds a third. */
@@ -43,6 +49,10 @@ export class ReplyCache {
     // Unlike unsent work, a reply can be fetched again.
     for (const key of unreadableKeys) await this.storage.remove([key]).catch(noteFault);
     for (const [hash, reply] of values) {
+      if (namesReporter(reply.data)) {
+        delete reply.data.reporter;
+        await this.shelf.put(hash, reply).catch(noteFault);
+      }
       this.queryClient.setQueryData(reply.queryKey, reply.data, {
         updatedAt: Math.min(reply.savedAt, Date.now()),
       });

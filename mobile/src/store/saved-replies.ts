@@ -14,6 +14,10 @@ export const StoredReply = z.object({
 });
 export type SavedReply = z.infer<typeof StoredReply>;
 
+/** Version 0.1.0 saved each report that an officer opened with its reporter's name and phone. */
+export const namesReporter = (data: unknown): data is { reporter?: unknown } =>
+  typeof data === 'object' && data !== null && 'reporter' in data;
+
 type Rank = Pick<SavedReply, 'essential' | 'savedAt'>;
 
 /** Ordinary replies are evicted before essential ones, and older before newer. */

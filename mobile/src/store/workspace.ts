@@ -93,7 +93,7 @@ export async function openWorkspace({
   watchProfile(queryClient, (profile) => {
     onProfile(profile);
     if (profile.role === role) return;
-    // A former officer's phone must not go on showing reporters' names from its cache.
+    // A former officer's phone must not go on showing reports from its cache.
     role = profile.role;
     void queryClient.resetQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'me' });
     Promise.all([cache.clear(), device.files.clearCaches()]).catch(noteFault);

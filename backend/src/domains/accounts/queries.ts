@@ -28,6 +28,7 @@ export const findUser = (sql: Sql, id: string): Promise<UserRow | undefined> =>
        m.home_unit_changed_at as "homeUnitChangedAt", m.referral_code as "referralCode",
        m.referred_by as "referredBy", m.last_login_award_date as "lastLoginAwardDate",
        m.suspended_at is not null as suspended,
+       exists (select from admin_resets where user_id = m.id) as "reportsHidden",
        m.consent_at as "consentAt", m.consent_version as "consentVersion",
        m.created_at as "createdAt"
      from users m
@@ -97,12 +98,14 @@ export async function updateRole(
   id: string,
   role: Role,
   scopeUnitId: string | null,
+  now: Date,
 ): Promise<void> {
-  await sql.run('update users set role = $2, scope_unit_id = $3 where id = $1', [
-    id,
-    role,
-    scopeUnitId,
-  ]);
+  await sql.run(
+    `update users set role = $2, scope_unit_id = $3,
+       role_since = case when role = $2 then role_since else $4 end
+     where id = $1`,
+    [id, role, scopeUnitId, now],
+  );
 }
 
 /** False when the member has already been seen on that day. */

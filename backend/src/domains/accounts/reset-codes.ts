@@ -50,23 +50,28 @@ export async function saveResetCode(
   );
 }
 
-/** Uses the code up, and gives its member's id. */
+interface RedeemedCode {
+  userId: string;
+  issuer: Issuer;
+}
+
+/** Uses the code up, and says whose it was and who issued it. */
 export async function redeemResetCode(
   { vault, now }: Parts,
   sql: Sql,
   contact: string,
   code: string,
-): Promise<string> {
-  const redeemed = await sql.first<{ id: string }>(
+): Promise<RedeemedCode> {
+  const redeemed = await sql.first<RedeemedCode>(
     `delete from reset_codes c using users m
      where m.id = c.user_id and $1 in (m.phone_hash, m.email_hash) and m.suspended_at is null
        and c.code_hash = $2 and (c.expires_at is null or c.expires_at > $3)
-     returning m.id`,
+     returning m.id as "userId", c.issuer`,
     [vault.fingerprint(contact), hashOf(vault, code), now()],
   );
   if (!redeemed)
     throw invalid({ code: 'That code is not one for this account, or it is used or too old.' });
-  return redeemed.id;
+  return redeemed;
 }
 
 export async function deleteResetCodes(sql: Sql, userId: string): Promise<void> {

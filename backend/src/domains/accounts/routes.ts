@@ -15,7 +15,7 @@ import {
 } from '@townbell/contract/accounts';
 import { DONE, Done } from '@townbell/contract/common';
 import type { Repeatable } from '@townbell/contract/writes';
-import type { App } from '../../core/domain.ts';
+import type { App, Domain } from '../../core/domain.ts';
 import type { Parts } from '../../core/parts.ts';
 import { checkCredentials } from './credentials.ts';
 import { register } from './joining.ts';
@@ -25,7 +25,7 @@ import { changePassword, makeRecoveryCode, resetPassword } from './security.ts';
 import { moveHome, readUser, recordVisit } from './service.ts';
 import { refreshSession, signOut, signOutEverywhere, startSession } from './sessions.ts';
 
-export function routes(app: App, parts: Parts): void {
+export function routes(app: App, parts: Parts, domains: readonly Domain[]): void {
   async function signIn(userId: string, { clientId }: Repeatable): Promise<SignedIn> {
     const user = await recordVisit(parts, userId);
     return { ...(await startSession(parts, app.jwt, userId, clientId)), user };
@@ -55,7 +55,7 @@ export function routes(app: App, parts: Parts): void {
   app.post(
     '/auth/reset',
     { config: { access: 'public' }, schema: { body: PasswordReset, response: { 200: SignedIn } } },
-    async ({ body }) => signIn(await resetPassword(parts, body), body),
+    async ({ body }) => signIn(await resetPassword(parts, domains, body), body),
   );
 
   app.post(

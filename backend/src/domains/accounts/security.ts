@@ -7,6 +7,7 @@ import type {
 import { DONE, type Done } from '@townbell/contract/common';
 import type { Actor } from '../../core/access.ts';
 import type { Transaction } from '../../core/database.ts';
+import type { Domain } from '../../core/domain.ts';
 import { limitGuesses } from '../../core/guesses.ts';
 import { idempotentTransaction } from '../../core/idempotency.ts';
 import { once } from '../../core/once.ts';
@@ -15,12 +16,14 @@ import { refuseCommonPassword } from './common-passwords.ts';
 import { checkRepeat, confirmPassword, endLockOut } from './credentials.ts';
 import { findPassword, updatePassword } from './password-queries.ts';
 import { hashPassword } from './passwords.ts';
+import { findUser } from './queries.ts';
 import {
   deleteResetCodes,
   prepareResetCode,
   redeemResetCode,
   saveResetCode,
 } from './reset-codes.ts';
+import { assignRole } from './service.ts';
 import { endSessionsOf } from './sessions.ts';
 
 /** Whoever knew the old password may hold a sign-in or a recovery code, so those end with it. */
@@ -66,13 +69,31 @@ export async function makeRecoveryCode(
   return { code };
 }
 
+/** The admin may have used the code themselves, and must gain nothing that is kept from admins. */
+async function guardAgainstAdmin(
+  parts: Parts,
+  domains: readonly Domain[],
+  tx: Transaction,
+  userId: string,
+): Promise<void> {
+  await tx.lock('admin resets');
+  const user = await findUser(tx, userId);
+  if (user?.role === 'officer') await assignRole(parts, tx, userId, 'volunteer');
+  for (const domain of domains) await domain.hideReports?.(parts, tx, userId);
+}
+
 /** Gives the id of the member whose password was reset. */
-export function resetPassword(parts: Parts, reset: PasswordReset): Promise<string> {
+export function resetPassword(
+  parts: Parts,
+  domains: readonly Domain[],
+  reset: PasswordReset,
+): Promise<string> {
   refuseCommonPassword(reset.password);
   const redeem = (): Promise<string> =>
     parts.db.transaction(async (tx) => {
-      const userId = await redeemResetCode(parts, tx, reset.contact, reset.code);
+      const { userId, issuer } = await redeemResetCode(parts, tx, reset.contact, reset.code);
       await replacePassword(parts, tx, userId, reset);
+      if (issuer === 'admin') await guardAgainstAdmin(parts, domains, tx, userId);
       return userId;
     });
   return limitGuesses(parts, `reset:${reset.contact}`, () =>

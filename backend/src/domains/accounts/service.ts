@@ -102,13 +102,13 @@ export async function moveHome(
 }
 
 export async function assignRole(
-  { live }: Parts,
+  { live, now }: Parts,
   tx: Transaction,
   userId: string,
   role: Role,
   scopeUnitId: string | null = null,
 ): Promise<void> {
-  await updateRole(tx, userId, role, scopeUnitId);
+  await updateRole(tx, userId, role, scopeUnitId, now());
   live.disconnect(tx, `member:${userId}`);
 }
 

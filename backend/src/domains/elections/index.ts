@@ -1,6 +1,6 @@
 import { Result } from '@townbell/contract/results';
 import type { Domain } from '../../core/domain.ts';
-import { isOwn } from '../reports/service.ts';
+import { hiddenPhotoLimit, isOwn } from '../reports/service.ts';
 import { recodeContests } from './contests/queries.ts';
 import { contestRoutes } from './contests/routes.ts';
 import {
@@ -8,6 +8,7 @@ import {
   findResultRef,
   listResultsBy,
   recodeResults,
+  setResultsHidden,
 } from './results/queries.ts';
 import { asSeenBy } from './results/reading.ts';
 import { resultRoutes } from './results/routes.ts';
@@ -33,9 +34,10 @@ export const elections: Domain = {
     kind: 'result',
     async fileLimit(sql, actor, id) {
       const result = await findResultRef(sql, id);
-      if (!result || !isOwn(actor, result)) return undefined;
-      return result.sharesPhoto ? 0 : 1;
+      return result && isOwn(actor, result) ? result.photoCount : undefined;
     },
+    hiddenFileLimit: async (sql, actor, id) =>
+      hiddenPhotoLimit(sql, actor, await findResultRef(sql, id)),
     async mayRead(sql, actor, id) {
       if (actor.role === 'officer') return true;
       const result = await findResultRef(sql, id);
@@ -50,5 +52,7 @@ export const elections: Domain = {
     return { results: own.map((result) => Result.parse(asSeenBy(observer, result))) };
   },
 
+  hideReports: (_parts, tx, userId) => setResultsHidden(tx, userId, true),
+  giveBackReports: (_parts, tx, userId) => setResultsHidden(tx, userId, false),
   eraseMember: (_parts, tx, userId) => anonymiseResults(tx, userId),
 };

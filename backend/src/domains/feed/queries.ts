@@ -5,9 +5,9 @@ import { INCIDENT_SUMMARIES, RESULT_SUMMARIES, type SummaryRow } from '../report
 
 export const listReportsBy = (sql: Sql, userId: string, cursor?: string): Promise<SummaryRow[]> =>
   sql.rows(
-    `${INCIDENT_SUMMARIES} where r.reporter_id = $1 and r.id < $2
+    `${INCIDENT_SUMMARIES} where r.reporter_id = $1 and not r.hidden and r.id < $2
      union all
-     ${RESULT_SUMMARIES} where r.reporter_id = $1 and r.id < $2
+     ${RESULT_SUMMARIES} where r.reporter_id = $1 and not r.hidden and r.id < $2
      order by id desc limit ${PAGE_LIMIT}`,
     [userId, before(cursor)],
   );

@@ -1,12 +1,13 @@
 import { Incident } from '@townbell/contract/incidents';
 import type { Domain } from '../../core/domain.ts';
-import { isOwn } from '../reports/service.ts';
+import { hiddenPhotoLimit, isOwn } from '../reports/service.ts';
 import {
   anonymiseIncidents,
   expectPhotos,
   findIncident,
   listIncidentsBy,
   recodeIncidents,
+  setIncidentsHidden,
 } from './queries.ts';
 import { routes } from './routes.ts';
 import { sightOf, unsealed } from './visibility.ts';
@@ -21,6 +22,8 @@ export const incidents: Domain = {
       const incident = await findIncident(sql, id);
       return incident && isOwn(actor, incident) ? incident.photoCount : undefined;
     },
+    hiddenFileLimit: async (sql, actor, id) =>
+      hiddenPhotoLimit(sql, actor, await findIncident(sql, id)),
     async mayRead(sql, actor, id) {
       const incident = await findIncident(sql, id);
       return incident !== undefined && sightOf(actor, incident) === 'whole';
@@ -38,5 +41,7 @@ export const incidents: Domain = {
     };
   },
 
+  hideReports: (_parts, tx, userId) => setIncidentsHidden(tx, userId, true),
+  giveBackReports: (_parts, tx, userId) => setIncidentsHidden(tx, userId, false),
   eraseMember: (_parts, tx, userId) => anonymiseIncidents(tx, userId),
 };

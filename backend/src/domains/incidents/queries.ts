@@ -4,13 +4,15 @@ import type { ReportReview } from '@townbell/contract/reports';
 import type { Sql, Transaction } from '../../core/database.ts';
 import { before, PAGE_LIMIT } from '../../core/paging.ts';
 import type { Timing } from '../../core/queued.ts';
-import { mediaUrls } from '../media/queries.ts';
+import { mediaUrls, urlsSentWhileHidden } from '../media/queries.ts';
 import { REPORT_COLUMNS, type Authorship } from '../reports/columns.ts';
 
 export interface IncidentRow extends Omit<Incident, 'addressText' | 'isMine'>, Authorship {
   sealedAddress: Buffer | null;
   /** The unit's ward, or the unit itself when it is a ward or wider. */
   ward: UnitRef;
+  /** Those of `photoUrls` that arrived while the incident was hidden. */
+  urlsSentWhileHidden: string[];
 }
 
 const COLUMNS = `${REPORT_COLUMNS}, r.kind, r.unit_id as "unitId", unit_ref(u) as unit,
@@ -18,7 +20,8 @@ const COLUMNS = `${REPORT_COLUMNS}, r.kind, r.unit_id as "unitId", unit_ref(u) a
   r.type, r.severity, r.category, r.description, r.figures, r.contest_id as "contestId",
   (select name from contests where id = r.contest_id) as "contestName",
   r.lat, r.lng, r.sealed_address as "sealedAddress", r.photo_count as "photoCount",
-  ${mediaUrls('incident', 'r.id')} as "photoUrls"`;
+  ${mediaUrls('incident', 'r.id')} as "photoUrls",
+  ${urlsSentWhileHidden('incident', 'r.id')} as "urlsSentWhileHidden"`;
 
 const INCIDENTS = `select ${COLUMNS} from incidents r join units u on u.id = r.unit_id`;
 
@@ -36,7 +39,7 @@ export const findIncidentByClientId = (
   sql.first(`${INCIDENTS} where r.reporter_id = $1 and r.client_id = $2`, [userId, clientId]);
 
 export const listIncidentsBy = (sql: Sql, userId: string): Promise<IncidentRow[]> =>
-  sql.rows(`${INCIDENTS} where r.reporter_id = $1 order by r.id`, [userId]);
+  sql.rows(`${INCIDENTS} where r.reporter_id = $1 and not r.hidden order by r.id`, [userId]);
 
 export const listIncidents = (
   sql: Sql,
@@ -105,11 +108,22 @@ export async function recodeIncidents(sql: Sql): Promise<void> {
   );
 }
 
-/** Where a reporter stood, or an address that they typed, may be their own door, so those go too. */
+export async function setIncidentsHidden(sql: Sql, userId: string, hidden: boolean): Promise<void> {
+  await sql.run('update incidents set hidden = $2 where reporter_id = $1', [userId, hidden]);
+}
+
+/**
+ * Where a reporter stood, or an address that they typed, may be their own door, so those go too.
+ * A hidden civic report keeps them: an admin who deleted the account would see which ones changed.
+ */
 export async function anonymiseIncidents(sql: Sql, userId: string): Promise<void> {
   await sql.run(
-    `update incidents set reporter_id = null, client_id = null, lat = null, lng = null, sealed_address = null
-     where reporter_id = $1`,
+    `update incidents set lat = null, lng = null, sealed_address = null
+     where reporter_id = $1 and not (hidden and kind = 'civic')`,
+    [userId],
+  );
+  await sql.run(
+    'update incidents set reporter_id = null, client_id = null, hidden = false where reporter_id = $1',
     [userId],
   );
 }

@@ -82,7 +82,8 @@ export async function reportIncident(
   }
 
   const saved = await once(create, () => findIncidentByClientId(db, actor.id, incident.clientId));
-  return asSeenBy(vault, actor, saved);
+  // Only the phone that made a report knows its clientId, and it needs the id to send the photos.
+  return asSeenBy(vault, actor, { ...saved, hidden: false });
 }
 
 export async function readIncident(parts: Parts, actor: Actor, id: string): Promise<Incident> {

@@ -58,12 +58,20 @@ export const unsealed = (
   addressText: incident.sealedAddress && vault.open(incident.sealedAddress),
 });
 
+/** An admin who held the reporter's account could send a photo to each report, and look for it. */
+const withoutPhotosSentWhileHidden = (incident: IncidentRow): IncidentRow => ({
+  ...incident,
+  photoUrls: incident.photoUrls.filter((url) => !incident.urlsSentWhileHidden.includes(url)),
+});
+
 export function asSeenBy(vault: Vault, actor: Actor, incident: IncidentRow): Incident {
   const sight = sightOf(actor, incident);
   if (sight === 'none') throw notFound('report');
   if (isInsider(actor, incident)) return withOwnership(unsealed(vault, incident), actor);
   return blurred(
-    sight === 'outline' ? outlineOf(incident) : unsealed(vault, incident),
+    sight === 'outline'
+      ? outlineOf(incident)
+      : unsealed(vault, withoutPhotosSentWhileHidden(incident)),
     incident.ward,
   );
 }

@@ -7,11 +7,12 @@ export interface MediaRow extends ParentRef {
   sha256: string;
 }
 
-interface NewMedia extends UploadFields {
+export interface NewMedia extends UploadFields {
   id: string;
   ownerId: string;
   contentType: string;
   sha256: string;
+  sentWhileHidden: boolean;
 }
 
 const URL = `'/media/' || media.id`;
@@ -24,6 +25,11 @@ export const mediaUrls = (
 ): string =>
   `array(select ${URL} from media where parent_kind = '${kind}' and parent_id = ${idColumn}
     ${contentType ? `and content_type = '${contentType}'` : ''} order by position)`;
+
+/** SQL for the URLs of the files that reached a report while it was hidden. */
+export const urlsSentWhileHidden = (kind: ParentKind, idColumn: string): string =>
+  `array(select ${URL} from media
+    where parent_kind = '${kind}' and parent_id = ${idColumn} and sent_while_hidden)`;
 
 export const findMedia = (sql: Sql, id: string): Promise<MediaRow | undefined> =>
   sql.first(
@@ -50,9 +56,10 @@ export const insertMedia = (
   now: Date,
 ): Promise<Upload | undefined> =>
   sql.first(
-    `insert into media (id, parent_kind, parent_id, owner_id, client_id, content_type, sha256, created_at)
-     select $1, $2, $3, $4, $5, $6, $7, $8
-     where (select count(*) from media where parent_kind = $2 and parent_id = $3) < $9
+    `insert into media (id, parent_kind, parent_id, owner_id, client_id, content_type, sha256, created_at,
+       sent_while_hidden)
+     select $1, $2, $3, $4, $5, $6, $7, $8, $9
+     where (select count(*) from media where parent_kind = $2 and parent_id = $3) < $10
      returning ${URL} as url, sha256`,
     [
       file.id,
@@ -63,6 +70,7 @@ export const insertMedia = (
       file.contentType,
       file.sha256,
       now,
+      file.sentWhileHidden,
       limit,
     ],
   );

@@ -9,7 +9,8 @@ import {
 import type { App, Domain } from '../../core/domain.ts';
 import { withUpload } from '../../core/multipart.ts';
 import type { Parts } from '../../core/parts.ts';
-import { expectFewerFiles, readFile, receiveFile } from './service.ts';
+import { expectFewerFiles, receiveFile } from './receiving.ts';
+import { readFile } from './service.ts';
 
 export function routes(app: App, parts: Parts, domains: readonly Domain[]): void {
   app.post(

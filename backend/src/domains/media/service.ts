@@ -1,93 +1,16 @@
-import { createHash, randomUUID } from 'node:crypto';
-import type {
-  ExpectedFiles,
-  ParentKind,
-  ParentRef,
-  Upload,
-  UploadFields,
-} from '@townbell/contract/media';
+import type { ParentKind, ParentRef } from '@townbell/contract/media';
 import type { Actor } from '../../core/access.ts';
 import type { Sql, Transaction } from '../../core/database.ts';
 import type { Domain, MediaParent } from '../../core/domain.ts';
-import { conflict, forbidden, found, notFound } from '../../core/errors.ts';
-import { once, wasRefused } from '../../core/once.ts';
+import { found, notFound } from '../../core/errors.ts';
 import type { Parts } from '../../core/parts.ts';
-import { cleanFile, makeThumbnail, type StoredFile } from './cleaning.ts';
-import {
-  deleteMedia,
-  deleteMediaAt,
-  findMedia,
-  findUpload,
-  insertMedia,
-  type MediaRow,
-} from './queries.ts';
-
-export interface IncomingFile extends UploadFields {
-  /** Called only once the member is known to own the record. */
-  readBytes: () => Promise<Buffer>;
-}
+import { makeThumbnail, type StoredFile } from './cleaning.ts';
+import { deleteMedia, deleteMediaAt, findMedia, type MediaRow } from './queries.ts';
 
 const thumbnailName = (id: string): string => `${id}.thumbnail`;
 
-const parentOf = (domains: readonly Domain[], kind: ParentKind): MediaParent =>
+export const parentOf = (domains: readonly Domain[], kind: ParentKind): MediaParent =>
   found(domains.find((domain) => domain.mediaParent?.kind === kind)?.mediaParent, 'record');
-
-async function attach(
-  parts: Parts,
-  parent: MediaParent,
-  actor: Actor,
-  incoming: IncomingFile,
-): Promise<Upload> {
-  const limit = found(
-    await parent.fileLimit(parts.db, actor, incoming.parentId),
-    'record of yours',
-  );
-  if (incoming.replaces && !parent.allowsReplacing)
-    throw forbidden('A file that has been sent cannot be replaced.');
-  const { bytes, contentType } = await cleanFile(await incoming.readBytes(), parent.acceptsPdf);
-  const sha256 = createHash('sha256').update(bytes).digest('hex');
-  const file = { ...incoming, id: randomUUID(), ownerId: actor.id, contentType, sha256 };
-
-  await parts.files.save(file.id, bytes);
-  try {
-    return await parts.db.transaction(async (tx) => {
-      await tx.lock(`media:${parent.kind}:${file.parentId}`);
-      if (file.replaces) await removeFilesAt(parts, tx, file, [file.replaces]);
-      const upload = await insertMedia(tx, file, limit, parts.now());
-      if (!upload)
-        throw conflict('tooManyFiles', 'This already has as many files as it said to expect.');
-      await parent.onAttached?.(parts, tx, file.parentId);
-      return upload;
-    });
-  } catch (error) {
-    // After any other failure the commit may have gone through, and its row would need the file.
-    if (wasRefused(error)) await parts.files.remove(file.id);
-    throw error;
-  }
-}
-
-export function receiveFile(
-  parts: Parts,
-  domains: readonly Domain[],
-  actor: Actor,
-  incoming: IncomingFile,
-): Promise<Upload> {
-  return once(
-    () => attach(parts, parentOf(domains, incoming.parentKind), actor, incoming),
-    () => findUpload(parts.db, actor.id, incoming.clientId),
-  );
-}
-
-export async function expectFewerFiles(
-  { db }: Parts,
-  domains: readonly Domain[],
-  actor: Actor,
-  expected: ExpectedFiles,
-): Promise<void> {
-  const parent = parentOf(domains, expected.parentKind);
-  const limit = found(await parent.fileLimit(db, actor, expected.parentId), 'record of yours');
-  if (expected.count < limit) await parent.expectFewer?.(db, expected.parentId, expected.count);
-}
 
 /** What the database holds about the file at one of our own URLs. */
 export const describeFile = async (sql: Sql, url: string): Promise<MediaRow> =>

@@ -80,13 +80,12 @@ test('deleting an account needs its password', async () => {
   expect([reply.status, await countRows('users')]).toEqual([400, 1]);
 });
 
-test('after deletion, a report remains with its photo and without its reporter', async () => {
+test('after deletion, a report remains with its photo', async () => {
   const { incident, incidentPhoto } = await givenDeletedMember();
   const officer = await givenOfficer();
 
   expect(await ok(officer.get(`/incidents/${incident.id}`))).toMatchObject({
     description: incident.description,
-    reporter: null,
   });
   expect((await officer.get(incidentPhoto)).status).toBe(200);
 });

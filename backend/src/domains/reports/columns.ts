@@ -4,11 +4,14 @@ import type { ReportSummary } from '@townbell/contract/reports';
 export interface Authorship {
   reporterId: string | null;
   reporterClientId: string | null;
+  /** Kept from the reporter's account since an admin's reset. */
+  hidden: boolean;
 }
 
 /** What every report `r` has, whether it is an incident or a result. */
 export const REPORT_COLUMNS = `r.id, r.status, r.reason, r.made_at as "madeAt", r.created_at as "createdAt",
-  r.time_doubtful as "timeDoubtful", r.reporter_id as "reporterId", r.client_id as "reporterClientId"`;
+  r.time_doubtful as "timeDoubtful", r.reporter_id as "reporterId", r.client_id as "reporterClientId",
+  r.hidden`;
 
 /** A row of either select below. They have the same columns, so that one list can hold both. */
 export type SummaryRow = Omit<ReportSummary, 'isMine'> & Authorship;

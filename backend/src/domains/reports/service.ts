@@ -18,8 +18,23 @@ interface StoredReport extends Authorship {
   status: ReportStatus;
 }
 
+/** The one test of ownership. To its reporter's account, a hidden report is like anyone else's. */
 export const isOwn = (user: Pick<Actor, 'id'>, report: Authorship): boolean =>
-  report.reporterId === user.id;
+  report.reporterId === user.id && !report.hidden;
+
+/**
+ * How many photos a report that is not visibly the actor's takes from them. While an account's
+ * reports are hidden it may send photos to any id, so that queued ones arrive and a guess tells nothing.
+ */
+export async function hiddenPhotoLimit(
+  sql: Sql,
+  actor: Actor,
+  report: (Authorship & { photoCount: number }) | undefined,
+): Promise<number | undefined> {
+  const user = await findUser(sql, actor.id);
+  if (!user?.reportsHidden) return undefined;
+  return report?.reporterId === actor.id ? report.photoCount : 0;
+}
 
 /** The reporter's phone needs the clientId, to match a report with its copy in the outbox. */
 export const withOwnership = <Report extends Authorship>(
@@ -30,7 +45,7 @@ export const withOwnership = <Report extends Authorship>(
     ? { ...report, isMine: true, clientId: report.reporterClientId ?? undefined }
     : { ...report, isMine: false };
 
-/** The only place where a report is joined to a name. Anyone but an officer gets nothing. */
+/** Who decided what on a report. Anyone but an officer gets nothing. */
 export async function officerView(
   { vault }: Parts,
   sql: Sql,
@@ -38,16 +53,8 @@ export async function officerView(
   report: StoredReport,
 ): Promise<OfficerView> {
   if (actor.role !== 'officer') return {};
-  const user = report.reporterId ? await findUser(sql, report.reporterId) : undefined;
   const decisions = await listDecisions(sql, report.id);
   return {
-    reporter: user
-      ? {
-          id: user.id,
-          fullName: vault.open(user.sealedName),
-          phone: user.sealedPhone && vault.open(user.sealedPhone),
-        }
-      : null,
     decisions: decisions.map((decision) => ({
       ...decision,
       reviewerName: decision.sealedName && vault.open(decision.sealedName),
@@ -56,7 +63,7 @@ export async function officerView(
 }
 
 export function mustNotBeOwn(actor: Actor, report: StoredReport): void {
-  if (report.reporterId === actor.id) throw forbidden('Someone else must review your own report.');
+  if (isOwn(actor, report)) throw forbidden('Someone else must review your own report.');
 }
 
 /**
@@ -97,17 +104,18 @@ export function mustAwaitVerdict(
     throw invalid({ reason: 'Say why you are overruling the decision.' });
 }
 
-/** Tells the officers and the reporter. */
+/** Tells the officers and, unless the report is hidden, its reporter. */
 export function announceStatus(
   { live }: Parts,
   tx: Transaction,
   kind: ReportKind,
-  { id, reporterId }: Pick<StoredReport, 'id' | 'reporterId'>,
+  { id, reporterId, hidden }: Pick<StoredReport, 'id' | 'reporterId' | 'hidden'>,
   status: ReportStatus,
 ): void {
-  const audiences: Audience[] = reporterId ? ['officers', `member:${reporterId}`] : ['officers'];
+  const ownerId = hidden ? null : reporterId;
+  const audiences: Audience[] = ownerId ? ['officers', `member:${ownerId}`] : ['officers'];
   live.publish(tx, audiences, { type: `${kind}.status`, id, status });
-  if (reporterId) live.refresh(tx, reporterId, ['myReports', `${kind}s`]);
+  if (ownerId) live.refresh(tx, ownerId, ['myReports', `${kind}s`]);
 }
 
 /** Records who decided, when and why. The caller sets the status on the report itself. */

@@ -1,5 +1,6 @@
 import type { Incident } from '@townbell/contract/incidents';
 import type { ReactNode } from 'react';
+import { useMe } from '../../api/accounts';
 import { formatDay, formatMoment, formatRecent } from '../../format/times';
 import { dotted } from '../../format/words';
 import { Facts } from '../ui/Facts';
@@ -7,22 +8,25 @@ import { GavelIcon } from '../ui/icons';
 import { pillOf } from '../ui/Pill';
 import { RowCard } from '../ui/Row';
 import { REPORT_PILLS } from './labels';
+import { ShowReporter } from './ShowReporter';
 
 type Props = Pick<
   Incident,
-  'madeAt' | 'createdAt' | 'dayOnly' | 'timeDoubtful' | 'reason' | 'reporter' | 'decisions'
+  'id' | 'isMine' | 'madeAt' | 'createdAt' | 'dayOnly' | 'timeDoubtful' | 'reason' | 'decisions'
 >;
 
-/** When a report was made and received and, for officers, by whom and with what decisions. */
+/** When a report was made and received and, for officers, its decisions and a way to ask by whom. */
 export function ReportHistory({
+  id,
+  isMine,
   madeAt,
   createdAt,
   dayOnly,
   timeDoubtful,
   reason,
-  reporter,
   decisions,
 }: Props): ReactNode {
+  const { role } = useMe();
   return (
     <>
       <Facts
@@ -32,11 +36,10 @@ export function ReportHistory({
             timeDoubtful && "uncertain, as the phone's clock was wrong",
           ),
           Received: !dayOnly && formatMoment(createdAt),
-          Reporter: reporter === null ? 'Account deleted' : reporter?.fullName,
-          Phone: reporter?.phone,
           Reviewer: !decisions && reason,
         }}
       />
+      {role === 'officer' && !isMine && <ShowReporter key={id} reportId={id} />}
       {decisions?.map((decision, index) => (
         <RowCard
           key={index}

@@ -43,6 +43,7 @@ export { default as NavigationIcon } from 'lucide-react-native/icons/navigation'
 export { default as NewspaperIcon } from 'lucide-react-native/icons/newspaper';
 export { default as PartyPopperIcon } from 'lucide-react-native/icons/party-popper';
 export { default as PencilIcon } from 'lucide-react-native/icons/pencil';
+export { default as PhoneIcon } from 'lucide-react-native/icons/phone';
 export { default as PlayIcon } from 'lucide-react-native/icons/play';
 export { default as PlusIcon } from 'lucide-react-native/icons/plus';
 export { default as QrCodeIcon } from 'lucide-react-native/icons/qr-code';

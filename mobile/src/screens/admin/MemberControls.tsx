@@ -40,7 +40,7 @@ function RoleForm({ member, tools, onDone }: Props & { onDone: () => void }): Re
       {role === 'officer' && (
         <Notice
           tone="caution"
-          text="An officer sees the name and phone number behind every report."
+          text="An officer can ask for the name and phone number behind any report. The other officers see this appointment, and each time they ask."
         />
       )}
     </SheetForm>
@@ -55,6 +55,10 @@ function ResetCodeSteps({ tools }: Pick<Props, 'tools'>): ReactNode {
         Whoever has this code can take over the account, so first be sure who is asking. It works
         once, within 24 hours, under Forgot password.
       </Text>
+      <Notice
+        tone="note"
+        text="Once it is used, anything that the account has reported is hidden from it until an officer gives it back. An officer's account becomes a volunteer's."
+      />
       {issued ? (
         <CodeCard code={issued.code} />
       ) : (

@@ -10,6 +10,7 @@ import {
   FileTextIcon,
   GraduationCapIcon,
   HeartHandshakeIcon,
+  KeyRoundIcon,
   ListChecksIcon,
   NewspaperIcon,
   PencilIcon,
@@ -46,6 +47,9 @@ const MENU: MenuSection[] = [
     entries: [
       { label: 'Situation Room', icon: RadioTowerIcon, screen: 'SituationRoom' },
       { label: 'Compose news', icon: PencilIcon, screen: 'Compose' },
+      { label: 'Reset accounts', icon: KeyRoundIcon, screen: 'ResetAccounts' },
+      { label: 'All officers', icon: ShieldCheckIcon, screen: 'Officers' },
+      { label: "Officers' log", icon: ScrollTextIcon, screen: 'OfficerLog' },
     ],
   },
   {

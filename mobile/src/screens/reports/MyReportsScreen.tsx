@@ -1,5 +1,6 @@
 import type { ReportStatus } from '@townbell/contract/reports';
 import type { ReactNode } from 'react';
+import { useMe } from '../../api/accounts';
 import { useQueued } from '../../api/queued';
 import { isReport } from '../../api/report-writes';
 import { useMyReports } from '../../api/reports';
@@ -9,6 +10,7 @@ import { QueuedCards } from '../../components/outbox/QueuedCard';
 import { ReportCard } from '../../components/reports/ReportCard';
 import { LinkButton } from '../../components/ui/Button';
 import { FileTextIcon } from '../../components/ui/icons';
+import { Notice } from '../../components/ui/Notice';
 import { useWorkspace } from '../../store/context';
 
 const UNDECIDED: ReportStatus[] = ['pending', 'open'];
@@ -19,8 +21,14 @@ const EMPTY = {
   hint: 'Incidents and results that you send appear here, with their status.',
 };
 
+const AFTER_RESET =
+  "Your password was reset with an administrator's code. To protect you, anything that you " +
+  'reported before then is hidden here until an officer has checked with you and gives it back. ' +
+  'Officers still have it, and you can go on reporting.';
+
 export function MyReportsScreen(): ReactNode {
   const { wake } = useWorkspace();
+  const { reportsHidden } = useMe();
   const read = useMyReports();
   const queued = useQueued(isReport);
   const hasQueued = queued.length > 0;
@@ -30,13 +38,20 @@ export function MyReportsScreen(): ReactNode {
     ({ clientId, status }) =>
       !UNDECIDED.includes(status) || !queued.some((item) => item.clientId === clientId),
   );
+  const header = (
+    <>
+      {reportsHidden && <Notice tone="note" text={AFTER_RESET} />}
+      {hasQueued && <QueuedCards items={[...queued].reverse()} />}
+    </>
+  );
+  const hasHeader = reportsHidden || hasQueued;
 
   return (
     <Screen title="My reports" action={hasQueued && <LinkButton title="Send now" onPress={wake} />}>
       <List
         read={{ ...read, data: arrived }}
-        header={hasQueued && <QueuedCards items={[...queued].reverse()} />}
-        empty={hasQueued ? undefined : EMPTY}
+        header={hasHeader && header}
+        empty={hasHeader ? undefined : EMPTY}
         renderItem={(report) => <ReportCard report={report} />}
       />
     </Screen>

@@ -39,19 +39,20 @@ export const findResultByClientId = (
   sql.first(`${RESULTS} where r.reporter_id = $1 and r.client_id = $2`, [userId, clientId]);
 
 export interface ResultRef extends ContestUnit, Authorship {
-  sharesPhoto: boolean;
+  /** How many photos it takes: none when it shares an earlier result's. */
+  photoCount: number;
 }
 
 export const findResultRef = (sql: Sql, id: string): Promise<ResultRef | undefined> =>
   sql.first(
     `select contest_id as "contestId", pu_id as "puId", reporter_id as "reporterId",
-       client_id as "reporterClientId", sheet_from_id is not null as "sharesPhoto"
+       client_id as "reporterClientId", hidden, (sheet_from_id is null)::int as "photoCount"
      from results where id = $1`,
     [id],
   );
 
 export const listResultsBy = (sql: Sql, userId: string): Promise<ResultRow[]> =>
-  sql.rows(`${RESULTS} where r.reporter_id = $1 order by r.id`, [userId]);
+  sql.rows(`${RESULTS} where r.reporter_id = $1 and not r.hidden order by r.id`, [userId]);
 
 export const listUnitResults = (sql: Sql, { contestId, puId }: ContestUnit): Promise<ResultRow[]> =>
   sql.rows(`${RESULTS} where r.contest_id = $1 and r.pu_id = $2 order by r.id`, [contestId, puId]);
@@ -107,9 +108,11 @@ export const listSentSheets = (sql: Sql, userId: string): Promise<SentSheet[]> =
   sql.rows(
     `select sheet.id, kind, contest_id as "contestId", pu_id as "puId", sheet.status
      from (
-       select id, 'result' as kind, contest_id, pu_id, status from results where reporter_id = $1
+       select id, 'result' as kind, contest_id, pu_id, status from results
+       where reporter_id = $1 and not hidden
        union all
-       select id, 'irregular', contest_id, unit_id, status from incidents where reporter_id = $1
+       select id, 'irregular', contest_id, unit_id, status from incidents
+       where reporter_id = $1 and not hidden
      ) sheet join contests c on c.id = contest_id
      where c.status = 'open' order by sheet.id desc limit ${MOST_SENT_SHEETS_LISTED}`,
     [userId],
@@ -136,7 +139,8 @@ export const insertResult = (
        )
        where ${MAX_RESULTS_PER_SHEET} > (
          select count(*) from results
-         where contest_id = "contestId" and pu_id = "puId" and reporter_id = $1 and corrects_id is null
+         where contest_id = "contestId" and pu_id = "puId" and reporter_id = $1
+           and not hidden and corrects_id is null
        )
        returning *
      )
@@ -154,9 +158,9 @@ export const insertCorrection = (
 ): Promise<{ id: string }> =>
   sql.one(
     `insert into results (corrects_id, corrected_by, registered, accredited, rejected, votes, created_at,
-       sheet_from_id, reporter_id, contest_id, pu_id, unit_code, made_at, time_doubtful)
+       sheet_from_id, reporter_id, hidden, contest_id, pu_id, unit_code, made_at, time_doubtful)
      select id, $2, $3, $4, $5, $6, $7,
-       coalesce(sheet_from_id, id), reporter_id, contest_id, pu_id, unit_code, made_at, time_doubtful
+       coalesce(sheet_from_id, id), reporter_id, hidden, contest_id, pu_id, unit_code, made_at, time_doubtful
      from results where id = $1 returning id`,
     [originalId, officerId, registered, accredited, rejected, votes, now],
   );
@@ -173,15 +177,21 @@ export async function updateResultStatus(
   );
 }
 
-/** Rejects what the same user sent earlier for the same unit and contest, if it is still pending. */
-export const supersedeEarlierResults = (sql: Sql, id: string): Promise<{ id: string }[]> =>
+/**
+ * Rejects what the same user sent earlier for the same unit and contest, if it is still pending.
+ * A result sent since an admin's reset may be the admin's, and so replaces no hidden one.
+ */
+export const supersedeEarlierResults = (
+  sql: Sql,
+  id: string,
+): Promise<Pick<ResultRow, 'id' | 'reporterId' | 'hidden'>[]> =>
   sql.rows(
     `update results earlier set status = 'rejected', superseded_by = later.id
      from results later
      where later.id = $1 and earlier.id < later.id and earlier.status = 'pending'
-       and (earlier.reporter_id, earlier.contest_id, earlier.pu_id)
-         = (later.reporter_id, later.contest_id, later.pu_id)
-     returning earlier.id`,
+       and (earlier.reporter_id, earlier.hidden, earlier.contest_id, earlier.pu_id)
+         = (later.reporter_id, later.hidden, later.contest_id, later.pu_id)
+     returning earlier.id, earlier.reporter_id as "reporterId", earlier.hidden`,
     [id],
   );
 
@@ -193,8 +203,13 @@ export async function recodeResults(sql: Sql): Promise<void> {
   );
 }
 
+export async function setResultsHidden(sql: Sql, userId: string, hidden: boolean): Promise<void> {
+  await sql.run('update results set hidden = $2 where reporter_id = $1', [userId, hidden]);
+}
+
 export async function anonymiseResults(sql: Sql, userId: string): Promise<void> {
-  await sql.run('update results set reporter_id = null, client_id = null where reporter_id = $1', [
-    userId,
-  ]);
+  await sql.run(
+    'update results set reporter_id = null, client_id = null, hidden = false where reporter_id = $1',
+    [userId],
+  );
 }

@@ -26,7 +26,7 @@ function asSubmission(
     ...result,
     votes: inBallotOrder(result.votes, result.parties),
     needsReview: needsReview(result, all),
-    mayReview: result.reporterId !== officer.id && result.correctedBy !== officer.id,
+    mayReview: !isOwn(officer, result) && result.correctedBy !== officer.id,
     observers: new Set(agreeing.map(({ reporterId }) => reporterId)).size,
     flags: flagsOf(result),
   };

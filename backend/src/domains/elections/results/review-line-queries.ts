@@ -48,7 +48,7 @@ export async function lockFreeUnit(
        and not review_ids && $4
        and (held_by is null or held_until <= $5)
        and (
-         select bool_and(r.reporter_id is distinct from $3 and r.corrected_by is distinct from $3)
+         select bool_and((r.reporter_id is distinct from $3 or r.hidden) and r.corrected_by is distinct from $3)
            and ($6 or bool_or(reporter.suspended_at is null))
          from results r left join users reporter on reporter.id = r.reporter_id
          where r.id = any(review_ids)

@@ -24,14 +24,9 @@ async function mustHaveThatPhoto(
 }
 
 /** A correction replaces nothing until its photo is in: until then it could not be verified. */
-async function supersedeEarlier(
-  parts: Parts,
-  tx: Transaction,
-  id: string,
-  reporterId: string | null,
-): Promise<void> {
+async function supersedeEarlier(parts: Parts, tx: Transaction, id: string): Promise<void> {
   for (const earlier of await queries.supersedeEarlierResults(tx, id))
-    announceStatus(parts, tx, 'result', { id: earlier.id, reporterId }, 'rejected');
+    announceStatus(parts, tx, 'result', earlier, 'rejected');
 }
 
 export async function submitResult(
@@ -50,7 +45,7 @@ export async function submitResult(
         const message = `You can send ${MAX_RESULTS_PER_SHEET} results for one sheet, and you have.`;
         throw conflict('tooManyResults', message);
       }
-      if (added.sheetPhotoUrl) await supersedeEarlier(parts, tx, added.id, actor.id);
+      if (added.sheetPhotoUrl) await supersedeEarlier(parts, tx, added.id);
       parts.live.publish(tx, ['officers'], { type: 'result.created', id: added.id });
       return added;
     });
@@ -68,6 +63,6 @@ export async function submitResult(
 /** With its photo in, a result joins the review line. */
 export async function receiveSheet(parts: Parts, tx: Transaction, id: string): Promise<void> {
   const result = found(await queries.findResultRef(tx, id), 'result');
-  await changeUnit(tx, result, () => supersedeEarlier(parts, tx, id, result.reporterId));
+  await changeUnit(tx, result, () => supersedeEarlier(parts, tx, id));
   parts.live.publish(tx, ['officers'], { type: 'report.photo', id });
 }

@@ -1,0 +1,121 @@
+import { createHash, randomUUID } from 'node:crypto';
+import type { ExpectedFiles, Upload, UploadFields } from '@townbell/contract/media';
+import type { Actor } from '../../core/access.ts';
+import type { Domain, MediaParent } from '../../core/domain.ts';
+import { conflict, forbidden, found } from '../../core/errors.ts';
+import { once, wasRefused } from '../../core/once.ts';
+import type { Parts } from '../../core/parts.ts';
+import { cleanFile } from './cleaning.ts';
+import { findUpload, insertMedia, type NewMedia } from './queries.ts';
+import { parentOf, removeFilesAt } from './service.ts';
+
+interface IncomingFile extends UploadFields {
+  /** Called only once the member is known to be allowed to send it. */
+  readBytes: () => Promise<Buffer>;
+}
+
+type CleanFile = NewMedia & { bytes: Buffer };
+
+/** The address of no file. */
+const NO_URL = '/media/00000000-0000-0000-0000-000000000000';
+
+async function prepare(
+  parent: MediaParent,
+  actor: Actor,
+  incoming: IncomingFile,
+): Promise<CleanFile> {
+  if (incoming.replaces && !parent.allowsReplacing)
+    throw forbidden('A file that has been sent cannot be replaced.');
+  const cleaned = await cleanFile(await incoming.readBytes(), parent.acceptsPdf);
+  const sha256 = createHash('sha256').update(cleaned.bytes).digest('hex');
+  return {
+    ...incoming,
+    ...cleaned,
+    id: randomUUID(),
+    ownerId: actor.id,
+    sha256,
+    sentWhileHidden: false,
+  };
+}
+
+async function attach(
+  parts: Parts,
+  parent: MediaParent,
+  file: CleanFile,
+  limit: number,
+): Promise<Upload> {
+  await parts.files.save(file.id, file.bytes);
+  try {
+    return await parts.db.transaction(async (tx) => {
+      await tx.lock(`media:${parent.kind}:${file.parentId}`);
+      if (file.replaces) await removeFilesAt(parts, tx, file, [file.replaces]);
+      const upload = await insertMedia(tx, file, limit, parts.now());
+      if (!upload)
+        throw conflict('tooManyFiles', 'This already has as many files as it said to expect.');
+      await parent.onAttached?.(parts, tx, file.parentId);
+      return upload;
+    });
+  } catch (error) {
+    // After any other failure the commit may have gone through, and its row would need the file.
+    if (wasRefused(error)) await parts.files.remove(file.id);
+    throw error;
+  }
+}
+
+/** Takes the same steps, and gives the same answer, whether the file is kept or dropped. */
+async function attachUnseen(
+  parts: Parts,
+  parent: MediaParent,
+  file: CleanFile,
+  limit: number,
+): Promise<Upload> {
+  const arrivedBeforeReset = await findUpload(parts.db, file.ownerId, file.clientId);
+  // Under the sender's own clientId, using that id again elsewhere would show if this was kept.
+  const clientId = parts.vault
+    .fingerprint(`file:${file.parentId}:${file.clientId}`)
+    .toString('hex');
+  try {
+    if (!arrivedBeforeReset)
+      await attach(parts, parent, { ...file, clientId, sentWhileHidden: true }, limit);
+  } catch (error) {
+    if (!wasRefused(error)) throw error;
+  }
+  return { url: NO_URL, sha256: file.sha256 };
+}
+
+export function receiveFile(
+  parts: Parts,
+  domains: readonly Domain[],
+  actor: Actor,
+  incoming: IncomingFile,
+): Promise<Upload> {
+  async function receive(): Promise<Upload> {
+    const parent = parentOf(domains, incoming.parentKind);
+    const limit = await parent.fileLimit(parts.db, actor, incoming.parentId);
+    if (limit !== undefined)
+      return attach(parts, parent, await prepare(parent, actor, incoming), limit);
+
+    const hiddenLimit = found(
+      await parent.hiddenFileLimit?.(parts.db, actor, incoming.parentId),
+      'record of yours',
+    );
+    return attachUnseen(parts, parent, await prepare(parent, actor, incoming), hiddenLimit);
+  }
+  return once(receive, () => findUpload(parts.db, actor.id, incoming.clientId));
+}
+
+export async function expectFewerFiles(
+  { db }: Parts,
+  domains: readonly Domain[],
+  actor: Actor,
+  { parentKind, parentId, count }: ExpectedFiles,
+): Promise<void> {
+  const parent = parentOf(domains, parentKind);
+  const limit = await parent.fileLimit(db, actor, parentId);
+  if (limit === undefined) {
+    // A hidden report is left as it is, since admins can read how many photos a civic one expects.
+    found(await parent.hiddenFileLimit?.(db, actor, parentId), 'record of yours');
+    return;
+  }
+  if (count < limit) await parent.expectFewer?.(db, parentId, count);
+}
