@@ -20,9 +20,9 @@ const NAME_PARTS = [
   /(middle|other|additional) ?name/,
   /surname|(last|family) ?name/,
 ];
-/** Headings that speak of a name or a phone, but not of the member's own. */
+/** Headings over something other than the member's own name or phone. */
 const NOT_THE_MEMBER =
-  /\b(kin|guarantor|referee|leader|group|business|bank|ward|label|type|phonetic|prefix|suffix|username|nickname)\b/;
+  /\b(kin|guarantor|referee|leader|group(?! members?)|business|bank|ward|label|type|phonetic|prefix|suffix|username|nickname)\b/;
 
 /** Case, punctuation and remarks in brackets do not count: `Full_Name (as on card)` is `full name`. */
 function isHeading(kind: RegExp, heading: string): boolean {
@@ -99,7 +99,10 @@ function isPartOf(name: Column, part: Column, rows: Row[]): boolean {
 
 /** The positions of the columns that make up a name, in the order in which it is said. */
 export function guessNameColumns(allColumns: Column[], rows: Row[]): number[] {
-  const columns = allColumns.filter(({ cells }) => cells.some((cell) => /\p{L}/u.test(cell)));
+  const columns = allColumns.filter(
+    ({ heading, cells }) =>
+      !NOT_THE_MEMBER.test(heading.toLowerCase()) && cells.some((cell) => /\p{L}/u.test(cell)),
+  );
   const [name] = headed(FULL_NAME, columns);
   const parts = [...new Set(NAME_PARTS.flatMap((part) => headed(part, columns).slice(0, 1)))];
   const chosen = name ? [name, ...parts.filter((part) => !isPartOf(name, part, rows))] : parts;

@@ -142,6 +142,7 @@ test.each([
   ['a quote left open', 'name,phone\n\n"Ada,08031112222', 'Row 3 has a quotation mark'],
   ['a file with no phones', 'name,age\nAda,40', 'no column of phone numbers'],
   ['a file with no names', '1,08031112222', 'no column of names'],
+  ['a file of wards but no names', 'Name,Ward,Phone\n,Oke Ira,08031112222', 'no column of names'],
   ['a file of headings alone', 'name,phone\n', 'lists no members'],
   ['a file of 5,001 members', aMemberCsv(5001), '5,000 members at most'],
   ['10 MB of blank lines', '\n'.repeat(TEN_MEGABYTES), 'This file is empty'],
