@@ -63,18 +63,18 @@ test('an import that is tried again after a lost reply says how many it added', 
   await see('3 members added.');
 });
 
-test.each([['a list longer than the phone holds', 120]])(
-  '%s is searched by phone',
-  async (_, count) => {
-    await openMemberList(aMemberCsv(count));
-    await see(`Tailor ${count}`);
+test.each([
+  ['a short list', 3],
+  ['a list longer than the phone holds', 120],
+])('%s is searched by phone', async (_, count) => {
+  await openMemberList(aMemberCsv(count));
+  await see(`Tailor ${count}`);
 
-    await fill({ 'Search by name or phone': '0806 000 0001' });
+  await fill({ 'Search by name or phone': '0806 000 0001' });
 
-    await seeNoMore(`Tailor ${count}`);
-    await see('Tailor 2');
-  },
-);
+  await seeNoMore(`Tailor ${count}`);
+  await see('Tailor 2');
+});
 
 test('a leader adds a member by hand, and removes them', async () => {
   await openMemberList();

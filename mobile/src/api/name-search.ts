@@ -1,6 +1,13 @@
 import { matchesSearch } from '@townbell/contract/names';
+import { matchesPhoneSearch } from '@townbell/contract/phone-search';
 import { usePagedRead, type PagedRead, type Source } from './reading';
 import { useAfterPause } from './typing-pause';
+
+interface Person {
+  fullName: string;
+  /** Searched too, in a list that has it. */
+  phone?: string;
+}
 
 export interface NameSearch<Item> extends PagedRead<Item> {
   /** How many names were searched, when the list has more and the server could not be asked. */
@@ -11,7 +18,7 @@ export interface NameSearch<Item> extends PagedRead<Item> {
  * A list of people narrowed by name. The phone searches what it holds at once, which works with
  * no signal, and asks the server only when that is not the whole list.
  */
-export function useSearchBeyond<Item extends { fullName: string }>(
+export function useSearchBeyond<Item extends Person>(
   held: PagedRead<Item>,
   isWhole: boolean,
   source: Source,
@@ -26,7 +33,10 @@ export function useSearchBeyond<Item extends { fullName: string }>(
 
   if (search === '') return held;
   if (needsServer && searched.data) return searched;
-  const matches = held.data?.filter(({ fullName }) => matchesSearch(fullName, search));
+  const matches = held.data?.filter(
+    ({ fullName, phone = '' }) =>
+      matchesSearch(fullName, search) || matchesPhoneSearch(phone, search),
+  );
   const onPhone = { ...held, data: matches, hasMore: false };
   if (needsServer && searched.error)
     return { ...onPhone, refetch: searched.refetch, searchedOnly: held.data?.length };
@@ -35,7 +45,7 @@ export function useSearchBeyond<Item extends { fullName: string }>(
 }
 
 /** The same for a list that is read a page at a time. */
-export function useNameSearch<Item extends { fullName: string }>(
+export function useNameSearch<Item extends Person>(
   source: Source,
   search: string,
 ): NameSearch<Item> {
