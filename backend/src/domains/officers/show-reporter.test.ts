@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { REPORTERS_PER_HOUR } from '@townbell/contract/officers';
 import { HOUR, MINUTE } from '@townbell/contract/time';
 import { givenAdmin, givenOfficer, givenVolunteer, PASSWORD } from '@townbell/tests/members';
@@ -103,4 +104,19 @@ test('officers see the newest officer first, with when they were appointed', asy
     { fullName: 'Amina Bello', appointedAt: fromNow(0) },
     { fullName: 'Ngozi Umeh' },
   ]);
+});
+
+test('the upgrade dates an appointment from the audit log, passing over an earlier term', async () => {
+  const [admin, member] = [await givenAdmin(), await givenVolunteer()];
+  for (const role of ['officer', 'volunteer', 'officer', 'officer']) {
+    passTime(MINUTE);
+    await ok(admin.put(`/users/${member.id}/role`, { role }));
+  }
+  const file = new URL('../../../migrations/022_reporter_protection.sql', import.meta.url);
+  const migration = await readFile(file, 'utf8');
+  await world().parts.db.run('update users set role_since = null');
+
+  await world().parts.db.run(migration.slice(migration.indexOf('update users')));
+
+  expect((await ok(member.get('/officers'))).items[0].appointedAt).toBe(fromNow(-MINUTE));
 });
