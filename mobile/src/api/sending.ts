@@ -56,16 +56,6 @@ export function useAttach(
   return (file) => upload('/media', { clientId: file.name, parentKind, parentId }, file);
 }
 
-/** For a form that makes a record under `/<topic>` or, given its id, changes one. */
-export function useSave<Reply>(
-  topic: Topic,
-  id: string | undefined,
-): (details: object) => Promise<Reply> {
-  const send = useSend(topic);
-  return (details) =>
-    id ? send('put', `/${topic}/${id}`, details) : send('post', `/${topic}`, details);
-}
-
 function explainDownload(cause: unknown): never {
   if (isOutOfSpace(cause)) throw cause;
   const message = 'The download did not finish. Check your signal and try again.';
