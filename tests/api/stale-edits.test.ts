@@ -8,6 +8,7 @@ import { everythingStored, givenWrite, WRITES } from './writes.ts';
 const SET_ONE_VALUE = [
   'PUT /contests/{contest.id}/status',
   'PUT /events/{event.id}/rsvp',
+  'PUT /me/consent',
   'PUT /me/home-unit',
   'PUT /me/password',
   'PUT /media/expected',
@@ -18,9 +19,6 @@ const SET_ONE_VALUE = [
   'PUT /users/{owner.id}/role',
   'PUT /users/{owner.id}/suspension',
 ];
-
-/** An application has no version: it can be edited only while it is rejected. */
-const OTHER_REFUSALS = { 'PUT /groups/{group.id}': 'notRejected' };
 
 const EDITS = WRITES.filter(
   (route) => /^(PUT|PATCH)/.test(route) && !SET_ONE_VALUE.includes(route),
@@ -33,6 +31,6 @@ test.each(EDITS)('%s refuses a second edit from the same copy', async (route) =>
 
   const second = await send({ version: 1, clientId: randomUUID() });
 
-  expect(second.body.error?.code).toBe(OTHER_REFUSALS[route] ?? STALE_VERSION);
+  expect(second.body.error?.code).toBe(STALE_VERSION);
   expect(await everythingStored()).toEqual(afterFirst);
 });
