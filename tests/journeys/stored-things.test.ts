@@ -55,7 +55,8 @@ async function openRetractedArticle() {
   phone.setSignal(false);
   await ok(officer.delete(`/news/${article.id}`));
   phone.setSignal(true);
-  await see('This is no longer available');
+  // The words depend on which answer comes first: the article's own, or the list of retractions.
+  await see(/has been (withdrawn|retracted)/);
   return article;
 }
 

@@ -148,7 +148,7 @@ export const STOPS = {
       'EditContest.errors',
       'Menu',
       'Contests',
-      'Practice election',
+      'Governor',
       { 'Party codes': 'APC, P!P' },
       'Save contest',
     ],
