@@ -1,7 +1,5 @@
 alter table contests
   add column office text,
-  -- Taken off the ballot. A result that was queued meanwhile may still name them.
-  add column former_parties text[] not null default '{}',
   add column unit_codes text[] collate "C", -- the codes of `unit_ids`, to find a place's contests
   add column version integer not null default 1;
 

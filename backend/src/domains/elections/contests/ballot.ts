@@ -1,4 +1,4 @@
-import type { Figures } from '@townbell/contract/figures';
+import { PartyCode, type Figures } from '@townbell/contract/figures';
 import type { Transaction } from '../../../core/database.ts';
 import { invalid } from '../../../core/errors.ts';
 import { mustBePollingUnit } from '../../places/service.ts';
@@ -16,10 +16,15 @@ export async function mustBelongToContest(
   const contest = await holdContestAtUnit(tx, contestId, puId);
   if (!contest) throw invalid({ contestId: 'That contest no longer exists. Choose another.' });
 
-  const { contestName, knownParties, level, unitVotesInIt } = contest;
+  const { contestName, parties, level, unitVotesInIt } = contest;
   mustBePollingUnit(level, unitField);
   if (!unitVotesInIt)
     throw invalid({ [unitField]: `That polling unit does not vote in ${contestName}.` });
-  const stranger = Object.keys(votes).find((party) => !knownParties.includes(party));
-  if (stranger) throw invalid({ votes: `${stranger} is not on the ballot in ${contestName}.` });
+
+  // The ballot may have changed since the sheet was typed, so a party that is not on it is kept.
+  const strangers = Object.keys(votes).filter((party) => !parties.includes(party));
+  const malformed = strangers.find((party) => PartyCode.safeParse(party).data !== party);
+  if (malformed) throw invalid({ votes: `${malformed} is not a party code.` });
+  if (strangers.length > 0 && strangers.length === Object.keys(votes).length)
+    throw invalid({ votes: `None of those parties is on the ballot in ${contestName}.` });
 }

@@ -58,8 +58,7 @@ export const listPollingDays = (sql: Sql): Promise<PollingDay[]> =>
 
 export interface ContestAtUnit {
   contestName: string;
-  /** Every party that is on its ballot, or once was. */
-  knownParties: string[];
+  parties: string[];
   /** The unit's. Null when there is no such unit. */
   level: Level | null;
   unitVotesInIt: boolean | null;
@@ -72,19 +71,11 @@ export const holdContestAtUnit = (
   unitId: string,
 ): Promise<ContestAtUnit | undefined> =>
   tx.first(
-    `select c.name as "contestName", c.parties || c.former_parties as "knownParties", u.level,
+    `select c.name as "contestName", c.parties, u.level,
        u.path && c.unit_ids as "unitVotesInIt"
      from contests c left join units u on u.id = $2 where c.id = $1 for key share of c`,
     [contestId, unitId],
   );
-
-export async function listFormerParties(sql: Sql, id: string): Promise<string[]> {
-  const { parties } = await sql.one<{ parties: string[] }>(
-    'select former_parties as parties from contests where id = $1',
-    [id],
-  );
-  return parties;
-}
 
 export const insertContest = (sql: Sql, contest: ContestDetails): Promise<{ id: string }> =>
   sql.one(
@@ -97,7 +88,6 @@ export const insertContest = (sql: Sql, contest: ContestDetails): Promise<{ id: 
 export async function updateContest(sql: Sql, id: string, contest: ContestDetails): Promise<void> {
   await sql.run(
     `update contests set name = $2, office = nullif($3, ''), poll_date = $4, parties = $5,
-       former_parties = array(select unnest(former_parties || parties) except select unnest($5::text[])),
        unit_ids = $6, unit_codes = array(select code from units where id = any($6)),
        version = version + 1
      where id = $1`,

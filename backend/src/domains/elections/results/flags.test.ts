@@ -46,6 +46,6 @@ test('a result that was typed for an earlier ballot is flagged with the differen
 
   expect(await flagsOn(await givenResult(contest))).toEqual([
     'Not typed: ASH',
-    'No longer on the ballot: FIG',
+    'Not on the ballot: FIG',
   ]);
 });

@@ -33,7 +33,7 @@ export function flagsOf(result: Figures & ResultContext & { parties: string[] })
   if (offBallot.length > 0)
     flags.push({
       kind: 'partiesOffBallot',
-      label: `No longer on the ballot: ${offBallot.join(', ')}`,
+      label: `Not on the ballot: ${offBallot.join(', ')}`,
     });
   if (result.reporterSuspended)
     flags.push({ kind: 'reporterSuspended', label: 'Observer is suspended' });

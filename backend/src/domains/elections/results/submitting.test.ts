@@ -20,6 +20,7 @@ test.each([
   ['votes.OAK', { votes: { OAK: -1 } }],
   ['votes.OAK', { votes: { OAK: 1.5 } }],
   ['votes', { votes: { ASH: 1 } }],
+  ['votes', { votes: { OAK: 1, '=1+1': 1 } }],
   ['puId', { at: WARD }],
   ['puId', { at: IN_OTHER_STATE }],
 ])('the fault is on %s in a result with %j', async (field, details) => {

@@ -83,6 +83,13 @@ test('the CSV leaves a figure that nobody typed empty', async () => {
   expect(await csvOf(contest)).toContain('750,312,6,141,,0,');
 });
 
+test('the CSV has a column for a party that a sheet names and the ballot does not', async () => {
+  const contest = await givenContest();
+  await givenResult(contest, { votes: { OAK: 141, ASH: 9 } });
+
+  expect(await csvOf(contest)).toContain('750,312,6,141,,,9,');
+});
+
 async function exportAll(contest) {
   const folder = `${world().env.MEDIA_DIR}-evidence`;
   const run = await runEntry('commands/export-evidence', {

@@ -5,9 +5,9 @@ import type { CsvColumns } from '../../../core/csv-writing.ts';
 import type { Sql } from '../../../core/database.ts';
 import { everyRow } from '../../../core/paging.ts';
 import { OUTCOME_COLUMNS, PLACE_COLUMNS } from '../../reports/csv-columns.ts';
-import { listFormerParties } from '../contests/queries.ts';
 import { listResultsIn, type ResultRow } from '../results/queries.ts';
 import { listIrregularSheets, type IrregularSheet } from '../units/irregular-queries.ts';
+import { listPartiesOffBallot } from './queries.ts';
 
 /** A row of the export: a result, or an irregular sheet. */
 export interface SheetRow
@@ -19,7 +19,7 @@ const idCell = (id: string | null | undefined): number | null => (id ? Number(id
 
 /** A party that nobody typed a figure for has an empty cell. */
 export async function sheetColumns(sql: Sql, contest: Contest): Promise<CsvColumns<SheetRow>> {
-  const parties = [...contest.parties, ...(await listFormerParties(sql, contest.id))];
+  const parties = [...contest.parties, ...(await listPartiesOffBallot(sql, contest))];
   return {
     Submission: ({ id }) => idCell(id),
     ...PLACE_COLUMNS,

@@ -1,4 +1,5 @@
 import type { Contest } from '@townbell/contract/contests';
+import { MAX_PARTIES } from '@townbell/contract/figures';
 import type { UnverifiedStatus, UnverifiedUnit } from '@townbell/contract/tally';
 import type { Sql } from '../../../core/database.ts';
 import { INCIDENT_SUMMARIES, RESULT_SUMMARIES, type SummaryRow } from '../../reports/columns.ts';
@@ -90,3 +91,15 @@ export const listUnverifiedUnits = (
      order by u.code limit $6`,
     [contest.id, contest.unitIds, areaCode, status, cursor, limit],
   );
+
+/** The parties that a contest's sheets name, and its ballot does not. */
+export async function listPartiesOffBallot(sql: Sql, contest: Contest): Promise<string[]> {
+  const rows = await sql.rows<{ party: string }>(
+    `select jsonb_object_keys(votes - $2::text[]) as party from results where contest_id = $1
+     union
+     select jsonb_object_keys((figures -> 'votes')::jsonb - $2::text[]) from incidents where contest_id = $1
+     order by party limit ${MAX_PARTIES}`,
+    [contest.id, contest.parties],
+  );
+  return rows.map(({ party }) => party);
+}
