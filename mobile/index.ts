@@ -4,9 +4,9 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement, useEffect, type ReactNode } from 'react';
 import { App } from './src/App';
 import { secureLeftoverFiles } from './src/device/files';
-import { phone } from './src/device/phone';
+import { noteFault } from './src/device/log';
 import { phoneNetwork } from './src/device/phone-network';
-import { noteFault } from './src/store/faults';
+import { phone } from './src/real-device';
 
 const serverUrl: unknown = process.env.EXPO_PUBLIC_API_URL;
 if (typeof serverUrl !== 'string') throw new Error('Build the app with EXPO_PUBLIC_API_URL set.');

@@ -1,9 +1,9 @@
 import type { Tokens } from '@townbell/contract/accounts';
-import { Api } from '@townbell/mobile/api/client';
 import type { KeptFile, Network } from '@townbell/mobile/device/device';
-import { httpCourier } from '@townbell/mobile/outbox/courier';
+import { Api } from '@townbell/mobile/network/client';
 import { Outbox } from '@townbell/mobile/outbox/outbox';
-import { ServerClock } from '@townbell/mobile/store/server-clock';
+import { httpCourier } from '@townbell/mobile/outbox/transport';
+import { ServerClock } from '@townbell/mobile/storage/server-clock';
 import { memoryStorage } from './memory-storage';
 
 interface Options extends Pick<Network, 'serverUrl' | 'adapter'> {

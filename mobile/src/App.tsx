@@ -13,8 +13,8 @@ import { CircleAlertIcon } from './components/ui/icons';
 import { Toasts } from './components/ui/toast';
 import type { Device, Network } from './device/device';
 import { RootNavigator } from './navigation/RootNavigator';
-import { SessionContext, useSession } from './store/context';
-import { Session } from './store/session';
+import { SessionContext, useSession } from './session/context';
+import { Session } from './session/session-manager';
 
 const FONTS = {
   BricolageGrotesque_700Bold,

@@ -1,10 +1,10 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { ApiError } from '@townbell/mobile/api/api-error';
 import { SheetForm } from '@townbell/mobile/components/forms/SheetForm.tsx';
 import { TextField } from '@townbell/mobile/components/forms/TextField.tsx';
 import { usePlainForm } from '@townbell/mobile/components/forms/use-submit';
 import { ScrollArea } from '@townbell/mobile/components/ui/ScrollArea.tsx';
-import { SessionContext } from '@townbell/mobile/store/context';
+import { ApiError } from '@townbell/mobile/network/api-error';
+import { SessionContext } from '@townbell/mobile/session/context';
 import { ScrollView, View } from 'react-native';
 import { z } from 'zod';
 

@@ -1,8 +1,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { DatePicker } from '@townbell/mobile/components/native/DatePicker.tsx';
 import { AboveKeyboard } from '@townbell/mobile/components/ui/AboveKeyboard.tsx';
-import { DatePicker } from '@townbell/mobile/device/DatePicker.tsx';
-import { SessionContext } from '@townbell/mobile/store/context';
+import { SessionContext } from '@townbell/mobile/session/context';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 

@@ -1,10 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render } from '@testing-library/react-native/pure';
-import { PHOTO_TIMEOUT } from '@townbell/mobile/api/client';
 import { Photo } from '@townbell/mobile/components/photos/Photo.tsx';
 import { usePrefetchPhotos } from '@townbell/mobile/components/photos/use-photo';
-import { SessionContext, WorkspaceContext } from '@townbell/mobile/store/context';
-import { Session } from '@townbell/mobile/store/session';
+import { PHOTO_TIMEOUT } from '@townbell/mobile/network/client';
+import { SessionContext, WorkspaceContext } from '@townbell/mobile/session/context';
+import { Session } from '@townbell/mobile/session/session-manager';
 import { aPhoto } from '../support/files.ts';
 import { givenVolunteer } from '../support/members.ts';
 import { givenIncident } from '../support/reports.ts';

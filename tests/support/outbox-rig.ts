@@ -1,8 +1,8 @@
 import { memoryStorage } from '@townbell/dev/device/memory-storage';
-import { Api } from '@townbell/mobile/api/client';
-import { httpCourier } from '@townbell/mobile/outbox/courier';
+import { Api } from '@townbell/mobile/network/client';
 import { Outbox } from '@townbell/mobile/outbox/outbox';
-import { ServerClock } from '@townbell/mobile/store/server-clock';
+import { httpCourier } from '@townbell/mobile/outbox/transport';
+import { ServerClock } from '@townbell/mobile/storage/server-clock';
 import { FakeServer } from './fake-server.ts';
 
 /** One phone's storage and files, and the outbox of whoever is signed in on it. */

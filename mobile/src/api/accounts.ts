@@ -7,8 +7,8 @@ import type {
   User,
 } from '@townbell/contract/accounts';
 import { CONSENT_VERSION } from '@townbell/contract/privacy';
-import { useSession, useWorkspace } from '../store/context';
-import { ME_KEY } from '../store/workspace';
+import { useSession, useWorkspace } from '../session/context';
+import { ME_KEY } from '../session/user-session';
 import { useClientIds } from './client-ids';
 
 /** The signed-in member. Always there, since the profile is saved with the sign-in. */

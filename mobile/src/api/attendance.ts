@@ -1,9 +1,9 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 import type { Page } from '@townbell/contract/common';
 import type { Attendee, CheckInCode } from '@townbell/contract/events';
+import type { Api } from '../network/client';
 import type { Write } from '../outbox/item';
-import { useWorkspace } from '../store/context';
-import type { Api } from './client';
+import { useWorkspace } from '../session/context';
 import { useSearchBeyond, type NameSearch } from './name-search';
 import { keyOf, queryFor, useRead, type Read, type Source } from './reading';
 import { useSend } from './sending';

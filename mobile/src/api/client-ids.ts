@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import uuid from 'react-native-uuid';
-import { failureOf } from './api-error';
+import { failureOf } from '../network/api-error';
 
 type WithClientId = <Reply>(
   request: unknown,

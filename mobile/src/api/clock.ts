@@ -1,6 +1,6 @@
 import { SECOND } from '@townbell/contract/time';
 import { useSyncExternalStore } from 'react';
-import { useWorkspace } from '../store/context';
+import { useWorkspace } from '../session/context';
 
 function watchTime(onTick: () => void): () => void {
   const timer = setInterval(onTick, 10 * SECOND);

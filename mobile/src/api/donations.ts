@@ -9,7 +9,7 @@ import type {
 } from '@townbell/contract/donations';
 import { HOUR, SECOND } from '@townbell/contract/time';
 import { useCallback, useState } from 'react';
-import { useWorkspace } from '../store/context';
+import { useWorkspace } from '../session/context';
 import {
   keyOf,
   queryFor,

@@ -9,7 +9,7 @@ import type {
 } from '@townbell/contract/events';
 import { useMemo } from 'react';
 import { isRefused, type Write } from '../outbox/item';
-import { useWorkspace } from '../store/context';
+import { useWorkspace } from '../session/context';
 import { useQueued } from './queued';
 import {
   queryFor,

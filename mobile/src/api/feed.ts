@@ -2,7 +2,7 @@ import { useQuery, type InfiniteData } from '@tanstack/react-query';
 import type { Page } from '@townbell/contract/common';
 import type { FeedCount, FeedQuery, ReportStatus, ReportSummary } from '@townbell/contract/reports';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useWorkspace } from '../store/context';
+import { useWorkspace } from '../session/context';
 import { useIsLive, useLiveEvents } from './live';
 import { keyOf, usePagedRead, type PagedRead, type Source } from './reading';
 import { useRefetchOn } from './reports';

@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { DAY } from '@townbell/contract/time';
-import { useWorkspace } from '../store/context';
+import { useWorkspace } from '../session/context';
 import { useMe } from './accounts';
 import { useKeptContent } from './kept-content';
 import { useKeptTasksAndEvents } from './kept-tasks-and-events';

@@ -12,7 +12,7 @@ import type {
 } from '@townbell/contract/groups';
 import type { KeptFile } from '../device/device';
 import type { Write } from '../outbox/item';
-import { useWorkspace } from '../store/context';
+import { useWorkspace } from '../session/context';
 import { useNameSearch, type NameSearch } from './name-search';
 import {
   pagesFor,

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useWorkspace } from '../store/context';
+import { useWorkspace } from '../session/context';
 import { MY_GROUPS } from './groups';
 import { queryFor } from './reading';
 import { useFollowRetractions } from './retractions';

@@ -3,7 +3,7 @@ import { organisedArea } from '@townbell/contract/accounts';
 import type { Page } from '@townbell/contract/common';
 import type { CivicEvent } from '@townbell/contract/events';
 import { HOUR } from '@townbell/contract/time';
-import { useWorkspace } from '../store/context';
+import { useWorkspace } from '../session/context';
 import { useMe } from './accounts';
 import { attendanceQuery, checkInCodeOf } from './attendance';
 import { eventsIn, MY_EVENTS } from './events';

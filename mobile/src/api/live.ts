@@ -1,7 +1,7 @@
 import type { LiveEvent } from '@townbell/contract/live';
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
-import { useWorkspace } from '../store/context';
+import { useWorkspace } from '../session/context';
 
 export const useIsLive = (): boolean =>
   useStore(useWorkspace().live.state, (state) => state.connected);

@@ -8,9 +8,9 @@ import type {
 import type { Done } from '@townbell/contract/common';
 import { CONSENT_VERSION, type Operator } from '@townbell/contract/privacy';
 import { useEffect, useState } from 'react';
-import { useSession, useWorkspace } from '../store/context';
-import { noteFault } from '../store/faults';
-import { ME_KEY } from '../store/workspace';
+import { noteFault } from '../device/log';
+import { useSession, useWorkspace } from '../session/context';
+import { ME_KEY } from '../session/user-session';
 import { useMe } from './accounts';
 import { useSend, useShareFile } from './sending';
 

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { OutboxItem, Write } from '../outbox/item';
-import { useIsOnline, useWorkspace } from '../store/context';
+import { useIsOnline, useWorkspace } from '../session/context';
 
 /** The items in the outbox that pass `test`, oldest first. */
 export const useQueued = (test: (item: OutboxItem) => boolean = () => true): OutboxItem[] =>

@@ -10,9 +10,9 @@ import {
 import type { Page } from '@townbell/contract/common';
 import type { Topic } from '@townbell/contract/live';
 import { useMemo } from 'react';
-import { useWorkspace } from '../store/context';
-import type { Api } from './client';
-import { newestRow } from './listings';
+import { newestRow } from '../cache/listings';
+import type { Api } from '../network/client';
+import { useWorkspace } from '../session/context';
 
 /** One thing to read from the server. */
 export interface Source {

@@ -1,5 +1,5 @@
 import type { Topic } from '@townbell/contract/live';
-import { useWorkspace } from '../store/context';
+import { useWorkspace } from '../session/context';
 import { useSend } from './sending';
 
 /** A record that can be edited. Its version rises with each edit. */

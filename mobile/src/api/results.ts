@@ -2,7 +2,7 @@ import { useQueries } from '@tanstack/react-query';
 import type { Result, SentSheet } from '@townbell/contract/results';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { useWorkspace } from '../store/context';
+import { useWorkspace } from '../session/context';
 import { useMe } from './accounts';
 import { contestsAround } from './contests';
 import { queryFor, useListRead, useRead, type Read, type Source } from './reading';

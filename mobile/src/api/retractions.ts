@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { Page } from '@townbell/contract/common';
 import { useCallback } from 'react';
-import { useWorkspace } from '../store/context';
+import { useWorkspace } from '../session/context';
 import { useLiveEvents } from './live';
 import { keyOf, queryFor, type Source } from './reading';
 

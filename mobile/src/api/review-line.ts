@@ -6,10 +6,10 @@ import {
   type Result,
 } from '@townbell/contract/results';
 import { createStore } from 'zustand';
+import { noteFault } from '../device/log';
+import type { Api } from '../network/client';
 import { wordsToSend, type OutboxItem } from '../outbox/item';
 import type { Outbox } from '../outbox/outbox';
-import { noteFault } from '../store/faults';
-import type { Api } from './client';
 import { decidedResultId } from './report-writes';
 
 /** The one on screen, and the next, so that it is there at once. */

@@ -1,12 +1,12 @@
 import type { Topic } from '@townbell/contract/live';
 import type { ParentKind, Upload } from '@townbell/contract/media';
+import { refreshTopics } from '../cache/topics';
 import type { Download, KeptFile } from '../device/device';
 import { isOutOfSpace } from '../device/out-of-space';
-import { useDevice, useWorkspace } from '../store/context';
-import { ApiError } from './api-error';
-import type { WriteMethod } from './client';
+import { ApiError } from '../network/api-error';
+import type { WriteMethod } from '../network/client';
+import { useDevice, useWorkspace } from '../session/context';
 import { useClientIds } from './client-ids';
-import { refreshTopics } from './topics';
 
 type Send = <Reply>(method: WriteMethod, path: string, body?: object) => Promise<Reply>;
 
@@ -70,9 +70,7 @@ export function useShareFile(): (
   const { api } = useWorkspace();
   const { handoff } = useDevice();
   return async (path, as) => {
-    // The download cannot renew an expired token, so an ordinary request goes first.
-    await api.get('/me');
-    await handoff.shareDownload({ ...api.signed(path), ...as }).catch(explainDownload);
+    await handoff.shareDownload({ ...(await api.signed(path)), ...as }).catch(explainDownload);
   };
 }
 

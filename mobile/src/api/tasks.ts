@@ -9,7 +9,7 @@ import type {
 } from '@townbell/contract/tasks';
 import type { KeptFile } from '../device/device';
 import type { Write } from '../outbox/item';
-import { useWorkspace } from '../store/context';
+import { useWorkspace } from '../session/context';
 import { useQueued } from './queued';
 import { usePagedRead, useRecordRead, type PagedRead, type Read, type Source } from './reading';
 import { useRecordApi, type RecordApi } from './records';

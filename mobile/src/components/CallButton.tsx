@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useDevice } from '../store/context';
+import { useDevice } from '../session/context';
 import { Button } from './ui/Button';
 import { PhoneIcon } from './ui/icons';
 

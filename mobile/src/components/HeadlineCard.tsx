@@ -2,7 +2,7 @@ import type { Headline } from '@townbell/contract/news';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatRecent } from '../format/times';
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation } from '../routing/routes';
 import { Photo } from './photos/Photo';
 import { Card } from './ui/Card';
 import { Pill, PillRow } from './ui/Pill';

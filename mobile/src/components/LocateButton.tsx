@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import type { Fix } from '../device/device';
-import { useDevice } from '../store/context';
+import { useDevice } from '../session/context';
 import { Button, type ButtonProps } from './ui/Button';
 import { LocateFixedIcon } from './ui/icons';
 import { Notice } from './ui/Notice';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useQueued } from '../api/queued';
 import { countOf } from '../format/words';
 import { isDelivered } from '../outbox/item';
-import { useSession } from '../store/context';
+import { useSession } from '../session/context';
 import type { ButtonProps } from './ui/Button';
 import { LogOutIcon } from './ui/icons';
 import { ConfirmButton } from './ui/SheetButton';

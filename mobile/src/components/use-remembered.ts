@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useWorkspace } from '../store/context';
-import { noteFault } from '../store/faults';
+import { noteFault } from '../device/log';
+import { useWorkspace } from '../session/context';
 
 /** Like `useState`, but the user's choice is still there when they come back, even after a restart. */
 export function useRemembered<Value>(name: string): [Value | undefined, (value: Value) => void] {

@@ -1,8 +1,8 @@
 import { Camera, CameraView } from 'expo-camera';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { noteFault } from '../store/faults';
 import type { ScannerProps } from './device';
+import { noteFault } from './log';
 import { readCodeInView } from './qr-codes';
 
 /** Leaves time between frames for taps and typing. */

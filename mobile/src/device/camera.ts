@@ -3,11 +3,11 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import { tell } from '../components/ui/toast';
-import { noteFault } from '../store/faults';
 import type { Camera, KeptFile } from './device';
+import { DeviceError } from './device-error';
 import { keep } from './files';
 import { saveAsJpeg } from './jpeg';
+import { noteFault } from './log';
 import { removeIfThere } from './sealed-files';
 
 const JPEG_QUALITY = 0.6;
@@ -52,13 +52,15 @@ function leftByCamera(): File[] {
 }
 
 /** Once Android has destroyed the app's activity behind it, the picker cancels at once until a restart. */
-async function launch(
-  open: () => Promise<ImagePicker.ImagePickerResult>,
-): Promise<ImagePicker.ImagePickerResult> {
+async function launch<Result extends ImagePicker.ImagePickerResult | undefined>(
+  open: () => Promise<Result>,
+): Promise<Result> {
   const openedAt = Date.now();
   const result = await open();
-  if (result.canceled && Date.now() - openedAt < QUICKEST_CANCEL_MS)
-    tell('To add a photo, close Townbell fully and open it again. Your form is saved.');
+  if (result?.canceled && Date.now() - openedAt < QUICKEST_CANCEL_MS)
+    throw new DeviceError(
+      'To add a photo, close Townbell fully and open it again. Your form is saved.',
+    );
   return result;
 }
 
@@ -67,7 +69,7 @@ export const camera: Camera = {
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();
     if (!granted) return 'refused';
     // This also fails with no camera app, or without storage permission on Android 9 and older.
-    const result = await launch(ImagePicker.launchCameraAsync).catch(noteFault);
+    const result = await launch(() => ImagePicker.launchCameraAsync().catch(noteFault));
     return result ? keepAll(result) : 'refused';
   },
 

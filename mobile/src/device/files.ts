@@ -2,8 +2,8 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { toDataUri } from '../format/data-uri';
-import { noteFault } from '../store/faults';
 import type { Files } from './device';
+import { noteFault } from './log';
 import { PHOTO_CACHE_FOLDER } from './photo-cache';
 import { ensureFolder, readSealed, removeIfThere, writeSealed } from './sealed-files';
 

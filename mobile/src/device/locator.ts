@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from '@townbell/contract/time';
 import * as Location from 'expo-location';
-import { noteFault } from '../store/faults';
 import type { Locator } from './device';
+import { noteFault } from './log';
 import { toPermission } from './permission';
 
 const PATIENCE = 12 * SECOND;

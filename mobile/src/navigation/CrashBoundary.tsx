@@ -3,7 +3,7 @@ import { Screen } from '../components/layout/Screen';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { CircleAlertIcon } from '../components/ui/icons';
-import { useSession } from '../store/context';
+import { useSession } from '../session/context';
 
 function CrashScreen({ onRetry }: { onRetry: () => void }): ReactNode {
   const session = useSession();

@@ -5,7 +5,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useMe } from '../api/accounts';
 import { AwakeWhileSending } from '../components/outbox/AwakeWhileSending';
-import { useSession, useWorkspace, WorkspaceContext } from '../store/context';
+import { useSession, useWorkspace, WorkspaceContext } from '../session/context';
 import { colors } from '../theme/theme';
 import { withCrashBoundary } from './CrashBoundary';
 import { GUEST_SCREENS, MEMBER_SCREENS, NEWCOMER_SCREENS } from './screens';

@@ -12,6 +12,7 @@ import {
 import { Text } from '../components/ui/Text';
 import { Touch } from '../components/ui/Touch';
 import { useReminders } from '../reminders/use-reminders';
+import type { TabRoutes } from '../routing/routes';
 import { EventsScreen } from '../screens/events/EventsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { LeaderboardScreen } from '../screens/leaderboard/LeaderboardScreen';
@@ -19,7 +20,6 @@ import { MenuScreen } from '../screens/menu/MenuScreen';
 import { TasksScreen } from '../screens/tasks/TasksScreen';
 import { colors } from '../theme/theme';
 import { withCrashBoundary } from './CrashBoundary';
-import type { TabRoutes } from './routes';
 
 const TABS = [
   { name: 'Home', icon: HouseIcon, component: HomeScreen },

@@ -1,4 +1,11 @@
 import type { ComponentType } from 'react';
+import type {
+  GuestRoutes,
+  MemberRoutes,
+  NewcomerRoutes,
+  RouteProps,
+  Routes,
+} from '../routing/routes';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { PrivacyScreen } from '../screens/account/PrivacyScreen';
 import { AuditLogScreen } from '../screens/admin/AuditLogScreen';
@@ -62,7 +69,6 @@ import { ManageTrainingScreen } from '../screens/training/ManageTrainingScreen';
 import { EditModuleScreen, NewModuleScreen } from '../screens/training/ModuleFormScreens';
 import { ModuleScreen } from '../screens/training/ModuleScreen';
 import { TrainingScreen } from '../screens/training/TrainingScreen';
-import type { GuestRoutes, MemberRoutes, NewcomerRoutes, RouteProps, Routes } from './routes';
 import { Tabs } from './Tabs';
 
 /** A component for each of those routes. The first is where the stack starts. */

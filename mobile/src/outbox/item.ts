@@ -1,8 +1,8 @@
 import type { Topic } from '@townbell/contract/live';
 import type { ParentKind } from '@townbell/contract/media';
 import type { KeptFile } from '../device/device';
-import type { FormAddress } from '../store/drafts';
-import type { Contact } from '../store/server-clock';
+import type { FormAddress } from '../storage/drafts';
+import type { Contact } from '../storage/server-clock';
 
 /**
  * A piece of field work, described in full. A new kind is one function that returns this, and an

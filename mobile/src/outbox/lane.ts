@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from '@townbell/contract/time';
-import { noteFault } from '../store/faults';
+import { noteFault } from '../device/log';
 import type { OutboxItem } from './item';
 
 const FIRST_WAITS = [5 * SECOND, 30 * SECOND, 2 * MINUTE];

@@ -1,11 +1,11 @@
 import uuid from 'react-native-uuid';
 import type { Files, KeptFile, Storage } from '../device/device';
-import { noteFault } from '../store/faults';
-import type { ServerClock } from '../store/server-clock';
-import type { Courier } from './courier';
+import { noteFault } from '../device/log';
+import type { ServerClock } from '../storage/server-clock';
 import { isDelivered, type OutboxItem, type QueuedFile, type Write } from './item';
 import { Queue } from './queue';
 import { FRESH_START, Sender, swapFile } from './sender';
+import type { Courier } from './transport';
 
 interface OutboxOptions {
   storage: Storage;

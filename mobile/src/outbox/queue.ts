@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { Storage } from '../device/device';
-import { Shelf } from '../store/shelf';
+import { Shelf } from '../storage/json-store';
 import type { OutboxItem } from './item';
 
 export const OUTBOX_PREFIX = 'outbox:';

@@ -1,8 +1,8 @@
-import { failureOf, messageOf } from '../api/api-error';
-import type { Courier } from './courier';
+import { failureOf, messageOf } from '../network/api-error';
 import { fileToSend, wordsToSend, type OutboxItem, type QueuedFile } from './item';
 import { Lane, waitAfter } from './lane';
 import type { Queue } from './queue';
+import type { Courier } from './transport';
 
 type Change = (item: OutboxItem) => Partial<OutboxItem>;
 

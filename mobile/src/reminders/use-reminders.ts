@@ -2,9 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useMyEvents } from '../api/events';
 import type { Permission } from '../device/device';
-import { useAppNavigation } from '../navigation/routes';
-import { useDevice, useWorkspace } from '../store/context';
-import { noteFault } from '../store/faults';
+import { noteFault } from '../device/log';
+import { useAppNavigation } from '../routing/routes';
+import { useDevice, useWorkspace } from '../session/context';
 import { syncReminders } from './sync';
 
 const PERMISSION_KEY = ['notificationPermission'];

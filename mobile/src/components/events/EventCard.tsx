@@ -5,7 +5,7 @@ import { eventSubject } from '../../api/events';
 import { useQueuedFor } from '../../api/queued';
 import { labelOf } from '../../format/labels';
 import { dotted } from '../../format/words';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 import { QueuedPill } from '../outbox/QueuedPill';
 import { Gradient } from '../ui/Gradient';
 import { Pill, PillRow } from '../ui/Pill';

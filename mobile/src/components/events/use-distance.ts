@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { formatDistance, metresBetween, type Position } from '@townbell/contract/positions';
 import { MINUTE } from '@townbell/contract/time';
-import { useDevice, useWorkspace } from '../../store/context';
+import { useDevice, useWorkspace } from '../../session/context';
 
 const POSITION_KEY = ['position'];
 

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { DatePickerProps } from '../../device/device';
 import { formatDay, formatMoment } from '../../format/times';
-import { useDevice } from '../../store/context';
+import { useDevice } from '../../session/context';
 import { CalendarDaysIcon } from '../ui/icons';
 import { Selector } from '../ui/Selector';
 import { useField, type FieldProps } from './field';

@@ -1,7 +1,7 @@
 import { useRef, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
-import { useAppNavigation } from '../../navigation/routes';
-import { useWorkspace } from '../../store/context';
+import { useAppNavigation } from '../../routing/routes';
+import { useWorkspace } from '../../session/context';
 import { Body } from '../layout/Body';
 import { Screen } from '../layout/Screen';
 import { DraftNotices } from './DraftNotices';

@@ -3,7 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 import type { KeptFile } from '../../device/device';
-import { useDevice, useWorkspace } from '../../store/context';
+import { useDevice, useWorkspace } from '../../session/context';
 import { colors } from '../../theme/theme';
 import { PhotoTile } from '../photos/PhotoTile';
 import { chooseDocument, takePhoto } from '../photos/pickers';

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import uuid from 'react-native-uuid';
 import type { z } from 'zod';
-import { ApiError, failureOf } from '../../api/api-error';
 import type { Editable, RecordApi } from '../../api/records';
-import { useWorkspace } from '../../store/context';
-import { noteFault } from '../../store/faults';
+import { noteFault } from '../../device/log';
+import { ApiError, failureOf } from '../../network/api-error';
+import { useWorkspace } from '../../session/context';
 import { changesBetween, mergeEdits, type Description } from './stale-edits';
 import { useDraftForm, useFormAddress, type DraftForm } from './use-draft-form';
 

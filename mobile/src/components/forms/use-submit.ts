@@ -10,8 +10,8 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { ApiError, failureOf, messageOf } from '../../api/api-error';
-import { noteFault } from '../../store/faults';
+import { noteFault } from '../../device/log';
+import { ApiError, failureOf, messageOf } from '../../network/api-error';
 import { scrollToFirstProblem, useUnshownMessage } from '../ui/ScrollArea';
 import { messagesIn } from './error-messages';
 

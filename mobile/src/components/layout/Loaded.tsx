@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { codeOf, failureOf, messageOf } from '../../api/api-error';
 import type { Read } from '../../api/reading';
+import { codeOf, failureOf, messageOf } from '../../network/api-error';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { CircleAlertIcon, InfoIcon, RotateCwIcon, WifiOffIcon } from '../ui/icons';

@@ -1,6 +1,6 @@
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useIsOnline, WorkspaceContext } from '../../store/context';
+import { useIsOnline, WorkspaceContext } from '../../session/context';
 import { colors } from '../../theme/theme';
 import { WifiOffIcon } from '../ui/icons';
 import { Text } from '../ui/Text';

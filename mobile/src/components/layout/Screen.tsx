@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
 import { BackHandler, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 import { AboveKeyboard } from '../ui/AboveKeyboard';
 import { IconButton } from '../ui/Button';
 import { ArrowLeftIcon } from '../ui/icons';

@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { Text as NativeText, View, type TextStyle } from 'react-native';
 import { Renderer, useMarkdown, type MarkedStyles } from 'react-native-marked';
 import type { Handoff } from '../../device/device';
-import { useDevice } from '../../store/context';
+import { useDevice } from '../../session/context';
 import { colors, fonts } from '../../theme/theme';
 import { PhotoTile } from '../photos/PhotoTile';
 import { Button } from '../ui/Button';

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { PHOTO_TIMEOUT } from '../../api/client';
+import { PHOTO_TIMEOUT } from '../../network/client';
 import { colors } from '../../theme/theme';
 import { RotateCwIcon } from '../ui/icons';
 import { Text } from '../ui/Text';

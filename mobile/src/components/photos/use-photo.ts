@@ -6,9 +6,9 @@ import {
 } from '@tanstack/react-query';
 import { SECOND } from '@townbell/contract/time';
 import type { KeptFile } from '../../device/device';
+import { noteFault } from '../../device/log';
 import { toDataUri } from '../../format/data-uri';
-import { useDevice, useWorkspace } from '../../store/context';
-import { noteFault } from '../../store/faults';
+import { useDevice, useWorkspace } from '../../session/context';
 
 /** A path on our server, a web address, or a file on the phone. */
 export type PhotoSource = string | KeptFile;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { readableName } from '../../format/places';
 import { formatDay, formatRecent } from '../../format/times';
 import { dotted } from '../../format/words';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 import { ConstructionIcon, SirenIcon, VoteIcon, type LucideIcon } from '../ui/icons';
 import { RowCard } from '../ui/Row';
 import { Text } from '../ui/Text';

@@ -7,7 +7,7 @@ import { labelOf } from '../../format/labels';
 import { LEVEL_LABELS } from '../../format/places';
 import { daysFromToday, formatSoon } from '../../format/times';
 import { dotted, formatSigned } from '../../format/words';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 import { QueuedPill } from '../outbox/QueuedPill';
 import { Card } from '../ui/Card';
 import { Pill, pillOf, type PillProps } from '../ui/Pill';

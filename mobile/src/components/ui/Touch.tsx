@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
-import { useDevice } from '../../store/context';
+import { useDevice } from '../../session/context';
 import { isSecondTap } from './double-tap';
 import { usePress, type PressHandler } from './use-press';
 

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
-import { failureOf, messageOf } from '../../api/api-error';
-import { noteFault } from '../../store/faults';
+import { noteFault } from '../../device/log';
+import { failureOf, messageOf } from '../../network/api-error';
 import { tell } from './toast';
 
 export type PressHandler = () => unknown;

@@ -17,7 +17,7 @@ import { Chevron, RowCard, type RowProps } from '../../components/ui/Row';
 import { Sheet } from '../../components/ui/Sheet';
 import { ConfirmButton } from '../../components/ui/SheetButton';
 import { dotted } from '../../format/words';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 import {
   DeletionForm,
   PasswordForm,

@@ -5,7 +5,7 @@ import { useAccountTools } from '../../api/own-account';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 
 export const useHasNewNotice = (): boolean => useMe().consentVersion < CONSENT_VERSION;
 

@@ -2,7 +2,6 @@ import { ProfileEdit, type User } from '@townbell/contract/accounts';
 import { STALE_VERSION } from '@townbell/contract/writes';
 import { useState, type ReactNode } from 'react';
 import { useMe } from '../../api/accounts';
-import { ApiError } from '../../api/api-error';
 import { useAccountTools } from '../../api/own-account';
 import { ChangesCard } from '../../components/forms/DraftNotices';
 import { changesBetween, mergeEdits, type Description } from '../../components/forms/stale-edits';
@@ -10,6 +9,7 @@ import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
 import { usePlainForm, useSubmit } from '../../components/forms/use-submit';
 import { Problem } from '../../components/ui/ScrollArea';
+import { ApiError } from '../../network/api-error';
 import type { AccountFormProps } from './AccountForms';
 
 /** A profile that was saved without a version gets one that no copy has, and so counts as stale. */

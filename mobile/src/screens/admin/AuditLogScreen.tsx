@@ -12,7 +12,7 @@ import { Row } from '../../components/ui/Row';
 import { labelOf } from '../../format/labels';
 import { formatRecent } from '../../format/times';
 import { countOf, dotted } from '../../format/words';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 
 function describeDetail({ role, status, points }: AuditEntry['detail']): string {
   return dotted(

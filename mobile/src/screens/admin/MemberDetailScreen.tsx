@@ -19,7 +19,7 @@ import { labelOf } from '../../format/labels';
 import { nameOf } from '../../format/places';
 import { formatDay } from '../../format/times';
 import { countOf, dotted } from '../../format/words';
-import type { RouteProps } from '../../navigation/routes';
+import type { RouteProps } from '../../routing/routes';
 import { MemberControls } from './MemberControls';
 
 function Summary({ member }: { member: User }): ReactNode {

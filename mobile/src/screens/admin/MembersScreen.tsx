@@ -20,7 +20,7 @@ import { SheetButton } from '../../components/ui/SheetButton';
 import { labelOf } from '../../format/labels';
 import { readableName } from '../../format/places';
 import { dotted } from '../../format/words';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 
 function FindButton(): ReactNode {
   const navigation = useAppNavigation();

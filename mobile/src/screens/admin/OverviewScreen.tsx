@@ -14,7 +14,7 @@ import { Chevron, Row, RowCard } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { labelOf } from '../../format/labels';
 import { countOf } from '../../format/words';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 
 function Growth({ days }: { days: Overview['joinedByDay'] }): ReactNode {
   const joined = days.reduce((sum, { count }) => sum + count, 0);

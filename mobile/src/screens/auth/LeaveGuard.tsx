@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/ui/Button';
 import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 
 /** Nothing typed before signing in is kept on the phone, so going back asks first. */
 export function LeaveGuard({ when }: { when: boolean }): ReactNode {

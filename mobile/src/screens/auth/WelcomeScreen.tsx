@@ -17,8 +17,8 @@ import { Gradient } from '../../components/ui/Gradient';
 import { Notice } from '../../components/ui/Notice';
 import { ScrollArea } from '../../components/ui/ScrollArea';
 import { Text } from '../../components/ui/Text';
-import { useAppNavigation } from '../../navigation/routes';
-import { useSession } from '../../store/context';
+import { useAppNavigation } from '../../routing/routes';
+import { useSession } from '../../session/context';
 
 /** The app's name and, in place of its motto, why the member finds themselves here. */
 function Masthead(): ReactNode {

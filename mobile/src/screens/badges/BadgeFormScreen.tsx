@@ -18,7 +18,7 @@ import { useRecordForm } from '../../components/forms/use-record-form';
 import { WithRecord } from '../../components/layout/WithRecord';
 import { ConfirmButton } from '../../components/ui/SheetButton';
 import { labelOf } from '../../format/labels';
-import { useAppNavigation, type RouteProps } from '../../navigation/routes';
+import { useAppNavigation, type RouteProps } from '../../routing/routes';
 
 const BadgeFields = BadgeDetails.omit({ rule: true }).extend({
   metric: BadgeMetric,

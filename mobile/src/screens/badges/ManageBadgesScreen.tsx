@@ -9,8 +9,8 @@ import { Button } from '../../components/ui/Button';
 import { AwardIcon, PlusIcon } from '../../components/ui/icons';
 import { Chevron, RowCard } from '../../components/ui/Row';
 import { labelOf } from '../../format/labels';
-import { useAppNavigation } from '../../navigation/routes';
-import { useWorkspace } from '../../store/context';
+import { useAppNavigation } from '../../routing/routes';
+import { useWorkspace } from '../../session/context';
 
 export function ManageBadgesScreen(): ReactNode {
   const navigation = useAppNavigation();

@@ -30,7 +30,7 @@ import { Text } from '../../components/ui/Text';
 import { contestTitle } from '../../format/contests';
 import { nameOf, whereIs } from '../../format/places';
 import { daysFromToday, formatDay } from '../../format/times';
-import { useAppNavigation, type RouteProps } from '../../navigation/routes';
+import { useAppNavigation, type RouteProps } from '../../routing/routes';
 
 const ContestFields = ContestDetails.extend({
   // Named as the server names it, so that a refusal lands on it.

@@ -18,7 +18,7 @@ import { contestTitle, dayChoices } from '../../format/contests';
 import { nameOf } from '../../format/places';
 import { formatDay } from '../../format/times';
 import { countOf, dotted } from '../../format/words';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 
 function PollingDayCard({ day: { pollDate, open, closed } }: { day: PollingDay }): ReactNode {
   const setStatus = useSetDayStatus(pollDate);

@@ -22,7 +22,7 @@ import { HeartHandshakeIcon } from '../../components/ui/icons';
 import { Text } from '../../components/ui/Text';
 import { labelOf } from '../../format/labels';
 import { countOf } from '../../format/words';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 
 const DonateForm = z.object({ amount: TypedAmount, processor: ProcessorName });
 

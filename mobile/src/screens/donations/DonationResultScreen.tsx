@@ -20,12 +20,12 @@ import {
 } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
 import { tell } from '../../components/ui/toast';
+import { noteFault } from '../../device/log';
 import { labelOf, plainWords } from '../../format/labels';
 import { formatMoment } from '../../format/times';
 import { countOf } from '../../format/words';
-import { useAppNavigation, type RouteProps } from '../../navigation/routes';
-import { useDevice } from '../../store/context';
-import { noteFault } from '../../store/faults';
+import { useAppNavigation, type RouteProps } from '../../routing/routes';
+import { useDevice } from '../../session/context';
 import { FLAG_LABELS } from './DonationCard';
 
 const BEING_CHECKED: EmptyStateProps = {

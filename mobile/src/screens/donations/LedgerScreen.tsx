@@ -11,7 +11,7 @@ import { ReceiptTextIcon } from '../../components/ui/icons';
 import { Segments } from '../../components/ui/Segments';
 import { Text } from '../../components/ui/Text';
 import { dotted } from '../../format/words';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 import { DonationCard } from './DonationCard';
 
 function TotalsCard({

@@ -3,7 +3,7 @@ import { useDonationHistory } from '../../api/donations';
 import { List } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
 import { HeartHandshakeIcon } from '../../components/ui/icons';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 import { DonationCard } from './DonationCard';
 
 export function MyDonationsScreen(): ReactNode {

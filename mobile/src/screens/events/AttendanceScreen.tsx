@@ -15,7 +15,7 @@ import { Notice } from '../../components/ui/Notice';
 import { RowCard } from '../../components/ui/Row';
 import { formatClock } from '../../format/times';
 import { dotted } from '../../format/words';
-import type { RouteProps } from '../../navigation/routes';
+import type { RouteProps } from '../../routing/routes';
 
 function captionOf({ checkedInAt, arrivedLate, timeIsDoubtful }: Attendee): string {
   if (!checkedInAt) return 'Going';

@@ -7,8 +7,8 @@ import { DetailScreen } from '../../components/layout/DetailScreen';
 import { Card } from '../../components/ui/Card';
 import { ConfirmButton } from '../../components/ui/SheetButton';
 import { Text } from '../../components/ui/Text';
-import type { RouteProps } from '../../navigation/routes';
-import { useDevice } from '../../store/context';
+import type { RouteProps } from '../../routing/routes';
+import { useDevice } from '../../session/context';
 import { colors } from '../../theme/theme';
 
 export function CheckInCodeScreen({ route }: RouteProps<'CheckInCode'>): ReactNode {

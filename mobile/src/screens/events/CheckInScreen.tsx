@@ -9,7 +9,6 @@ import {
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { messageOf } from '../../api/api-error';
 import { checkInAt, useCivicEvent } from '../../api/events';
 import { useEnqueue } from '../../api/queued';
 import { SheetForm } from '../../components/forms/SheetForm';
@@ -24,8 +23,9 @@ import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { tell } from '../../components/ui/toast';
 import type { Fix } from '../../device/device';
-import { useAppNavigation, type RouteProps } from '../../navigation/routes';
-import { useDevice } from '../../store/context';
+import { messageOf } from '../../network/api-error';
+import { useAppNavigation, type RouteProps } from '../../routing/routes';
+import { useDevice } from '../../session/context';
 
 // A hopeless check-in is stopped here. Queued, it would be refused only after the member had left.
 const CodeForm = z.object({

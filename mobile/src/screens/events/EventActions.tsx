@@ -8,9 +8,9 @@ import { Button, ButtonRow } from '../../components/ui/Button';
 import { BellIcon, BellRingIcon, QrCodeIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
 import { Chevron, RowCard } from '../../components/ui/Row';
-import { useAppNavigation } from '../../navigation/routes';
 import { useReminderPermission } from '../../reminders/use-reminders';
-import { useIsOnline } from '../../store/context';
+import { useAppNavigation } from '../../routing/routes';
+import { useIsOnline } from '../../session/context';
 import { RemindersOffHint } from './EventsScreen';
 
 function useRsvp(event: CivicEvent): {

@@ -27,8 +27,8 @@ import { Text } from '../../components/ui/Text';
 import { fullNameOf } from '../../format/places';
 import { formatClock, formatMoment } from '../../format/times';
 import { dotted } from '../../format/words';
-import { useAppNavigation, type RouteProps } from '../../navigation/routes';
-import { useDevice } from '../../store/context';
+import { useAppNavigation, type RouteProps } from '../../routing/routes';
+import { useDevice } from '../../session/context';
 import { EventActions, ReminderControl } from './EventActions';
 
 function formatSpan({ startsAt, endsAt }: CivicEvent): string {

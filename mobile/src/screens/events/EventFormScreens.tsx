@@ -26,8 +26,8 @@ import { NavigationIcon } from '../../components/ui/icons';
 import { labelOf } from '../../format/labels';
 import { formatPosition } from '../../format/places';
 import { formatMoment } from '../../format/times';
-import { useAppNavigation, type RouteProps } from '../../navigation/routes';
-import { useDevice, useWorkspace } from '../../store/context';
+import { useAppNavigation, type RouteProps } from '../../routing/routes';
+import { useDevice, useWorkspace } from '../../session/context';
 
 const EventForm = EventFields.extend({
   unit: chosenPlace('Choose an area.'),

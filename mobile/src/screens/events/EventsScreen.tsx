@@ -9,9 +9,9 @@ import { Screen } from '../../components/layout/Screen';
 import { LinkButton } from '../../components/ui/Button';
 import { CalendarDaysIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
-import { useAppNavigation } from '../../navigation/routes';
 import { useReminderPermission } from '../../reminders/use-reminders';
-import { useDevice } from '../../store/context';
+import { useAppNavigation } from '../../routing/routes';
+import { useDevice } from '../../session/context';
 
 export function RemindersOffHint(): ReactNode {
   const { handoff } = useDevice();

@@ -7,7 +7,7 @@ import { Screen } from '../../components/layout/Screen';
 import { QueuedCards } from '../../components/outbox/QueuedCard';
 import { Button } from '../../components/ui/Button';
 import { CalendarDaysIcon, PlusIcon } from '../../components/ui/icons';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 
 export function ManageEventsScreen(): ReactNode {
   const navigation = useAppNavigation();

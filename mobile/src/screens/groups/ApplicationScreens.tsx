@@ -9,7 +9,7 @@ import { TextField } from '../../components/forms/TextField';
 import { TicksField } from '../../components/forms/TicksField';
 import { WithRecord } from '../../components/layout/WithRecord';
 import { Button } from '../../components/ui/Button';
-import { useAppNavigation, type RouteProps } from '../../navigation/routes';
+import { useAppNavigation, type RouteProps } from '../../routing/routes';
 import { documentLabels, Documents } from './Documents';
 import { GROUP_CATEGORIES } from './GroupCard';
 import {

@@ -12,7 +12,7 @@ import { Text } from '../../components/ui/Text';
 import { labelOf } from '../../format/labels';
 import { nameOf } from '../../format/places';
 import { countOf, dotted } from '../../format/words';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 
 export const GROUP_CATEGORIES: Record<GroupCategory, string> = {
   professional: 'Professional',

@@ -15,7 +15,7 @@ import { Pill, pillOf } from '../../components/ui/Pill';
 import { Text } from '../../components/ui/Text';
 import { labelOf } from '../../format/labels';
 import { fullNameOf } from '../../format/places';
-import { useAppNavigation, type RouteProps } from '../../navigation/routes';
+import { useAppNavigation, type RouteProps } from '../../routing/routes';
 import { Documents } from './Documents';
 import { GROUP_CATEGORIES, GROUP_PILLS } from './GroupCard';
 

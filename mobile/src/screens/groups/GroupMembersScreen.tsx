@@ -11,7 +11,7 @@ import { Input } from '../../components/ui/Input';
 import { Chevron, RowCard } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { countOf } from '../../format/words';
-import { useAppNavigation, type RouteProps } from '../../navigation/routes';
+import { useAppNavigation, type RouteProps } from '../../routing/routes';
 import { MemberSheet } from './MemberSheet';
 
 export function GroupMembersScreen({ route }: RouteProps<'GroupMembers'>): ReactNode {

@@ -6,7 +6,7 @@ import { Button } from '../../components/ui/Button';
 import { PlusIcon, UsersIcon } from '../../components/ui/icons';
 import { RowCard } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 import { describeGroup } from './GroupCard';
 
 export function GroupsScreen(): ReactNode {

@@ -2,7 +2,6 @@ import { formatNumber } from '@townbell/contract/common';
 import { MAX_IMPORT_ROWS, type ImportReport, type MemberColumns } from '@townbell/contract/groups';
 import { useState, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
-import { messageOf } from '../../api/api-error';
 import { useSendMemberFile } from '../../api/groups';
 import { Screen } from '../../components/layout/Screen';
 import { chooseDocument } from '../../components/photos/pickers';
@@ -13,8 +12,9 @@ import { Text } from '../../components/ui/Text';
 import { tell } from '../../components/ui/toast';
 import type { KeptFile } from '../../device/device';
 import { countOf } from '../../format/words';
-import { useAppNavigation, type RouteProps } from '../../navigation/routes';
-import { useDevice } from '../../store/context';
+import { messageOf } from '../../network/api-error';
+import { useAppNavigation, type RouteProps } from '../../routing/routes';
+import { useDevice } from '../../session/context';
 import { ImportPreview } from './ImportPreview';
 
 export function ImportMembersScreen({ route }: RouteProps<'ImportMembers'>): ReactNode {

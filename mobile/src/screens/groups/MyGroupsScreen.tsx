@@ -8,8 +8,8 @@ import { Button } from '../../components/ui/Button';
 import { PencilIcon, PlusIcon, UsersIcon } from '../../components/ui/icons';
 import { Pill } from '../../components/ui/Pill';
 import { RowCard } from '../../components/ui/Row';
-import { useAppNavigation } from '../../navigation/routes';
-import { useWorkspace } from '../../store/context';
+import { useAppNavigation } from '../../routing/routes';
+import { useWorkspace } from '../../session/context';
 import { GROUP_PILLS, GroupCard } from './GroupCard';
 
 const EMPTY = {

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { useInterruptedDonation } from '../../api/donations';
 import { Notice } from '../../components/ui/Notice';
 import { plainWords } from '../../format/labels';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 
 const WORDS: Record<DonationStatus, string> = {
   success: 'went through',

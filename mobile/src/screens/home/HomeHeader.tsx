@@ -7,7 +7,7 @@ import { Avatar } from '../../components/ui/Avatar';
 import { Gradient } from '../../components/ui/Gradient';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 
 function greeting(): string {
   const hour = lagosClock(Date.now()).getHours();

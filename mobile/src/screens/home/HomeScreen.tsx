@@ -15,7 +15,7 @@ import { TaskCard } from '../../components/tasks/TaskCard';
 import { Heading } from '../../components/ui/Heading';
 import { ListChecksIcon, NewspaperIcon } from '../../components/ui/icons';
 import { RowCard } from '../../components/ui/Row';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 import { NewNoticePrompt } from '../account/Consent';
 import { DonationNotice } from './DonationNotice';
 import { HomeHeader } from './HomeHeader';

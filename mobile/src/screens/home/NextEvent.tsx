@@ -6,8 +6,8 @@ import { CalendarDaysIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
 import { RowCard } from '../../components/ui/Row';
 import { formatMoment } from '../../format/times';
-import { useAppNavigation } from '../../navigation/routes';
-import { useWorkspace } from '../../store/context';
+import { useAppNavigation } from '../../routing/routes';
+import { useWorkspace } from '../../session/context';
 
 /** `fromHome` stands in until the user's own events, which are kept current, are on the phone. */
 export function NextEvent({ fromHome }: { fromHome: CivicEvent | null }): ReactNode {

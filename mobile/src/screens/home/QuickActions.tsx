@@ -9,7 +9,7 @@ import {
 } from '../../components/ui/icons';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
-import { useOpenScreen, type PlainRoute } from '../../navigation/routes';
+import { useOpenScreen, type PlainRoute } from '../../routing/routes';
 import { colors, shadows } from '../../theme/theme';
 
 const ACTIONS: { label: string; icon: LucideIcon; screen: PlainRoute }[] = [

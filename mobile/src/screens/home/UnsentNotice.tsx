@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useQueued } from '../../api/queued';
 import { Notice } from '../../components/ui/Notice';
 import { countOf } from '../../format/words';
-import { useAppNavigation } from '../../navigation/routes';
 import { isDelivered, isRefused } from '../../outbox/item';
+import { useAppNavigation } from '../../routing/routes';
 
 /** Work that has not reached the server must not go unnoticed. */
 export function UnsentNotice(): ReactNode {

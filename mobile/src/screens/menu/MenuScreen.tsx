@@ -11,7 +11,7 @@ import { Chevron, Row, RowCard } from '../../components/ui/Row';
 import { Touch } from '../../components/ui/Touch';
 import { labelOf } from '../../format/labels';
 import { dotted } from '../../format/words';
-import { useAppNavigation, useOpenScreen } from '../../navigation/routes';
+import { useAppNavigation, useOpenScreen } from '../../routing/routes';
 import { shadows } from '../../theme/theme';
 import { menuFor, type MenuEntry } from './menu';
 

@@ -25,7 +25,7 @@ import {
   VoteIcon,
   type LucideIcon,
 } from '../../components/ui/icons';
-import type { PlainRoute } from '../../navigation/routes';
+import type { PlainRoute } from '../../routing/routes';
 
 export interface MenuEntry {
   label: string;

@@ -10,8 +10,8 @@ import { PencilIcon } from '../../components/ui/icons';
 import { ConfirmButton } from '../../components/ui/SheetButton';
 import { Text } from '../../components/ui/Text';
 import { formatMoment } from '../../format/times';
-import { useAppNavigation, type RouteProps } from '../../navigation/routes';
-import { useDevice } from '../../store/context';
+import { useAppNavigation, type RouteProps } from '../../routing/routes';
+import { useDevice } from '../../session/context';
 
 function OfficerTools({ id }: { id: string }): ReactNode {
   const navigation = useAppNavigation();

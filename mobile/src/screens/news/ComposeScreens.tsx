@@ -13,7 +13,7 @@ import { WithRecord } from '../../components/layout/WithRecord';
 import { MarkdownField } from '../../components/markdown/MarkdownField';
 import { PhotoTile } from '../../components/photos/PhotoTile';
 import { Notice } from '../../components/ui/Notice';
-import { useAppNavigation, type RouteProps } from '../../navigation/routes';
+import { useAppNavigation, type RouteProps } from '../../routing/routes';
 
 const ArticleFields = ArticleEdit.omit({ clientId: true, version: true }).extend({
   image: KeptFiles,

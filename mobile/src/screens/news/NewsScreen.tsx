@@ -8,7 +8,7 @@ import { Screen } from '../../components/layout/Screen';
 import { QueuedCards } from '../../components/outbox/QueuedCard';
 import { Button } from '../../components/ui/Button';
 import { NewspaperIcon, PencilIcon } from '../../components/ui/icons';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 
 export function NewsScreen(): ReactNode {
   const navigation = useAppNavigation();

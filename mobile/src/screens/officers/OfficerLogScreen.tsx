@@ -7,7 +7,7 @@ import { EyeIcon, KeyRoundIcon, ScrollTextIcon } from '../../components/ui/icons
 import { Chevron, RowCard } from '../../components/ui/Row';
 import { formatRecent } from '../../format/times';
 import { dotted } from '../../format/words';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 
 const SUBJECTS = {
   incident: { noun: 'an incident', screen: 'IncidentDetail' },

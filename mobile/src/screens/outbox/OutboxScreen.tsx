@@ -7,7 +7,7 @@ import { Button } from '../../components/ui/Button';
 import { CircleCheckIcon, SendIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
 import { countOf } from '../../format/words';
-import { useWorkspace } from '../../store/context';
+import { useWorkspace } from '../../session/context';
 
 const ALL_SENT = {
   icon: CircleCheckIcon,

@@ -11,7 +11,7 @@ import { SignOutButton } from '../../components/SignOutButton';
 import { Button } from '../../components/ui/Button';
 import { ConfirmButton } from '../../components/ui/SheetButton';
 import { Text } from '../../components/ui/Text';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 
 /** The first pick after joining, and each later change from Profile. */
 export function LocationPickerScreen(): ReactNode {

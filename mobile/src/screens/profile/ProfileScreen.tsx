@@ -20,7 +20,7 @@ import { labelOf } from '../../format/labels';
 import { nameOf, whereIs } from '../../format/places';
 import { formatDay } from '../../format/times';
 import { countOf, dotted } from '../../format/words';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 import { BadgeShelf } from './BadgeShelf';
 import { ReferralCard } from './ReferralCard';
 

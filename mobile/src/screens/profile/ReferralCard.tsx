@@ -6,7 +6,7 @@ import { CodeCard } from '../../components/ui/CodeCard';
 import { CopyIcon, Share2Icon } from '../../components/ui/icons';
 import { Text } from '../../components/ui/Text';
 import { tell } from '../../components/ui/toast';
-import { useDevice } from '../../store/context';
+import { useDevice } from '../../session/context';
 
 export function ReferralCard({ code }: { code: string }): ReactNode {
   const { handoff } = useDevice();

@@ -8,7 +8,7 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { useDraftForm } from '../../components/forms/use-draft-form';
 import { incidentTitle } from '../../components/reports/labels';
 import { Notice } from '../../components/ui/Notice';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 import { blankIncident, EmergencyNotice, IncidentFields, IncidentForm } from './IncidentFields';
 
 const CivicForm = IncidentForm.extend({ category: z.string('Choose a category.') }).refine(

@@ -6,7 +6,7 @@ import { Gradient } from '../../components/ui/Gradient';
 import { FileTextIcon, RadioTowerIcon, SirenIcon, VoteIcon } from '../../components/ui/icons';
 import { Chevron, RowCard } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
-import { useOpenScreen, type PlainRoute } from '../../navigation/routes';
+import { useOpenScreen, type PlainRoute } from '../../routing/routes';
 
 export function ElectionMonitoringScreen(): ReactNode {
   const open = useOpenScreen();

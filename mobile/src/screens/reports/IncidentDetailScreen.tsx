@@ -20,7 +20,7 @@ import { Facts } from '../../components/ui/Facts';
 import { ConfirmButton } from '../../components/ui/SheetButton';
 import { Text } from '../../components/ui/Text';
 import { formatPosition, fullNameOf } from '../../format/places';
-import type { RouteProps } from '../../navigation/routes';
+import type { RouteProps } from '../../routing/routes';
 import { CorrectIrregularButton } from '../results/CorrectButtons';
 
 type Decide = (review: ReportReview) => Promise<void>;

@@ -11,7 +11,7 @@ import { ReportCard } from '../../components/reports/ReportCard';
 import { LinkButton } from '../../components/ui/Button';
 import { FileTextIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
-import { useWorkspace } from '../../store/context';
+import { useWorkspace } from '../../session/context';
 
 const UNDECIDED: ReportStatus[] = ['pending', 'open'];
 

@@ -6,7 +6,7 @@ import { ChoiceField } from '../../components/forms/ChoiceField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useDraftForm } from '../../components/forms/use-draft-form';
 import { INCIDENT_TYPES, incidentTitle, SEVERITIES } from '../../components/reports/labels';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 import { blankIncident, EmergencyNotice, IncidentFields, IncidentForm } from './IncidentFields';
 
 const ElectionForm = IncidentForm.extend({ type: IncidentType, severity: Severity });

@@ -12,7 +12,7 @@ import { Screen } from '../../components/layout/Screen';
 import { WithRecord } from '../../components/layout/WithRecord';
 import { resultTitle } from '../../components/reports/labels';
 import { Text } from '../../components/ui/Text';
-import type { RouteProps } from '../../navigation/routes';
+import type { RouteProps } from '../../routing/routes';
 import { PinnedPhotos } from '../review/PinnedPhotos';
 import { CountFields, PartyFields } from './FigureFields';
 import {

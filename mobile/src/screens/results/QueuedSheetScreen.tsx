@@ -8,8 +8,8 @@ import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { CircleCheckIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
-import { useAppNavigation, type RouteProps } from '../../navigation/routes';
 import { isRefused } from '../../outbox/item';
+import { useAppNavigation, type RouteProps } from '../../routing/routes';
 import { TypedSheet } from './ResultSteps';
 import { typedIn } from './sheet-drafts';
 

@@ -8,7 +8,7 @@ import { FiguresTable } from '../../components/reports/FiguresTable';
 import { ReportHistory } from '../../components/reports/ReportHistory';
 import { ReportPills } from '../../components/reports/ReportPills';
 import { Notice } from '../../components/ui/Notice';
-import type { RouteProps } from '../../navigation/routes';
+import type { RouteProps } from '../../routing/routes';
 import { OfficersResult } from '../review/OfficersResult';
 import { CorrectResultButton } from './CorrectButtons';
 import { SheetHeading } from './SheetHeading';

@@ -12,7 +12,7 @@ import { Pill, pillOf, type PillProps } from '../../components/ui/Pill';
 import { RowCard } from '../../components/ui/Row';
 import type { PressHandler } from '../../components/ui/use-press';
 import { contestTitle, seatOf } from '../../format/contests';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 import { blankResult } from './result-form';
 import { isSameSheet, typedIn, useSheetDrafts } from './sheet-drafts';
 

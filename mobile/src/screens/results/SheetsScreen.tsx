@@ -20,7 +20,7 @@ import { useRemembered } from '../../components/use-remembered';
 import { contestTitle, dayChoices, nearestPollDate } from '../../format/contests';
 import { nameOf } from '../../format/places';
 import { dotted } from '../../format/words';
-import { useAppNavigation, type RouteProps } from '../../navigation/routes';
+import { useAppNavigation, type RouteProps } from '../../routing/routes';
 import type { TypedResult } from './result-form';
 import { isSameSheet, typedIn, useSheetDrafts } from './sheet-drafts';
 import { SheetRow } from './SheetRow';

@@ -8,9 +8,9 @@ import type { Form } from '../../components/forms/use-submit';
 import { incidentTitle, resultTitle } from '../../components/reports/labels';
 import { Notice } from '../../components/ui/Notice';
 import { dotted } from '../../format/words';
-import { useAppNavigation, type RouteProps } from '../../navigation/routes';
 import type { Write } from '../../outbox/item';
-import { useWorkspace } from '../../store/context';
+import { useAppNavigation, type RouteProps } from '../../routing/routes';
+import { useWorkspace } from '../../session/context';
 import {
   blankResult,
   figuresOf,

@@ -1,9 +1,9 @@
 import { CommonActions, useIsFocused } from '@react-navigation/native';
 import type { UnitRef } from '@townbell/contract/places';
-import { useAppNavigation } from '../../navigation/routes';
 import type { OutboxItem } from '../../outbox/item';
-import { useWorkspace } from '../../store/context';
-import type { FormAddress } from '../../store/drafts';
+import { useAppNavigation } from '../../routing/routes';
+import { useWorkspace } from '../../session/context';
+import type { FormAddress } from '../../storage/drafts';
 import type { SheetContest, TypedResult } from './result-form';
 
 export interface SheetDraft {

@@ -4,7 +4,7 @@ import { usePendingAction, useQueuedFor } from '../../api/queued';
 import { reportSubject } from '../../api/report-writes';
 import { QueuedCards } from '../../components/outbox/QueuedCard';
 import { ReportHistory } from '../../components/reports/ReportHistory';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 import { UnitReview } from './UnitReview';
 
 /** A result that an officer has opened from the feed or the tally, among its unit's others. */

@@ -8,7 +8,7 @@ import { resultTitle } from '../../components/reports/labels';
 import { OverruleButton } from '../../components/reports/OverruleButton';
 import { Button, ButtonRow } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 import { withWhatWasSeen, type NamedSheet } from './comparing';
 
 const COMMON_REASONS = [

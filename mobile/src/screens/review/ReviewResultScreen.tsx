@@ -11,7 +11,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { CircleCheckIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
-import type { RouteProps } from '../../navigation/routes';
+import type { RouteProps } from '../../routing/routes';
 import { UnitReview } from './UnitReview';
 
 function RefusalNotice({ units }: { units: HeldUnit[] }): ReactNode {

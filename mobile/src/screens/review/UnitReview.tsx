@@ -12,7 +12,7 @@ import { Text } from '../../components/ui/Text';
 import { contestTitle } from '../../format/contests';
 import { nameOf, readableName } from '../../format/places';
 import { dotted } from '../../format/words';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 import { nameSheets, sheetsToShow, type NamedSheet } from './comparing';
 import { ComparisonTable } from './ComparisonTable';
 import { PinnedPhotos } from './PinnedPhotos';

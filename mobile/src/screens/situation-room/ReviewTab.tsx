@@ -12,7 +12,7 @@ import { Labelled } from '../../components/ui/Labelled';
 import { Text } from '../../components/ui/Text';
 import { useRemembered } from '../../components/use-remembered';
 import { officeChoices } from '../../format/contests';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 
 export function ReviewTab(): ReactNode {
   const navigation = useAppNavigation();

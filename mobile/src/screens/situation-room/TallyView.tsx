@@ -8,7 +8,7 @@ import { ReportCard } from '../../components/reports/ReportCard';
 import { Button } from '../../components/ui/Button';
 import { Heading } from '../../components/ui/Heading';
 import { VoteIcon } from '../../components/ui/icons';
-import { useAppNavigation, type RouteProps } from '../../navigation/routes';
+import { useAppNavigation, type RouteProps } from '../../routing/routes';
 import { AreaCard, CoverageCard, PartiesCard } from './TallyCards';
 
 interface Props {

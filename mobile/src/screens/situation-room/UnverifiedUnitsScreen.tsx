@@ -11,7 +11,7 @@ import { Chevron, RowCard } from '../../components/ui/Row';
 import { Segments } from '../../components/ui/Segments';
 import { labelOf } from '../../format/labels';
 import { nameOf, whereIs } from '../../format/places';
-import { useAppNavigation, type RouteProps } from '../../navigation/routes';
+import { useAppNavigation, type RouteProps } from '../../routing/routes';
 
 const STATUSES: Choices<UnverifiedStatus> = {
   silent: 'Silent',

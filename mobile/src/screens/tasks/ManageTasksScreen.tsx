@@ -4,7 +4,7 @@ import { Screen } from '../../components/layout/Screen';
 import { QueuedCards } from '../../components/outbox/QueuedCard';
 import { Button } from '../../components/ui/Button';
 import { PlusIcon } from '../../components/ui/icons';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 import { TaskList } from './TaskList';
 
 export function ManageTasksScreen(): ReactNode {

@@ -12,7 +12,7 @@ import { UnconfirmedSlotNotice } from '../../components/tasks/UnconfirmedSlotNot
 import { ListChecksIcon } from '../../components/ui/icons';
 import { RowCard } from '../../components/ui/Row';
 import { countOf } from '../../format/words';
-import type { RouteProps } from '../../navigation/routes';
+import type { RouteProps } from '../../routing/routes';
 
 const CompletionFields = z.object({ note: Completion.shape.note, photos: KeptFiles });
 

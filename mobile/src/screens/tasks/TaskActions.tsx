@@ -15,7 +15,7 @@ import { UnconfirmedSlotNotice } from '../../components/tasks/UnconfirmedSlotNot
 import { Button, ButtonRow } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { ConfirmButton } from '../../components/ui/SheetButton';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 
 /** Why the user cannot accept the task, if they cannot. */
 function useObstacle(task: Task): string | undefined {

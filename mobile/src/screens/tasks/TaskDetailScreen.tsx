@@ -18,7 +18,7 @@ import { Text } from '../../components/ui/Text';
 import { fullNameOf } from '../../format/places';
 import { formatMoment } from '../../format/times';
 import { countOf } from '../../format/words';
-import { useAppNavigation, type RouteProps } from '../../navigation/routes';
+import { useAppNavigation, type RouteProps } from '../../routing/routes';
 import { TaskActions } from './TaskActions';
 
 function Pills({ task }: { task: Task }): ReactNode {

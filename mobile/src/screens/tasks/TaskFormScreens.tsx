@@ -14,8 +14,8 @@ import { useDraftForm, type DraftOf } from '../../components/forms/use-draft-for
 import { useRecordForm } from '../../components/forms/use-record-form';
 import { WithRecord } from '../../components/layout/WithRecord';
 import { formatMoment } from '../../format/times';
-import { useAppNavigation, type RouteProps } from '../../navigation/routes';
-import { useWorkspace } from '../../store/context';
+import { useAppNavigation, type RouteProps } from '../../routing/routes';
+import { useWorkspace } from '../../session/context';
 
 const TaskFields = TaskDetails.extend({
   unit: chosenPlace('Choose an area.'),

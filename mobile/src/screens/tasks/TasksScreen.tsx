@@ -8,7 +8,7 @@ import { Screen } from '../../components/layout/Screen';
 import { QueuedCards } from '../../components/outbox/QueuedCard';
 import { LinkButton } from '../../components/ui/Button';
 import { Segments } from '../../components/ui/Segments';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 import { TaskList } from './TaskList';
 
 const VIEWS = { nearby: 'Available', mine: 'Mine', finished: 'Finished' };

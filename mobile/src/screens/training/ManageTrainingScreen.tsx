@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { failureOf } from '../../api/api-error';
 import { useModules, useModuleTools, useRetiredModules } from '../../api/training';
 import { List } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
@@ -9,7 +8,8 @@ import { ArrowUpIcon, GraduationCapIcon, PencilIcon, PlusIcon } from '../../comp
 import { RowCard } from '../../components/ui/Row';
 import { Segments } from '../../components/ui/Segments';
 import { countOf } from '../../format/words';
-import { useAppNavigation } from '../../navigation/routes';
+import { failureOf } from '../../network/api-error';
+import { useAppNavigation } from '../../routing/routes';
 
 const VIEWS = { listed: 'Listed', retired: 'Retired' };
 

@@ -14,8 +14,8 @@ import { MarkdownField } from '../../components/markdown/MarkdownField';
 import { Button, ButtonRow } from '../../components/ui/Button';
 import { ImageIcon } from '../../components/ui/icons';
 import { Text } from '../../components/ui/Text';
-import type { RouteProps } from '../../navigation/routes';
-import { useDevice } from '../../store/context';
+import type { RouteProps } from '../../routing/routes';
+import { useDevice } from '../../session/context';
 
 const ModuleFields = ModuleDetails.extend({ points: typedNumber(ModuleDetails.shape.points) });
 

@@ -14,8 +14,8 @@ import { RowCard } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { formatDay } from '../../format/times';
 import { formatSigned } from '../../format/words';
-import type { RouteProps } from '../../navigation/routes';
-import { useDevice } from '../../store/context';
+import type { RouteProps } from '../../routing/routes';
+import { useDevice } from '../../session/context';
 
 /** Video is costly, so nothing is fetched until the member asks. */
 function Video({ url }: { url: string }): ReactNode {

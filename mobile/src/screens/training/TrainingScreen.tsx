@@ -12,7 +12,7 @@ import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Chevron, RowCard } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { countOf, dotted } from '../../format/words';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routing/routes';
 
 function ModuleCard({
   module: { id, title, points, completedAt, videoUrl },

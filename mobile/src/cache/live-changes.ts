@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { Topic } from '@townbell/contract/live';
-import type { LiveLink } from './live-link';
+import type { LiveLink } from '../network/live-link';
 import { refreshTopics } from './topics';
 
 /** Refetches what the server says has changed. Gives the function that stops. */

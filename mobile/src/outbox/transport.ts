@@ -1,10 +1,10 @@
 import { QUEUED_FOR_HEADER } from '@townbell/contract/common';
 import { LAST_CONTACT_HEADER, SINCE_CONTACT_HEADER } from '@townbell/contract/last-contact';
 import { SECOND } from '@townbell/contract/time';
-import { ApiError } from '../api/api-error';
-import type { Api } from '../api/client';
 import type { Files } from '../device/device';
-import { noteFault } from '../store/faults';
+import { noteFault } from '../device/log';
+import { ApiError } from '../network/api-error';
+import type { Api } from '../network/client';
 import type { OutboxItem, QueuedFile } from './item';
 
 /** The outbox's requests. Each is safe to repeat, and fails with an ApiError. */

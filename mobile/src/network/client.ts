@@ -18,6 +18,8 @@ export const PHOTO_TIMEOUT = 2 * MINUTE;
 const UPLOAD_TIMEOUT = 30 * MINUTE;
 /** An upload that has made no progress for this long is on a dead link. */
 const UPLOAD_STALL = 3 * MINUTE;
+/** An access token lasts 15 minutes. */
+const TOKEN_IS_FRESH_FOR = 10 * MINUTE;
 const REMEMBERED_REPLIES = 100;
 const WORTH_RETRYING = [408, 429];
 
@@ -41,7 +43,8 @@ export class Api {
   private readonly http: AxiosInstance;
   private readonly closing = new AbortController();
   private readonly lastReplies = new Map<string, { etag: string; data: unknown }>();
-  private lastAcceptedAt = 0;
+  /** When the access token was issued, by the phone's clock. Unknown for one that was saved. */
+  private renewedAt = -Infinity;
   private renewal: Promise<void> | undefined;
 
   constructor(private readonly options: ApiOptions) {
@@ -59,15 +62,18 @@ export class Api {
     });
   }
 
-  get accessToken(): string {
+  /** A token that is not about to expire, for a request that cannot simply be made again. */
+  async freshAccessToken(): Promise<string> {
+    const age = Date.now() - this.renewedAt;
+    if (this.tokens && (age < 0 || age > TOKEN_IS_FRESH_FOR)) await this.renewOnce(this.tokens);
     return this.tokens?.accessToken ?? '';
   }
 
   /** For what a native module fetches. The address is always our server's, whatever `path` is. */
-  signed(path: string): { url: string; headers: Record<string, string> } {
+  async signed(path: string): Promise<{ url: string; headers: Record<string, string> }> {
     return {
       url: this.http.getUri({ url: path }),
-      headers: { Authorization: `Bearer ${this.accessToken}` },
+      headers: { Authorization: `Bearer ${await this.freshAccessToken()}` },
     };
   }
 
@@ -112,8 +118,9 @@ export class Api {
     file: KeptFile & { uri: string },
     onProgress?: (fraction: number) => void,
   ): Promise<Body> {
-    // An expired token is found out only once the whole file has gone, so after a lull, test it first.
-    if (Date.now() - this.lastAcceptedAt > MINUTE) await this.get('/me');
+    // An expired token would be found out only once the whole file had gone.
+    await this.freshAccessToken();
+
     const data = await this.options.network.formWithFile(fields, file);
     const giveUp = new AbortController();
     const abort = (): void => giveUp.abort();
@@ -161,12 +168,12 @@ export class Api {
       reply = await this.attempt(config);
     }
     if (reply.status >= 400) throw this.errorFor(reply);
-    this.lastAcceptedAt = Date.now();
     return reply;
   }
 
   private async attempt(config: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
-    this.http.defaults.headers.common.Authorization = this.tokens && `Bearer ${this.accessToken}`;
+    this.http.defaults.headers.common.Authorization =
+      this.tokens && `Bearer ${this.tokens.accessToken}`;
     try {
       const reply = await this.http.request<unknown>(config);
       if (!reply.headers[SERVER_HEADER])
@@ -208,5 +215,6 @@ export class Api {
     if (reply.status >= 400) throw this.errorFor(reply);
     await this.options.onRenewed?.(reply.data as Tokens);
     this.tokens = reply.data as Tokens;
+    this.renewedAt = Date.now();
   }
 }

@@ -1,7 +1,7 @@
 import { memoryStorage } from '@townbell/dev/device/memory-storage';
 import { beforeEach, expect, test, vi } from 'vitest';
-import { Drafts } from './drafts';
-import { eraseUnsentWork, sweepFiles } from './leftovers';
+import { Drafts } from '../storage/drafts';
+import { eraseUnsentWork, sweepFiles } from './unused-files';
 
 let kept, storage, device;
 

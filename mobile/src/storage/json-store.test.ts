@@ -1,7 +1,7 @@
 import { memoryStorage } from '@townbell/dev/device/memory-storage';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { z } from 'zod';
-import { Shelf } from './shelf';
+import { Shelf } from './json-store';
 
 beforeEach(() => void vi.spyOn(console, 'warn').mockReturnValue());
 

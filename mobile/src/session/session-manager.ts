@@ -1,14 +1,14 @@
 import { ACCOUNT_DELETED, type SignedIn } from '@townbell/contract/accounts';
 import type { RefusalBody } from '@townbell/contract/common';
 import { createStore } from 'zustand/vanilla';
-import { Api } from '../api/client';
 import type { Device, Network } from '../device/device';
+import { noteFault } from '../device/log';
+import { Api } from '../network/client';
 import { isDelivered } from '../outbox/item';
-import { noteFault } from './faults';
-import { eraseUnsentWork, sweepFiles } from './leftovers';
-import { Shelf } from './shelf';
+import { Shelf } from '../storage/json-store';
 import { SignOutQueue } from './sign-outs';
-import { openWorkspace, type Workspace } from './workspace';
+import { eraseUnsentWork, sweepFiles } from './unused-files';
+import { openWorkspace, type Workspace } from './user-session';
 
 interface SignOutNotice {
   tone: 'good' | 'caution';

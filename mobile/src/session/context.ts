@@ -1,8 +1,8 @@
 import { createContext, use, type Context } from 'react';
 import { useStore } from 'zustand';
 import type { Device } from '../device/device';
-import type { Session } from './session';
-import type { Workspace } from './workspace';
+import type { Session } from './session-manager';
+import type { Workspace } from './user-session';
 
 export const SessionContext = createContext<Session | undefined>(undefined);
 export const WorkspaceContext = createContext<Workspace | undefined>(undefined);

@@ -1,10 +1,10 @@
 import type { Device, Storage } from '../device/device';
+import { noteFault } from '../device/log';
 import type { OutboxItem } from '../outbox/item';
 import { OUTBOX_PREFIX, StoredItem } from '../outbox/queue';
-import { DRAFTS_PREFIX, filesIn, StoredDraft } from './drafts';
-import { noteFault } from './faults';
-import { Shelf } from './shelf';
-import { readUnder } from './stored-values';
+import { DRAFTS_PREFIX, filesIn, StoredDraft } from '../storage/drafts';
+import { Shelf } from '../storage/json-store';
+import { readUnder } from '../storage/stored-values';
 
 /** By the key of each unreadable draft or queued item, the names of the files that may be its own. */
 const SET_ASIDE_PREFIX = 'setAside:';

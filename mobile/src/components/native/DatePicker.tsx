@@ -2,9 +2,9 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { LAGOS_ZONE } from '@townbell/contract/time';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { Button } from '../components/ui/Button';
-import { Sheet } from '../components/ui/Sheet';
-import type { DatePickerProps } from './device';
+import type { DatePickerProps } from '../../device/device';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
 
 const askAndroid = (value: Date, mode: 'date' | 'time'): Promise<Date | undefined> =>
   new Promise((resolve) => {

@@ -2,7 +2,7 @@ import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../components/ui/Button';
+import { Button } from '../ui/Button';
 
 export function VideoPlayer({ url }: { url: string }): ReactNode {
   // iOS cannot cache a stream.

@@ -8,8 +8,9 @@ const HEARTBEAT = 30 * SECOND;
 const LONGEST_RETRY = MINUTE;
 
 interface Hooks {
-  /** Runs before each try at connecting, and gives a current access token. */
-  prepare: () => Promise<string>;
+  /** If this fails, so does that try at connecting. */
+  beforeConnecting: () => Promise<void>;
+  accessToken: () => string;
   /** Events may have been missed while the link was down. */
   onOpen: () => void;
 }
@@ -35,9 +36,9 @@ export class LiveLink {
     clearTimeout(this.timer);
     const attempt = Symbol('attempt');
     this.attempt = attempt;
-    this.hooks.prepare().then(
-      (accessToken) => {
-        if (this.attempt === attempt) this.open(accessToken);
+    this.hooks.beforeConnecting().then(
+      () => {
+        if (this.attempt === attempt) this.open(this.hooks.accessToken());
       },
       () => {
         if (this.attempt === attempt) this.retryLater();

@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { Topic } from '@townbell/contract/live';
-import { failureOf } from './api-error';
+import { failureOf } from '../network/api-error';
 
 /** Refetches what is on screen under these topics, and marks the rest to be refetched when shown. */
 export async function refreshTopics(queryClient: QueryClient, topics: Topic[]): Promise<void> {

@@ -3,20 +3,20 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { hide } from 'expo-splash-screen';
 import { AppState } from 'react-native';
-import { noteFault } from '../store/faults';
-import { camera } from './camera';
-import { DatePicker } from './DatePicker';
-import type { Device } from './device';
-import { pickDocument } from './documents';
-import { files } from './files';
-import { handoff } from './handoff';
-import { locator } from './locator';
-import { notifier } from './notifier';
-import { photoCache } from './photo-cache';
-import { Scanner } from './Scanner';
-import { sealedStorage } from './sealed-storage';
-import { phoneVault } from './vault';
-import { VideoPlayer } from './VideoPlayer';
+import { DatePicker } from './components/native/DatePicker';
+import { VideoPlayer } from './components/native/VideoPlayer';
+import { camera } from './device/camera';
+import type { Device } from './device/device';
+import { pickDocument } from './device/documents';
+import { files } from './device/files';
+import { handoff } from './device/handoff';
+import { locator } from './device/locator';
+import { noteFault } from './device/log';
+import { notifier } from './device/notifier';
+import { photoCache } from './device/photo-cache';
+import { Scanner } from './device/Scanner';
+import { sealedStorage } from './device/sealed-storage';
+import { phoneVault } from './device/vault';
 
 function watchForeground(listener: (inFront: boolean) => void): () => void {
   const subscription = AppState.addEventListener('change', (state) => {

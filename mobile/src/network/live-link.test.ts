@@ -11,7 +11,7 @@ async function givenOpenLink() {
   const onOpen = vi.fn();
   const link = new LiveLink(
     { serverUrl: 'https://townbell.test', openSocket },
-    { prepare: async () => 'token', onOpen },
+    { beforeConnecting: async () => undefined, accessToken: () => 'token', onOpen },
   );
   link.connect();
   await vi.advanceTimersByTimeAsync(0);

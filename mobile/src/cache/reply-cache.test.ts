@@ -2,9 +2,9 @@ import { QueryClient } from '@tanstack/react-query';
 import { memoryStorage } from '@townbell/dev/device/memory-storage';
 import { OutboxRig } from '@townbell/tests/outbox-rig';
 import { expect, onTestFinished, test } from 'vitest';
-import { ApiError } from '../api/api-error';
+import { ApiError } from '../network/api-error';
+import { Shelf } from '../storage/json-store';
 import { ReplyCache } from './reply-cache';
-import { Shelf } from './shelf';
 
 const LARGE_REPLY = 'x'.repeat(100_000);
 

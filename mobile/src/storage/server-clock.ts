@@ -1,7 +1,7 @@
 import { MINUTE } from '@townbell/contract/time';
 import type { Storage } from '../device/device';
-import { noteFault } from './faults';
-import { Shelf } from './shelf';
+import { noteFault } from '../device/log';
+import { Shelf } from './json-store';
 
 /** What the two clocks read when the server answered. */
 export interface Contact {

@@ -1,4 +1,5 @@
 import type { RefusalBody } from '@townbell/contract/common';
+import { DeviceError } from '../device/device-error';
 import { isOutOfSpace } from '../device/out-of-space';
 
 /**
@@ -40,7 +41,7 @@ export const isGone = (error: unknown): boolean =>
 
 /** Words fit to show for any error. */
 export function messageOf(error: unknown): string {
-  if (error instanceof ApiError) return error.message;
+  if (error instanceof ApiError || error instanceof DeviceError) return error.message;
   if (isOutOfSpace(error)) return 'Your phone is full. Free some space, and try again.';
   return 'That did not work. Try again.';
 }

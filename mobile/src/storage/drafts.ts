@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Camera, KeptFile, Storage } from '../device/device';
-import { noteFault } from './faults';
-import { Shelf } from './shelf';
+import { noteFault } from '../device/log';
+import { Shelf } from './json-store';
 
 export const DRAFTS_PREFIX = 'draft:';
 

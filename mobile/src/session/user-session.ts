@@ -1,22 +1,22 @@
 import { hashKey, QueryClient } from '@tanstack/react-query';
 import type { SignedIn, User } from '@townbell/contract/accounts';
 import { SECOND } from '@townbell/contract/time';
-import { Api, type ApiOptions } from '../api/client';
-import { followChanges } from '../api/live-changes';
-import { LiveLink } from '../api/live-link';
-import { isOutdated, refreshTopics } from '../api/topics';
+import { followChanges } from '../cache/live-changes';
+import { ReplyCache } from '../cache/reply-cache';
+import { isOutdated, refreshTopics } from '../cache/topics';
 import type { Device, Network } from '../device/device';
-import { httpCourier } from '../outbox/courier';
+import { noteFault } from '../device/log';
+import { Api, type ApiOptions } from '../network/client';
+import { LiveLink } from '../network/live-link';
 import { Outbox } from '../outbox/outbox';
-import { Drafts, type FormAddress } from './drafts';
-import { noteFault } from './faults';
-import { ReplyCache } from './reply-cache';
-import { ServerClock } from './server-clock';
+import { httpCourier } from '../outbox/transport';
+import { Drafts, type FormAddress } from '../storage/drafts';
+import { ServerClock } from '../storage/server-clock';
 
 export const ME_KEY = ['me'];
 
-/** No live event is about these, so a gap in the link leaves them as good as they were. */
-const NOT_LIVE: unknown[] = ['me', 'places', 'position'];
+/** The profile has just come with the visit, and the others do not change with a gap in the link. */
+const KEPT_ON_RECONNECTING: unknown[] = ['me', 'places', 'position'];
 
 /** All that belongs to one sign-in. Nothing in it outlives the sign-in or meets another's token. */
 export interface Workspace {
@@ -99,17 +99,21 @@ export async function openWorkspace({
     Promise.all([cache.clear(), device.files.clearCaches()]).catch(noteFault);
   });
 
+  /** Says that the app is open, which earns the daily points. The reply is the latest profile. */
+  async function recordVisit(): Promise<void> {
+    queryClient.setQueryData(ME_KEY, await api.send<User>('post', '/me/visit'));
+  }
+
   const live = new LiveLink(network, {
-    // The visit earns the daily points, and renews an expired token before the socket needs it.
-    async prepare() {
-      queryClient.setQueryData(ME_KEY, await api.send<User>('post', '/me/visit'));
-      return api.accessToken;
-    },
+    // The socket connects whenever the app comes to the front, so that is when a visit is due.
+    beforeConnecting: recordVisit,
+    // The visit has just used this token, and renewed it if it had to.
+    accessToken: () => api.tokens?.accessToken ?? '',
     onOpen() {
       outbox.tidy();
       outbox.sendNow();
       void queryClient.invalidateQueries(
-        { predicate: ({ queryKey }) => !NOT_LIVE.includes(queryKey[0]) },
+        { predicate: ({ queryKey }) => !KEPT_ON_RECONNECTING.includes(queryKey[0]) },
         { cancelRefetch: false },
       );
     },

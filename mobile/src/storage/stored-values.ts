@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Storage } from '../device/device';
-import { noteFault } from './faults';
+import { noteFault } from '../device/log';
 
 /** Raise this when the shape of a stored value changes, and convert the older ones in `decode`. */
 const STORAGE_VERSION = 1;

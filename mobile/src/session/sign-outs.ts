@@ -1,10 +1,10 @@
 import { Tokens } from '@townbell/contract/accounts';
 import { MINUTE } from '@townbell/contract/time';
 import uuid from 'react-native-uuid';
-import { Api } from '../api/client';
 import type { Network, Storage } from '../device/device';
-import { noteFault } from './faults';
-import { Shelf } from './shelf';
+import { noteFault } from '../device/log';
+import { Api } from '../network/client';
+import { Shelf } from '../storage/json-store';
 
 const RETRY_AFTER = MINUTE;
 

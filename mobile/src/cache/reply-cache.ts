@@ -1,16 +1,16 @@
 import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
-import { isGone } from '../api/api-error';
-import { removeFromLists } from '../api/listings';
 import type { Storage } from '../device/device';
-import { noteFault } from './faults';
+import { noteFault } from '../device/log';
+import { isGone } from '../network/api-error';
+import { Shelf } from '../storage/json-store';
 import {
   CACHE_PREFIX,
   evictionOrder,
   namesReporter,
   StoredReply,
   type SavedReply,
-} from './saved-replies';
-import { Shelf } from './shelf';
+} from '../storage/saved-replies';
+import { removeFromLists } from './listings';
 
 /** Android allows 6 MB in all and cannot read back a value over 2 MB. Sealing adds a third. */
 const MAX_TOTAL_CHARACTERS = 1_500_000;
