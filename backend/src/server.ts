@@ -9,6 +9,7 @@ import { Live } from './core/live.ts';
 import { createLogger, type Logger } from './core/log.ts';
 import type { Parts } from './core/parts.ts';
 import type { Settings } from './core/settings.ts';
+import { startTimer } from './core/timers.ts';
 import { Vault } from './core/vault.ts';
 import { DOMAINS } from './domains/index.ts';
 import { pendingMigrations } from './migrations.ts';
@@ -75,6 +76,8 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   await parts.live.relay.start();
   const url = await app.listen({ host: settings.HOST, port: settings.PORT });
   const jobs = DOMAINS.flatMap((domain) => domain.jobs ?? []);
+  const timers = DOMAINS.flatMap((domain) => domain.timers ?? []);
+  const timerStops = timers.map((timer) => startTimer(parts, timer));
   const runner = scheduleJobs ? await startJobs(parts, jobs) : undefined;
 
   async function stop(): Promise<void> {
@@ -82,6 +85,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
     const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
     await app.close();
     clearInterval(sweep);
+    for (const stopTimer of timerStops) await stopTimer();
     await runner?.stop();
     await parts.live.relay.stop();
     await parts.db.pool.end();

@@ -144,13 +144,19 @@ export const User = z.object({
 });
 export type User = z.infer<typeof User>;
 
-/** The area in which a member has a coordinator's tools, if any. */
-export const organisedArea = (user: User): UnitRef | null =>
+interface Scoped<Unit> {
+  role: Role;
+  scopeUnit: Unit | null;
+}
+
+/** The unit in which, and below which, a user has a coordinator's tools. An admin's is the nation. */
+export const scopeOf = <Unit>(user: Scoped<Unit>): Unit | UnitRef | null =>
   user.role === 'admin' ? NATION : user.scopeUnit;
 
-export function organises(user: User, unit: UnitRef): boolean {
-  const area = organisedArea(user);
-  return area !== null && isWithin(unit, area);
+/** The app asks this to know what to offer, and the server to know what to allow. */
+export function isInScope(user: Scoped<{ code: string }>, unit: { code: string }): boolean {
+  const scope = scopeOf(user);
+  return scope !== null && isWithin(unit, scope);
 }
 
 export const Tokens = z.object({ accessToken: z.string(), refreshToken: z.string() });

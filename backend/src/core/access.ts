@@ -1,5 +1,5 @@
-import type { Role } from '@townbell/contract/accounts';
-import { isWithin, NATION, type UnitRef } from '@townbell/contract/places';
+import { isInScope, type Role } from '@townbell/contract/accounts';
+import { type UnitRef } from '@townbell/contract/places';
 import { forbidden } from './errors.ts';
 
 /** The signed-in member, read afresh for each request. */
@@ -7,8 +7,7 @@ export interface Actor {
   id: string;
   sessionId: string;
   role: Role;
-  /** The code of a coordinator's scope. */
-  scopeCode: string | null;
+  scopeUnit: { code: string } | null;
   /** Ids from the nation down to the home unit. The nation alone until one is picked. */
   homePath: string[];
 }
@@ -23,17 +22,8 @@ declare module 'fastify' {
   }
 }
 
-/** The code of the unit in which, and below which, the actor has a coordinator's tools. */
-export const managedCode = (actor: Actor): string | null =>
-  actor.role === 'admin' ? NATION.code : actor.scopeCode;
-
-export function mayManage(actor: Actor, unit: Pick<UnitRef, 'code'>): boolean {
-  const code = managedCode(actor);
-  return code !== null && isWithin(unit, { code });
-}
-
 export function mustManage(actor: Actor, unit: UnitRef): void {
-  if (!mayManage(actor, unit)) throw forbidden('That is outside the area you coordinate.');
+  if (!isInScope(actor, unit)) throw forbidden('That is outside the area you coordinate.');
 }
 
 /** True for the actor's home unit and its ancestors. */

@@ -1,5 +1,6 @@
+import { scopeOf } from '@townbell/contract/accounts';
 import { CODE_LENGTH, NATION, type UnitRef } from '@townbell/contract/places';
-import { managedCode, type Actor } from './access.ts';
+import { type Actor } from './access.ts';
 
 /** A set of sockets that a live event can be sent to. */
 export type Audience =
@@ -19,8 +20,8 @@ export function audiencesOf(actor: Actor): Audience[] {
   const audiences: Audience[] = [`member:${actor.id}`, `session:${actor.sessionId}`];
   for (const unitId of actor.homePath) audiences.push(`residents:${unitId}`);
   if (actor.role !== 'volunteer') audiences.push(`${actor.role}s`);
-  const scopeCode = managedCode(actor);
-  if (scopeCode !== null) audiences.push(`scope:${scopeCode}`);
+  const scopeCode = scopeOf(actor)?.code;
+  if (scopeCode !== undefined) audiences.push(`scope:${scopeCode}`);
   return audiences;
 }
 

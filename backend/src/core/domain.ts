@@ -6,6 +6,7 @@ import type { Actor } from './access.ts';
 import type { Sql, Transaction } from './database.ts';
 import type { Job } from './jobs.ts';
 import type { Parts } from './parts.ts';
+import type { Timer } from './timers.ts';
 
 export type App = FastifyInstance<
   Server,
@@ -39,6 +40,7 @@ export interface MediaParent {
 export interface Domain {
   routes: (app: App, parts: Parts, domains: readonly Domain[]) => void;
   jobs?: Job[];
+  timers?: Timer[];
   mediaParent?: MediaParent;
   /** Runs in the register's import, to put right whatever is derived from the tree of places. */
   onPlacesChanged?: (tx: Transaction) => Promise<void>;

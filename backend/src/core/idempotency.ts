@@ -1,6 +1,29 @@
 import { DAY } from '@townbell/contract/time';
-import type { Transaction } from './database.ts';
+import { brokeConstraint, type Transaction } from './database.ts';
+import { Refusal } from './errors.ts';
 import type { Parts } from './parts.ts';
+
+/** True when a rule or a constraint turned a write down, so that it surely saved nothing. */
+export const wasRefused = (error: unknown): boolean =>
+  error instanceof Refusal || brokeConstraint(error);
+
+/**
+ * Makes a write safe to repeat, where the record keeps its own `client_id` under a unique index.
+ * A repeat fails on that index, or sooner on a rule that the first copy changed, such as the last
+ * slot. Only then is the earlier record looked for, and if there is one it is the answer.
+ */
+export async function idempotent<Saved>(
+  write: () => Promise<Saved>,
+  findEarlier: () => Promise<Saved | undefined>,
+): Promise<Saved> {
+  try {
+    return await write();
+  } catch (error) {
+    const earlier = wasRefused(error) ? await findEarlier() : undefined;
+    if (earlier === undefined) throw error;
+    return earlier;
+  }
+}
 
 const KEY_LIFETIME = 90 * DAY;
 

@@ -2,6 +2,7 @@ import type { Domain } from '../core/domain.ts';
 import { accounts } from './accounts/index.ts';
 import { administration } from './administration/index.ts';
 import { auditLog } from './audit/index.ts';
+import { auth } from './auth/index.ts';
 import { badges } from './badges/index.ts';
 import { donations } from './donations/index.ts';
 import { elections } from './elections/index.ts';
@@ -23,6 +24,7 @@ import { training } from './training/index.ts';
 
 export const DOMAINS: readonly Domain[] = [
   accounts,
+  auth,
   home,
   leaderboard,
   media,

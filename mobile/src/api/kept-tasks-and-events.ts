@@ -1,5 +1,5 @@
 import { useInfiniteQuery, useQueries, useQuery } from '@tanstack/react-query';
-import { organisedArea } from '@townbell/contract/accounts';
+import { scopeOf } from '@townbell/contract/accounts';
 import type { Page } from '@townbell/contract/common';
 import type { CivicEvent } from '@townbell/contract/events';
 import { HOUR } from '@townbell/contract/time';
@@ -13,7 +13,7 @@ import { tasksIn } from './tasks';
 /** A venue may have no signal, so a coordinator's phone fetches codes and lists a day ahead. */
 function useKeptEventsToRun(): void {
   const { api } = useWorkspace();
-  const isOrganiser = organisedArea(useMe()) !== null;
+  const isOrganiser = scopeOf(useMe()) !== null;
   const { data } = useQuery({
     ...queryFor<Page<CivicEvent>>(api, eventsIn('soon')),
     enabled: isOrganiser,

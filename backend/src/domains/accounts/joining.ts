@@ -3,7 +3,7 @@ import { tidyCode } from '@townbell/contract/common';
 import { makeCode } from '../../core/codes.ts';
 import { brokenUniqueKey, type Sql } from '../../core/database.ts';
 import { invalid, Refusal } from '../../core/errors.ts';
-import { once } from '../../core/once.ts';
+import { idempotent } from '../../core/idempotency.ts';
 import type { Parts } from '../../core/parts.ts';
 import type { Vault } from '../../core/vault.ts';
 import { refuseCommonPassword } from './common-passwords.ts';
@@ -70,7 +70,7 @@ export async function createAccount(
 }
 
 export const register = (parts: Parts, registration: Registration): Promise<string> =>
-  once(
+  idempotent(
     () => createAccount(parts, registration),
     () => checkRepeat(parts, registration.phone, registration),
   );

@@ -165,3 +165,8 @@ export async function lockUserForDeletion(tx: Transaction, id: string): Promise<
 export async function deleteUser(sql: Sql, id: string): Promise<void> {
   await sql.run('delete from users where id = $1', [id]);
 }
+
+/** Only the points domain calls this, with each entry that it writes. */
+export async function addToPoints(sql: Sql, id: string, amount: number): Promise<void> {
+  await sql.run('update users set points = points + $2 where id = $1', [id, amount]);
+}

@@ -1,86 +1,21 @@
 import {
   Consent,
-  Credentials,
   HomeUnitChoice,
   PasswordChange,
   PasswordProof,
-  PasswordReset,
   ProfileEdit,
-  RefreshRequest,
-  Registration,
   ResetCode,
-  SignedIn,
-  Tokens,
   User,
 } from '@townbell/contract/accounts';
-import { DONE, Done } from '@townbell/contract/common';
-import type { Repeatable } from '@townbell/contract/writes';
-import type { App, Domain } from '../../core/domain.ts';
+import { Done } from '@townbell/contract/common';
+import type { App } from '../../core/domain.ts';
 import type { Parts } from '../../core/parts.ts';
-import { checkCredentials } from './credentials.ts';
-import { register } from './joining.ts';
 import { editProfile, recordConsent } from './profile.ts';
-import { registrationLimit } from './registration-limit.ts';
-import { changePassword, makeRecoveryCode, resetPassword } from './security.ts';
-import { moveHome, readUser, recordVisit } from './service.ts';
-import { refreshSession, signOut, signOutEverywhere, startSession } from './sessions.ts';
+import { changePassword, makeRecoveryCode } from './security.ts';
+import { moveHome, readUser } from './service.ts';
 
-export function routes(app: App, parts: Parts, domains: readonly Domain[]): void {
-  async function signIn(userId: string, { clientId }: Repeatable): Promise<SignedIn> {
-    const user = await recordVisit(parts, userId);
-    return { ...(await startSession(parts, app.jwt, userId, clientId)), user };
-  }
-
-  app.post(
-    '/auth/register',
-    {
-      config: { access: 'public', rateLimit: registrationLimit(parts.settings) },
-      schema: { body: Registration, response: { 200: SignedIn } },
-    },
-    async ({ body }) => signIn(await register(parts, body), body),
-  );
-
-  app.post(
-    '/auth/login',
-    { config: { access: 'public' }, schema: { body: Credentials, response: { 200: SignedIn } } },
-    async ({ body }) => signIn(await checkCredentials(parts, body), body),
-  );
-
-  app.post(
-    '/auth/refresh',
-    { config: { access: 'public' }, schema: { body: RefreshRequest, response: { 200: Tokens } } },
-    ({ body }) => refreshSession(parts, app.jwt, body.refreshToken),
-  );
-
-  app.post(
-    '/auth/reset',
-    { config: { access: 'public' }, schema: { body: PasswordReset, response: { 200: SignedIn } } },
-    async ({ body }) => signIn(await resetPassword(parts, domains, body), body),
-  );
-
-  app.post(
-    '/auth/logout-everywhere',
-    { config: { endsSession: 'signedOutEverywhere' }, schema: { response: { 200: Done } } },
-    async ({ actor }) => {
-      await signOutEverywhere(parts, actor);
-      return DONE;
-    },
-  );
-
-  app.post(
-    '/auth/logout',
-    { config: { endsSession: 'signedOut' }, schema: { response: { 200: Done } } },
-    async ({ actor }) => {
-      await signOut(parts, actor);
-      return DONE;
-    },
-  );
-
+export function routes(app: App, parts: Parts): void {
   app.get('/me', { schema: { response: { 200: User } } }, ({ actor }) => readUser(parts, actor.id));
-
-  app.post('/me/visit', { schema: { response: { 200: User } } }, ({ actor }) =>
-    recordVisit(parts, actor.id),
-  );
 
   app.put(
     '/me/home-unit',

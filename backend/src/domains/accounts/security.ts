@@ -9,8 +9,7 @@ import type { Actor } from '../../core/access.ts';
 import type { Transaction } from '../../core/database.ts';
 import type { Domain } from '../../core/domain.ts';
 import { limitGuesses } from '../../core/guesses.ts';
-import { idempotentTransaction } from '../../core/idempotency.ts';
-import { once } from '../../core/once.ts';
+import { idempotent, idempotentTransaction } from '../../core/idempotency.ts';
 import type { Parts } from '../../core/parts.ts';
 import { refuseCommonPassword } from './common-passwords.ts';
 import { checkRepeat, confirmPassword, endLockOut } from './credentials.ts';
@@ -97,6 +96,6 @@ export function resetPassword(
       return userId;
     });
   return limitGuesses(parts, `reset:${reset.contact}`, () =>
-    once(redeem, () => checkRepeat(parts, reset.contact, reset)),
+    idempotent(redeem, () => checkRepeat(parts, reset.contact, reset)),
   );
 }

@@ -4,27 +4,32 @@ import {
   type Role,
   type User,
 } from '@townbell/contract/accounts';
-import { DAILY_LOGIN_POINTS, REFERRAL_POINTS } from '@townbell/contract/points';
-import { DAY, formatInLagos, lagosDay } from '@townbell/contract/time';
+import { DAY, formatInLagos } from '@townbell/contract/time';
 import type { Transaction } from '../../core/database.ts';
 import { conflict, found } from '../../core/errors.ts';
 import type { Parts } from '../../core/parts.ts';
 import { placeOnBoards, takeOffBoards } from '../leaderboard/service.ts';
 import { chosenPollingUnit } from '../places/service.ts';
-import { award } from '../points/service.ts';
 import {
   clearPhone,
   deleteUser,
   findUser,
   lockUser,
   lockUserForDeletion,
-  markLoginDay,
   updateHomeUnit,
   updateRole,
   updateSuspension,
   type UserRow,
 } from './queries.ts';
 import { endSessionsOf } from './sessions.ts';
+
+export { checkCredentials, confirmPassword, credentialsOf } from './credentials.ts';
+export { register } from './joining.ts';
+export { addToPoints, findByContact, findUser, lockUser, markLoginDay } from './queries.ts';
+export { registrationLimit } from './registration-limit.ts';
+export { prepareResetCode, saveResetCode } from './reset-codes.ts';
+export { resetPassword } from './security.ts';
+export { refreshSession, signOut, signOutEverywhere, startSession } from './sessions.ts';
 
 function homeUnitLockedUntil({ homeUnitChangedAt }: UserRow, now: Date): string | null {
   if (!homeUnitChangedAt) return null;
@@ -42,36 +47,6 @@ export async function readUser({ db, vault, now }: Parts, id: string): Promise<U
     email: vault.open(sealedEmail),
     homeUnitLockedUntil: homeUnitLockedUntil(row, now()),
   };
-}
-
-/** Notes that the member has opened the app, which earns points once each Lagos day. */
-export async function recordVisit(parts: Parts, userId: string): Promise<User> {
-  const today = lagosDay(parts.now());
-  const user = await readUser(parts, userId);
-  if (user.lastLoginAwardDate === today) return user;
-
-  await parts.db.transaction(async (tx) => {
-    if (!(await markLoginDay(tx, userId, today))) return;
-    await award(parts, tx, {
-      userId,
-      amount: DAILY_LOGIN_POINTS,
-      reason: 'dailyLogin',
-      refId: today,
-    });
-  });
-  return readUser(parts, userId);
-}
-
-/** Pays whoever referred this member. The ledger sees to it that this happens once. */
-export async function rewardReferrer(parts: Parts, tx: Transaction, userId: string): Promise<void> {
-  const { referredBy } = found(await findUser(tx, userId), 'member');
-  if (!referredBy) return;
-  await award(parts, tx, {
-    userId: referredBy,
-    amount: REFERRAL_POINTS,
-    reason: 'referral',
-    refId: userId,
-  });
 }
 
 /** Neither a first pick nor an admin's correction starts the 30 days. */

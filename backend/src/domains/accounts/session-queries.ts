@@ -10,7 +10,8 @@ export interface Session {
 
 export const findActor = (sql: Sql, { id, userId }: Session): Promise<Actor | undefined> =>
   sql.first(
-    `select m.id, s.id as "sessionId", m.role, scope.code as "scopeCode",
+    `select m.id, s.id as "sessionId", m.role,
+       case when scope.id is not null then json_build_object('code', scope.code) end as "scopeUnit",
        coalesce(home.path, '{${NATION.id}}') as "homePath"
      from sessions s
      join users m on m.id = s.user_id

@@ -1,7 +1,6 @@
 import type { MembersQuery, MemberSummary, Overview } from '@townbell/contract/administration';
 import { LAGOS_ZONE } from '@townbell/contract/time';
 import type { Sql } from '../../core/database.ts';
-import { equalsIfGiven, unitInArea } from '../../core/filters.ts';
 import { before, PAGE_LIMIT } from '../../core/paging.ts';
 
 export const listUsers = (
@@ -9,17 +8,12 @@ export const listUsers = (
   { cursor, role }: MembersQuery,
   areaCode: string,
 ): Promise<(Omit<MemberSummary, 'fullName'> & { sealedName: Buffer })[]> =>
-  sql.rows(
-    `select m.id, m.sealed_name as "sealedName", m.role, unit_ref(u) as "homeUnit",
-       m.suspended_at is not null as suspended
-     from users m left join units u on u.id = m.home_unit_id
-     where m.id = any(array(
-       select id from users
-       where id < $1 and ${equalsIfGiven('role', '$2', role)}
-         and ${unitInArea('home_unit_id', '$3', areaCode)}
-       order by id desc limit ${PAGE_LIMIT}
-     ))
-     order by m.id desc`,
+  sql.search(
+    `select users.id, sealed_name as "sealedName", role, unit_ref(home) as "homeUnit",
+       suspended_at is not null as suspended
+     from users left join units home on home.id = home_unit_id
+     where users.id < $1 and ($2::text is null or role = $2) and ($3 = '' or starts_with(home.code, $3))
+     order by users.id desc limit ${PAGE_LIMIT}`,
     [before(cursor), role, areaCode],
   );
 

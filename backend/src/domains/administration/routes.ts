@@ -15,11 +15,9 @@ import type { App } from '../../core/domain.ts';
 import { found } from '../../core/errors.ts';
 import { toPage } from '../../core/paging.ts';
 import type { Parts } from '../../core/parts.ts';
-import { recentCount } from '../../core/recent-count.ts';
-import { findByContact, findUser } from '../accounts/queries.ts';
-import { readUser } from '../accounts/service.ts';
+import { findByContact, findUser, readUser } from '../accounts/service.ts';
 import { areaCode } from '../places/service.ts';
-import { listEntries } from '../points/queries.ts';
+import { listEntries } from '../points/service.ts';
 import { countEverything, listUsers } from './queries.ts';
 import {
   correctHomeUnit,
@@ -35,12 +33,9 @@ export function routes(app: App, parts: Parts): void {
   const config = { access: ['admin'] } as const;
   const response = { 200: User };
 
-  const readOverview = recentCount(
-    now,
-    () => countEverything(db, lagosDay(now())),
-    ({ members }) => members,
+  app.get('/overview', { config, schema: { response: { 200: Overview } } }, () =>
+    countEverything(db, lagosDay(now())),
   );
-  app.get('/overview', { config, schema: { response: { 200: Overview } } }, readOverview);
 
   app.get(
     '/users',

@@ -11,19 +11,19 @@ import type { Transaction } from '../../core/database.ts';
 import { conflict, forbidden, found, invalid } from '../../core/errors.ts';
 import { idempotentTransaction } from '../../core/idempotency.ts';
 import type { Parts } from '../../core/parts.ts';
-import { findUser } from '../accounts/queries.ts';
-import { prepareResetCode, saveResetCode } from '../accounts/reset-codes.ts';
 import {
   assignRole,
+  findUser,
   moveHome,
+  prepareResetCode,
   readUser,
   releasePhone,
+  saveResetCode,
   suspendOrRestore,
 } from '../accounts/service.ts';
 import { audit, type AuditedAction } from '../audit/service.ts';
 import { chosenUnit } from '../places/service.ts';
-import { findEntry } from '../points/queries.ts';
-import { reverseEntry } from '../points/service.ts';
+import { findEntry, reverseEntry } from '../points/service.ts';
 import { listActiveAdmins } from './queries.ts';
 
 /** Locked, so that two admins cannot each remove the other. */

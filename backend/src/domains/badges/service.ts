@@ -15,6 +15,8 @@ import {
   updateBadge,
 } from './queries.ts';
 
+export { syncBadges } from './queries.ts';
+
 /**
  * A new or changed badge reaches each member when their app next reads this, which it does on
  * opening. An admin's change therefore never has to rewrite a million rows.

@@ -14,7 +14,6 @@ import { csvStream, csvTime, sendCsv, type CsvColumns } from '../../core/csv-wri
 import type { App } from '../../core/domain.ts';
 import { everyRow, toPage, wholeList } from '../../core/paging.ts';
 import type { Parts } from '../../core/parts.ts';
-import { recentCount } from '../../core/recent-count.ts';
 import { audit } from '../audit/service.ts';
 import { processorRoutes } from './processor-routes.ts';
 import { listDonationsBy, listLedger, sumLedger } from './queries.ts';
@@ -67,12 +66,9 @@ function adminRoutes(app: App, parts: Parts): void {
     async ({ query }) => toPage(await listLedger(db, query)),
   );
 
-  const readTotals = recentCount(
-    parts.now,
-    () => sumLedger(db),
-    ({ paid, pending, failed }) => paid + pending + failed,
+  app.get('/ledger/totals', { config, schema: { response: { 200: LedgerTotals } } }, () =>
+    sumLedger(db),
   );
-  app.get('/ledger/totals', { config, schema: { response: { 200: LedgerTotals } } }, readTotals);
 
   app.get('/ledger.csv', { config }, async ({ actor }, reply) => {
     await audit(parts, db, actor, { action: 'ledger.export' });

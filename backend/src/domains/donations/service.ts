@@ -9,7 +9,7 @@ import {
 import { SECOND } from '@townbell/contract/time';
 import type { Actor } from '../../core/access.ts';
 import { invalid, notFound, unauthenticated, unavailable } from '../../core/errors.ts';
-import { once } from '../../core/once.ts';
+import { idempotent } from '../../core/idempotency.ts';
 import type { Parts } from '../../core/parts.ts';
 import type { Settings } from '../../core/settings.ts';
 import { readUser } from '../accounts/service.ts';
@@ -94,7 +94,8 @@ export async function startDonation(
     findDonationByClientId(parts.db, actor.id, wanted.clientId);
   // Looking first spares the processor a second checkout that nobody would open.
   return (
-    (await findEarlier()) ?? once(() => openCheckout(parts, actor, wanted, publicUrl), findEarlier)
+    (await findEarlier()) ??
+    idempotent(() => openCheckout(parts, actor, wanted, publicUrl), findEarlier)
   );
 }
 

@@ -1,3 +1,4 @@
+import { scopeOf } from '@townbell/contract/accounts';
 import {
   EVENT_POINTS,
   type CivicEvent,
@@ -6,9 +7,8 @@ import {
   type NewEvent,
 } from '@townbell/contract/events';
 import { DAY } from '@townbell/contract/time';
-import { managedCode, type Actor } from '../../core/access.ts';
+import { type Actor } from '../../core/access.ts';
 import type { Sql, Transaction } from '../../core/database.ts';
-import { inView, unitInArea } from '../../core/filters.ts';
 import { PAGE_LIMIT } from '../../core/paging.ts';
 
 /** A phone keeps the code and attendance list of each, and a state may have hundreds. */
@@ -34,12 +34,16 @@ export const findEventByClientId = (
 ): Promise<CivicEvent | undefined> =>
   sql.first(`${EVENTS} where e.created_by = $1 and e.client_id = $2`, [userId, clientId]);
 
-/** A page, after event $3, of those that end after $2. A cancelled one is listed for those who were going. */
-const pageWhere = (condition: string): string =>
-  `${EVENTS}
-   where e.ends_at >= $2 and (e.cancelled_at is null or mine.status = 'going') and ${condition}
-     and ($3::bigint is null or (e.starts_at, e.id) > (select starts_at, id from events where id = $3))
-   order by e.starts_at, e.id limit ${PAGE_LIMIT}`;
+/** Those of `EVENTS` that end after $2 and follow event $3. A cancelled one is for those who were going. */
+const LISTED_EVENTS = `${EVENTS}
+  where e.ends_at >= $2 and (e.cancelled_at is null or mine.status = 'going')
+    and ($3::bigint is null or (e.starts_at, e.id) > (select starts_at, id from events where id = $3))`;
+
+const NEARBY_EVENTS = `${LISTED_EVENTS} and e.unit_id = any($4)
+  order by e.starts_at, e.id limit ${PAGE_LIMIT}`;
+
+const EVENTS_NEARBY_OR_IN_SCOPE = `${LISTED_EVENTS} and (u.id = any($4) or starts_with(u.code, $5))
+  order by e.starts_at, e.id limit ${PAGE_LIMIT}`;
 
 export function listEvents(
   sql: Sql,
@@ -48,9 +52,14 @@ export function listEvents(
   { view, cursor }: EventsQuery,
 ): Promise<CivicEvent[]> {
   if (view === 'soon') return listToRunSoon(sql, actor, now);
-  const since = view === 'managed' ? new Date(now.getTime() - 7 * DAY) : now;
-  const area = inView('e.unit_id', 4, actor, view);
-  return sql.rows(pageWhere(area.condition), [actor.id, since, cursor, ...area.values]);
+  const scope = scopeOf(actor)?.code;
+  if (view === 'managed') {
+    const weekAgo = new Date(now.getTime() - 7 * DAY);
+    return sql.search(EVENTS_NEARBY_OR_IN_SCOPE, [actor.id, weekAgo, cursor, [], scope]);
+  }
+  const nearby = [actor.id, now, cursor, actor.homePath];
+  if (view === 'nearby' || scope === undefined) return sql.rows(NEARBY_EVENTS, nearby);
+  return sql.search(EVENTS_NEARBY_OR_IN_SCOPE, [...nearby, scope]);
 }
 
 /** The events still to come that a user is going to, soonest first. */
@@ -68,16 +77,14 @@ export const listGoing = (
   );
 
 /** Events in a coordinator's scope that are on, or start within a day: their own, then those near home. */
-async function listToRunSoon(sql: Sql, actor: Actor, now: Date): Promise<CivicEvent[]> {
-  const scope = managedCode(actor);
-  if (scope === null) return [];
-  return sql.rows(
+function listToRunSoon(sql: Sql, actor: Actor, now: Date): Promise<CivicEvent[]> {
+  return sql.search(
     `${EVENTS}
      where e.ends_at >= $2 and e.starts_at <= $2 + interval '1 day' and e.cancelled_at is null
-       and ${unitInArea('e.unit_id', '$3', scope)}
+       and starts_with(u.code, $3)
      order by e.created_by is not distinct from $1 desc, e.unit_id = any($4) desc, e.starts_at, e.id
      limit ${MOST_TO_RUN_SOON}`,
-    [actor.id, now, scope, actor.homePath],
+    [actor.id, now, scopeOf(actor)?.code, actor.homePath],
   );
 }
 

@@ -1,3 +1,4 @@
+import { isInScope } from '@townbell/contract/accounts';
 import {
   CHECK_IN_CODE_LENGTH,
   END_HAS_PASSED,
@@ -8,12 +9,11 @@ import {
   type NewEvent,
 } from '@townbell/contract/events';
 import { lagosDay } from '@townbell/contract/time';
-import { livesIn, mayManage, mustManage, type Actor } from '../../core/access.ts';
+import { livesIn, mustManage, type Actor } from '../../core/access.ts';
 import { makeCode } from '../../core/codes.ts';
 import type { Sql, Transaction } from '../../core/database.ts';
 import { conflict, found, invalid, notFound } from '../../core/errors.ts';
-import { idempotentTransaction } from '../../core/idempotency.ts';
-import { once } from '../../core/once.ts';
+import { idempotent, idempotentTransaction } from '../../core/idempotency.ts';
 import type { Parts } from '../../core/parts.ts';
 import { mustBeCurrent } from '../../core/versions.ts';
 import { audit } from '../audit/service.ts';
@@ -30,11 +30,13 @@ import {
 import { refreshAttendance, refreshCode, refreshEvent } from './refreshing.ts';
 import { resetCheckIns } from './rsvp-queries.ts';
 
+export { listGoing } from './queries.ts';
+
 /** An event is seen by those who live in its area, coordinate it, or once answered it. */
 export async function readEvent(sql: Sql, actor: Actor, id: string): Promise<CivicEvent> {
   const event = found(await findEvent(sql, actor.id, id), 'event');
   const maySee =
-    livesIn(actor, event.unitId) || mayManage(actor, event.unit) || event.myStatus !== null;
+    livesIn(actor, event.unitId) || isInScope(actor, event.unit) || event.myStatus !== null;
   if (!maySee) throw notFound('event');
   return event;
 }
@@ -76,7 +78,7 @@ export function createEvent(parts: Parts, actor: Actor, event: NewEvent): Promis
     parts.live.refreshCoordinators(tx, unit, ['events']);
     return readEvent(tx, actor, id);
   };
-  return once(
+  return idempotent(
     () => parts.db.transaction(create),
     () => findEventByClientId(parts.db, actor.id, event.clientId),
   );

@@ -1,7 +1,7 @@
 import type { FeedCountQuery, FeedQuery } from '@townbell/contract/reports';
 import type { Sql } from '../../core/database.ts';
 import { before, PAGE_LIMIT } from '../../core/paging.ts';
-import { INCIDENT_SUMMARIES, RESULT_SUMMARIES, type SummaryRow } from '../reports/columns.ts';
+import { INCIDENT_SUMMARIES, RESULT_SUMMARIES, type SummaryRow } from '../reports/service.ts';
 
 export const listReportsBy = (sql: Sql, userId: string, cursor?: string): Promise<SummaryRow[]> =>
   sql.rows(

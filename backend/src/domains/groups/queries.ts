@@ -8,7 +8,6 @@ import type {
 import type { Sql } from '../../core/database.ts';
 import { after, before, PAGE_LIMIT } from '../../core/paging.ts';
 import type { Vault } from '../../core/vault.ts';
-import { mediaUrls } from '../media/queries.ts';
 
 export interface GroupRow extends Omit<SupportGroup, 'leaderName' | 'leaderPhone'> {
   sealedName: Buffer | null;
@@ -23,8 +22,12 @@ const GROUPS = `
   select ${LISTING}, g.client_id as "clientId", g.leader_id as "leaderId",
     g.sealed_leader_name as "sealedName", g.sealed_leader_phone as "sealedPhone",
     g.review_note as "reviewNote", g.reviewer_id as "reviewerId", g.version,
-    g.document_count as "documentCount", ${mediaUrls('group', 'g.id')} as "documentUrls",
-    ${mediaUrls('group', 'g.id', 'application/pdf')} as "pdfUrls"
+    g.document_count as "documentCount", media_urls('group', g.id) as "documentUrls",
+    array(
+      select '/media/' || id from media
+      where parent_kind = 'group' and parent_id = g.id and content_type = 'application/pdf'
+      order by position
+    ) as "pdfUrls"
   from groups g join units u on u.id = g.unit_id`;
 
 export const findGroup = (sql: Sql, id: string): Promise<GroupRow | undefined> =>
@@ -59,7 +62,9 @@ export const listGroupsNear = (
   sql.rows(
     `select ${LISTING} from groups g join units u on u.id = g.unit_id
      where g.status = 'approved' and g.id < $2
-       and g.unit_id = any($1::bigint[] || array(select id from units where parent_id = ($1::bigint[])[3]))
+       and g.unit_id = any($1::bigint[] || array(
+         select id from units where level = 'ward' and parent_id = any($1)
+       ))
      order by g.id desc limit ${PAGE_LIMIT}`,
     [homePath, before(cursor)],
   );

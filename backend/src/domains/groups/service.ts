@@ -9,13 +9,11 @@ import {
 import type { Actor } from '../../core/access.ts';
 import type { Sql, Transaction } from '../../core/database.ts';
 import { conflict, forbidden, found, invalid, notFound } from '../../core/errors.ts';
-import { idempotentTransaction } from '../../core/idempotency.ts';
-import { once } from '../../core/once.ts';
+import { idempotent, idempotentTransaction } from '../../core/idempotency.ts';
 import type { Parts } from '../../core/parts.ts';
 import type { Vault } from '../../core/vault.ts';
 import { mustBeCurrent } from '../../core/versions.ts';
-import { findUser, lockUser } from '../accounts/queries.ts';
-import { assignRole } from '../accounts/service.ts';
+import { assignRole, findUser, lockUser } from '../accounts/service.ts';
 import { audit } from '../audit/service.ts';
 import { removeFilesAt } from '../media/service.ts';
 import { chosenUnit } from '../places/service.ts';
@@ -72,7 +70,7 @@ async function submitOnce(
   submit: (tx: Transaction) => Promise<{ id: string }>,
 ): Promise<SupportGroup> {
   const key = { userId: actor.id, clientId, action: 'group.submit' };
-  const { id } = await once(
+  const { id } = await idempotent(
     () => idempotentTransaction(parts, key, submit),
     () => findGroupByClientId(parts.db, actor.id, clientId),
   );

@@ -1,7 +1,6 @@
 import type { Home } from '@townbell/contract/home';
+import { LAGOS_ZONE } from '@townbell/contract/time';
 import type { Sql } from '../../core/database.ts';
-import { rankIn } from '../leaderboard/ranks.ts';
-import { POINTS_TODAY } from '../points/queries.ts';
 
 export const readScore = (
   sql: Sql,
@@ -9,7 +8,10 @@ export const readScore = (
   now: Date,
 ): Promise<Pick<Home, 'points' | 'pointsToday' | 'ward' | 'wardRank'>> =>
   sql.one(
-    `select mine.points, ${POINTS_TODAY} as "pointsToday", unit_ref(u) as ward, ${rankIn('ward')} as "wardRank"
+    `select mine.points, unit_ref(u) as ward, rank_in_ward(mine) as "wardRank",
+       (select coalesce(sum(amount), 0)::int from points_entries
+        where user_id = $1 and created_at >= date_trunc('day', $2::timestamptz, '${LAGOS_ZONE}')
+       ) as "pointsToday"
      from standings mine join units u on u.id = mine.ward_id where mine.user_id = $1`,
     [userId, now],
   );

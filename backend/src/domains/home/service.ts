@@ -1,10 +1,10 @@
 import type { Home } from '@townbell/contract/home';
 import type { Actor } from '../../core/access.ts';
 import type { Parts } from '../../core/parts.ts';
-import { listGoing } from '../events/queries.ts';
+import { listGoing } from '../events/service.ts';
 import { mustHaveHome } from '../leaderboard/service.ts';
-import { listLatestHeadlines } from '../news/queries.ts';
-import { listSuggestedTasks } from '../tasks/queries.ts';
+import { listLatestHeadlines } from '../news/service.ts';
+import { listSuggestedTasks } from '../tasks/service.ts';
 import { readScore } from './queries.ts';
 
 /** All that Home shows, in one reply: on 2G each round trip costs more than its bytes. */

@@ -2,7 +2,7 @@ import type { Readable } from 'node:stream';
 import { csvStream, type CsvColumns } from '../../core/csv-writing.ts';
 import type { Sql } from '../../core/database.ts';
 import { everyRow } from '../../core/paging.ts';
-import { OUTCOME_COLUMNS, PLACE_COLUMNS } from '../reports/csv-columns.ts';
+import { OUTCOME_COLUMNS, PLACE_COLUMNS } from '../reports/service.ts';
 import { listIncidents, type IncidentRow } from './queries.ts';
 
 /** The file leaves our hands, so it has no reporter, address or coordinates. */

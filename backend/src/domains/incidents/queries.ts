@@ -4,8 +4,8 @@ import type { ReportReview } from '@townbell/contract/reports';
 import type { Sql, Transaction } from '../../core/database.ts';
 import { before, PAGE_LIMIT } from '../../core/paging.ts';
 import type { Timing } from '../../core/queued.ts';
-import { mediaUrls, urlsSentWhileHidden } from '../media/queries.ts';
-import { REPORT_COLUMNS, type Authorship } from '../reports/columns.ts';
+import { urlsSentWhileHidden } from '../media/service.ts';
+import { REPORT_COLUMNS, type Authorship } from '../reports/service.ts';
 
 export interface IncidentRow extends Omit<Incident, 'addressText' | 'isMine'>, Authorship {
   sealedAddress: Buffer | null;
@@ -20,8 +20,10 @@ const COLUMNS = `${REPORT_COLUMNS}, r.kind, r.unit_id as "unitId", unit_ref(u) a
   r.type, r.severity, r.category, r.description, r.figures, r.contest_id as "contestId",
   (select name from contests where id = r.contest_id) as "contestName",
   r.lat, r.lng, r.sealed_address as "sealedAddress", r.photo_count as "photoCount",
-  ${mediaUrls('incident', 'r.id')} as "photoUrls",
-  ${urlsSentWhileHidden('incident', 'r.id')} as "urlsSentWhileHidden"`;
+  media_urls('incident', r.id) as "photoUrls",
+  array(
+    select '/media/' || id from media where parent_kind = 'incident' and parent_id = r.id and sent_while_hidden
+  ) as "urlsSentWhileHidden"`;
 
 const INCIDENTS = `select ${COLUMNS} from incidents r join units u on u.id = r.unit_id`;
 

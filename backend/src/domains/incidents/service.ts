@@ -1,3 +1,4 @@
+import { scopeOf } from '@townbell/contract/accounts';
 import type { Page } from '@townbell/contract/common';
 import { describeFaults, type Figures } from '@townbell/contract/figures';
 import type {
@@ -6,11 +7,12 @@ import type {
   NewElectionIncident,
   NewIncident,
 } from '@townbell/contract/incidents';
+import { CODE_LENGTH } from '@townbell/contract/places';
 import { CivicStatus, type ReportReview } from '@townbell/contract/reports';
-import { managedCode, mustManage, type Actor } from '../../core/access.ts';
+import { mustManage, type Actor } from '../../core/access.ts';
 import type { Sql, Transaction } from '../../core/database.ts';
 import { found, invalid, notFound } from '../../core/errors.ts';
-import { once } from '../../core/once.ts';
+import { idempotent } from '../../core/idempotency.ts';
 import { toPage } from '../../core/paging.ts';
 import type { Parts } from '../../core/parts.ts';
 import type { Timing } from '../../core/queued.ts';
@@ -81,7 +83,9 @@ export async function reportIncident(
     return added;
   }
 
-  const saved = await once(create, () => findIncidentByClientId(db, actor.id, incident.clientId));
+  const saved = await idempotent(create, () =>
+    findIncidentByClientId(db, actor.id, incident.clientId),
+  );
   // Only the phone that made a report knows its clientId, and it needs the id to send the photos.
   return asSeenBy(vault, actor, { ...saved, hidden: false });
 }
@@ -96,13 +100,13 @@ export async function readIncident(parts: Parts, actor: Actor, id: string): Prom
 
 /** The code of the area whose incidents the actor may list, given the one that they asked for. */
 async function listedArea(sql: Sql, actor: Actor, unitId: string | undefined): Promise<string> {
-  const managed = managedCode(actor);
-  if (managed === null) return areaCode(sql, unitId);
+  const managed = scopeOf(actor)?.code;
+  if (managed === undefined) return areaCode(sql, unitId);
   if (!unitId) return managed;
   const unit = await chosenUnit(sql, unitId);
   mustManage(actor, unit);
   // Filtering by one polling unit after another would give away what the outline hides.
-  return unit.level === 'pu' ? areaCode(sql, unit.path[3]) : unit.code;
+  return unit.code.slice(0, CODE_LENGTH.ward);
 }
 
 export async function readIncidents(

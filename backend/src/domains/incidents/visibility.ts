@@ -1,11 +1,11 @@
+import { isInScope } from '@townbell/contract/accounts';
 import type { Incident } from '@townbell/contract/incidents';
 import type { UnitRef } from '@townbell/contract/places';
 import { lagosDay } from '@townbell/contract/time';
-import { mayManage, type Actor } from '../../core/access.ts';
+import { type Actor } from '../../core/access.ts';
 import { notFound } from '../../core/errors.ts';
 import type { Vault } from '../../core/vault.ts';
-import type { Authorship } from '../reports/columns.ts';
-import { isOwn, withOwnership } from '../reports/service.ts';
+import { isOwn, withOwnership, type Authorship } from '../reports/service.ts';
 import type { IncidentRow } from './queries.ts';
 
 /** `outline` is an election incident as a coordinator sees it. */
@@ -16,7 +16,7 @@ const isInsider = (actor: Actor, incident: IncidentRow): boolean =>
 
 export function sightOf(actor: Actor, incident: IncidentRow): Sight {
   if (isInsider(actor, incident)) return 'whole';
-  if (!mayManage(actor, incident.unit)) return 'none';
+  if (!isInScope(actor, incident.unit)) return 'none';
   return incident.kind === 'civic' ? 'whole' : 'outline';
 }
 

@@ -1,12 +1,13 @@
 import type { Domain } from '../../core/domain.ts';
 import { followMovedUnits } from './queries.ts';
-import { dropEmptyBlocks } from './ranks.ts';
+import { dropEmptyBlocks, foldCountChanges } from './ranks.ts';
 import { routes } from './routes.ts';
 import { takeOffBoards } from './service.ts';
 
 export const leaderboard: Domain = {
   routes,
   jobs: [{ name: 'dropEmptyBlocks', schedule: '37 * * * *', run: ({ db }) => dropEmptyBlocks(db) }],
+  timers: [{ name: 'foldCountChanges', everyMs: 500, run: ({ db }) => foldCountChanges(db) }],
   onPlacesChanged: followMovedUnits,
   eraseMember: takeOffBoards,
 };

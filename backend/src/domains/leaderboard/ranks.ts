@@ -13,39 +13,32 @@ import type { Database } from '../../core/database.ts';
  *   3. `count_changes`: corrections to those two that are not yet folded in;
  *   4. members on the same score who are earlier in the same block, counted one by one.
  *
+ * The SQL function `rank_among_many` adds up the first three.
+ *
  * A trigger on `standings` appends the corrections, so nothing that moves a member can miss them.
  * Updating the counts there and then would make all awards queue for the same few rows. A rank is
  * exact whether or not a fold has run: folding only keeps part 3 short.
  */
 
-const BOARD_COLUMN = { state: 'state_id', lga: 'lga_id', ward: 'ward_id' };
-
-/** SQL for the id of the board of that scope which a row of `standings` is on. */
-export const boardIdOf = (row: string, scope: Scope): string =>
-  scope === 'national' ? `${NATION.id}::bigint` : `${row}.${BOARD_COLUMN[scope]}`;
-
-/** SQL for the rank of `mine`, a row of `standings`. */
-export function rankIn(scope: Scope): string {
-  const board = boardIdOf('mine', scope);
-  const count = (condition: string): string =>
-    `(select count(*) from standings s where ${boardIdOf('s', scope)} = ${board} and ${condition})`;
-  const sum = (table: string, condition: string): string =>
-    `(select coalesce(sum(members), 0) from ${table} where board_id = ${board} and (${condition}))`;
-
-  const higher = 'points > mine.points';
-  const earlier = 'points = mine.points and last_entry_id < mine.last_entry_id';
-  const inEarlierBlock = 'points = mine.points and block_start < block_start(mine.last_entry_id)';
-  const ahead =
-    scope === 'ward' || scope === 'lga'
-      ? [count(higher), count(earlier)]
-      : [
-          sum('score_counts', higher),
-          sum('block_counts', inEarlierBlock),
-          sum('count_changes', `${higher} or ${inEarlierBlock}`),
-          count(`${earlier} and last_entry_id >= block_start(mine.last_entry_id)`),
-        ];
-  return `(1 + ${ahead.join(' + ')})::int`;
-}
+/** For each scope, a query for the rank of user $1. */
+export const RANK_QUERIES: Record<Scope, string> = {
+  national: `select rank_among_many(mine, ${NATION.id}) + (
+      select count(*)::int from standings
+      where points = mine.points
+        and last_entry_id >= block_start(mine.last_entry_id) and last_entry_id < mine.last_entry_id
+    ) as rank, points, sealed_name as "sealedName"
+    from standings mine where user_id = $1`,
+  state: `select rank_among_many(mine, state_id) + (
+      select count(*)::int from standings
+      where state_id = mine.state_id and points = mine.points
+        and last_entry_id >= block_start(mine.last_entry_id) and last_entry_id < mine.last_entry_id
+    ) as rank, points, sealed_name as "sealedName"
+    from standings mine where user_id = $1`,
+  lga: `select rank_in_lga(mine) as rank, points, sealed_name as "sealedName"
+    from standings mine where user_id = $1`,
+  ward: `select rank_in_ward(mine) as rank, points, sealed_name as "sealedName"
+    from standings mine where user_id = $1`,
+};
 
 /** Server processes take turns at changing the counts, so that they cannot deadlock. */
 const changeCounts = (db: Database, statement: string): Promise<void> =>

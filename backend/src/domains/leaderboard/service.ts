@@ -7,6 +7,9 @@ import type { Parts } from '../../core/parts.ts';
 import { deleteStanding, readStanding, saveStanding, type BoardRef } from './queries.ts';
 import type { TopCache } from './top-cache.ts';
 
+export { type BoardRef } from './queries.ts';
+export { readTop } from './top.ts';
+
 export function mustHaveHome({ homePath }: Actor): void {
   if (homePath.length === 1) throw conflict('noHomeUnit', 'Choose your polling unit first.');
 }

@@ -17,20 +17,6 @@ export interface NewMedia extends UploadFields {
 
 const URL = `'/media/' || media.id`;
 
-/** SQL for the URLs of a record's files, in order of arrival. `idColumn` is the record's id. */
-export const mediaUrls = (
-  kind: ParentKind,
-  idColumn: string,
-  contentType?: 'application/pdf',
-): string =>
-  `array(select ${URL} from media where parent_kind = '${kind}' and parent_id = ${idColumn}
-    ${contentType ? `and content_type = '${contentType}'` : ''} order by position)`;
-
-/** SQL for the URLs of the files that reached a report while it was hidden. */
-export const urlsSentWhileHidden = (kind: ParentKind, idColumn: string): string =>
-  `array(select ${URL} from media
-    where parent_kind = '${kind}' and parent_id = ${idColumn} and sent_while_hidden)`;
-
 export const findMedia = (sql: Sql, id: string): Promise<MediaRow | undefined> =>
   sql.first(
     `select id, parent_kind as "parentKind", parent_id as "parentId", content_type as "contentType", sha256

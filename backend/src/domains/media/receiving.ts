@@ -3,7 +3,7 @@ import type { ExpectedFiles, Upload, UploadFields } from '@townbell/contract/med
 import type { Actor } from '../../core/access.ts';
 import type { Domain, MediaParent } from '../../core/domain.ts';
 import { conflict, forbidden, found } from '../../core/errors.ts';
-import { once, wasRefused } from '../../core/once.ts';
+import { idempotent, wasRefused } from '../../core/idempotency.ts';
 import type { Parts } from '../../core/parts.ts';
 import { cleanFile } from './cleaning.ts';
 import { findUpload, insertMedia, type NewMedia } from './queries.ts';
@@ -101,7 +101,7 @@ export function receiveFile(
     );
     return attachUnseen(parts, parent, await prepare(parent, actor, incoming), hiddenLimit);
   }
-  return once(receive, () => findUpload(parts.db, actor.id, incoming.clientId));
+  return idempotent(receive, () => findUpload(parts.db, actor.id, incoming.clientId));
 }
 
 export async function expectFewerFiles(

@@ -7,6 +7,8 @@ import type { Parts } from '../../core/parts.ts';
 import { makeThumbnail, type StoredFile } from './cleaning.ts';
 import { deleteMedia, deleteMediaAt, findMedia, type MediaRow } from './queries.ts';
 
+export { listUrlsUploadedBy, urlsSentWhileHidden } from './queries.ts';
+
 const thumbnailName = (id: string): string => `${id}.thumbnail`;
 
 export const parentOf = (domains: readonly Domain[], kind: ParentKind): MediaParent =>

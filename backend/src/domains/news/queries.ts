@@ -1,9 +1,8 @@
 import type { Article, ArticleDetails, Headline, NewArticle } from '@townbell/contract/news';
 import type { Sql } from '../../core/database.ts';
 import { before, PAGE_LIMIT } from '../../core/paging.ts';
-import { mediaUrls } from '../media/queries.ts';
 
-const HEADLINE = `n.id, title, official, pinned, published_at as "publishedAt", (${mediaUrls('news', 'n.id')})[1] as "imageUrl"`;
+const HEADLINE = `n.id, title, official, pinned, published_at as "publishedAt", (media_urls('news', n.id))[1] as "imageUrl"`;
 const ARTICLE = `${HEADLINE}, body, author_id as "authorId", version`;
 
 /** Pinned first, then newest first. */

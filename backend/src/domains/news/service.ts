@@ -4,8 +4,7 @@ import { NATION } from '@townbell/contract/places';
 import type { Actor } from '../../core/access.ts';
 import type { Transaction } from '../../core/database.ts';
 import { found, notFound } from '../../core/errors.ts';
-import { idempotentTransaction } from '../../core/idempotency.ts';
-import { once } from '../../core/once.ts';
+import { idempotent, idempotentTransaction } from '../../core/idempotency.ts';
 import type { Parts } from '../../core/parts.ts';
 import { mustBeCurrent } from '../../core/versions.ts';
 import { audit } from '../audit/service.ts';
@@ -19,6 +18,8 @@ import {
   updateArticle,
 } from './queries.ts';
 
+export { listLatestHeadlines } from './queries.ts';
+
 export function announceNews({ live }: Parts, tx: Transaction): void {
   live.refreshResidents(tx, NATION, ['news', 'home']);
 }
@@ -30,7 +31,7 @@ export function publishArticle(parts: Parts, actor: Actor, article: NewArticle):
     announceNews(parts, tx);
     return published;
   };
-  return once(
+  return idempotent(
     () => parts.db.transaction(create),
     () => findArticleByClientId(parts.db, actor.id, article.clientId),
   );

@@ -27,7 +27,11 @@ export const listChildren = (sql: Sql, parentId: string): Promise<UnitRow[]> =>
 export const listAround = (sql: Sql, path: string[]): Promise<Unit[]> =>
   sql.rows(
     `select ${COLUMNS} from units
-     where parent_id = any(($1::bigint[])[1:3] || array(select id from units where parent_id = ($1::bigint[])[3]))
+     where parent_id = any(array(
+       select id from units where id = any($1) and level <> 'pu'
+       union
+       select id from units where parent_id = any($1) and level = 'ward'
+     ))
      order by code`,
     [path],
   );

@@ -9,6 +9,8 @@ import {
   type UnitRow,
 } from './queries.ts';
 
+export { badRow } from './register-file.ts';
+
 export { findUnits, listChildren, type UnitRow } from './queries.ts';
 
 export const unknownPlace = (field: string): Refusal =>

@@ -1,5 +1,4 @@
 import type { PointsEntry, PointsReason } from '@townbell/contract/points';
-import { LAGOS_ZONE } from '@townbell/contract/time';
 import type { Sql } from '../../core/database.ts';
 import { before, PAGE_LIMIT } from '../../core/paging.ts';
 
@@ -16,20 +15,15 @@ export interface NewEntry {
 const COLUMNS = `id, user_id as "userId", amount, reason, ref_id as "refId", title,
   reverses_id as "reversesId", created_at as "createdAt"`;
 
-/** Adds the entry and moves the member's total. Undefined when the ledger already has it. */
+/** Undefined when that award or reversal has already been made. */
 export const insertEntry = (
   sql: Sql,
   entry: NewEntry,
   now: Date,
 ): Promise<PointsEntry | undefined> =>
   sql.first(
-    `with entry as (
-       insert into points_entries (user_id, amount, reason, ref_id, title, reverses_id, created_at)
-       values ($1, $2, $3, $4, $5, $6, $7) on conflict do nothing returning *
-     ), total as (
-       update users set points = points + entry.amount from entry where users.id = entry.user_id
-     )
-     select ${COLUMNS} from entry`,
+    `insert into points_entries (user_id, amount, reason, ref_id, title, reverses_id, created_at)
+     values ($1, $2, $3, $4, $5, $6, $7) on conflict do nothing returning ${COLUMNS}`,
     [entry.userId, entry.amount, entry.reason, entry.refId, entry.title, entry.reversesId, now],
   );
 
@@ -45,9 +39,3 @@ export const listEntries = (sql: Sql, userId: string, cursor?: string): Promise<
 
 export const listAllEntries = (sql: Sql, userId: string): Promise<PointsEntry[]> =>
   sql.rows(`select ${COLUMNS} from points_entries where user_id = $1 order by id`, [userId]);
-
-/** SQL for what member $1 has earned on the Lagos day of time $2. */
-export const POINTS_TODAY = `(
-  select coalesce(sum(amount), 0)::int from points_entries
-  where user_id = $1 and created_at >= date_trunc('day', $2::timestamptz, '${LAGOS_ZONE}')
-)`;

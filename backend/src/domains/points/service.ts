@@ -1,13 +1,17 @@
-import type { PointsEntry } from '@townbell/contract/points';
+import type { User } from '@townbell/contract/accounts';
+import { DAILY_LOGIN_POINTS, REFERRAL_POINTS, type PointsEntry } from '@townbell/contract/points';
+import { lagosDay } from '@townbell/contract/time';
 import type { Transaction } from '../../core/database.ts';
 import { conflict, found } from '../../core/errors.ts';
 import type { Parts } from '../../core/parts.ts';
-import { lockUser } from '../accounts/queries.ts';
-import { syncBadges } from '../badges/queries.ts';
+import { addToPoints, findUser, lockUser, markLoginDay, readUser } from '../accounts/service.ts';
+import { syncBadges } from '../badges/service.ts';
 import { placeOnBoards } from '../leaderboard/service.ts';
 import { findEntry, insertEntry, type NewEntry } from './queries.ts';
 
-/** The one way into the ledger. Everything that follows from points changes here with it. */
+export { findEntry, listEntries } from './queries.ts';
+
+/** Awards and reversals both come through here, so the total, ranks and badges always follow. */
 async function post(
   parts: Parts,
   tx: Transaction,
@@ -16,6 +20,7 @@ async function post(
   await lockUser(tx, entry.userId);
   const posted = await insertEntry(tx, entry, parts.now());
   if (!posted) return undefined;
+  await addToPoints(tx, entry.userId, entry.amount);
   await placeOnBoards(parts, tx, entry.userId);
   await syncBadges(tx, entry.userId, parts.now());
   parts.live.refresh(tx, entry.userId, ['me', 'home', 'points', 'leaderboard', 'badges']);
@@ -42,4 +47,34 @@ export async function reverseEntry(
   const reversal = await post(parts, tx, { ...entry, amount: -entry.amount, reversesId: id });
   if (!reversal) throw conflict('alreadyReversed', 'Those points have already been taken back.');
   return reversal;
+}
+
+/** Notes that the member has opened the app, which earns points once each Lagos day. */
+export async function recordVisit(parts: Parts, userId: string): Promise<User> {
+  const today = lagosDay(parts.now());
+  const user = await readUser(parts, userId);
+  if (user.lastLoginAwardDate === today) return user;
+
+  await parts.db.transaction(async (tx) => {
+    if (!(await markLoginDay(tx, userId, today))) return;
+    await award(parts, tx, {
+      userId,
+      amount: DAILY_LOGIN_POINTS,
+      reason: 'dailyLogin',
+      refId: today,
+    });
+  });
+  return readUser(parts, userId);
+}
+
+/** Pays whoever referred this member. The ledger sees to it that this happens once. */
+export async function rewardReferrer(parts: Parts, tx: Transaction, userId: string): Promise<void> {
+  const { referredBy } = found(await findUser(tx, userId), 'member');
+  if (!referredBy) return;
+  await award(parts, tx, {
+    userId: referredBy,
+    amount: REFERRAL_POINTS,
+    reason: 'referral',
+    refId: userId,
+  });
 }

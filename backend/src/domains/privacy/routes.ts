@@ -7,7 +7,7 @@ import type { App, Domain } from '../../core/domain.ts';
 import { Refusal, validated } from '../../core/errors.ts';
 import { sendPage } from '../../core/pages.ts';
 import type { Parts } from '../../core/parts.ts';
-import { checkCredentials, credentialsOf } from '../accounts/credentials.ts';
+import { checkCredentials, credentialsOf } from '../accounts/service.ts';
 import { DELETED_PAGE, deletionForm, privacyPage } from './pages.ts';
 import { deleteOwnAccount, eraseMember, exportMember } from './service.ts';
 

@@ -1,10 +1,8 @@
 import { DONE, type Done } from '@townbell/contract/common';
 import type { Domain } from '../../core/domain.ts';
-import { once } from '../../core/once.ts';
+import { idempotent } from '../../core/idempotency.ts';
 import type { Parts } from '../../core/parts.ts';
-import { confirmPassword } from '../accounts/credentials.ts';
-import { findUser } from '../accounts/queries.ts';
-import { closeAccount } from '../accounts/service.ts';
+import { closeAccount, confirmPassword, findUser } from '../accounts/service.ts';
 import { mustLeaveAnAdmin } from '../administration/service.ts';
 
 export async function exportMember(
@@ -37,7 +35,7 @@ export function deleteOwnAccount(
   userId: string,
   password: string,
 ): Promise<Done> {
-  return once(
+  return idempotent(
     async () => {
       await confirmPassword(parts, userId, password);
       await eraseMember(parts, domains, userId);

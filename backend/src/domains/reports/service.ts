@@ -4,9 +4,18 @@ import type { Sql, Transaction } from '../../core/database.ts';
 import { conflict, forbidden, invalid } from '../../core/errors.ts';
 import type { Audience } from '../../core/live.ts';
 import type { Parts } from '../../core/parts.ts';
-import { findUser } from '../accounts/queries.ts';
+import { findUser } from '../accounts/service.ts';
 import type { Authorship } from './columns.ts';
 import { insertDecision, listDecisions } from './queries.ts';
+
+export {
+  INCIDENT_SUMMARIES,
+  REPORT_COLUMNS,
+  RESULT_SUMMARIES,
+  type Authorship,
+  type SummaryRow,
+} from './columns.ts';
+export { OUTCOME_COLUMNS, PLACE_COLUMNS } from './csv-columns.ts';
 
 export { listDecisions, type DecisionRow } from './queries.ts';
 

@@ -3,9 +3,10 @@ import type { WebSocket } from '@fastify/websocket';
 import type { LiveEvent } from '@townbell/contract/live';
 import { sendOrDrop } from '../../core/live.ts';
 import type { Parts } from '../../core/parts.ts';
-import type { BoardRef } from '../leaderboard/queries.ts';
-import { readTop } from '../leaderboard/top.ts';
+import { readTop, type BoardRef } from '../leaderboard/service.ts';
 
+/** Changes that come within this time of one another are sent as one. */
+const GATHER_CHANGES_MS = 750;
 const SOCKETS_PER_TURN = 250;
 
 interface WatchedBoard extends BoardRef {
@@ -18,7 +19,8 @@ interface WatchedBoard extends BoardRef {
 /** Sends a changed board to those looking at it, so that thousands need not refetch at once. */
 export class BoardWatchers {
   private readonly boards = new Map<string, WatchedBoard>();
-  private sending = false;
+  /** Set from a change until it has been sent. */
+  private nextSend: NodeJS.Timeout | undefined;
 
   constructor(private readonly parts: Parts) {}
 
@@ -35,12 +37,21 @@ export class BoardWatchers {
 
   markChanged(unitId: string): void {
     const board = this.boards.get(unitId);
-    if (board) board.changed = true;
+    if (!board) return;
+    board.changed = true;
+    this.sendSoon();
   }
 
-  async sendChanged(): Promise<void> {
-    if (this.sending) return;
-    this.sending = true;
+  close(): void {
+    this.boards.clear();
+    clearTimeout(this.nextSend);
+  }
+
+  private sendSoon(): void {
+    this.nextSend ??= setTimeout(() => void this.sendChanged(), GATHER_CHANGES_MS);
+  }
+
+  private async sendChanged(): Promise<void> {
     for (const board of this.boards.values()) {
       if (!board.changed) continue;
       board.changed = false;
@@ -49,7 +60,8 @@ export class BoardWatchers {
         this.parts.log.warn({ err }, 'a leaderboard could not be sent');
       });
     }
-    this.sending = false;
+    this.nextSend = undefined;
+    if ([...this.boards.values()].some(({ changed }) => changed)) this.sendSoon();
   }
 
   private async send(board: WatchedBoard): Promise<void> {

@@ -9,7 +9,6 @@ import type { Parts } from '../../core/parts.ts';
 import { boardOf } from '../leaderboard/service.ts';
 import { BoardWatchers } from './board-watchers.ts';
 
-const SEND_BOARDS_EVERY_MS = 750;
 /** After this much silence the system probes a socket, and drops it if the phone has gone. */
 const PROBE_AFTER = 2 * MINUTE;
 
@@ -44,8 +43,7 @@ function serve(socket: WebSocket, actor: Actor, watchers: BoardWatchers): void {
 export function routes(app: App, parts: Parts): void {
   const watchers = new BoardWatchers(parts);
   parts.live.onBoardChanged(({ unitId }) => watchers.markChanged(unitId));
-  const timer = setInterval(() => void watchers.sendChanged(), SEND_BOARDS_EVERY_MS);
-  app.addHook('onClose', () => clearInterval(timer));
+  app.addHook('onClose', () => watchers.close());
 
   app.get('/live', { websocket: true }, (socket, request) => {
     request.socket.setKeepAlive(true, PROBE_AFTER);

@@ -1,11 +1,10 @@
+import { scopeOf } from '@townbell/contract/accounts';
 import type { Approval } from '@townbell/contract/common';
 import type { Assignment, Completion, Task, WaitingCompletion } from '@townbell/contract/tasks';
-import { managedCode, type Actor } from '../../core/access.ts';
+import { type Actor } from '../../core/access.ts';
 import type { Sql } from '../../core/database.ts';
-import { unitInArea } from '../../core/filters.ts';
 import { after, PAGE_LIMIT } from '../../core/paging.ts';
 import type { Timing } from '../../core/queued.ts';
-import { mediaUrls } from '../media/queries.ts';
 
 export interface AssignmentRow extends Assignment {
   dueAt: string;
@@ -22,7 +21,7 @@ export interface WaitingRow extends Omit<WaitingCompletion, 'volunteerName'> {
 /** An assignment `a` at time $1. */
 const COLUMNS = `a.id, a.task_id as "taskId", a.user_id as "userId",
   assignment_status(a, $1) as status, a.points, a.note, a.photo_count as "photoCount",
-  ${mediaUrls('assignment', 'a.id')} as "photoUrls", a.arrived_late as "arrivedLate",
+  media_urls('assignment', a.id) as "photoUrls", a.arrived_late as "arrivedLate",
   a.reviewer_id as "reviewerId", a.reason, a.updated_at as "updatedAt", a.due_at as "dueAt",
   a.time_is_doubtful as "timeIsDoubtful", a.accepted_late as "acceptedLate",
   a.status in ('accepted', 'submitted', 'approved') as "holdsSlot"`;
@@ -53,24 +52,19 @@ export const listAssignmentsOf = (sql: Sql, now: Date, userId: string): Promise<
   ]);
 
 /** Other members' completions in the actor's area, oldest assignment first. */
-export async function listWaiting(
+export function listWaiting(
   sql: Sql,
   now: Date,
   actor: Actor,
   cursor?: string,
 ): Promise<WaitingRow[]> {
-  const managed = managedCode(actor);
-  if (managed === null) return [];
-  const inScope = managed
-    ? `a.task_id = any(array(select id from tasks where ${unitInArea('unit_id', '$3', managed)}))`
-    : `$3 = ''`;
-  return sql.rows(
+  return sql.search(
     `select ${COLUMNS}, t.title as "taskTitle",
        (select sealed_name from users where id = a.user_id) as "sealedName"
-     from assignments a join tasks t on t.id = a.task_id
-     where a.status = 'submitted' and a.user_id <> $2 and a.id > $4 and ${inScope}
+     from assignments a join tasks t on t.id = a.task_id join units u on u.id = t.unit_id
+     where a.status = 'submitted' and a.user_id <> $2 and starts_with(u.code, $3) and a.id > $4
      order by a.id limit ${PAGE_LIMIT}`,
-    [now, actor.id, managed, after(cursor)],
+    [now, actor.id, scopeOf(actor)?.code, after(cursor)],
   );
 }
 

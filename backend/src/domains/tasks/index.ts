@@ -1,4 +1,4 @@
-import { mayManage } from '../../core/access.ts';
+import { isInScope } from '@townbell/contract/accounts';
 import type { Domain } from '../../core/domain.ts';
 import { removeFiles } from '../media/service.ts';
 import { findPhotoAccess, listAssignmentsOf, updatePhotoCount } from './assignment-queries.ts';
@@ -17,7 +17,7 @@ export const tasks: Domain = {
     async mayRead(sql, actor, id) {
       const assignment = await findPhotoAccess(sql, id);
       if (!assignment) return false;
-      return assignment.userId === actor.id || mayManage(actor, assignment);
+      return assignment.userId === actor.id || isInScope(actor, assignment);
     },
     expectFewer: updatePhotoCount,
     async onAttached({ live }, tx, id) {

@@ -1,7 +1,7 @@
+import { scopeOf } from '@townbell/contract/accounts';
 import type { NewTask, Task, TaskDetails, TasksQuery } from '@townbell/contract/tasks';
 import type { Actor } from '../../core/access.ts';
 import type { Sql, Transaction } from '../../core/database.ts';
-import { inView } from '../../core/filters.ts';
 import { before, PAGE_LIMIT } from '../../core/paging.ts';
 
 export interface TaskRow extends Task {
@@ -40,31 +40,39 @@ export const findTaskByClientId = (
 ): Promise<TaskRow | undefined> =>
   sql.first(`${TASKS} where t.created_by = $1 and t.client_id = $3`, [userId, now, clientId]);
 
-/** A page of the tasks that meet `condition`, whose own values start at $6. */
-const pageWhere = (condition: string): string =>
-  `${TASKS}
-   where t.id < $3 and ($4::text is null or u.level = $4)
-     and ($5::text is null or task_status(t, $2) = $5) and ${condition}
-   order by t.id desc limit ${PAGE_LIMIT}`;
+/** Those of `TASKS` before id $3, and of level $4 and status $5 where those are given. */
+const FILTERED_TASKS = `${TASKS}
+  where t.id < $3 and ($4::text is null or u.level = $4) and ($5::text is null or task_status(t, $2) = $5)`;
 
-const TAKEN_BY_ME = 't.id in (select task_id from assignments where user_id = $1)';
+const TAKEN_TASKS = `${FILTERED_TASKS}
+  and t.id in (select task_id from assignments where user_id = $1) and mine.status = any($6)
+  order by t.id desc limit ${PAGE_LIMIT}`;
+
+const NEARBY_TASKS = `${FILTERED_TASKS}
+  and t.unit_id = any($6) and ($5 = 'closed' or (t.closed_at is null and t.deadline >= $2))
+  order by t.id desc limit ${PAGE_LIMIT}`;
+
+const TASKS_NEARBY_OR_IN_SCOPE = `${FILTERED_TASKS}
+  and (u.id = any($6) or starts_with(u.code, $7))
+  and ($5 = 'closed' or (t.closed_at is null and t.deadline >= $2))
+  order by t.id desc limit ${PAGE_LIMIT}`;
 
 export function listTasks(
   sql: Sql,
   actor: Actor,
   now: Date,
-  query: TasksQuery,
+  { view, cursor, level, status }: TasksQuery,
 ): Promise<TaskRow[]> {
-  const values = [actor.id, now, before(query.cursor), query.level, query.status];
-  if (query.view === 'mine' || query.view === 'finished') {
-    const statuses =
-      query.view === 'mine' ? ['accepted', 'submitted'] : ['approved', 'rejected', 'expired'];
-    return sql.rows(pageWhere(`${TAKEN_BY_ME} and mine.status = any($6)`), [...values, statuses]);
-  }
-  const stillListed =
-    query.status === 'closed' ? 'true' : 't.closed_at is null and t.deadline >= $2';
-  const area = inView('t.unit_id', 6, actor, query.view);
-  return sql.rows(pageWhere(`${stillListed} and ${area.condition}`), [...values, ...area.values]);
+  const filters = [actor.id, now, before(cursor), level, status];
+  const scope = scopeOf(actor)?.code;
+
+  if (view === 'mine') return sql.rows(TAKEN_TASKS, [...filters, ['accepted', 'submitted']]);
+  if (view === 'finished')
+    return sql.rows(TAKEN_TASKS, [...filters, ['approved', 'rejected', 'expired']]);
+  if (view === 'managed') return sql.search(TASKS_NEARBY_OR_IN_SCOPE, [...filters, [], scope]);
+  if (view === 'nearby' || scope === undefined)
+    return sql.rows(NEARBY_TASKS, [...filters, actor.homePath]);
+  return sql.search(TASKS_NEARBY_OR_IN_SCOPE, [...filters, actor.homePath, scope]);
 }
 
 /** The nearest open tasks that the member has not taken. */

@@ -1,14 +1,14 @@
+import { isInScope } from '@townbell/contract/accounts';
 import {
   DEADLINE_HAS_PASSED,
   type NewTask,
   type Task,
   type TaskEdit,
 } from '@townbell/contract/tasks';
-import { livesIn, mayManage, mustManage, type Actor } from '../../core/access.ts';
+import { livesIn, mustManage, type Actor } from '../../core/access.ts';
 import type { Sql, Transaction } from '../../core/database.ts';
 import { conflict, found, invalid, notFound } from '../../core/errors.ts';
-import { idempotentTransaction } from '../../core/idempotency.ts';
-import { once } from '../../core/once.ts';
+import { idempotent, idempotentTransaction } from '../../core/idempotency.ts';
 import type { Parts } from '../../core/parts.ts';
 import { mustBeCurrent } from '../../core/versions.ts';
 import { audit } from '../audit/service.ts';
@@ -16,6 +16,8 @@ import { chosenUnit } from '../places/service.ts';
 import { listHoldersLivingElsewhere } from './assignment-queries.ts';
 import * as queries from './queries.ts';
 import { endUnfinishedAssignments } from './slots.ts';
+
+export { listSuggestedTasks } from './queries.ts';
 
 /** A task is seen by those who live in its area, coordinate it, or once took it. */
 export async function readTask(
@@ -26,7 +28,7 @@ export async function readTask(
 ): Promise<queries.TaskRow> {
   const task = found(await queries.findTask(sql, actor.id, parts.now(), id), 'task');
   const maySee =
-    livesIn(actor, task.unitId) || mayManage(actor, task.unit) || task.myStatus !== null;
+    livesIn(actor, task.unitId) || isInScope(actor, task.unit) || task.myStatus !== null;
   if (!maySee) throw notFound('task');
   return task;
 }
@@ -57,7 +59,7 @@ export function createTask(parts: Parts, actor: Actor, task: NewTask): Promise<T
     });
     return readTask(parts, tx, actor, id);
   };
-  return once(
+  return idempotent(
     () => parts.db.transaction(create),
     () => queries.findTaskByClientId(parts.db, actor.id, parts.now(), task.clientId),
   );

@@ -7,11 +7,10 @@ import {
 import { livesIn, type Actor } from '../../core/access.ts';
 import type { Transaction } from '../../core/database.ts';
 import { conflict, forbidden, found } from '../../core/errors.ts';
-import { idempotentTransaction } from '../../core/idempotency.ts';
-import { once } from '../../core/once.ts';
+import { idempotent, idempotentTransaction } from '../../core/idempotency.ts';
 import type { Parts } from '../../core/parts.ts';
 import { wasInTime, type Timing } from '../../core/queued.ts';
-import { lockUser } from '../accounts/queries.ts';
+import { lockUser } from '../accounts/service.ts';
 import * as assignments from './assignment-queries.ts';
 import { findTask } from './queries.ts';
 import { lockAndReadTask } from './service.ts';
@@ -109,7 +108,7 @@ export function submitCompletion(
     parts.live.refreshCoordinators(tx, task.unit, ['completions']);
     return assignments.saveCompletion(tx, timing, assignment.id, completion);
   };
-  return once(
+  return idempotent(
     () => parts.db.transaction(submit),
     () => assignments.findCompletion(parts.db, parts.now(), actor.id, completion.clientId),
   );

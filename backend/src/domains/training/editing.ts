@@ -16,8 +16,7 @@ import { idempotentTransaction, type IdempotencyKey } from '../../core/idempoten
 import type { Parts } from '../../core/parts.ts';
 import { mustBeCurrent } from '../../core/versions.ts';
 import { audit } from '../audit/service.ts';
-import { listUrlsUploadedBy } from '../media/queries.ts';
-import { removeFilesAt } from '../media/service.ts';
+import { listUrlsUploadedBy, removeFilesAt } from '../media/service.ts';
 import { insertModule, listModules, updateModule, updateOrder, updateRetired } from './queries.ts';
 import { readModule } from './service.ts';
 

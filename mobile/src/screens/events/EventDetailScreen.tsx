@@ -1,4 +1,4 @@
-import { organises } from '@townbell/contract/accounts';
+import { isInScope } from '@townbell/contract/accounts';
 import { pointsForCheckIn, type CivicEvent } from '@townbell/contract/events';
 import { lagosDay } from '@townbell/contract/time';
 import type { ReactNode } from 'react';
@@ -41,7 +41,7 @@ function CoordinatorTools({ event }: { event: CivicEvent }): ReactNode {
   const navigation = useAppNavigation();
   const cancel = useCancelEvent(id);
   const hasEnded = useHasPassed(endsAt);
-  if (!organises(useMe(), unit) || cancelledAt) return null;
+  if (!isInScope(useMe(), unit) || cancelledAt) return null;
   return (
     <>
       <Heading title="Run this event" />

@@ -1,4 +1,4 @@
-import { organisedArea } from '@townbell/contract/accounts';
+import { scopeOf } from '@townbell/contract/accounts';
 import {
   END_HAS_PASSED,
   EventFields,
@@ -83,7 +83,7 @@ function Fields({ form }: Pick<DraftOf<typeof EventForm>, 'form'>): ReactNode {
 
 export function NewEventScreen(): ReactNode {
   const navigation = useAppNavigation();
-  const area = organisedArea(useMe()) ?? undefined;
+  const area = scopeOf(useMe()) ?? undefined;
   const draft = useDraftForm(useEventForm(), {
     unit: area,
     title: '',

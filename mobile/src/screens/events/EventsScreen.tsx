@@ -1,4 +1,4 @@
-import { organisedArea } from '@townbell/contract/accounts';
+import { scopeOf } from '@townbell/contract/accounts';
 import type { ReactNode } from 'react';
 import { useMe } from '../../api/accounts';
 import { useEvents } from '../../api/events';
@@ -27,7 +27,7 @@ export function RemindersOffHint(): ReactNode {
 
 export function EventsScreen(): ReactNode {
   const navigation = useAppNavigation();
-  const isOrganiser = organisedArea(useMe()) !== null;
+  const isOrganiser = scopeOf(useMe()) !== null;
   const events = useEvents('nearby');
   const { isUnasked, ask } = useOwnPosition();
   const header = (

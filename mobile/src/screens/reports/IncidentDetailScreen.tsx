@@ -1,4 +1,4 @@
-import { organises } from '@townbell/contract/accounts';
+import { isInScope } from '@townbell/contract/accounts';
 import type { Incident } from '@townbell/contract/incidents';
 import type { ReportReview, ReportStatus } from '@townbell/contract/reports';
 import type { ReactNode } from 'react';
@@ -117,7 +117,7 @@ export function IncidentDetailScreen({ route }: RouteProps<'IncidentDetail'>): R
     if (isDeciding) return null;
     if (incident.kind === 'civic')
       return (
-        organises(me, incident.unit) && <CivicButtons status={incident.status} onDecide={decide} />
+        isInScope(me, incident.unit) && <CivicButtons status={incident.status} onDecide={decide} />
       );
     return me.role === 'officer' && <ElectionButtons status={incident.status} onDecide={decide} />;
   }

@@ -1,4 +1,4 @@
-import { organises } from '@townbell/contract/accounts';
+import { isInScope } from '@townbell/contract/accounts';
 import { formatNumber } from '@townbell/contract/common';
 import type { Task } from '@townbell/contract/tasks';
 import type { ReactNode } from 'react';
@@ -35,7 +35,7 @@ function Pills({ task }: { task: Task }): ReactNode {
 function CoordinatorTools({ task }: { task: Task }): ReactNode {
   const navigation = useAppNavigation();
   const closeTask = useCloseTask(task.id);
-  if (!organises(useMe(), task.unit) || task.closedAt) return null;
+  if (!isInScope(useMe(), task.unit) || task.closedAt) return null;
   return (
     <ButtonRow>
       <Button

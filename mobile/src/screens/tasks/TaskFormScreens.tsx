@@ -1,4 +1,4 @@
-import { organisedArea } from '@townbell/contract/accounts';
+import { scopeOf } from '@townbell/contract/accounts';
 import { formatNumber } from '@townbell/contract/common';
 import { DEADLINE_HAS_PASSED, TaskDetails, type Task } from '@townbell/contract/tasks';
 import { typedNumber } from '@townbell/contract/typed-numbers';
@@ -74,7 +74,7 @@ function Fields({ draft }: { draft: TaskDraft }): ReactNode {
 
 export function NewTaskScreen(): ReactNode {
   const navigation = useAppNavigation();
-  const area = organisedArea(useMe()) ?? undefined;
+  const area = scopeOf(useMe()) ?? undefined;
   const draft = useDraftForm(useTaskFields(), {
     unit: area,
     title: '',

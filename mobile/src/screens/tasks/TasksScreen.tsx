@@ -1,4 +1,4 @@
-import { organisedArea } from '@townbell/contract/accounts';
+import { scopeOf } from '@townbell/contract/accounts';
 import { MAX_ACCEPTED_TASKS } from '@townbell/contract/tasks';
 import { useState, type ReactNode } from 'react';
 import { useMe } from '../../api/accounts';
@@ -31,7 +31,7 @@ const EMPTY = {
 export function TasksScreen(): ReactNode {
   const navigation = useAppNavigation();
   const [view, setView] = useState<keyof typeof VIEWS>('nearby');
-  const isOrganiser = organisedArea(useMe()) !== null;
+  const isOrganiser = scopeOf(useMe()) !== null;
   const held = useAcceptedCount();
   const newTasks = useQueued((item) => item.kind === 'task.create');
 

@@ -9,7 +9,7 @@ import {
 import type { Sql } from '../../../core/database.ts';
 import { after } from '../../../core/paging.ts';
 import type { Timing } from '../../../core/queued.ts';
-import { REPORT_COLUMNS, type Authorship } from '../../reports/columns.ts';
+import { REPORT_COLUMNS, type Authorship } from '../../reports/service.ts';
 import type { ContestUnit } from '../units/queries.ts';
 
 export interface ResultRow extends Omit<Result, 'isMine'>, Authorship {

@@ -2,7 +2,7 @@ import { MAX_RESULTS_PER_SHEET, type NewResult, type Result } from '@townbell/co
 import type { Actor } from '../../../core/access.ts';
 import type { Sql, Transaction } from '../../../core/database.ts';
 import { conflict, found, invalid } from '../../../core/errors.ts';
-import { once } from '../../../core/once.ts';
+import { idempotent } from '../../../core/idempotency.ts';
 import type { Parts } from '../../../core/parts.ts';
 import type { Timing } from '../../../core/queued.ts';
 import { announceStatus, isOwn } from '../../reports/service.ts';
@@ -51,7 +51,7 @@ export async function submitResult(
     });
   }
 
-  const saved = await once(
+  const saved = await idempotent(
     () => parts.db.transaction(insert),
     () => queries.findResultByClientId(parts.db, actor.id, result.clientId),
   );

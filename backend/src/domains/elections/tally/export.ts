@@ -4,7 +4,7 @@ import type { UnverifiedUnit } from '@townbell/contract/tally';
 import type { CsvColumns } from '../../../core/csv-writing.ts';
 import type { Sql } from '../../../core/database.ts';
 import { everyRow } from '../../../core/paging.ts';
-import { OUTCOME_COLUMNS, PLACE_COLUMNS } from '../../reports/csv-columns.ts';
+import { OUTCOME_COLUMNS, PLACE_COLUMNS } from '../../reports/service.ts';
 import { listResultsIn, type ResultRow } from '../results/queries.ts';
 import { listIrregularSheets, type IrregularSheet } from '../units/irregular-queries.ts';
 import { listPartiesOffBallot } from './queries.ts';

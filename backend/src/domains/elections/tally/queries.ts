@@ -2,7 +2,7 @@ import type { Contest } from '@townbell/contract/contests';
 import { MAX_PARTIES } from '@townbell/contract/figures';
 import type { UnverifiedStatus, UnverifiedUnit } from '@townbell/contract/tally';
 import type { Sql } from '../../../core/database.ts';
-import { INCIDENT_SUMMARIES, RESULT_SUMMARIES, type SummaryRow } from '../../reports/columns.ts';
+import { INCIDENT_SUMMARIES, RESULT_SUMMARIES, type SummaryRow } from '../../reports/service.ts';
 import type { Subtotal } from '../units/status.ts';
 
 /** Part or all of the tally of the place `placeId`. */

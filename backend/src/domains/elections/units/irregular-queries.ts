@@ -3,7 +3,7 @@ import type { UnitRef } from '@townbell/contract/places';
 import type { ReportSummary } from '@townbell/contract/reports';
 import type { Sql } from '../../../core/database.ts';
 import { after } from '../../../core/paging.ts';
-import { REPORT_COLUMNS } from '../../reports/columns.ts';
+import { REPORT_COLUMNS } from '../../reports/service.ts';
 import type { ContestUnit } from './queries.ts';
 
 /** A result sheet that does not add up. It is stored as an incident that names its contest. */
