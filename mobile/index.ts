@@ -4,7 +4,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement, useEffect, type ReactNode } from 'react';
 import { App } from './src/App';
 import { secureLeftoverFiles } from './src/device/files';
-import { noteFault } from './src/device/log';
+import { logError } from './src/device/log';
 import { phoneNetwork } from './src/device/phone-network';
 import { phone } from './src/real-device';
 
@@ -14,9 +14,9 @@ const network = phoneNetwork(serverUrl);
 
 function Root(): ReactNode {
   // In an effect, because on Android the image cache can be cleared only once there is a screen.
-  useEffect(() => void secureLeftoverFiles().catch(noteFault), []);
+  useEffect(() => void secureLeftoverFiles().catch(logError), []);
   return createElement(App, { device: phone, network });
 }
 
-preventAutoHideAsync().catch(noteFault);
+preventAutoHideAsync().catch(logError);
 registerRootComponent(Root);

@@ -2,17 +2,17 @@ import { z } from 'zod';
 import type { App } from './core/domain.ts';
 import { unavailable } from './core/errors.ts';
 import { createHttp } from './core/http.ts';
-import type { Parts } from './core/parts.ts';
+import type { Services } from './core/services.ts';
 import { requireSignIn } from './domains/accounts/guard.ts';
 import { DOMAINS } from './domains/index.ts';
 
 /** Lets whoever starts the server add hooks that run before sign-in is checked. */
 export type Extension = (app: App) => Promise<void>;
 
-export async function buildApp(parts: Parts, extend?: Extension): Promise<App> {
-  const app = await createHttp(parts);
+export async function buildApp(services: Services, extend?: Extension): Promise<App> {
+  const app = await createHttp(services);
   await extend?.(app);
-  requireSignIn(app, parts);
+  requireSignIn(app, services);
 
   app.get('/openapi.json', { config: { access: 'public' } }, () => app.swagger());
 
@@ -23,14 +23,14 @@ export async function buildApp(parts: Parts, extend?: Extension): Promise<App> {
       schema: { response: { 200: z.object({ status: z.string() }) } },
     },
     async () => {
-      await parts.db.run('select').catch((err: unknown) => {
-        parts.log.error({ err }, 'health check failed');
+      await services.db.run('select').catch((err: unknown) => {
+        services.log.error({ err }, 'health check failed');
         throw unavailable('The database is not answering.');
       });
       return { status: 'ok' };
     },
   );
 
-  for (const domain of DOMAINS) domain.routes(app, parts, DOMAINS);
+  for (const domain of DOMAINS) domain.routes(app, services, DOMAINS);
   return app;
 }

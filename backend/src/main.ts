@@ -6,6 +6,6 @@ import { startServer } from './server.ts';
 await runCommand(async () => {
   const server = await startServer({ settings: readSettings(Settings, process.env) });
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-  server.parts.log.info('finishing the requests in flight');
+  server.services.log.info('finishing the requests in flight');
   await server.stop();
 });

@@ -7,7 +7,7 @@ import { advanceIdSequences } from './core/id-sequences.ts';
 import { startJobs } from './core/jobs.ts';
 import { Live } from './core/live.ts';
 import { createLogger, type Logger } from './core/log.ts';
-import type { Parts } from './core/parts.ts';
+import type { Services } from './core/services.ts';
 import type { Settings } from './core/settings.ts';
 import { startTimer } from './core/timers.ts';
 import { Vault } from './core/vault.ts';
@@ -25,7 +25,7 @@ export interface ServerOptions {
 
 export interface Server {
   app: App;
-  parts: Parts;
+  services: Services;
   url: string;
   /** Finishes the requests and jobs in flight, then lets go of the database. */
   stop: () => Promise<void>;
@@ -50,7 +50,7 @@ async function requireSameKey(db: Database, vault: Vault): Promise<void> {
   }
 }
 
-export async function openParts(options: ServerOptions): Promise<Parts> {
+export async function openServices(options: ServerOptions): Promise<Services> {
   const {
     settings,
     now = (): Date => new Date(),
@@ -71,14 +71,14 @@ export async function openParts(options: ServerOptions): Promise<Parts> {
 
 export async function startServer(options: ServerOptions): Promise<Server> {
   const { settings, extend, scheduleJobs = true } = options;
-  const parts = await openParts(options);
-  const app = await buildApp(parts, extend);
-  await parts.live.relay.start();
+  const services = await openServices(options);
+  const app = await buildApp(services, extend);
+  await services.live.relay.start();
   const url = await app.listen({ host: settings.HOST, port: settings.PORT });
   const jobs = DOMAINS.flatMap((domain) => domain.jobs ?? []);
   const timers = DOMAINS.flatMap((domain) => domain.timers ?? []);
-  const timerStops = timers.map((timer) => startTimer(parts, timer));
-  const runner = scheduleJobs ? await startJobs(parts, jobs) : undefined;
+  const timerStops = timers.map((timer) => startTimer(services, timer));
+  const runner = scheduleJobs ? await startJobs(services, jobs) : undefined;
 
   async function stop(): Promise<void> {
     // Closing drops only the connections that are idle at that moment, and would wait for the rest.
@@ -87,9 +87,9 @@ export async function startServer(options: ServerOptions): Promise<Server> {
     clearInterval(sweep);
     for (const stopTimer of timerStops) await stopTimer();
     await runner?.stop();
-    await parts.live.relay.stop();
-    await parts.db.pool.end();
+    await services.live.relay.stop();
+    await services.db.pool.end();
   }
   let stopping: Promise<void> | undefined;
-  return { app, parts, url, stop: () => (stopping ??= stop()) };
+  return { app, services, url, stop: () => (stopping ??= stop()) };
 }

@@ -2,15 +2,15 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { z } from 'zod';
 import { chosenId, optionalText, text, Timestamp, wholeNumber } from './common.ts';
 import { withoutInvisible } from './invisible.ts';
-import { isWithin, NATION, UnitRef } from './places.ts';
 import { CONSENT_VERSION } from './privacy.ts';
+import { isWithin, NATION, UnitRef } from './units.ts';
 import { Repeatable, Versioned } from './writes.ts';
 
 export const Role = z.enum(['volunteer', 'coordinator', 'groupLeader', 'officer', 'admin']);
 export type Role = z.infer<typeof Role>;
 
 /** Those with a coordinator's tools. An admin has them nationwide. */
-export const ORGANISERS: readonly Role[] = ['coordinator', 'admin'];
+export const COORDINATING_ROLES: readonly Role[] = ['coordinator', 'admin'];
 
 const PHONE_ADVICE = 'Enter a Nigerian number, like 0803 123 4567.';
 
@@ -49,7 +49,7 @@ const unlessBlank = (
     .pipe(schema.optional())
     .optional();
 
-/** Names the privacy notice that the member was shown. */
+/** Names the privacy notice that the user was shown. */
 export const Consent = z.object({ consentVersion: wholeNumber(1, CONSENT_VERSION) });
 
 export const Registration = Repeatable.extend({

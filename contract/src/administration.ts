@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { Contact, Role, User } from './accounts.ts';
 import { Id, PageQuery } from './common.ts';
-import type { Level } from './places.ts';
+import type { Level } from './units.ts';
 import { Repeatable } from './writes.ts';
 
 export const SCOPE_LEVELS: readonly Level[] = ['state', 'lga', 'ward'];
@@ -20,19 +20,19 @@ export const Suspension = Repeatable.extend({ suspended: z.boolean() });
 export type Suspension = z.infer<typeof Suspension>;
 
 /** A body and not a query, so that no proxy logs the number. */
-export const MemberLookup = z.object({ contact: Contact });
+export const UserLookup = z.object({ contact: Contact });
 
-export const MembersQuery = PageQuery.extend({ role: Role.optional(), unitId: Id.optional() });
-export type MembersQuery = z.infer<typeof MembersQuery>;
+export const UsersQuery = PageQuery.extend({ role: Role.optional(), unitId: Id.optional() });
+export type UsersQuery = z.infer<typeof UsersQuery>;
 
-export const MemberSummary = User.pick({
+export const UserSummary = User.pick({
   id: true,
   fullName: true,
   role: true,
   homeUnit: true,
   suspended: true,
 });
-export type MemberSummary = z.infer<typeof MemberSummary>;
+export type UserSummary = z.infer<typeof UserSummary>;
 
 export const Overview = z.object({
   members: z.number(),

@@ -44,7 +44,7 @@ export const Badge = BadgeGoal.extend({
 });
 export type Badge = z.infer<typeof Badge>;
 
-/** A badge as one member stands with it. */
+/** A badge as one user stands with it. */
 export const BadgeProgress = Badge.extend({
   count: z.number(),
   earnedAt: Timestamp.nullable(),

@@ -3,7 +3,7 @@ import { withoutInvisible } from './invisible.ts';
 
 const ID_PATTERN = /^[1-9]\d{0,17}$/;
 
-/** An id that the member chooses, with what to say when they have not. */
+/** An id that the user chooses, with what to say when they have not. */
 export const chosenId = (message: string): z.ZodString =>
   z.string(message).regex(ID_PATTERN, message);
 
@@ -47,7 +47,7 @@ export const tidyCode = (typed: string): string =>
 export const Reason = optionalText('a reason', 500);
 
 /** The decision on a completion or a group's application. */
-export const Approval = z
+export const Review = z
   .object({
     status: z.enum(['approved', 'rejected']),
     reason: Reason.nullish(),
@@ -56,7 +56,7 @@ export const Approval = z
     path: ['reason'],
     error: 'Say why, so that it can be put right.',
   });
-export type Approval = z.infer<typeof Approval>;
+export type Review = z.infer<typeof Review>;
 
 /** Written by hand because number formats differ from phone to phone. */
 export const formatNumber = (value: number): string =>

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { Id, optionalText, SearchQuery, text, wholeNumber } from './common.ts';
 import { MAX_PARTIES, PartyCode } from './figures.ts';
-import { isWithin, UnitCode, UnitRef } from './places.ts';
+import { isWithin, UnitCode, UnitRef } from './units.ts';
 import { Repeatable, Versioned } from './writes.ts';
 
 /** A starting list for a new contest: the parties registered with INEC in January 2027. */

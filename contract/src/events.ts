@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { chosenId, ClientId, instant, PageQuery, text, Timestamp } from './common.ts';
-import { UnitRef } from './places.ts';
 import {
   formatDistance,
   isInNigeria,
@@ -9,6 +8,7 @@ import {
   Position,
 } from './positions.ts';
 import { MINUTE } from './time.ts';
+import { UnitRef } from './units.ts';
 import { Repeatable, Versioned } from './writes.ts';
 
 export const EVENT_POINTS = 10;
@@ -139,7 +139,7 @@ export type CheckInFix = z.infer<typeof CheckInFix>;
 /** A position that may be further off than this says too little about a 300 m circle. */
 const ROUGHEST_METRES = 150;
 
-/** Why a position does not show that a member is at an event. The phone asks too, before it queues one. */
+/** Why a position does not show that a user is at an event. The phone asks too, before it queues one. */
 export function presenceFault(
   event: Position,
   fix: CheckInFix,

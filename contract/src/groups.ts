@@ -1,18 +1,18 @@
 import { z } from 'zod';
 import { FullName, Phone } from './accounts.ts';
 import {
-  Approval,
   chosenId,
   ClientId,
   Id,
   IdParams,
   pageOf,
   PageQuery,
+  Review,
   text,
   wholeNumber,
 } from './common.ts';
 import { MediaUrl } from './media.ts';
-import { UnitRef } from './places.ts';
+import { UnitRef } from './units.ts';
 import { Repeatable, Versioned } from './writes.ts';
 
 export const MAX_GROUP_DOCUMENTS = 2;
@@ -80,7 +80,7 @@ export const SupportGroup = GroupListing.extend({
 export type SupportGroup = z.infer<typeof SupportGroup>;
 
 /** `submission` is the clientId of the application that the admin read. */
-export const GroupReview = Approval.safeExtend({
+export const GroupReview = Review.safeExtend({
   ...Repeatable.shape,
   submission: ClientId.nullish(),
 });

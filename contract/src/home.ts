@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { CivicEvent } from './events.ts';
 import { Headline } from './news.ts';
-import { UnitRef } from './places.ts';
 import { TaskSummary } from './tasks.ts';
+import { UnitRef } from './units.ts';
 
 export const Home = z.object({
   points: z.number(),

@@ -9,8 +9,8 @@ import {
   wholeNumber,
 } from './common.ts';
 import { Figures } from './figures.ts';
-import { UnitRef } from './places.ts';
 import { FeedQuery, IncidentType, OfficerView, ReportBase, Severity } from './reports.ts';
+import { UnitRef } from './units.ts';
 
 export const MAX_INCIDENT_PHOTOS = 5;
 

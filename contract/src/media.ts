@@ -20,11 +20,11 @@ export const MediaUrl = z
 export const UploadFields = ParentRef.extend({ clientId: ClientId, replaces: MediaUrl.optional() });
 export type UploadFields = z.infer<typeof UploadFields>;
 
-/** Lowers the number of files that a record waits for, after the member drops one. */
+/** Lowers the number of files that a record waits for, after the user drops one. */
 export const ExpectedFiles = ParentRef.extend({ count: wholeNumber(0, 100) });
 export type ExpectedFiles = z.infer<typeof ExpectedFiles>;
 
-/** `url` is a path on our own server, read with the member's token. */
+/** `url` is a path on our own server, read with the user's token. */
 export const Upload = z.object({ url: z.string(), sha256: z.string() });
 export type Upload = z.infer<typeof Upload>;
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { initials, matchesPlaceSearch, matchesSearch, shortName } from './names.ts';
+import { initials, matchesSearch, matchesUnitSearch, shortName } from './names.ts';
 
 test.each([
   ['Amina Bello', 'Amina B.'],
@@ -55,5 +55,5 @@ test.each([
   ['Akwa-Ibom', 'AKWA IBOM'],
   ['Lagos State', 'LAGOS'],
 ])('a search of the states for %s finds %s alone', (search, name) => {
-  expect(STATES.filter((state) => matchesPlaceSearch(state, search))).toMatchObject([{ name }]);
+  expect(STATES.filter((state) => matchesUnitSearch(state, search))).toMatchObject([{ name }]);
 });

@@ -29,7 +29,7 @@ function firstAndLast(fullName: string): [string, string] {
 
 export const firstName = (fullName: string): string => firstAndLast(fullName)[0];
 
-/** First name and initial: all that other members see of a name. */
+/** First name and initial: all that other users see of a name. */
 export function shortName(fullName: string): string {
   const [first, last] = firstAndLast(fullName);
   const initial = firstLetter(last);
@@ -72,14 +72,14 @@ const FCT_CODE = '37';
 const FCT_NAMES = 'FCT Federal Capital Territory Abuja';
 
 /** Words that people add to a place's name, and the register leaves out. */
-const KIND_OF_PLACE = /\s(state|lga|local government( area)?|area council|ward)\s*$/i;
+const KIND_OF_UNIT = /\s(state|lga|local government( area)?|area council|ward)\s*$/i;
 
 /** Like `matchesSearch`, but also takes "Lagos State" for Lagos and "Abuja" for the FCT. */
-export const matchesPlaceSearch = (
+export const matchesUnitSearch = (
   { name, code }: { name: string; code: string },
   search: string,
 ): boolean =>
   matchesSearch(
     code === FCT_CODE ? `${name} ${FCT_NAMES}` : name,
-    search.replace(KIND_OF_PLACE, ''),
+    search.replace(KIND_OF_UNIT, ''),
   );

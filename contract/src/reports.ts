@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ClientId, Id, PageQuery, Reason, Timestamp } from './common.ts';
-import { UnitRef } from './places.ts';
+import { UnitRef } from './units.ts';
 
 export const IncidentType = z.enum(
   ['violence', 'voteBuying', 'materialsLate', 'intimidation', 'other'],
@@ -25,7 +25,7 @@ export const ReportReview = z
   .object({
     status: ReportStatus.exclude(['pending']),
     reason: Reason.nullish(),
-    /** The status that the reviewer saw. Naming a verdict, with a reason, overrules it. */
+    /** The status that the reviewer saw. Naming a review, with a reason, overrules it. */
     from: ReportStatus.optional(),
     /** The verified result that the officer means to replace. */
     replacesId: Id.optional(),
@@ -60,7 +60,7 @@ export const ReportBase = z.object({
   status: ReportStatus,
   /** The reviewer's words on the latest decision. */
   reason: z.string().nullable(),
-  /** When the member made it. `createdAt` is when it reached us. */
+  /** When the user made it. `createdAt` is when it reached us. */
   madeAt: Timestamp,
   createdAt: Timestamp,
   /** The phone's clock was wrong, so `madeAt` is only an estimate. */
@@ -115,4 +115,4 @@ export type FeedCountQuery = z.infer<typeof FeedCountQuery>;
 export const FeedCount = z.object({ count: z.number() });
 export type FeedCount = z.infer<typeof FeedCount>;
 
-export const AreaQuery = z.object({ unitId: Id.optional() });
+export const WithinUnitQuery = z.object({ unitId: Id.optional() });

@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { chosenId, ClientId, Id } from './common.ts';
 import { Office } from './contests.ts';
 import { Figures, requireArithmetic } from './figures.ts';
-import { UnitRef } from './places.ts';
 import { Duplicate, OfficerView, ReportBase, VerificationStatus } from './reports.ts';
+import { UnitRef } from './units.ts';
 import { Repeatable } from './writes.ts';
 
 /** How many results a user may send for one unit and contest, corrections included. */

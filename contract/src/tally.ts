@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { PageQuery } from './common.ts';
-import { UnitRef } from './places.ts';
-import { AreaQuery, ReportSummary } from './reports.ts';
+import { ReportSummary, WithinUnitQuery } from './reports.ts';
 import { Totals } from './results.ts';
+import { UnitRef } from './units.ts';
 
 /** Where a polling unit stands in a contest. Of those that apply to it, it counts as the first. */
 export const UnitStatus = z.enum(['verified', 'pending', 'irregular', 'silent']);
 export type UnitStatus = z.infer<typeof UnitStatus>;
 
-export const AreaTally = Totals.extend({
+export const UnitTally = Totals.extend({
   unit: UnitRef,
   /** Polling units: all in the contest, and those of each status. The rest are silent. */
   units: z.object({
@@ -18,11 +18,11 @@ export const AreaTally = Totals.extend({
     irregular: z.number(),
   }),
 });
-export type AreaTally = z.infer<typeof AreaTally>;
+export type UnitTally = z.infer<typeof UnitTally>;
 
-export const Tally = AreaTally.extend({
+export const Tally = UnitTally.extend({
   contestName: z.string(),
-  children: z.array(AreaTally),
+  children: z.array(UnitTally),
   /** For the whole of a nationwide contest: in how many states each party has a quarter of the votes. */
   quarterStates: z.record(z.string(), z.number()).nullable(),
   /** For a polling unit: every result and irregular sheet. */
@@ -33,14 +33,14 @@ export type Tally = z.infer<typeof Tally>;
 export const PERCENT_BEFORE_A_LEAD = 5;
 
 /** The first few units say nothing about who is ahead, and a rumour of it travels fast. */
-export const mayShowLead = ({ total, verified }: AreaTally['units']): boolean =>
+export const mayShowLead = ({ total, verified }: UnitTally['units']): boolean =>
   verified > 0 && 100 * verified >= PERCENT_BEFORE_A_LEAD * total;
 
 export const UnverifiedStatus = UnitStatus.exclude(['verified']);
 export type UnverifiedStatus = z.infer<typeof UnverifiedStatus>;
 
 /** Without `status`, every unit that has no verified result. */
-export const UnverifiedUnitsQuery = AreaQuery.extend({
+export const UnverifiedUnitsQuery = WithinUnitQuery.extend({
   ...PageQuery.shape,
   status: UnverifiedStatus.optional(),
 });

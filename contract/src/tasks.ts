@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { chosenId, ClientId, instant, PageQuery, text, Timestamp, wholeNumber } from './common.ts';
-import { Level, UnitRef } from './places.ts';
+import { Level, UnitRef } from './units.ts';
 import { Versioned } from './writes.ts';
 
 export const MAX_ACCEPTED_TASKS = 5;

@@ -2,15 +2,15 @@ import { assignRole } from '@townbell/backend/domains/accounts/service';
 import type { Server } from '@townbell/backend/server';
 import type { Registration, Role } from '@townbell/contract/accounts';
 import { DAY, lagosDay } from '@townbell/contract/time';
-import { register, signIn, type Member } from '../server/caller.ts';
+import { register, signIn, type SignedInCaller } from '../server/caller.ts';
 import { LOGINS, NEIGHBOURS } from './logins.ts';
 import { DEMO_WARD } from './sample-register.ts';
 
-/** The demo members, signed in. */
-export type Cast = Record<Role, Member> & { neighbours: Member[] };
+/** The demo users, signed in. */
+export type Cast = Record<Role, SignedInCaller> & { neighbours: SignedInCaller[] };
 
 async function gather(
-  enter: (person: Registration, index: number) => Promise<Member>,
+  enter: (person: Registration, index: number) => Promise<SignedInCaller>,
 ): Promise<Cast> {
   return {
     volunteer: await enter(LOGINS.volunteer, 1),
@@ -24,13 +24,13 @@ async function gather(
 
 export const signInCast = (url: string): Promise<Cast> => gather((person) => signIn(url, person));
 
-export async function registerCast({ url, parts }: Server): Promise<Cast> {
+export async function registerCast({ url, services }: Server): Promise<Cast> {
   const cast = await gather((person, index) => register(url, person, `${DEMO_WARD}/${index + 1}`));
   const state = await cast.coordinator.unit(DEMO_WARD.slice(0, 2));
-  await parts.db.transaction(async (tx) => {
-    await assignRole(parts, tx, cast.coordinator.id, 'coordinator', state.id);
-    await assignRole(parts, tx, cast.officer.id, 'officer');
-    await assignRole(parts, tx, cast.admin.id, 'admin');
+  await services.db.transaction(async (tx) => {
+    await assignRole(services, tx, cast.coordinator.id, 'coordinator', state.id);
+    await assignRole(services, tx, cast.officer.id, 'officer');
+    await assignRole(services, tx, cast.admin.id, 'admin');
   });
   return cast;
 }

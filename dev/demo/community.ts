@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { CivicEvent, NewEvent } from '@townbell/contract/events';
 import type { GroupCategory, SupportGroup } from '@townbell/contract/groups';
 import type { Article, ArticleDetails } from '@townbell/contract/news';
-import { ok, type Member } from '../server/caller.ts';
+import { ok, type SignedInCaller } from '../server/caller.ts';
 import { daysAhead, nth, type Cast } from './cast.ts';
 import { attachScenes } from './pictures.ts';
 import { DEMO_WARD } from './sample-register.ts';
@@ -53,7 +53,7 @@ export async function seedEvents({ coordinator, volunteer, neighbours }: Cast): 
       days === 0
         ? { startsAt: new Date().toISOString(), endsAt: daysAhead(7, 17) }
         : { startsAt: daysAhead(days, 10), endsAt: daysAhead(days, 13) };
-    const place = {
+    const unit = {
       unitId: (await coordinator.unit(area)).id,
       lat: 6.6018 + days * 0.0054,
       lng: 3.3515,
@@ -63,11 +63,11 @@ export async function seedEvents({ coordinator, volunteer, neighbours }: Cast): 
         clientId: randomUUID(),
         ...details,
         ...times,
-        ...place,
+        ...unit,
       }),
     );
     const going = area === DEMO_WARD ? [volunteer, ...neighbours] : neighbours;
-    for (const member of going) await ok(member.put(`/events/${id}/rsvp`, { status: 'going' }));
+    for (const user of going) await ok(user.put(`/events/${id}/rsvp`, { status: 'going' }));
   }
 }
 
@@ -78,7 +78,11 @@ export async function seedNews({ officer }: Cast): Promise<void> {
   }
 }
 
-async function apply(leader: Member, name: string, category: GroupCategory): Promise<SupportGroup> {
+async function apply(
+  leader: SignedInCaller,
+  name: string,
+  category: GroupCategory,
+): Promise<SupportGroup> {
   const group = await ok(
     leader.post<SupportGroup>('/groups', {
       clientId: randomUUID(),

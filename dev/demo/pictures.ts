@@ -1,7 +1,7 @@
 import type { Figures } from '@townbell/contract/figures';
 import type { ParentKind } from '@townbell/contract/media';
 import sharp from 'sharp';
-import { ok, type Member } from '../server/caller.ts';
+import { ok, type SignedInCaller } from '../server/caller.ts';
 
 const toJpeg = (width: number, height: number, shapes: string): Promise<Buffer> =>
   sharp(
@@ -44,11 +44,11 @@ export function resultSheet(code: string, { votes, ...counts }: Figures): Promis
 }
 
 export async function attachScenes(
-  member: Member,
+  user: SignedInCaller,
   kind: ParentKind,
   id: string,
   count: number,
 ): Promise<void> {
   for (let index = 0; index < count; index += 1)
-    await ok(member.upload(kind, id, await streetScene(Number(id) + index)));
+    await ok(user.upload(kind, id, await streetScene(Number(id) + index)));
 }

@@ -4,10 +4,10 @@ import type { Page } from '@townbell/contract/common';
 import type { Contest } from '@townbell/contract/contests';
 import { totalVotes } from '@townbell/contract/figures';
 import type { Incident, NewElectionIncident } from '@townbell/contract/incidents';
-import { CODE_LENGTH, NATION, type Unit } from '@townbell/contract/places';
 import type { Result } from '@townbell/contract/results';
 import { DAY, lagosDay } from '@townbell/contract/time';
-import { ok, type Member } from '../server/caller.ts';
+import { CODE_LENGTH, NATION, type Unit } from '@townbell/contract/units';
+import { ok, type SignedInCaller } from '../server/caller.ts';
 import { nth, type Cast } from './cast.ts';
 import { attachScenes, resultSheet } from './pictures.ts';
 import { DEMO_WARD } from './sample-register.ts';
@@ -33,7 +33,11 @@ const INCIDENTS: Pick<NewElectionIncident, 'type' | 'severity' | 'description'>[
 /** Made up, so that the demo says nothing about any real party. */
 const PARTIES = ['ALPHA', 'BETA', 'GAMMA', 'SIGMA'];
 
-async function file(reporter: Member, words: object, photoCount: number): Promise<Incident> {
+async function file(
+  reporter: SignedInCaller,
+  words: object,
+  photoCount: number,
+): Promise<Incident> {
   const { homeUnitId } = await ok(reporter.get<User>('/me'));
   const incident = await ok(
     reporter.post<Incident>('/incidents', {
@@ -47,17 +51,17 @@ async function file(reporter: Member, words: object, photoCount: number): Promis
   return incident;
 }
 
-export const playIncident = (reporter: Member, round: number): Promise<Incident> =>
+export const playIncident = (reporter: SignedInCaller, round: number): Promise<Incident> =>
   file(reporter, { kind: 'election', ...nth(INCIDENTS, round) }, round % 3);
 
-export const playVerdict = (
+export const playReview = (
   { officer }: Cast,
   kind: 'incidents' | 'results',
   id: string,
 ): Promise<unknown> => ok(officer.post(`/${kind}/${id}/review`, { status: 'verified' }));
 
 async function playResult(
-  reporter: Member,
+  reporter: SignedInCaller,
   contest: Contest,
   unit: Unit,
   seed: number,
@@ -82,7 +86,7 @@ async function playResult(
 }
 
 /** A general election today and a governorship in three weeks. Gives the presidential contest. */
-async function addContests(admin: Member): Promise<Contest> {
+async function addContests(admin: SignedInCaller): Promise<Contest> {
   async function add(name: string, office: string, unitId: string, inDays = 0): Promise<Contest> {
     const pollDate = lagosDay(Date.now() + inDays * DAY);
     return ok(
@@ -113,7 +117,7 @@ export async function seedReports(cast: Cast): Promise<void> {
   ).items;
 
   for (let index = 0; index < 6; index += 1) {
-    await playVerdict(
+    await playReview(
       cast,
       'results',
       (await playResult(nth(neighbours, index), contest, nth(units, index), index)).id,
@@ -122,7 +126,7 @@ export async function seedReports(cast: Cast): Promise<void> {
   await playResult(volunteer, contest, nth(units, 1), 7);
   await playResult(nth(neighbours, 6), contest, nth(units, 6), 6);
 
-  await playVerdict(cast, 'incidents', (await playIncident(volunteer, 0)).id);
+  await playReview(cast, 'incidents', (await playIncident(volunteer, 0)).id);
   await file(
     volunteer,
     {

@@ -5,7 +5,7 @@ import { seedAdminReset } from './officers.ts';
 import { seedReports } from './reports.ts';
 import { seedTasks } from './tasks.ts';
 
-/** Fills a new database by acting as its members would, over HTTP. */
+/** Fills a new database by acting as its users would, over HTTP. */
 export async function seedDemo(server: Server): Promise<void> {
   const cast = await registerCast(server);
   for (const seed of [seedTasks, seedEvents, seedNews, seedGroups, seedReports]) await seed(cast);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Assignment, NewTask, Task } from '@townbell/contract/tasks';
-import { ok, type Member } from '../server/caller.ts';
+import { ok, type SignedInCaller } from '../server/caller.ts';
 import { daysAhead, nth, type Cast } from './cast.ts';
 import { attachScenes } from './pictures.ts';
 import { DEMO_WARD } from './sample-register.ts';
@@ -46,20 +46,20 @@ async function postTask({ coordinator }: Cast, { area, days, ...details }: Sampl
   return ok(coordinator.post('/tasks', task));
 }
 
-async function finish(member: Member, task: Task, photoCount = 0): Promise<Assignment> {
-  await ok(member.post(`/tasks/${task.id}/accept`));
+async function finish(user: SignedInCaller, task: Task, photoCount = 0): Promise<Assignment> {
+  await ok(user.post(`/tasks/${task.id}/accept`));
   const completion = {
     clientId: randomUUID(),
     note: 'We reached 34 homes on two streets.',
     photoCount,
   };
-  const assignment = await ok(member.post<Assignment>(`/tasks/${task.id}/completion`, completion));
-  await attachScenes(member, 'assignment', assignment.id, photoCount);
+  const assignment = await ok(user.post<Assignment>(`/tasks/${task.id}/completion`, completion));
+  await attachScenes(user, 'assignment', assignment.id, photoCount);
   return assignment;
 }
 
-/** A task that these members all finish, and are paid for. */
-export async function playTask(cast: Cast, members: Member[], round: number): Promise<void> {
+/** A task that these users all finish, and are paid for. */
+export async function playTask(cast: Cast, users: SignedInCaller[], round: number): Promise<void> {
   const task = await postTask(cast, {
     title: nth(PAST_WORK, round),
     area: DEMO_WARD,
@@ -67,8 +67,8 @@ export async function playTask(cast: Cast, members: Member[], round: number): Pr
     slots: 20,
     days: 1,
   });
-  for (const member of members) {
-    const { id } = await finish(member, task);
+  for (const user of users) {
+    const { id } = await finish(user, task);
     await ok(cast.coordinator.post(`/assignments/${id}/review`, { status: 'approved' }));
   }
   await ok(cast.coordinator.post(`/tasks/${task.id}/close`));

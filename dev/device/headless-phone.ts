@@ -2,7 +2,7 @@ import type { Tokens } from '@townbell/contract/accounts';
 import type { KeptFile, Network } from '@townbell/mobile/device/device';
 import { Api } from '@townbell/mobile/network/client';
 import { Outbox } from '@townbell/mobile/outbox/outbox';
-import { httpCourier } from '@townbell/mobile/outbox/transport';
+import { httpTransport } from '@townbell/mobile/outbox/transport';
 import { ServerClock } from '@townbell/mobile/storage/server-clock';
 import { memoryStorage } from './memory-storage';
 
@@ -45,8 +45,8 @@ export async function openHeadlessPhone({
     storage,
     clock,
     files,
-    memberId: userId,
-    courier: httpCourier(api, files),
+    userId: userId,
+    transport: httpTransport(api, files),
     onAnswered: () => Promise.resolve(undefined),
   });
   await outbox.open();

@@ -7,7 +7,7 @@ export class RecordingNotifier implements Notifier {
   readonly calls: (['schedule', string, Date] | ['cancel', string])[] = [];
   readonly taps = new Listeners<string>();
   reminders: Reminder[] = [];
-  /** What the member will answer when they are asked. */
+  /** What the user will answer when they are asked. */
   answer: Permission = 'granted';
   /** The event whose reminder was tapped to start the app. */
   launchedBy: string | undefined;

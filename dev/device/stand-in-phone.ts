@@ -78,7 +78,7 @@ export class StandInPhone {
 
   setSignal(hasSignal: boolean): void {
     this.hasSignal = hasSignal;
-    this.signal.tell(hasSignal);
+    this.signal.emit(hasSignal);
   }
 
   keep(uri: string, type: string): KeptFile {

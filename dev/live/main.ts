@@ -3,7 +3,7 @@ import { runCommand } from '@townbell/backend/commands/run-command';
 import { SetupError } from '@townbell/backend/core/errors';
 import { SECOND } from '@townbell/contract/time';
 import { nth, signInCast } from '../demo/cast.ts';
-import { playIncident, playVerdict } from '../demo/reports.ts';
+import { playIncident, playReview } from '../demo/reports.ts';
 import { playTask } from '../demo/tasks.ts';
 
 const rounds = Number(process.argv[2] ?? 60);
@@ -22,14 +22,14 @@ await runCommand(async () => {
   });
 
   for (let round = 0; round < rounds; round += 1) {
-    const member = nth(cast.neighbours, round * 3);
-    await playTask(cast, [member], round);
-    await narrate(`${member.user.fullName} had a task approved`);
+    const user = nth(cast.neighbours, round * 3);
+    await playTask(cast, [user], round);
+    await narrate(`${user.user.fullName} had a task approved`);
 
-    const { id } = await playIncident(member, round);
+    const { id } = await playIncident(user, round);
     await narrate('An incident was reported');
 
-    await playVerdict(cast, 'incidents', id);
+    await playReview(cast, 'incidents', id);
     await narrate('An officer verified it');
   }
 });

@@ -8,7 +8,7 @@ import type {
 } from '@townbell/contract/accounts';
 import type { Page } from '@townbell/contract/common';
 import type { ParentKind, Upload } from '@townbell/contract/media';
-import type { Unit } from '@townbell/contract/places';
+import type { Unit } from '@townbell/contract/units';
 
 export interface Reply<Body> {
   status: number;
@@ -119,7 +119,7 @@ export class Caller {
 }
 
 /** A caller who is signed in. */
-export class Member extends Caller {
+export class SignedInCaller extends Caller {
   readonly id: string;
   readonly user: User;
 
@@ -134,8 +134,8 @@ export async function register(
   origin: string,
   registration: Registration,
   homeCode?: string,
-): Promise<Member> {
-  const member = new Member(
+): Promise<SignedInCaller> {
+  const member = new SignedInCaller(
     origin,
     await ok(new Caller(origin).post<SignedIn>('/auth/register', registration)),
   );
@@ -143,8 +143,8 @@ export async function register(
   return member;
 }
 
-export async function signIn(origin: string, credentials: Credentials): Promise<Member> {
-  return new Member(
+export async function signIn(origin: string, credentials: Credentials): Promise<SignedInCaller> {
+  return new SignedInCaller(
     origin,
     await ok(new Caller(origin).post<SignedIn>('/auth/login', credentials)),
   );

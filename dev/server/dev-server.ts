@@ -5,7 +5,7 @@ import { withDatabase } from '@townbell/backend/commands/run-command';
 import type { Database } from '@townbell/backend/core/database';
 import { readSettings, Settings } from '@townbell/backend/core/settings';
 import { DOMAINS } from '@townbell/backend/domains/index';
-import { importRegister } from '@townbell/backend/domains/places/import';
+import { importRegister } from '@townbell/backend/domains/units/import';
 import { startServer, type Server } from '@townbell/backend/server';
 import { sampleRegister } from '../demo/sample-register.ts';
 import { seedDemo } from '../demo/seed.ts';
@@ -27,7 +27,7 @@ interface DevServerOptions {
 export const databaseName = (name: string): string =>
   `townbell_${name}_${process.env.PLACES_FILE ? 'real' : 'sample'}`;
 
-export async function loadPlaces(db: Database): Promise<void> {
+export async function loadUnits(db: Database): Promise<void> {
   const file = process.env.PLACES_FILE;
   await importRegister(db, file ? await readFile(file) : sampleRegister(), DOMAINS);
 }
@@ -60,9 +60,9 @@ export async function startDevServer({ name, env, extend }: DevServerOptions): P
 
   if (needsSeeding) {
     console.log('Loading demo data');
-    await loadPlaces(server.parts.db);
+    await loadUnits(server.services.db);
     await seedDemo(server);
-    await server.parts.db.run('create table demo_loaded ()');
+    await server.services.db.run('create table demo_loaded ()');
   }
   return server;
 }

@@ -13,8 +13,8 @@ import { CircleAlertIcon } from './components/ui/icons';
 import { Toasts } from './components/ui/toast';
 import type { Device, Network } from './device/device';
 import { RootNavigator } from './navigation/RootNavigator';
-import { SessionContext, useSession } from './session/context';
-import { Session } from './session/session-manager';
+import { SessionManagerContext, useSessionManager } from './session/context';
+import { SessionManager } from './session/session-manager';
 
 const FONTS = {
   BricolageGrotesque_700Bold,
@@ -23,7 +23,7 @@ const FONTS = {
 };
 
 function StartFailed(): ReactNode {
-  const session = useSession();
+  const session = useSessionManager();
   return (
     <View className="flex-1 justify-center bg-canvas">
       <EmptyState
@@ -39,7 +39,7 @@ function StartFailed(): ReactNode {
 }
 
 export function App({ device, network }: { device: Device; network: Network }): ReactNode {
-  const [session] = useState(() => new Session(device, network));
+  const [session] = useState(() => new SessionManager(device, network));
   const phase = useStore(session.state, (state) => state.phase);
   // If the fonts fail to load, the system's will do.
   const [hasFonts, fontError] = useFonts(FONTS);
@@ -57,11 +57,11 @@ export function App({ device, network }: { device: Device; network: Network }): 
   if (!isReady) return null;
   return (
     <SafeAreaProvider>
-      <SessionContext value={session}>
+      <SessionManagerContext value={session}>
         <StatusBar style="dark" />
         {phase === 'failed' ? <StartFailed /> : <RootNavigator />}
         <Toasts />
-      </SessionContext>
+      </SessionManagerContext>
     </SafeAreaProvider>
   );
 }

@@ -11,7 +11,7 @@ import { pickDocument } from './device/documents';
 import { files } from './device/files';
 import { handoff } from './device/handoff';
 import { locator } from './device/locator';
-import { noteFault } from './device/log';
+import { logError } from './device/log';
 import { notifier } from './device/notifier';
 import { photoCache } from './device/photo-cache';
 import { Scanner } from './device/Scanner';
@@ -33,7 +33,7 @@ function watchSignal(listener: (hasSignal: boolean) => void): () => void {
     if (isConnected !== hadSignal) listener(isConnected);
     hadSignal = isConnected;
   }
-  const check = (): void => void getNetworkStateAsync().then(report, noteFault);
+  const check = (): void => void getNetworkStateAsync().then(report, logError);
   const subscription = addNetworkStateListener(report);
   // No changes are reported while the app is in the background.
   const stopRechecking = watchForeground(check);
@@ -61,7 +61,7 @@ export const phone: Device = {
   pickDocument,
   watchSignal,
   watchForeground,
-  tapFeedback: () => void impactAsync(ImpactFeedbackStyle.Light).catch(noteFault),
+  tapFeedback: () => void impactAsync(ImpactFeedbackStyle.Light).catch(logError),
   hideSplash: hide,
   DatePicker,
   KeepAwake,

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { PASSWORD } from '../support/members.ts';
 import { givenScene } from '../support/scene.ts';
 import { listenAs } from '../support/sockets.ts';
+import { PASSWORD } from '../support/users.ts';
 import { world } from '../support/world.ts';
 import { CALLERS, callRoute, givenCallers, pathIn, ROUTES } from './route-table.ts';
 

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { givenVolunteer, givenVolunteers } from '../support/members.ts';
 import { sendIncident } from '../support/reports.ts';
 import { givenScene } from '../support/scene.ts';
 import { listenAs } from '../support/sockets.ts';
+import { givenVolunteer, givenVolunteers } from '../support/users.ts';
 import { ok, statusesOf, times, world } from '../support/world.ts';
 import { callRoute, givenCallers, pathIn, ROUTES } from './route-table.ts';
 
@@ -109,7 +109,7 @@ test('an unreadable socket message is answered with an error', async () => {
   expect((await socket.hears('error')).message).toBe('We could not read that message.');
 });
 
-test("one member's flood of requests does not slow another's", async () => {
+test("one user's flood of requests does not slow another's", async () => {
   const [flooder, other] = await givenVolunteers(2);
   flooder.origin = other.origin = (await world().addServer({ RATE_LIMIT_PER_MINUTE: '3' })).url;
 

@@ -5,9 +5,9 @@ import { ReviewLine } from '@townbell/mobile/api/review-line';
 import { wordsToSend } from '@townbell/mobile/outbox/item';
 import axios from 'axios';
 import { expect, onTestFinished, test } from 'vitest';
-import { givenOfficer, givenVolunteer } from '../support/members.ts';
-import { importPlaces, REGISTER_HEADER } from '../support/places.ts';
 import { aResult, givenContest, givenResult, verify } from '../support/reports.ts';
+import { importUnits, REGISTER_HEADER } from '../support/units.ts';
+import { givenOfficer, givenVolunteer } from '../support/users.ts';
 import { countRows, ok, times, world } from '../support/world.ts';
 
 // The app's own review line and outbox, on links that delay, repeat and drop requests.
@@ -40,7 +40,7 @@ async function givenOfficerInLine(seed = 1) {
 
 async function givenUnitsWithResults(count) {
   const codes = Array.from({ length: count }, (_, i) => `24/11/02/${101 + i}`);
-  await importPlaces(
+  await importUnits(
     [REGISTER_HEADER, ...codes.map((code) => `${code},LAGOS,HARBOUR,MARKET SIDE,STALL`)].join('\n'),
   );
   const [contest, by] = [await givenContest(), await givenVolunteer()];

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import { emptyDatabase } from '../harness/databases.ts';
 import { runEntry } from '../support/commands.ts';
-import { givenOfficer, givenVolunteer, PASSWORD } from '../support/members.ts';
 import { givenIncident } from '../support/reports.ts';
 import { listenAs } from '../support/sockets.ts';
+import { givenOfficer, givenVolunteer, PASSWORD } from '../support/users.ts';
 import { world } from '../support/world.ts';
 
 const ADMIN_OPTIONS = [
@@ -58,7 +58,7 @@ test('create-admin refuses a short password', async () => {
 });
 
 test('stopping the server lets a request in flight finish', async () => {
-  const member = await givenVolunteer();
+  const user = await givenVolunteer();
   let stopped;
   const server = await world().addServer({}, (app) =>
     app.addHook('onRequest', async () => {
@@ -66,24 +66,24 @@ test('stopping the server lets a request in flight finish', async () => {
       await new Promise((resolve) => setTimeout(resolve, 200));
     }),
   );
-  member.origin = server.url;
+  user.origin = server.url;
 
-  expect((await member.get('/home')).status).toBe(200);
+  expect((await user.get('/home')).status).toBe(200);
   await stopped;
 });
 
 test('an unchanged reply is a 304', async () => {
-  const member = await givenVolunteer();
-  const { headers } = await member.get('/home');
+  const user = await givenVolunteer();
+  const { headers } = await user.get('/home');
 
-  expect((await member.get('/home', { 'if-none-match': headers.get('etag') })).status).toBe(304);
+  expect((await user.get('/home', { 'if-none-match': headers.get('etag') })).status).toBe(304);
 });
 
 test('live events flow again after the database has cut every connection', async () => {
   const officer = await givenOfficer();
   const before = await listenAs(officer);
 
-  await world().parts.db.run(
+  await world().services.db.run(
     'select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and pid <> pg_backend_pid()',
   );
   await before.closed;
@@ -102,7 +102,7 @@ test("a browser's security headers go on web pages, and not on the app's replies
 
 test('two transactions that deadlock both finish', async () => {
   const lockBoth = (first, second) =>
-    world().parts.db.transaction(async (tx) => {
+    world().services.db.transaction(async (tx) => {
       await tx.lock(first);
       await tx.run('select pg_sleep(0.2)');
       await tx.lock(second);

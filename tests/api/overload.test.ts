@@ -1,11 +1,11 @@
 import { MOST_QUERIES_WAITING } from '@townbell/backend/core/overload';
 import { expect, test } from 'vitest';
-import { givenVolunteer } from '../support/members.ts';
+import { givenVolunteer } from '../support/users.ts';
 import { times, world } from '../support/world.ts';
 
 /** Runs `act` while every connection is taken and that many queries wait for one. */
 async function whileStarved(waiting, act) {
-  const { db } = world().parts;
+  const { db } = world().services;
   const taken = await times(db.pool.options.max, () => db.pool.connect());
   const queries = times(waiting, () => db.run('select'));
   try {
@@ -23,25 +23,25 @@ function expectBusyReply({ status, headers, body }) {
 }
 
 test('a request is turned away while too many wait for the database', async () => {
-  const member = await givenVolunteer();
+  const user = await givenVolunteer();
 
-  expectBusyReply(await whileStarved(MOST_QUERIES_WAITING, () => member.get('/home')));
+  expectBusyReply(await whileStarved(MOST_QUERIES_WAITING, () => user.get('/home')));
 });
 
 test('a request that gets no connection in time is turned away', async () => {
-  const member = await givenVolunteer();
+  const user = await givenVolunteer();
 
   const reply = await whileStarved(0, () => {
-    world().parts.db.pool.options.connectionTimeoutMillis = 1;
-    return member.get('/home');
+    world().services.db.pool.options.connectionTimeoutMillis = 1;
+    return user.get('/home');
   });
 
   expectBusyReply(reply);
 });
 
 test('the server serves again once the line has cleared', async () => {
-  const member = await givenVolunteer();
-  await whileStarved(MOST_QUERIES_WAITING, () => member.get('/home'));
+  const user = await givenVolunteer();
+  await whileStarved(MOST_QUERIES_WAITING, () => user.get('/home'));
 
-  expect((await member.get('/home')).status).toBe(200);
+  expect((await user.get('/home')).status).toBe(200);
 });

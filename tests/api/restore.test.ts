@@ -1,8 +1,8 @@
 import { register } from '@townbell/dev/server/caller';
 import { ensureDatabase } from '@townbell/dev/server/databases';
 import { expect, test } from 'vitest';
-import { aRegistration, HOME } from '../support/members.ts';
 import { sendIncident } from '../support/reports.ts';
+import { aRegistration, HOME } from '../support/users.ts';
 import { ok, world } from '../support/world.ts';
 
 const nameOf = (suffix) => process.env.TOWNBELL_TEST_RUN + suffix;
@@ -20,13 +20,13 @@ async function givenBackup() {
   return { server: await serve(original), backup };
 }
 
-const nextIds = ({ parts }) =>
-  parts.db.rows(
+const nextIds = ({ services }) =>
+  services.db.rows(
     `select sequencename, nextval(sequencename::text) as id from pg_sequences
      where schemaname = 'public' and sequencename <> 'migrations_id_seq' order by 1`,
   );
 
-test("the token of a member whom a restore lost does not open a later member's account", async () => {
+test("the token of a user whom a restore lost does not open a later user's account", async () => {
   const { server, backup } = await givenBackup();
   const lost = await joinOn(server);
   const restored = await serve(backup);
@@ -37,13 +37,13 @@ test("the token of a member whom a restore lost does not open a later member's a
   expect((await lost.get('/me')).status).toBe(401);
 });
 
-test('a verdict on a report that a restore lost does not land on a later report', async () => {
+test('a review on a report that a restore lost does not land on a later report', async () => {
   const { server, backup } = await givenBackup();
   const lost = await ok(sendIncident(await joinOn(server)));
   const restored = await serve(backup);
   await ok(sendIncident(await joinOn(restored)));
   const officer = await joinOn(restored);
-  await restored.parts.db.run(`update users set role = 'officer' where id = $1`, [officer.id]);
+  await restored.services.db.run(`update users set role = 'officer' where id = $1`, [officer.id]);
 
   const reply = await officer.post(`/incidents/${lost.id}/review`, { status: 'verified' });
 

@@ -2,8 +2,8 @@ import { RoughLink } from '@townbell/dev/network/rough-link';
 import axios from 'axios';
 import { expect, test, vi } from 'vitest';
 import { aPhoto } from '../support/files.ts';
-import { givenVolunteer } from '../support/members.ts';
 import { givenIncident } from '../support/reports.ts';
+import { givenVolunteer } from '../support/users.ts';
 import { world } from '../support/world.ts';
 
 function givenLink(roughness = {}) {

@@ -2,6 +2,8 @@ import { ContestDetails } from '@townbell/contract/contests';
 import { EventDetails } from '@townbell/contract/events';
 import { aBadge, aModule, anArticle } from '../support/content.ts';
 import { aMemberCsv, anApplication, givenApprovedGroup } from '../support/groups.ts';
+import { anIncident, aResult } from '../support/reports.ts';
+import { aCompletion, aTask } from '../support/tasks.ts';
 import {
   aRegistration,
   givenAdmin,
@@ -10,9 +12,7 @@ import {
   givenOfficer,
   givenVolunteer,
   PASSWORD,
-} from '../support/members.ts';
-import { anIncident, aResult } from '../support/reports.ts';
-import { aCompletion, aTask } from '../support/tasks.ts';
+} from '../support/users.ts';
 import { newClientId, world } from '../support/world.ts';
 
 // Every route: who may call it, and a request that is well formed. `{task.id}` is from the scene,
@@ -30,10 +30,10 @@ export const CALLERS = [
 ];
 
 const ANYONE = CALLERS;
-const MEMBERS = CALLERS.filter((caller) => caller !== 'visitor');
-const LOCALS = MEMBERS.filter((caller) => caller !== 'outsider');
+const USERS = CALLERS.filter((caller) => caller !== 'visitor');
+const LOCALS = USERS.filter((caller) => caller !== 'outsider');
 const IN_CHARGE = ['coordinator', 'admin'];
-const ORGANISING = ['outsider', ...IN_CHARGE];
+const COORDINATING = ['outsider', ...IN_CHARGE];
 const [OFFICER, ADMIN, OWNER] = [['officer'], ['admin'], ['owner']];
 
 const wrongPassword = () => ({ password: 'not the password' });
@@ -58,7 +58,7 @@ export const ROUTES = [
   ['POST /auth/login', ANYONE, ({ owner }) => ({ phone: owner.user.phone, password: PASSWORD })],
   ['POST /auth/refresh', ANYONE, ({ owner }) => owner.tokens],
   ['POST /auth/reset', ANYONE, () => ({ contact: 'a@example.com', code: 'X', password: PASSWORD })],
-  ['GET /live', MEMBERS],
+  ['GET /live', USERS],
 
   ...[
     '',
@@ -70,7 +70,7 @@ export const ROUTES = [
     '/events',
     '/donations',
     '/groups',
-  ].map((path) => [`GET /me${path}`, MEMBERS]),
+  ].map((path) => [`GET /me${path}`, USERS]),
   ...[
     'home',
     'units',
@@ -84,13 +84,13 @@ export const ROUTES = [
     'news',
     'badges',
     'groups',
-  ].map((path) => [`GET /${path}`, MEMBERS]),
-  ['POST /me/visit', MEMBERS],
-  ['PUT /me', MEMBERS, () => aRegistration(wrongPassword())],
-  ['PUT /me/consent', MEMBERS, () => ({ consentVersion: 2 })],
-  ['PUT /me/password', MEMBERS, () => ({ ...wrongPassword(), newPassword: PASSWORD })],
-  ['POST /me/recovery-code', MEMBERS, wrongPassword],
-  ['DELETE /me', MEMBERS, wrongPassword],
+  ].map((path) => [`GET /${path}`, USERS]),
+  ['POST /me/visit', USERS],
+  ['PUT /me', USERS, () => aRegistration(wrongPassword())],
+  ['PUT /me/consent', USERS, () => ({ consentVersion: 2 })],
+  ['PUT /me/password', USERS, () => ({ ...wrongPassword(), newPassword: PASSWORD })],
+  ['POST /me/recovery-code', USERS, wrongPassword],
+  ['DELETE /me', USERS, wrongPassword],
 
   ['GET {taskPhoto}', [...IN_CHARGE, ...OWNER]],
   ['GET {incidentPhoto}', [...OFFICER, ...OWNER]],
@@ -105,7 +105,7 @@ export const ROUTES = [
   ['POST /tasks/{task.id}/completion', LOCALS, () => aCompletion({ photoCount: 0 })],
   ['POST /tasks', IN_CHARGE, inWard(() => aTask())],
   ['PUT /tasks/{task.id}', IN_CHARGE, () => aTask()],
-  ['GET /assignments', ORGANISING],
+  ['GET /assignments', COORDINATING],
   ['POST /assignments/{completion.id}/review', IN_CHARGE, approved],
   ['POST /tasks/{task.id}/close', IN_CHARGE],
 
@@ -127,12 +127,12 @@ export const ROUTES = [
   ['GET /officers/log', OFFICER],
   ['GET /admin-resets', OFFICER],
   ['POST /admin-resets/{adminReset.id}/give-back', OFFICER],
-  ['GET /incidents', [...ORGANISING, ...OFFICER]],
+  ['GET /incidents', [...COORDINATING, ...OFFICER]],
   ['GET /incidents.csv', OFFICER],
   ['GET /incidents/{incident.id}', [...OFFICER, ...IN_CHARGE, ...OWNER]],
   [
     'POST /incidents',
-    MEMBERS,
+    USERS,
     inWard(() => anIncident({ lat: 6, lng: 3, addressText: 'Here', photoCount: 0 })),
   ],
   ['POST /incidents/{incident.id}/review', OFFICER, verified],
@@ -142,7 +142,7 @@ export const ROUTES = [
     () => ({ status: 'dismissed', reason: 'Mended.' }),
   ],
 
-  ['GET /contests/{contest.id}', MEMBERS],
+  ['GET /contests/{contest.id}', USERS],
   ['POST /contests', ADMIN, ({ contest }) => ContestDetails.parse(contest)],
   ['PUT /contests/{contest.id}', ADMIN, ({ contest }) => ContestDetails.parse(contest)],
   ['PUT /contests/{contest.id}/status', ADMIN, () => ({ status: 'closed' })],
@@ -154,7 +154,7 @@ export const ROUTES = [
   ['GET /contests/{contest.id}/results.csv', OFFICER],
   [
     'POST /results',
-    MEMBERS,
+    USERS,
     ({ contest, home }) => aResult({ contestId: contest.id, puId: home.id }),
   ],
   ['GET /results/{result.id}', [...OFFICER, ...OWNER]],
@@ -163,30 +163,30 @@ export const ROUTES = [
   ['POST /results/{result.id}/correction', OFFICER, () => aResult({ rejected: 5 })],
   ['POST /results/{result.id}/review', OFFICER, verified],
 
-  ['POST /donations', MEMBERS, () => ({ amountKobo: 10_000, processor: 'paystack' })],
+  ['POST /donations', USERS, () => ({ amountKobo: 10_000, processor: 'paystack' })],
   ['GET /donations/{donation.reference}', OWNER],
   ['GET /donations/{donation.reference}/return', ANYONE],
   ['POST /webhooks/paystack', []],
   ['POST /webhooks/flutterwave', []],
 
-  ['GET /modules/{module.id}', MEMBERS],
-  ['POST /modules/{module.id}/complete', MEMBERS],
+  ['GET /modules/{module.id}', USERS],
+  ['POST /modules/{module.id}/complete', USERS],
   ['POST /modules', ADMIN, () => aModule({ videoUrl: '' })],
   ['PUT /modules/{module.id}', ADMIN, () => aModule()],
   ['PUT /modules/{module.id}/retirement', ADMIN, () => ({ retired: true })],
   ['PUT /modules/order', ADMIN, () => ({ ids: [] })],
-  ['GET /news/retracted', MEMBERS],
-  ['GET /news/{article.id}', MEMBERS],
+  ['GET /news/retracted', USERS],
+  ['GET /news/{article.id}', USERS],
   ['POST /news', OFFICER, () => anArticle()],
   ['PUT /news/{article.id}', OFFICER, () => anArticle()],
   ['DELETE /news/{article.id}', OFFICER],
-  ['POST /badges/{badge.id}/seen', MEMBERS],
+  ['POST /badges/{badge.id}/seen', USERS],
   ['GET /badges/{badge.id}', ADMIN],
   ['POST /badges', ADMIN, () => aBadge('tasks>=2')],
   ['PUT /badges/{badge.id}', ADMIN, () => aBadge('tasks>=2')],
   ['DELETE /badges/{badge.id}', ADMIN],
 
-  ['POST /groups', MEMBERS, inWard(() => anApplication())],
+  ['POST /groups', USERS, inWard(() => anApplication())],
   ['GET /groups/{group.id}', [...ADMIN, ...OWNER]],
   ['PUT /groups/{group.id}', OWNER, inWard(() => anApplication())],
   ['POST /groups/{group.id}/review', ADMIN, approved],
@@ -218,9 +218,9 @@ export const ROUTES = [
   ['POST /points/{entry.id}/reversal', ADMIN],
 
   // These change who the callers are, so they come last.
-  ['PUT /me/home-unit', MEMBERS, ({ home }) => ({ unitId: home.id })],
-  ['POST /auth/logout', MEMBERS],
-  ['POST /auth/logout-everywhere', MEMBERS],
+  ['PUT /me/home-unit', USERS, ({ home }) => ({ unitId: home.id })],
+  ['POST /auth/logout', USERS],
+  ['POST /auth/logout-everywhere', USERS],
 ];
 
 export async function givenCallers({ owner }) {

@@ -17,7 +17,7 @@ async function givenDroppableLink(queryTimeout = undefined) {
   });
   await once(link.listen(0, '127.0.0.1'), 'listening');
   url.host = `127.0.0.1:${link.address().port}`;
-  const db = await connect(url.href, world().parts.log, queryTimeout);
+  const db = await connect(url.href, world().services.log, queryTimeout);
   onTestFinished(async () => {
     for (const socket of sockets) socket.destroy();
     link.close();
@@ -36,13 +36,16 @@ test('a query on a silently dropped link fails, and the next one succeeds', asyn
 });
 
 test("the server's connections have keep-alive and a query timeout", () => {
-  expect(world().parts.db.pool.options).toMatchObject({ keepAlive: true, query_timeout: 60_000 });
+  expect(world().services.db.pool.options).toMatchObject({
+    keepAlive: true,
+    query_timeout: 60_000,
+  });
 });
 
 test('a quiet listener notices a silently dropped link, and hears signals again', async () => {
   const { db, drop } = await givenDroppableLink();
   const receiver = { onSignal: vi.fn(), onGap: vi.fn() };
-  const relay = new Relay(db, world().parts.log, receiver);
+  const relay = new Relay(db, world().services.log, receiver);
   await relay.start();
   onTestFinished(() => relay.stop());
   const signal = { kind: 'disconnect', to: [] };

@@ -61,7 +61,7 @@ test("an incident's encrypted address opens", async () => {
 
 test("every report's photo opens, and has the hash that was recorded", async () => {
   const officer = await releasedUser('officer');
-  const photos = await world().parts.db.rows(
+  const photos = await world().services.db.rows(
     `select id, sha256 from media where parent_kind in ('result', 'incident')`,
   );
   expect(photos).toHaveLength(12);

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { aPhoto } from '../support/files.ts';
 import { givenApplication } from '../support/groups.ts';
-import { IN_OTHER_WARD, PASSWORD } from '../support/members.ts';
 import { givenScene } from '../support/scene.ts';
+import { IN_OTHER_WARD, PASSWORD } from '../support/users.ts';
 import { ok, world } from '../support/world.ts';
 import { callRoute, givenCallers, pathIn, ROUTES } from './route-table.ts';
 
@@ -74,7 +74,7 @@ const BOOKKEEPING = ['guesses', 'count_changes', 'score_counts', 'block_counts']
 
 /** All else that the server holds: each table's rows, and the names of its files. */
 export async function everythingStored() {
-  const { db, settings } = world().parts;
+  const { db, settings } = world().services;
   const entries = await readdir(settings.MEDIA_DIR, { recursive: true, withFileTypes: true });
   const stored = { files: entries.flatMap((entry) => (entry.isFile() ? entry.name : [])).sort() };
   const tables = await db.rows(

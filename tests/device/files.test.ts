@@ -17,8 +17,8 @@ const EXPORT = {
   mimeType: 'text/csv',
 };
 
-function givenFile(...parts) {
-  const file = new File(...parts);
+function givenFile(...services) {
+  const file = new File(...services);
   file.write(CONTENT);
   return file;
 }
@@ -44,7 +44,7 @@ test('a damaged file does not open', async () => {
   await expect(open(name)).rejects.toThrow();
 });
 
-test("the member's own document stays where it is", async () => {
+test("the user's own document stays where it is", async () => {
   const own = givenFile('content://documents/1');
 
   await keep(own.uri);

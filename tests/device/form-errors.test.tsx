@@ -4,7 +4,7 @@ import { TextField } from '@townbell/mobile/components/forms/TextField.tsx';
 import { usePlainForm } from '@townbell/mobile/components/forms/use-submit';
 import { ScrollArea } from '@townbell/mobile/components/ui/ScrollArea.tsx';
 import { ApiError } from '@townbell/mobile/network/api-error';
-import { SessionContext } from '@townbell/mobile/session/context';
+import { SessionManagerContext } from '@townbell/mobile/session/context';
 import { ScrollView, View } from 'react-native';
 import { z } from 'zod';
 
@@ -28,11 +28,11 @@ function Form({ values, onSubmit }) {
 
 function save(values, onSubmit = jest.fn()) {
   render(
-    <SessionContext value={{ device: { tapFeedback: jest.fn() } }}>
+    <SessionManagerContext value={{ device: { tapFeedback: jest.fn() } }}>
       <ScrollArea>
         <Form values={{ ...VALID, ...values }} onSubmit={onSubmit} />
       </ScrollArea>
-    </SessionContext>,
+    </SessionManagerContext>,
   );
   fireEvent.press(screen.getByText('Save'));
 }

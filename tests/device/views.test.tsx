@@ -2,7 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { DatePicker } from '@townbell/mobile/components/native/DatePicker.tsx';
 import { AboveKeyboard } from '@townbell/mobile/components/ui/AboveKeyboard.tsx';
-import { SessionContext } from '@townbell/mobile/session/context';
+import { SessionManagerContext } from '@townbell/mobile/session/context';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
@@ -23,9 +23,9 @@ test('a date and time are picked in Lagos time: by two dialogs on Android, and o
   DateTimePickerAndroid.open.mockImplementation(answer);
 
   render(
-    <SessionContext value={{ device: { tapFeedback: jest.fn() } }}>
+    <SessionManagerContext value={{ device: { tapFeedback: jest.fn() } }}>
       <DatePicker value={new Date(0)} mode="datetime" onClose={onClose} />
-    </SessionContext>,
+    </SessionManagerContext>,
   );
   if (Platform.OS === 'ios') {
     const wheel = await nativeView('DateTimePicker');

@@ -2,7 +2,7 @@ import { readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { runCommand, withDatabase } from '@townbell/backend/commands/run-command';
-import { importRegister } from '@townbell/backend/domains/places/import';
+import { importRegister } from '@townbell/backend/domains/units/import';
 import {
   dropDatabases,
   ensureDatabase,

@@ -44,11 +44,11 @@ export async function startWorld(installation = {}) {
     return server;
   }
 
-  const { app, parts, url } = await addServer();
+  const { app, services, url } = await addServer();
 
   return {
     app,
-    parts,
+    services,
     url,
     env,
     logLines,
@@ -62,7 +62,7 @@ export async function startWorld(installation = {}) {
     register: (registration, homeCode) => register(url, registration, homeCode),
     signIn: (credentials) => signIn(url, credentials),
     setRole: (userId, role, scopeUnitId) =>
-      updateRole(parts.db, userId, role, scopeUnitId, parts.now()),
+      updateRole(services.db, userId, role, scopeUnitId, services.now()),
     /** Stops the server's clock at that time. */
     setTime(time) {
       stoppedClock = new Date(time).getTime();
@@ -70,7 +70,7 @@ export async function startWorld(installation = {}) {
     runJob: (name) =>
       DOMAINS.flatMap((domain) => domain.jobs ?? [])
         .find((job) => job.name === name)
-        .run(parts),
+        .run(services),
     async stop() {
       for (const server of servers) server.app.server.closeAllConnections();
       await Promise.all(servers.map((server) => server.stop()));

@@ -1,7 +1,7 @@
 import { CONSENT_VERSION } from '@townbell/contract/privacy';
-import { givenAdmin, givenOfficer, givenVolunteer, PASSWORD } from '../support/members.ts';
 import { givenIncident } from '../support/reports.ts';
 import { earnPoints } from '../support/tasks.ts';
+import { givenAdmin, givenOfficer, givenVolunteer, PASSWORD } from '../support/users.ts';
 import { ok } from '../support/world.ts';
 import {
   fill,
@@ -33,7 +33,7 @@ async function openMemberAsAdmin(member) {
   await see(member.user.email);
 }
 
-test('a recovery code made in the app gets a member back in after they forget their password', async () => {
+test('a recovery code made in the app gets a user back in after they forget their password', async () => {
   const { user } = await openAppAs(await givenVolunteer());
   await openAccount('Make a recovery code');
   await fill({ 'Your password': PASSWORD });
@@ -121,7 +121,7 @@ test('a change of password whose reply is lost completes on Retry', async () => 
   await see('Your password is changed.');
 });
 
-test('a member who agreed to an older notice reads the new one and agrees', async () => {
+test('a user who agreed to an older notice reads the new one and agrees', async () => {
   const member = await openAppAs(await givenVolunteer({ consentVersion: 1 }));
 
   await tap(/Read the new notice/);
@@ -132,7 +132,7 @@ test('a member who agreed to an older notice reads the new one and agrees', asyn
   expect((await ok(member.get('/me'))).consentVersion).toBe(CONSENT_VERSION);
 });
 
-test('a new notice does not stand between a member and a report', async () => {
+test('a new notice does not stand between a user and a report', async () => {
   await openAppAs(await givenVolunteer({ consentVersion: 1 }));
   await see('Read the new notice');
 
@@ -150,7 +150,7 @@ test('the privacy notice, which names the operator, can be read before joining',
   await see(/^The Test Movement holds it.*never sold/);
 });
 
-test('a member downloads their data', async () => {
+test('a user downloads their data', async () => {
   const { user } = await openAppAs(await givenVolunteer());
 
   await openAccount('Download my data');

@@ -96,7 +96,7 @@ export function restartApp() {
   openApp();
 }
 
-/** Opens the app on a phone where that member signed in earlier, and waits for Home. */
+/** Opens the app on a phone where that user signed in earlier, and waits for Home. */
 export async function openAppAs(member) {
   endApp();
   const user = await ok(member.get('/me'));

@@ -1,5 +1,5 @@
-import { givenAdmin } from '../support/members';
 import { givenContest } from '../support/reports';
+import { givenAdmin } from '../support/users';
 import { fill, openAppAs, openMenu, pickTime, see, seeNoMore, tap } from './app';
 
 async function openContests() {

@@ -1,7 +1,7 @@
 import { PROCESSOR_LABELS } from '@townbell/contract/donations';
 import { MINUTE, SECOND } from '@townbell/contract/time';
 import { atCheckout, givenDonation, PROCESSORS } from '../support/donations.ts';
-import { givenAdmin, givenVolunteer } from '../support/members.ts';
+import { givenAdmin, givenVolunteer } from '../support/users.ts';
 import { countRows, passTime, world } from '../support/world.ts';
 import {
   fill,
@@ -46,7 +46,7 @@ describe.each(PROCESSORS)('through %s', (processor) => {
     standIn.apiCalls = 0;
     passTime(5 * SECOND);
 
-    phone.foreground.tell(true);
+    phone.foreground.emit(true);
 
     await waitFor(() => expect(standIn.apiCalls).toBeGreaterThan(0));
     await see('Pending');

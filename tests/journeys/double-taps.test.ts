@@ -1,7 +1,7 @@
 import { fireEvent } from '@testing-library/react-native/pure';
 import { DAY } from '@townbell/contract/time';
 import { givenEvent } from '../support/events.ts';
-import { givenVolunteer } from '../support/members.ts';
+import { givenVolunteer } from '../support/users.ts';
 import { ok } from '../support/world.ts';
 import { openAppAs, openMenu, phone, screen, tap, waitFor } from './app.tsx';
 

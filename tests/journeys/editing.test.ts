@@ -1,5 +1,5 @@
 import { givenModule } from '../support/content.ts';
-import { givenAdmin } from '../support/members.ts';
+import { givenAdmin } from '../support/users.ts';
 import { ok } from '../support/world.ts';
 import {
   fill,

@@ -1,6 +1,6 @@
 import { DAY, HOUR } from '@townbell/contract/time';
 import { givenEvent } from '../support/events.ts';
-import { givenCoordinator, givenVolunteer } from '../support/members.ts';
+import { givenCoordinator, givenVolunteer } from '../support/users.ts';
 import { fromNow, ok, passTime } from '../support/world.ts';
 import {
   fill,
@@ -14,8 +14,8 @@ import {
   tap,
 } from './app.tsx';
 
-async function openEventAs(member) {
-  await openAppAs(member);
+async function openEventAs(user) {
+  await openAppAs(user);
   await tap('Events');
   await tap('Ward town hall');
   await see('When');
@@ -41,10 +41,10 @@ test("an event edit from an older copy shows what changed, and then keeps both c
   expect((await ok(coordinator.get(`/events/${event.id}`))).venue).toBe('The stadium');
 });
 
-test('a postponed event no longer says that the member is checked in', async () => {
-  const [{ event, code, coordinator }, member] = [await givenEvent(), await givenVolunteer()];
-  await member.post(`/events/${event.id}/checkin`, { code });
-  await openEventAs(member);
+test('a postponed event no longer says that the user is checked in', async () => {
+  const [{ event, code, coordinator }, user] = [await givenEvent(), await givenVolunteer()];
+  await user.post(`/events/${event.id}/checkin`, { code });
+  await openEventAs(user);
   await see(/^You are checked in/);
 
   await coordinator.put(`/events/${event.id}`, {

@@ -1,6 +1,6 @@
 import { DAY, HOUR } from '@townbell/contract/time';
 import { givenCrowd, givenEvent, rsvp } from '../support/events.ts';
-import { givenVolunteer } from '../support/members.ts';
+import { givenVolunteer } from '../support/users.ts';
 import { ok, passTime } from '../support/world.ts';
 import { fill, openAppAs, phone, restartApp, screen, see, tap } from './app.tsx';
 import { loseSignalAfter, phoneHasSaved } from './saved-replies.ts';
@@ -17,12 +17,12 @@ async function loseSignal() {
 }
 
 test('an event cancelled while another tab is open shows as cancelled on Home with no signal', async () => {
-  const [{ event, coordinator }, member] = [
+  const [{ event, coordinator }, user] = [
     await givenEvent({ startsIn: DAY }),
     await givenVolunteer(),
   ];
-  await rsvp(member, event);
-  await openAppAs(member);
+  await rsvp(user, event);
+  await openAppAs(user);
   await see('Going');
   await tap('Menu');
   const { cancelledAt } = await ok(coordinator.post(`/events/${event.id}/cancel`));
@@ -93,7 +93,7 @@ test('with no signal, a search of a list too long to keep says how much of it wa
   await see(/^Only the 2,000 names on this phone were searched/);
 });
 
-test('a check-in by location with no signal warns the member to scan the code', async () => {
+test('a check-in by location with no signal warns the user to scan the code', async () => {
   await givenEvent();
   await openAppAs(await givenVolunteer());
   await loseSignal();
@@ -112,7 +112,7 @@ test("a scan counts though the phone's clock lost five hours, and the coordinato
   await openEvent();
   await tap('Check in');
   await see('Stand-in camera');
-  phone.codesInView.tell(code);
+  phone.codesInView.emit(code);
   await see('Waiting to send');
   passTime(5 * HOUR);
   phone.setSignal(true);

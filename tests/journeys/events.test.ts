@@ -1,6 +1,6 @@
 import { DAY, HOUR } from '@townbell/contract/time';
 import { givenEvent, rsvp, VENUE } from '../support/events.ts';
-import { givenCoordinator, givenVolunteer, pointsOf } from '../support/members.ts';
+import { givenCoordinator, givenVolunteer, pointsOf } from '../support/users.ts';
 import { fromNow, ok, world } from '../support/world.ts';
 import {
   fill,
@@ -16,8 +16,8 @@ import {
   waitFor,
 } from './app.tsx';
 
-async function openEvent(member = undefined) {
-  await openAppAs(member ?? (await givenVolunteer()));
+async function openEvent(user = undefined) {
+  await openAppAs(user ?? (await givenVolunteer()));
   await tap('Events');
   await tap('Ward town hall');
   await see('When');
@@ -26,7 +26,7 @@ async function openEvent(member = undefined) {
 async function scan(code) {
   await tap('Check in');
   await see('Stand-in camera');
-  phone.codesInView.tell(code);
+  phone.codesInView.emit(code);
 }
 
 const expectReminders = (event, hoursBefore) =>
@@ -46,11 +46,11 @@ async function givenRsvpWithReminders() {
 }
 
 test('check 4: a scan two hours early is refused, and at the start it earns 10 points once', async () => {
-  const [{ event, code }, member] = [
+  const [{ event, code }, user] = [
     await givenEvent({ startsIn: 2 * HOUR }),
     await givenVolunteer(),
   ];
-  await openEvent(member);
+  await openEvent(user);
   await tap('RSVP');
   await see('Going');
 
@@ -60,8 +60,8 @@ test('check 4: a scan two hours early is refused, and at the start it earns 10 p
   await scan(code);
 
   await see('You are checked in, and earned 10 points.');
-  await member.post(`/events/${event.id}/checkin`, { code });
-  const { items } = (await member.get('/me/points')).body;
+  await user.post(`/events/${event.id}/checkin`, { code });
+  const { items } = (await user.get('/me/points')).body;
   expect(items.filter(({ reason }) => reason === 'event')).toMatchObject([{ amount: 10 }]);
 });
 
@@ -90,7 +90,7 @@ test('with the camera refused, the code can be typed', async () => {
   await see('Checked in');
 });
 
-test('a member at the venue checks in by location', async () => {
+test('a user at the venue checks in by location', async () => {
   await givenEvent();
   await openEvent();
   await tap('Check in');
@@ -109,7 +109,7 @@ test('refusing location turns off that way of checking in, and leaves the QR cod
   await tap('Check in by location');
 
   await screen.findByRole('button', { name: 'Check in by location', disabled: true });
-  phone.codesInView.tell(code);
+  phone.codesInView.emit(code);
   await see('Checked in');
 });
 
@@ -155,7 +155,7 @@ test('cancelling an RSVP removes its reminders', async () => {
   await expectReminders(event, []);
 });
 
-test('when an event moves, a member who is going is told and their reminders follow', async () => {
+test('when an event moves, a user who is going is told and their reminders follow', async () => {
   const { event, coordinator } = await givenRsvpWithReminders();
 
   const moved = await ok(
@@ -166,7 +166,7 @@ test('when an event moves, a member who is going is told and their reminders fol
   await expectReminders(moved, [24, 1]);
 });
 
-test('when an event is cancelled, a member who was going is told and their reminders go', async () => {
+test('when an event is cancelled, a user who was going is told and their reminders go', async () => {
   const { event, coordinator } = await givenRsvpWithReminders();
 
   await coordinator.post(`/events/${event.id}/cancel`);
@@ -185,7 +185,7 @@ test('a tap on a reminder starts the app at its event, even with no signal', asy
   await see('Reminders are on');
 });
 
-test("signing out removes the member's reminders", async () => {
+test("signing out removes the user's reminders", async () => {
   const { event } = await givenRsvpWithReminders();
   await tap('Back');
 
@@ -223,10 +223,10 @@ test('a check-in code that was opened once shows again with no signal', async ()
   await see(code);
 });
 
-test('a coordinator finds a member in the attendance list and checks them in', async () => {
+test('a coordinator finds a user in the attendance list and checks them in', async () => {
   const { event, coordinator } = await givenEvent();
   const musa = await givenVolunteer({ fullName: 'Musa Yaro' });
-  for (const member of [musa, await givenVolunteer()]) await rsvp(member, event);
+  for (const user of [musa, await givenVolunteer()]) await rsvp(user, event);
   await openEvent(coordinator);
   await tap('Attendance');
   await see('Amina Bello');
@@ -238,7 +238,7 @@ test('a coordinator finds a member in the attendance list and checks them in', a
   expect(await pointsOf(musa)).toBe(12);
 });
 
-test('with no signal, a member who is too far away is told at once', async () => {
+test('with no signal, a user who is too far away is told at once', async () => {
   await givenEvent({ lat: VENUE.lat + 0.0108 });
   await openEvent();
   phone.setSignal(false);

@@ -1,4 +1,4 @@
-import { givenAdmin, givenVolunteer } from '../support/members.ts';
+import { givenAdmin, givenVolunteer } from '../support/users.ts';
 import {
   fill,
   link,

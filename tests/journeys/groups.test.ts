@@ -1,6 +1,6 @@
 import { aPdf } from '../support/files.ts';
 import { anApplication, givenApplication } from '../support/groups.ts';
-import { givenAdmin, givenVolunteer } from '../support/members.ts';
+import { givenAdmin, givenVolunteer } from '../support/users.ts';
 import { ok } from '../support/world.ts';
 import {
   dataUri,
@@ -142,7 +142,7 @@ test("a stale resubmission shows another phone's change, and then keeps both", a
   });
 });
 
-test('a verdict shows while a document is still unsent', async () => {
+test('a review shows while a document is still unsent', async () => {
   const { leader, group } = await givenApplication();
   await review(group, REJECT);
   await openResubmission(leader);
@@ -157,7 +157,7 @@ test('a verdict shows while a document is still unsent', async () => {
   await see('Review note: Still too little.');
 });
 
-test('a verdict that came on another screen can be read with no signal', async () => {
+test('a review that came on another screen can be read with no signal', async () => {
   const { leader, group } = await givenApplication();
   await openAppAs(leader);
   await phoneHasCached('/me/groups');

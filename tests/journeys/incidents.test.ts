@@ -1,11 +1,6 @@
 import { aPhoto } from '../support/files.ts';
-import {
-  givenCoordinator,
-  givenOfficer,
-  givenVolunteer,
-  IN_OTHER_WARD,
-} from '../support/members.ts';
 import { givenCivicReport, givenIncident } from '../support/reports.ts';
+import { givenCoordinator, givenOfficer, givenVolunteer, IN_OTHER_WARD } from '../support/users.ts';
 import { countRows } from '../support/world.ts';
 import {
   dataUri,
@@ -124,7 +119,7 @@ test('a refused camera falls back to the gallery', async () => {
   await see('The camera is not available, so choose from your gallery.');
 });
 
-test("with no signal, another polling unit in the member's own LGA can be picked", async () => {
+test("with no signal, another polling unit in the user's own LGA can be picked", async () => {
   await openAppAs(await givenVolunteer());
   await phoneHasCached('/me/units');
   phone.setSignal(false);
@@ -153,7 +148,7 @@ test('with location refused, a civic report goes with a typed address', async ()
   await see('4 Ferry Road');
 });
 
-test("a report carries the phone's position when the member adds it", async () => {
+test("a report carries the phone's position when the user adds it", async () => {
   await openAppAs(await givenVolunteer());
   await writeIncident();
 

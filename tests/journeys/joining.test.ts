@@ -1,7 +1,7 @@
 import { fireEvent } from '@testing-library/react-native/pure';
 import { DAY } from '@townbell/contract/time';
 import { Platform } from 'react-native';
-import { givenVolunteer, IN_OTHER_STATE, PASSWORD } from '../support/members.ts';
+import { givenVolunteer, IN_OTHER_STATE, PASSWORD } from '../support/users.ts';
 import { passTime } from '../support/world.ts';
 import {
   fill,
@@ -41,7 +41,7 @@ async function registerWith(fields = {}) {
   await tap('Join Townbell');
 }
 
-test('check 1: a new member picks a polling unit, and Home shows 2 points and their ward', async () => {
+test('check 1: a new user picks a polling unit, and Home shows 2 points and their ward', async () => {
   openApp();
   await tap('Create account');
   await fill({
@@ -156,10 +156,10 @@ test('with no signal, the app opens on what it last showed, under the offline ba
 
 test('coming to the front the next day earns the daily points, though the token has expired', async () => {
   await openAppAs(await givenVolunteer());
-  phone.foreground.tell(false);
+  phone.foreground.emit(false);
   passTime(DAY);
 
-  phone.foreground.tell(true);
+  phone.foreground.emit(true);
 
   await seeLabel('4 points');
 });

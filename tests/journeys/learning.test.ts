@@ -1,6 +1,6 @@
 import { fireEvent } from '@testing-library/react-native/pure';
 import { givenArticle, givenModule } from '../support/content.ts';
-import { givenAdmin, givenOfficer, givenVolunteer, pointsOf } from '../support/members.ts';
+import { givenAdmin, givenOfficer, givenVolunteer, pointsOf } from '../support/users.ts';
 import { ok } from '../support/world.ts';
 import {
   fill,

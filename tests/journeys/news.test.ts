@@ -1,6 +1,6 @@
 import { givenArticle } from '../support/content.ts';
 import { aPhoto } from '../support/files.ts';
-import { givenOfficer, givenVolunteer } from '../support/members.ts';
+import { givenOfficer, givenVolunteer } from '../support/users.ts';
 import { ok } from '../support/world.ts';
 import {
   fill,

@@ -3,11 +3,11 @@ import { fireEvent, render } from '@testing-library/react-native/pure';
 import { Photo } from '@townbell/mobile/components/photos/Photo.tsx';
 import { usePrefetchPhotos } from '@townbell/mobile/components/photos/use-photo';
 import { PHOTO_TIMEOUT } from '@townbell/mobile/network/client';
-import { SessionContext, WorkspaceContext } from '@townbell/mobile/session/context';
+import { SessionManagerContext, UserSessionContext } from '@townbell/mobile/session/context';
 import { Session } from '@townbell/mobile/session/session-manager';
 import { aPhoto } from '../support/files.ts';
-import { givenVolunteer } from '../support/members.ts';
 import { givenIncident } from '../support/reports.ts';
+import { givenVolunteer } from '../support/users.ts';
 import { ok } from '../support/world.ts';
 import { phone, screen, seeLabel, tap, waitFor } from './app.tsx';
 import { networkOf } from './network.ts';
@@ -17,15 +17,15 @@ let view;
 
 afterEach(() => jest.useRealTimers());
 
-const workspace = () => session.state.getState().workspace;
+const userSession = () => session.state.getState().userSession;
 
 function SignedIn({ children }) {
   return (
-    <SessionContext value={session}>
-      <WorkspaceContext value={workspace()}>
-        <QueryClientProvider client={workspace().queryClient}>{children}</QueryClientProvider>
-      </WorkspaceContext>
-    </SessionContext>
+    <SessionManagerContext value={session}>
+      <UserSessionContext value={userSession()}>
+        <QueryClientProvider client={userSession().queryClient}>{children}</QueryClientProvider>
+      </UserSessionContext>
+    </SessionManagerContext>
   );
 }
 
@@ -47,7 +47,7 @@ beforeEach(async () => {
 
 afterEach(() => {
   view.unmount();
-  workspace().close();
+  userSession().close();
 });
 
 const showPhoto = (source = url) => view.rerender(<Photo source={source} label="Sheet" />);
@@ -63,7 +63,7 @@ test("a photo from our server is shown from memory, and kept out of the image vi
 
 test('a photo that was loaded ahead of time shows at once', async () => {
   view.rerender(<Prefetch url={url} />);
-  await waitFor(() => expect(workspace().queryClient.isFetching()).toBe(0));
+  await waitFor(() => expect(userSession().queryClient.isFetching()).toBe(0));
 
   showPhoto();
 
@@ -74,7 +74,7 @@ test('a photo that was seen before shows with no signal', async () => {
   showPhoto();
   await seeLabel('Sheet');
   view.rerender(<></>);
-  workspace().queryClient.clear();
+  userSession().queryClient.clear();
   phone.setSignal(false);
 
   showPhoto();

@@ -1,6 +1,6 @@
-import { givenOfficer, givenVolunteer } from '../support/members';
 import { giveBack, logSeenBy, resetByAdmin, showReporter } from '../support/officers';
 import { givenIncident } from '../support/reports';
+import { givenOfficer, givenVolunteer } from '../support/users';
 import { ok } from '../support/world';
 import {
   handedOff,

@@ -1,7 +1,7 @@
 import { DAY, lagosDay } from '@townbell/contract/time';
 import { formatDay } from '@townbell/mobile/format/times';
-import { givenAdmin, givenOfficer, givenVolunteer, IN_OTHER_LGA, LGA } from '../support/members';
 import { changeParties, givenContest, givenResult, tallyOf, verify } from '../support/reports';
+import { givenAdmin, givenOfficer, givenVolunteer, IN_OTHER_LGA, LGA } from '../support/users';
 import { countRows, world } from '../support/world';
 import {
   dataUri,
@@ -237,7 +237,7 @@ test('a draft asks for a party that is new, and drops one that has gone', async 
   await photographAndSend();
 
   await see('Sent');
-  expect(await world().parts.db.rows('select votes from results')).toEqual([
+  expect(await world().services.db.rows('select votes from results')).toEqual([
     { votes: { OAK: 141, FIG: 0, ASH: 0 } },
   ]);
 });
@@ -260,7 +260,7 @@ test('"Correct this" reopens the figures and photo, and the earlier result becom
   await see('Corrected');
 });
 
-test('a result refused on arrival keeps its figures and photo, says why, and can be mended', async () => {
+test('a result refused on arrival keeps its figures and photo, says why, and can be resubmitted', async () => {
   const contest = await openFormAsObserver();
   await enterCounts();
   await enterVotes();

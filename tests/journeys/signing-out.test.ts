@@ -1,5 +1,5 @@
 import { DAY } from '@townbell/contract/time';
-import { givenAdmin, givenVolunteer, PASSWORD } from '../support/members.ts';
+import { givenAdmin, givenVolunteer, PASSWORD } from '../support/users.ts';
 import { countRows, passTime, world } from '../support/world.ts';
 import {
   fill,
@@ -39,7 +39,7 @@ async function deleteAccount() {
   await tap('Delete my account for good');
 }
 
-test('signing out leaves nothing of the member on the phone', async () => {
+test('signing out leaves nothing of the user on the phone', async () => {
   await openAppAs(await givenVolunteer());
 
   await signOut();
@@ -82,7 +82,7 @@ test('signing out everywhere is confirmed though its reply is lost', async () =>
   await see('You are signed out on every phone.');
 });
 
-test('a suspended member is told why they were signed out', async () => {
+test('a suspended user is told why they were signed out', async () => {
   const { id } = await openAppAs(await givenVolunteer());
 
   await (await givenAdmin()).put(`/users/${id}/suspension`, { suspended: true });
@@ -139,7 +139,7 @@ test('a deletion that the phone never heard back about is finished at the next s
   await givenDraftWithPhoto();
   link.holdReply('DELETE /me');
   await deleteAccount();
-  phone.foreground.tell(false);
+  phone.foreground.emit(false);
   await waitFor(async () => expect(await countRows('users')).toBe(0));
 
   restartApp();

@@ -1,5 +1,4 @@
 import { fireEvent } from '@testing-library/react-native';
-import { givenOfficer, givenVolunteer, HOME, IN_OTHER_WARD } from '../support/members';
 import {
   givenContest,
   givenIncident,
@@ -9,6 +8,7 @@ import {
   reject,
   sendIncident,
 } from '../support/reports';
+import { givenOfficer, givenVolunteer, HOME, IN_OTHER_WARD } from '../support/users';
 import { ok, times, world } from '../support/world';
 import {
   fill,
@@ -40,7 +40,9 @@ async function reviewNext() {
 }
 
 const statuses = async () =>
-  (await world().parts.db.rows('select status from results order by id')).map((row) => row.status);
+  (await world().services.db.rows('select status from results order by id')).map(
+    (row) => row.status,
+  );
 
 test('"Verify and next" takes one tap, and the next unit is there even with no signal', async () => {
   const contest = await givenContest();
@@ -184,8 +186,8 @@ test('a tally leads down to the sheet behind it', async () => {
   await givenVerifiedResult(await givenContest());
   await openSituationRoom('Tally');
 
-  for (const place of ['Harbour', 'Bell Square', 'Town Hall I', `Governor result, ${HOME}`])
-    await tap(place);
+  for (const unit of ['Harbour', 'Bell Square', 'Town Hall I', `Governor result, ${HOME}`])
+    await tap(unit);
 
   await seeLabel('OAK: 141');
 });

@@ -1,6 +1,6 @@
 import { givenArticle } from '../support/content.ts';
-import { givenOfficer, givenVolunteer } from '../support/members.ts';
 import { givenTask } from '../support/tasks.ts';
+import { givenOfficer, givenVolunteer } from '../support/users.ts';
 import { ok } from '../support/world.ts';
 import {
   fill,

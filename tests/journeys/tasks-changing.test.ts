@@ -1,6 +1,6 @@
 import { DAY } from '@townbell/contract/time';
-import { givenCoordinator, givenVolunteer } from '../support/members.ts';
 import { aCompletion, givenCompletion, givenTask } from '../support/tasks.ts';
+import { givenCoordinator, givenVolunteer } from '../support/users.ts';
 import { fromNow, ok, queuedFor, times } from '../support/world.ts';
 import { fill, openAppAs, openMenu, phone, pickTime, screen, see, tap } from './app.tsx';
 import { loseSignalAfter, phoneHasSaved } from './saved-replies.ts';

@@ -1,9 +1,9 @@
-import { givenVolunteer } from '../support/members.ts';
+import { givenVolunteer } from '../support/users.ts';
 import { fill, openAppAs, screen, see, seeLabel, tap } from './app.tsx';
 
 const NOT_WHOLE = 'Not a whole code. It has 9 digits, like 24-11-01-002.';
 
-/** The sheet opens with the member's own unit, 24/11/01/001, chosen. */
+/** The sheet opens with the user's own unit, 24/11/01/001, chosen. */
 async function openUnitSheet() {
   await openAppAs(await givenVolunteer());
   await tap('Report');

@@ -74,14 +74,14 @@ test("a coordinator's queued approval and check-in award their points once", asy
   expect((await read('neighbour', '/me')).points).toBe(2 + 50 + 10);
 });
 
-test("an officer's queued verdicts and article each arrive once", async () => {
+test("an officer's queued reviews and article each arrive once", async () => {
   expect(await sendQueuedWorkOf('officer')).toEqual({ decisions: 2, news: 1, media: 1 });
 });
 
-test("an officer's queued verdict verifies its result", async () => {
+test("an officer's queued review verifies its result", async () => {
   await sendQueuedWorkOf('officer');
 
-  expect((await read('officer', `/results/${RELEASED.resultWithQueuedVerdict}`)).status).toBe(
+  expect((await read('officer', `/results/${RELEASED.resultWithQueuedReview}`)).status).toBe(
     'verified',
   );
 });
@@ -110,7 +110,7 @@ test('a result draft opens with its figures and photo', async () => {
   await seeLabel('OAK: 170');
 });
 
-test('a refused result says why, and opens to be mended', async () => {
+test('a refused result says why, and opens to be resubmitted', async () => {
   await openPhoneOf('observer', { hasSignal: false });
   await openMenu('Outbox');
 

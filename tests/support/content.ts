@@ -1,4 +1,4 @@
-import { givenAdmin, givenOfficer } from './members.ts';
+import { givenAdmin, givenOfficer } from './users.ts';
 import { newClientId, ok } from './world.ts';
 
 export const aModule = (details = {}) => ({

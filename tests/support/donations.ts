@@ -1,6 +1,6 @@
 import { DAILY_LOGIN_POINTS } from '@townbell/contract/points';
 import { SECOND } from '@townbell/contract/time';
-import { givenVolunteer, pointsOf } from './members.ts';
+import { givenVolunteer, pointsOf } from './users.ts';
 import { ok, passTime, world } from './world.ts';
 
 export const PROCESSORS = ['paystack', 'flutterwave'];
@@ -17,7 +17,7 @@ export async function givenDonation(processor, amountKobo = 500_000) {
 
   /** What the ledger holds, read without prompting a check. */
   async function outcome() {
-    const { status, flag } = await world().parts.db.one(
+    const { status, flag } = await world().services.db.one(
       'select status, flag from donations where reference = $1',
       [reference],
     );

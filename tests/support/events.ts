@@ -1,5 +1,5 @@
 import { HOUR } from '@townbell/contract/time';
-import { givenCoordinator, givenVolunteer, WARD } from './members.ts';
+import { givenCoordinator, givenVolunteer, WARD } from './users.ts';
 import { fromNow, newClientId, ok, world } from './world.ts';
 
 export const VENUE = { lat: 6.6018, lng: 3.3515 };
@@ -35,9 +35,9 @@ export async function givenEventAt(time) {
 export const rsvp = (member, event, status = 'going') =>
   member.put(`/events/${event.id}/rsvp`, { status });
 
-/** That many members going to the event, all called Guest. Registering each would take minutes. */
+/** That many users going to the event, all called Guest. Registering each would take minutes. */
 export async function givenCrowd(event, count) {
-  const { db, vault } = world().parts;
+  const { db, vault } = world().services;
   await db.run(
     `with guests as (
        insert into users (sealed_name, sealed_email, email_hash, password_hash, referral_code,

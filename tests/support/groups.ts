@@ -1,4 +1,4 @@
-import { givenAdmin, givenVolunteer, WARD } from './members.ts';
+import { givenAdmin, givenVolunteer, WARD } from './users.ts';
 import { newClientId, ok } from './world.ts';
 
 export const anApplication = (details = {}) => ({

@@ -1,12 +1,12 @@
-import { givenAdmin, givenOfficer, givenVolunteer } from './members.ts';
+import { givenAdmin, givenOfficer, givenVolunteer } from './users.ts';
 import { ok, world } from './world.ts';
 
 export const RESET_PASSWORD = 'a bell for a new day';
 
 /** An admin issues a reset code and uses it. Gives the account, signed in with its new password. */
-export async function resetByAdmin(member) {
-  const { code } = await ok((await givenAdmin()).post(`/users/${member.id}/reset-code`));
-  const { email } = member.user;
+export async function resetByAdmin(user) {
+  const { code } = await ok((await givenAdmin()).post(`/users/${user.id}/reset-code`));
+  const { email } = user.user;
   const password = RESET_PASSWORD;
   await ok(world().visitor.post('/auth/reset', { contact: email, code, password }));
   return world().signIn({ email, password });
@@ -16,7 +16,7 @@ export const adminResetsSeenBy = async (officer) => (await ok(officer.get('/admi
 
 export async function givenAdminReset() {
   await resetByAdmin(await givenVolunteer({ home: null }));
-  return world().parts.db.one('select id from admin_resets order by id desc limit 1');
+  return world().services.db.one('select id from admin_resets order by id desc limit 1');
 }
 
 /** Gives back the account that was reset last. */

@@ -1,7 +1,7 @@
 import { memoryStorage } from '@townbell/dev/device/memory-storage';
 import { Api } from '@townbell/mobile/network/client';
 import { Outbox } from '@townbell/mobile/outbox/outbox';
-import { httpCourier } from '@townbell/mobile/outbox/transport';
+import { httpTransport } from '@townbell/mobile/outbox/transport';
 import { ServerClock } from '@townbell/mobile/storage/server-clock';
 import { FakeServer } from './fake-server.ts';
 
@@ -22,17 +22,17 @@ export class OutboxRig {
     return this.outbox.queue.items;
   }
 
-  /** Ends the app without warning, and starts it signed in as that member. */
-  async start(memberId = 'amina') {
+  /** Ends the app without warning, and starts it signed in as that user. */
+  async start(userId = 'amina') {
     this.outbox?.close();
-    const api = new Api({ network: this.server.network, tokens: this.server.tokensFor(memberId) });
+    const api = new Api({ network: this.server.network, tokens: this.server.tokensFor(userId) });
     const { storage, files } = this;
     this.clock = new ServerClock(storage);
     this.outbox = new Outbox({
       storage,
       files,
-      memberId,
-      courier: httpCourier(api, files),
+      userId,
+      transport: httpTransport(api, files),
       clock: this.clock,
       onAnswered: async () => undefined,
     });

@@ -1,4 +1,4 @@
-import { PASSWORD } from './members.ts';
+import { PASSWORD } from './users.ts';
 import { world } from './world.ts';
 
 /** Ids in `fixtures/0.1.0`, whose README says what each record is. */
@@ -11,7 +11,7 @@ export const RELEASED = {
   resultWithZero: '3',
   differingResult: '4',
   rejectedResult: '5',
-  resultWithQueuedVerdict: '6',
+  resultWithQueuedReview: '6',
   resultWithoutSheet: '11',
   incident: '12',
   civicReport: '13',

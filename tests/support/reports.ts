@@ -1,6 +1,6 @@
-import { NATION } from '@townbell/contract/places';
+import { NATION } from '@townbell/contract/units';
 import { aPhoto } from './files.ts';
-import { givenAdmin, givenOfficer, givenVolunteer, HOME, STATE } from './members.ts';
+import { givenAdmin, givenOfficer, givenVolunteer, HOME, STATE } from './users.ts';
 import { newClientId, ok } from './world.ts';
 
 export const anIncident = (details = {}) => ({

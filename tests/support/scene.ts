@@ -2,13 +2,13 @@ import { givenArticle, givenModule } from './content.ts';
 import { givenEvent, rsvp } from './events.ts';
 import { aPhoto } from './files.ts';
 import { givenApprovedGroup } from './groups.ts';
-import { givenVolunteer, HOME, WARD } from './members.ts';
 import { givenAdminReset } from './officers.ts';
 import { givenCivicReport, givenContest, givenIncident, givenResult } from './reports.ts';
 import { givenCompletion, givenTask } from './tasks.ts';
+import { givenVolunteer, HOME, WARD } from './users.ts';
 import { ok } from './world.ts';
 
-/** One member, the owner, with a record of every kind. */
+/** One user, the owner, with a record of every kind. */
 export async function givenScene(ownerDetails = {}) {
   const owner = await givenVolunteer(ownerDetails);
   const task = await givenTask();

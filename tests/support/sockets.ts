@@ -1,9 +1,9 @@
 import { world } from './world.ts';
 
-/** Opens the live socket as that member, and gathers what it hears. */
-export async function listenAs(member, url = world().url) {
+/** Opens the live socket as that user, and gathers what it hears. */
+export async function listenAs(user, url = world().url) {
   const socket = new (world().WebSocket)(`${url.replace('http', 'ws')}/live`, {
-    headers: { authorization: `Bearer ${member.tokens.accessToken}` },
+    headers: { authorization: `Bearer ${user.tokens.accessToken}` },
   });
   const heard = [];
   socket.on('message', (data) => heard.push(JSON.parse(data)));

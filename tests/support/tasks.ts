@@ -1,5 +1,5 @@
 import { DAY } from '@townbell/contract/time';
-import { givenCoordinator, WARD } from './members.ts';
+import { givenCoordinator, WARD } from './users.ts';
 import { fromNow, newClientId, ok } from './world.ts';
 
 export const aTask = (details = {}) => ({

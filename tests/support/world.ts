@@ -26,7 +26,7 @@ export const times = (count, act) => Promise.all(Array.from({ length: count }, (
 export const statusesOf = (replies) => replies.map((reply) => reply.status).sort();
 
 export async function countRows(table) {
-  return (await world().parts.db.one(`select count(*)::int from ${table}`)).count;
+  return (await world().services.db.one(`select count(*)::int from ${table}`)).count;
 }
 
 /** Every item of a paged list. `betweenPages` runs after each page. */

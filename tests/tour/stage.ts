@@ -43,7 +43,7 @@ export async function setStage() {
     await browser.close();
     await Promise.all([preview.close(), server.stop(), checkouts.stop()]);
     await dropDatabases(databaseName(name));
-    await rm(server.parts.settings.MEDIA_DIR, { recursive: true, force: true });
+    await rm(server.services.settings.MEDIA_DIR, { recursive: true, force: true });
   }
   return { browser, serverUrl: server.url, appUrl: `${previewUrl}/?server=${server.url}`, strike };
 }

@@ -5,7 +5,7 @@ import { validated } from '../core/errors.ts';
 import { createAccount } from '../domains/accounts/joining.ts';
 import { assignRole } from '../domains/accounts/service.ts';
 import { audit } from '../domains/audit/service.ts';
-import { readOptions, runCommand, withParts } from './run-command.ts';
+import { readOptions, runCommand, withServices } from './run-command.ts';
 
 /** With no output stream, readline does not show what is typed. */
 async function readPassword(): Promise<string> {
@@ -24,18 +24,18 @@ await runCommand(async () => {
     z.object({ name: FullName, phone: Phone, email: Email }),
   );
 
-  await withParts(async (parts) => {
+  await withServices(async (services) => {
     const password = validated(NewPassword, await readPassword());
-    const id = await createAccount(parts, {
+    const id = await createAccount(services, {
       fullName: name,
       phone,
       email,
       password,
       consent: true,
     });
-    await parts.db.transaction(async (tx) => {
-      await assignRole(parts, tx, id, 'admin');
-      await audit(parts, tx, { id }, { action: 'admin.create', subjectId: id });
+    await services.db.transaction(async (tx) => {
+      await assignRole(services, tx, id, 'admin');
+      await audit(services, tx, { id }, { action: 'admin.create', subjectId: id });
     });
     console.log('\nThe administrator can now sign in.');
   });

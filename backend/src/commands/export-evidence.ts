@@ -1,11 +1,11 @@
 import { Id } from '@townbell/contract/common';
-import { NATION, UnitCode } from '@townbell/contract/places';
+import { NATION, UnitCode } from '@townbell/contract/units';
 import { z } from 'zod';
 import { found, SetupError } from '../core/errors.ts';
 import { readContest } from '../domains/elections/contests/service.ts';
 import { writeEvidence } from '../domains/elections/tally/evidence.ts';
-import { findUnitByCode } from '../domains/places/queries.ts';
-import { readOptions, runCommand, withParts } from './run-command.ts';
+import { findUnitByCode } from '../domains/units/queries.ts';
+import { readOptions, runCommand, withServices } from './run-command.ts';
 
 await runCommand(async () => {
   const options = readOptions(
@@ -13,10 +13,15 @@ await runCommand(async () => {
     z.object({ contest: Id, unit: UnitCode.optional(), out: z.string('Name a folder.') }),
   );
 
-  await withParts(async (parts) => {
-    const contest = await readContest(parts.db, options.contest);
-    const { code } = found(await findUnitByCode(parts.db, options.unit ?? NATION.code), 'unit');
-    const { submissions, sheets, damaged } = await writeEvidence(parts, contest, code, options.out);
+  await withServices(async (services) => {
+    const contest = await readContest(services.db, options.contest);
+    const { code } = found(await findUnitByCode(services.db, options.unit ?? NATION.code), 'unit');
+    const { submissions, sheets, damaged } = await writeEvidence(
+      services,
+      contest,
+      code,
+      options.out,
+    );
     console.log(
       `Submissions: ${submissions}. Sheets: ${sheets}. To check them, run in ${options.out}: sha256sum -c SHA256SUMS`,
     );

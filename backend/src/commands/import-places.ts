@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { formatNumber } from '@townbell/contract/common';
 import { SetupError } from '../core/errors.ts';
 import { DOMAINS } from '../domains/index.ts';
-import { importRegister } from '../domains/places/import.ts';
+import { importRegister } from '../domains/units/import.ts';
 import { prepareDatabase } from '../server.ts';
 import { databaseUrl, runCommand, withDatabase } from './run-command.ts';
 

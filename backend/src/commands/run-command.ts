@@ -3,9 +3,9 @@ import type { z } from 'zod';
 import { connect, NO_QUERY_TIMEOUT, type Database } from '../core/database.ts';
 import { Refusal, SetupError } from '../core/errors.ts';
 import { createLogger, type Logger } from '../core/log.ts';
-import type { Parts } from '../core/parts.ts';
+import type { Services } from '../core/services.ts';
 import { readSettings, Settings } from '../core/settings.ts';
-import { openParts } from '../server.ts';
+import { openServices } from '../server.ts';
 
 /** What the operator can put right is printed plainly. A bug keeps its stack trace. */
 export async function runCommand(command: () => Promise<void>): Promise<void> {
@@ -37,12 +37,12 @@ export async function withDatabase<Result>(
 export const databaseUrl = (): string =>
   readSettings(Settings.pick({ DATABASE_URL: true }), process.env).DATABASE_URL;
 
-export async function withParts(work: (parts: Parts) => Promise<void>): Promise<void> {
-  const parts = await openParts({ settings: readSettings(Settings, process.env) });
+export async function withServices(work: (services: Services) => Promise<void>): Promise<void> {
+  const services = await openServices({ settings: readSettings(Settings, process.env) });
   try {
-    await work(parts);
+    await work(services);
   } finally {
-    await parts.db.pool.end();
+    await services.db.pool.end();
   }
 }
 

@@ -1,8 +1,8 @@
 import { isInScope, type Role } from '@townbell/contract/accounts';
-import { type UnitRef } from '@townbell/contract/places';
+import { type UnitRef } from '@townbell/contract/units';
 import { forbidden } from './errors.ts';
 
-/** The signed-in member, read afresh for each request. */
+/** The signed-in user, read afresh for each request. */
 export interface Actor {
   id: string;
   sessionId: string;
@@ -17,12 +17,12 @@ declare module 'fastify' {
     actor: Actor;
   }
   interface FastifyContextConfig {
-    /** Who may call the route. Without it, any signed-in member. */
+    /** Who may call the route. Without it, any signed-in user. */
     access?: 'public' | readonly Role[];
   }
 }
 
-export function mustManage(actor: Actor, unit: UnitRef): void {
+export function mustBeInScope(actor: Actor, unit: UnitRef): void {
   if (!isInScope(actor, unit)) throw forbidden('That is outside the area you coordinate.');
 }
 

@@ -1,5 +1,6 @@
-import { NATION } from '@townbell/contract/places';
+import { NATION } from '@townbell/contract/units';
 import { expect, test } from 'vitest';
+import { listenAs } from '../../../tests/support/sockets.ts';
 import {
   givenAdmin,
   givenCoordinator,
@@ -11,12 +12,12 @@ import {
   NEXT_DOOR,
   STATE,
   WARD,
-} from '../../../tests/support/members.ts';
-import { listenAs } from '../../../tests/support/sockets.ts';
+} from '../../../tests/support/users.ts';
 import { world } from '../../../tests/support/world.ts';
 import { coordinatorsOf } from './audiences.ts';
 
-const publish = (send) => world().parts.db.transaction(async (tx) => send(world().parts.live, tx));
+const publish = (send) =>
+  world().services.db.transaction(async (tx) => send(world().services.live, tx));
 
 /** Events arrive in order, so once a later one is heard, any earlier one has been too. */
 async function topicsHeardBy(user, socket) {

@@ -1,5 +1,5 @@
 import { scopeOf } from '@townbell/contract/accounts';
-import { CODE_LENGTH, NATION, type UnitRef } from '@townbell/contract/places';
+import { CODE_LENGTH, NATION, type UnitRef } from '@townbell/contract/units';
 import { type Actor } from './access.ts';
 
 /** A set of sockets that a live event can be sent to. */
@@ -8,7 +8,7 @@ export type Audience =
   | 'coordinators'
   | 'officers'
   | 'admins'
-  | `member:${string}`
+  | `user:${string}`
   | `session:${string}`
   /** Those who live in or below the unit with this id. */
   | `residents:${string}`
@@ -17,7 +17,7 @@ export type Audience =
 
 /** The audiences that a user's socket belongs to. */
 export function audiencesOf(actor: Actor): Audience[] {
-  const audiences: Audience[] = [`member:${actor.id}`, `session:${actor.sessionId}`];
+  const audiences: Audience[] = [`user:${actor.id}`, `session:${actor.sessionId}`];
   for (const unitId of actor.homePath) audiences.push(`residents:${unitId}`);
   if (actor.role !== 'volunteer') audiences.push(`${actor.role}s`);
   const scopeCode = scopeOf(actor)?.code;

@@ -30,7 +30,7 @@ export function csvStream<Row>(
     );
 }
 
-/** `fileName` is ours, never a member's text. */
+/** `fileName` is ours, never a user's text. */
 export const sendCsv = (reply: FastifyReply, fileName: string, csv: Readable): FastifyReply =>
   reply
     .type('text/csv; charset=utf-8')

@@ -37,7 +37,7 @@ export class Sql {
   }
 
   /** Like `rows`, but planned for these very values: for a rare query that no one plan suits. */
-  async search<Row extends object>(text: string, values: unknown[]): Promise<Row[]> {
+  async unpreparedRows<Row extends object>(text: string, values: unknown[]): Promise<Row[]> {
     const result = await this.connection.query<Row>(text, values);
     return result.rows;
   }

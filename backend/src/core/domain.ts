@@ -5,7 +5,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Actor } from './access.ts';
 import type { Sql, Transaction } from './database.ts';
 import type { Job } from './jobs.ts';
-import type { Parts } from './parts.ts';
+import type { Services } from './services.ts';
 import type { Timer } from './timers.ts';
 
 export type App = FastifyInstance<
@@ -33,23 +33,23 @@ export interface MediaParent {
   /** Lowers the number of files that the record waits for. */
   expectFewer?: (sql: Sql, id: string, count: number) => Promise<void>;
   /** Runs in the transaction that attaches a file. */
-  onAttached?: (parts: Parts, tx: Transaction, id: string) => Promise<void> | void;
+  onAttached?: (services: Services, tx: Transaction, id: string) => Promise<void> | void;
 }
 
 /** What a folder under `domains/` adds to the server. */
 export interface Domain {
-  routes: (app: App, parts: Parts, domains: readonly Domain[]) => void;
+  routes: (app: App, services: Services, domains: readonly Domain[]) => void;
   jobs?: Job[];
   timers?: Timer[];
   mediaParent?: MediaParent;
   /** Runs in the register's import, to put right whatever is derived from the tree of places. */
-  onPlacesChanged?: (tx: Transaction) => Promise<void>;
+  onUnitsChanged?: (tx: Transaction) => Promise<void>;
   /** This domain's sections of "Download my data". */
-  exportMember?: (parts: Parts, userId: string) => Promise<Record<string, unknown>>;
+  exportUser?: (services: Services, userId: string) => Promise<Record<string, unknown>>;
   /** Runs when an admin's reset code is used, since the admin may now hold the account. */
-  hideReports?: (parts: Parts, tx: Transaction, userId: string) => Promise<void>;
-  /** Undoes `hideReports`, on an officer's word that the member holds the account. */
-  giveBackReports?: (parts: Parts, tx: Transaction, userId: string) => Promise<void>;
-  /** Runs just before a member's row is deleted, for whatever foreign keys cannot do. */
-  eraseMember?: (parts: Parts, tx: Transaction, userId: string) => Promise<void>;
+  hideReports?: (services: Services, tx: Transaction, userId: string) => Promise<void>;
+  /** Undoes `hideReports`, on an officer's word that the user holds the account. */
+  giveBackReports?: (services: Services, tx: Transaction, userId: string) => Promise<void>;
+  /** Runs just before a user's row is deleted, for whatever foreign keys cannot do. */
+  eraseUser?: (services: Services, tx: Transaction, userId: string) => Promise<void>;
 }

@@ -1,7 +1,7 @@
 import type { RefusalBody } from '@townbell/contract/common';
 import type { z } from 'zod';
 
-/** A request that we decline. Its message is fit to show to the member. */
+/** A request that we decline. Its message is fit to show to the user. */
 export class Refusal extends Error {
   constructor(
     readonly statusCode: number,
@@ -25,7 +25,7 @@ export const unauthenticated = (message = 'Sign in to continue.'): Refusal =>
 export const forbidden = (message = 'Your role does not allow this.'): Refusal =>
   new Refusal(403, { code: 'forbidden', message });
 
-/** Also the answer for a record that the member may not know about. */
+/** Also the answer for a record that the user may not know about. */
 export const notFound = (noun: string): Refusal =>
   new Refusal(404, { code: 'notFound', message: `We could not find that ${noun}.` });
 

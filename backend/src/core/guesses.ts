@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from '@townbell/contract/time';
 import type { Sql } from './database.ts';
 import { tooMany } from './errors.ts';
-import type { Parts } from './parts.ts';
+import type { Services } from './services.ts';
 
 export interface GuessLimit {
   max: number;
@@ -17,7 +17,7 @@ const WRONG_SECRETS: GuessLimit = {
 
 /** Counts a try at `target`, and refuses one that is past the limit. Call it outside any transaction. */
 export async function countGuess(
-  { db, vault, now }: Parts,
+  { db, vault, now }: Services,
   target: string,
   limit: GuessLimit,
 ): Promise<void> {
@@ -42,24 +42,28 @@ export async function countGuess(
  * Call it outside any transaction.
  */
 export async function limitGuesses<Result>(
-  parts: Parts,
+  services: Services,
   target: string,
   attempt: () => Promise<Result>,
 ): Promise<Result> {
-  await countGuess(parts, target, WRONG_SECRETS);
+  await countGuess(services, target, WRONG_SECRETS);
   const result = await attempt();
-  await parts.db.run('update guesses set count = count - 1 where target_hash = $1', [
-    parts.vault.fingerprint(target),
+  await services.db.run('update guesses set count = count - 1 where target_hash = $1', [
+    services.vault.fingerprint(target),
   ]);
   return result;
 }
 
-export async function forgetGuesses({ vault }: Parts, sql: Sql, targets: string[]): Promise<void> {
+export async function forgetGuesses(
+  { vault }: Services,
+  sql: Sql,
+  targets: string[],
+): Promise<void> {
   await sql.run('delete from guesses where target_hash = any($1)', [
     targets.map((target) => vault.fingerprint(target)),
   ]);
 }
 
-export async function forgetOldGuesses({ db, now }: Parts): Promise<void> {
+export async function forgetOldGuesses({ db, now }: Services): Promise<void> {
   await db.run('delete from guesses where resets_at <= $1', [now()]);
 }

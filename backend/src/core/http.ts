@@ -20,12 +20,12 @@ import type { App } from './domain.ts';
 import { replyToError } from './error-replies.ts';
 import { notFound, tooMany } from './errors.ts';
 import { shedLoad } from './overload.ts';
-import type { Parts } from './parts.ts';
+import type { Services } from './services.ts';
 
 const MAX_BODY_BYTES = 256 * 1024;
 const MAX_SOCKET_MESSAGE_BYTES = 1024;
 /** A carrier puts thousands of phones behind one address. */
-const MEMBERS_PER_ADDRESS = 20;
+const USERS_PER_ADDRESS = 20;
 
 /** Up to this size, compressing in one call costs less than handing the work to another thread. */
 const COMPRESS_AT_ONCE_BYTES = 32 * 1024;
@@ -47,7 +47,7 @@ const isPublic = (request: FastifyRequest): boolean =>
   request.routeOptions.config.access === 'public';
 
 /** A Fastify instance with everything that is common to all routes, and no routes yet. */
-export async function createHttp({ settings, db, log, now }: Parts): Promise<App> {
+export async function createHttp({ settings, db, log, now }: Services): Promise<App> {
   const loggerInstance: FastifyBaseLogger = log;
   const app = fastify({
     loggerInstance,
@@ -73,7 +73,7 @@ export async function createHttp({ settings, db, log, now }: Parts): Promise<App
     done();
   });
 
-  // For web pages alone. Its headers mean nothing to the app, and members pay for each byte.
+  // For web pages alone. Its headers mean nothing to the app, and users pay for each byte.
   await app.register(helmet, { global: false });
   // Some clients name a type even when they send no body, as for accepting a task.
   app.addHook('onRequest', ({ raw: { headers } }, _reply, done) => {
@@ -98,8 +98,7 @@ export async function createHttp({ settings, db, log, now }: Parts): Promise<App
     timeWindow: MINUTE,
     cache: 50_000,
     keyGenerator: (request) => (isPublic(request) ? request.ip : request.actor.id),
-    max: (request) =>
-      settings.RATE_LIMIT_PER_MINUTE * (isPublic(request) ? MEMBERS_PER_ADDRESS : 1),
+    max: (request) => settings.RATE_LIMIT_PER_MINUTE * (isPublic(request) ? USERS_PER_ADDRESS : 1),
     errorResponseBuilder: (_request, { ttl }) =>
       tooMany('That is too many requests. Wait a minute and try again.', Math.ceil(ttl / SECOND)),
   });

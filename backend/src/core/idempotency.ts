@@ -1,7 +1,7 @@
 import { DAY } from '@townbell/contract/time';
 import { brokeConstraint, type Transaction } from './database.ts';
 import { Refusal } from './errors.ts';
-import type { Parts } from './parts.ts';
+import type { Services } from './services.ts';
 
 /** True when a rule or a constraint turned a write down, so that it surely saved nothing. */
 export const wasRefused = (error: unknown): boolean =>
@@ -42,7 +42,7 @@ export interface IdempotencyKey {
  * record afterwards. A write that was refused leaves no key, so it can be tried again.
  */
 export function idempotentTransaction<Outcome>(
-  { db, now }: Parts,
+  { db, now }: Services,
   { userId, clientId, action }: IdempotencyKey,
   write: (tx: Transaction) => Promise<Outcome>,
 ): Promise<Outcome> {
@@ -73,7 +73,7 @@ export function idempotentTransaction<Outcome>(
   });
 }
 
-export async function deleteOldIdempotencyKeys({ db, now }: Parts): Promise<void> {
+export async function deleteOldIdempotencyKeys({ db, now }: Services): Promise<void> {
   await db.run('delete from idempotency_keys where created_at < $1', [
     new Date(now().getTime() - KEY_LIFETIME),
   ]);

@@ -1,14 +1,14 @@
 import { parseCronItems, run, Logger as WorkerLogger, type Runner } from 'graphile-worker';
 import { z } from 'zod';
 import type { Logger } from './log.ts';
-import type { Parts } from './parts.ts';
+import type { Services } from './services.ts';
 
 /** Scheduled work. However many server processes there are, one of them runs each turn. */
 export interface Job {
   name: string;
   /** A cron expression, in UTC. */
   schedule: string;
-  run: (parts: Parts) => Promise<void>;
+  run: (services: Services) => Promise<void>;
 }
 
 /** Passes on the job runner's errors and drops its progress notes. */
@@ -20,19 +20,19 @@ export const workerLogger = (log: Logger): WorkerLogger =>
 /** What the runner passes to a scheduled job. `ts` is when this turn was due. */
 const CronPayload = z.object({ _cron: z.object({ ts: z.string() }) });
 
-function runTurn(parts: Parts, job: Job, payload: unknown): Promise<void> {
-  parts.log.info({ job: job.name, turn: CronPayload.parse(payload)._cron.ts }, 'job started');
-  return job.run(parts);
+function runTurn(services: Services, job: Job, payload: unknown): Promise<void> {
+  services.log.info({ job: job.name, turn: CronPayload.parse(payload)._cron.ts }, 'job started');
+  return job.run(services);
 }
 
-export function startJobs(parts: Parts, jobs: Job[]): Promise<Runner> {
+export function startJobs(services: Services, jobs: Job[]): Promise<Runner> {
   return run({
-    pgPool: parts.db.pool,
+    pgPool: services.db.pool,
     concurrency: 2,
     noHandleSignals: true,
-    logger: workerLogger(parts.log),
+    logger: workerLogger(services.log),
     taskList: Object.fromEntries(
-      jobs.map((job) => [job.name, (payload) => runTurn(parts, job, payload)]),
+      jobs.map((job) => [job.name, (payload) => runTurn(services, job, payload)]),
     ),
     // A failed turn is not retried, because the next turn does the same work.
     parsedCronItems: parseCronItems(

@@ -1,8 +1,8 @@
 import type { WebSocket } from '@fastify/websocket';
 import type { Role } from '@townbell/contract/accounts';
 import type { LiveEvent, Topic } from '@townbell/contract/live';
-import type { Level, UnitRef } from '@townbell/contract/places';
 import { SECOND } from '@townbell/contract/time';
+import type { Level, UnitRef } from '@townbell/contract/units';
 import type { Actor } from './access.ts';
 import { audiencesOf, coordinatorsOf, type Audience } from './audiences.ts';
 import type { Database, Transaction } from './database.ts';
@@ -11,7 +11,7 @@ import { Relay } from './relay.ts';
 
 export type { Audience };
 
-/** A member has moved on a unit's board. `points` is the higher of what they had and now have. */
+/** A user has moved on a unit's board. `points` is the higher of what they had and now have. */
 export interface BoardChange {
   unitId: string;
   points: number;
@@ -72,7 +72,7 @@ export class Live {
 
   /** Has a member's phone refetch the queries under these topics. */
   refresh(tx: Transaction, userId: string, topics: Topic[]): void {
-    this.publish(tx, [`member:${userId}`], { type: 'changed', topics });
+    this.publish(tx, [`user:${userId}`], { type: 'changed', topics });
   }
 
   /** The same for all who live in a unit or below it. The nation is everyone. */
@@ -103,7 +103,7 @@ export class Live {
     tx.onCommit.push(() => this.relay.send({ kind: 'disconnect', to: [audience] }));
   }
 
-  /** This process hears at once, so that the member's very next request sees the change. */
+  /** This process hears at once, so that the user's very next request sees the change. */
   boardChanged(tx: Transaction, change: BoardChange): void {
     tx.onCommit.push(() => {
       this.deliver({ kind: 'boardChanged', change });

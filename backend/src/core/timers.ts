@@ -1,18 +1,18 @@
-import type { Parts } from './parts.ts';
+import type { Services } from './services.ts';
 
 /** Work that every server process repeats, more often than a `Job` can be scheduled. */
 export interface Timer {
   name: string;
   everyMs: number;
-  run: (parts: Parts) => Promise<void>;
+  run: (services: Services) => Promise<void>;
 }
 
 /** A turn is skipped while the last is still running. Gives the function that stops the timer. */
-export function startTimer(parts: Parts, { name, everyMs, run }: Timer): () => Promise<void> {
+export function startTimer(services: Services, { name, everyMs, run }: Timer): () => Promise<void> {
   let running: Promise<void> | undefined;
   const interval = setInterval(() => {
-    running ??= run(parts)
-      .catch((err: unknown) => parts.log.warn({ err, timer: name }, 'a timer failed'))
+    running ??= run(services)
+      .catch((err: unknown) => services.log.warn({ err, timer: name }, 'a timer failed'))
       .finally(() => (running = undefined));
   }, everyMs);
 

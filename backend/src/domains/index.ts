@@ -15,12 +15,12 @@ import { leaderboard } from './leaderboard/index.ts';
 import { media } from './media/index.ts';
 import { news } from './news/index.ts';
 import { officers } from './officers/index.ts';
-import { places } from './places/index.ts';
 import { points } from './points/index.ts';
 import { privacy } from './privacy/index.ts';
 import { sockets } from './sockets/index.ts';
 import { tasks } from './tasks/index.ts';
 import { training } from './training/index.ts';
+import { units } from './units/index.ts';
 
 export const DOMAINS: readonly Domain[] = [
   accounts,
@@ -28,7 +28,7 @@ export const DOMAINS: readonly Domain[] = [
   home,
   leaderboard,
   media,
-  places,
+  units,
   points,
   sockets,
   tasks,

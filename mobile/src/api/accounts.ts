@@ -7,13 +7,13 @@ import type {
   User,
 } from '@townbell/contract/accounts';
 import { CONSENT_VERSION } from '@townbell/contract/privacy';
-import { useSession, useWorkspace } from '../session/context';
+import { useSessionManager, useUserSession } from '../session/context';
 import { ME_KEY } from '../session/user-session';
 import { useClientIds } from './client-ids';
 
-/** The signed-in member. Always there, since the profile is saved with the sign-in. */
+/** The signed-in user. Always there, since the profile is saved with the sign-in. */
 export function useMe(): User {
-  const { api, savedUser } = useWorkspace();
+  const { api, savedUser } = useUserSession();
   return useQuery({
     queryKey: ME_KEY,
     queryFn: () => api.get<User>('/me'),
@@ -23,7 +23,7 @@ export function useMe(): User {
 }
 
 function useEntry(path: string): (body: object) => Promise<void> {
-  const session = useSession();
+  const session = useSessionManager();
   const withClientId = useClientIds();
   return (body) =>
     withClientId(body, async (clientId) =>
@@ -43,7 +43,7 @@ export const useResetPassword = (): ((reset: PasswordReset) => Promise<void>) =>
   useEntry('/auth/reset');
 
 export function useChooseHomeUnit(): (unitId: string) => Promise<void> {
-  const { api, queryClient, live } = useWorkspace();
+  const { api, queryClient, live } = useUserSession();
   return async (unitId) => {
     const user = await api.send<User>('put', '/me/home-unit', { unitId });
     // Nearly everything depends on the home unit, the socket's boards included.

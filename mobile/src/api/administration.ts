@@ -1,9 +1,9 @@
 import type { ResetCode, User } from '@townbell/contract/accounts';
 import type {
-  MembersQuery,
-  MemberSummary,
   Overview,
   RoleChange,
+  UsersQuery,
+  UserSummary,
 } from '@townbell/contract/administration';
 import type { AuditEntry } from '@townbell/contract/audit';
 import type { PointsEntry } from '@townbell/contract/points';
@@ -12,24 +12,24 @@ import { useSend } from './sending';
 
 export const useOverview = (): Read<Overview> => useRead({ topic: 'admin', path: '/overview' });
 
-export const useMembers = (params: MembersQuery): PagedRead<MemberSummary> =>
+export const useUsers = (params: UsersQuery): PagedRead<UserSummary> =>
   usePagedRead({ topic: 'admin', path: '/users', params });
 
-export const useMember = (id: string): Read<User> =>
+export const useUser = (id: string): Read<User> =>
   useRead({ topic: 'admin', path: `/users/${id}` });
 
-export const useMemberPoints = (id: string): PagedRead<PointsEntry> =>
+export const useUserPoints = (id: string): PagedRead<PointsEntry> =>
   usePagedRead({ topic: 'admin', path: `/users/${id}/points` });
 
 export const useAuditLog = (): PagedRead<AuditEntry> =>
   usePagedRead({ topic: 'admin', path: '/audit' }, { staleTime: 0 });
 
-export function useFindMember(): (lookup: { contact: string }) => Promise<User> {
+export function useFindUser(): (lookup: { contact: string }) => Promise<User> {
   const send = useSend();
   return (lookup) => send('post', '/users/lookup', lookup);
 }
 
-export interface MemberTools {
+export interface UserTools {
   setRole: (change: RoleChange) => Promise<User>;
   setSuspended: (suspended: boolean) => Promise<User>;
   moveHome: (unitId: string) => Promise<User>;
@@ -38,7 +38,7 @@ export interface MemberTools {
   reverse: (entryId: string) => Promise<PointsEntry>;
 }
 
-export function useMemberTools(id: string): MemberTools {
+export function useUserTools(id: string): UserTools {
   const send = useSend('admin');
   return {
     setRole: (change) => send('put', `/users/${id}/role`, change),

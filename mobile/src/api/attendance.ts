@@ -3,7 +3,7 @@ import type { Page } from '@townbell/contract/common';
 import type { Attendee, CheckInCode } from '@townbell/contract/events';
 import type { Api } from '../network/client';
 import type { Write } from '../outbox/item';
-import { useWorkspace } from '../session/context';
+import { useUserSession } from '../session/context';
 import { useSearchBeyond, type NameSearch } from './name-search';
 import { keyOf, queryFor, useRead, type Read, type Source } from './reading';
 import { useSend } from './sending';
@@ -22,7 +22,7 @@ export const useCheckInCode = (eventId: string): Read<CheckInCode> =>
 
 /** The reply is kept at once: if the signal went before a refetch, the dead code would stay on show. */
 export function useRenewCode(eventId: string): () => Promise<void> {
-  const { queryClient } = useWorkspace();
+  const { queryClient } = useUserSession();
   const send = useSend();
   const source = checkInCodeOf(eventId);
   return async () => {
@@ -55,7 +55,7 @@ export function useAttendees(
   eventId: string,
   search: string,
 ): NameSearch<Attendee> & { isWhole: boolean } {
-  const { api } = useWorkspace();
+  const { api } = useUserSession();
   const source = attendeesOf(eventId);
   const read = useRead(source, { ...attendanceQuery(api, eventId), staleTime: 0 });
   const isWhole = !read.data?.nextCursor;

@@ -1,6 +1,6 @@
 import { SECOND } from '@townbell/contract/time';
 import { useSyncExternalStore } from 'react';
-import { useWorkspace } from '../session/context';
+import { useUserSession } from '../session/context';
 
 function watchTime(onTick: () => void): () => void {
   const timer = setInterval(onTick, 10 * SECOND);
@@ -9,6 +9,6 @@ function watchTime(onTick: () => void): () => void {
 
 /** By the server's clock, as well as the phone knows it. */
 export function useHasPassed(time: string): boolean {
-  const { clock } = useWorkspace();
+  const { clock } = useUserSession();
   return useSyncExternalStore(watchTime, () => clock.hasPassed(time));
 }

@@ -7,7 +7,7 @@ import {
   type ContestStatus,
   type PollingDay,
 } from '@townbell/contract/contests';
-import { CODE_LENGTH, type UnitRef } from '@townbell/contract/places';
+import { CODE_LENGTH, type UnitRef } from '@townbell/contract/units';
 import { useMe } from './accounts';
 import {
   useListRead,

@@ -9,7 +9,7 @@ import type {
 } from '@townbell/contract/donations';
 import { HOUR, SECOND } from '@townbell/contract/time';
 import { useCallback, useState } from 'react';
-import { useWorkspace } from '../session/context';
+import { useUserSession } from '../session/context';
 import {
   keyOf,
   queryFor,
@@ -51,7 +51,7 @@ export const useDonation = (reference: string): Read<Donation> =>
 const LAST_CHECKOUT = { name: 'DonationResult' };
 
 export function useStartDonation(): (wanted: NewDonation) => Promise<Donation> {
-  const { drafts, queryClient } = useWorkspace();
+  const { drafts, queryClient } = useUserSession();
   const send = useSend();
   return async (wanted) => {
     const donation = await send<Donation>('post', '/donations', wanted);
@@ -63,7 +63,7 @@ export function useStartDonation(): (wanted: NewDonation) => Promise<Donation> {
 
 /** The donation whose checkout was open when the app last ended. The server is asked about it again. */
 export function useInterruptedDonation(): { donation: Donation | undefined; forget: () => void } {
-  const { api, drafts } = useWorkspace();
+  const { api, drafts } = useUserSession();
   const [reference, setReference] = useState(() => {
     const last = drafts.get(LAST_CHECKOUT) as { reference: string; startedAt: number } | undefined;
     return last && Date.now() - last.startedAt < STILL_RECENT ? last.reference : '';
@@ -77,7 +77,7 @@ export function useInterruptedDonation(): { donation: Donation | undefined; forg
 }
 
 export function useForgetCheckout(): () => Promise<void> {
-  const { drafts } = useWorkspace();
+  const { drafts } = useUserSession();
   return useCallback(() => drafts.forget(LAST_CHECKOUT), [drafts]);
 }
 

@@ -9,7 +9,7 @@ import type {
 } from '@townbell/contract/events';
 import { useMemo } from 'react';
 import { isRefused, type Write } from '../outbox/item';
-import { useWorkspace } from '../session/context';
+import { useUserSession } from '../session/context';
 import { useQueued } from './queued';
 import {
   queryFor,
@@ -61,7 +61,7 @@ export const answerEvent = (event: CivicEvent, choice: RsvpChoice): Write => ({
   topics: ['events', 'home'],
 });
 
-/** Events as they will be once the member's queued RSVPs have arrived, by id. */
+/** Events as they will be once the user's queued RSVPs have arrived, by id. */
 export function useQueuedAnswers(): Map<string, CivicEvent> {
   const items = useQueued((item) => item.kind === 'event.rsvp' && !isRefused(item));
   return useMemo(
@@ -73,7 +73,7 @@ export function useQueuedAnswers(): Map<string, CivicEvent> {
 
 /** The events that the user said they would go to, soonest first, with queued RSVPs counted. */
 export function useMyEvents(): CivicEvent[] | undefined {
-  const { api } = useWorkspace();
+  const { api } = useUserSession();
   const confirmed = useQuery(queryFor<Page<CivicEvent>>(api, MY_EVENTS)).data?.items;
   const answers = useQueuedAnswers();
   return useMemo(() => {

@@ -2,7 +2,7 @@ import { useQuery, type InfiniteData } from '@tanstack/react-query';
 import type { Page } from '@townbell/contract/common';
 import type { FeedCount, FeedQuery, ReportStatus, ReportSummary } from '@townbell/contract/reports';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useWorkspace } from '../session/context';
+import { useUserSession } from '../session/context';
 import { useIsLive, useLiveEvents } from './live';
 import { keyOf, usePagedRead, type PagedRead, type Source } from './reading';
 import { useRefetchOn } from './reports';
@@ -17,7 +17,7 @@ interface Feed extends PagedRead<ReportSummary> {
 type Pages = InfiniteData<Page<ReportSummary>>;
 
 function useNewCount(filters: FeedQuery, afterId: string | undefined): number {
-  const { api } = useWorkspace();
+  const { api } = useUserSession();
   const { data, refetch } = useQuery({
     queryKey: ['feed', 'count', filters, afterId],
     queryFn: () => api.get<FeedCount>('/reports/count', { ...filters, afterId }),
@@ -32,7 +32,7 @@ function useNewCount(filters: FeedQuery, afterId: string | undefined): number {
 
 /** The Situation Room's feed. Rows on screen change their status in place, but never move. */
 export function useFeed(filters: FeedQuery): Feed {
-  const { queryClient, live } = useWorkspace();
+  const { queryClient, live } = useUserSession();
   const source: Source = { topic: 'feed', path: '/reports', params: filters };
   // A static query is fetched again only when we ask.
   const read = usePagedRead<ReportSummary>(source, { staleTime: 'static' });

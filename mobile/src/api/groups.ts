@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import type { Approval, Done } from '@townbell/contract/common';
+import type { Done, Review } from '@townbell/contract/common';
 import type {
   GroupListing,
   GroupMember,
@@ -12,7 +12,7 @@ import type {
 } from '@townbell/contract/groups';
 import type { KeptFile } from '../device/device';
 import type { Write } from '../outbox/item';
-import { useWorkspace } from '../session/context';
+import { useUserSession } from '../session/context';
 import { useNameSearch, type NameSearch } from './name-search';
 import {
   pagesFor,
@@ -48,7 +48,7 @@ export const useGroupMembers = (groupId: string, search: string): NameSearch<Gro
 
 /** Each page of the list carries its total, so this costs no request of its own. */
 export function useMemberTotal(groupId: string): number | undefined {
-  const { data } = useInfiniteQuery(pagesFor(useWorkspace().api, membersOf(groupId)));
+  const { data } = useInfiniteQuery(pagesFor(useUserSession().api, membersOf(groupId)));
   return (data?.pages[0] as GroupMemberPage | undefined)?.total;
 }
 
@@ -96,7 +96,7 @@ export const applyForGroup = (
   topics: ['groups'],
 });
 
-export const reviewGroup = ({ id, name, clientId }: SupportGroup, review: Approval): Write => ({
+export const reviewGroup = ({ id, name, clientId }: SupportGroup, review: Review): Write => ({
   kind: 'group.review',
   subject: groupSubject(id),
   title: `Decision: ${name}`,

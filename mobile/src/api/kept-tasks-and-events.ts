@@ -3,7 +3,7 @@ import { scopeOf } from '@townbell/contract/accounts';
 import type { Page } from '@townbell/contract/common';
 import type { CivicEvent } from '@townbell/contract/events';
 import { HOUR } from '@townbell/contract/time';
-import { useWorkspace } from '../session/context';
+import { useUserSession } from '../session/context';
 import { useMe } from './accounts';
 import { attendanceQuery, checkInCodeOf } from './attendance';
 import { eventsIn, MY_EVENTS } from './events';
@@ -12,14 +12,14 @@ import { tasksIn } from './tasks';
 
 /** A venue may have no signal, so a coordinator's phone fetches codes and lists a day ahead. */
 function useKeptEventsToRun(): void {
-  const { api } = useWorkspace();
-  const isOrganiser = scopeOf(useMe()) !== null;
+  const { api } = useUserSession();
+  const isCoordinating = scopeOf(useMe()) !== null;
   const { data } = useQuery({
     ...queryFor<Page<CivicEvent>>(api, eventsIn('soon')),
-    enabled: isOrganiser,
+    enabled: isCoordinating,
     refetchInterval: HOUR,
   });
-  const events = isOrganiser ? (data?.items ?? []) : [];
+  const events = isCoordinating ? (data?.items ?? []) : [];
   // The way to an event outside the coordinator's home ward is through Manage events.
   useInfiniteQuery({ ...pagesFor(api, eventsIn('managed')), enabled: events.length > 0 });
   useQueries({ queries: events.map(({ id }) => queryFor(api, checkInCodeOf(id))) });
@@ -28,7 +28,7 @@ function useKeptEventsToRun(): void {
 
 /** Keeps a user's tasks and events on the phone, and current whichever screen is open. */
 export function useKeptTasksAndEvents(): void {
-  const { api } = useWorkspace();
+  const { api } = useUserSession();
   useInfiniteQuery(pagesFor(api, tasksIn({ view: 'mine' })));
   useInfiniteQuery(pagesFor(api, tasksIn({ view: 'finished' })));
   useInfiniteQuery(pagesFor(api, tasksIn({ view: 'nearby' })));

@@ -4,13 +4,13 @@ import type { Home } from '@townbell/contract/home';
 import { BOARD_SIZE, type Board, type Scope } from '@townbell/contract/leaderboard';
 import { SECOND } from '@townbell/contract/time';
 import { useCallback, useEffect } from 'react';
-import { noteFault } from '../device/log';
-import { useWorkspace } from '../session/context';
+import { logError } from '../device/log';
+import { useUserSession } from '../session/context';
 import { HOME } from './home';
 import { useLiveEvents } from './live';
 import { keyOf, queryFor, useRead, type Read, type Source } from './reading';
 
-/** The socket carries only the top 100, so a member below it asks for their own rank this often. */
+/** The socket carries only the top 100, so a user below it asks for their own rank this often. */
 const OWN_RANK_INTERVAL = 30 * SECOND;
 
 const boardOf = (scope: Scope): Source => ({
@@ -21,7 +21,7 @@ const boardOf = (scope: Scope): Source => ({
 
 /** A board that stays current for as long as its screen is in view. */
 export function useLiveBoard(scope: Scope): Read<Board> {
-  const { live, queryClient } = useWorkspace();
+  const { live, queryClient } = useUserSession();
 
   useFocusEffect(
     useCallback(() => {
@@ -51,7 +51,7 @@ export function useLiveBoard(scope: Scope): Read<Board> {
  * two cannot disagree. A later reply for Home that gives another rank has the board read again.
  */
 export function useWardRank({ wardRank }: Home): number {
-  const { api, queryClient } = useWorkspace();
+  const { api, queryClient } = useUserSession();
   const heldOnly = { enabled: false, subscribed: useIsFocused() };
   const homeReadAt = useQuery({ ...queryFor<Home>(api, HOME), ...heldOnly }).dataUpdatedAt;
   const board = useQuery({ ...queryFor<Board>(api, boardOf('ward')), ...heldOnly });
@@ -60,9 +60,7 @@ export function useWardRank({ wardRank }: Home): number {
 
   useEffect(() => {
     if (isBoardBehind)
-      queryClient
-        .query({ ...queryFor<Board>(api, boardOf('ward')), staleTime: 0 })
-        .catch(noteFault);
+      queryClient.query({ ...queryFor<Board>(api, boardOf('ward')), staleTime: 0 }).catch(logError);
   }, [api, queryClient, isBoardBehind, homeReadAt]);
 
   return rank;

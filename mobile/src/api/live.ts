@@ -1,13 +1,13 @@
 import type { LiveEvent } from '@townbell/contract/live';
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
-import { useWorkspace } from '../session/context';
+import { useUserSession } from '../session/context';
 
 export const useIsLive = (): boolean =>
-  useStore(useWorkspace().live.state, (state) => state.connected);
+  useStore(useUserSession().live.state, (state) => state.connected);
 
 export function useLiveEvents(listener: (event: LiveEvent) => void): void {
-  const { live } = useWorkspace();
+  const { live } = useUserSession();
   const onEvent = useEffectEvent(listener);
   useEffect(() => live.subscribe((event) => onEvent(event)), [live]);
 }

@@ -8,8 +8,8 @@ import type {
 import type { Done } from '@townbell/contract/common';
 import { CONSENT_VERSION, type Operator } from '@townbell/contract/privacy';
 import { useEffect, useState } from 'react';
-import { noteFault } from '../device/log';
-import { useSession, useWorkspace } from '../session/context';
+import { logError } from '../device/log';
+import { useSessionManager, useUserSession } from '../session/context';
 import { ME_KEY } from '../session/user-session';
 import { useMe } from './accounts';
 import { useSend, useShareFile } from './sending';
@@ -26,8 +26,8 @@ interface AccountTools {
 }
 
 export function useAccountTools(): AccountTools {
-  const session = useSession();
-  const { api, queryClient } = useWorkspace();
+  const session = useSessionManager();
+  const { api, queryClient } = useUserSession();
   const { id } = useMe();
   const [send, sendAndRefetchMe] = [useSend(), useSend('me')];
   const shareFile = useShareFile();
@@ -57,10 +57,10 @@ export function useAccountTools(): AccountTools {
 
 /** Who runs the service. It can be read before signing in, and is undefined with no signal. */
 export function useOperator(): Operator | undefined {
-  const { publicApi } = useSession();
+  const { publicApi } = useSessionManager();
   const [operator, setOperator] = useState<Operator>();
   useEffect(
-    () => void publicApi.get<Operator>('/operator').then(setOperator, noteFault),
+    () => void publicApi.get<Operator>('/operator').then(setOperator, logError),
     [publicApi],
   );
   return operator;

@@ -12,7 +12,7 @@ import type { Topic } from '@townbell/contract/live';
 import { useMemo } from 'react';
 import { newestRow } from '../cache/listings';
 import type { Api } from '../network/client';
-import { useWorkspace } from '../session/context';
+import { useUserSession } from '../session/context';
 
 /** One thing to read from the server. */
 export interface Source {
@@ -45,9 +45,9 @@ export const queryFor = <Data>(api: Api, source: Source): UseQueryOptions<Data> 
   meta: { keep: source.essential ? 'essential' : 'ordinary' },
 });
 
-/** A screen that is out of sight does not refetch, since the member pays for each byte. */
+/** A screen that is out of sight does not refetch, since the user pays for each byte. */
 export function useRead<Data>(source: Source, options?: ReadOptions<Data>): Read<Data> {
-  const { api } = useWorkspace();
+  const { api } = useUserSession();
   const { data, error, refetch } = useQuery({
     ...queryFor<Data>(api, source),
     subscribed: useIsFocused(),
@@ -84,7 +84,7 @@ export function usePagedRead<Item>(
   source: Source,
   options?: { staleTime: number | 'static'; enabled?: boolean },
 ): PagedRead<Item> {
-  const { api } = useWorkspace();
+  const { api } = useUserSession();
   const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     ...pagesFor<Item>(api, source),
     subscribed: useIsFocused(),
@@ -109,7 +109,7 @@ export function useRecordRead<Item extends { id: string }>(
   path: string,
   id: string,
 ): Read<Item> {
-  const { queryClient } = useWorkspace();
+  const { queryClient } = useUserSession();
   const source = { topic, path: `${path}/${id}` };
   const read = useRead<Item>(source);
   const readAt = queryClient.getQueryState(keyOf(source))?.dataUpdatedAt ?? 0;

@@ -1,5 +1,5 @@
 import type { Topic } from '@townbell/contract/live';
-import { useWorkspace } from '../session/context';
+import { useUserSession } from '../session/context';
 import { useSend } from './sending';
 
 /** A record that can be edited. Its version rises with each edit. */
@@ -20,7 +20,7 @@ export function useRecordApi<Saved extends Editable>(
   path: string,
   ...topics: Topic[]
 ): RecordApi<Saved> {
-  const { api } = useWorkspace();
+  const { api } = useUserSession();
   const send = useSend(...topics);
   return {
     read: (id) => api.get(`${path}/${id}`),

@@ -2,7 +2,7 @@ import { useQueries } from '@tanstack/react-query';
 import type { Result, SentSheet } from '@townbell/contract/results';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { useWorkspace } from '../session/context';
+import { useUserSession } from '../session/context';
 import { useMe } from './accounts';
 import { contestsAround } from './contests';
 import { queryFor, useListRead, useRead, type Read, type Source } from './reading';
@@ -22,7 +22,7 @@ export const useSentSheets = (): Read<SentSheet[]> => useListRead(SENT_SHEETS);
 
 /** Keeps the user's own contests and sheets on the phone, and current. */
 export function useKeptSheets(): void {
-  const { api } = useWorkspace();
+  const { api } = useUserSession();
   const { homeUnit } = useMe();
   const sources = homeUnit ? [SENT_SHEETS, contestsAround(homeUnit, homeUnit)] : [];
   useQueries({ queries: sources.map((source) => queryFor(api, source)) });
@@ -30,7 +30,7 @@ export function useKeptSheets(): void {
 
 /** Keeps an officer in the review line for as long as the screen is mounted. */
 export function useReviewLine(filters: LineFilters): LineState & { line: ReviewLine } {
-  const { api, outbox } = useWorkspace();
+  const { api, outbox } = useUserSession();
   const [line] = useState(() => new ReviewLine(api, outbox, filters));
   useEffect(() => line.open(), [line]);
   useRefetchOn(({ type }) => type === 'report.photo' || type === 'result.created', {

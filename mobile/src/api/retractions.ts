@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { Page } from '@townbell/contract/common';
 import { useCallback } from 'react';
-import { useWorkspace } from '../session/context';
+import { useUserSession } from '../session/context';
 import { useLiveEvents } from './live';
 import { keyOf, queryFor, type Source } from './reading';
 
@@ -11,13 +11,13 @@ const RETRACTIONS: Source = { topic: 'retractions', path: '/news/retracted', ess
 
 /** Gives a test of whether an article still stands, as far as this phone has heard. */
 export function useIsPublished(): (article: { id: string }) => boolean {
-  const { api } = useWorkspace();
+  const { api } = useUserSession();
   const { data } = useQuery({ ...queryFor<Page<string>>(api, RETRACTIONS), staleTime: Infinity });
   return ({ id }) => !data?.items.includes(id);
 }
 
 export function useNoteRetraction(): (id: string) => void {
-  const { queryClient } = useWorkspace();
+  const { queryClient } = useUserSession();
   return useCallback(
     (id) => {
       queryClient.setQueryData<Page<string>>(keyOf(RETRACTIONS), (known) => ({
@@ -31,7 +31,7 @@ export function useNoteRetraction(): (id: string) => void {
 
 export function useFollowRetractions(): void {
   const noteRetraction = useNoteRetraction();
-  useQuery(queryFor(useWorkspace().api, RETRACTIONS));
+  useQuery(queryFor(useUserSession().api, RETRACTIONS));
   useLiveEvents((event) => {
     if (event.type === 'article.retracted') noteRetraction(event.id);
   });

@@ -6,7 +6,7 @@ import {
   type Result,
 } from '@townbell/contract/results';
 import { createStore } from 'zustand';
-import { noteFault } from '../device/log';
+import { logError } from '../device/log';
 import type { Api } from '../network/client';
 import { wordsToSend, type OutboxItem } from '../outbox/item';
 import type { Outbox } from '../outbox/outbox';
@@ -149,7 +149,7 @@ export class ReviewLine {
   private moveOnFrom(unit: HeldUnit): void {
     this.state.setState({ units: this.units.filter((held) => held !== unit) });
     if (unit.refused && this.outbox.queue.find(unit.refused.clientId))
-      this.outbox.discard(unit.refused.clientId).catch(noteFault);
+      this.outbox.discard(unit.refused.clientId).catch(logError);
     void this.fill();
   }
 
@@ -190,6 +190,6 @@ export class ReviewLine {
   private release(unit: HeldUnit): void {
     const releaseIds = idsIn(unit);
     if (releaseIds.some((id) => this.unsentIds.includes(id))) return;
-    this.api.send('post', '/results/release', { releaseIds }).catch(noteFault);
+    this.api.send('post', '/results/release', { releaseIds }).catch(logError);
   }
 }

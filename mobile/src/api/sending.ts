@@ -5,7 +5,7 @@ import type { Download, KeptFile } from '../device/device';
 import { isOutOfSpace } from '../device/out-of-space';
 import { ApiError } from '../network/api-error';
 import type { WriteMethod } from '../network/client';
-import { useDevice, useWorkspace } from '../session/context';
+import { useDevice, useUserSession } from '../session/context';
 import { useClientIds } from './client-ids';
 
 type Send = <Reply>(method: WriteMethod, path: string, body?: object) => Promise<Reply>;
@@ -15,7 +15,7 @@ type Send = <Reply>(method: WriteMethod, path: string, body?: object) => Promise
  * which makes Retry safe. `topics` are refetched afterwards.
  */
 export function useSend(...topics: Topic[]): Send {
-  const { api, queryClient } = useWorkspace();
+  const { api, queryClient } = useUserSession();
   const withClientId = useClientIds();
   return async <Reply>(method: WriteMethod, path: string, body?: object) => {
     const reply = await withClientId([method, path, body], (clientId) =>
@@ -34,7 +34,7 @@ type SendFile = <Reply>(
 
 /** Like `useSend`, for a file. */
 export function useUpload(...topics: Topic[]): SendFile {
-  const { api, queryClient } = useWorkspace();
+  const { api, queryClient } = useUserSession();
   const { files } = useDevice();
   const withClientId = useClientIds();
   return async <Reply>(path: string, fields: Record<string, string>, file: KeptFile) => {
@@ -67,7 +67,7 @@ export function useShareFile(): (
   path: string,
   as: Pick<Download, 'fileName' | 'mimeType'>,
 ) => Promise<void> {
-  const { api } = useWorkspace();
+  const { api } = useUserSession();
   const { handoff } = useDevice();
   return async (path, as) => {
     await handoff.shareDownload({ ...(await api.signed(path)), ...as }).catch(explainDownload);

@@ -1,4 +1,4 @@
-import type { Approval } from '@townbell/contract/common';
+import type { Review } from '@townbell/contract/common';
 import type {
   AssignmentStatus,
   NewTask,
@@ -9,7 +9,7 @@ import type {
 } from '@townbell/contract/tasks';
 import type { KeptFile } from '../device/device';
 import type { Write } from '../outbox/item';
-import { useWorkspace } from '../session/context';
+import { useUserSession } from '../session/context';
 import { useQueued } from './queued';
 import { usePagedRead, useRecordRead, type PagedRead, type Read, type Source } from './reading';
 import { useRecordApi, type RecordApi } from './records';
@@ -57,7 +57,7 @@ export function useMyTasks(): PagedRead<Task> {
 
 /** How many tasks count toward the user's limit. */
 export function useAcceptedCount(): number {
-  const { clock } = useWorkspace();
+  const { clock } = useUserSession();
   const { data = [] } = useMyTasks();
   return data.filter(
     ({ myStatus, deadline }) => myStatus === 'accepted' && !clock.hasPassed(deadline),
@@ -103,7 +103,7 @@ export const createTask = (task: Omit<NewTask, 'clientId'>): Write => ({
   topics: ['tasks', 'home'],
 });
 
-export const reviewCompletion = (completion: WaitingCompletion, review: Approval): Write => ({
+export const reviewCompletion = (completion: WaitingCompletion, review: Review): Write => ({
   kind: 'assignment.review',
   subject: assignmentSubject(completion.id),
   title: `${review.status === 'approved' ? 'Approve' : 'Reject'}: ${completion.volunteerName}`,

@@ -3,14 +3,14 @@ import { memoryStorage } from '@townbell/dev/device/memory-storage';
 import { OutboxRig } from '@townbell/tests/outbox-rig';
 import { expect, onTestFinished, test } from 'vitest';
 import { ApiError } from '../network/api-error';
-import { Shelf } from '../storage/json-store';
+import { JsonStore } from '../storage/json-store';
 import { ReplyCache } from './reply-cache';
 
 const LARGE_REPLY = 'x'.repeat(100_000);
 
-async function openCache(storage, memberId = 'amina') {
+async function openCache(storage, userId = 'amina') {
   const queryClient = new QueryClient();
-  await new ReplyCache(storage, memberId, queryClient).open();
+  await new ReplyCache(storage, userId, queryClient).open();
   return queryClient;
 }
 
@@ -47,7 +47,7 @@ test('when storage is full, the cache gives way to a report', async () => {
   const storage = memoryStorage(150_000);
   await read(await openCache(storage), 'home');
 
-  await new Shelf(storage, 'outbox:').put('report', LARGE_REPLY);
+  await new JsonStore(storage, 'outbox:').put('report', LARGE_REPLY);
 
   expect(await storage.keys()).toEqual(['outbox:report']);
 });
@@ -71,7 +71,7 @@ test('a reply too large for Android to read back is not saved', async () => {
   expect(await storage.keys()).toEqual([]);
 });
 
-test("one member's cache is not another's", async () => {
+test("one user's cache is not another's", async () => {
   const storage = memoryStorage();
 
   await read(await openCache(storage, 'amina'), 'myReports');

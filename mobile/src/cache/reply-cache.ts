@@ -1,8 +1,8 @@
 import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
 import type { Storage } from '../device/device';
-import { noteFault } from '../device/log';
+import { logError } from '../device/log';
 import { isGone } from '../network/api-error';
-import { Shelf } from '../storage/json-store';
+import { JsonStore } from '../storage/json-store';
 import {
   CACHE_PREFIX,
   evictionOrder,
@@ -32,26 +32,26 @@ const firstPageOnly = (data: unknown): unknown =>
 
 /** Keeps each query's last reply on the phone, one key each and capped, for use with no signal. */
 export class ReplyCache {
-  private readonly shelf: Shelf<SavedReply>;
+  private readonly store: JsonStore<SavedReply>;
   private readonly usage = new Map<string, Usage>();
   private unsubscribe: (() => void) | undefined;
 
   constructor(
     private readonly storage: Storage,
-    memberId: string,
+    userId: string,
     private readonly queryClient: QueryClient,
   ) {
-    this.shelf = new Shelf(storage, `${CACHE_PREFIX}${memberId}:`, StoredReply);
+    this.store = new JsonStore(storage, `${CACHE_PREFIX}${userId}:`, StoredReply);
   }
 
   async open(): Promise<void> {
-    const { values, unreadableKeys } = await this.shelf.read();
+    const { values, unreadableKeys } = await this.store.read();
     // Unlike unsent work, a reply can be fetched again.
-    for (const key of unreadableKeys) await this.storage.remove([key]).catch(noteFault);
+    for (const key of unreadableKeys) await this.storage.remove([key]).catch(logError);
     for (const [hash, reply] of values) {
       if (namesReporter(reply.data)) {
         delete reply.data.reporter;
-        await this.shelf.put(hash, reply).catch(noteFault);
+        await this.store.put(hash, reply).catch(logError);
       }
       this.queryClient.setQueryData(reply.queryKey, reply.data, {
         updatedAt: Math.min(reply.savedAt, Date.now()),
@@ -72,7 +72,7 @@ export class ReplyCache {
 
   clear(): Promise<void> {
     this.usage.clear();
-    return this.shelf.clear();
+    return this.store.clear();
   }
 
   private save({ queryHash, queryKey, state, meta }: Query): void {
@@ -90,7 +90,7 @@ export class ReplyCache {
     this.usage.delete(queryHash);
     this.makeRoom(usage.size);
     this.usage.set(queryHash, usage);
-    this.shelf.put(queryHash, reply).catch(noteFault);
+    this.store.put(queryHash, reply).catch(logError);
   }
 
   /** What the server has withdrawn must not come back when there is no signal. */
@@ -103,7 +103,7 @@ export class ReplyCache {
 
   private remove(hash: string): void {
     this.usage.delete(hash);
-    this.shelf.remove(hash).catch(noteFault);
+    this.store.remove(hash).catch(logError);
   }
 
   private makeRoom(needed: number): void {

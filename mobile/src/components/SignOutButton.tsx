@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useQueued } from '../api/queued';
 import { countOf } from '../format/words';
 import { isDelivered } from '../outbox/item';
-import { useSession } from '../session/context';
+import { useSessionManager } from '../session/context';
 import type { ButtonProps } from './ui/Button';
 import { LogOutIcon } from './ui/icons';
 import { ConfirmButton } from './ui/SheetButton';
 
 export function SignOutButton({ variant }: Pick<ButtonProps, 'variant'>): ReactNode {
-  const session = useSession();
+  const session = useSessionManager();
   const unsent = useQueued((item) => !isDelivered(item)).length;
   const consequence =
     unsent > 0

@@ -2,7 +2,7 @@ import { Camera, CameraView } from 'expo-camera';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ScannerProps } from './device';
-import { noteFault } from './log';
+import { logError } from './log';
 import { readCodeInView } from './qr-codes';
 
 /** Leaves time between frames for taps and typing. */
@@ -17,7 +17,7 @@ export function Scanner({ onScan, onRefused }: ScannerProps): ReactNode {
   useEffect(() => {
     Camera.requestCameraPermissionsAsync().then(
       ({ granted }) => (granted ? setAllowed(true) : refuse()),
-      noteFault,
+      logError,
     );
   }, []);
 
@@ -28,7 +28,7 @@ export function Scanner({ onScan, onRefused }: ScannerProps): ReactNode {
     let timer: ReturnType<typeof setTimeout> | undefined;
 
     async function look(): Promise<void> {
-      const text = camera.current && (await readCodeInView(camera.current).catch(noteFault));
+      const text = camera.current && (await readCodeInView(camera.current).catch(logError));
       if (isStopped) return;
       if (text) report(text);
       else timer = setTimeout(() => void look(), REST_MS);

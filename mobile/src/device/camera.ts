@@ -7,7 +7,7 @@ import type { Camera, KeptFile } from './device';
 import { DeviceError } from './device-error';
 import { keep } from './files';
 import { saveAsJpeg } from './jpeg';
-import { noteFault } from './log';
+import { logError } from './log';
 import { removeIfThere } from './sealed-files';
 
 const JPEG_QUALITY = 0.6;
@@ -69,7 +69,7 @@ export const camera: Camera = {
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();
     if (!granted) return 'refused';
     // This also fails with no camera app, or without storage permission on Android 9 and older.
-    const result = await launch(() => ImagePicker.launchCameraAsync().catch(noteFault));
+    const result = await launch(() => ImagePicker.launchCameraAsync().catch(logError));
     return result ? keepAll(result) : 'refused';
   },
 

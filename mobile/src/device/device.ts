@@ -26,7 +26,7 @@ export interface Files {
   clearCaches: () => Promise<void>;
 }
 
-/** The latest photos from our server, sealed, so that a member pays for each only once. */
+/** The latest photos from our server, sealed, so that a user pays for each only once. */
 export interface PhotoCache {
   get: (path: string) => Promise<Uint8Array | undefined>;
   put: (path: string, bytes: Uint8Array) => Promise<void>;
@@ -52,7 +52,7 @@ export interface Fix {
 
 export interface Locator {
   permission: () => Promise<Permission>;
-  /** Gives up after some seconds. Unless `quietly`, it may ask the member to turn location on. */
+  /** Gives up after some seconds. Unless `quietly`, it may ask the user to turn location on. */
   locate: (options?: { quietly: boolean }) => Promise<Fix | 'refused' | 'unavailable'>;
 }
 
@@ -98,7 +98,7 @@ export interface Handoff {
 export interface DatePickerProps {
   value: Date;
   mode: 'date' | 'datetime';
-  /** With the choice, or with nothing when the member cancelled. */
+  /** With the choice, or with nothing when the user cancelled. */
   onClose: (picked?: Date) => void;
 }
 
@@ -117,7 +117,7 @@ export interface Device {
   locator: Locator;
   notifier: Notifier;
   handoff: Handoff;
-  /** Undefined when the member cancelled. */
+  /** Undefined when the user cancelled. */
   pickDocument: (types: string[]) => Promise<KeptFile | 'tooLarge' | undefined>;
   /** Only a hint: a phone with signal may still have no data. */
   watchSignal: (listener: (hasSignal: boolean) => void) => () => void;

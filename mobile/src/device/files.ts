@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { toDataUri } from '../format/data-uri';
 import type { Files } from './device';
-import { noteFault } from './log';
+import { logError } from './log';
 import { PHOTO_CACHE_FOLDER } from './photo-cache';
 import { ensureFolder, readSealed, removeIfThere, writeSealed } from './sealed-files';
 
@@ -25,7 +25,7 @@ export async function keep(uri: string, extension = ''): Promise<string> {
   try {
     await writeSealed(sealedFile(name), await new File(uri).bytes());
   } finally {
-    // A `content:` address is the member's own document, which must stay where it is.
+    // A `content:` address is the user's own document, which must stay where it is.
     if (!uri.startsWith('content:')) removeIfThere(new File(uri));
   }
   return name;
@@ -42,7 +42,7 @@ let oldFilesSealed = Promise.resolve();
 export async function secureLeftoverFiles(): Promise<void> {
   // On a full phone a file stays as it is, and so can still be sent.
   for (const name of namesIn(unsealedFolder()))
-    oldFilesSealed = oldFilesSealed.then(() => sealOldFile(name)).catch(noteFault);
+    oldFilesSealed = oldFilesSealed.then(() => sealOldFile(name)).catch(logError);
   await oldFilesSealed;
   removeIfThere(new Directory(Paths.cache, SHARED_FOLDER));
   await Image.clearDiskCache();

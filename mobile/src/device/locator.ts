@@ -1,12 +1,12 @@
 import { MINUTE, SECOND } from '@townbell/contract/time';
 import * as Location from 'expo-location';
 import type { Locator } from './device';
-import { noteFault } from './log';
+import { logError } from './log';
 import { toPermission } from './permission';
 
 const PATIENCE = 12 * SECOND;
 const OLDEST_USABLE_FIX = 2 * MINUTE;
-/** About how far off a position is when the member allowed only an approximate one. */
+/** About how far off a position is when the user allowed only an approximate one. */
 const APPROXIMATE_METRES = 3000;
 
 /** The module has no time limit of its own, and on some Android phones it never answers. */
@@ -17,7 +17,7 @@ function freshPosition(quietly: boolean): Promise<Location.LocationObject | unde
       accuracy: Location.Accuracy.High,
       mayShowUserSettingsDialog: !quietly,
     })
-      .catch(noteFault)
+      .catch(logError)
       .then((position) => {
         clearTimeout(timer);
         resolve(position);

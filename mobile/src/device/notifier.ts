@@ -67,7 +67,7 @@ export const notifier: Notifier = {
 
   async permission() {
     const answer = await Notifications.getPermissionsAsync();
-    // From Android 13, a member who was never asked is reported as having said no.
+    // From Android 13, a user who was never asked is reported as having said no.
     return !answer.granted && answer.canAskAgain && !wasAsked ? 'unasked' : toPermission(answer);
   },
 

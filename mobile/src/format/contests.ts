@@ -1,7 +1,7 @@
 import { nearestDay, officeRank, type Contest, type PollingDay } from '@townbell/contract/contests';
 import { lagosDay } from '@townbell/contract/time';
-import { readableName } from './places';
 import { formatDay } from './times';
+import { readableName } from './units';
 
 /** `Senate: LAGOS WEST` as `Senate: Lagos West`. */
 export const contestTitle = (name: string): string => name.replace(/[^:()]+/g, readableName);

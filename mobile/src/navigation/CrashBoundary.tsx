@@ -3,14 +3,14 @@ import { Screen } from '../components/layout/Screen';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { CircleAlertIcon } from '../components/ui/icons';
-import { useSession } from '../session/context';
+import { useSessionManager } from '../session/context';
 
 function CrashScreen({ onRetry }: { onRetry: () => void }): ReactNode {
-  const session = useSession();
+  const session = useSessionManager();
 
   /** A saved reply may be the cause. Those can be fetched again; the outbox and drafts are kept. */
   function retry(): void {
-    session.state.getState().workspace?.queryClient.removeQueries({ type: 'inactive' });
+    session.state.getState().userSession?.queryClient.removeQueries({ type: 'inactive' });
     onRetry();
   }
 

@@ -5,10 +5,10 @@ import type { ComponentType, ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useMe } from '../api/accounts';
 import { AwakeWhileSending } from '../components/outbox/AwakeWhileSending';
-import { useSession, useWorkspace, WorkspaceContext } from '../session/context';
+import { UserSessionContext, useSessionManager, useUserSession } from '../session/context';
 import { colors } from '../theme/theme';
 import { withCrashBoundary } from './CrashBoundary';
-import { GUEST_SCREENS, MEMBER_SCREENS, NEWCOMER_SCREENS } from './screens';
+import { GUEST_SCREENS, NEWCOMER_SCREENS, SIGNED_IN_SCREENS } from './screens';
 
 const Stack = createNativeStackNavigator();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.canvas } };
@@ -32,8 +32,8 @@ function ScreenStack({
 }
 
 function SignedInStack(): ReactNode {
-  const { interruptedForm } = useWorkspace();
-  const screens = useMe().homeUnitId ? MEMBER_SCREENS : NEWCOMER_SCREENS;
+  const { interruptedForm } = useUserSession();
+  const screens = useMe().homeUnitId ? SIGNED_IN_SCREENS : NEWCOMER_SCREENS;
   return (
     <ScreenStack
       screens={screens}
@@ -43,14 +43,14 @@ function SignedInStack(): ReactNode {
 }
 
 export function RootNavigator(): ReactNode {
-  const workspace = useStore(useSession().state, (state) => state.workspace);
-  if (!workspace) return <ScreenStack screens={GUEST_SCREENS} />;
+  const userSession = useStore(useSessionManager().state, (state) => state.userSession);
+  if (!userSession) return <ScreenStack screens={GUEST_SCREENS} />;
   return (
-    <WorkspaceContext value={workspace}>
-      <QueryClientProvider client={workspace.queryClient}>
+    <UserSessionContext value={userSession}>
+      <QueryClientProvider client={userSession.queryClient}>
         <SignedInStack />
         <AwakeWhileSending />
       </QueryClientProvider>
-    </WorkspaceContext>
+    </UserSessionContext>
   );
 }

@@ -1,10 +1,10 @@
 import type { ComponentType } from 'react';
 import type {
   GuestRoutes,
-  MemberRoutes,
   NewcomerRoutes,
   RouteProps,
   Routes,
+  SignedInRoutes,
 } from '../routing/routes';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { PrivacyScreen } from '../screens/account/PrivacyScreen';
@@ -81,12 +81,12 @@ export const GUEST_SCREENS: Screens<GuestRoutes> = {
   Privacy: PrivacyScreen,
 };
 
-/** For a member who has yet to pick a polling unit. */
+/** For a user who has yet to pick a polling unit. */
 export const NEWCOMER_SCREENS: Screens<NewcomerRoutes> = {
   LocationPicker: LocationPickerScreen,
 };
 
-export const MEMBER_SCREENS: Screens<MemberRoutes> = {
+export const SIGNED_IN_SCREENS: Screens<SignedInRoutes> = {
   Tabs,
   Profile: ProfileScreen,
   ChangeHomeUnit: LocationPickerScreen,

@@ -30,7 +30,7 @@ test('five calls that meet an expired token share one refresh, and all succeed',
 });
 
 test.each(['lost', 'carrierPage', 500, 429])(
-  'a refresh that fails as %s leaves the member signed in',
+  'a refresh that fails as %s leaves the user signed in',
   async (fate) => {
     const { api, onEnded } = givenExpiredToken(fate);
 

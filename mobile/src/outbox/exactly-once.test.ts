@@ -3,12 +3,12 @@ import { OutboxRig } from '@townbell/tests/outbox-rig';
 import fc from 'fast-check';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
-const MEMBERS = ['amina', 'musa'];
+const USERS = ['amina', 'musa'];
 
 const anEvent = fc.oneof(
   fc.record({ photoCount: fc.nat(3) }),
   fc.record({ wait: fc.constantFrom(1, 300, 6 * SECOND, 11 * MINUTE) }),
-  fc.record({ restartAs: fc.constantFrom(...MEMBERS) }),
+  fc.record({ restartAs: fc.constantFrom(...USERS) }),
   fc.constant({ tokensExpire: true }),
 );
 
@@ -45,7 +45,7 @@ async function live(events, fates) {
     }
   }
 
-  for (const returning of MEMBERS) {
+  for (const returning of USERS) {
     await rig.start(returning);
     await vi.runAllTimersAsync();
   }

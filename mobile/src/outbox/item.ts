@@ -12,7 +12,7 @@ export interface Write {
   kind: `${string}.${string}`;
   /** The record that it acts on, such as `task:12`. That record's screen shows it waiting. */
   subject?: string;
-  /** What the member sees in the list of all that waits. */
+  /** What the user sees in the list of all that waits. */
   title: string;
   /** POST unless given. */
   method?: 'put';
@@ -25,7 +25,7 @@ export interface Write {
   expected?: object;
   /** What to refetch once the server has answered. */
   topics: Topic[];
-  /** The form that it came from, so that it can be mended if it is refused. */
+  /** The form that it came from, so that it can be resubmitted if it is refused. */
   form?: FormAddress & { values: Record<string, unknown> };
 }
 

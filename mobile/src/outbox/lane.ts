@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from '@townbell/contract/time';
-import { noteFault } from '../device/log';
+import { logError } from '../device/log';
 import type { OutboxItem } from './item';
 
 const FIRST_WAITS = [5 * SECOND, 30 * SECOND, 2 * MINUTE];
@@ -33,7 +33,7 @@ export class Lane {
     let now = Date.now();
     for (let item = this.next(now); item; item = this.next(now)) {
       this.hurried.delete(item.clientId);
-      await this.attempt(item).catch(noteFault);
+      await this.attempt(item).catch(logError);
       now = Date.now();
     }
     this.isRunning = false;

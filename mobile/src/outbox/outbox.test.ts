@@ -87,11 +87,11 @@ test('a refused report keeps its text and photos, says why, and is not tried aga
   expect([server.requests.length, rig.kept.size]).toEqual([1, 1]);
 });
 
-test('a refused report can be mended and sent', async () => {
+test('a refused report can be resubmitted and sent', async () => {
   await reportWhen(400, 'fier');
   mendNetwork();
 
-  await rig.outbox.mend(rig.items[0].clientId, rig.write('fire'));
+  await rig.outbox.resubmit(rig.items[0].clientId, rig.write('fire'));
   await pass();
 
   expect([wordsArrived(), rig.items]).toEqual([['fire'], []]);
@@ -100,7 +100,7 @@ test('a refused report can be mended and sent', async () => {
 test('an item that the server may already have cannot be changed', async () => {
   await reportWhen('replyLost', '141 votes');
 
-  await expect(rig.outbox.mend(rig.items[0].clientId, rig.write('41 votes'))).rejects.toThrow(
+  await expect(rig.outbox.resubmit(rig.items[0].clientId, rig.write('41 votes'))).rejects.toThrow(
     'Only an item that was refused',
   );
 });
@@ -113,7 +113,7 @@ test('discarding a refused report deletes its photos', async () => {
   expect(rig.kept.size).toBe(0);
 });
 
-test("a second member on the phone neither sees nor sends the first's report", async () => {
+test("a second user on the phone neither sees nor sends the first's report", async () => {
   await reportWhen('lost', 'fire');
   mendNetwork();
 
@@ -123,7 +123,7 @@ test("a second member on the phone neither sees nor sends the first's report", a
   expect([rig.items, wordsArrived()]).toEqual([[], []]);
 });
 
-test('a report goes when its own member returns to the phone', async () => {
+test('a report goes when its own user returns to the phone', async () => {
   await reportWhen('lost', 'fire');
   mendNetwork();
   await rig.start('musa');

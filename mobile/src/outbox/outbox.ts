@@ -1,17 +1,17 @@
 import uuid from 'react-native-uuid';
 import type { Files, KeptFile, Storage } from '../device/device';
-import { noteFault } from '../device/log';
+import { logError } from '../device/log';
 import type { ServerClock } from '../storage/server-clock';
 import { isDelivered, type OutboxItem, type QueuedFile, type Write } from './item';
 import { Queue } from './queue';
 import { FRESH_START, Sender, swapFile } from './sender';
-import type { Courier } from './transport';
+import type { Transport } from './transport';
 
 interface OutboxOptions {
   storage: Storage;
   files: Pick<Files, 'remove'>;
-  memberId: string;
-  courier: Courier;
+  userId: string;
+  transport: Transport;
   clock: Pick<ServerClock, 'lastContact'>;
   /** The server has taken or refused part of this item. Gives `outdated` if screens cannot show that yet. */
   onAnswered: (item: OutboxItem) => Promise<'outdated' | undefined>;
@@ -23,17 +23,17 @@ const toQueuedFile = (file: KeptFile): QueuedFile => ({
   state: 'waiting',
 });
 
-/** One member's field work. Each item stays on the phone until the server has all of it. */
+/** One user's field work. Each item stays on the phone until the server has all of it. */
 export class Outbox {
   readonly queue: Queue;
   private readonly sender: Sender;
 
   constructor(private readonly options: OutboxOptions) {
-    this.queue = new Queue(options.storage, options.memberId);
+    this.queue = new Queue(options.storage, options.userId);
     this.sender = new Sender(
       this.queue,
-      options.courier,
-      (item) => void this.settle(item).catch(noteFault),
+      options.transport,
+      (item) => void this.settle(item).catch(logError),
     );
   }
 
@@ -51,7 +51,7 @@ export class Outbox {
 
   /** Call it when the server can be reached again, to let delivered items go. */
   tidy(): void {
-    for (const item of this.queue.items.filter(isDelivered)) this.settle(item).catch(noteFault);
+    for (const item of this.queue.items.filter(isDelivered)) this.settle(item).catch(logError);
   }
 
   /** Resolves once the write is safely on the phone. */
@@ -67,7 +67,7 @@ export class Outbox {
   }
 
   /** Sends a refused item again with new words. It keeps its id and the time it was first made. */
-  async mend(clientId: string, write: Write): Promise<void> {
+  async resubmit(clientId: string, write: Write): Promise<void> {
     await this.enqueue(write, this.refusedItem(clientId));
   }
 

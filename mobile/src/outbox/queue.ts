@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { Storage } from '../device/device';
-import { Shelf } from '../storage/json-store';
+import { JsonStore } from '../storage/json-store';
 import type { OutboxItem } from './item';
 
 export const OUTBOX_PREFIX = 'outbox:';
@@ -26,16 +26,16 @@ export interface QueueState {
 const inOrder = (items: OutboxItem[]): OutboxItem[] =>
   items.sort((a, b) => a.sequence - b.sequence);
 
-/** One member's queued items: in memory for screens, and on the phone under one key each. */
+/** One user's queued items: in memory for screens, and on the phone under one key each. */
 export class Queue {
   readonly state = createStore<QueueState>(() => ({ items: [] }));
   /** How many stored items could not be read, and so cannot be sent. */
   unreadableCount = 0;
-  private readonly shelf: Shelf<OutboxItem>;
+  private readonly store: JsonStore<OutboxItem>;
   private lastSequence = 0;
 
-  constructor(storage: Storage, memberId: string) {
-    this.shelf = new Shelf(storage, `${OUTBOX_PREFIX}${memberId}:`, StoredItem);
+  constructor(storage: Storage, userId: string) {
+    this.store = new JsonStore(storage, `${OUTBOX_PREFIX}${userId}:`, StoredItem);
   }
 
   get items(): OutboxItem[] {
@@ -43,7 +43,7 @@ export class Queue {
   }
 
   async open(): Promise<void> {
-    const { values, unreadableKeys } = await this.shelf.read();
+    const { values, unreadableKeys } = await this.store.read();
     this.unreadableCount = unreadableKeys.length;
     this.state.setState({ items: inOrder([...values.values()]) });
     this.lastSequence = this.items.at(-1)?.sequence ?? 0;
@@ -60,7 +60,7 @@ export class Queue {
 
   /** Adds or replaces an item. It shows as waiting only once it is safely stored. */
   async put(item: OutboxItem): Promise<void> {
-    await this.shelf.put(item.clientId, item);
+    await this.store.put(item.clientId, item);
     this.state.setState({ items: inOrder([...this.without(item.clientId), item]) });
   }
 
@@ -70,12 +70,12 @@ export class Queue {
     if (!current) return;
     const changed = { ...current, ...change(current) };
     this.state.setState({ items: this.items.map((item) => (item === current ? changed : item)) });
-    await this.shelf.put(clientId, changed);
+    await this.store.put(clientId, changed);
   }
 
   async remove(clientId: string): Promise<void> {
     this.state.setState({ items: this.without(clientId) });
-    await this.shelf.remove(clientId);
+    await this.store.remove(clientId);
   }
 
   private without(clientId: string): OutboxItem[] {

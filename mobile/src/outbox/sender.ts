@@ -2,7 +2,7 @@ import { failureOf, messageOf } from '../network/api-error';
 import { fileToSend, wordsToSend, type OutboxItem, type QueuedFile } from './item';
 import { Lane, waitAfter } from './lane';
 import type { Queue } from './queue';
-import type { Courier } from './transport';
+import type { Transport } from './transport';
 
 type Change = (item: OutboxItem) => Partial<OutboxItem>;
 
@@ -47,7 +47,7 @@ export class Sender {
 
   constructor(
     private readonly queue: Queue,
-    private readonly courier: Courier,
+    private readonly transport: Transport,
     private readonly onAnswered: (item: OutboxItem) => void,
   ) {
     this.wordsLane = new Lane(
@@ -74,7 +74,7 @@ export class Sender {
 
   private async sendWords(item: OutboxItem): Promise<Outcome> {
     try {
-      const { id } = await this.courier.sendWords(item);
+      const { id } = await this.transport.sendWords(item);
       return answered(() => ({ ...FRESH_START, words: 'sent', parentId: id }));
     } catch (error) {
       if (failureOf(error) !== 'refused') return tryLater(error);
@@ -89,11 +89,11 @@ export class Sender {
       this.queue.state.setState({ upload: { clientId: item.clientId, fraction } });
     try {
       if (file.state === 'dropped') {
-        await this.courier.expectFiles(item, item.files.length - 1);
+        await this.transport.expectFiles(item, item.files.length - 1);
         return answered(swapFile(file.clientId));
       }
       showProgress(0);
-      await this.courier.sendFile(item, file, showProgress);
+      await this.transport.sendFile(item, file, showProgress);
       return answered(swapFile(file.clientId, { ...file, state: 'sent' }));
     } catch (error) {
       if (failureOf(error) !== 'refused') return tryLater(error);
@@ -107,7 +107,7 @@ export class Sender {
   }
 
   private async record({ clientId }: OutboxItem, { isAnswered, change }: Outcome): Promise<void> {
-    // Once closed, the stored item may be in the hands of this member's next sign-in.
+    // Once closed, the stored item may be in the hands of this user's next sign-in.
     if (this.isClosed) return;
     const stored = this.queue.update(clientId, change);
     const item = this.queue.find(clientId);

@@ -2,13 +2,13 @@ import { QUEUED_FOR_HEADER } from '@townbell/contract/common';
 import { LAST_CONTACT_HEADER, SINCE_CONTACT_HEADER } from '@townbell/contract/last-contact';
 import { SECOND } from '@townbell/contract/time';
 import type { Files } from '../device/device';
-import { noteFault } from '../device/log';
+import { logError } from '../device/log';
 import { ApiError } from '../network/api-error';
 import type { Api } from '../network/client';
 import type { OutboxItem, QueuedFile } from './item';
 
 /** The outbox's requests. Each is safe to repeat, and fails with an ApiError. */
-export interface Courier {
+export interface Transport {
   sendWords: (item: OutboxItem) => Promise<{ id?: string }>;
   sendFile: (
     item: OutboxItem,
@@ -31,14 +31,14 @@ const timingHeaders = ({ madeAt, lastContact }: OutboxItem): Record<string, stri
 
 /** A file that is missing or damaged will never open, so trying it again would never end. */
 function refuseAsGone(fault: unknown): never {
-  noteFault(fault);
+  logError(fault);
   throw new ApiError('refused', {
     code: 'fileGone',
     message: 'This file is no longer on your phone.',
   });
 }
 
-export const httpCourier = (api: Api, files: Pick<Files, 'open'>): Courier => ({
+export const httpTransport = (api: Api, files: Pick<Files, 'open'>): Transport => ({
   sendWords(item) {
     const { method, path, payload, clientId } = item;
     return api.send(method ?? 'post', path, { ...payload, clientId }, timingHeaders(item));

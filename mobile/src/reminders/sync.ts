@@ -38,7 +38,7 @@ const summaryOf = (reminders: Reminder[]): string =>
  */
 const syncedSinceStart = new WeakSet<Notifier>();
 
-/** Makes the phone's reminders match the events that the member is going to. */
+/** Makes the phone's reminders match the events that the user is going to. */
 export async function syncReminders(notifier: Notifier, going: Going[]): Promise<void> {
   const wanted = remindersFor(going);
   const scheduled = await notifier.scheduled();

@@ -2,9 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useMyEvents } from '../api/events';
 import type { Permission } from '../device/device';
-import { noteFault } from '../device/log';
+import { logError } from '../device/log';
 import { useAppNavigation } from '../routing/routes';
-import { useDevice, useWorkspace } from '../session/context';
+import { useDevice, useUserSession } from '../session/context';
 import { syncReminders } from './sync';
 
 const PERMISSION_KEY = ['notificationPermission'];
@@ -15,7 +15,7 @@ export function useReminderPermission(): {
   ask: () => Promise<Permission>;
 } {
   const { notifier } = useDevice();
-  const { queryClient } = useWorkspace();
+  const { queryClient } = useUserSession();
   const { data } = useQuery({
     queryKey: PERMISSION_KEY,
     queryFn: () => notifier.permission(),
@@ -43,7 +43,7 @@ export function useReminders(): void {
     const going = myEvents.filter(
       ({ myStatus, cancelledAt }) => myStatus === 'going' && !cancelledAt,
     );
-    lastSync.current = lastSync.current.then(() => syncReminders(notifier, going)).catch(noteFault);
+    lastSync.current = lastSync.current.then(() => syncReminders(notifier, going)).catch(logError);
   }, [myEvents, notifier, permission]);
 
   useEffect(

@@ -3,7 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { UnitRef } from '@townbell/contract/places';
+import type { UnitRef } from '@townbell/contract/units';
 
 type ById = { id: string };
 
@@ -26,7 +26,7 @@ export type NewcomerRoutes = {
   LocationPicker: undefined;
 };
 
-export type MemberRoutes = {
+export type SignedInRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes>;
   Profile: undefined;
   ChangeHomeUnit: undefined;
@@ -105,7 +105,7 @@ export type MemberRoutes = {
   AuditLog: undefined;
 };
 
-export type Routes = GuestRoutes & NewcomerRoutes & MemberRoutes;
+export type Routes = GuestRoutes & NewcomerRoutes & SignedInRoutes;
 
 /** A screen that opens with no parameters. */
 export type PlainRoute = {

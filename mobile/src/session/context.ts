@@ -1,11 +1,11 @@
 import { createContext, use, type Context } from 'react';
 import { useStore } from 'zustand';
 import type { Device } from '../device/device';
-import type { Session } from './session-manager';
-import type { Workspace } from './user-session';
+import type { SessionManager } from './session-manager';
+import type { UserSession } from './user-session';
 
-export const SessionContext = createContext<Session | undefined>(undefined);
-export const WorkspaceContext = createContext<Workspace | undefined>(undefined);
+export const SessionManagerContext = createContext<SessionManager | undefined>(undefined);
+export const UserSessionContext = createContext<UserSession | undefined>(undefined);
 
 function useProvided<Value>(context: Context<Value | undefined>, name: string): Value {
   const value = use(context);
@@ -13,11 +13,13 @@ function useProvided<Value>(context: Context<Value | undefined>, name: string): 
   return value;
 }
 
-export const useSession = (): Session => useProvided(SessionContext, 'session');
+export const useSessionManager = (): SessionManager =>
+  useProvided(SessionManagerContext, 'session');
 
-/** Only for screens that a signed-in member sees. */
-export const useWorkspace = (): Workspace => useProvided(WorkspaceContext, 'workspace');
+/** Only for screens that a signed-in user sees. */
+export const useUserSession = (): UserSession => useProvided(UserSessionContext, 'user session');
 
-export const useDevice = (): Device => useSession().device;
+export const useDevice = (): Device => useSessionManager().device;
 
-export const useIsOnline = (): boolean => useStore(useSession().state, (state) => state.online);
+export const useIsOnline = (): boolean =>
+  useStore(useSessionManager().state, (state) => state.online);

@@ -2,13 +2,13 @@ import { ACCOUNT_DELETED, type SignedIn } from '@townbell/contract/accounts';
 import type { RefusalBody } from '@townbell/contract/common';
 import { createStore } from 'zustand/vanilla';
 import type { Device, Network } from '../device/device';
-import { noteFault } from '../device/log';
+import { logError } from '../device/log';
 import { Api } from '../network/client';
 import { isDelivered } from '../outbox/item';
-import { Shelf } from '../storage/json-store';
+import { JsonStore } from '../storage/json-store';
 import { SignOutQueue } from './sign-outs';
 import { eraseUnsentWork, sweepFiles } from './unused-files';
-import { openWorkspace, type Workspace } from './user-session';
+import { openUserSession, type UserSession } from './user-session';
 
 interface SignOutNotice {
   tone: 'good' | 'caution';
@@ -18,22 +18,22 @@ interface SignOutNotice {
 export interface SessionState {
   phase: 'starting' | 'failed' | 'ready';
   /** Undefined while nobody is signed in. */
-  workspace: Workspace | undefined;
+  userSession: UserSession | undefined;
   online: boolean;
-  /** Why the last sign-in ended, when the member needs to be told. */
+  /** Why the last sign-in ended, when the user needs to be told. */
   signOutNotice?: SignOutNotice;
 }
 
 /** Who is signed in on this phone, and whether the server can be reached. */
-export class Session {
+export class SessionManager {
   readonly state = createStore<SessionState>(() => ({
     phase: 'starting',
-    workspace: undefined,
+    userSession: undefined,
     online: true,
   }));
   /** For the calls that come before signing in. */
   readonly publicApi: Api;
-  private readonly shelf: Shelf<SignedIn>;
+  private readonly store: JsonStore<SignedIn>;
   private readonly signOuts: SignOutQueue;
   private readonly onReach = (online: boolean): void => this.state.setState({ online });
 
@@ -42,7 +42,7 @@ export class Session {
     private readonly network: Network,
   ) {
     this.publicApi = new Api({ network, onReach: this.onReach });
-    this.shelf = new Shelf(device.storage, 'session:');
+    this.store = new JsonStore(device.storage, 'session:');
     this.signOuts = new SignOutQueue(device.storage, network);
   }
 
@@ -50,18 +50,18 @@ export class Session {
   async restore(): Promise<void> {
     try {
       await sweepFiles(this.device);
-      const saved = (await this.shelf.all()).get('current');
+      const saved = (await this.store.all()).get('current');
       if (saved) await this.open(saved);
       this.state.setState({ phase: 'ready' });
     } catch (error) {
-      noteFault(error);
+      logError(error);
       this.state.setState({ phase: 'failed' });
     }
   }
 
   /** Follows the phone's signal and the app's comings and goings. Gives the function that stops. */
   watch(): () => void {
-    this.signOuts.start().catch(noteFault);
+    this.signOuts.start().catch(logError);
     let isInFront = true;
     const stopWatchingSignal = this.device.watchSignal((hasSignal) => {
       this.onReach(hasSignal);
@@ -70,37 +70,37 @@ export class Session {
     const stopWatchingForeground = this.device.watchForeground((inFront) => {
       isInFront = inFront;
       if (inFront) this.wake();
-      else this.workspace?.live.disconnect();
+      else this.userSession?.live.disconnect();
     });
     return () => {
       stopWatchingSignal();
       stopWatchingForeground();
       this.signOuts.stop();
-      this.workspace?.close();
+      this.userSession?.close();
     };
   }
 
   async enter(signedIn: SignedIn): Promise<void> {
-    await this.shelf.put('current', signedIn);
+    await this.store.put('current', signedIn);
     await this.open(signedIn);
   }
 
   /** Signs out here at once, and on the server as soon as it can be reached. */
   async signOut(): Promise<void> {
-    const tokens = this.workspace?.api.tokens;
+    const tokens = this.userSession?.api.tokens;
     if (tokens) await this.signOuts.add(tokens);
     await this.leave();
     this.signOuts.sendNow();
   }
 
-  /** Clears the sign-in and what it downloaded. Unsent work waits for its member's return. */
+  /** Clears the sign-in and what it downloaded. Unsent work waits for its user's return. */
   async leave(signOutNotice?: SignOutNotice): Promise<void> {
-    const { workspace, device } = this;
-    if (!workspace) return;
-    workspace.close();
-    await workspace.cache.clear();
-    await this.shelf.clear();
-    this.state.setState({ workspace: undefined, signOutNotice });
+    const { userSession, device } = this;
+    if (!userSession) return;
+    userSession.close();
+    await userSession.cache.clear();
+    await this.store.clear();
+    this.state.setState({ userSession: undefined, signOutNotice });
 
     await sweepFiles(device);
     await device.files.clearCaches();
@@ -110,7 +110,7 @@ export class Session {
 
   /** Only for when the server has said that the account is deleted. */
   async leaveDeletedAccount(userId: string): Promise<void> {
-    this.workspace?.close();
+    this.userSession?.close();
     // The sign-in goes last, so that if the app is ended now, the next start finishes the job.
     await eraseUnsentWork(this.device, userId);
     await this.leave({
@@ -121,7 +121,7 @@ export class Session {
 
   private leaveBecause({ code, message }: RefusalBody['error'], userId: string): Promise<void> {
     if (code === ACCOUNT_DELETED) return this.leaveDeletedAccount(userId);
-    const hasUnsent = this.workspace?.outbox.queue.items.some((item) => !isDelivered(item));
+    const hasUnsent = this.userSession?.outbox.queue.items.some((item) => !isDelivered(item));
     return this.leave({
       tone: 'caution',
       text: hasUnsent ? `${message} Your unsent work is kept until you sign in here.` : message,
@@ -130,29 +130,29 @@ export class Session {
 
   private wake(): void {
     this.signOuts.sendNow();
-    this.workspace?.wake();
+    this.userSession?.wake();
   }
 
-  private get workspace(): Workspace | undefined {
-    return this.state.getState().workspace;
+  private get userSession(): UserSession | undefined {
+    return this.state.getState().userSession;
   }
 
   private async open(signedIn: SignedIn): Promise<void> {
     let saved = signedIn;
     const save = (change: Partial<SignedIn>): Promise<void> => {
       saved = { ...saved, ...change };
-      return this.shelf.put('current', saved);
+      return this.store.put('current', saved);
     };
-    const workspace = await openWorkspace({
+    const userSession = await openUserSession({
       device: this.device,
       network: this.network,
       signedIn,
       onReach: this.onReach,
       onRenewed: save,
-      onProfile: (user) => void save({ user }).catch(noteFault),
-      onEnded: (reason) => void this.leaveBecause(reason, signedIn.user.id).catch(noteFault),
+      onProfile: (user) => void save({ user }).catch(logError),
+      onEnded: (reason) => void this.leaveBecause(reason, signedIn.user.id).catch(logError),
     });
-    this.state.setState({ workspace, signOutNotice: undefined });
-    workspace.wake();
+    this.state.setState({ userSession, signOutNotice: undefined });
+    userSession.wake();
   }
 }

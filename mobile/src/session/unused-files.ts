@@ -1,9 +1,9 @@
 import type { Device, Storage } from '../device/device';
-import { noteFault } from '../device/log';
+import { logError } from '../device/log';
 import type { OutboxItem } from '../outbox/item';
 import { OUTBOX_PREFIX, StoredItem } from '../outbox/queue';
 import { DRAFTS_PREFIX, filesIn, StoredDraft } from '../storage/drafts';
-import { Shelf } from '../storage/json-store';
+import { JsonStore } from '../storage/json-store';
 import { readUnder } from '../storage/stored-values';
 
 /** By the key of each unreadable draft or queued item, the names of the files that may be its own. */
@@ -35,7 +35,7 @@ export async function sweepFiles({ storage, files }: Device): Promise<void> {
   const { fileNames, unreadableKeys } = await readUnsentWork(storage);
   const ownerless = names.filter((name) => !fileNames.has(name));
 
-  const setAside = new Shelf<string[]>(storage, SET_ASIDE_PREFIX);
+  const setAside = new JsonStore<string[]>(storage, SET_ASIDE_PREFIX);
   const setAsideEarlier = await setAside.all();
   const spared = new Set(unreadableKeys.flatMap((key) => setAsideEarlier.get(key) ?? ownerless));
   for (const name of ownerless) if (!spared.has(name)) files.remove(name);
@@ -43,12 +43,12 @@ export async function sweepFiles({ storage, files }: Device): Promise<void> {
   for (const key of setAsideEarlier.keys())
     if (!unreadableKeys.includes(key)) await setAside.remove(key);
   for (const key of unreadableKeys)
-    if (!setAsideEarlier.has(key)) await setAside.put(key, ownerless).catch(noteFault);
+    if (!setAsideEarlier.has(key)) await setAside.put(key, ownerless).catch(logError);
 }
 
-/** For a member who has deleted their account. */
-export async function eraseUnsentWork(device: Device, memberId: string): Promise<void> {
+/** For a user who has deleted their account. */
+export async function eraseUnsentWork(device: Device, userId: string): Promise<void> {
   for (const prefix of [OUTBOX_PREFIX, DRAFTS_PREFIX])
-    await new Shelf(device.storage, `${prefix}${memberId}:`).clear();
+    await new JsonStore(device.storage, `${prefix}${userId}:`).clear();
   await sweepFiles(device);
 }

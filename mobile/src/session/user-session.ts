@@ -5,11 +5,11 @@ import { followChanges } from '../cache/live-changes';
 import { ReplyCache } from '../cache/reply-cache';
 import { isOutdated, refreshTopics } from '../cache/topics';
 import type { Device, Network } from '../device/device';
-import { noteFault } from '../device/log';
+import { logError } from '../device/log';
 import { Api, type ApiOptions } from '../network/client';
 import { LiveLink } from '../network/live-link';
 import { Outbox } from '../outbox/outbox';
-import { httpCourier } from '../outbox/transport';
+import { httpTransport } from '../outbox/transport';
 import { Drafts, type FormAddress } from '../storage/drafts';
 import { ServerClock } from '../storage/server-clock';
 
@@ -19,7 +19,7 @@ export const ME_KEY = ['me'];
 const KEPT_ON_RECONNECTING: unknown[] = ['me', 'places', 'position'];
 
 /** All that belongs to one sign-in. Nothing in it outlives the sign-in or meets another's token. */
-export interface Workspace {
+export interface UserSession {
   api: Api;
   clock: ServerClock;
   queryClient: QueryClient;
@@ -36,7 +36,7 @@ export interface Workspace {
   close: () => void;
 }
 
-interface WorkspaceOptions extends Pick<ApiOptions, 'onReach' | 'onRenewed' | 'onEnded'> {
+interface UserSessionOptions extends Pick<ApiOptions, 'onReach' | 'onRenewed' | 'onEnded'> {
   device: Device;
   network: Network;
   signedIn: SignedIn;
@@ -50,13 +50,13 @@ function watchProfile(queryClient: QueryClient, listener: (user: User) => void):
   });
 }
 
-export async function openWorkspace({
+export async function openUserSession({
   device,
   network,
   signedIn,
   onProfile,
   ...listeners
-}: WorkspaceOptions): Promise<Workspace> {
+}: UserSessionOptions): Promise<UserSession> {
   const { user, ...tokens } = signedIn;
   const clock = new ServerClock(device.storage);
   const api = new Api({
@@ -78,8 +78,8 @@ export async function openWorkspace({
   const outbox = new Outbox({
     storage: device.storage,
     files: device.files,
-    memberId: user.id,
-    courier: httpCourier(api, device.files),
+    userId: user.id,
+    transport: httpTransport(api, device.files),
     clock,
     async onAnswered({ topics }) {
       await refreshTopics(queryClient, topics);
@@ -96,7 +96,7 @@ export async function openWorkspace({
     // A former officer's phone must not go on showing reports from its cache.
     role = profile.role;
     void queryClient.resetQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'me' });
-    Promise.all([cache.clear(), device.files.clearCaches()]).catch(noteFault);
+    Promise.all([cache.clear(), device.files.clearCaches()]).catch(logError);
   });
 
   /** Says that the app is open, which earns the daily points. The reply is the latest profile. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Camera, KeptFile, Storage } from '../device/device';
-import { noteFault } from '../device/log';
-import { Shelf } from './json-store';
+import { logError } from '../device/log';
+import { JsonStore } from './json-store';
 
 export const DRAFTS_PREFIX = 'draft:';
 
@@ -36,21 +36,21 @@ const StoredTrip = z.object({ form: z.object({ name: z.string() }), photos: z.ar
 
 const keyOf = ({ name, params = {} }: FormAddress): string => `${name}${JSON.stringify(params)}`;
 
-/** What one member has typed and not yet sent. Read from memory, and saved as it changes. */
+/** What one user has typed and not yet sent. Read from memory, and saved as it changes. */
 export class Drafts {
   /** Settles once chosen photos are in their form. Shrinking them takes seconds on a cheap phone. */
   photosAdded: Promise<unknown> = Promise.resolve();
-  private readonly shelf: Shelf<Values>;
-  private readonly trips: Shelf<CameraTrip>;
+  private readonly store: JsonStore<Values>;
+  private readonly trips: JsonStore<CameraTrip>;
   private values = new Map<string, Values>();
 
-  constructor(storage: Storage, memberId: string) {
-    this.shelf = new Shelf(storage, `${DRAFTS_PREFIX}${memberId}:form:`, StoredDraft);
-    this.trips = new Shelf(storage, `${DRAFTS_PREFIX}${memberId}:camera:`, StoredTrip);
+  constructor(storage: Storage, userId: string) {
+    this.store = new JsonStore(storage, `${DRAFTS_PREFIX}${userId}:form:`, StoredDraft);
+    this.trips = new JsonStore(storage, `${DRAFTS_PREFIX}${userId}:camera:`, StoredTrip);
   }
 
   async open(): Promise<void> {
-    this.values = await this.shelf.all();
+    this.values = await this.store.all();
   }
 
   get(form: FormAddress): Values | undefined {
@@ -69,12 +69,12 @@ export class Drafts {
 
   save(form: FormAddress, values: Values): Promise<void> {
     this.values.set(keyOf(form), values);
-    return this.shelf.put(keyOf(form), values);
+    return this.store.put(keyOf(form), values);
   }
 
   forget(form: FormAddress): Promise<void> {
     this.values.delete(keyOf(form));
-    return this.shelf.remove(keyOf(form));
+    return this.store.remove(keyOf(form));
   }
 
   /** Android may end the app while the camera is open, so where the photo belongs is saved first. */
@@ -91,7 +91,7 @@ export class Drafts {
   async resumeFromCamera(camera: Camera): Promise<FormAddress | undefined> {
     const trip = (await this.trips.all()).get('trip');
     if (!trip) return undefined;
-    const recovered = (await camera.recover().catch(noteFault)) ?? [];
+    const recovered = (await camera.recover().catch(logError)) ?? [];
     await this.save(trip.form, {
       ...this.get(trip.form),
       [trip.field]: [...trip.photos, ...recovered.slice(0, trip.room)],

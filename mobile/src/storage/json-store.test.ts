@@ -1,17 +1,17 @@
 import { memoryStorage } from '@townbell/dev/device/memory-storage';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { z } from 'zod';
-import { Shelf } from './json-store';
+import { JsonStore } from './json-store';
 
 beforeEach(() => void vi.spyOn(console, 'warn').mockReturnValue());
 
-const valuesOn = async (shelf) => Object.fromEntries(await shelf.all());
+const valuesOn = async (store) => Object.fromEntries(await store.all());
 const text = (length) => 'x'.repeat(length);
 
 /** Storage that holds three replies of 10,000 characters, and has no room for more. */
 async function givenFullStorage() {
   const storage = memoryStorage(41_000);
-  const cache = new Shelf(storage, 'cache:');
+  const cache = new JsonStore(storage, 'cache:');
   const reply = (savedAt, essential) => ({ queryKey: [], data: text(10_000), savedAt, essential });
   await cache.put('essential', reply(1, true));
   await cache.put('newer', reply(3, false));
@@ -22,7 +22,7 @@ async function givenFullStorage() {
 test('a value is stored with its version', async () => {
   const storage = memoryStorage();
 
-  await new Shelf(storage, 'draft:').put('a', { note: 'Hello' });
+  await new JsonStore(storage, 'draft:').put('a', { note: 'Hello' });
 
   expect(JSON.parse(await storage.get('draft:a')).storageVersion).toBe(1);
 });
@@ -31,7 +31,7 @@ test('a value that the first release stored, with no version, opens whole', asyn
   const storage = memoryStorage();
   await storage.set('draft:a', '{"note":"Hello","version":3,"value":7}');
 
-  expect(await valuesOn(new Shelf(storage, 'draft:', z.object({})))).toEqual({
+  expect(await valuesOn(new JsonStore(storage, 'draft:', z.object({})))).toEqual({
     a: { note: 'Hello', version: 3, value: 7 },
   });
 });
@@ -45,18 +45,18 @@ const UNREADABLE = [
 
 test.each(UNREADABLE)('a value that is %s does not cost the others', async (_, json) => {
   const storage = memoryStorage();
-  const shelf = new Shelf(storage, 'draft:', z.object({}));
+  const store = new JsonStore(storage, 'draft:', z.object({}));
   await storage.set('draft:bad', json);
-  await shelf.put('good', { note: 'Hello' });
+  await store.put('good', { note: 'Hello' });
 
-  expect(await valuesOn(shelf)).toEqual({ good: { note: 'Hello' } });
+  expect(await valuesOn(store)).toEqual({ good: { note: 'Hello' } });
 });
 
 test('a value that cannot be read is left in storage', async () => {
   const storage = memoryStorage();
   await storage.set('draft:bad', '{broken');
 
-  await new Shelf(storage, 'draft:').all();
+  await new JsonStore(storage, 'draft:').all();
 
   expect(await storage.get('draft:bad')).toBe('{broken');
 });
@@ -64,7 +64,7 @@ test('a value that cannot be read is left in storage', async () => {
 test('full storage evicts the oldest ordinary reply, and no more than it must', async () => {
   const storage = await givenFullStorage();
 
-  await new Shelf(storage, 'outbox:').put('report', text(9000));
+  await new JsonStore(storage, 'outbox:').put('report', text(9000));
 
   expect(await storage.keys()).toEqual(['cache:essential', 'cache:newer', 'outbox:report']);
 });
@@ -72,7 +72,7 @@ test('full storage evicts the oldest ordinary reply, and no more than it must', 
 test('an essential reply gives way to unsent work once nothing else is left', async () => {
   const storage = await givenFullStorage();
 
-  await new Shelf(storage, 'outbox:').put('report', text(25_000));
+  await new JsonStore(storage, 'outbox:').put('report', text(25_000));
 
   expect(await storage.keys()).toEqual(['outbox:report']);
 });
@@ -80,7 +80,9 @@ test('an essential reply gives way to unsent work once nothing else is left', as
 test('an essential reply never gives way to another reply', async () => {
   const storage = await givenFullStorage();
 
-  await expect(new Shelf(storage, 'cache:').put('list', text(25_000))).rejects.toThrow('is full');
+  await expect(new JsonStore(storage, 'cache:').put('list', text(25_000))).rejects.toThrow(
+    'is full',
+  );
 
   expect(await storage.keys()).toContain('cache:essential');
 });
@@ -89,7 +91,7 @@ test('a failure that is not about space evicts nothing', async () => {
   const storage = await givenFullStorage();
   storage.set = () => Promise.reject(new Error('Keystore busy'));
 
-  await expect(new Shelf(storage, 'outbox:').put('report', 'Fire')).rejects.toThrow('Keystore');
+  await expect(new JsonStore(storage, 'outbox:').put('report', 'Fire')).rejects.toThrow('Keystore');
 
   expect(await storage.keys()).toHaveLength(3);
 });

@@ -5,7 +5,7 @@ import { keysToEvictFor } from './saved-replies';
 import { encode, keysUnder, readUnder, type StoredValues } from './stored-values';
 
 /** JSON values under one prefix of the phone's storage, one key each, written in the order asked. */
-export class Shelf<Value> {
+export class JsonStore<Value> {
   private lastTurn: Promise<unknown> = Promise.resolve();
 
   constructor(

@@ -1,7 +1,7 @@
 import { MINUTE } from '@townbell/contract/time';
 import type { Storage } from '../device/device';
-import { noteFault } from '../device/log';
-import { Shelf } from './json-store';
+import { logError } from '../device/log';
+import { JsonStore } from './json-store';
 
 /** What the two clocks read when the server answered. */
 export interface Contact {
@@ -15,15 +15,15 @@ const SAVE_EVERY = MINUTE;
 export class ServerClock {
   lastContact: Contact | undefined;
   private savedServerTime = 0;
-  private readonly shelf: Shelf<Contact>;
+  private readonly store: JsonStore<Contact>;
 
   constructor(storage: Storage) {
     // Under the session's prefix, so that signing out removes it.
-    this.shelf = new Shelf(storage, 'session:clock:');
+    this.store = new JsonStore(storage, 'session:clock:');
   }
 
   async open(): Promise<void> {
-    const saved = await this.shelf.all().catch(noteFault);
+    const saved = await this.store.all().catch(logError);
     if (saved) this.lastContact ??= saved.get('lastContact');
   }
 
@@ -31,7 +31,7 @@ export class ServerClock {
     this.lastContact = { serverTime, phoneTime: Date.now() };
     if (Math.abs(serverTime - this.savedServerTime) < SAVE_EVERY) return;
     this.savedServerTime = serverTime;
-    this.shelf.put('lastContact', this.lastContact).catch(noteFault);
+    this.store.put('lastContact', this.lastContact).catch(logError);
   }
 
   /** The time of the last contact, plus what the phone has counted since. */

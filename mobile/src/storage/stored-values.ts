@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Storage } from '../device/device';
-import { noteFault } from '../device/log';
+import { logError } from '../device/log';
 
 /** Raise this when the shape of a stored value changes, and convert the older ones in `decode`. */
 const STORAGE_VERSION = 1;
@@ -45,7 +45,7 @@ export async function readUnder<Value>(
       shape.parse(value);
       found.values.set(key.slice(prefix.length), value as Value);
     } catch (error) {
-      noteFault(error);
+      logError(error);
       found.unreadableKeys.push(key);
     }
   }

@@ -1,4 +1,4 @@
-import { aRegistration, givenVolunteer, PASSWORD } from '@townbell/tests/members';
+import { aRegistration, givenVolunteer, PASSWORD } from '@townbell/tests/users';
 import { ok, world } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 import { updatePassword } from './password-queries.ts';
@@ -38,7 +38,7 @@ test('a password cannot be reset to a common one', async () => {
 
 test('a common password that is already in use still signs in', async () => {
   const { id, user } = await givenVolunteer();
-  await updatePassword(world().parts.db, id, { passwordHash: await hashPassword('password') });
+  await updatePassword(world().services.db, id, { passwordHash: await hashPassword('password') });
 
   expect((await world().signIn({ phone: user.phone, password: 'password' })).id).toBe(id);
 });

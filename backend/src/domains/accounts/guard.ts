@@ -1,7 +1,7 @@
 import { DONE } from '@townbell/contract/common';
 import type { App } from '../../core/domain.ts';
 import { forbidden, unauthenticated } from '../../core/errors.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import type { EndReason } from './end-reasons.ts';
 import { findActor, findEndedSession } from './session-queries.ts';
 import { readAccessToken } from './sessions.ts';
@@ -14,10 +14,10 @@ declare module 'fastify' {
 }
 
 /**
- * Every route needs a sign-in unless its `access` is public. The member is read on each request,
+ * Every route needs a sign-in unless its `access` is public. The user is read on each request,
  * so a sign-out, suspension or change of role takes effect at once.
  */
-export function requireSignIn(app: App, { db, now }: Parts): void {
+export function requireSignIn(app: App, { db, now }: Services): void {
   app.decorateRequest('actor');
 
   app.addHook('onRequest', async (request, reply) => {

@@ -7,7 +7,7 @@ import { deleteExpiredSessions } from './session-queries.ts';
 
 export const accounts: Domain = {
   routes,
-  exportMember: async (parts, userId) => ({ profile: await readUser(parts, userId) }),
+  exportUser: async (services, userId) => ({ profile: await readUser(services, userId) }),
   jobs: [
     { name: 'forgetOldGuesses', schedule: '7 * * * *', run: forgetOldGuesses },
     { name: 'deleteOldIdempotencyKeys', schedule: '27 2 * * *', run: deleteOldIdempotencyKeys },

@@ -4,7 +4,7 @@ import { makeCode } from '../../core/codes.ts';
 import { brokenUniqueKey, type Sql } from '../../core/database.ts';
 import { invalid, Refusal } from '../../core/errors.ts';
 import { idempotent } from '../../core/idempotency.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import type { Vault } from '../../core/vault.ts';
 import { refuseCommonPassword } from './common-passwords.ts';
 import { checkRepeat } from './credentials.ts';
@@ -50,7 +50,7 @@ async function referrerId(sql: Sql, code: string | undefined): Promise<string | 
 
 /** Makes a volunteer, and gives their id. */
 export async function createAccount(
-  { db, vault, now }: Parts,
+  { db, vault, now }: Services,
   registration: Registration,
 ): Promise<string> {
   refuseCommonPassword(registration.password);
@@ -69,8 +69,8 @@ export async function createAccount(
   return user.id;
 }
 
-export const register = (parts: Parts, registration: Registration): Promise<string> =>
+export const register = (services: Services, registration: Registration): Promise<string> =>
   idempotent(
-    () => createAccount(parts, registration),
-    () => checkRepeat(parts, registration.phone, registration),
+    () => createAccount(services, registration),
+    () => checkRepeat(services, registration.phone, registration),
   );

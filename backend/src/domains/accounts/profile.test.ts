@@ -1,65 +1,62 @@
 import { CONSENT_VERSION } from '@townbell/contract/privacy';
-import { givenAdmin, givenVolunteer, givenVolunteers, PASSWORD } from '@townbell/tests/members';
+import { givenAdmin, givenVolunteer, givenVolunteers, PASSWORD } from '@townbell/tests/users';
 import { ok, times, world } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 
 /** An edit that begins from the profile as it was on joining. */
-const edit = (member, change) =>
-  member.put('/me', { ...member.user, password: PASSWORD, ...change });
+const edit = (user, change) => user.put('/me', { ...user.user, password: PASSWORD, ...change });
 
-test('a member signs in with the number that they changed to', async () => {
-  const member = await givenVolunteer();
+test('a user signs in with the number that they changed to', async () => {
+  const user = await givenVolunteer();
 
-  await edit(member, { phone: '0812 345 6789' });
+  await edit(user, { phone: '0812 345 6789' });
 
-  expect((await world().signIn({ phone: '+2348123456789', password: PASSWORD })).id).toBe(
-    member.id,
-  );
+  expect((await world().signIn({ phone: '+2348123456789', password: PASSWORD })).id).toBe(user.id);
 });
 
-test("a member cannot change to another's email", async () => {
-  const [member, other] = await givenVolunteers(2);
+test("a user cannot change to another's email", async () => {
+  const [user, other] = await givenVolunteers(2);
 
-  expect((await edit(member, { email: other.user.email })).body.error.code).toBe('contactTaken');
+  expect((await edit(user, { email: other.user.email })).body.error.code).toBe('contactTaken');
 });
 
 test('an edit from a stale copy is refused', async () => {
-  const member = await givenVolunteer();
-  await ok(edit(member, { fullName: 'Amina Yusuf' }));
+  const user = await givenVolunteer();
+  await ok(edit(user, { fullName: 'Amina Yusuf' }));
 
-  expect((await edit(member, { email: 'new@example.org' })).body.error.code).toBe('staleVersion');
+  expect((await edit(user, { email: 'new@example.org' })).body.error.code).toBe('staleVersion');
 });
 
 test('a stale copy cannot take back a number that an admin freed', async () => {
-  const member = await givenVolunteer();
-  await ok((await givenAdmin()).delete(`/users/${member.id}/phone`));
+  const user = await givenVolunteer();
+  await ok((await givenAdmin()).delete(`/users/${user.id}/phone`));
 
-  expect((await edit(member, { fullName: 'Amina Yusuf' })).body.error.code).toBe('staleVersion');
+  expect((await edit(user, { fullName: 'Amina Yusuf' })).body.error.code).toBe('staleVersion');
 });
 
 test('a repeated edit is not taken for a stale one', async () => {
-  const member = await givenVolunteer();
+  const user = await givenVolunteer();
   const change = { clientId: 'edit', fullName: 'Amina Yusuf' };
-  const first = await ok(edit(member, change));
+  const first = await ok(edit(user, change));
 
-  expect(await ok(edit(member, change))).toEqual(first);
+  expect(await ok(edit(user, change))).toEqual(first);
 });
 
 test('an edit that names no version is taken', async () => {
-  const member = await givenVolunteer();
-  await ok(edit(member, { fullName: 'Amina Yusuf' }));
+  const user = await givenVolunteer();
+  await ok(edit(user, { fullName: 'Amina Yusuf' }));
 
-  expect((await edit(member, { version: undefined })).status).toBe(200);
+  expect((await edit(user, { version: undefined })).status).toBe(200);
 });
 
 test.each([
   ['another number is refused', { phone: '0812 345 6789' }, 429],
   ['a change of name is still taken', { fullName: 'Amina Yusuf' }, 200],
 ])('after ten tries at a new number in a day, %s', async (_, change, status) => {
-  const [member, other] = await givenVolunteers(2);
-  await times(10, () => edit(member, { phone: other.user.phone }));
+  const [user, other] = await givenVolunteers(2);
+  await times(10, () => edit(user, { phone: other.user.phone }));
 
-  expect((await edit(member, change)).status).toBe(status);
+  expect((await edit(user, change)).status).toBe(status);
 });
 
 test('a registration that names no notice is consent to the first', async () => {
@@ -67,19 +64,19 @@ test('a registration that names no notice is consent to the first', async () => 
 });
 
 test('agreeing to the new notice records which, and when', async () => {
-  const member = await givenVolunteer({ consentVersion: 1 });
+  const user = await givenVolunteer({ consentVersion: 1 });
   world().setTime(Date.now() + 1000);
 
-  expect(await ok(member.put('/me/consent', { consentVersion: CONSENT_VERSION }))).toMatchObject({
+  expect(await ok(user.put('/me/consent', { consentVersion: CONSENT_VERSION }))).toMatchObject({
     consentVersion: CONSENT_VERSION,
     consentAt: world().now().toISOString(),
   });
 });
 
 test('consent never goes back to an older notice', async () => {
-  const member = await givenVolunteer({ consentVersion: CONSENT_VERSION });
+  const user = await givenVolunteer({ consentVersion: CONSENT_VERSION });
 
-  expect((await member.put('/me/consent', { consentVersion: 1 })).body.consentVersion).toBe(
+  expect((await user.put('/me/consent', { consentVersion: 1 })).body.consentVersion).toBe(
     CONSENT_VERSION,
   );
 });

@@ -3,9 +3,9 @@ import { DAY } from '@townbell/contract/time';
 import { found } from '../../core/errors.ts';
 import { countGuess, type GuessLimit } from '../../core/guesses.ts';
 import { idempotentTransaction } from '../../core/idempotency.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import { mustBeCurrent } from '../../core/versions.ts';
-import { placeOnBoards } from '../leaderboard/service.ts';
+import { updateStanding } from '../leaderboard/service.ts';
 import { confirmPassword } from './credentials.ts';
 import { explainTakenIdentity, sealIdentity } from './joining.ts';
 import { findUser, lockUser, updateConsent, updateIdentity } from './queries.ts';
@@ -18,24 +18,34 @@ const CONTACT_CHANGES: GuessLimit = {
   message: () => 'That is too many changes of phone number or email. Try again in a day.',
 };
 
-export async function editProfile(parts: Parts, userId: string, edit: ProfileEdit): Promise<User> {
-  await confirmPassword(parts, userId, edit.password);
-  const { phone, email } = await readUser(parts, userId);
+export async function editProfile(
+  services: Services,
+  userId: string,
+  edit: ProfileEdit,
+): Promise<User> {
+  await confirmPassword(services, userId, edit.password);
+  const { phone, email } = await readUser(services, userId);
   if (edit.phone !== phone || edit.email !== email)
-    await countGuess(parts, `contact change:${userId}`, CONTACT_CHANGES);
+    await countGuess(services, `contact change:${userId}`, CONTACT_CHANGES);
 
   const key = { userId, clientId: edit.clientId, action: 'profile.edit' };
-  await idempotentTransaction(parts, key, async (tx) => {
+  await idempotentTransaction(services, key, async (tx) => {
     await lockUser(tx, userId);
     mustBeCurrent(found(await findUser(tx, userId), 'member'), edit);
-    await updateIdentity(tx, userId, sealIdentity(parts.vault, edit)).catch(explainTakenIdentity);
-    await placeOnBoards(parts, tx, userId);
-    parts.live.refresh(tx, userId, ['me']);
+    await updateIdentity(tx, userId, sealIdentity(services.vault, edit)).catch(
+      explainTakenIdentity,
+    );
+    await updateStanding(services, tx, userId);
+    services.live.refresh(tx, userId, ['me']);
   });
-  return readUser(parts, userId);
+  return readUser(services, userId);
 }
 
-export async function recordConsent(parts: Parts, userId: string, version: number): Promise<User> {
-  await updateConsent(parts.db, userId, version, parts.now());
-  return readUser(parts, userId);
+export async function recordConsent(
+  services: Services,
+  userId: string,
+  version: number,
+): Promise<User> {
+  await updateConsent(services.db, userId, version, services.now());
+  return readUser(services, userId);
 }

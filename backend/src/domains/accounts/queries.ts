@@ -38,7 +38,7 @@ export const findUser = (sql: Sql, id: string): Promise<UserRow | undefined> =>
     [id],
   );
 
-/** Makes one member's writes take turns. */
+/** Makes one user's writes take turns. */
 export async function lockUser(tx: Transaction, id: string): Promise<void> {
   await tx.run('select from users where id = $1 for no key update', [id]);
 }
@@ -54,7 +54,7 @@ interface NewUser extends SealedIdentity {
   referredBy: string | null;
 }
 
-/** Undefined when the referral code is already another member's. */
+/** Undefined when the referral code is already another user's. */
 export const insertUser = (
   sql: Sql,
   user: NewUser,
@@ -108,7 +108,7 @@ export async function updateRole(
   );
 }
 
-/** False when the member has already been seen on that day. */
+/** False when the user has already been seen on that day. */
 export async function markLoginDay(sql: Sql, id: string, day: string): Promise<boolean> {
   const changed = await sql.run(
     'update users set last_login_award_date = $2 where id = $1 and last_login_award_date is distinct from $2',
@@ -157,7 +157,7 @@ export async function updateSuspension(sql: Sql, id: string, since: Date | null)
   await sql.run('update users set suspended_at = $2 where id = $1', [id, since]);
 }
 
-/** Also holds back any new row that would point at the member. */
+/** Also holds back any new row that would point at the user. */
 export async function lockUserForDeletion(tx: Transaction, id: string): Promise<void> {
   await tx.run('select from users where id = $1 for update', [id]);
 }

@@ -1,4 +1,4 @@
-import { aRegistration, givenVolunteer, PASSWORD } from '@townbell/tests/members';
+import { aRegistration, givenVolunteer, PASSWORD } from '@townbell/tests/users';
 import { countRows, ok, statusesOf, times, world } from '@townbell/tests/world';
 import { describe, expect, test } from 'vitest';
 

@@ -5,7 +5,7 @@ import { codeFrom } from '../../core/codes.ts';
 import type { Sql } from '../../core/database.ts';
 import { invalid } from '../../core/errors.ts';
 import type { IdempotencyKey } from '../../core/idempotency.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import type { Vault } from '../../core/vault.ts';
 
 const ADMINS_CODE_LASTS = DAY;
@@ -34,9 +34,9 @@ export function prepareResetCode(
   return { code, key: { userId: issuerId, clientId: codeHash, action: 'resetCode.issue' } };
 }
 
-/** Replaces that issuer's earlier code. A member's own lasts until it is used. */
+/** Replaces that issuer's earlier code. A user's own lasts until it is used. */
 export async function saveResetCode(
-  { vault, now }: Parts,
+  { vault, now }: Services,
   sql: Sql,
   userId: string,
   issuer: Issuer,
@@ -57,7 +57,7 @@ interface RedeemedCode {
 
 /** Uses the code up, and says whose it was and who issued it. */
 export async function redeemResetCode(
-  { vault, now }: Parts,
+  { vault, now }: Services,
   sql: Sql,
   contact: string,
   code: string,

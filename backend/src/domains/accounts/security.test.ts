@@ -1,5 +1,5 @@
 import { HOUR } from '@townbell/contract/time';
-import { givenAdmin, givenVolunteer, PASSWORD } from '@townbell/tests/members';
+import { givenAdmin, givenVolunteer, PASSWORD } from '@townbell/tests/users';
 import { ok, passTime, statusesOf, times, world } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 
@@ -37,7 +37,7 @@ test('a code works once, even when it is tried twice at the same moment', async 
   expect(statusesOf(await times(2, () => reset(member, code)))).toEqual([200, 400]);
 });
 
-test("one member's code does not open another's account", async () => {
+test("one user's code does not open another's account", async () => {
   const { code } = await givenRecoveryCode();
 
   expect((await reset(await givenVolunteer(), code)).status).toBe(400);

@@ -10,7 +10,7 @@ import type { Transaction } from '../../core/database.ts';
 import type { Domain } from '../../core/domain.ts';
 import { limitGuesses } from '../../core/guesses.ts';
 import { idempotent, idempotentTransaction } from '../../core/idempotency.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import { refuseCommonPassword } from './common-passwords.ts';
 import { checkRepeat, confirmPassword, endLockOut } from './credentials.ts';
 import { findPassword, updatePassword } from './password-queries.ts';
@@ -27,7 +27,7 @@ import { endSessionsOf } from './sessions.ts';
 
 /** Whoever knew the old password may hold a sign-in or a recovery code, so those end with it. */
 async function replacePassword(
-  parts: Parts,
+  services: Services,
   tx: Transaction,
   userId: string,
   { password, clientId }: PasswordProof,
@@ -36,66 +36,68 @@ async function replacePassword(
   const passwordHash = await hashPassword(password);
   await updatePassword(tx, userId, { passwordHash, clientId: clientId ?? null });
   await deleteResetCodes(tx, userId);
-  await endSessionsOf(parts, tx, userId, 'passwordChanged', keptSessionId);
-  await endLockOut(parts, tx, userId);
+  await endSessionsOf(services, tx, userId, 'passwordChanged', keptSessionId);
+  await endLockOut(services, tx, userId);
 }
 
 export async function changePassword(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   { password, newPassword, clientId }: PasswordChange,
 ): Promise<Done> {
   refuseCommonPassword(newPassword, 'newPassword');
   // Once the change is made the old password is gone, so a repeat proves itself with the new one.
-  const isRepeat = (await findPassword(parts.db, actor.id))?.clientId === clientId;
-  await confirmPassword(parts, actor.id, isRepeat ? newPassword : password);
+  const isRepeat = (await findPassword(services.db, actor.id))?.clientId === clientId;
+  await confirmPassword(services, actor.id, isRepeat ? newPassword : password);
   if (isRepeat) return DONE;
 
-  await parts.db.transaction((tx) =>
-    replacePassword(parts, tx, actor.id, { password: newPassword, clientId }, actor.sessionId),
+  await services.db.transaction((tx) =>
+    replacePassword(services, tx, actor.id, { password: newPassword, clientId }, actor.sessionId),
   );
   return DONE;
 }
 
 export async function makeRecoveryCode(
-  parts: Parts,
+  services: Services,
   userId: string,
   { password, clientId }: PasswordProof,
 ): Promise<ResetCode> {
-  await confirmPassword(parts, userId, password);
-  const { code, key } = prepareResetCode(parts.vault, { issuerId: userId, userId, clientId });
-  await idempotentTransaction(parts, key, (tx) => saveResetCode(parts, tx, userId, 'member', code));
+  await confirmPassword(services, userId, password);
+  const { code, key } = prepareResetCode(services.vault, { issuerId: userId, userId, clientId });
+  await idempotentTransaction(services, key, (tx) =>
+    saveResetCode(services, tx, userId, 'member', code),
+  );
   return { code };
 }
 
 /** The admin may have used the code themselves, and must gain nothing that is kept from admins. */
 async function guardAgainstAdmin(
-  parts: Parts,
+  services: Services,
   domains: readonly Domain[],
   tx: Transaction,
   userId: string,
 ): Promise<void> {
   await tx.lock('admin resets');
   const user = await findUser(tx, userId);
-  if (user?.role === 'officer') await assignRole(parts, tx, userId, 'volunteer');
-  for (const domain of domains) await domain.hideReports?.(parts, tx, userId);
+  if (user?.role === 'officer') await assignRole(services, tx, userId, 'volunteer');
+  for (const domain of domains) await domain.hideReports?.(services, tx, userId);
 }
 
-/** Gives the id of the member whose password was reset. */
+/** Gives the id of the user whose password was reset. */
 export function resetPassword(
-  parts: Parts,
+  services: Services,
   domains: readonly Domain[],
   reset: PasswordReset,
 ): Promise<string> {
   refuseCommonPassword(reset.password);
   const redeem = (): Promise<string> =>
-    parts.db.transaction(async (tx) => {
-      const { userId, issuer } = await redeemResetCode(parts, tx, reset.contact, reset.code);
-      await replacePassword(parts, tx, userId, reset);
-      if (issuer === 'admin') await guardAgainstAdmin(parts, domains, tx, userId);
+    services.db.transaction(async (tx) => {
+      const { userId, issuer } = await redeemResetCode(services, tx, reset.contact, reset.code);
+      await replacePassword(services, tx, userId, reset);
+      if (issuer === 'admin') await guardAgainstAdmin(services, domains, tx, userId);
       return userId;
     });
-  return limitGuesses(parts, `reset:${reset.contact}`, () =>
-    idempotent(redeem, () => checkRepeat(parts, reset.contact, reset)),
+  return limitGuesses(services, `reset:${reset.contact}`, () =>
+    idempotent(redeem, () => checkRepeat(services, reset.contact, reset)),
   );
 }

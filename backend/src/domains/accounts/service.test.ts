@@ -1,19 +1,19 @@
 import { DAY } from '@townbell/contract/time';
-import { givenVolunteer, HOME, NEXT_DOOR, pointsOf, WARD } from '@townbell/tests/members';
 import { earnPoints } from '@townbell/tests/tasks';
+import { givenVolunteer, HOME, NEXT_DOOR, pointsOf, WARD } from '@townbell/tests/users';
 import { passTime, times, world } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 
-const moveTo = async (member, code) =>
-  member.put('/me/home-unit', { unitId: (await member.unit(code)).id });
+const moveTo = async (user, code) =>
+  user.put('/me/home-unit', { unitId: (await user.unit(code)).id });
 
 test('many visits in one day earn the daily points once', async () => {
-  const member = await givenVolunteer();
+  const user = await givenVolunteer();
   passTime(DAY);
 
-  await times(10, () => member.post('/me/visit'));
+  await times(10, () => user.post('/me/visit'));
 
-  expect(await pointsOf(member)).toBe(4);
+  expect(await pointsOf(user)).toBe(4);
 });
 
 test.each([
@@ -23,11 +23,11 @@ test.each([
   'the login day turns at midnight in Lagos: a visit at %s leaves %i points',
   async (time, points) => {
     world().setTime('2030-03-01T09:00:00Z');
-    const member = await givenVolunteer();
+    const user = await givenVolunteer();
 
     world().setTime(time);
 
-    expect((await member.post('/me/visit')).body.points).toBe(points);
+    expect((await user.post('/me/visit')).body.points).toBe(points);
   },
 );
 
@@ -49,41 +49,41 @@ test("a referral pays 20 for the friend's first approved task, and not for the s
   expect(await pointsOf(referrer)).toBe(22);
 });
 
-test("a member's points history adds up to their total", async () => {
-  const member = await givenVolunteer();
-  await earnPoints(member, 50);
+test("a user's points history adds up to their total", async () => {
+  const user = await givenVolunteer();
+  await earnPoints(user, 50);
 
-  const history = await member.get('/me/points');
+  const history = await user.get('/me/points');
 
   expect(history.body.items).toMatchObject([
     { amount: 50, reason: 'task' },
     { amount: 2, reason: 'dailyLogin' },
   ]);
-  expect(await pointsOf(member)).toBe(52);
+  expect(await pointsOf(user)).toBe(52);
 });
 
 test('a home unit must be a polling unit', async () => {
-  const member = await givenVolunteer();
+  const user = await givenVolunteer();
 
-  expect((await moveTo(member, WARD)).body.error.fields).toEqual({
+  expect((await moveTo(user, WARD)).body.error.fields).toEqual({
     unitId: 'Choose a polling unit.',
   });
 });
 
 test('the first pick of a home unit does not start the 30 days', async () => {
-  const member = await givenVolunteer();
+  const user = await givenVolunteer();
 
-  expect((await moveTo(member, NEXT_DOOR)).body.homeUnit.code).toBe(NEXT_DOOR);
+  expect((await moveTo(user, NEXT_DOOR)).body.homeUnit.code).toBe(NEXT_DOOR);
 });
 
 test.each([
   [29, 409],
   [30, 200],
 ])('a second move %i days after the first is answered with %i', async (days, status) => {
-  const member = await givenVolunteer();
-  await moveTo(member, NEXT_DOOR);
+  const user = await givenVolunteer();
+  await moveTo(user, NEXT_DOOR);
 
   passTime(days * DAY);
 
-  expect((await moveTo(member, HOME)).status).toBe(status);
+  expect((await moveTo(user, HOME)).status).toBe(status);
 });

@@ -7,9 +7,9 @@ import {
 import { DAY, formatInLagos } from '@townbell/contract/time';
 import type { Transaction } from '../../core/database.ts';
 import { conflict, found } from '../../core/errors.ts';
-import type { Parts } from '../../core/parts.ts';
-import { placeOnBoards, takeOffBoards } from '../leaderboard/service.ts';
-import { chosenPollingUnit } from '../places/service.ts';
+import type { Services } from '../../core/services.ts';
+import { removeStanding, updateStanding } from '../leaderboard/service.ts';
+import { chosenPollingUnit } from '../units/service.ts';
 import {
   clearPhone,
   deleteUser,
@@ -37,7 +37,7 @@ function homeUnitLockedUntil({ homeUnitChangedAt }: UserRow, now: Date): string 
   return until > now ? until.toISOString() : null;
 }
 
-export async function readUser({ db, vault, now }: Parts, id: string): Promise<User> {
+export async function readUser({ db, vault, now }: Services, id: string): Promise<User> {
   const row = found(await findUser(db, id), 'member');
   const { sealedName, sealedPhone, sealedEmail, ...plain } = row;
   return {
@@ -51,7 +51,7 @@ export async function readUser({ db, vault, now }: Parts, id: string): Promise<U
 
 /** Neither a first pick nor an admin's correction starts the 30 days. */
 export async function moveHome(
-  parts: Parts,
+  services: Services,
   tx: Transaction,
   userId: string,
   unitId: string,
@@ -62,7 +62,7 @@ export async function moveHome(
   const user = found(await findUser(tx, userId), 'member');
   if (user.homeUnitId === unitId) return;
 
-  const lockedUntil = homeUnitLockedUntil(user, parts.now());
+  const lockedUntil = homeUnitLockedUntil(user, services.now());
   if (lockedUntil && !isCorrection) {
     const day = formatInLagos(lockedUntil, 'd MMMM');
     throw conflict(
@@ -70,40 +70,45 @@ export async function moveHome(
       `You can change your polling unit once every ${DAYS_BETWEEN_MOVES} days, next on ${day}.`,
     );
   }
-  await updateHomeUnit(tx, userId, unitId, user.homeUnitId && !isCorrection ? parts.now() : null);
-  await placeOnBoards(parts, tx, userId);
+  await updateHomeUnit(
+    tx,
+    userId,
+    unitId,
+    user.homeUnitId && !isCorrection ? services.now() : null,
+  );
+  await updateStanding(services, tx, userId);
   // Open sockets watch the old home's boards.
-  if (user.homeUnitId) parts.live.disconnect(tx, `member:${userId}`);
+  if (user.homeUnitId) services.live.disconnect(tx, `user:${userId}`);
 }
 
 export async function assignRole(
-  { live, now }: Parts,
+  { live, now }: Services,
   tx: Transaction,
   userId: string,
   role: Role,
   scopeUnitId: string | null = null,
 ): Promise<void> {
   await updateRole(tx, userId, role, scopeUnitId, now());
-  live.disconnect(tx, `member:${userId}`);
+  live.disconnect(tx, `user:${userId}`);
 }
 
 export async function suspendOrRestore(
-  parts: Parts,
+  services: Services,
   tx: Transaction,
   userId: string,
   suspended: boolean,
 ): Promise<void> {
-  await updateSuspension(tx, userId, suspended ? parts.now() : null);
+  await updateSuspension(tx, userId, suspended ? services.now() : null);
   if (suspended) {
-    await endSessionsOf(parts, tx, userId, 'suspended');
-    await takeOffBoards(parts, tx, userId);
+    await endSessionsOf(services, tx, userId, 'suspended');
+    await removeStanding(services, tx, userId);
   } else {
-    await placeOnBoards(parts, tx, userId);
+    await updateStanding(services, tx, userId);
   }
 }
 
 export async function releasePhone(
-  { live }: Parts,
+  { live }: Services,
   tx: Transaction,
   userId: string,
 ): Promise<void> {
@@ -111,15 +116,15 @@ export async function releasePhone(
   live.refresh(tx, userId, ['me']);
 }
 
-/** Deletes the member once `tidyUp` has run. Nothing of theirs can arrive in between. */
+/** Deletes the user once `tidyUp` has run. Nothing of theirs can arrive in between. */
 export async function closeAccount(
-  parts: Parts,
+  services: Services,
   tx: Transaction,
   userId: string,
   tidyUp: () => Promise<void>,
 ): Promise<void> {
   await lockUserForDeletion(tx, userId);
   await tidyUp();
-  await endSessionsOf(parts, tx, userId, ACCOUNT_DELETED);
+  await endSessionsOf(services, tx, userId, ACCOUNT_DELETED);
   await deleteUser(tx, userId);
 }

@@ -1,4 +1,4 @@
-import { NATION } from '@townbell/contract/places';
+import { NATION } from '@townbell/contract/units';
 import type { Actor } from '../../core/access.ts';
 import type { Sql } from '../../core/database.ts';
 import type { EndReason } from './end-reasons.ts';

@@ -1,50 +1,50 @@
 import { DAY, MINUTE } from '@townbell/contract/time';
-import { givenAdmin, givenVolunteer, PASSWORD } from '@townbell/tests/members';
 import { listenAs } from '@townbell/tests/sockets';
+import { givenAdmin, givenVolunteer, PASSWORD } from '@townbell/tests/users';
 import { countRows, passTime, world } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 
 const refresh = ({ refreshToken }) => world().visitor.post('/auth/refresh', { refreshToken });
 
 test('an access token stops working after 15 minutes', async () => {
-  const member = await givenVolunteer();
+  const user = await givenVolunteer();
 
   passTime(15 * MINUTE);
 
-  expect((await member.callOnce('GET', '/me')).status).toBe(401);
+  expect((await user.callOnce('GET', '/me')).status).toBe(401);
 });
 
 test('a refresh whose reply was lost can be repeated ten minutes later', async () => {
-  const member = await givenVolunteer();
-  const lost = await refresh(member.tokens);
+  const user = await givenVolunteer();
+  const lost = await refresh(user.tokens);
 
   passTime(10 * MINUTE);
 
-  expect((await refresh(member.tokens)).body.refreshToken).toBe(lost.body.refreshToken);
+  expect((await refresh(user.tokens)).body.refreshToken).toBe(lost.body.refreshToken);
 });
 
 test('a refresh token ends once its successor is used', async () => {
-  const member = await givenVolunteer();
-  const successor = await refresh(member.tokens);
+  const user = await givenVolunteer();
+  const successor = await refresh(user.tokens);
 
   await refresh(successor.body);
 
-  expect((await refresh(member.tokens)).status).toBe(401);
+  expect((await refresh(user.tokens)).status).toBe(401);
 });
 
 test('signing out ends both tokens', async () => {
-  const member = await givenVolunteer();
+  const user = await givenVolunteer();
 
-  await member.post('/auth/logout');
+  await user.post('/auth/logout');
 
-  expect((await member.get('/me')).status).toBe(401);
+  expect((await user.get('/me')).status).toBe(401);
 });
 
 test('signing out closes the socket', async () => {
-  const member = await givenVolunteer();
-  const socket = await listenAs(member);
+  const user = await givenVolunteer();
+  const socket = await listenAs(user);
 
-  await member.post('/auth/logout');
+  await user.post('/auth/logout');
 
   expect(await socket.closed).toBe(1012);
 });
@@ -74,11 +74,11 @@ test.each([
   ],
   ['accountDeleted', (other) => other.delete('/me', { password: PASSWORD })],
 ])('a phone that is signed out learns the reason: %s', async (reason, act) => {
-  const member = await givenVolunteer();
+  const user = await givenVolunteer();
 
-  await act(await world().signIn({ phone: member.user.phone, password: PASSWORD }));
+  await act(await world().signIn({ phone: user.user.phone, password: PASSWORD }));
 
-  expect(await refresh(member.tokens)).toMatchObject({
+  expect(await refresh(user.tokens)).toMatchObject({
     status: 401,
     body: { error: { code: reason } },
   });

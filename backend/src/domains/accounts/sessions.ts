@@ -5,7 +5,7 @@ import { DAY, MINUTE, SECOND } from '@townbell/contract/time';
 import type { Actor } from '../../core/access.ts';
 import type { Transaction } from '../../core/database.ts';
 import { unauthenticated } from '../../core/errors.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import { sessionEnded, type EndReason } from './end-reasons.ts';
 import {
   findEndedSessionByToken,
@@ -46,7 +46,7 @@ export function readAccessToken(jwt: JWT, token: string, now: Date): Session {
 
 /** Check the password first, even for a repeat, which gets the refresh token that the first got. */
 export async function startSession(
-  { db, vault, now }: Parts,
+  { db, vault, now }: Services,
   jwt: JWT,
   userId: string,
   clientId: string | undefined,
@@ -67,7 +67,7 @@ export async function startSession(
 
 /** A token always has the same successor, so a refresh whose reply was lost can be repeated. */
 export async function refreshSession(
-  { db, vault, now }: Parts,
+  { db, vault, now }: Services,
   jwt: JWT,
   used: string,
 ): Promise<Tokens> {
@@ -89,26 +89,26 @@ export async function refreshSession(
 }
 
 export async function endSessionsOf(
-  { live }: Parts,
+  { live }: Services,
   tx: Transaction,
   userId: string,
   reason: EndReason,
   keptSessionId?: string,
 ): Promise<void> {
   await markSessionsEnded(tx, userId, reason, keptSessionId);
-  live.disconnect(tx, `member:${userId}`);
+  live.disconnect(tx, `user:${userId}`);
 }
 
-export function signOut({ db, live }: Parts, { sessionId }: Actor): Promise<void> {
+export function signOut({ db, live }: Services, { sessionId }: Actor): Promise<void> {
   return db.transaction(async (tx) => {
     await markSessionEnded(tx, sessionId, 'signedOut');
     live.disconnect(tx, `session:${sessionId}`);
   });
 }
 
-export function signOutEverywhere(parts: Parts, actor: Actor): Promise<void> {
-  return parts.db.transaction(async (tx) => {
+export function signOutEverywhere(services: Services, actor: Actor): Promise<void> {
+  return services.db.transaction(async (tx) => {
     await markSessionEnded(tx, actor.sessionId, 'signedOutEverywhere');
-    await endSessionsOf(parts, tx, actor.id, 'signedOutByAnotherPhone');
+    await endSessionsOf(services, tx, actor.id, 'signedOutByAnotherPhone');
   });
 }

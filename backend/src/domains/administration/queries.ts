@@ -1,20 +1,20 @@
-import type { MembersQuery, MemberSummary, Overview } from '@townbell/contract/administration';
+import type { Overview, UsersQuery, UserSummary } from '@townbell/contract/administration';
 import { LAGOS_ZONE } from '@townbell/contract/time';
 import type { Sql } from '../../core/database.ts';
 import { before, PAGE_LIMIT } from '../../core/paging.ts';
 
 export const listUsers = (
   sql: Sql,
-  { cursor, role }: MembersQuery,
-  areaCode: string,
-): Promise<(Omit<MemberSummary, 'fullName'> & { sealedName: Buffer })[]> =>
-  sql.search(
+  { cursor, role }: UsersQuery,
+  unitCode: string,
+): Promise<(Omit<UserSummary, 'fullName'> & { sealedName: Buffer })[]> =>
+  sql.unpreparedRows(
     `select users.id, sealed_name as "sealedName", role, unit_ref(home) as "homeUnit",
        suspended_at is not null as suspended
      from users left join units home on home.id = home_unit_id
      where users.id < $1 and ($2::text is null or role = $2) and ($3 = '' or starts_with(home.code, $3))
      order by users.id desc limit ${PAGE_LIMIT}`,
-    [before(cursor), role, areaCode],
+    [before(cursor), role, unitCode],
   );
 
 export const listActiveAdmins = (sql: Sql): Promise<{ id: string }[]> =>

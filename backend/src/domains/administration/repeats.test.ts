@@ -1,4 +1,4 @@
-import { givenAdmin, givenVolunteer, NEXT_DOOR } from '@townbell/tests/members';
+import { givenAdmin, givenVolunteer, NEXT_DOOR } from '@townbell/tests/users';
 import { countRows, ok } from '@townbell/tests/world';
 import { describe, expect, test } from 'vitest';
 
@@ -9,20 +9,17 @@ describe.each([
   ['a suspension', ({ id }) => ['PUT', `/users/${id}/suspension`, { suspended: true }]],
   [
     'a move',
-    async (member) => [
+    async (user) => [
       'PUT',
-      `/users/${member.id}/home-unit`,
-      { unitId: (await member.unit(NEXT_DOOR)).id },
+      `/users/${user.id}/home-unit`,
+      { unitId: (await user.unit(NEXT_DOOR)).id },
     ],
   ],
   ['freeing a number', ({ id }) => ['DELETE', `/users/${id}/phone`]],
   ['a reset code', ({ id }) => ['POST', `/users/${id}/reset-code`]],
   [
     'a reversal',
-    async (member) => [
-      'POST',
-      `/points/${(await ok(member.get('/me/points'))).items[0].id}/reversal`,
-    ],
+    async (user) => ['POST', `/points/${(await ok(user.get('/me/points'))).items[0].id}/reversal`],
   ],
 ])('a repeat of %s', (_, requestFor) => {
   async function givenSentTwice() {
@@ -46,8 +43,8 @@ describe.each([
 });
 
 test('a late repeat of a suspension does not undo the restoring that followed', async () => {
-  const [admin, member] = [await givenAdmin(), await givenVolunteer()];
-  const send = (body) => ok(admin.put(`/users/${member.id}/suspension`, body));
+  const [admin, user] = [await givenAdmin(), await givenVolunteer()];
+  const send = (body) => ok(admin.put(`/users/${user.id}/suspension`, body));
   await send({ suspended: true, clientId });
   await send({ suspended: false });
 

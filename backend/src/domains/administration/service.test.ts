@@ -1,3 +1,5 @@
+import { listenAs } from '@townbell/tests/sockets';
+import { earnPoints } from '@townbell/tests/tasks';
 import {
   givenAdmin,
   givenCoordinator,
@@ -11,16 +13,14 @@ import {
   PASSWORD,
   pointsOf,
   STATE,
-} from '@townbell/tests/members';
-import { listenAs } from '@townbell/tests/sockets';
-import { earnPoints } from '@townbell/tests/tasks';
+} from '@townbell/tests/users';
 import { countRows, ok, times, world } from '@townbell/tests/world';
 import { describe, expect, test } from 'vitest';
 
 const signIn = ({ user }) =>
   world().visitor.post('/auth/login', { email: user.email, password: PASSWORD });
 
-test('a member is found by their phone number, however it is spelled', async () => {
+test('a user is found by their phone number, however it is spelled', async () => {
   const member = await givenVolunteer({ phone: '+2348031234567' });
 
   expect(
@@ -28,7 +28,7 @@ test('a member is found by their phone number, however it is spelled', async () 
   ).toBe(member.id);
 });
 
-test('members can be browsed by place and role', async () => {
+test('users can be browsed by place and role', async () => {
   const [admin, coordinator] = [
     await givenAdmin(),
     await givenCoordinator(),
@@ -83,7 +83,7 @@ test('the last admin cannot delete their account', async () => {
   );
 });
 
-test('a suspended member is signed out and cannot sign in', async () => {
+test('a suspended user is signed out and cannot sign in', async () => {
   const member = await givenVolunteer();
 
   await (await givenAdmin()).put(`/users/${member.id}/suspension`, { suspended: true });
@@ -91,7 +91,7 @@ test('a suspended member is signed out and cannot sign in', async () => {
   expect([(await member.get('/me')).status, (await signIn(member)).status]).toEqual([401, 403]);
 });
 
-test('a restored member can sign in again', async () => {
+test('a restored user can sign in again', async () => {
   const [admin, member] = [await givenAdmin(), await givenVolunteer()];
 
   for (const suspended of [true, false])

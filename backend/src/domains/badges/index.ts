@@ -4,7 +4,7 @@ import { readBadges } from './service.ts';
 
 export const badges: Domain = {
   routes,
-  exportMember: async (parts, userId) => ({
-    badges: (await readBadges(parts, userId)).filter(({ earnedAt }) => earnedAt),
+  exportUser: async (services, userId) => ({
+    badges: (await readBadges(services, userId)).filter(({ earnedAt }) => earnedAt),
   }),
 };

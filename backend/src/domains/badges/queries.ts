@@ -4,19 +4,19 @@ import type { Sql } from '../../core/database.ts';
 const BADGE = `b.id, b.name, b.description, b.metric, b.threshold, b.version,
   b.metric || '>=' || b.threshold as rule`;
 
-/** Each badge with member $1's count toward it. A reversed entry cancels out the one it reverses. */
+/** Each badge with user $1's count toward it. A reversed entry cancels out the one it reverses. */
 const STANDING = `
-  ledger as (
+  earned as (
     select reason, sum(sign(amount))::int as count, sum(amount)::int as points
     from points_entries where user_id = $1 group by reason
   ),
   counts as (
-    select 'points' as metric, sum(points)::int as count from ledger
+    select 'points' as metric, sum(points)::int as count from earned
     union all
     -- Not from the ledger, since a gift of under ₦1,000 earns no points.
     select 'donations', count(*)::int from donations where user_id = $1 and status = 'success'
     union all
-    select metric, count from ledger join (values
+    select metric, count from earned join (values
       ('task', 'tasks'), ('event', 'events'), ('referral', 'referrals'),
       ('training', 'modules'), ('dailyLogin', 'logins')
     ) names (reason, metric) using (reason)
@@ -32,7 +32,7 @@ export const listBadgeProgress = (sql: Sql, userId: string): Promise<BadgeProgre
     [userId],
   );
 
-/** Gives a member each badge that they qualify for, and takes back any that they no longer do. */
+/** Gives a user each badge that they qualify for, and takes back any that they no longer do. */
 export async function syncBadges(sql: Sql, userId: string, now: Date): Promise<void> {
   await sql.run(
     `with ${STANDING},

@@ -1,7 +1,7 @@
 import { aBadge } from '@townbell/tests/content';
 import { givenDonation } from '@townbell/tests/donations';
-import { givenAdmin, givenVolunteer } from '@townbell/tests/members';
 import { earnPoints } from '@townbell/tests/tasks';
+import { givenAdmin, givenVolunteer } from '@townbell/tests/users';
 import { countRows, ok, statusesOf, times } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 
@@ -14,7 +14,7 @@ test('a badge is earned in the moment that points change', async () => {
   expect(await countRows('user_badges')).toBe(1);
 });
 
-test('a locked badge shows how far the member has got', async () => {
+test('a locked badge shows how far the user has got', async () => {
   const member = await givenVolunteer();
 
   await earnPoints(member, 10);
@@ -26,7 +26,7 @@ test('a locked badge shows how far the member has got', async () => {
   });
 });
 
-test('a new badge reaches a member who already qualifies', async () => {
+test('a new badge reaches a user who already qualifies', async () => {
   const member = await givenVolunteer();
 
   await (await givenAdmin()).post('/badges', aBadge('Logins >= 1'));

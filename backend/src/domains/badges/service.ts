@@ -2,7 +2,7 @@ import type { Badge, BadgeEdit, BadgeProgress, NewBadge } from '@townbell/contra
 import type { Actor } from '../../core/access.ts';
 import { found } from '../../core/errors.ts';
 import { idempotentTransaction } from '../../core/idempotency.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import { mustBeCurrent } from '../../core/versions.ts';
 import { audit } from '../audit/service.ts';
 import {
@@ -18,10 +18,10 @@ import {
 export { syncBadges } from './queries.ts';
 
 /**
- * A new or changed badge reaches each member when their app next reads this, which it does on
+ * A new or changed badge reaches each user when their app next reads this, which it does on
  * opening. An admin's change therefore never has to rewrite a million rows.
  */
-export async function readBadges({ db, now }: Parts, userId: string): Promise<BadgeProgress[]> {
+export async function readBadges({ db, now }: Services, userId: string): Promise<BadgeProgress[]> {
   const badges = await listBadgeProgress(db, userId);
   const isCurrent = ({ count, threshold, earnedAt }: BadgeProgress): boolean =>
     earnedAt ? count >= threshold : count < threshold;
@@ -30,45 +30,49 @@ export async function readBadges({ db, now }: Parts, userId: string): Promise<Ba
   return listBadgeProgress(db, userId);
 }
 
-export const readBadge = async ({ db }: Parts, id: string): Promise<Badge> =>
+export const readBadge = async ({ db }: Services, id: string): Promise<Badge> =>
   found(await findBadge(db, id), 'badge');
 
-export async function createBadge(parts: Parts, actor: Actor, badge: NewBadge): Promise<Badge> {
+export async function createBadge(
+  services: Services,
+  actor: Actor,
+  badge: NewBadge,
+): Promise<Badge> {
   const key = { userId: actor.id, clientId: badge.clientId, action: 'badge.create' };
-  const badgeId = await idempotentTransaction(parts, key, async (tx) => {
+  const badgeId = await idempotentTransaction(services, key, async (tx) => {
     const { id, rule } = await insertBadge(tx, badge);
-    await audit(parts, tx, actor, { action: 'badge.create', subjectId: id, detail: { rule } });
+    await audit(services, tx, actor, { action: 'badge.create', subjectId: id, detail: { rule } });
     return id;
   });
-  return readBadge(parts, badgeId);
+  return readBadge(services, badgeId);
 }
 
 export async function editBadge(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   id: string,
   edit: BadgeEdit,
 ): Promise<Badge> {
   const key = { userId: actor.id, clientId: edit.clientId, action: `badge.edit:${id}` };
-  await idempotentTransaction(parts, key, async (tx) => {
+  await idempotentTransaction(services, key, async (tx) => {
     mustBeCurrent(found(await lockBadge(tx, id), 'badge'), edit);
     const { rule } = await updateBadge(tx, id, edit);
-    await audit(parts, tx, actor, { action: 'badge.edit', subjectId: id, detail: { rule } });
+    await audit(services, tx, actor, { action: 'badge.edit', subjectId: id, detail: { rule } });
   });
-  return readBadge(parts, id);
+  return readBadge(services, id);
 }
 
 export function removeBadge(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   id: string,
   clientId: string | undefined,
 ): Promise<Badge> {
   const key = { userId: actor.id, clientId, action: `badge.delete:${id}` };
-  return idempotentTransaction(parts, key, async (tx) => {
+  return idempotentTransaction(services, key, async (tx) => {
     const badge = found(await deleteBadge(tx, id), 'badge');
     const detail = { rule: badge.rule };
-    await audit(parts, tx, actor, { action: 'badge.delete', subjectId: id, detail });
+    await audit(services, tx, actor, { action: 'badge.delete', subjectId: id, detail });
     return badge;
   });
 }

@@ -6,7 +6,7 @@ import {
   isSameSecret,
   ProcessorKey,
   type Processor,
-  type Prompt,
+  type WebhookEvent,
 } from './processor.ts';
 
 const Started = z.object({ data: z.object({ link: CheckoutUrl }) });
@@ -34,20 +34,20 @@ const Webhook = z.union([
   // A refund's `TransactionId` is not the id of the payment. Only `FlwRef` names it.
   z
     .object({ AmountRefunded: z.coerce.number(), FlwRef: ProcessorKey })
-    .transform(({ FlwRef }): Prompt => ({ key: FlwRef, flag: 'refund' })),
+    .transform(({ FlwRef }): WebhookEvent => ({ key: FlwRef, flag: 'refund' })),
   z
     .object({
       event: z.string().startsWith('chargeback.'),
       data: z.object({ flw_ref: ProcessorKey }),
     })
-    .transform(({ data }): Prompt => ({ key: data.flw_ref, flag: 'chargeback' })),
+    .transform(({ data }): WebhookEvent => ({ key: data.flw_ref, flag: 'chargeback' })),
   z
     .object({ data: z.object({ tx_ref: ProcessorKey, id: ProcessorKey.optional() }) })
-    .transform(({ data }): Prompt => ({ key: data.tx_ref, attemptId: data.id })),
+    .transform(({ data }): WebhookEvent => ({ key: data.tx_ref, attemptId: data.id })),
   // The same news, from an account that has "Enable v3 webhooks" off.
   z
     .object({ txRef: ProcessorKey, id: ProcessorKey.optional() })
-    .transform(({ txRef, id }): Prompt => ({ key: txRef, attemptId: id })),
+    .transform(({ txRef, id }): WebhookEvent => ({ key: txRef, attemptId: id })),
 ]);
 
 export function flutterwave(origin: string, secretKey: string, webhookHash: string): Processor {

@@ -10,15 +10,15 @@ export const donations: Domain = {
     {
       name: 'recheckDonations',
       schedule: '* * * * *',
-      async run(parts) {
+      async run(services) {
         await Promise.all(
-          ProcessorName.options.map((processor) => recheckDonations(parts, processor)),
+          ProcessorName.options.map((processor) => recheckDonations(services, processor)),
         );
       },
     },
   ],
-  exportMember: async ({ db }, userId) => ({
+  exportUser: async ({ db }, userId) => ({
     donations: await listDonationsBy(db, userId, undefined, Number.MAX_SAFE_INTEGER),
   }),
-  eraseMember: (_parts, tx, userId) => forgetCheckouts(tx, userId),
+  eraseUser: (_services, tx, userId) => forgetCheckouts(tx, userId),
 };

@@ -3,7 +3,7 @@ import { ProcessorName, ReferenceParams } from '@townbell/contract/donations';
 import { z } from 'zod';
 import type { App } from '../../core/domain.ts';
 import { sendPage } from '../../core/pages.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import { findDonation } from './queries.ts';
 import { checkIfDue, receiveWebhook } from './service.ts';
 
@@ -12,7 +12,7 @@ const RETURN_PAGE = `
   <a class="button" href="townbell://">Open Townbell</a>`;
 
 /** Where a processor sends its webhooks and its payers. Both only prompt us to verify. */
-export function processorRoutes(app: App, parts: Parts): void {
+export function processorRoutes(app: App, services: Services): void {
   const config = { access: 'public' } as const;
 
   app.get(
@@ -25,8 +25,8 @@ export function processorRoutes(app: App, parts: Parts): void {
       },
     },
     async ({ params, query }, reply) => {
-      const donation = await findDonation(parts.db, params.reference);
-      if (donation) await checkIfDue(parts, donation, query.transaction_id);
+      const donation = await findDonation(services.db, params.reference);
+      if (donation) await checkIfDue(services, donation, query.transaction_id);
       return sendPage(reply, 'Back to the app', RETURN_PAGE);
     },
   );
@@ -43,7 +43,7 @@ export function processorRoutes(app: App, parts: Parts): void {
         `/webhooks/${name}`,
         { config, schema: { response: { 200: Done } } },
         async ({ headers, body }) => {
-          await receiveWebhook(parts, name, headers, body ?? Buffer.alloc(0));
+          await receiveWebhook(services, name, headers, body ?? Buffer.alloc(0));
           return DONE;
         },
       );

@@ -14,14 +14,14 @@ export interface Checkout {
 }
 
 /** What a verify call showed. With no status and no flag, nothing changes. */
-export interface Verdict {
+export interface Verification {
   status?: 'success' | 'failed';
   flag?: DonationFlag;
   aliases?: string[];
 }
 
 /** Which donation an authentic webhook is about. It never says what became of it: verify does. */
-export interface Prompt {
+export interface WebhookEvent {
   /** Our reference, or one of the processor's aliases. */
   key: string;
   attemptId?: string;
@@ -34,9 +34,9 @@ export interface Processor {
   verify: (
     expected: Pick<Checkout, 'reference' | 'amountKobo'>,
     attemptId?: string,
-  ) => Promise<Verdict>;
+  ) => Promise<Verification>;
   isAuthentic: (headers: IncomingHttpHeaders, body: Buffer) => boolean;
-  readWebhook: (body: unknown) => Prompt | undefined;
+  readWebhook: (body: unknown) => WebhookEvent | undefined;
 }
 
 /** The processor gave no answer that we can use. The message never quotes its reply. */

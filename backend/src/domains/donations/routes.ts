@@ -13,7 +13,7 @@ import {
 import { csvStream, csvTime, sendCsv, type CsvColumns } from '../../core/csv-writing.ts';
 import type { App } from '../../core/domain.ts';
 import { everyRow, toPage, wholeList } from '../../core/paging.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import { audit } from '../audit/service.ts';
 import { processorRoutes } from './processor-routes.ts';
 import { listDonationsBy, listLedger, sumLedger } from './queries.ts';
@@ -29,8 +29,8 @@ const LEDGER_COLUMNS: CsvColumns<LedgerEntry> = {
   'Member number': ({ userId }) => (userId ? Number(userId) : null),
 };
 
-function memberRoutes(app: App, parts: Parts): void {
-  const { db, settings } = parts;
+function memberRoutes(app: App, services: Services): void {
+  const { db, settings } = services;
 
   app.get('/processors', { schema: { response: { 200: pageOf(ProcessorName) } } }, () =>
     wholeList(ProcessorName.options.filter((name) => processorNamed(settings, name))),
@@ -40,13 +40,13 @@ function memberRoutes(app: App, parts: Parts): void {
     '/donations',
     { schema: { body: NewDonation, response: { 200: Donation } } },
     ({ actor, body, protocol, host }) =>
-      startDonation(parts, actor, body, settings.PUBLIC_URL ?? `${protocol}://${host}`),
+      startDonation(services, actor, body, settings.PUBLIC_URL ?? `${protocol}://${host}`),
   );
 
   app.get(
     '/donations/:reference',
     { schema: { params: ReferenceParams, response: { 200: Donation } } },
-    ({ actor, params }) => pollDonation(parts, actor, params.reference),
+    ({ actor, params }) => pollDonation(services, actor, params.reference),
   );
 
   app.get(
@@ -56,8 +56,8 @@ function memberRoutes(app: App, parts: Parts): void {
   );
 }
 
-function adminRoutes(app: App, parts: Parts): void {
-  const { db } = parts;
+function adminRoutes(app: App, services: Services): void {
+  const { db } = services;
   const config = { access: ['admin'] } as const;
 
   app.get(
@@ -71,14 +71,14 @@ function adminRoutes(app: App, parts: Parts): void {
   );
 
   app.get('/ledger.csv', { config }, async ({ actor }, reply) => {
-    await audit(parts, db, actor, { action: 'ledger.export' });
+    await audit(services, db, actor, { action: 'ledger.export' });
     const entries = everyRow((cursor, limit) => listLedger(db, { view: 'all', cursor }, limit));
     return sendCsv(reply, 'donations.csv', csvStream(LEDGER_COLUMNS, entries));
   });
 }
 
-export function routes(app: App, parts: Parts): void {
-  memberRoutes(app, parts);
-  adminRoutes(app, parts);
-  processorRoutes(app, parts);
+export function routes(app: App, services: Services): void {
+  memberRoutes(app, services);
+  adminRoutes(app, services);
+  processorRoutes(app, services);
 }

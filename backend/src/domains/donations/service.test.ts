@@ -1,5 +1,5 @@
 import { givenDonation, PAID, PROCESSORS, UNPAID } from '@townbell/tests/donations';
-import { givenAdmin, givenVolunteer } from '@townbell/tests/members';
+import { givenAdmin, givenVolunteer } from '@townbell/tests/users';
 import { countRows, passTime, times, world } from '@townbell/tests/world';
 import { describe, expect, test } from 'vitest';
 
@@ -154,7 +154,7 @@ test('twenty polls at once make one call to the processor', async () => {
   expect(standIn.apiCalls).toBe(1);
 });
 
-test("a member cannot read another's donation", async () => {
+test("a user cannot read another's donation", async () => {
   const { reference } = await givenDonation('paystack');
 
   expect((await (await givenVolunteer()).get(`/donations/${reference}`)).status).toBe(404);

@@ -10,7 +10,7 @@ import { SECOND } from '@townbell/contract/time';
 import type { Actor } from '../../core/access.ts';
 import { invalid, notFound, unauthenticated, unavailable } from '../../core/errors.ts';
 import { idempotent } from '../../core/idempotency.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import type { Settings } from '../../core/settings.ts';
 import { readUser } from '../accounts/service.ts';
 import { flutterwave } from './flutterwave.ts';
@@ -48,7 +48,7 @@ export function processorNamed(settings: Settings, name: ProcessorName): Process
 }
 
 function noteTrouble(
-  { log }: Parts,
+  { log }: Services,
   about: Pick<Donation, 'processor' | 'reference'>,
   error: unknown,
 ): undefined {
@@ -60,83 +60,83 @@ function noteTrouble(
 }
 
 async function openCheckout(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   wanted: NewDonation,
   publicUrl: string,
 ): Promise<Donation> {
   const label = PROCESSOR_LABELS[wanted.processor];
-  const processor = processorNamed(parts.settings, wanted.processor);
+  const processor = processorNamed(services.settings, wanted.processor);
   if (!processor) throw invalid({ processor: `${label} is not available here.` });
 
-  const { email } = await readUser(parts, actor.id);
+  const { email } = await readUser(services, actor.id);
   const donation = { ...wanted, userId: actor.id, reference: `don-${randomUUID()}` };
   const returnUrl = `${publicUrl}/donations/${donation.reference}/return`;
   const checkoutUrl = await processor
     .start({ ...donation, email, returnUrl })
-    .catch((error: unknown) => noteTrouble(parts, donation, error));
+    .catch((error: unknown) => noteTrouble(services, donation, error));
   if (!checkoutUrl)
     throw unavailable(
       `${label} is not answering. You have not been charged. Try again, or pay another way.`,
     );
 
   // Nobody sees the checkout's address before this row exists, so no payment can go unrecorded.
-  return insertDonation(parts.db, { ...donation, checkoutUrl }, parts.now());
+  return insertDonation(services.db, { ...donation, checkoutUrl }, services.now());
 }
 
 export async function startDonation(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   wanted: NewDonation,
   publicUrl: string,
 ): Promise<Donation> {
   const findEarlier = (): Promise<Donation | undefined> =>
-    findDonationByClientId(parts.db, actor.id, wanted.clientId);
+    findDonationByClientId(services.db, actor.id, wanted.clientId);
   // Looking first spares the processor a second checkout that nobody would open.
   return (
     (await findEarlier()) ??
-    idempotent(() => openCheckout(parts, actor, wanted, publicUrl), findEarlier)
+    idempotent(() => openCheckout(services, actor, wanted, publicUrl), findEarlier)
   );
 }
 
 /** Asks the processor what happened. Nothing else ever changes a donation's status. */
 async function verifyAndSettle(
-  parts: Parts,
+  services: Services,
   donation: Donation,
   attemptId?: string,
 ): Promise<Donation> {
-  const verdict = await processorNamed(parts.settings, donation.processor)
+  const verification = await processorNamed(services.settings, donation.processor)
     ?.verify(donation, attemptId)
-    .catch((error: unknown) => noteTrouble(parts, donation, error));
-  if (!verdict) return markCheckFailed(parts.db, donation.id);
-  return settleDonation(parts, donation, verdict);
+    .catch((error: unknown) => noteTrouble(services, donation, error));
+  if (!verification) return markCheckFailed(services.db, donation.id);
+  return settleDonation(services, donation, verification);
 }
 
 /** For prompts that anyone can repeat at will. */
 export async function checkIfDue(
-  parts: Parts,
+  services: Services,
   donation: Donation,
   attemptId?: string,
 ): Promise<Donation> {
   if (donation.status === 'success') return donation;
-  const now = parts.now();
+  const now = services.now();
   const isOurTurn = await takeTurnToCheck(
-    parts.db,
+    services.db,
     donation.id,
     now,
     new Date(now.getTime() - CHECK_AT_MOST_EVERY),
   );
-  return isOurTurn ? verifyAndSettle(parts, donation, attemptId) : donation;
+  return isOurTurn ? verifyAndSettle(services, donation, attemptId) : donation;
 }
 
 export async function pollDonation(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   reference: string,
 ): Promise<Donation> {
-  const donation = await findDonation(parts.db, reference);
+  const donation = await findDonation(services.db, reference);
   if (donation?.userId !== actor.id) throw notFound('donation');
-  return checkIfDue(parts, donation);
+  return checkIfDue(services, donation);
 }
 
 function parseJson(body: Buffer): unknown {
@@ -148,40 +148,42 @@ function parseJson(body: Buffer): unknown {
 }
 
 export async function receiveWebhook(
-  parts: Parts,
+  services: Services,
   name: ProcessorName,
   headers: IncomingHttpHeaders,
   body: Buffer,
 ): Promise<void> {
-  const processor = processorNamed(parts.settings, name);
+  const processor = processorNamed(services.settings, name);
   if (!processor?.isAuthentic(headers, body))
     throw unauthenticated('That webhook is not signed correctly.');
 
-  const prompt = processor.readWebhook(parseJson(body));
-  if (!prompt) {
+  const event = processor.readWebhook(parseJson(body));
+  if (!event) {
     // The body is not logged, since it can hold the payer's details.
-    parts.log.warn(`${PROCESSOR_LABELS[name]}: it sent a webhook that we do not understand`);
+    services.log.warn(`${PROCESSOR_LABELS[name]}: it sent a webhook that we do not understand`);
     return;
   }
-  if (prompt.flag) await flagPayment(parts, name, prompt.key, prompt.flag);
+  if (event.flag) await flagPayment(services, name, event.key, event.flag);
 
   // Every payment on the merchant's account is announced, not only ours.
-  const donation = await findDonationByKey(parts.db, name, prompt.key);
+  const donation = await findDonationByKey(services.db, name, event.key);
   if (!donation) return;
 
-  const isNewAttempt =
-    prompt.attemptId !== undefined && !donation.aliases.includes(prompt.attemptId);
+  const isNewAttempt = event.attemptId !== undefined && !donation.aliases.includes(event.attemptId);
   if (donation.status === 'success' && !isNewAttempt) return;
-  const checked = await verifyAndSettle(parts, donation, prompt.attemptId);
+  const checked = await verifyAndSettle(services, donation, event.attemptId);
   if (checked.lastCheckFailed)
     throw unavailable('We could not verify this payment. Send the webhook again.');
 }
 
 /** Credits a payer whose phone and whose webhook both failed to reach us. */
-export async function recheckDonations(parts: Parts, processor: ProcessorName): Promise<void> {
+export async function recheckDonations(
+  services: Services,
+  processor: ProcessorName,
+): Promise<void> {
   for (let round = 0; round < RECHECK_ROUNDS; round += 1) {
-    const due = await takeDueChecks(parts.db, processor, parts.now(), RECHECKS_AT_ONCE);
-    const checked = await Promise.all(due.map((donation) => verifyAndSettle(parts, donation)));
+    const due = await takeDueChecks(services.db, processor, services.now(), RECHECKS_AT_ONCE);
+    const checked = await Promise.all(due.map((donation) => verifyAndSettle(services, donation)));
     // Either nothing is due, or there is an outage to wait out.
     if (checked.every(({ lastCheckFailed }) => lastCheckFailed)) return;
   }

@@ -5,9 +5,9 @@ import {
   type ProcessorName,
 } from '@townbell/contract/donations';
 import type { Transaction } from '../../core/database.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import { award } from '../points/service.ts';
-import type { Verdict } from './processor.ts';
+import type { Verification } from './processor.ts';
 import {
   findDonationByKey,
   insertUnmatchedFlag,
@@ -15,58 +15,58 @@ import {
   savePaymentState,
   takeUnmatchedFlags,
 } from './queries.ts';
-import { applyVerdict } from './verdicts.ts';
+import { applyVerification } from './verdicts.ts';
 
 /** Makes a flag take turns with the verify that first learns its key, so neither misses the other. */
 const lockPaymentKey = (tx: Transaction, key: string): Promise<void> => tx.lock(`payment:${key}`);
 
-async function saveVerdicts(
-  parts: Parts,
+async function saveVerifications(
+  services: Services,
   tx: Transaction,
   id: string,
-  verdicts: Verdict[],
+  verifications: Verification[],
 ): Promise<Donation> {
   const before = await lockDonation(tx, id);
-  const after = await savePaymentState(tx, id, verdicts.reduce(applyVerdict, before));
+  const after = await savePaymentState(tx, id, verifications.reduce(applyVerification, before));
   const { userId, amountKobo } = after;
   if (!userId) return after;
 
   if (after.status === 'success' && before.status !== 'success') {
     const amount = pointsForDonation(amountKobo);
-    await award(parts, tx, { userId, amount, reason: 'donation', refId: id });
+    await award(services, tx, { userId, amount, reason: 'donation', refId: id });
   }
   if (after.status !== before.status || after.flag !== before.flag)
-    parts.live.refresh(tx, userId, ['donations', 'badges']);
+    services.live.refresh(tx, userId, ['donations', 'badges']);
   return after;
 }
 
 /** Records what a verify call showed, with any refund or chargeback that came ahead of it. */
 export function settleDonation(
-  parts: Parts,
+  services: Services,
   donation: Donation,
-  verdict: Verdict,
+  verification: Verification,
 ): Promise<Donation> {
-  return parts.db.transaction(async (tx) => {
-    const verdicts = [verdict];
-    for (const alias of verdict.aliases ?? []) {
+  return services.db.transaction(async (tx) => {
+    const verifications = [verification];
+    for (const alias of verification.aliases ?? []) {
       await lockPaymentKey(tx, alias);
-      verdicts.push(...(await takeUnmatchedFlags(tx, donation.processor, alias)));
+      verifications.push(...(await takeUnmatchedFlags(tx, donation.processor, alias)));
     }
-    return saveVerdicts(parts, tx, donation.id, verdicts);
+    return saveVerifications(services, tx, donation.id, verifications);
   });
 }
 
 /** Flags the donation that `key` names or, if none does yet, keeps the flag until one does. */
 export function flagPayment(
-  parts: Parts,
+  services: Services,
   processor: ProcessorName,
   key: string,
   flag: DonationFlag,
 ): Promise<void> {
-  return parts.db.transaction(async (tx) => {
+  return services.db.transaction(async (tx) => {
     await lockPaymentKey(tx, key);
     const donation = await findDonationByKey(tx, processor, key);
-    if (donation) await saveVerdicts(parts, tx, donation.id, [{ flag }]);
+    if (donation) await saveVerifications(services, tx, donation.id, [{ flag }]);
     else await insertUnmatchedFlag(tx, processor, key, flag);
   });
 }

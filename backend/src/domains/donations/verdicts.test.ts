@@ -1,27 +1,31 @@
 import { expect, test } from 'vitest';
-import { applyVerdict } from './verdicts.ts';
+import { applyVerification } from './verdicts.ts';
 
 const PAID = { status: 'success', flag: null, aliases: ['first'] };
 
 test.each([{}, { status: 'failed' }, { status: 'failed', flag: 'refund' }, { flag: 'mismatch' }])(
-  'a success is final, even after a verdict of %j',
-  (verdict) => {
-    expect(applyVerdict(PAID, verdict).status).toBe('success');
+  'a success is final, even after a verification of %j',
+  (verification) => {
+    expect(applyVerification(PAID, verification).status).toBe('success');
   },
 );
 
 test('a failure can become a success', () => {
-  expect(applyVerdict({ ...PAID, status: 'failed' }, { status: 'success' }).status).toBe('success');
+  expect(applyVerification({ ...PAID, status: 'failed' }, { status: 'success' }).status).toBe(
+    'success',
+  );
 });
 
 test('the same payment verified again is not a second payment', () => {
-  expect(applyVerdict(PAID, { status: 'success', aliases: ['first'] })).toEqual(PAID);
+  expect(applyVerification(PAID, { status: 'success', aliases: ['first'] })).toEqual(PAID);
 });
 
 test('a second payment is flagged', () => {
-  expect(applyVerdict(PAID, { status: 'success', aliases: ['second'] }).flag).toBe('mismatch');
+  expect(applyVerification(PAID, { status: 'success', aliases: ['second'] }).flag).toBe('mismatch');
 });
 
 test('a refund does not hide a chargeback', () => {
-  expect(applyVerdict({ ...PAID, flag: 'chargeback' }, { flag: 'refund' }).flag).toBe('chargeback');
+  expect(applyVerification({ ...PAID, flag: 'chargeback' }, { flag: 'refund' }).flag).toBe(
+    'chargeback',
+  );
 });

@@ -1,5 +1,5 @@
 import type { DonationFlag, DonationStatus } from '@townbell/contract/donations';
-import type { Verdict } from './processor.ts';
+import type { Verification } from './processor.ts';
 
 /** What is known of a donation's payment. */
 export interface PaymentState {
@@ -12,9 +12,9 @@ export interface PaymentState {
 const MOST_SERIOUS_FIRST: DonationFlag[] = ['chargeback', 'refund', 'mismatch'];
 
 /** A success is final, and a flag gives way only to a more serious one. */
-export function applyVerdict(
+export function applyVerification(
   known: PaymentState,
-  { status, flag, aliases = [] }: Verdict,
+  { status, flag, aliases = [] }: Verification,
 ): PaymentState {
   const isPaid = known.status === 'success';
   const newAliases = aliases.filter((alias) => !known.aliases.includes(alias));

@@ -18,13 +18,13 @@ import { rebuildTotals } from './units/queries.ts';
 
 /** Contests, where each polling unit stands in one, results and their review, and the tally. */
 export const elections: Domain = {
-  routes(app, parts) {
-    contestRoutes(app, parts);
-    resultRoutes(app, parts);
-    tallyRoutes(app, parts);
+  routes(app, services) {
+    contestRoutes(app, services);
+    resultRoutes(app, services);
+    tallyRoutes(app, services);
   },
 
-  async onPlacesChanged(tx) {
+  async onUnitsChanged(tx) {
     await recodeContests(tx);
     await recodeResults(tx);
     await rebuildTotals(tx);
@@ -46,13 +46,13 @@ export const elections: Domain = {
     onAttached: receiveSheet,
   },
 
-  async exportMember({ db }, userId) {
+  async exportUser({ db }, userId) {
     const own = await listResultsBy(db, userId);
     const observer = { id: userId, role: 'volunteer' } as const;
     return { results: own.map((result) => Result.parse(asSeenBy(observer, result))) };
   },
 
-  hideReports: (_parts, tx, userId) => setResultsHidden(tx, userId, true),
-  giveBackReports: (_parts, tx, userId) => setResultsHidden(tx, userId, false),
-  eraseMember: (_parts, tx, userId) => anonymiseResults(tx, userId),
+  hideReports: (_services, tx, userId) => setResultsHidden(tx, userId, true),
+  giveBackReports: (_services, tx, userId) => setResultsHidden(tx, userId, false),
+  eraseUser: (_services, tx, userId) => anonymiseResults(tx, userId),
 };

@@ -3,24 +3,24 @@ import type { Attendee, Rsvp, RsvpChoice } from '@townbell/contract/events';
 import type { Actor } from '../../core/access.ts';
 import { idempotentTransaction } from '../../core/idempotency.ts';
 import { pageByName } from '../../core/name-search.ts';
-import type { Parts } from '../../core/parts.ts';
 import { creditedAt, type Timing } from '../../core/queued.ts';
+import type { Services } from '../../core/services.ts';
 import { refreshAttendance } from './refreshing.ts';
 import { listAttendees, readRsvpOf, saveRsvp } from './rsvp-queries.ts';
-import { mustNotBeCancelled, mustNotHaveEnded, readEvent, readManagedEvent } from './service.ts';
+import { mustNotBeCancelled, mustNotHaveEnded, readEvent, readEventInScope } from './service.ts';
 
 /** Long pages, since a coordinator's phone fetches the whole list for use with no signal. */
 const ATTENDEES_PER_PAGE = 500;
 
 export async function answerEvent(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   id: string,
   choice: RsvpChoice,
   timing: Timing,
 ): Promise<Rsvp> {
   const key = { userId: actor.id, clientId: choice.clientId, action: `event.rsvp:${id}` };
-  await idempotentTransaction(parts, key, async (tx) => {
+  await idempotentTransaction(services, key, async (tx) => {
     const event = await readEvent(tx, actor, id);
     const isJoining = choice.status === 'going' && (event.myStatus ?? 'cancelled') === 'cancelled';
     if (isJoining) {
@@ -28,18 +28,18 @@ export async function answerEvent(
       mustNotHaveEnded(event, creditedAt(timing));
     }
     await saveRsvp(tx, id, actor.id, choice);
-    refreshAttendance(parts, tx, event);
+    refreshAttendance(services, tx, event);
   });
-  return readRsvpOf(parts.db, id, actor.id);
+  return readRsvpOf(services.db, id, actor.id);
 }
 
 export async function readAttendees(
-  { db, vault }: Parts,
+  { db, vault }: Services,
   actor: Actor,
   id: string,
   query: SearchQuery,
 ): Promise<Page<Attendee>> {
-  await readManagedEvent(db, actor, id);
+  await readEventInScope(db, actor, id);
   return pageByName(vault, query, ATTENDEES_PER_PAGE, (cursor, limit) =>
     listAttendees(db, id, cursor, limit),
   );

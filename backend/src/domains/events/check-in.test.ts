@@ -1,5 +1,5 @@
 import { givenEvent, givenEventAt, rsvp, VENUE } from '@townbell/tests/events';
-import { givenCoordinator, pointsOf } from '@townbell/tests/members';
+import { givenCoordinator, pointsOf } from '@townbell/tests/users';
 import { ok, times } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 
@@ -73,7 +73,7 @@ test.each([
   expect(outcomeOf(await checkIn(member, event, fix))).toBe(outcome);
 });
 
-test('a member who is too far is told how far', async () => {
+test('a user who is too far is told how far', async () => {
   const { member, event } = await givenEventAt('15:00:00');
 
   expect((await checkIn(member, event, north(1200))).body.error.message).toMatch(
@@ -100,7 +100,7 @@ test('whoever made an event earns nothing when another coordinator checks them i
   expect(await pointsOf(coordinator)).toBe(before);
 });
 
-test('a coordinator checks a member in from the RSVPs', async () => {
+test('a coordinator checks a user in from the RSVPs', async () => {
   const { member, event, coordinator } = await givenEventAt('15:00:00');
 
   await coordinator.post(`/rsvps/${(await rsvp(member, event)).body.id}/checkin`);

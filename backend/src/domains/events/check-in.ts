@@ -14,14 +14,14 @@ import type { Sql, Transaction } from '../../core/database.ts';
 import { conflict, forbidden, found } from '../../core/errors.ts';
 import { limitGuesses } from '../../core/guesses.ts';
 import { idempotentTransaction } from '../../core/idempotency.ts';
-import type { Parts } from '../../core/parts.ts';
 import { creditedAt, type Timing } from '../../core/queued.ts';
+import type { Services } from '../../core/services.ts';
 import { audit } from '../audit/service.ts';
 import { award } from '../points/service.ts';
 import { isCodeOfAnyEvent, listCodesReplacedSince, readCode } from './code-queries.ts';
 import { refreshAttendance } from './refreshing.ts';
 import { findRsvp, readRsvpOf, saveCheckIn } from './rsvp-queries.ts';
-import { mustNotBeCancelled, readEvent, readManagedEvent } from './service.ts';
+import { mustNotBeCancelled, readEvent, readEventInScope } from './service.ts';
 
 /**
  * The phone's clock may be wrong, so a check-in counts if the event's window overlaps the time
@@ -63,13 +63,13 @@ async function requireCode(
 }
 
 async function recordCheckIn(
-  parts: Parts,
+  services: Services,
   tx: Transaction,
   event: CivicEvent,
   userId: string,
   timing: Timing,
 ): Promise<Rsvp> {
-  await award(parts, tx, {
+  await award(services, tx, {
     userId,
     amount: pointsForCheckIn(event, userId),
     reason: 'event',
@@ -85,47 +85,47 @@ async function recordCheckIn(
     arrivedLate: receivedAt > endsAt || replacedCodes.length > 0,
     timeIsDoubtful: isDoubtful || madeAt < checkInOpensAt(event) || madeAt > endsAt,
   });
-  refreshAttendance(parts, tx, event);
+  refreshAttendance(services, tx, event);
   return readRsvpOf(tx, event.id, userId);
 }
 
 export async function checkIn(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   id: string,
   proof: CheckIn,
   timing: Timing,
 ): Promise<Rsvp> {
-  const event = await readEvent(parts.db, actor, id);
-  if (event.myStatus === 'checkedIn') return readRsvpOf(parts.db, id, actor.id);
+  const event = await readEvent(services.db, actor, id);
+  if (event.myStatus === 'checkedIn') return readRsvpOf(services.db, id, actor.id);
 
   requireWindow(event, timing);
   if ('code' in proof)
-    await limitGuesses(parts, `check-in:${actor.id}`, () =>
-      requireCode(parts.db, event, proof.code, timing),
+    await limitGuesses(services, `check-in:${actor.id}`, () =>
+      requireCode(services.db, event, proof.code, timing),
     );
   else requirePresence(event, proof, timing);
-  return parts.db.transaction((tx) => recordCheckIn(parts, tx, event, actor.id, timing));
+  return services.db.transaction((tx) => recordCheckIn(services, tx, event, actor.id, timing));
 }
 
 export async function checkInByHand(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   rsvpId: string,
   clientId: string | undefined,
   timing: Timing,
 ): Promise<Rsvp> {
   const key = { userId: actor.id, clientId, action: `rsvp.checkIn:${rsvpId}` };
-  await idempotentTransaction(parts, key, async (tx) => {
+  await idempotentTransaction(services, key, async (tx) => {
     const rsvp = found(await findRsvp(tx, rsvpId), 'RSVP');
-    const event = await readManagedEvent(tx, actor, rsvp.eventId);
+    const event = await readEventInScope(tx, actor, rsvp.eventId);
     if (rsvp.userId === actor.id) throw forbidden('You cannot check yourself in by hand.');
     if (rsvp.status === 'checkedIn') return;
 
     requireWindow(event, timing);
-    await audit(parts, tx, actor, { action: 'rsvp.checkIn', subjectId: rsvpId });
-    parts.live.refresh(tx, rsvp.userId, ['events']);
-    await recordCheckIn(parts, tx, event, rsvp.userId, timing);
+    await audit(services, tx, actor, { action: 'rsvp.checkIn', subjectId: rsvpId });
+    services.live.refresh(tx, rsvp.userId, ['events']);
+    await recordCheckIn(services, tx, event, rsvp.userId, timing);
   });
-  return found(await findRsvp(parts.db, rsvpId), 'RSVP');
+  return found(await findRsvp(services.db, rsvpId), 'RSVP');
 }

@@ -1,21 +1,21 @@
 import { DAY, HOUR } from '@townbell/contract/time';
 import { givenEvent, rsvp } from '@townbell/tests/events';
-import { givenVolunteer } from '@townbell/tests/members';
 import { listenAs } from '@townbell/tests/sockets';
+import { givenVolunteer } from '@townbell/tests/users';
 import { countRows, fromNow, ok, passTime, world } from '@townbell/tests/world';
 import { beforeEach, expect, test } from 'vitest';
 
-let event, code, coordinator, member;
+let event, code, coordinator, user;
 
 beforeEach(async () => {
   world().setTime('2030-01-12T09:00:00Z');
   ({ event, code, coordinator } = await givenEvent());
-  member = await givenVolunteer();
+  user = await givenVolunteer();
 });
 
 const edit = (change) => coordinator.put(`/events/${event.id}`, { ...event, ...change });
 const cancel = () => coordinator.post(`/events/${event.id}/cancel`);
-const asMemberSees = () => ok(member.get(`/events/${event.id}`));
+const asMemberSees = () => ok(user.get(`/events/${event.id}`));
 
 test('an edit from an older copy is refused', async () => {
   await edit({ venue: 'The stadium' });
@@ -38,8 +38,8 @@ test('an event cannot be moved out of Nigeria', async () => {
   expect(reply.body.error.message).toMatch(/^That is not in Nigeria/);
 });
 
-test('a member who checked in is going again once the event is postponed', async () => {
-  await ok(member.post(`/events/${event.id}/checkin`, { code }));
+test('a user who checked in is going again once the event is postponed', async () => {
+  await ok(user.post(`/events/${event.id}/checkin`, { code }));
 
   await edit({ startsAt: fromNow(7 * DAY), endsAt: fromNow(7 * DAY + HOUR) });
 
@@ -47,7 +47,7 @@ test('a member who checked in is going again once the event is postponed', async
 });
 
 test('a check-in stands when the start slips by an hour', async () => {
-  await ok(member.post(`/events/${event.id}/checkin`, { code }));
+  await ok(user.post(`/events/${event.id}/checkin`, { code }));
 
   await ok(edit({ startsAt: fromNow(HOUR) }));
 
@@ -80,17 +80,17 @@ test('an event that has ended cannot be cancelled', async () => {
 test.each([
   ['/me/events?withCancelled=true', 1],
   ['/me/events', 0],
-])("after a member's one event is cancelled, %s lists %i", async (path, count) => {
-  await rsvp(member, event);
+])("after a user's one event is cancelled, %s lists %i", async (path, count) => {
+  await rsvp(user, event);
 
   await cancel();
 
-  expect((await ok(member.get(path))).items).toHaveLength(count);
+  expect((await ok(user.get(path))).items).toHaveLength(count);
 });
 
 test('those who are going hear of a cancellation, and are told to spread their refetches', async () => {
-  await rsvp(member, event);
-  const socket = await listenAs(member);
+  await rsvp(user, event);
+  const socket = await listenAs(user);
 
   await cancel();
 

@@ -4,5 +4,5 @@ import { listRsvpsOf } from './rsvp-queries.ts';
 
 export const events: Domain = {
   routes,
-  exportMember: async ({ db }, userId) => ({ rsvps: await listRsvpsOf(db, userId) }),
+  exportUser: async ({ db }, userId) => ({ rsvps: await listRsvpsOf(db, userId) }),
 };

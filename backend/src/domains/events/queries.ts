@@ -14,7 +14,7 @@ import { PAGE_LIMIT } from '../../core/paging.ts';
 /** A phone keeps the code and attendance list of each, and a state may have hundreds. */
 const MOST_TO_RUN_SOON = 10;
 
-/** Events as member $1 sees them. */
+/** Events as user $1 sees them. */
 const EVENTS = `
   select e.id, e.unit_id as "unitId", unit_ref(u) as unit, e.title, e.type, e.venue, e.lat, e.lng,
     e.starts_at as "startsAt", e.ends_at as "endsAt", ${EVENT_POINTS} as points,
@@ -55,11 +55,11 @@ export function listEvents(
   const scope = scopeOf(actor)?.code;
   if (view === 'managed') {
     const weekAgo = new Date(now.getTime() - 7 * DAY);
-    return sql.search(EVENTS_NEARBY_OR_IN_SCOPE, [actor.id, weekAgo, cursor, [], scope]);
+    return sql.unpreparedRows(EVENTS_NEARBY_OR_IN_SCOPE, [actor.id, weekAgo, cursor, [], scope]);
   }
   const nearby = [actor.id, now, cursor, actor.homePath];
   if (view === 'nearby' || scope === undefined) return sql.rows(NEARBY_EVENTS, nearby);
-  return sql.search(EVENTS_NEARBY_OR_IN_SCOPE, [...nearby, scope]);
+  return sql.unpreparedRows(EVENTS_NEARBY_OR_IN_SCOPE, [...nearby, scope]);
 }
 
 /** The events still to come that a user is going to, soonest first. */
@@ -78,7 +78,7 @@ export const listGoing = (
 
 /** Events in a coordinator's scope that are on, or start within a day: their own, then those near home. */
 function listToRunSoon(sql: Sql, actor: Actor, now: Date): Promise<CivicEvent[]> {
-  return sql.search(
+  return sql.unpreparedRows(
     `${EVENTS}
      where e.ends_at >= $2 and e.starts_at <= $2 + interval '1 day' and e.cancelled_at is null
        and starts_with(u.code, $3)

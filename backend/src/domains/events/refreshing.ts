@@ -1,9 +1,9 @@
 import type { CivicEvent } from '@townbell/contract/events';
-import { CODE_LENGTH } from '@townbell/contract/places';
 import { SECOND } from '@townbell/contract/time';
+import { CODE_LENGTH } from '@townbell/contract/units';
 import { coordinatorsOf, type Audience } from '../../core/audiences.ts';
 import type { Transaction } from '../../core/database.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import { listGoersLivingElsewhere } from './rsvp-queries.ts';
 
 /** A crowd checks in together, so one refetch of the list answers all that came in this time. */
@@ -11,7 +11,7 @@ const ATTENDANCE_SPREAD_MS = 15 * SECOND;
 
 /** Has the phones that show an event refetch it, and so put their reminders right. */
 export async function refreshEvent(
-  { live }: Parts,
+  { live }: Services,
   tx: Transaction,
   event: CivicEvent,
 ): Promise<void> {
@@ -22,15 +22,15 @@ export async function refreshEvent(
 }
 
 /** At once, since scans of a code that another coordinator is still showing would be refused. */
-export function refreshCode({ live }: Parts, tx: Transaction, event: CivicEvent): void {
+export function refreshCode({ live }: Services, tx: Transaction, event: CivicEvent): void {
   live.publish(tx, coordinatorsOf(event.unit), { type: 'changed', topics: ['events'] });
 }
 
 /** Reaches those who run the event: whoever made it, and the coordinators of its own unit. */
-export function refreshAttendance({ live }: Parts, tx: Transaction, event: CivicEvent): void {
+export function refreshAttendance({ live }: Services, tx: Transaction, event: CivicEvent): void {
   // A polling unit has no coordinators of its own, so its events are run by its ward's.
   const hosts: Audience[] = [`scope:${event.unit.code.slice(0, CODE_LENGTH.ward)}`];
-  if (event.createdBy) hosts.push(`member:${event.createdBy}`);
+  if (event.createdBy) hosts.push(`user:${event.createdBy}`);
   live.publish(tx, hosts, {
     type: 'changed',
     topics: ['attendance'],

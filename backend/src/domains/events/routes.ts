@@ -1,4 +1,4 @@
-import { ORGANISERS } from '@townbell/contract/accounts';
+import { COORDINATING_ROLES } from '@townbell/contract/accounts';
 import { IdParams, pageOf, SearchQuery } from '@townbell/contract/common';
 import {
   Attendee,
@@ -15,8 +15,8 @@ import {
 import { OptionalBody } from '@townbell/contract/writes';
 import type { App } from '../../core/domain.ts';
 import { toPage, wholeList } from '../../core/paging.ts';
-import type { Parts } from '../../core/parts.ts';
 import { timingOf } from '../../core/queued.ts';
+import type { Services } from '../../core/services.ts';
 import { answerEvent, readAttendees } from './attendance.ts';
 import { checkIn, checkInByHand } from './check-in.ts';
 import { listEvents, listGoing } from './queries.ts';
@@ -32,8 +32,8 @@ import {
 /** More than a phone can hold reminders for. */
 const MOST_GOING_LISTED = 50;
 
-function memberRoutes(app: App, parts: Parts): void {
-  const { db, now } = parts;
+function memberRoutes(app: App, services: Services): void {
+  const { db, now } = services;
 
   app.get(
     '/events',
@@ -58,48 +58,54 @@ function memberRoutes(app: App, parts: Parts): void {
     '/events/:id/rsvp',
     { schema: { params: IdParams, body: RsvpChoice, response: { 200: Rsvp } } },
     (request) =>
-      answerEvent(parts, request.actor, request.params.id, request.body, timingOf(request, now())),
+      answerEvent(
+        services,
+        request.actor,
+        request.params.id,
+        request.body,
+        timingOf(request, now()),
+      ),
   );
 
   app.post(
     '/events/:id/checkin',
     { schema: { params: IdParams, body: CheckIn, response: { 200: Rsvp } } },
     (request) =>
-      checkIn(parts, request.actor, request.params.id, request.body, timingOf(request, now())),
+      checkIn(services, request.actor, request.params.id, request.body, timingOf(request, now())),
   );
 }
 
-function coordinatorRoutes(app: App, parts: Parts): void {
-  const config = { access: ORGANISERS };
+function coordinatorRoutes(app: App, services: Services): void {
+  const config = { access: COORDINATING_ROLES };
 
   app.post(
     '/events',
     { config, schema: { body: NewEvent, response: { 200: CivicEvent } } },
-    ({ actor, body }) => createEvent(parts, actor, body),
+    ({ actor, body }) => createEvent(services, actor, body),
   );
 
   app.put(
     '/events/:id',
     { config, schema: { params: IdParams, body: EventEdit, response: { 200: CivicEvent } } },
-    ({ actor, params, body }) => editEvent(parts, actor, params.id, body),
+    ({ actor, params, body }) => editEvent(services, actor, params.id, body),
   );
 
   app.post(
     '/events/:id/cancel',
     { config, schema: { params: IdParams, response: { 200: CivicEvent } } },
-    ({ actor, params }) => cancelEvent(parts, actor, params.id),
+    ({ actor, params }) => cancelEvent(services, actor, params.id),
   );
 
   app.get(
     '/events/:id/checkin-code',
     { config, schema: { params: IdParams, response: { 200: CheckInCode } } },
-    ({ actor, params }) => readCheckInCode(parts.db, actor, params.id),
+    ({ actor, params }) => readCheckInCode(services.db, actor, params.id),
   );
 
   app.post(
     '/events/:id/checkin-code',
     { config, schema: { params: IdParams, body: OptionalBody, response: { 200: CheckInCode } } },
-    ({ actor, params, body }) => renewCheckInCode(parts, actor, params.id, body?.clientId),
+    ({ actor, params, body }) => renewCheckInCode(services, actor, params.id, body?.clientId),
   );
 
   app.get(
@@ -108,7 +114,7 @@ function coordinatorRoutes(app: App, parts: Parts): void {
       config,
       schema: { params: IdParams, querystring: SearchQuery, response: { 200: pageOf(Attendee) } },
     },
-    ({ actor, params, query }) => readAttendees(parts, actor, params.id, query),
+    ({ actor, params, query }) => readAttendees(services, actor, params.id, query),
   );
 
   app.post(
@@ -116,16 +122,16 @@ function coordinatorRoutes(app: App, parts: Parts): void {
     { config, schema: { params: IdParams, body: OptionalBody, response: { 200: Rsvp } } },
     (request) =>
       checkInByHand(
-        parts,
+        services,
         request.actor,
         request.params.id,
         request.body?.clientId,
-        timingOf(request, parts.now()),
+        timingOf(request, services.now()),
       ),
   );
 }
 
-export function routes(app: App, parts: Parts): void {
-  memberRoutes(app, parts);
-  coordinatorRoutes(app, parts);
+export function routes(app: App, services: Services): void {
+  memberRoutes(app, services);
+  coordinatorRoutes(app, services);
 }

@@ -1,12 +1,12 @@
 import { DAY, HOUR } from '@townbell/contract/time';
 import { givenEvent, rsvp } from '@townbell/tests/events';
-import { givenVolunteer, givenVolunteers, STATE } from '@townbell/tests/members';
+import { givenVolunteer, givenVolunteers, STATE } from '@townbell/tests/users';
 import { fromNow, passTime, readAllPages, times, world } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 
-const eventsFor = async (member) => (await member.get('/events')).body.items;
+const eventsFor = async (user) => (await user.get('/events')).body.items;
 
-test('a member sees what is still to come in their home unit and its ancestors, soonest first', async () => {
+test('a user sees what is still to come in their home unit and its ancestors, soonest first', async () => {
   await givenEvent({ title: 'Ended' });
   await givenEvent({ title: 'State', area: STATE, startsIn: 3 * DAY });
   await givenEvent({ title: 'Ward', startsIn: 2 * DAY });
@@ -38,17 +38,14 @@ test('an event cannot end before it starts', async () => {
 test.each([
   [{ venue: 'The stadium' }, true],
   [{ title: 'A better title' }, false],
-])(
-  'after the change %j, a member who is going sees that it moved: %s',
-  async (change, hasMoved) => {
-    const [{ event, coordinator }, member] = [await givenEvent(), await givenVolunteer()];
-    await rsvp(member, event);
+])('after the change %j, a user who is going sees that it moved: %s', async (change, hasMoved) => {
+  const [{ event, coordinator }, user] = [await givenEvent(), await givenVolunteer()];
+  await rsvp(user, event);
 
-    await coordinator.put(`/events/${event.id}`, { ...event, ...change });
+  await coordinator.put(`/events/${event.id}`, { ...event, ...change });
 
-    expect(await eventsFor(member)).toMatchObject([{ ...change, hasMoved }]);
-  },
-);
+  expect(await eventsFor(user)).toMatchObject([{ ...change, hasMoved }]);
+});
 
 test('a cancelled event stays listed only for those who were going', async () => {
   const [{ event, coordinator }, [going, other]] = [await givenEvent(), await givenVolunteers(2)];
@@ -62,14 +59,14 @@ test('a cancelled event stays listed only for those who were going', async () =>
   ]);
 });
 
-test("Home shows the member's next event, and not a sooner one that they are not going to", async () => {
-  const member = await givenVolunteer();
+test("Home shows the user's next event, and not a sooner one that they are not going to", async () => {
+  const user = await givenVolunteer();
   await givenEvent({ startsIn: HOUR });
   const { event } = await givenEvent({ startsIn: DAY });
 
-  await rsvp(member, event);
+  await rsvp(user, event);
 
-  expect((await member.get('/home')).body.nextEvent.id).toBe(event.id);
+  expect((await user.get('/home')).body.nextEvent.id).toBe(event.id);
 });
 
 test('the attendance list can be searched without tone marks', async () => {
@@ -87,10 +84,10 @@ test('an event outside Nigeria is refused', async () => {
 });
 
 test('a late copy of an RSVP does not undo its cancellation', async () => {
-  const [{ event }, member] = [await givenEvent(), await givenVolunteer()];
-  const go = () => member.put(`/events/${event.id}/rsvp`, { status: 'going', clientId: 'same' });
+  const [{ event }, user] = [await givenEvent(), await givenVolunteer()];
+  const go = () => user.put(`/events/${event.id}/rsvp`, { status: 'going', clientId: 'same' });
   await go();
-  await rsvp(member, event, 'cancelled');
+  await rsvp(user, event, 'cancelled');
 
   expect((await go()).body.status).toBe('cancelled');
 });

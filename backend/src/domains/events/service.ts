@@ -9,15 +9,15 @@ import {
   type NewEvent,
 } from '@townbell/contract/events';
 import { lagosDay } from '@townbell/contract/time';
-import { livesIn, mustManage, type Actor } from '../../core/access.ts';
+import { livesIn, mustBeInScope, type Actor } from '../../core/access.ts';
 import { makeCode } from '../../core/codes.ts';
 import type { Sql, Transaction } from '../../core/database.ts';
 import { conflict, found, invalid, notFound } from '../../core/errors.ts';
 import { idempotent, idempotentTransaction } from '../../core/idempotency.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import { mustBeCurrent } from '../../core/versions.ts';
 import { audit } from '../audit/service.ts';
-import { chosenUnit } from '../places/service.ts';
+import { chosenUnit } from '../units/service.ts';
 import { readCode, replaceCode } from './code-queries.ts';
 import {
   findEvent,
@@ -41,19 +41,19 @@ export async function readEvent(sql: Sql, actor: Actor, id: string): Promise<Civ
   return event;
 }
 
-export async function readManagedEvent(sql: Sql, actor: Actor, id: string): Promise<CivicEvent> {
+export async function readEventInScope(sql: Sql, actor: Actor, id: string): Promise<CivicEvent> {
   const event = await readEvent(sql, actor, id);
-  mustManage(actor, event.unit);
+  mustBeInScope(actor, event.unit);
   return event;
 }
 
-async function lockAndReadManagedEvent(
+async function lockAndReadEventInScope(
   tx: Transaction,
   actor: Actor,
   id: string,
 ): Promise<CivicEvent> {
   await lockEvent(tx, id);
-  return readManagedEvent(tx, actor, id);
+  return readEventInScope(tx, actor, id);
 }
 
 export function mustNotHaveEnded(event: CivicEvent, time: Date): void {
@@ -68,19 +68,23 @@ function requireFutureEnd({ endsAt }: EventDetails, now: Date): void {
   if (new Date(endsAt) <= now) throw invalid({ endsAt: END_HAS_PASSED });
 }
 
-export function createEvent(parts: Parts, actor: Actor, event: NewEvent): Promise<CivicEvent> {
+export function createEvent(
+  services: Services,
+  actor: Actor,
+  event: NewEvent,
+): Promise<CivicEvent> {
   const create = async (tx: Transaction): Promise<CivicEvent> => {
     const unit = await chosenUnit(tx, event.unitId);
-    mustManage(actor, unit);
-    requireFutureEnd(event, parts.now());
+    mustBeInScope(actor, unit);
+    requireFutureEnd(event, services.now());
     const { id } = await insertEvent(tx, actor.id, event, makeCode(CHECK_IN_CODE_LENGTH));
-    await audit(parts, tx, actor, { action: 'event.create', subjectId: id });
-    parts.live.refreshCoordinators(tx, unit, ['events']);
+    await audit(services, tx, actor, { action: 'event.create', subjectId: id });
+    services.live.refreshCoordinators(tx, unit, ['events']);
     return readEvent(tx, actor, id);
   };
   return idempotent(
-    () => parts.db.transaction(create),
-    () => findEventByClientId(parts.db, actor.id, event.clientId),
+    () => services.db.transaction(create),
+    () => findEventByClientId(services.db, actor.id, event.clientId),
   );
 }
 
@@ -89,57 +93,57 @@ const isPostponed = (event: CivicEvent, { startsAt }: EventDetails): boolean =>
   new Date(startsAt) >= new Date(event.endsAt) || lagosDay(startsAt) > lagosDay(event.startsAt);
 
 export async function editEvent(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   id: string,
   edit: EventEdit,
 ): Promise<CivicEvent> {
   const key = { userId: actor.id, clientId: edit.clientId, action: `event.edit:${id}` };
-  await idempotentTransaction(parts, key, async (tx) => {
-    const event = await lockAndReadManagedEvent(tx, actor, id);
+  await idempotentTransaction(services, key, async (tx) => {
+    const event = await lockAndReadEventInScope(tx, actor, id);
     mustNotBeCancelled(event);
     mustBeCurrent(event, edit);
-    requireFutureEnd(edit, parts.now());
+    requireFutureEnd(edit, services.now());
     await updateEvent(tx, id, edit);
     if (isPostponed(event, edit)) {
       await resetCheckIns(tx, id);
-      refreshAttendance(parts, tx, event);
+      refreshAttendance(services, tx, event);
     }
-    await refreshEvent(parts, tx, event);
-    await audit(parts, tx, actor, { action: 'event.edit', subjectId: id });
+    await refreshEvent(services, tx, event);
+    await audit(services, tx, actor, { action: 'event.edit', subjectId: id });
   });
-  return readEvent(parts.db, actor, id);
+  return readEvent(services.db, actor, id);
 }
 
-export function cancelEvent(parts: Parts, actor: Actor, id: string): Promise<CivicEvent> {
-  return parts.db.transaction(async (tx) => {
-    const event = await lockAndReadManagedEvent(tx, actor, id);
+export function cancelEvent(services: Services, actor: Actor, id: string): Promise<CivicEvent> {
+  return services.db.transaction(async (tx) => {
+    const event = await lockAndReadEventInScope(tx, actor, id);
     if (event.cancelledAt) return event;
-    mustNotHaveEnded(event, parts.now());
-    await markCancelled(tx, id, parts.now());
-    await refreshEvent(parts, tx, event);
-    await audit(parts, tx, actor, { action: 'event.cancel', subjectId: id });
+    mustNotHaveEnded(event, services.now());
+    await markCancelled(tx, id, services.now());
+    await refreshEvent(services, tx, event);
+    await audit(services, tx, actor, { action: 'event.cancel', subjectId: id });
     return readEvent(tx, actor, id);
   });
 }
 
 export async function readCheckInCode(sql: Sql, actor: Actor, id: string): Promise<CheckInCode> {
-  await readManagedEvent(sql, actor, id);
+  await readEventInScope(sql, actor, id);
   return readCode(sql, id);
 }
 
 export async function renewCheckInCode(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   id: string,
   clientId: string | undefined,
 ): Promise<CheckInCode> {
   const key = { userId: actor.id, clientId, action: `event.renewCode:${id}` };
-  await idempotentTransaction(parts, key, async (tx) => {
-    const event = await lockAndReadManagedEvent(tx, actor, id);
-    await replaceCode(tx, id, makeCode(CHECK_IN_CODE_LENGTH), parts.now());
-    refreshCode(parts, tx, event);
-    await audit(parts, tx, actor, { action: 'event.renewCode', subjectId: id });
+  await idempotentTransaction(services, key, async (tx) => {
+    const event = await lockAndReadEventInScope(tx, actor, id);
+    await replaceCode(tx, id, makeCode(CHECK_IN_CODE_LENGTH), services.now());
+    refreshCode(services, tx, event);
+    await audit(services, tx, actor, { action: 'event.renewCode', subjectId: id });
   });
-  return readCheckInCode(parts.db, actor, id);
+  return readCheckInCode(services.db, actor, id);
 }

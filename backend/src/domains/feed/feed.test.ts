@@ -1,4 +1,13 @@
 import {
+  givenCivicReport,
+  givenContest,
+  givenIncident,
+  givenResult,
+  sendIncident,
+  sendResult,
+} from '@townbell/tests/reports';
+import { importUnits, REGISTER_HEADER } from '@townbell/tests/units';
+import {
   givenOfficer,
   givenVolunteer,
   HOME,
@@ -9,16 +18,7 @@ import {
   NEXT_DOOR,
   STATE,
   WARD,
-} from '@townbell/tests/members';
-import { importPlaces, REGISTER_HEADER } from '@townbell/tests/places';
-import {
-  givenCivicReport,
-  givenContest,
-  givenIncident,
-  givenResult,
-  sendIncident,
-  sendResult,
-} from '@townbell/tests/reports';
+} from '@townbell/tests/users';
 import { ok, readAllPages, times, world } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 import { listFeed } from './queries.ts';
@@ -66,8 +66,8 @@ test.each([
   [WARD, 'BA'],
   [LGA, 'CBA'],
 ])('the feed of %s holds %s', async (code, expected) => {
-  const places = { A: HOME, B: NEXT_DOOR, C: IN_OTHER_WARD, D: IN_OTHER_LGA };
-  for (const [description, at] of Object.entries(places)) await givenIncident({ description, at });
+  const units = { A: HOME, B: NEXT_DOOR, C: IN_OTHER_WARD, D: IN_OTHER_LGA };
+  for (const [description, at] of Object.entries(units)) await givenIncident({ description, at });
 
   expect(await feedOf(await givenOfficer(), code)).toBe(expected);
 });
@@ -75,7 +75,7 @@ test.each([
 test('reports follow a unit that a new register moves to another LGA', async () => {
   const officer = await givenBusyDay();
 
-  await importPlaces(
+  await importUnits(
     `${REGISTER_HEADER},previous_code\n24/12/01/009,LAGOS,LAGOON,CREEK END,HALL,${HOME}`,
   );
 
@@ -105,7 +105,7 @@ test('the count of new reports goes past a page', async () => {
 });
 
 test('a deep page of a feed of 200,000 touches about as few database pages as the first', async () => {
-  const { db } = world().parts;
+  const { db } = world().services;
   const { id } = await givenIncident();
   await db.run(
     `insert into incidents (kind, unit_id, unit_code, type, severity, description, photo_count, status, made_at, created_at)
@@ -113,7 +113,8 @@ test('a deep page of a feed of 200,000 touches about as few database pages as th
   );
   await db.run('analyze incidents');
   const explaining = {
-    search: (sql, values) => db.search(`explain (analyze, buffers, format json) ${sql}`, values),
+    unpreparedRows: (sql, values) =>
+      db.unpreparedRows(`explain (analyze, buffers, format json) ${sql}`, values),
   };
 
   for (const cursor of [undefined, String(Number(id) + 1000)]) {

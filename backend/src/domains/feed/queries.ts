@@ -13,8 +13,8 @@ export const listReportsBy = (sql: Sql, userId: string, cursor?: string): Promis
   );
 
 /** In the order of the two filters below: area, status, type and severity. */
-const filterValues = ({ status, type, severity }: FeedQuery, areaCode: string): unknown[] => [
-  areaCode,
+const filterValues = ({ status, type, severity }: FeedQuery, unitCode: string): unknown[] => [
+  unitCode,
   status,
   type ?? 'election',
   severity,
@@ -26,24 +26,24 @@ const INCIDENT_FILTER = `in_area(r.unit_code, $1) and ($2::text is null or r.sta
 const RESULT_FILTER = `in_area(r.unit_code, $1) and ($2::text is null or r.status = $2)
   and $3 in ('election', 'result') and $4::text is null`;
 
-export const listFeed = (sql: Sql, query: FeedQuery, areaCode: string): Promise<SummaryRow[]> =>
-  sql.search(
+export const listFeed = (sql: Sql, query: FeedQuery, unitCode: string): Promise<SummaryRow[]> =>
+  sql.unpreparedRows(
     `(${INCIDENT_SUMMARIES} where ${INCIDENT_FILTER} and r.id < $5 order by r.id desc limit ${PAGE_LIMIT})
      union all
      (${RESULT_SUMMARIES} where ${RESULT_FILTER} and r.id < $5 order by r.id desc limit ${PAGE_LIMIT})
      order by id desc limit ${PAGE_LIMIT}`,
-    [...filterValues(query, areaCode), before(query.cursor)],
+    [...filterValues(query, unitCode), before(query.cursor)],
   );
 
 export async function countFeed(
   sql: Sql,
   query: FeedCountQuery,
-  areaCode: string,
+  unitCode: string,
 ): Promise<number> {
-  const [row] = await sql.search<{ count: string }>(
+  const [row] = await sql.unpreparedRows<{ count: string }>(
     `select (select count(*) from incidents r where ${INCIDENT_FILTER} and r.id > $5)
        + (select count(*) from results r where ${RESULT_FILTER} and r.id > $5) as count`,
-    [...filterValues(query, areaCode), query.afterId],
+    [...filterValues(query, unitCode), query.afterId],
   );
   return Number(row?.count);
 }

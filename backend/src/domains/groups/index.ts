@@ -29,20 +29,20 @@ export const groups: Domain = {
     expectFewer: expectDocuments,
   },
 
-  async exportMember(parts, userId) {
+  async exportUser(services, userId) {
     const withMembers = async (group: GroupRow): Promise<object> => ({
-      ...SupportGroup.parse(openGroup(parts.vault, group)),
-      members: await readAllMembers(parts, group.id),
+      ...SupportGroup.parse(openGroup(services.vault, group)),
+      members: await readAllMembers(services, group.id),
     });
     return {
-      groups: await Promise.all((await listGroupsLedBy(parts.db, userId)).map(withMembers)),
+      groups: await Promise.all((await listGroupsLedBy(services.db, userId)).map(withMembers)),
     };
   },
 
-  async eraseMember(parts, tx, userId) {
+  async eraseUser(services, tx, userId) {
     const led = await listGroupsLedBy(tx, userId);
     await removeFiles(
-      parts,
+      services,
       tx,
       'group',
       led.map(({ id }) => id),

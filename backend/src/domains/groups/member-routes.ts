@@ -10,7 +10,7 @@ import {
 } from '@townbell/contract/groups';
 import type { App } from '../../core/domain.ts';
 import { withUpload } from '../../core/multipart.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import {
   addMember,
   editMember,
@@ -20,37 +20,37 @@ import {
   removeMember,
 } from './members.ts';
 
-export function memberListRoutes(app: App, parts: Parts): void {
+export function memberListRoutes(app: App, services: Services): void {
   const response = { 200: GroupMember };
 
   app.get(
     '/groups/:id/members',
     { schema: { params: IdParams, querystring: SearchQuery, response: { 200: GroupMemberPage } } },
-    ({ actor, params, query }) => readMembers(parts, actor, params.id, query),
+    ({ actor, params, query }) => readMembers(services, actor, params.id, query),
   );
 
   app.post(
     '/groups/:id/members',
     { schema: { params: IdParams, body: NewGroupMember, response } },
-    ({ actor, params, body }) => addMember(parts, actor, params.id, body),
+    ({ actor, params, body }) => addMember(services, actor, params.id, body),
   );
 
   app.get(
     '/groups/:id/members/:memberId',
     { schema: { params: GroupMemberParams, response } },
-    ({ actor, params }) => readMember(parts, actor, params),
+    ({ actor, params }) => readMember(services, actor, params),
   );
 
   app.put(
     '/groups/:id/members/:memberId',
     { schema: { params: GroupMemberParams, body: GroupMemberEdit, response } },
-    ({ actor, params, body }) => editMember(parts, actor, params, body),
+    ({ actor, params, body }) => editMember(services, actor, params, body),
   );
 
   app.delete(
     '/groups/:id/members/:memberId',
     { schema: { params: GroupMemberParams, response: { 200: Done } } },
-    ({ actor, params }) => removeMember(parts, actor, params.id, params.memberId),
+    ({ actor, params }) => removeMember(services, actor, params.id, params.memberId),
   );
 
   app.post(
@@ -66,7 +66,7 @@ export function memberListRoutes(app: App, parts: Parts): void {
     },
     (request) =>
       withUpload(request, ImportFields, (fields, readBytes) =>
-        importMembers(parts, request.actor, request.params.id, fields, readBytes),
+        importMembers(services, request.actor, request.params.id, fields, readBytes),
       ),
   );
 }

@@ -15,7 +15,7 @@ import { brokenUniqueKey, type Sql, type Transaction } from '../../core/database
 import { conflict, found, type Refusal } from '../../core/errors.ts';
 import { idempotentTransaction } from '../../core/idempotency.ts';
 import { pageByName } from '../../core/name-search.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import type { Vault } from '../../core/vault.ts';
 import { mustBeCurrent } from '../../core/versions.ts';
 import { readMemberFile } from './member-file.ts';
@@ -65,7 +65,7 @@ async function onlyNew(
 }
 
 export async function readMembers(
-  { db, vault }: Parts,
+  { db, vault }: Services,
   actor: Actor,
   groupId: string,
   query: SearchQuery,
@@ -86,7 +86,7 @@ export async function readMembers(
 }
 
 export async function readAllMembers(
-  { db, vault }: Parts,
+  { db, vault }: Services,
   groupId: string,
 ): Promise<GroupMemberDetails[]> {
   const members = await listMembers(db, groupId, undefined, MAX_MEMBERS);
@@ -97,7 +97,7 @@ export async function readAllMembers(
 }
 
 export async function readMember(
-  { db, vault }: Parts,
+  { db, vault }: Services,
   actor: Actor,
   which: GroupMemberParams,
 ): Promise<GroupMember> {
@@ -107,24 +107,24 @@ export async function readMember(
 }
 
 export async function addMember(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   groupId: string,
   member: NewGroupMember,
 ): Promise<GroupMember> {
   const key = { userId: actor.id, clientId: member.clientId, action: `groupMember.add:${groupId}` };
-  const memberId = await idempotentTransaction(parts, key, async (tx) => {
+  const memberId = await idempotentTransaction(services, key, async (tx) => {
     await mustLead(tx, actor, groupId);
-    const fresh = await onlyNew(tx, parts.vault, groupId, [member]);
-    const [added] = await insertMembers(tx, parts.vault, groupId, fresh);
+    const fresh = await onlyNew(tx, services.vault, groupId, [member]);
+    const [added] = await insertMembers(tx, services.vault, groupId, fresh);
     if (!added) throw alreadyListed();
     return added.id;
   });
-  return readMember(parts, actor, { id: groupId, memberId });
+  return readMember(services, actor, { id: groupId, memberId });
 }
 
 export async function editMember(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   which: GroupMemberParams,
   edit: GroupMemberEdit,
@@ -134,19 +134,19 @@ export async function editMember(
     clientId: edit.clientId,
     action: `groupMember.edit:${which.memberId}`,
   };
-  await idempotentTransaction(parts, key, async (tx) => {
+  await idempotentTransaction(services, key, async (tx) => {
     await mustLead(tx, actor, which.id);
     await tx.lock(`group:${which.id}`);
     mustBeCurrent(found(await findMember(tx, which), 'member'), edit);
-    await updateMember(tx, parts.vault, which, edit).catch((error: unknown) => {
+    await updateMember(tx, services.vault, which, edit).catch((error: unknown) => {
       throw brokenUniqueKey(error) ? alreadyListed() : error;
     });
   });
-  return readMember(parts, actor, which);
+  return readMember(services, actor, which);
 }
 
 export async function removeMember(
-  { db }: Parts,
+  { db }: Services,
   actor: Actor,
   groupId: string,
   memberId: string,
@@ -157,18 +157,18 @@ export async function removeMember(
 }
 
 export async function importMembers(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   groupId: string,
   { mode, clientId, ...columns }: ImportFields,
   readBytes: () => Promise<Buffer>,
 ): Promise<ImportReport> {
-  await mustLead(parts.db, actor, groupId);
+  await mustLead(services.db, actor, groupId);
   const { members, ...report } = await readMemberFile(await readBytes(), columns);
   const key = { userId: actor.id, clientId, action: `groupMembers.${mode}:${groupId}` };
-  const added = await idempotentTransaction(parts, key, async (tx) => {
-    const fresh = await onlyNew(tx, parts.vault, groupId, members);
-    if (mode === 'save') await insertMembers(tx, parts.vault, groupId, fresh);
+  const added = await idempotentTransaction(services, key, async (tx) => {
+    const fresh = await onlyNew(tx, services.vault, groupId, members);
+    if (mode === 'save') await insertMembers(tx, services.vault, groupId, fresh);
     return fresh.length;
   });
   return { ...report, added, repeats: members.length - added };

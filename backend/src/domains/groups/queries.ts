@@ -1,4 +1,4 @@
-import type { Approval } from '@townbell/contract/common';
+import type { Review } from '@townbell/contract/common';
 import type {
   GroupApplication,
   GroupListing,
@@ -116,7 +116,7 @@ export async function saveGroupReview(
   sql: Sql,
   id: string,
   reviewerId: string,
-  { status, reason }: Approval,
+  { status, reason }: Review,
 ): Promise<void> {
   await sql.run(
     `update groups set status = $3, review_note = nullif($4, ''), reviewer_id = $2 where id = $1`,

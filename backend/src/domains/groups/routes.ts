@@ -9,13 +9,13 @@ import {
 } from '@townbell/contract/groups';
 import type { App } from '../../core/domain.ts';
 import { toPage, wholeList } from '../../core/paging.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import { memberListRoutes } from './member-routes.ts';
 import { listApplications, listGroupsLedBy, listGroupsNear, type GroupRow } from './queries.ts';
 import { applyForGroup, openGroup, readGroup, resubmitGroup, reviewGroup } from './service.ts';
 
-function groupRoutes(app: App, parts: Parts): void {
-  const { db, vault } = parts;
+function groupRoutes(app: App, services: Services): void {
+  const { db, vault } = services;
   const response = { 200: SupportGroup };
   const openAll = (groups: GroupRow[]): SupportGroup[] =>
     groups.map((group) => openGroup(vault, group));
@@ -33,17 +33,17 @@ function groupRoutes(app: App, parts: Parts): void {
   );
 
   app.get('/groups/:id', { schema: { params: IdParams, response } }, ({ actor, params }) =>
-    readGroup(parts, actor, params.id),
+    readGroup(services, actor, params.id),
   );
 
   app.post('/groups', { schema: { body: GroupApplication, response } }, ({ actor, body }) =>
-    applyForGroup(parts, actor, body),
+    applyForGroup(services, actor, body),
   );
 
   app.put(
     '/groups/:id',
     { schema: { params: IdParams, body: GroupResubmission, response } },
-    ({ actor, params, body }) => resubmitGroup(parts, actor, params.id, body),
+    ({ actor, params, body }) => resubmitGroup(services, actor, params.id, body),
   );
 
   const config = { access: ['admin'] } as const;
@@ -57,11 +57,11 @@ function groupRoutes(app: App, parts: Parts): void {
   app.post(
     '/groups/:id/review',
     { config, schema: { params: IdParams, body: GroupReview, response } },
-    ({ actor, params, body }) => reviewGroup(parts, actor, params.id, body),
+    ({ actor, params, body }) => reviewGroup(services, actor, params.id, body),
   );
 }
 
-export function routes(app: App, parts: Parts): void {
-  groupRoutes(app, parts);
-  memberListRoutes(app, parts);
+export function routes(app: App, services: Services): void {
+  groupRoutes(app, services);
+  memberListRoutes(app, services);
 }

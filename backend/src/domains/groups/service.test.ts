@@ -2,11 +2,11 @@ import { aPdf } from '@townbell/tests/files';
 import { anApplication, givenApplication, givenApprovedGroup } from '@townbell/tests/groups';
 import {
   givenAdmin,
-  givenMember,
+  givenUser,
   givenVolunteer,
   IN_OTHER_LGA,
   IN_OTHER_WARD,
-} from '@townbell/tests/members';
+} from '@townbell/tests/users';
 import { ok } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 
@@ -16,7 +16,7 @@ test.each([
   ['volunteer', 'groupLeader'],
   ['officer', 'officer'],
 ])('approval leaves an applicant whose role was %s as %s', async (before, after) => {
-  const { leader } = await givenApprovedGroup({ by: await givenMember(before) });
+  const { leader } = await givenApprovedGroup({ by: await givenUser(before) });
 
   expect((await leader.get('/me')).body.role).toBe(after);
 });

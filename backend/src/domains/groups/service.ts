@@ -10,13 +10,13 @@ import type { Actor } from '../../core/access.ts';
 import type { Sql, Transaction } from '../../core/database.ts';
 import { conflict, forbidden, found, invalid, notFound } from '../../core/errors.ts';
 import { idempotent, idempotentTransaction } from '../../core/idempotency.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import type { Vault } from '../../core/vault.ts';
 import { mustBeCurrent } from '../../core/versions.ts';
 import { assignRole, findUser, lockUser } from '../accounts/service.ts';
 import { audit } from '../audit/service.ts';
 import { removeFilesAt } from '../media/service.ts';
-import { chosenUnit } from '../places/service.ts';
+import { chosenUnit } from '../units/service.ts';
 import {
   findGroup,
   findGroupByClientId,
@@ -42,7 +42,7 @@ export const maySeeWhole = (actor: Actor, group: GroupRow): boolean =>
   group.leaderId === actor.id || actor.role === 'admin';
 
 export async function readGroup(
-  { db, vault }: Parts,
+  { db, vault }: Services,
   actor: Actor,
   id: string,
 ): Promise<SupportGroup> {
@@ -57,47 +57,47 @@ export async function readOwnGroup(sql: Sql, actor: Actor, id: string): Promise<
   return group;
 }
 
-function announceApplication({ live }: Parts, tx: Transaction, leaderId: string): void {
+function announceApplication({ live }: Services, tx: Transaction, leaderId: string): void {
   live.refresh(tx, leaderId, ['groups']);
   live.refreshRole(tx, 'admin', ['groups']);
 }
 
 /** A group keeps the `clientId` of its latest submission alone, so a key covers the earlier ones. */
 async function submitOnce(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   clientId: string,
   submit: (tx: Transaction) => Promise<{ id: string }>,
 ): Promise<SupportGroup> {
   const key = { userId: actor.id, clientId, action: 'group.submit' };
   const { id } = await idempotent(
-    () => idempotentTransaction(parts, key, submit),
-    () => findGroupByClientId(parts.db, actor.id, clientId),
+    () => idempotentTransaction(services, key, submit),
+    () => findGroupByClientId(services.db, actor.id, clientId),
   );
-  return readGroup(parts, actor, id);
+  return readGroup(services, actor, id);
 }
 
 export function applyForGroup(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   application: GroupApplication,
 ): Promise<SupportGroup> {
-  return submitOnce(parts, actor, application.clientId, async (tx) => {
+  return submitOnce(services, actor, application.clientId, async (tx) => {
     await chosenUnit(tx, application.unitId);
     if ((await listGroupsLedBy(tx, actor.id)).length >= MAX_GROUPS_LED)
       throw conflict('tooManyGroups', `One member can apply for ${MAX_GROUPS_LED} groups at most.`);
-    announceApplication(parts, tx, actor.id);
-    return insertGroup(tx, parts.vault, actor.id, application);
+    announceApplication(services, tx, actor.id);
+    return insertGroup(tx, services.vault, actor.id, application);
   });
 }
 
 export function resubmitGroup(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   id: string,
   application: GroupResubmission,
 ): Promise<SupportGroup> {
-  return submitOnce(parts, actor, application.clientId, async (tx) => {
+  return submitOnce(services, actor, application.clientId, async (tx) => {
     await tx.lock(`group:${id}`);
     const group = await readOwnGroup(tx, actor, id);
     mustBeCurrent(group, application);
@@ -111,27 +111,27 @@ export function resubmitGroup(
     const documentCount = documentUrls.length - droppedUrls.length + application.documentCount;
     if (documentCount > MAX_GROUP_DOCUMENTS) throw invalid({ documentCount: TOO_MANY_DOCUMENTS });
 
-    await removeFilesAt(parts, tx, { parentKind: 'group', parentId: id }, droppedUrls);
-    await updateApplication(tx, parts.vault, id, { ...application, documentCount });
-    announceApplication(parts, tx, actor.id);
+    await removeFilesAt(services, tx, { parentKind: 'group', parentId: id }, droppedUrls);
+    await updateApplication(tx, services.vault, id, { ...application, documentCount });
+    announceApplication(services, tx, actor.id);
     return { id };
   });
 }
 
-async function promoteLeader(parts: Parts, tx: Transaction, leaderId: string): Promise<void> {
+async function promoteLeader(services: Services, tx: Transaction, leaderId: string): Promise<void> {
   await lockUser(tx, leaderId);
   if ((await findUser(tx, leaderId))?.role === 'volunteer')
-    await assignRole(parts, tx, leaderId, 'groupLeader');
+    await assignRole(services, tx, leaderId, 'groupLeader');
 }
 
 export async function reviewGroup(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   id: string,
   review: GroupReview,
 ): Promise<SupportGroup> {
   const key = { userId: actor.id, clientId: review.clientId, action: `group.review:${id}` };
-  await idempotentTransaction(parts, key, async (tx) => {
+  await idempotentTransaction(services, key, async (tx) => {
     await tx.lock(`group:${id}`);
     const { leaderId, status, reviewerId, clientId } = found(await findGroup(tx, id), 'group');
     if (leaderId === actor.id) throw forbidden('Another administrator must review your own group.');
@@ -142,13 +142,13 @@ export async function reviewGroup(
       throw conflict('resubmitted', 'The leader has sent this again since you read it.');
 
     await saveGroupReview(tx, id, actor.id, review);
-    await audit(parts, tx, actor, {
+    await audit(services, tx, actor, {
       action: 'group.review',
       subjectId: id,
       detail: { status: review.status },
     });
-    announceApplication(parts, tx, leaderId);
-    if (review.status === 'approved') await promoteLeader(parts, tx, leaderId);
+    announceApplication(services, tx, leaderId);
+    if (review.status === 'approved') await promoteLeader(services, tx, leaderId);
   });
-  return readGroup(parts, actor, id);
+  return readGroup(services, actor, id);
 }

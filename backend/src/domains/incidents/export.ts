@@ -2,13 +2,13 @@ import type { Readable } from 'node:stream';
 import { csvStream, type CsvColumns } from '../../core/csv-writing.ts';
 import type { Sql } from '../../core/database.ts';
 import { everyRow } from '../../core/paging.ts';
-import { OUTCOME_COLUMNS, PLACE_COLUMNS } from '../reports/service.ts';
+import { OUTCOME_COLUMNS, UNIT_COLUMNS } from '../reports/service.ts';
 import { listIncidents, type IncidentRow } from './queries.ts';
 
 /** The file leaves our hands, so it has no reporter, address or coordinates. */
 const COLUMNS: CsvColumns<IncidentRow> = {
   Report: ({ id }) => Number(id),
-  ...PLACE_COLUMNS,
+  ...UNIT_COLUMNS,
   Type: ({ type }) => type,
   Severity: ({ severity }) => severity,
   Description: ({ description }) => description,
@@ -17,8 +17,8 @@ const COLUMNS: CsvColumns<IncidentRow> = {
 };
 
 /** An area's election incidents, newest first. */
-export const incidentsCsv = (sql: Sql, areaCode: string): Readable =>
+export const incidentsCsv = (sql: Sql, unitCode: string): Readable =>
   csvStream(
     COLUMNS,
-    everyRow((cursor, limit) => listIncidents(sql, { kind: 'election', cursor }, areaCode, limit)),
+    everyRow((cursor, limit) => listIncidents(sql, { kind: 'election', cursor }, unitCode, limit)),
   );

@@ -14,7 +14,7 @@ import { sightOf, unsealed } from './visibility.ts';
 
 export const incidents: Domain = {
   routes,
-  onPlacesChanged: recodeIncidents,
+  onUnitsChanged: recodeIncidents,
 
   mediaParent: {
     kind: 'incident',
@@ -32,7 +32,7 @@ export const incidents: Domain = {
     onAttached: ({ live }, tx, id) => live.publish(tx, ['officers'], { type: 'report.photo', id }),
   },
 
-  async exportMember({ db, vault }, userId) {
+  async exportUser({ db, vault }, userId) {
     const own = await listIncidentsBy(db, userId);
     return {
       incidents: own.map((incident) =>
@@ -41,7 +41,7 @@ export const incidents: Domain = {
     };
   },
 
-  hideReports: (_parts, tx, userId) => setIncidentsHidden(tx, userId, true),
-  giveBackReports: (_parts, tx, userId) => setIncidentsHidden(tx, userId, false),
-  eraseMember: (_parts, tx, userId) => anonymiseIncidents(tx, userId),
+  hideReports: (_services, tx, userId) => setIncidentsHidden(tx, userId, true),
+  giveBackReports: (_services, tx, userId) => setIncidentsHidden(tx, userId, false),
+  eraseUser: (_services, tx, userId) => anonymiseIncidents(tx, userId),
 };

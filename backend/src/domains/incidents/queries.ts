@@ -1,6 +1,6 @@
 import type { Incident, IncidentsQuery, NewIncident } from '@townbell/contract/incidents';
-import type { UnitRef } from '@townbell/contract/places';
 import type { ReportReview } from '@townbell/contract/reports';
+import type { UnitRef } from '@townbell/contract/units';
 import type { Sql, Transaction } from '../../core/database.ts';
 import { before, PAGE_LIMIT } from '../../core/paging.ts';
 import type { Timing } from '../../core/queued.ts';
@@ -46,16 +46,16 @@ export const listIncidentsBy = (sql: Sql, userId: string): Promise<IncidentRow[]
 export const listIncidents = (
   sql: Sql,
   { cursor, kind, status, type, severity }: IncidentsQuery,
-  areaCode: string,
+  unitCode: string,
   limit = PAGE_LIMIT,
 ): Promise<IncidentRow[]> =>
-  sql.search(
+  sql.unpreparedRows(
     `${INCIDENTS}
      where r.id < $1 and in_area(r.unit_code, $2)
        and ($3::text is null or r.kind = $3) and ($4::text is null or r.status = $4)
        and ($5::text is null or r.type = $5) and ($6::text is null or r.severity = $6)
      order by r.id desc limit $7`,
-    [before(cursor), areaCode, kind, status, type, severity, limit],
+    [before(cursor), unitCode, kind, status, type, severity, limit],
   );
 
 /** Undefined when the unit is not in the register. */

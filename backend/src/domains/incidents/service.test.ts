@@ -1,5 +1,4 @@
 import { MINUTE } from '@townbell/contract/time';
-import { givenCoordinator, givenOfficer, givenVolunteer } from '@townbell/tests/members';
 import {
   givenCivicReport,
   givenContest,
@@ -8,11 +7,12 @@ import {
   sendIncident,
 } from '@townbell/tests/reports';
 import { listenAs } from '@townbell/tests/sockets';
+import { givenCoordinator, givenOfficer, givenVolunteer } from '@townbell/tests/users';
 import { countRows, queuedFor, statusesOf, times, world } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 
-const review = (member, incident, status, reason) =>
-  member.post(`/incidents/${incident.id}/review`, { status, reason });
+const review = (user, incident, status, reason) =>
+  user.post(`/incidents/${incident.id}/review`, { status, reason });
 
 test('ten requests with one clientId make one row and one live event, and get one id', async () => {
   const reporter = await givenVolunteer();
@@ -27,7 +27,7 @@ test('ten requests with one clientId make one row and one live event, and get on
   expect(await countRows('incidents')).toBe(2);
 });
 
-test('two members may use the same clientId', async () => {
+test('two users may use the same clientId', async () => {
   const first = await givenIncident({ clientId: 'same' });
 
   expect((await givenIncident({ clientId: 'same' })).id).not.toBe(first.id);

@@ -7,25 +7,25 @@ import type {
   NewElectionIncident,
   NewIncident,
 } from '@townbell/contract/incidents';
-import { CODE_LENGTH } from '@townbell/contract/places';
 import { CivicStatus, type ReportReview } from '@townbell/contract/reports';
-import { mustManage, type Actor } from '../../core/access.ts';
+import { CODE_LENGTH } from '@townbell/contract/units';
+import { mustBeInScope, type Actor } from '../../core/access.ts';
 import type { Sql, Transaction } from '../../core/database.ts';
 import { found, invalid, notFound } from '../../core/errors.ts';
 import { idempotent } from '../../core/idempotency.ts';
 import { toPage } from '../../core/paging.ts';
-import type { Parts } from '../../core/parts.ts';
 import type { Timing } from '../../core/queued.ts';
+import type { Services } from '../../core/services.ts';
 import { changeUnit, mustBelongToContest } from '../elections/service.ts';
-import { areaCode, chosenUnit, unknownPlace } from '../places/service.ts';
 import {
   isRepeat,
-  mustAwaitVerdict,
+  mustBeReviewable,
   mustNotBeOwn,
   mustStillBe,
   officerView,
   recordDecision,
 } from '../reports/service.ts';
+import { chosenUnit, unitCodeOf, unknownUnit } from '../units/service.ts';
 import {
   findIncident,
   findIncidentByClientId,
@@ -48,7 +48,7 @@ function irregularSheetIn(
 }
 
 export async function reportIncident(
-  { db, vault, live }: Parts,
+  { db, vault, live }: Services,
   actor: Actor,
   incident: NewIncident,
   timing: Timing,
@@ -57,7 +57,7 @@ export async function reportIncident(
 
   async function insert(sql: Sql): Promise<IncidentRow> {
     const added = await insertIncident(sql, actor.id, incident, sealedAddress, timing);
-    if (!added) throw unknownPlace('unitId');
+    if (!added) throw unknownUnit('unitId');
     return added;
   }
 
@@ -90,49 +90,53 @@ export async function reportIncident(
   return asSeenBy(vault, actor, { ...saved, hidden: false });
 }
 
-export async function readIncident(parts: Parts, actor: Actor, id: string): Promise<Incident> {
-  const incident = found(await findIncident(parts.db, id), 'report');
+export async function readIncident(
+  services: Services,
+  actor: Actor,
+  id: string,
+): Promise<Incident> {
+  const incident = found(await findIncident(services.db, id), 'report');
   return {
-    ...asSeenBy(parts.vault, actor, incident),
-    ...(await officerView(parts, parts.db, actor, incident)),
+    ...asSeenBy(services.vault, actor, incident),
+    ...(await officerView(services, services.db, actor, incident)),
   };
 }
 
 /** The code of the area whose incidents the actor may list, given the one that they asked for. */
-async function listedArea(sql: Sql, actor: Actor, unitId: string | undefined): Promise<string> {
+async function listedUnitCode(sql: Sql, actor: Actor, unitId: string | undefined): Promise<string> {
   const managed = scopeOf(actor)?.code;
-  if (managed === undefined) return areaCode(sql, unitId);
+  if (managed === undefined) return unitCodeOf(sql, unitId);
   if (!unitId) return managed;
   const unit = await chosenUnit(sql, unitId);
-  mustManage(actor, unit);
+  mustBeInScope(actor, unit);
   // Filtering by one polling unit after another would give away what the outline hides.
   return unit.code.slice(0, CODE_LENGTH.ward);
 }
 
 export async function readIncidents(
-  { db, vault }: Parts,
+  { db, vault }: Services,
   actor: Actor,
   query: IncidentsQuery,
 ): Promise<Page<Incident>> {
-  const incidents = await listIncidents(db, query, await listedArea(db, actor, query.unitId));
+  const incidents = await listIncidents(db, query, await listedUnitCode(db, actor, query.unitId));
   return toPage(incidents.map((incident) => asSeenBy(vault, actor, incident)));
 }
 
 export async function reviewIncident(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   id: string,
   review: ReportReview,
 ): Promise<Incident> {
-  await parts.db.transaction(async (tx) => {
+  await services.db.transaction(async (tx) => {
     const incident = found(await lockIncident(tx, id), 'report');
     if (sightOf(actor, incident) === 'none') throw notFound('report');
 
     if (incident.kind === 'election') {
       if (await isRepeat(tx, actor, incident, review)) return;
-      mustAwaitVerdict(actor, incident, review);
+      mustBeReviewable(actor, incident, review);
     } else {
-      mustManage(actor, incident.unit);
+      mustBeInScope(actor, incident.unit);
       mustNotBeOwn(actor, incident);
       if (!CivicStatus.safeParse(review.status).success)
         throw invalid({ status: 'Choose open, in review, resolved or dismissed.' });
@@ -144,8 +148,9 @@ export async function reviewIncident(
     const save = (): Promise<void> => updateIncidentStatus(tx, id, review);
     const { contestId, unitId: puId } = incident;
     await (contestId ? changeUnit(tx, { contestId, puId }, save) : save());
-    await recordDecision(parts, tx, actor, 'incident', incident, review);
-    if (incident.kind === 'civic') parts.live.refreshCoordinators(tx, incident.ward, ['incidents']);
+    await recordDecision(services, tx, actor, 'incident', incident, review);
+    if (incident.kind === 'civic')
+      services.live.refreshCoordinators(tx, incident.ward, ['incidents']);
   });
-  return readIncident(parts, actor, id);
+  return readIncident(services, actor, id);
 }

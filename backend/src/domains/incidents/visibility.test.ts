@@ -1,4 +1,7 @@
 import { aPhoto } from '@townbell/tests/files';
+import { aResult, givenCivicReport, givenIncident } from '@townbell/tests/reports';
+import { listenAs } from '@townbell/tests/sockets';
+import { earnPoints } from '@townbell/tests/tasks';
 import {
   givenAdmin,
   givenCoordinator,
@@ -8,10 +11,7 @@ import {
   IN_OTHER_WARD,
   NEXT_DOOR,
   WARD,
-} from '@townbell/tests/members';
-import { aResult, givenCivicReport, givenIncident } from '@townbell/tests/reports';
-import { listenAs } from '@townbell/tests/sockets';
-import { earnPoints } from '@townbell/tests/tasks';
+} from '@townbell/tests/users';
 import { ok, world } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 

@@ -1,7 +1,7 @@
 import { isInScope } from '@townbell/contract/accounts';
 import type { Incident } from '@townbell/contract/incidents';
-import type { UnitRef } from '@townbell/contract/places';
 import { lagosDay } from '@townbell/contract/time';
+import type { UnitRef } from '@townbell/contract/units';
 import { type Actor } from '../../core/access.ts';
 import { notFound } from '../../core/errors.ts';
 import type { Vault } from '../../core/vault.ts';
@@ -21,7 +21,7 @@ export function sightOf(actor: Actor, incident: IncidentRow): Sight {
 }
 
 /**
- * A polling unit may have one member, and the minute of a report can be matched to the minute that
+ * A polling unit may have one user, and the minute of a report can be matched to the minute that
  * its reporter opened the app. So coordinators and admins get only the ward and the day.
  */
 function blurred(incident: Omit<Incident, 'isMine'>, ward: UnitRef): Incident {

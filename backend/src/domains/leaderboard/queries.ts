@@ -1,5 +1,5 @@
 import { BOARD_SIZE, type Scope } from '@townbell/contract/leaderboard';
-import { NATION } from '@townbell/contract/places';
+import { NATION } from '@townbell/contract/units';
 import type { Sql } from '../../core/database.ts';
 import type { BoardChange } from '../../core/live.ts';
 import { RANK_QUERIES } from './ranks.ts';

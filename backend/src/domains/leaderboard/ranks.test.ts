@@ -1,4 +1,5 @@
 import { Scope } from '@townbell/contract/leaderboard';
+import { importUnits, REGISTER_HEADER } from '@townbell/tests/units';
 import {
   givenVolunteer,
   HOME,
@@ -6,16 +7,15 @@ import {
   IN_OTHER_STATE,
   IN_OTHER_WARD,
   NEXT_DOOR,
-} from '@townbell/tests/members';
-import { importPlaces, REGISTER_HEADER } from '@townbell/tests/places';
+} from '@townbell/tests/users';
 import { countRows, newClientId, world } from '@townbell/tests/world';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { moveHome } from '../accounts/service.ts';
 import { DOMAINS } from '../index.ts';
-import { findUnit, findUnitByCode } from '../places/queries.ts';
 import { award, reverseEntry } from '../points/service.ts';
-import { eraseMember } from '../privacy/service.ts';
+import { eraseUser } from '../privacy/service.ts';
+import { findUnit, findUnitByCode } from '../units/queries.ts';
 import { readStanding } from './queries.ts';
 import { foldCountChanges } from './ranks.ts';
 
@@ -25,8 +25,9 @@ const WARDS = [
   ['24/12/01', 'LAGOS,LAGOON,CREEK END'],
 ];
 
-const db = () => world().parts.db;
-const change = (service, ...args) => db().transaction((tx) => service(world().parts, tx, ...args));
+const db = () => world().services.db;
+const change = (service, ...args) =>
+  db().transaction((tx) => service(world().services, tx, ...args));
 const pay = (userId, amount) =>
   change(award, { userId, amount, reason: 'task', refId: newClientId() });
 const move = (userId, unitId) => change(moveHome, userId, unitId, { isCorrection: true });
@@ -36,10 +37,10 @@ const STEPS = {
   join: async ({ unitId }) => move((await givenVolunteer({ home: null })).id, unitId),
   earn: ({ userId }) => userId && pay(userId, 2),
   moveHome: ({ userId, unitId }) => userId && move(userId, unitId),
-  leave: ({ userId }) => userId && eraseMember(world().parts, DOMAINS, userId),
+  leave: ({ userId }) => userId && eraseUser(world().services, DOMAINS, userId),
   fold: () => foldCountChanges(db()),
   dropEmptyBlocks: () => world().runJob('dropEmptyBlocks'),
-  skipLedgerIds: () =>
+  skipEntryIds: () =>
     db().run(`select setval('points_entries_id_seq', nextval('points_entries_id_seq') + 3000)`),
 
   async reverse({ userId }) {
@@ -54,7 +55,7 @@ const STEPS = {
   async moveUnitInRegister({ unitId }) {
     const [ward, names] = WARDS[++lastUnitNumber % WARDS.length];
     const { code } = await findUnit(db(), unitId);
-    await importPlaces(
+    await importUnits(
       `${REGISTER_HEADER},previous_code\n${ward}/${lastUnitNumber},${names},HALL,${code}`,
     );
   },
@@ -74,7 +75,7 @@ const recount = (scope) =>
     [Scope.options.indexOf(scope) + 1],
   );
 
-test('whatever happens, every rank equals a recount of the ledger', async () => {
+test('whatever happens, every rank equals a recount of the points entries', async () => {
   const units = await Promise.all(HOMES.map((code) => findUnitByCode(db(), code)));
 
   await fc.assert(

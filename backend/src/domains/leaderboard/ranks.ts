@@ -1,21 +1,21 @@
 import type { Scope } from '@townbell/contract/leaderboard';
-import { NATION } from '@townbell/contract/places';
+import { NATION } from '@townbell/contract/units';
 import type { Database } from '../../core/database.ts';
 
 /*
- * A member's rank is one more than the number of members ahead of them. In a ward or an LGA those
+ * A user's rank is one more than the number of users ahead of them. In a ward or an LGA those
  * are simply counted. A state or the nation has too many, most of them tied on a few low scores,
  * so there the number is put together from four small parts:
  *
- *   1. members on a higher score, from `score_counts`;
- *   2. members on the same score who reached it in an earlier block of ledger ids, from
+ *   1. users on a higher score, from `score_counts`;
+ *   2. users on the same score who reached it in an earlier block of entry ids, from
  *      `block_counts`;
  *   3. `count_changes`: corrections to those two that are not yet folded in;
- *   4. members on the same score who are earlier in the same block, counted one by one.
+ *   4. users on the same score who are earlier in the same block, counted one by one.
  *
  * The SQL function `rank_among_many` adds up the first three.
  *
- * A trigger on `standings` appends the corrections, so nothing that moves a member can miss them.
+ * A trigger on `standings` appends the corrections, so nothing that moves a user can miss them.
  * Updating the counts there and then would make all awards queue for the same few rows. A rank is
  * exact whether or not a fold has run: folding only keeps part 3 short.
  */
@@ -61,6 +61,6 @@ export const foldCountChanges = (db: Database): Promise<void> =>
      on conflict (board_id, points, block_start) do update set members = total.members + excluded.members`,
   );
 
-/** Members leave old blocks as they earn, so most blocks end up empty. */
+/** Users leave old blocks as they earn, so most blocks end up empty. */
 export const dropEmptyBlocks = (db: Database): Promise<void> =>
   changeCounts(db, 'delete from block_counts where members = 0');

@@ -1,13 +1,13 @@
 import { Board, BoardQuery } from '@townbell/contract/leaderboard';
 import type { App } from '../../core/domain.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import { readBoard } from './service.ts';
 import { TopCache } from './top-cache.ts';
 import { readTop } from './top.ts';
 
-export function routes(app: App, parts: Parts): void {
-  const tops = new TopCache((board) => readTop(parts, board));
-  parts.live.onBoardChanged((change) => tops.noteChange(change));
+export function routes(app: App, services: Services): void {
+  const tops = new TopCache((board) => readTop(services, board));
+  services.live.onBoardChanged((change) => tops.noteChange(change));
 
   app.get(
     '/leaderboard',
@@ -16,6 +16,6 @@ export function routes(app: App, parts: Parts): void {
       compress: { zlibOptions: { level: 1 } },
       schema: { querystring: BoardQuery, response: { 200: Board } },
     },
-    ({ actor, query }) => readBoard(parts, tops, actor, query.scope),
+    ({ actor, query }) => readBoard(services, tops, actor, query.scope),
   );
 }

@@ -1,4 +1,6 @@
 import { readFile } from 'node:fs/promises';
+import { listenAs } from '@townbell/tests/sockets';
+import { earnPoints } from '@townbell/tests/tasks';
 import {
   givenAdmin,
   givenVolunteer,
@@ -7,23 +9,21 @@ import {
   IN_OTHER_STATE,
   IN_OTHER_WARD,
   PASSWORD,
-} from '@townbell/tests/members';
-import { listenAs } from '@townbell/tests/sockets';
-import { earnPoints } from '@townbell/tests/tasks';
+} from '@townbell/tests/users';
 import { ok, world } from '@townbell/tests/world';
 import { describe, expect, test } from 'vitest';
 
-const boardFor = async (member, scope = 'ward') =>
-  (await member.get(`/leaderboard?scope=${scope}`)).body;
+const boardFor = async (user, scope = 'ward') =>
+  (await user.get(`/leaderboard?scope=${scope}`)).body;
 
 test('a board shows rank, first name and initial, and points, and nothing else', async () => {
-  const member = await givenVolunteer({ fullName: 'Amina Bello' });
+  const user = await givenVolunteer({ fullName: 'Amina Bello' });
 
   const row = { rank: 1, name: 'Amina B.', points: 2 };
-  expect(await boardFor(member)).toEqual({ items: [row], me: row });
+  expect(await boardFor(user)).toEqual({ items: [row], me: row });
 });
 
-test('of two members with equal points, the one who got there first is ahead', async () => {
+test('of two users with equal points, the one who got there first is ahead', async () => {
   const slower = await givenVolunteer({ fullName: 'Sani Dogo' });
   const quicker = await givenVolunteer({ fullName: 'Ini Etuk' });
 
@@ -39,14 +39,14 @@ test.each([
   ['state', 3],
   ['national', 4],
 ])('the %s board holds the %i who live there', async (scope, count) => {
-  const member = await givenVolunteer();
+  const user = await givenVolunteer();
   for (const home of [IN_OTHER_WARD, IN_OTHER_LGA, IN_OTHER_STATE]) await givenVolunteer({ home });
 
-  expect((await boardFor(member, scope)).items).toHaveLength(count);
+  expect((await boardFor(user, scope)).items).toHaveLength(count);
 });
 
 test.each(['ward', 'national'])(
-  'a member below the top 100 of the %s board still gets their own row',
+  'a user below the top 100 of the %s board still gets their own row',
   async (scope) => {
     await givenVolunteers(102);
     const latest = await givenVolunteer({ fullName: 'Terna Gbor' });
@@ -58,10 +58,10 @@ test.each(['ward', 'national'])(
   },
 );
 
-test('a member with no polling unit is asked to choose one', async () => {
-  const member = await givenVolunteer({ home: null });
+test('a user with no polling unit is asked to choose one', async () => {
+  const user = await givenVolunteer({ home: null });
 
-  expect((await boardFor(member, 'national')).error.code).toBe('noHomeUnit');
+  expect((await boardFor(user, 'national')).error.code).toBe('noHomeUnit');
 });
 
 test('those watching a board are sent it when an award reorders it', async () => {
@@ -81,17 +81,17 @@ test('those watching a board are sent it when an award reorders it', async () =>
 });
 
 test('an award on one server reaches a socket on another', async () => {
-  const member = await givenVolunteer();
-  const socket = await listenAs(member, (await world().addServer()).url);
+  const user = await givenVolunteer();
+  const socket = await listenAs(user, (await world().addServer()).url);
   await socket.watch('national');
 
-  await earnPoints(member, 50);
+  await earnPoints(user, 50);
 
   const event = await socket.hears('leaderboard.updated', ({ me }) => me.points > 2);
   expect(event.me.points).toBe(52);
 });
 
-test("a board that was just read shows another member's award at once", async () => {
+test("a board that was just read shows another user's award at once", async () => {
   const [watcher, climber] = await givenVolunteers(2);
   await boardFor(watcher);
 
@@ -101,15 +101,15 @@ test("a board that was just read shows another member's award at once", async ()
 });
 
 test('a board that was just read shows a changed name', async () => {
-  const member = await givenVolunteer({ fullName: 'Amina Bello' });
-  await boardFor(member);
+  const user = await givenVolunteer({ fullName: 'Amina Bello' });
+  await boardFor(user);
 
-  await member.put('/me', { ...member.user, fullName: 'Amina Yusuf', password: PASSWORD });
+  await user.put('/me', { ...user.user, fullName: 'Amina Yusuf', password: PASSWORD });
 
-  expect((await boardFor(member)).items).toMatchObject([{ name: 'Amina Y.' }]);
+  expect((await boardFor(user)).items).toMatchObject([{ name: 'Amina Y.' }]);
 });
 
-test('those watching a board are sent it when a member deletes their account', async () => {
+test('those watching a board are sent it when a user deletes their account', async () => {
   const [watcher, leaver] = await givenVolunteers(2);
   const socket = await listenAs(watcher);
   await socket.watch('ward');
@@ -123,9 +123,9 @@ test('those watching a board are sent it when a member deletes their account', a
 });
 
 test('a board leaves out the title that a name is stored with', async () => {
-  const member = await givenVolunteer({ fullName: 'Alhaji Musa Yakubu' });
+  const user = await givenVolunteer({ fullName: 'Alhaji Musa Yakubu' });
 
-  expect((await boardFor(member)).items).toMatchObject([{ name: 'Musa Y.' }]);
+  expect((await boardFor(user)).items).toMatchObject([{ name: 'Musa Y.' }]);
 });
 
 describe('a suspended member', () => {
@@ -155,7 +155,7 @@ describe('a suspended member', () => {
 
   test('who was still on the boards is taken off by the upgrade', async () => {
     const [suspended, other] = await givenVolunteers(2);
-    const { db } = world().parts;
+    const { db } = world().services;
     await db.run('update users set suspended_at = now() where id = $1', [suspended.id]);
     const migration = new URL('../../../migrations/017_suspended_off_boards.sql', import.meta.url);
 

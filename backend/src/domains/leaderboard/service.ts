@@ -3,7 +3,7 @@ import { shortName } from '@townbell/contract/names';
 import type { Actor } from '../../core/access.ts';
 import type { Transaction } from '../../core/database.ts';
 import { conflict, found } from '../../core/errors.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import { deleteStanding, readStanding, saveStanding, type BoardRef } from './queries.ts';
 import type { TopCache } from './top-cache.ts';
 
@@ -21,7 +21,7 @@ export function boardOf(actor: Actor, scope: Scope): BoardRef {
 }
 
 export async function readBoard(
-  { db, vault }: Parts,
+  { db, vault }: Services,
   tops: TopCache,
   actor: Actor,
   scope: Scope,
@@ -41,17 +41,17 @@ export async function readBoard(
   return { items: [...top.values()], me };
 }
 
-/** Call it when a member's points, home unit or name have changed. The suspended stay off. */
-export async function placeOnBoards(
-  { live }: Parts,
+/** Call it when a user's points, home unit or name have changed. The suspended stay off. */
+export async function updateStanding(
+  { live }: Services,
   tx: Transaction,
   userId: string,
 ): Promise<void> {
   for (const change of await saveStanding(tx, userId)) live.boardChanged(tx, change);
 }
 
-export async function takeOffBoards(
-  { live }: Parts,
+export async function removeStanding(
+  { live }: Services,
   tx: Transaction,
   userId: string,
 ): Promise<void> {

@@ -6,7 +6,7 @@ import type { Top } from './top.ts';
 
 interface Kept {
   top: Promise<Top>;
-  /** A member with fewer points than this cannot be in it. */
+  /** A user with fewer points than this cannot be in it. */
   lowestPoints: number;
 }
 
@@ -37,7 +37,7 @@ export class TopCache {
     }
   }
 
-  /** Most awards go to members far below the top of a large board, and leave it as it was. */
+  /** Most awards go to users far below the top of a large board, and leave it as it was. */
   noteChange({ unitId, points }: BoardChange): void {
     const entry = this.kept.peek(unitId);
     if (entry && points >= entry.lowestPoints) this.kept.delete(unitId);

@@ -4,5 +4,5 @@ import { routes } from './routes.ts';
 
 export const media: Domain = {
   routes,
-  eraseMember: (_parts, tx, userId) => disownMedia(tx, userId),
+  eraseUser: (_services, tx, userId) => disownMedia(tx, userId),
 };

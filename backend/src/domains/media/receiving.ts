@@ -4,13 +4,13 @@ import type { Actor } from '../../core/access.ts';
 import type { Domain, MediaParent } from '../../core/domain.ts';
 import { conflict, forbidden, found } from '../../core/errors.ts';
 import { idempotent, wasRefused } from '../../core/idempotency.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import { cleanFile } from './cleaning.ts';
 import { findUpload, insertMedia, type NewMedia } from './queries.ts';
 import { parentOf, removeFilesAt } from './service.ts';
 
 interface IncomingFile extends UploadFields {
-  /** Called only once the member is known to be allowed to send it. */
+  /** Called only once the user is known to be allowed to send it. */
   readBytes: () => Promise<Buffer>;
 }
 
@@ -39,44 +39,44 @@ async function prepare(
 }
 
 async function attach(
-  parts: Parts,
+  services: Services,
   parent: MediaParent,
   file: CleanFile,
   limit: number,
 ): Promise<Upload> {
-  await parts.files.save(file.id, file.bytes);
+  await services.files.save(file.id, file.bytes);
   try {
-    return await parts.db.transaction(async (tx) => {
+    return await services.db.transaction(async (tx) => {
       await tx.lock(`media:${parent.kind}:${file.parentId}`);
-      if (file.replaces) await removeFilesAt(parts, tx, file, [file.replaces]);
-      const upload = await insertMedia(tx, file, limit, parts.now());
+      if (file.replaces) await removeFilesAt(services, tx, file, [file.replaces]);
+      const upload = await insertMedia(tx, file, limit, services.now());
       if (!upload)
         throw conflict('tooManyFiles', 'This already has as many files as it said to expect.');
-      await parent.onAttached?.(parts, tx, file.parentId);
+      await parent.onAttached?.(services, tx, file.parentId);
       return upload;
     });
   } catch (error) {
     // After any other failure the commit may have gone through, and its row would need the file.
-    if (wasRefused(error)) await parts.files.remove(file.id);
+    if (wasRefused(error)) await services.files.remove(file.id);
     throw error;
   }
 }
 
 /** Takes the same steps, and gives the same answer, whether the file is kept or dropped. */
 async function attachUnseen(
-  parts: Parts,
+  services: Services,
   parent: MediaParent,
   file: CleanFile,
   limit: number,
 ): Promise<Upload> {
-  const arrivedBeforeReset = await findUpload(parts.db, file.ownerId, file.clientId);
+  const arrivedBeforeReset = await findUpload(services.db, file.ownerId, file.clientId);
   // Under the sender's own clientId, using that id again elsewhere would show if this was kept.
-  const clientId = parts.vault
+  const clientId = services.vault
     .fingerprint(`file:${file.parentId}:${file.clientId}`)
     .toString('hex');
   try {
     if (!arrivedBeforeReset)
-      await attach(parts, parent, { ...file, clientId, sentWhileHidden: true }, limit);
+      await attach(services, parent, { ...file, clientId, sentWhileHidden: true }, limit);
   } catch (error) {
     if (!wasRefused(error)) throw error;
   }
@@ -84,28 +84,28 @@ async function attachUnseen(
 }
 
 export function receiveFile(
-  parts: Parts,
+  services: Services,
   domains: readonly Domain[],
   actor: Actor,
   incoming: IncomingFile,
 ): Promise<Upload> {
   async function receive(): Promise<Upload> {
     const parent = parentOf(domains, incoming.parentKind);
-    const limit = await parent.fileLimit(parts.db, actor, incoming.parentId);
+    const limit = await parent.fileLimit(services.db, actor, incoming.parentId);
     if (limit !== undefined)
-      return attach(parts, parent, await prepare(parent, actor, incoming), limit);
+      return attach(services, parent, await prepare(parent, actor, incoming), limit);
 
     const hiddenLimit = found(
-      await parent.hiddenFileLimit?.(parts.db, actor, incoming.parentId),
+      await parent.hiddenFileLimit?.(services.db, actor, incoming.parentId),
       'record of yours',
     );
-    return attachUnseen(parts, parent, await prepare(parent, actor, incoming), hiddenLimit);
+    return attachUnseen(services, parent, await prepare(parent, actor, incoming), hiddenLimit);
   }
-  return idempotent(receive, () => findUpload(parts.db, actor.id, incoming.clientId));
+  return idempotent(receive, () => findUpload(services.db, actor.id, incoming.clientId));
 }
 
 export async function expectFewerFiles(
-  { db }: Parts,
+  { db }: Services,
   domains: readonly Domain[],
   actor: Actor,
   { parentKind, parentId, count }: ExpectedFiles,

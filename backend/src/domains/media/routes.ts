@@ -8,11 +8,11 @@ import {
 } from '@townbell/contract/media';
 import type { App, Domain } from '../../core/domain.ts';
 import { withUpload } from '../../core/multipart.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import { expectFewerFiles, receiveFile } from './receiving.ts';
 import { readFile } from './service.ts';
 
-export function routes(app: App, parts: Parts, domains: readonly Domain[]): void {
+export function routes(app: App, services: Services, domains: readonly Domain[]): void {
   app.post(
     '/media',
     {
@@ -24,7 +24,7 @@ export function routes(app: App, parts: Parts, domains: readonly Domain[]): void
     },
     (request) =>
       withUpload(request, UploadFields, (fields, readBytes) =>
-        receiveFile(parts, domains, request.actor, { ...fields, readBytes }),
+        receiveFile(services, domains, request.actor, { ...fields, readBytes }),
       ),
   );
 
@@ -32,7 +32,7 @@ export function routes(app: App, parts: Parts, domains: readonly Domain[]): void
     '/media/expected',
     { schema: { body: ExpectedFiles, response: { 200: Done } } },
     async ({ actor, body }) => {
-      await expectFewerFiles(parts, domains, actor, body);
+      await expectFewerFiles(services, domains, actor, body);
       return DONE;
     },
   );
@@ -41,7 +41,7 @@ export function routes(app: App, parts: Parts, domains: readonly Domain[]): void
     '/media/:id',
     { schema: { params: MediaParams, querystring: MediaQuery } },
     async ({ actor, params, query }, reply) => {
-      const file = await readFile(parts, domains, actor, {
+      const file = await readFile(services, domains, actor, {
         id: params.id.toLowerCase(),
         size: query.size,
       });

@@ -2,8 +2,8 @@ import { createHash } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { aPdf, aPhoto, aPicture, storedFiles } from '@townbell/tests/files';
-import { givenCoordinator, givenVolunteer } from '@townbell/tests/members';
 import { givenCompletion, givenTask } from '@townbell/tests/tasks';
+import { givenCoordinator, givenVolunteer } from '@townbell/tests/users';
 import { countRows, statusesOf, times, world } from '@townbell/tests/world';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
@@ -139,7 +139,7 @@ test('a record takes no more files than it said to expect', async () => {
   expect(storedFiles()).toHaveLength(2);
 });
 
-test("nobody adds a file to another member's record", async () => {
+test("nobody adds a file to another user's record", async () => {
   const [{ id }, stranger] = [await givenRecord(), await givenVolunteer()];
 
   expect((await stranger.upload('assignment', id, await aPhoto())).status).toBe(404);

@@ -3,7 +3,7 @@ import type { Actor } from '../../core/access.ts';
 import type { Sql, Transaction } from '../../core/database.ts';
 import type { Domain, MediaParent } from '../../core/domain.ts';
 import { found, notFound } from '../../core/errors.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import { makeThumbnail, type StoredFile } from './cleaning.ts';
 import { deleteMedia, deleteMediaAt, findMedia, type MediaRow } from './queries.ts';
 
@@ -19,36 +19,36 @@ export const describeFile = async (sql: Sql, url: string): Promise<MediaRow> =>
   found(await findMedia(sql, url.replace('/media/', '')), 'file');
 
 /** The bytes of a file that the database lists. */
-export async function readStored({ files }: Parts, id: string): Promise<Buffer> {
+export async function readStored({ files }: Services, id: string): Promise<Buffer> {
   const bytes = await files.read(id);
   if (!bytes) throw new Error(`File ${id} is missing from MEDIA_DIR.`);
   return bytes;
 }
 
 /** A thumbnail is made when it is first asked for, which keeps uploads quick. */
-async function readThumbnail(parts: Parts, id: string): Promise<StoredFile> {
-  let bytes = await parts.files.read(thumbnailName(id));
+async function readThumbnail(services: Services, id: string): Promise<StoredFile> {
+  let bytes = await services.files.read(thumbnailName(id));
   if (!bytes) {
-    bytes = await makeThumbnail(await readStored(parts, id));
-    await parts.files.save(thumbnailName(id), bytes);
+    bytes = await makeThumbnail(await readStored(services, id));
+    await services.files.save(thumbnailName(id), bytes);
   }
   return { bytes, contentType: 'image/jpeg' };
 }
 
 export async function readFile(
-  parts: Parts,
+  services: Services,
   domains: readonly Domain[],
   actor: Actor,
   { id, size }: { id: string; size: 'full' | 'thumbnail' },
 ): Promise<StoredFile> {
-  const { parentKind, parentId, contentType } = found(await findMedia(parts.db, id), 'file');
-  if (!(await parentOf(domains, parentKind).mayRead(parts.db, actor, parentId)))
+  const { parentKind, parentId, contentType } = found(await findMedia(services.db, id), 'file');
+  if (!(await parentOf(domains, parentKind).mayRead(services.db, actor, parentId)))
     throw notFound('file');
-  if (size === 'thumbnail' && contentType.startsWith('image/')) return readThumbnail(parts, id);
-  return { bytes: await readStored(parts, id), contentType };
+  if (size === 'thumbnail' && contentType.startsWith('image/')) return readThumbnail(services, id);
+  return { bytes: await readStored(services, id), contentType };
 }
 
-function eraseOnCommit({ files, log }: Parts, tx: Transaction, removed: { id: string }[]): void {
+function eraseOnCommit({ files, log }: Services, tx: Transaction, removed: { id: string }[]): void {
   tx.onCommit.push(async () => {
     for (const name of removed.flatMap(({ id }) => [id, thumbnailName(id)])) {
       await files
@@ -60,20 +60,20 @@ function eraseOnCommit({ files, log }: Parts, tx: Transaction, removed: { id: st
 
 /** Deletes all the files of these records. The bytes go once `tx` commits. */
 export async function removeFiles(
-  parts: Parts,
+  services: Services,
   tx: Transaction,
   kind: ParentKind,
   parentIds: string[],
 ): Promise<void> {
-  eraseOnCommit(parts, tx, await deleteMedia(tx, kind, parentIds));
+  eraseOnCommit(services, tx, await deleteMedia(tx, kind, parentIds));
 }
 
 /** The same for some of one record's files. */
 export async function removeFilesAt(
-  parts: Parts,
+  services: Services,
   tx: Transaction,
   parent: ParentRef,
   urls: string[],
 ): Promise<void> {
-  eraseOnCommit(parts, tx, await deleteMediaAt(tx, parent, urls));
+  eraseOnCommit(services, tx, await deleteMediaAt(tx, parent, urls));
 }

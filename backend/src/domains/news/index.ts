@@ -11,7 +11,7 @@ export const news: Domain = {
     onAttached: announceNews,
     fileLimit: async (sql, actor, id) =>
       actor.role === 'officer' && (await findArticle(sql, id)) ? 1 : undefined,
-    // Every member reads the news, and retracting an article deletes its image.
+    // Every user reads the news, and retracting an article deletes its image.
     mayRead: () => Promise.resolve(true),
   },
 };

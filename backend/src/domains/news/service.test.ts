@@ -1,7 +1,7 @@
 import { givenArticle } from '@townbell/tests/content';
 import { aPhoto, storedFiles } from '@townbell/tests/files';
-import { givenOfficer, givenVolunteer } from '@townbell/tests/members';
 import { listenAs } from '@townbell/tests/sockets';
+import { givenOfficer, givenVolunteer } from '@townbell/tests/users';
 import { countRows, newClientId, ok, readAllPages } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 

@@ -1,4 +1,3 @@
-import { givenOfficer, givenVolunteer } from '@townbell/tests/members';
 import {
   adminResetsSeenBy,
   giveBack,
@@ -7,6 +6,7 @@ import {
   resetByAdmin,
 } from '@townbell/tests/officers';
 import { givenContest, givenIncident, givenResult } from '@townbell/tests/reports';
+import { givenOfficer, givenVolunteer } from '@townbell/tests/users';
 import { ok, times, world } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 
@@ -25,23 +25,23 @@ test('giving back returns every earlier report', async () => {
 });
 
 test('officers get the phone from before the first reset, whatever it has been changed to', async () => {
-  const member = await givenVolunteer();
-  const { fullName, email, phone } = member.user;
-  const account = await resetByAdmin(member);
+  const user = await givenVolunteer();
+  const { fullName, email, phone } = user.user;
+  const account = await resetByAdmin(user);
   await ok(
     account.put('/me', { fullName, email, phone: '+2348099999999', password: RESET_PASSWORD }),
   );
 
-  await resetByAdmin(member);
+  await resetByAdmin(user);
 
   expect(await adminResetsSeenBy(await givenOfficer())).toMatchObject([{ fullName, phone }]);
 });
 
 test('an account that was reset again since the officer looked is not given back', async () => {
-  const [member, officer] = [await givenVolunteer(), await givenOfficer()];
-  await resetByAdmin(member);
+  const [user, officer] = [await givenVolunteer(), await givenOfficer()];
+  await resetByAdmin(user);
   const [{ id }] = await adminResetsSeenBy(officer);
-  await resetByAdmin(member);
+  await resetByAdmin(user);
 
   expect((await officer.post(`/admin-resets/${id}/give-back`)).body.error.code).toBe('notWaiting');
 });
@@ -65,13 +65,13 @@ test('a giving back that is sent twice is logged once', async () => {
   ]);
 });
 
-test('the log keeps no link to a member who deletes their account', async () => {
+test('the log keeps no link to a user who deletes their account', async () => {
   const account = await resetByAdmin(await givenVolunteer());
   await ok(giveBack());
 
   await ok(account.delete('/me', { password: RESET_PASSWORD }));
 
-  expect(await world().parts.db.rows('select user_id, subject_id from officer_log')).toEqual([
+  expect(await world().services.db.rows('select user_id, subject_id from officer_log')).toEqual([
     { user_id: null, subject_id: null },
   ]);
 });

@@ -1,6 +1,5 @@
 import { MAX_RESULTS_PER_SHEET } from '@townbell/contract/results';
 import { aPhoto } from '@townbell/tests/files';
-import { givenAdmin, givenOfficer, givenVolunteer, PASSWORD, WARD } from '@townbell/tests/members';
 import { giveBack, RESET_PASSWORD, resetByAdmin } from '@townbell/tests/officers';
 import {
   correct,
@@ -13,6 +12,7 @@ import {
   sendResult,
 } from '@townbell/tests/reports';
 import { listenAs } from '@townbell/tests/sockets';
+import { givenAdmin, givenOfficer, givenVolunteer, PASSWORD, WARD } from '@townbell/tests/users';
 import { ok, times, world } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 
@@ -47,7 +47,7 @@ test('an account with no reports is marked like any other', async () => {
   expect(account.user.reportsHidden).toBe(true);
 });
 
-test("a member's own recovery code hides nothing", async () => {
+test("a user's own recovery code hides nothing", async () => {
   const by = await givenVolunteer();
   const { code } = await ok(by.post('/me/recovery-code', { password: PASSWORD }));
 

@@ -1,16 +1,16 @@
 import type { Page } from '@townbell/contract/common';
 import type { AdminReset, Officer, OfficerLogEntry } from '@townbell/contract/officers';
 import { toPage, wholeList } from '../../core/paging.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import { listAdminResets, listLogEntries, listOfficers } from './queries.ts';
 
-export async function readOfficers({ db, vault }: Parts): Promise<Page<Officer>> {
+export async function readOfficers({ db, vault }: Services): Promise<Page<Officer>> {
   const rows = await listOfficers(db);
   return wholeList(rows.map((row) => ({ ...row, fullName: vault.open(row.sealedName) })));
 }
 
 export async function readLog(
-  { db, vault }: Parts,
+  { db, vault }: Services,
   cursor?: string,
 ): Promise<Page<OfficerLogEntry>> {
   const rows = await listLogEntries(db, cursor);
@@ -24,7 +24,7 @@ export async function readLog(
 }
 
 export async function readAdminResets(
-  { db, vault }: Parts,
+  { db, vault }: Services,
   cursor?: string,
 ): Promise<Page<AdminReset>> {
   const rows = await listAdminResets(db, cursor);

@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { REPORTERS_PER_HOUR } from '@townbell/contract/officers';
 import { HOUR, MINUTE } from '@townbell/contract/time';
-import { givenAdmin, givenOfficer, givenVolunteer, PASSWORD } from '@townbell/tests/members';
 import { logSeenBy, showReporter } from '@townbell/tests/officers';
 import { givenContest, givenIncident, givenResult } from '@townbell/tests/reports';
+import { givenAdmin, givenOfficer, givenVolunteer, PASSWORD } from '@townbell/tests/users';
 import { fromNow, ok, passTime, times, world } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 
@@ -107,16 +107,16 @@ test('officers see the newest officer first, with when they were appointed', asy
 });
 
 test('the upgrade dates an appointment from the audit log, passing over an earlier term', async () => {
-  const [admin, member] = [await givenAdmin(), await givenVolunteer()];
+  const [admin, user] = [await givenAdmin(), await givenVolunteer()];
   for (const role of ['officer', 'volunteer', 'officer', 'officer']) {
     passTime(MINUTE);
-    await ok(admin.put(`/users/${member.id}/role`, { role }));
+    await ok(admin.put(`/users/${user.id}/role`, { role }));
   }
   const file = new URL('../../../migrations/022_reporter_protection.sql', import.meta.url);
   const migration = await readFile(file, 'utf8');
-  await world().parts.db.run('update users set role_since = null');
+  await world().services.db.run('update users set role_since = null');
 
-  await world().parts.db.run(migration.slice(migration.indexOf('update users')));
+  await world().services.db.run(migration.slice(migration.indexOf('update users')));
 
-  expect((await ok(member.get('/officers'))).items[0].appointedAt).toBe(fromNow(-MINUTE));
+  expect((await ok(user.get('/officers'))).items[0].appointedAt).toBe(fromNow(-MINUTE));
 });

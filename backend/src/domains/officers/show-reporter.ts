@@ -5,7 +5,7 @@ import type { Actor } from '../../core/access.ts';
 import type { Transaction } from '../../core/database.ts';
 import { conflict, found, tooMany } from '../../core/errors.ts';
 import { idempotentTransaction } from '../../core/idempotency.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import { readUser } from '../accounts/service.ts';
 import { findReportRef, insertLogEntry, listUsesSince, type Allowance } from './queries.ts';
 
@@ -37,25 +37,25 @@ async function mustHaveAllowance(
 
 /** The only place where a report is joined to a name. */
 export async function showReporter(
-  parts: Parts,
+  services: Services,
   officer: Actor,
   reportId: string,
   clientId: string | undefined,
 ): Promise<Reporter> {
-  const report = found(await findReportRef(parts.db, reportId), 'report');
+  const report = found(await findReportRef(services.db, reportId), 'report');
   if (!report.reporterId)
     throw conflict('reporterDeleted', 'This reporter has deleted their account.');
   const allowance = report.severity === 'high' ? 'serious' : 'ordinary';
 
   const key = { userId: officer.id, clientId, action: `reporter.show:${report.id}` };
-  await idempotentTransaction(parts, key, async (tx) => {
-    await mustHaveAllowance(tx, officer.id, allowance, parts.now());
+  await idempotentTransaction(services, key, async (tx) => {
+    await mustHaveAllowance(tx, officer.id, allowance, services.now());
     await insertLogEntry(
       tx,
       { officerId: officer.id, action: 'showReporter', allowance, subject: report },
-      parts.now(),
+      services.now(),
     );
   });
-  const { fullName, phone } = await readUser(parts, report.reporterId);
+  const { fullName, phone } = await readUser(services, report.reporterId);
   return { fullName, phone };
 }

@@ -4,5 +4,5 @@ import { routes } from './routes.ts';
 
 export const points: Domain = {
   routes,
-  exportMember: async ({ db }, userId) => ({ points: await listAllEntries(db, userId) }),
+  exportUser: async ({ db }, userId) => ({ points: await listAllEntries(db, userId) }),
 };

@@ -6,7 +6,7 @@ export interface NewEntry {
   userId: string;
   amount: number;
   reason: PointsReason;
-  /** What earned it. A member is paid once for each reason and reference. */
+  /** What earned it. A user is paid once for each reason and reference. */
   refId: string;
   title?: string | null;
   reversesId?: string;

@@ -3,75 +3,79 @@ import { DAILY_LOGIN_POINTS, REFERRAL_POINTS, type PointsEntry } from '@townbell
 import { lagosDay } from '@townbell/contract/time';
 import type { Transaction } from '../../core/database.ts';
 import { conflict, found } from '../../core/errors.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import { addToPoints, findUser, lockUser, markLoginDay, readUser } from '../accounts/service.ts';
 import { syncBadges } from '../badges/service.ts';
-import { placeOnBoards } from '../leaderboard/service.ts';
+import { updateStanding } from '../leaderboard/service.ts';
 import { findEntry, insertEntry, type NewEntry } from './queries.ts';
 
 export { findEntry, listEntries } from './queries.ts';
 
 /** Awards and reversals both come through here, so the total, ranks and badges always follow. */
 async function post(
-  parts: Parts,
+  services: Services,
   tx: Transaction,
   entry: NewEntry,
 ): Promise<PointsEntry | undefined> {
   await lockUser(tx, entry.userId);
-  const posted = await insertEntry(tx, entry, parts.now());
+  const posted = await insertEntry(tx, entry, services.now());
   if (!posted) return undefined;
   await addToPoints(tx, entry.userId, entry.amount);
-  await placeOnBoards(parts, tx, entry.userId);
-  await syncBadges(tx, entry.userId, parts.now());
-  parts.live.refresh(tx, entry.userId, ['me', 'home', 'points', 'leaderboard', 'badges']);
+  await updateStanding(services, tx, entry.userId);
+  await syncBadges(tx, entry.userId, services.now());
+  services.live.refresh(tx, entry.userId, ['me', 'home', 'points', 'leaderboard', 'badges']);
   return posted;
 }
 
-/** Pays a member, unless they have already been paid for this reason and reference. */
+/** Pays a user, unless they have already been paid for this reason and reference. */
 export async function award(
-  parts: Parts,
+  services: Services,
   tx: Transaction,
   entry: Omit<NewEntry, 'reversesId'>,
 ): Promise<void> {
-  if (entry.amount > 0) await post(parts, tx, entry);
+  if (entry.amount > 0) await post(services, tx, entry);
 }
 
 /** Takes an award back with a linked negative entry. */
 export async function reverseEntry(
-  parts: Parts,
+  services: Services,
   tx: Transaction,
   id: string,
 ): Promise<PointsEntry> {
   const entry = found(await findEntry(tx, id), 'points entry');
   if (entry.reversesId) throw conflict('isReversal', 'A reversal cannot itself be reversed.');
-  const reversal = await post(parts, tx, { ...entry, amount: -entry.amount, reversesId: id });
+  const reversal = await post(services, tx, { ...entry, amount: -entry.amount, reversesId: id });
   if (!reversal) throw conflict('alreadyReversed', 'Those points have already been taken back.');
   return reversal;
 }
 
-/** Notes that the member has opened the app, which earns points once each Lagos day. */
-export async function recordVisit(parts: Parts, userId: string): Promise<User> {
-  const today = lagosDay(parts.now());
-  const user = await readUser(parts, userId);
+/** Notes that the user has opened the app, which earns points once each Lagos day. */
+export async function recordVisit(services: Services, userId: string): Promise<User> {
+  const today = lagosDay(services.now());
+  const user = await readUser(services, userId);
   if (user.lastLoginAwardDate === today) return user;
 
-  await parts.db.transaction(async (tx) => {
+  await services.db.transaction(async (tx) => {
     if (!(await markLoginDay(tx, userId, today))) return;
-    await award(parts, tx, {
+    await award(services, tx, {
       userId,
       amount: DAILY_LOGIN_POINTS,
       reason: 'dailyLogin',
       refId: today,
     });
   });
-  return readUser(parts, userId);
+  return readUser(services, userId);
 }
 
-/** Pays whoever referred this member. The ledger sees to it that this happens once. */
-export async function rewardReferrer(parts: Parts, tx: Transaction, userId: string): Promise<void> {
+/** Pays whoever referred this user. The unique index sees to it that this happens once. */
+export async function rewardReferrer(
+  services: Services,
+  tx: Transaction,
+  userId: string,
+): Promise<void> {
   const { referredBy } = found(await findUser(tx, userId), 'member');
   if (!referredBy) return;
-  await award(parts, tx, {
+  await award(services, tx, {
     userId: referredBy,
     amount: REFERRAL_POINTS,
     reason: 'referral',

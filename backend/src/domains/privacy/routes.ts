@@ -6,18 +6,18 @@ import { z } from 'zod';
 import type { App, Domain } from '../../core/domain.ts';
 import { Refusal, validated } from '../../core/errors.ts';
 import { sendPage } from '../../core/pages.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import { checkCredentials, credentialsOf } from '../accounts/service.ts';
 import { DELETED_PAGE, deletionForm, privacyPage } from './pages.ts';
-import { deleteOwnAccount, eraseMember, exportMember } from './service.ts';
+import { deleteOwnAccount, eraseUser, exportUser } from './service.ts';
 
 const DeletionRequest = PasswordProof.extend({ contact: Contact });
 
-export function routes(app: App, parts: Parts, domains: readonly Domain[]): void {
+export function routes(app: App, services: Services, domains: readonly Domain[]): void {
   app.get(
     '/me/export',
     { schema: { response: { 200: z.record(z.string(), z.unknown()) } } },
-    ({ actor }) => exportMember(parts, domains, actor.id),
+    ({ actor }) => exportUser(services, domains, actor.id),
   );
 
   app.delete(
@@ -26,13 +26,13 @@ export function routes(app: App, parts: Parts, domains: readonly Domain[]): void
       config: { endsSession: ACCOUNT_DELETED },
       schema: { body: PasswordProof, response: { 200: Done } },
     },
-    ({ actor, body }) => deleteOwnAccount(parts, domains, actor.id, body.password),
+    ({ actor, body }) => deleteOwnAccount(services, domains, actor.id, body.password),
   );
 
   const config = { access: 'public' } as const;
   const operator = {
-    name: parts.settings.OPERATOR_NAME ?? null,
-    email: parts.settings.OPERATOR_EMAIL ?? null,
+    name: services.settings.OPERATOR_NAME ?? null,
+    email: services.settings.OPERATOR_EMAIL ?? null,
   };
 
   app.get('/operator', { config, schema: { response: { 200: Operator } } }, () => operator);
@@ -52,7 +52,7 @@ export function routes(app: App, parts: Parts, domains: readonly Domain[]): void
       try {
         const { contact, password } = validated(DeletionRequest, body);
         const credentials = credentialsOf(contact, password);
-        await eraseMember(parts, domains, await checkCredentials(parts, credentials));
+        await eraseUser(services, domains, await checkCredentials(services, credentials));
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
         return sendPage(

@@ -1,12 +1,12 @@
 import { storedFiles } from '@townbell/tests/files';
+import { givenScene } from '@townbell/tests/scene';
 import {
   aRegistration,
   givenAdmin,
   givenOfficer,
   givenVolunteer,
   PASSWORD,
-} from '@townbell/tests/members';
-import { givenScene } from '@townbell/tests/scene';
+} from '@townbell/tests/users';
 import { countRows, ok, world } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 
@@ -26,9 +26,9 @@ const PERSONAL = [
   PASSWORD,
 ];
 
-const rowsOf = (table) => world().parts.db.rows(`select * from ${table}`);
+const rowsOf = (table) => world().services.db.rows(`select * from ${table}`);
 
-async function givenDeletedMember() {
+async function givenDeletedUser() {
   const scene = await givenScene(ZAINAB);
   await ok(scene.owner.delete('/me', { password: PASSWORD }));
   return scene;
@@ -39,7 +39,7 @@ const deleteFromPage = (fields) =>
     'content-type': 'application/x-www-form-urlencoded',
   });
 
-test("no table, stored file or log line holds a member's name, phone, email, address or token", async () => {
+test("no table, stored file or log line holds a user's name, phone, email, address or token", async () => {
   const { owner } = await givenScene(ZAINAB);
   await world().visitor.post('/auth/register', aRegistration(ZAINAB));
   await world().visitor.post('/auth/login', { email: ZAINAB.email, password: 'wrong' });
@@ -59,7 +59,7 @@ test("no table, stored file or log line holds a member's name, phone, email, add
   );
 });
 
-test("a member's download has something in each section that they have used", async () => {
+test("a user's download has something in each section that they have used", async () => {
   const { owner } = await givenScene(ZAINAB);
 
   expect(await ok(owner.get('/me/export'))).toMatchObject({
@@ -81,7 +81,7 @@ test('deleting an account needs its password', async () => {
 });
 
 test('after deletion, a report remains with its photo', async () => {
-  const { incident, incidentPhoto } = await givenDeletedMember();
+  const { incident, incidentPhoto } = await givenDeletedUser();
   const officer = await givenOfficer();
 
   expect(await ok(officer.get(`/incidents/${incident.id}`))).toMatchObject({
@@ -90,8 +90,8 @@ test('after deletion, a report remains with its photo', async () => {
   expect((await officer.get(incidentPhoto)).status).toBe(200);
 });
 
-test('after deletion, nothing in a report or its files leads back to the member', async () => {
-  await givenDeletedMember();
+test('after deletion, nothing in a report or its files leads back to the user', async () => {
+  await givenDeletedUser();
 
   const unlinked = { reporter_id: null, client_id: null };
   expect(await rowsOf('incidents')).toMatchObject(
@@ -102,7 +102,7 @@ test('after deletion, nothing in a report or its files leads back to the member'
 });
 
 test('deletion removes task photos and group documents from the disk', async () => {
-  await givenDeletedMember();
+  await givenDeletedUser();
 
   expect((await rowsOf('media')).map((file) => file.parent_kind).sort()).toEqual([
     'incident',
@@ -112,7 +112,7 @@ test('deletion removes task photos and group documents from the disk', async () 
 });
 
 test("deletion removes a leader's contact details and member list", async () => {
-  await givenDeletedMember();
+  await givenDeletedUser();
 
   expect(await rowsOf('groups')).toMatchObject([
     { leader_id: null, sealed_leader_name: null, sealed_leader_phone: null },
@@ -121,20 +121,20 @@ test("deletion removes a leader's contact details and member list", async () => 
 });
 
 test('after deletion, a donation keeps its amount and reference', async () => {
-  const { donation } = await givenDeletedMember();
+  const { donation } = await givenDeletedUser();
 
   expect(await rowsOf('donations')).toMatchObject([
     { user_id: null, checkout_url: null, amount_kobo: 500_000, reference: donation.reference },
   ]);
 });
 
-test("deletion frees the member's slot in a task", async () => {
-  await givenDeletedMember();
+test("deletion frees the user's slot in a task", async () => {
+  await givenDeletedUser();
 
   expect(await rowsOf('tasks')).toMatchObject([{ accepted_count: 0 }]);
 });
 
-test('a deleted member leaves the leaderboard', async () => {
+test('a deleted user leaves the leaderboard', async () => {
   const [leaver, other] = [await givenVolunteer(ZAINAB), await givenVolunteer()];
   await other.get('/leaderboard');
 

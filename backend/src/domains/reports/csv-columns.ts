@@ -1,5 +1,5 @@
-import type { UnitRef } from '@townbell/contract/places';
 import type { ReportSummary } from '@townbell/contract/reports';
+import type { UnitRef } from '@townbell/contract/units';
 import { csvTime, type CsvColumns } from '../../core/csv-writing.ts';
 
 /** The name of the state (0), LGA (1), ward (2) or polling unit (3) that a report is in. */
@@ -8,7 +8,7 @@ const nameAt =
   ({ unit }: { unit: UnitRef }): string | null =>
     [unit.name, ...unit.trail].toReversed()[depth] ?? null;
 
-export const PLACE_COLUMNS: CsvColumns<{ unit: UnitRef }> = {
+export const UNIT_COLUMNS: CsvColumns<{ unit: UnitRef }> = {
   State: nameAt(0),
   LGA: nameAt(1),
   Ward: nameAt(2),

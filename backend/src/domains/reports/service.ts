@@ -3,7 +3,7 @@ import type { Actor } from '../../core/access.ts';
 import type { Sql, Transaction } from '../../core/database.ts';
 import { conflict, forbidden, invalid } from '../../core/errors.ts';
 import type { Audience } from '../../core/live.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import { findUser } from '../accounts/service.ts';
 import type { Authorship } from './columns.ts';
 import { insertDecision, listDecisions } from './queries.ts';
@@ -15,7 +15,7 @@ export {
   type Authorship,
   type SummaryRow,
 } from './columns.ts';
-export { OUTCOME_COLUMNS, PLACE_COLUMNS } from './csv-columns.ts';
+export { OUTCOME_COLUMNS, UNIT_COLUMNS } from './csv-columns.ts';
 
 export { listDecisions, type DecisionRow } from './queries.ts';
 
@@ -56,7 +56,7 @@ export const withOwnership = <Report extends Authorship>(
 
 /** Who decided what on a report. Anyone but an officer gets nothing. */
 export async function officerView(
-  { vault }: Parts,
+  { vault }: Services,
   sql: Sql,
   actor: Actor,
   report: StoredReport,
@@ -99,7 +99,7 @@ export function mustStillBe(report: StoredReport, status: ReportStatus): void {
 }
 
 /** Checks that an officer may verify or reject a report that the caller has locked. */
-export function mustAwaitVerdict(
+export function mustBeReviewable(
   actor: Actor,
   report: StoredReport,
   { status, from = 'pending', reason }: ReportReview,
@@ -115,27 +115,27 @@ export function mustAwaitVerdict(
 
 /** Tells the officers and, unless the report is hidden, its reporter. */
 export function announceStatus(
-  { live }: Parts,
+  { live }: Services,
   tx: Transaction,
   kind: ReportKind,
   { id, reporterId, hidden }: Pick<StoredReport, 'id' | 'reporterId' | 'hidden'>,
   status: ReportStatus,
 ): void {
   const ownerId = hidden ? null : reporterId;
-  const audiences: Audience[] = ownerId ? ['officers', `member:${ownerId}`] : ['officers'];
+  const audiences: Audience[] = ownerId ? ['officers', `user:${ownerId}`] : ['officers'];
   live.publish(tx, audiences, { type: `${kind}.status`, id, status });
   if (ownerId) live.refresh(tx, ownerId, ['myReports', `${kind}s`]);
 }
 
 /** Records who decided, when and why. The caller sets the status on the report itself. */
 export async function recordDecision(
-  parts: Parts,
+  services: Services,
   tx: Transaction,
   actor: Actor,
   kind: ReportKind,
   report: StoredReport,
   review: ReportReview,
 ): Promise<void> {
-  await insertDecision(tx, report.id, actor.id, review, parts.now());
-  announceStatus(parts, tx, kind, report, review.status);
+  await insertDecision(tx, report.id, actor.id, review, services.now());
+  announceStatus(services, tx, kind, report, review.status);
 }

@@ -2,7 +2,7 @@ import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import type { WebSocket } from '@fastify/websocket';
 import type { LiveEvent } from '@townbell/contract/live';
 import { sendOrDrop } from '../../core/live.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import { readTop, type BoardRef } from '../leaderboard/service.ts';
 
 /** Changes that come within this time of one another are sent as one. */
@@ -10,7 +10,7 @@ const GATHER_CHANGES_MS = 750;
 const SOCKETS_PER_TURN = 250;
 
 interface WatchedBoard extends BoardRef {
-  /** Each socket, with its member's id. */
+  /** Each socket, with its user's id. */
   watchers: Map<WebSocket, string>;
   changed: boolean;
   lastSent?: string;
@@ -22,7 +22,7 @@ export class BoardWatchers {
   /** Set from a change until it has been sent. */
   private nextSend: NodeJS.Timeout | undefined;
 
-  constructor(private readonly parts: Parts) {}
+  constructor(private readonly services: Services) {}
 
   /** Gives the function that stops watching. */
   watch(ref: BoardRef, socket: WebSocket, userId: string): () => void {
@@ -57,7 +57,7 @@ export class BoardWatchers {
       board.changed = false;
       await this.send(board).catch((err: unknown) => {
         board.changed = true;
-        this.parts.log.warn({ err }, 'a leaderboard could not be sent');
+        this.services.log.warn({ err }, 'a leaderboard could not be sent');
       });
     }
     this.nextSend = undefined;
@@ -65,14 +65,14 @@ export class BoardWatchers {
   }
 
   private async send(board: WatchedBoard): Promise<void> {
-    const top = await readTop(this.parts, board);
+    const top = await readTop(this.services, board);
     const event = {
       type: 'leaderboard.updated',
       scope: board.scope,
       items: [...top.values()],
     } satisfies LiveEvent;
     const message = JSON.stringify(event);
-    // Most awards leave the top of a large board as it was, and members pay for each byte.
+    // Most awards leave the top of a large board as it was, and users pay for each byte.
     if (message === board.lastSent) return;
     board.lastSent = message;
 

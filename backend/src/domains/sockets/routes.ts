@@ -5,7 +5,7 @@ import type { Actor } from '../../core/access.ts';
 import type { App } from '../../core/domain.ts';
 import { Refusal } from '../../core/errors.ts';
 import { sendOrDrop } from '../../core/live.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import { boardOf } from '../leaderboard/service.ts';
 import { BoardWatchers } from './board-watchers.ts';
 
@@ -40,14 +40,14 @@ function serve(socket: WebSocket, actor: Actor, watchers: BoardWatchers): void {
   });
 }
 
-export function routes(app: App, parts: Parts): void {
-  const watchers = new BoardWatchers(parts);
-  parts.live.onBoardChanged(({ unitId }) => watchers.markChanged(unitId));
+export function routes(app: App, services: Services): void {
+  const watchers = new BoardWatchers(services);
+  services.live.onBoardChanged(({ unitId }) => watchers.markChanged(unitId));
   app.addHook('onClose', () => watchers.close());
 
   app.get('/live', { websocket: true }, (socket, request) => {
     request.socket.setKeepAlive(true, PROBE_AFTER);
-    parts.live.join(socket, request.actor);
+    services.live.join(socket, request.actor);
     serve(socket, request.actor, watchers);
   });
 }

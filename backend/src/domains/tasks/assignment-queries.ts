@@ -1,5 +1,5 @@
 import { scopeOf } from '@townbell/contract/accounts';
-import type { Approval } from '@townbell/contract/common';
+import type { Review } from '@townbell/contract/common';
 import type { Assignment, Completion, Task, WaitingCompletion } from '@townbell/contract/tasks';
 import { type Actor } from '../../core/access.ts';
 import type { Sql } from '../../core/database.ts';
@@ -51,14 +51,14 @@ export const listAssignmentsOf = (sql: Sql, now: Date, userId: string): Promise<
     userId,
   ]);
 
-/** Other members' completions in the actor's area, oldest assignment first. */
+/** Other users' completions in the actor's area, oldest assignment first. */
 export function listWaiting(
   sql: Sql,
   now: Date,
   actor: Actor,
   cursor?: string,
 ): Promise<WaitingRow[]> {
-  return sql.search(
+  return sql.unpreparedRows(
     `select ${COLUMNS}, t.title as "taskTitle",
        (select sealed_name from users where id = a.user_id) as "sealedName"
      from assignments a join tasks t on t.id = a.task_id join units u on u.id = t.unit_id
@@ -131,7 +131,7 @@ export const saveReview = (
   now: Date,
   id: string,
   reviewerId: string,
-  review: Approval,
+  review: Review,
 ): Promise<Assignment> =>
   sql.one(
     `update assignments a set updated_at = $1, reviewer_id = $3, status = $4, reason = nullif($5, '')

@@ -1,6 +1,6 @@
-import { givenCoordinator, givenVolunteer, IN_OTHER_WARD } from '@townbell/tests/members';
 import { listenAs } from '@townbell/tests/sockets';
 import { givenCompletion, givenTask } from '@townbell/tests/tasks';
+import { givenCoordinator, givenVolunteer, IN_OTHER_WARD } from '@townbell/tests/users';
 import { ok, statusesOf } from '@townbell/tests/world';
 import { beforeEach, expect, test } from 'vitest';
 

@@ -26,14 +26,14 @@ export const tasks: Domain = {
     },
   },
 
-  exportMember: async ({ db, now }, userId) => ({
+  exportUser: async ({ db, now }, userId) => ({
     assignments: await listAssignmentsOf(db, now(), userId),
   }),
 
-  async eraseMember(parts, tx, userId) {
-    const assignments = await listAssignmentsOf(tx, parts.now(), userId);
+  async eraseUser(services, tx, userId) {
+    const assignments = await listAssignmentsOf(tx, services.now(), userId);
     await removeFiles(
-      parts,
+      services,
       tx,
       'assignment',
       assignments.map(({ id }) => id),

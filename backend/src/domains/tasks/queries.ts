@@ -69,13 +69,14 @@ export function listTasks(
   if (view === 'mine') return sql.rows(TAKEN_TASKS, [...filters, ['accepted', 'submitted']]);
   if (view === 'finished')
     return sql.rows(TAKEN_TASKS, [...filters, ['approved', 'rejected', 'expired']]);
-  if (view === 'managed') return sql.search(TASKS_NEARBY_OR_IN_SCOPE, [...filters, [], scope]);
+  if (view === 'managed')
+    return sql.unpreparedRows(TASKS_NEARBY_OR_IN_SCOPE, [...filters, [], scope]);
   if (view === 'nearby' || scope === undefined)
     return sql.rows(NEARBY_TASKS, [...filters, actor.homePath]);
-  return sql.search(TASKS_NEARBY_OR_IN_SCOPE, [...filters, actor.homePath, scope]);
+  return sql.unpreparedRows(TASKS_NEARBY_OR_IN_SCOPE, [...filters, actor.homePath, scope]);
 }
 
-/** The nearest open tasks that the member has not taken. */
+/** The nearest open tasks that the user has not taken. */
 export const listSuggestedTasks = (sql: Sql, actor: Actor, now: Date): Promise<TaskRow[]> =>
   sql.rows(
     `${TASKS}

@@ -1,18 +1,18 @@
+import { givenCompletion, givenTask } from '@townbell/tests/tasks';
 import {
   givenCoordinator,
   givenCoordinatorElsewhere,
   givenVolunteer,
   pointsOf,
-} from '@townbell/tests/members';
-import { givenCompletion, givenTask } from '@townbell/tests/tasks';
+} from '@townbell/tests/users';
 import { statusesOf, times } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 
 const APPROVE = { status: 'approved' };
 const REJECT = { status: 'rejected', reason: 'The photo shows another street.' };
 
-const review = (member, completion, decision) =>
-  member.post(`/assignments/${completion.id}/review`, decision);
+const review = (user, completion, decision) =>
+  user.post(`/assignments/${completion.id}/review`, decision);
 
 async function givenWaitingCompletion() {
   const [coordinator, volunteer] = [await givenCoordinator(), await givenVolunteer()];

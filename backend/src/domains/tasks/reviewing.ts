@@ -1,10 +1,10 @@
-import type { Approval, Page } from '@townbell/contract/common';
+import type { Page, Review } from '@townbell/contract/common';
 import { shortName } from '@townbell/contract/names';
 import type { Assignment, WaitingCompletion } from '@townbell/contract/tasks';
-import { mustManage, type Actor } from '../../core/access.ts';
+import { mustBeInScope, type Actor } from '../../core/access.ts';
 import { conflict, forbidden, found } from '../../core/errors.ts';
 import { toPage } from '../../core/paging.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import { audit } from '../audit/service.ts';
 import { award, rewardReferrer } from '../points/service.ts';
 import { findAssignment, listWaiting, saveReview } from './assignment-queries.ts';
@@ -12,7 +12,7 @@ import { lockAndReadTask } from './service.ts';
 import { freeSlot } from './slots.ts';
 
 export async function readReviewQueue(
-  { db, vault, now }: Parts,
+  { db, vault, now }: Services,
   actor: Actor,
   cursor?: string,
 ): Promise<Page<WaitingCompletion>> {
@@ -23,19 +23,19 @@ export async function readReviewQueue(
 }
 
 export function reviewCompletion(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   id: string,
-  review: Approval,
+  review: Review,
 ): Promise<Assignment> {
-  return parts.db.transaction(async (tx) => {
-    const { taskId, userId } = found(await findAssignment(tx, parts.now(), id), 'completion');
-    const task = await lockAndReadTask(parts, tx, actor, taskId);
-    mustManage(actor, task.unit);
+  return services.db.transaction(async (tx) => {
+    const { taskId, userId } = found(await findAssignment(tx, services.now(), id), 'completion');
+    const task = await lockAndReadTask(services, tx, actor, taskId);
+    mustBeInScope(actor, task.unit);
     if (userId === actor.id) throw forbidden('Another coordinator must review your own work.');
 
     // Read again under the lock: another coordinator may have just decided.
-    const current = found(await findAssignment(tx, parts.now(), id), 'completion');
+    const current = found(await findAssignment(tx, services.now(), id), 'completion');
     if (current.reviewerId === actor.id && current.status === review.status) return current;
     if (current.status === 'approved' || current.status === 'rejected') {
       throw conflict('alreadyDecided', `This completion has already been ${current.status}.`);
@@ -44,24 +44,24 @@ export function reviewCompletion(
       throw conflict('notSubmitted', 'The volunteer has not sent this in.');
 
     if (review.status === 'approved') {
-      await award(parts, tx, {
+      await award(services, tx, {
         userId,
         amount: current.points,
         reason: 'task',
         refId: taskId,
         title: task.title,
       });
-      await rewardReferrer(parts, tx, userId);
+      await rewardReferrer(services, tx, userId);
     } else {
       await freeSlot(tx, taskId);
     }
-    await audit(parts, tx, actor, {
+    await audit(services, tx, actor, {
       action: 'assignment.review',
       subjectId: id,
       detail: { status: review.status },
     });
-    parts.live.refresh(tx, userId, ['tasks']);
-    parts.live.refreshCoordinators(tx, task.unit, ['completions']);
-    return saveReview(tx, parts.now(), id, actor.id, review);
+    services.live.refresh(tx, userId, ['tasks']);
+    services.live.refreshCoordinators(tx, task.unit, ['completions']);
+    return saveReview(tx, services.now(), id, actor.id, review);
   });
 }

@@ -1,5 +1,5 @@
-import { ORGANISERS } from '@townbell/contract/accounts';
-import { Approval, IdParams, pageOf, PageQuery } from '@townbell/contract/common';
+import { COORDINATING_ROLES } from '@townbell/contract/accounts';
+import { IdParams, pageOf, PageQuery, Review } from '@townbell/contract/common';
 import {
   Assignment,
   Completion,
@@ -12,24 +12,24 @@ import {
 import { OptionalBody } from '@townbell/contract/writes';
 import type { App } from '../../core/domain.ts';
 import { toPage } from '../../core/paging.ts';
-import type { Parts } from '../../core/parts.ts';
 import { timingOf } from '../../core/queued.ts';
+import type { Services } from '../../core/services.ts';
 import { listTasks } from './queries.ts';
 import { readReviewQueue, reviewCompletion } from './reviewing.ts';
 import { closeTask, createTask, editTask, readTask } from './service.ts';
 import { acceptTask, submitCompletion, withdrawFromTask } from './volunteering.ts';
 
-export function routes(app: App, parts: Parts): void {
+export function routes(app: App, services: Services): void {
   app.get(
     '/tasks',
     { schema: { querystring: TasksQuery, response: { 200: pageOf(Task) } } },
-    async ({ actor, query }) => toPage(await listTasks(parts.db, actor, parts.now(), query)),
+    async ({ actor, query }) => toPage(await listTasks(services.db, actor, services.now(), query)),
   );
 
   app.get(
     '/tasks/:id',
     { schema: { params: IdParams, response: { 200: Task } } },
-    ({ actor, params }) => readTask(parts, parts.db, actor, params.id),
+    ({ actor, params }) => readTask(services, services.db, actor, params.id),
   );
 
   app.post(
@@ -37,18 +37,18 @@ export function routes(app: App, parts: Parts): void {
     { schema: { params: IdParams, body: OptionalBody, response: { 200: Assignment } } },
     (request) =>
       acceptTask(
-        parts,
+        services,
         request.actor,
         request.params.id,
         request.body?.clientId,
-        timingOf(request, parts.now()),
+        timingOf(request, services.now()),
       ),
   );
 
   app.post(
     '/tasks/:id/withdraw',
     { schema: { params: IdParams, body: OptionalBody, response: { 200: Task } } },
-    ({ actor, params, body }) => withdrawFromTask(parts, actor, params.id, body?.clientId),
+    ({ actor, params, body }) => withdrawFromTask(services, actor, params.id, body?.clientId),
   );
 
   app.post(
@@ -56,43 +56,43 @@ export function routes(app: App, parts: Parts): void {
     { schema: { params: IdParams, body: Completion, response: { 200: Assignment } } },
     (request) =>
       submitCompletion(
-        parts,
+        services,
         request.actor,
         request.params.id,
         request.body,
-        timingOf(request, parts.now()),
+        timingOf(request, services.now()),
       ),
   );
 
-  const config = { access: ORGANISERS };
+  const config = { access: COORDINATING_ROLES };
 
   app.post(
     '/tasks',
     { config, schema: { body: NewTask, response: { 200: Task } } },
-    ({ actor, body }) => createTask(parts, actor, body),
+    ({ actor, body }) => createTask(services, actor, body),
   );
 
   app.put(
     '/tasks/:id',
     { config, schema: { params: IdParams, body: TaskEdit, response: { 200: Task } } },
-    ({ actor, params, body }) => editTask(parts, actor, params.id, body),
+    ({ actor, params, body }) => editTask(services, actor, params.id, body),
   );
 
   app.post(
     '/tasks/:id/close',
     { config, schema: { params: IdParams, response: { 200: Task } } },
-    ({ actor, params }) => closeTask(parts, actor, params.id),
+    ({ actor, params }) => closeTask(services, actor, params.id),
   );
 
   app.get(
     '/assignments',
     { config, schema: { querystring: PageQuery, response: { 200: pageOf(WaitingCompletion) } } },
-    ({ actor, query }) => readReviewQueue(parts, actor, query.cursor),
+    ({ actor, query }) => readReviewQueue(services, actor, query.cursor),
   );
 
   app.post(
     '/assignments/:id/review',
-    { config, schema: { params: IdParams, body: Approval, response: { 200: Assignment } } },
-    ({ actor, params, body }) => reviewCompletion(parts, actor, params.id, body),
+    { config, schema: { params: IdParams, body: Review, response: { 200: Assignment } } },
+    ({ actor, params, body }) => reviewCompletion(services, actor, params.id, body),
   );
 }

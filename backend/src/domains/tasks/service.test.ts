@@ -1,4 +1,5 @@
 import { DAY, HOUR } from '@townbell/contract/time';
+import { aTask, givenTask } from '@townbell/tests/tasks';
 import {
   givenAdmin,
   givenCoordinator,
@@ -10,8 +11,7 @@ import {
   NEXT_DOOR,
   STATE,
   WARD,
-} from '@townbell/tests/members';
-import { aTask, givenTask } from '@townbell/tests/tasks';
+} from '@townbell/tests/users';
 import { fromNow, passTime, readAllPages, times } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 

@@ -5,14 +5,14 @@ import {
   type Task,
   type TaskEdit,
 } from '@townbell/contract/tasks';
-import { livesIn, mustManage, type Actor } from '../../core/access.ts';
+import { livesIn, mustBeInScope, type Actor } from '../../core/access.ts';
 import type { Sql, Transaction } from '../../core/database.ts';
 import { conflict, found, invalid, notFound } from '../../core/errors.ts';
 import { idempotent, idempotentTransaction } from '../../core/idempotency.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import { mustBeCurrent } from '../../core/versions.ts';
 import { audit } from '../audit/service.ts';
-import { chosenUnit } from '../places/service.ts';
+import { chosenUnit } from '../units/service.ts';
 import { listHoldersLivingElsewhere } from './assignment-queries.ts';
 import * as queries from './queries.ts';
 import { endUnfinishedAssignments } from './slots.ts';
@@ -21,12 +21,12 @@ export { listSuggestedTasks } from './queries.ts';
 
 /** A task is seen by those who live in its area, coordinate it, or once took it. */
 export async function readTask(
-  parts: Parts,
+  services: Services,
   sql: Sql,
   actor: Actor,
   id: string,
 ): Promise<queries.TaskRow> {
-  const task = found(await queries.findTask(sql, actor.id, parts.now(), id), 'task');
+  const task = found(await queries.findTask(sql, actor.id, services.now(), id), 'task');
   const maySee =
     livesIn(actor, task.unitId) || isInScope(actor, task.unit) || task.myStatus !== null;
   if (!maySee) throw notFound('task');
@@ -34,39 +34,39 @@ export async function readTask(
 }
 
 export async function lockAndReadTask(
-  parts: Parts,
+  services: Services,
   tx: Transaction,
   actor: Actor,
   id: string,
 ): Promise<queries.TaskRow> {
   await queries.lockTask(tx, id);
-  return readTask(parts, tx, actor, id);
+  return readTask(services, tx, actor, id);
 }
 
 function requireFutureDeadline(deadline: string, now: Date): void {
   if (new Date(deadline) <= now) throw invalid({ deadline: DEADLINE_HAS_PASSED });
 }
 
-export function createTask(parts: Parts, actor: Actor, task: NewTask): Promise<Task> {
+export function createTask(services: Services, actor: Actor, task: NewTask): Promise<Task> {
   const create = async (tx: Transaction): Promise<Task> => {
-    mustManage(actor, await chosenUnit(tx, task.unitId));
-    requireFutureDeadline(task.deadline, parts.now());
+    mustBeInScope(actor, await chosenUnit(tx, task.unitId));
+    requireFutureDeadline(task.deadline, services.now());
     const { id } = await queries.insertTask(tx, actor.id, task);
-    await audit(parts, tx, actor, {
+    await audit(services, tx, actor, {
       action: 'task.create',
       subjectId: id,
       detail: { points: task.points },
     });
-    return readTask(parts, tx, actor, id);
+    return readTask(services, tx, actor, id);
   };
   return idempotent(
-    () => parts.db.transaction(create),
-    () => queries.findTaskByClientId(parts.db, actor.id, parts.now(), task.clientId),
+    () => services.db.transaction(create),
+    () => queries.findTaskByClientId(services.db, actor.id, services.now(), task.clientId),
   );
 }
 
 /** Has the phones that show a task refetch it. */
-async function refreshTask({ live }: Parts, tx: Transaction, task: Task): Promise<void> {
+async function refreshTask({ live }: Services, tx: Transaction, task: Task): Promise<void> {
   live.refreshResidents(tx, task.unit, ['tasks', 'home']);
   live.refreshCoordinators(tx, task.unit, ['tasks']);
   for (const { userId } of await listHoldersLivingElsewhere(tx, task))
@@ -74,44 +74,44 @@ async function refreshTask({ live }: Parts, tx: Transaction, task: Task): Promis
 }
 
 export async function editTask(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   id: string,
   edit: TaskEdit,
 ): Promise<Task> {
   const key = { userId: actor.id, clientId: edit.clientId, action: `task.edit:${id}` };
-  await idempotentTransaction(parts, key, async (tx) => {
-    const task = await lockAndReadTask(parts, tx, actor, id);
-    mustManage(actor, task.unit);
+  await idempotentTransaction(services, key, async (tx) => {
+    const task = await lockAndReadTask(services, tx, actor, id);
+    mustBeInScope(actor, task.unit);
     if (task.closedAt)
       throw conflict('taskClosed', 'This task was closed, so it cannot be changed.');
     mustBeCurrent(task, edit);
-    requireFutureDeadline(edit.deadline, parts.now());
+    requireFutureDeadline(edit.deadline, services.now());
     if (edit.slots < task.acceptedCount) {
       throw invalid({ slots: `Volunteers already hold ${task.acceptedCount} slots.` });
     }
-    await refreshTask(parts, tx, task);
-    if (task.status === 'closed') await endUnfinishedAssignments(tx, id, parts.now());
+    await refreshTask(services, tx, task);
+    if (task.status === 'closed') await endUnfinishedAssignments(tx, id, services.now());
     await queries.updateTask(tx, id, edit);
-    await audit(parts, tx, actor, {
+    await audit(services, tx, actor, {
       action: 'task.edit',
       subjectId: id,
       detail: { points: edit.points },
     });
   });
-  return readTask(parts, parts.db, actor, id);
+  return readTask(services, services.db, actor, id);
 }
 
 /** Ends a task early. Completions that are already in can still be reviewed. */
-export function closeTask(parts: Parts, actor: Actor, id: string): Promise<Task> {
-  return parts.db.transaction(async (tx) => {
-    const task = await lockAndReadTask(parts, tx, actor, id);
-    mustManage(actor, task.unit);
+export function closeTask(services: Services, actor: Actor, id: string): Promise<Task> {
+  return services.db.transaction(async (tx) => {
+    const task = await lockAndReadTask(services, tx, actor, id);
+    mustBeInScope(actor, task.unit);
     if (task.closedAt) return task;
-    await refreshTask(parts, tx, task);
-    await queries.markClosed(tx, id, parts.now());
-    await endUnfinishedAssignments(tx, id, parts.now());
-    await audit(parts, tx, actor, { action: 'task.close', subjectId: id });
-    return readTask(parts, tx, actor, id);
+    await refreshTask(services, tx, task);
+    await queries.markClosed(tx, id, services.now());
+    await endUnfinishedAssignments(tx, id, services.now());
+    await audit(services, tx, actor, { action: 'task.close', subjectId: id });
+    return readTask(services, tx, actor, id);
   });
 }

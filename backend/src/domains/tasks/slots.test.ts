@@ -1,6 +1,6 @@
 import { DAY, HOUR } from '@townbell/contract/time';
-import { givenCoordinator, givenVolunteer, givenVolunteers } from '@townbell/tests/members';
 import { aCompletion, givenTask } from '@townbell/tests/tasks';
+import { givenCoordinator, givenVolunteer, givenVolunteers } from '@townbell/tests/users';
 import { fromNow, ok, passTime, queuedFor, statusesOf } from '@townbell/tests/world';
 import { beforeEach, expect, test } from 'vitest';
 
@@ -14,10 +14,10 @@ beforeEach(async () => {
 });
 
 const passDeadline = () => passTime(3 * HOUR);
-const accept = (member) => ok(member.post(`/tasks/${task.id}/accept`));
-const acceptLate = (member) => member.post(`/tasks/${task.id}/accept`, {}, queuedFor(3 * HOUR));
-const completeLate = (member) =>
-  member.post(`/tasks/${task.id}/completion`, aCompletion(), queuedFor(3 * HOUR));
+const accept = (user) => ok(user.post(`/tasks/${task.id}/accept`));
+const acceptLate = (user) => user.post(`/tasks/${task.id}/accept`, {}, queuedFor(3 * HOUR));
+const completeLate = (user) =>
+  user.post(`/tasks/${task.id}/completion`, aCompletion(), queuedFor(3 * HOUR));
 const reopen = () => ok(coordinator.put(`/tasks/${task.id}`, { ...task, deadline: fromNow(DAY) }));
 const readTask = () => ok(coordinator.get(`/tasks/${task.id}`));
 

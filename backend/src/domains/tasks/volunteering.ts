@@ -8,8 +8,8 @@ import { livesIn, type Actor } from '../../core/access.ts';
 import type { Transaction } from '../../core/database.ts';
 import { conflict, forbidden, found } from '../../core/errors.ts';
 import { idempotent, idempotentTransaction } from '../../core/idempotency.ts';
-import type { Parts } from '../../core/parts.ts';
 import { wasInTime, type Timing } from '../../core/queued.ts';
+import type { Services } from '../../core/services.ts';
 import { lockUser } from '../accounts/service.ts';
 import * as assignments from './assignment-queries.ts';
 import { findTask } from './queries.ts';
@@ -17,16 +17,16 @@ import { lockAndReadTask } from './service.ts';
 import { freeSlot, takeExtraSlot, takeSlot } from './slots.ts';
 
 export async function acceptTask(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   taskId: string,
   clientId: string | undefined,
   timing: Timing,
 ): Promise<Assignment> {
   const key = { userId: actor.id, clientId, action: `task.accept:${taskId}` };
-  const accepted = await idempotentTransaction(parts, key, async (tx) => {
-    const task = await lockAndReadTask(parts, tx, actor, taskId);
-    const latest = await assignments.findAssignment(tx, parts.now(), task.myAssignmentId);
+  const accepted = await idempotentTransaction(services, key, async (tx) => {
+    const task = await lockAndReadTask(services, tx, actor, taskId);
+    const latest = await assignments.findAssignment(tx, services.now(), task.myAssignmentId);
     if (latest?.holdsSlot) return { ...latest, note: null, reason: null };
 
     if (!livesIn(actor, task.unitId))
@@ -36,37 +36,37 @@ export async function acceptTask(
     if (!(await takeSlot(tx, taskId))) throw conflict('taskFull', 'This task is full.');
 
     await lockUser(tx, actor.id);
-    if ((await assignments.countAccepted(tx, parts.now(), actor.id)) >= MAX_ACCEPTED_TASKS) {
+    if ((await assignments.countAccepted(tx, services.now(), actor.id)) >= MAX_ACCEPTED_TASKS) {
       throw conflict(
         'tooManyTasks',
         `You can hold ${MAX_ACCEPTED_TASKS} tasks at a time. Finish or withdraw from one first.`,
       );
     }
-    return assignments.insertAssignment(tx, parts.now(), taskId, actor.id);
+    return assignments.insertAssignment(tx, services.now(), taskId, actor.id);
   });
   // Withdrawing deletes the row, so a late copy is answered from the outcome, which holds no words.
-  return (await assignments.findAssignment(parts.db, parts.now(), accepted.id)) ?? accepted;
+  return (await assignments.findAssignment(services.db, services.now(), accepted.id)) ?? accepted;
 }
 
 export async function withdrawFromTask(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   taskId: string,
   clientId: string | undefined,
 ): Promise<Task> {
   const key = { userId: actor.id, clientId, action: `task.withdraw:${taskId}` };
-  await idempotentTransaction(parts, key, async (tx) => {
-    const task = await lockAndReadTask(parts, tx, actor, taskId);
+  await idempotentTransaction(services, key, async (tx) => {
+    const task = await lockAndReadTask(services, tx, actor, taskId);
     if (task.myStatus === 'submitted' || task.myStatus === 'approved') {
       throw conflict('alreadySubmitted', 'You have already sent in this task.');
     }
-    const assignment = await assignments.findAssignment(tx, parts.now(), task.myAssignmentId);
+    const assignment = await assignments.findAssignment(tx, services.now(), task.myAssignmentId);
     if (!assignment?.holdsSlot) return;
     await assignments.deleteAssignment(tx, assignment.id);
     await freeSlot(tx, taskId);
   });
-  // Not `readTask`: a member who has moved away sees the task no more once they withdraw.
-  return found(await findTask(parts.db, actor.id, parts.now(), taskId), 'task');
+  // Not `readTask`: a user who has moved away sees the task no more once they withdraw.
+  return found(await findTask(services.db, actor.id, services.now(), taskId), 'task');
 }
 
 /** For work that was done in time, but arrives after the task was reopened to others. */
@@ -79,20 +79,20 @@ async function regainSlot(tx: Transaction, assignment: assignments.AssignmentRow
 }
 
 export function submitCompletion(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   taskId: string,
   completion: Completion,
   timing: Timing,
 ): Promise<Assignment> {
   const submit = async (tx: Transaction): Promise<Assignment> => {
-    const task = await lockAndReadTask(parts, tx, actor, taskId);
+    const task = await lockAndReadTask(services, tx, actor, taskId);
     if (task.closedAt)
       throw conflict(
         'taskClosed',
         'The coordinator closed this task before your completion arrived.',
       );
-    const assignment = await assignments.findAssignment(tx, parts.now(), task.myAssignmentId);
+    const assignment = await assignments.findAssignment(tx, services.now(), task.myAssignmentId);
     if (!assignment || assignment.status === 'rejected')
       throw conflict(
         'notAccepted',
@@ -105,11 +105,11 @@ export function submitCompletion(
       throw conflict('taskExpired', 'The deadline for this task has passed.');
 
     if (!assignment.holdsSlot) await regainSlot(tx, assignment);
-    parts.live.refreshCoordinators(tx, task.unit, ['completions']);
+    services.live.refreshCoordinators(tx, task.unit, ['completions']);
     return assignments.saveCompletion(tx, timing, assignment.id, completion);
   };
   return idempotent(
-    () => parts.db.transaction(submit),
-    () => assignments.findCompletion(parts.db, parts.now(), actor.id, completion.clientId),
+    () => services.db.transaction(submit),
+    () => assignments.findCompletion(services.db, services.now(), actor.id, completion.clientId),
   );
 }

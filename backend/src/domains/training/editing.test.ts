@@ -1,6 +1,6 @@
 import { aModule, givenModule } from '@townbell/tests/content';
 import { aPhoto, storedFiles } from '@townbell/tests/files';
-import { givenAdmin } from '@townbell/tests/members';
+import { givenAdmin } from '@townbell/tests/users';
 import { ok, statusesOf, times } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 

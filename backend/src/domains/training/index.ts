@@ -14,5 +14,5 @@ export const training: Domain = {
     mayRead: async (sql, actor, id) =>
       actor.role === 'admin' || (await findModule(sql, actor.id, id))?.retired === false,
   },
-  exportMember: async ({ db }, userId) => ({ training: await listProgress(db, userId) }),
+  exportUser: async ({ db }, userId) => ({ training: await listProgress(db, userId) }),
 };

@@ -1,7 +1,7 @@
 import type { ModuleDetails, TrainingModule, TrainingProgress } from '@townbell/contract/training';
 import type { Sql } from '../../core/database.ts';
 
-/** Modules as member $1 sees them. */
+/** Modules as user $1 sees them. */
 const MODULES = `
   select m.id, m.title, m.position as "order", m.body, m.video_url as "videoUrl", m.points, m.retired,
     m.version, p.completed_at as "completedAt"

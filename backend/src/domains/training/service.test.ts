@@ -1,11 +1,10 @@
 import { givenModule } from '@townbell/tests/content';
 import { aPhoto, storedFiles } from '@townbell/tests/files';
-import { givenAdmin, givenVolunteer, pointsOf } from '@townbell/tests/members';
+import { givenAdmin, givenVolunteer, pointsOf } from '@townbell/tests/users';
 import { ok, statusesOf, times } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 
-const titlesFor = async (member) =>
-  (await member.get('/modules')).body.items.map(({ title }) => title);
+const titlesFor = async (user) => (await user.get('/modules')).body.items.map(({ title }) => title);
 
 test('a new installation has modules, starting with the mission', async () => {
   const titles = await titlesFor(await givenVolunteer());
@@ -14,11 +13,11 @@ test('a new installation has modules, starting with the mission', async () => {
 });
 
 test('marking a module complete many times at once pays its points once', async () => {
-  const [{ id }, member] = [await givenModule({ points: 25 }), await givenVolunteer()];
+  const [{ id }, user] = [await givenModule({ points: 25 }), await givenVolunteer()];
 
-  const replies = await times(5, () => member.post(`/modules/${id}/complete`));
+  const replies = await times(5, () => user.post(`/modules/${id}/complete`));
 
-  expect([statusesOf(replies), await pointsOf(member)]).toEqual([Array(5).fill(200), 27]);
+  expect([statusesOf(replies), await pointsOf(user)]).toEqual([Array(5).fill(200), 27]);
 });
 
 test('a module can be moved to the top', async () => {
@@ -30,12 +29,12 @@ test('a module can be moved to the top', async () => {
 });
 
 test('a retired module is neither listed nor paid for', async () => {
-  const [{ id, title }, member] = [await givenModule(), await givenVolunteer()];
+  const [{ id, title }, user] = [await givenModule(), await givenVolunteer()];
 
   await (await givenAdmin()).put(`/modules/${id}/retirement`, { retired: true });
 
-  expect(await titlesFor(member)).not.toContain(title);
-  expect((await member.post(`/modules/${id}/complete`)).body.error.code).toBe('moduleRetired');
+  expect(await titlesFor(user)).not.toContain(title);
+  expect((await user.post(`/modules/${id}/complete`)).body.error.code).toBe('moduleRetired');
 });
 
 test('an edit keeps the pictures that the text shows, and deletes the rest', async () => {

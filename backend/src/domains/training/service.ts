@@ -2,7 +2,7 @@ import type { TrainingModule, TrainingProgress } from '@townbell/contract/traini
 import type { Actor } from '../../core/access.ts';
 import type { Sql } from '../../core/database.ts';
 import { conflict, found, notFound } from '../../core/errors.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import { award } from '../points/service.ts';
 import { findModule, saveProgress } from './queries.ts';
 
@@ -12,20 +12,24 @@ export async function readModule(sql: Sql, actor: Actor, id: string): Promise<Tr
   return module;
 }
 
-export function completeModule(parts: Parts, actor: Actor, id: string): Promise<TrainingProgress> {
-  return parts.db.transaction(async (tx) => {
+export function completeModule(
+  services: Services,
+  actor: Actor,
+  id: string,
+): Promise<TrainingProgress> {
+  return services.db.transaction(async (tx) => {
     const { points, title, retired, completedAt } = found(
       await findModule(tx, actor.id, id),
       'module',
     );
     if (retired && !completedAt) throw conflict('moduleRetired', 'This module has been withdrawn.');
-    await award(parts, tx, {
+    await award(services, tx, {
       userId: actor.id,
       amount: points,
       reason: 'training',
       refId: id,
       title,
     });
-    return saveProgress(tx, actor.id, id, parts.now());
+    return saveProgress(tx, actor.id, id, services.now());
   });
 }

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { formatDistance, metresBetween, type Position } from '@townbell/contract/positions';
 import { MINUTE } from '@townbell/contract/time';
-import { useDevice, useWorkspace } from '../../session/context';
+import { useDevice, useUserSession } from '../../session/context';
 
 const POSITION_KEY = ['position'];
 
@@ -12,7 +12,7 @@ export function useOwnPosition(): {
   ask: () => Promise<void>;
 } {
   const { locator } = useDevice();
-  const { queryClient } = useWorkspace();
+  const { queryClient } = useUserSession();
   const { data } = useQuery({
     queryKey: POSITION_KEY,
     async queryFn() {

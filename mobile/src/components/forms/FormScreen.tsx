@@ -1,7 +1,7 @@
 import { useRef, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useAppNavigation } from '../../routing/routes';
-import { useWorkspace } from '../../session/context';
+import { useUserSession } from '../../session/context';
 import { Body } from '../layout/Body';
 import { Screen } from '../layout/Screen';
 import { DraftNotices } from './DraftNotices';
@@ -27,7 +27,7 @@ export function useFinish<Values extends FieldValues, Output>({
   const navigation = useAppNavigation();
   // The screen can still be tapped while it slides away.
   const isFinished = useRef(false);
-  const { drafts } = useWorkspace();
+  const { drafts } = useUserSession();
   const submission = useSubmit(draft.form, async (values) => {
     if (isFinished.current) return;
     await onSubmit(values);

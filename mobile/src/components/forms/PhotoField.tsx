@@ -3,7 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 import type { KeptFile } from '../../device/device';
-import { useDevice, useWorkspace } from '../../session/context';
+import { useDevice, useUserSession } from '../../session/context';
 import { colors } from '../../theme/theme';
 import { PhotoTile } from '../photos/PhotoTile';
 import { chooseDocument, takePhoto } from '../photos/pickers';
@@ -40,7 +40,7 @@ export function PhotoField<Values extends FieldValues, Output>(
 ): ReactNode {
   const device = useDevice();
   const { camera } = device;
-  const { drafts } = useWorkspace();
+  const { drafts } = useUserSession();
   const form = useFormAddress();
   const { value: photos, onChange, error } = useField<KeptFile[], Values, Output>(props);
   const [isAdding, setAdding] = useState(false);

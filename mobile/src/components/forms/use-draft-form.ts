@@ -3,9 +3,9 @@ import { useEffect, useMemo, useState } from 'react';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import type { Write } from '../../outbox/item';
-import { useWorkspace } from '../../session/context';
+import { useUserSession } from '../../session/context';
 import type { FormAddress } from '../../storage/drafts';
-import { tell } from '../ui/toast';
+import { toast } from '../ui/toast';
 import type { Description } from './stale-edits';
 import { usePlainForm, type Form } from './use-submit';
 
@@ -13,14 +13,14 @@ export interface DraftForm<Values extends FieldValues, Output> {
   form: Form<Values, Output>;
   /** The form opened with what was typed earlier, and can be emptied with `startAgain`. */
   wasRestored: boolean;
-  /** Why the server refused the item that this form is mending. */
+  /** Why the server refused the item that this form is resubmitting. */
   refusal: string | undefined;
   /** What someone else changed while this edit was open. */
   changes?: Description;
   save: () => Promise<void>;
   startAgain: () => Promise<void>;
   forget: () => Promise<void>;
-  /** Puts the write in the outbox, with all that is needed to mend it if it is refused. */
+  /** Puts the write in the outbox, with all that is needed to resubmit it if it is refused. */
   enqueue: (write: Write) => Promise<void>;
 }
 
@@ -30,7 +30,7 @@ export type DraftOf<Schema extends z.ZodType<unknown, FieldValues>> = DraftForm<
 >;
 
 /**
- * Where the current screen's draft is kept. Mending an item has a draft of its own. A screen that
+ * Where the current screen's draft is kept. Resubmitting an item has a draft of its own. A screen that
  * opens forms in sheets tells their drafts apart by `sheet`.
  */
 export function useFormAddress(sheet?: string): FormAddress {
@@ -47,19 +47,19 @@ export function useDraftForm<Values extends FieldValues, Output>(
   blank: NoInfer<Partial<Values>>,
   sheet?: string,
 ): DraftForm<Values, Output> {
-  const { drafts, outbox } = useWorkspace();
+  const { drafts, outbox } = useUserSession();
   const address = useFormAddress(sheet);
-  const mendingId = (address.params as { mending?: string } | undefined)?.mending;
-  const mending = mendingId ? outbox.queue.find(mendingId) : undefined;
+  const refusedId = (address.params as { mending?: string } | undefined)?.mending;
+  const refused = refusedId ? outbox.queue.find(refusedId) : undefined;
 
-  // A stepped form is mended from its first step, since the fault may be on any of them.
-  const start = mending ? { ...blank, ...mending.form?.values, step: 0 } : blank;
+  // A stepped form is resubmitted from its first step, since the fault may be on any of them.
+  const start = refused ? { ...blank, ...refused.form?.values, step: 0 } : blank;
   const [wasRestored, setRestored] = useState(drafts.get(address) !== undefined);
   const form = usePlainForm(schema, { ...start, ...drafts.get(address) } as DefaultValues<Values>);
 
   const { subscribe } = form;
   useEffect(() => {
-    const warn = (): void => tell('Your phone could not save this draft. Free some space.');
+    const warn = (): void => toast('Your phone could not save this draft. Free some space.');
     return subscribe({
       formState: { values: true },
       callback: ({ values }) => void drafts.save(address, values).catch(warn),
@@ -69,7 +69,7 @@ export function useDraftForm<Values extends FieldValues, Output>(
   return {
     form,
     wasRestored,
-    refusal: mending?.lastError,
+    refusal: refused?.lastError,
     save: () => drafts.save(address, form.getValues()),
     forget: () => drafts.forget(address),
     startAgain() {
@@ -78,8 +78,8 @@ export function useDraftForm<Values extends FieldValues, Output>(
       return drafts.forget(address);
     },
     enqueue(write) {
-      const mendable = { ...write, form: { ...address, values: form.getValues() } };
-      return mending ? outbox.mend(mending.clientId, mendable) : outbox.add(mendable);
+      const withForm = { ...write, form: { ...address, values: form.getValues() } };
+      return refused ? outbox.resubmit(refused.clientId, withForm) : outbox.add(withForm);
     },
   };
 }

@@ -4,9 +4,9 @@ import type { FieldValues } from 'react-hook-form';
 import uuid from 'react-native-uuid';
 import type { z } from 'zod';
 import type { Editable, RecordApi } from '../../api/records';
-import { noteFault } from '../../device/log';
+import { logError } from '../../device/log';
 import { ApiError, failureOf } from '../../network/api-error';
-import { useWorkspace } from '../../session/context';
+import { useUserSession } from '../../session/context';
 import { changesBetween, mergeEdits, type Description } from './stale-edits';
 import { useDraftForm, useFormAddress, type DraftForm } from './use-draft-form';
 
@@ -60,7 +60,7 @@ export function useRecordForm<Saved extends Editable, Values extends FieldValues
   schema: z.ZodType<Output, Values>,
   { record, api, valuesOf, describe, sheet }: Options<Saved, NoInfer<Values>>,
 ): RecordForm<Saved, Values, Output> {
-  const { drafts } = useWorkspace();
+  const { drafts } = useUserSession();
   const address = useFormAddress(sheet);
   const [changes, setChanges] = useState<Description>();
   // A draft brings its own origin. If it has none, the copy that it began from is not known.
@@ -79,7 +79,7 @@ export function useRecordForm<Saved extends Editable, Values extends FieldValues
   /** A phone with no room for the draft can still save to the server. */
   async function remember(newOrigin: Origin<Saved>, values = form.getValues()): Promise<void> {
     fill(values, newOrigin);
-    await draft.save().catch(noteFault);
+    await draft.save().catch(logError);
   }
 
   async function catchUpWith(latest: Saved): Promise<void> {

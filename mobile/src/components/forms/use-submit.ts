@@ -10,7 +10,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { noteFault } from '../../device/log';
+import { logError } from '../../device/log';
 import { ApiError, failureOf, messageOf } from '../../network/api-error';
 import { scrollToFirstProblem, useUnshownMessage } from '../ui/ScrollArea';
 import { messagesIn } from './error-messages';
@@ -52,7 +52,7 @@ export function useSubmit<Values extends FieldValues, Output>(
   const isSending = useRef(false);
 
   function showFailure(error: unknown): void {
-    if (!(error instanceof ApiError)) noteFault(error);
+    if (!(error instanceof ApiError)) logError(error);
     const refusals = Object.entries((error instanceof ApiError && error.detail.fields) || {});
     const ours = refusals.filter(([path]) => get(form.getValues(), fieldAt(path)) !== undefined);
     for (const [path, message] of ours) form.setError(fieldAt(path) as Path<Values>, { message });

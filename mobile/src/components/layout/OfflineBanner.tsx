@@ -1,13 +1,13 @@
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useIsOnline, WorkspaceContext } from '../../session/context';
+import { useIsOnline, UserSessionContext } from '../../session/context';
 import { colors } from '../../theme/theme';
 import { WifiOffIcon } from '../ui/icons';
 import { Text } from '../ui/Text';
 
 export function OfflineBanner(): ReactNode {
   // Drafts and the outbox belong to a sign-in, so before one nothing is saved.
-  const isSignedIn = use(WorkspaceContext) !== undefined;
+  const isSignedIn = use(UserSessionContext) !== undefined;
   if (useIsOnline()) return null;
   return (
     <View

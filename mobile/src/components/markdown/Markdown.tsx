@@ -7,7 +7,7 @@ import { colors, fonts } from '../../theme/theme';
 import { PhotoTile } from '../photos/PhotoTile';
 import { Button } from '../ui/Button';
 import { ImageIcon } from '../ui/icons';
-import { tell } from '../ui/toast';
+import { toast } from '../ui/toast';
 import { escapeLiteralStars } from './literal-stars';
 
 const isWebLink = (href: string): boolean => /^https?:\/\//i.test(href);
@@ -35,7 +35,7 @@ class CarefulRenderer extends Renderer {
   override link(children: string | ReactNode[], href: string, styles?: TextStyle): ReactNode {
     if (!isWebLink(href)) return this.text(children, body);
     const open = (): void =>
-      void this.openPage(href).catch(() => tell('That link could not be opened.'));
+      void this.openPage(href).catch(() => toast('That link could not be opened.'));
     return (
       <NativeText key={this.getKey()} role="link" style={styles} onPress={open}>
         {children}

@@ -7,7 +7,7 @@ import { formatRecent } from '../../format/times';
 import { countOf, dotted } from '../../format/words';
 import { isRefused, type OutboxItem, type QueuedFile } from '../../outbox/item';
 import { useAppNavigation } from '../../routing/routes';
-import { useDevice, useWorkspace } from '../../session/context';
+import { useDevice, useUserSession } from '../../session/context';
 import { takePhoto } from '../photos/pickers';
 import { Button, ButtonRow } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -32,7 +32,7 @@ function UploadProgress({ item }: { item: OutboxItem }): ReactNode {
 }
 
 function RefusedWords({ item: { clientId, form, lastError } }: { item: OutboxItem }): ReactNode {
-  const { outbox, drafts } = useWorkspace();
+  const { outbox, drafts } = useUserSession();
   const navigation = useAppNavigation();
   if (!form) {
     return (
@@ -66,7 +66,7 @@ function RefusedWords({ item: { clientId, form, lastError } }: { item: OutboxIte
 }
 
 function RefusedFile({ item, file }: { item: OutboxItem; file: QueuedFile }): ReactNode {
-  const { outbox } = useWorkspace();
+  const { outbox } = useUserSession();
   const { camera } = useDevice();
 
   async function replace(choose: Promise<KeptFile[]>): Promise<void> {
@@ -106,7 +106,7 @@ function RefusedFile({ item, file }: { item: OutboxItem; file: QueuedFile }): Re
   );
 }
 
-/** An item in the outbox: how far it has got and, if it was refused, the ways to mend it. */
+/** An item in the outbox: how far it has got and, if it was refused, the ways to resubmit it. */
 export function QueuedCard({ item }: { item: OutboxItem }): ReactNode {
   const navigation = useAppNavigation();
   const { clientId, title, madeAt, files, words } = item;

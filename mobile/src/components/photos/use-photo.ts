@@ -6,9 +6,9 @@ import {
 } from '@tanstack/react-query';
 import { SECOND } from '@townbell/contract/time';
 import type { KeptFile } from '../../device/device';
-import { noteFault } from '../../device/log';
+import { logError } from '../../device/log';
 import { toDataUri } from '../../format/data-uri';
-import { useDevice, useWorkspace } from '../../session/context';
+import { useDevice, useUserSession } from '../../session/context';
 
 /** A path on our server, a web address, or a file on the phone. */
 export type PhotoSource = string | KeptFile;
@@ -18,14 +18,14 @@ export type PhotoSize = 'thumbnail' | 'full';
 const KEPT_IN_MEMORY = 5 * SECOND;
 
 function usePhotoQuery(): (source: PhotoSource, size: PhotoSize) => UseQueryOptions<string> {
-  const { api } = useWorkspace();
+  const { api } = useUserSession();
   const { files, photoCache } = useDevice();
 
   async function download(path: string): Promise<Uint8Array> {
-    const cached = await photoCache.get(path).catch(noteFault);
+    const cached = await photoCache.get(path).catch(logError);
     if (cached) return cached;
     const bytes = await api.getBytes(path);
-    photoCache.put(path, bytes).catch(noteFault);
+    photoCache.put(path, bytes).catch(logError);
     return bytes;
   }
 

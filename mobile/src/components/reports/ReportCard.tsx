@@ -1,7 +1,7 @@
 import type { ReportSummary } from '@townbell/contract/reports';
 import type { ReactNode } from 'react';
-import { readableName } from '../../format/places';
 import { formatDay, formatRecent } from '../../format/times';
+import { readableName } from '../../format/units';
 import { dotted } from '../../format/words';
 import { useAppNavigation } from '../../routing/routes';
 import { ConstructionIcon, SirenIcon, VoteIcon, type LucideIcon } from '../ui/icons';

@@ -1,6 +1,6 @@
 import type { Incident } from '@townbell/contract/incidents';
-import type { UnitRef } from '@townbell/contract/places';
 import type { IncidentType, ReportStatus, Severity } from '@townbell/contract/reports';
+import type { UnitRef } from '@townbell/contract/units';
 import { contestTitle } from '../../format/contests';
 import { labelOf } from '../../format/labels';
 import type { PillProps } from '../ui/Pill';

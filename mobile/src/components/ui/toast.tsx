@@ -5,7 +5,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { shadows } from '../../theme/theme';
 import { Text } from './Text';
 
-export const tell = (message: string): void => Toast.show({ type: 'message', text1: message });
+export const toast = (message: string): void => Toast.show({ type: 'message', text1: message });
 
 const CONFIG: ToastConfig = {
   message: ({ text1 }) => (

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
-import { noteFault } from '../../device/log';
+import { logError } from '../../device/log';
 import { failureOf, messageOf } from '../../network/api-error';
-import { tell } from './toast';
+import { toast } from './toast';
 
 export type PressHandler = () => unknown;
 
@@ -20,8 +20,8 @@ export function usePress(action: PressHandler | undefined): { press: () => void;
         await result;
       }
     } catch (error) {
-      if (!failureOf(error)) noteFault(error);
-      tell(messageOf(error));
+      if (!failureOf(error)) logError(error);
+      toast(messageOf(error));
     } finally {
       isRunning.current = false;
       setBusy(false);

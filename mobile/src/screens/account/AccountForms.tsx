@@ -8,7 +8,7 @@ import { usePlainForm } from '../../components/forms/use-submit';
 import { Button, type ButtonProps } from '../../components/ui/Button';
 import { CodeCard } from '../../components/ui/CodeCard';
 import { Text } from '../../components/ui/Text';
-import { tell } from '../../components/ui/toast';
+import { toast } from '../../components/ui/toast';
 
 export interface AccountFormProps {
   onDone: () => void;
@@ -20,7 +20,7 @@ export function PasswordForm({ onDone }: AccountFormProps): ReactNode {
   function finish(): void {
     onDone();
     // Once the sheet has gone, or the toast would go with it.
-    setTimeout(tell, 300, 'Your password is changed.');
+    setTimeout(toast, 300, 'Your password is changed.');
   }
 
   return (

@@ -4,7 +4,7 @@ import { useOperator } from '../../api/own-account';
 import { Body } from '../../components/layout/Body';
 import { Screen } from '../../components/layout/Screen';
 import { Text } from '../../components/ui/Text';
-import { WorkspaceContext } from '../../session/context';
+import { UserSessionContext } from '../../session/context';
 import { ConsentFooter, useHasNewNotice } from './Consent';
 
 function PrivacyNotice({ footer }: { footer?: ReactNode }): ReactNode {
@@ -31,5 +31,5 @@ function SignedInPrivacyNotice(): ReactNode {
 }
 
 export function PrivacyScreen(): ReactNode {
-  return use(WorkspaceContext) ? <SignedInPrivacyNotice /> : <PrivacyNotice />;
+  return use(UserSessionContext) ? <SignedInPrivacyNotice /> : <PrivacyNotice />;
 }

@@ -1,22 +1,22 @@
 import { Role, type ResetCode, type User } from '@townbell/contract/accounts';
 import { RoleChange, SCOPE_LEVELS } from '@townbell/contract/administration';
-import type { UnitRef } from '@townbell/contract/places';
+import type { UnitRef } from '@townbell/contract/units';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useMe } from '../../api/accounts';
-import type { MemberTools } from '../../api/administration';
+import type { UserTools } from '../../api/administration';
 import { ChoiceField } from '../../components/forms/ChoiceField';
-import { PlaceField } from '../../components/forms/PlaceField';
 import { SheetForm } from '../../components/forms/SheetForm';
+import { UnitField } from '../../components/forms/UnitField';
 import { usePlainForm } from '../../components/forms/use-submit';
-import { PlaceSelector } from '../../components/places/PlaceSelector';
 import { ROLE_LABELS } from '../../components/roles';
 import { Button, ButtonRow } from '../../components/ui/Button';
 import { CodeCard } from '../../components/ui/CodeCard';
 import { Notice } from '../../components/ui/Notice';
 import { ConfirmButton, SheetButton } from '../../components/ui/SheetButton';
 import { Text } from '../../components/ui/Text';
+import { UnitSelector } from '../../components/units/UnitSelector';
 
 const RoleFields = z
   .object({ role: Role, scopeUnitId: z.custom<UnitRef | null>() })
@@ -25,7 +25,7 @@ const RoleFields = z
 
 interface Props {
   member: User;
-  tools: MemberTools;
+  tools: UserTools;
 }
 
 function RoleForm({ member, tools, onDone }: Props & { onDone: () => void }): ReactNode {
@@ -35,7 +35,7 @@ function RoleForm({ member, tools, onDone }: Props & { onDone: () => void }): Re
     <SheetForm form={form} submitTitle="Save role" onSubmit={tools.setRole} onDone={onDone}>
       <ChoiceField control={form.control} name="role" label="Role" choices={ROLE_LABELS} />
       {role === 'coordinator' && (
-        <PlaceField control={form.control} name="scopeUnitId" label="Scope" levels={SCOPE_LEVELS} />
+        <UnitField control={form.control} name="scopeUnitId" label="Scope" levels={SCOPE_LEVELS} />
       )}
       {role === 'officer' && (
         <Notice
@@ -75,7 +75,7 @@ export function MemberControls({ member, tools }: Props): ReactNode {
     );
   return (
     <>
-      <PlaceSelector
+      <UnitSelector
         label="Home unit"
         value={member.homeUnit}
         levels={['pu']}

@@ -2,7 +2,7 @@ import type { User } from '@townbell/contract/accounts';
 import { formatNumber } from '@townbell/contract/common';
 import type { PointsEntry } from '@townbell/contract/points';
 import type { ReactNode } from 'react';
-import { useMember, useMemberPoints, useMemberTools } from '../../api/administration';
+import { useUser, useUserPoints, useUserTools } from '../../api/administration';
 import { List } from '../../components/layout/List';
 import { Loaded } from '../../components/layout/Loaded';
 import { Screen } from '../../components/layout/Screen';
@@ -16,8 +16,8 @@ import { Pill } from '../../components/ui/Pill';
 import { Row } from '../../components/ui/Row';
 import { ConfirmButton } from '../../components/ui/SheetButton';
 import { labelOf } from '../../format/labels';
-import { nameOf } from '../../format/places';
 import { formatDay } from '../../format/times';
+import { nameOf } from '../../format/units';
 import { countOf, dotted } from '../../format/words';
 import type { RouteProps } from '../../routing/routes';
 import { MemberControls } from './MemberControls';
@@ -46,13 +46,13 @@ function Summary({ member }: { member: User }): ReactNode {
 
 export function MemberDetailScreen({ route }: RouteProps<'MemberDetail'>): ReactNode {
   const { id } = route.params;
-  const tools = useMemberTools(id);
-  const entries = useMemberPoints(id);
+  const tools = useUserTools(id);
+  const entries = useUserPoints(id);
   const isReversible = (entry: PointsEntry): boolean =>
     entry.amount > 0 && !entries.data?.some(({ reversesId }) => reversesId === entry.id);
 
   const header = (
-    <Loaded read={useMember(id)}>
+    <Loaded read={useUser(id)}>
       {(member) => (
         <>
           <Summary member={member} />

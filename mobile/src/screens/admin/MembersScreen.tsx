@@ -1,14 +1,13 @@
 import type { Role } from '@townbell/contract/accounts';
-import { MemberLookup } from '@townbell/contract/administration';
-import { NATION } from '@townbell/contract/places';
+import { UserLookup } from '@townbell/contract/administration';
+import { NATION } from '@townbell/contract/units';
 import { useState, type ReactNode } from 'react';
-import { useFindMember, useMembers } from '../../api/administration';
+import { useFindUser, useUsers } from '../../api/administration';
 import { SheetForm } from '../../components/forms/SheetForm';
 import { TextField } from '../../components/forms/TextField';
 import { usePlainForm } from '../../components/forms/use-submit';
 import { List } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
-import { PlaceSelector } from '../../components/places/PlaceSelector';
 import { ROLE_LABELS } from '../../components/roles';
 import { Avatar } from '../../components/ui/Avatar';
 import { Chips } from '../../components/ui/Chips';
@@ -17,15 +16,16 @@ import { SearchIcon, UsersIcon } from '../../components/ui/icons';
 import { Pill } from '../../components/ui/Pill';
 import { Chevron, RowCard } from '../../components/ui/Row';
 import { SheetButton } from '../../components/ui/SheetButton';
+import { UnitSelector } from '../../components/units/UnitSelector';
 import { labelOf } from '../../format/labels';
-import { readableName } from '../../format/places';
+import { readableName } from '../../format/units';
 import { dotted } from '../../format/words';
 import { useAppNavigation } from '../../routing/routes';
 
 function FindButton(): ReactNode {
   const navigation = useAppNavigation();
-  const findMember = useFindMember();
-  const form = usePlainForm(MemberLookup, { contact: '' });
+  const findMember = useFindUser();
+  const form = usePlainForm(UserLookup, { contact: '' });
   return (
     <SheetButton title="Find by phone or email" variant="primary" icon={SearchIcon}>
       {(close) => (
@@ -52,11 +52,11 @@ function FindButton(): ReactNode {
 
 export function MembersScreen(): ReactNode {
   const navigation = useAppNavigation();
-  const [place, setPlace] = useState(NATION);
+  const [unit, setUnit] = useState(NATION);
   const [role, setRole] = useState<Role | 'all'>('all');
   const header = (
     <>
-      <PlaceSelector label="Living in" value={place} onChange={setPlace} />
+      <UnitSelector label="Living in" value={unit} onChange={setUnit} />
       <Chips choices={{ all: 'All', ...ROLE_LABELS }} value={role} onChange={setRole} />
     </>
   );
@@ -64,7 +64,7 @@ export function MembersScreen(): ReactNode {
   return (
     <Screen title="Members" footer={<FindButton />}>
       <List
-        read={useMembers({ unitId: place.id, role: unlessAll(role) })}
+        read={useUsers({ unitId: unit.id, role: unlessAll(role) })}
         header={header}
         empty={{
           icon: UsersIcon,

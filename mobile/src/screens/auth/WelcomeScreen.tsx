@@ -18,11 +18,11 @@ import { Notice } from '../../components/ui/Notice';
 import { ScrollArea } from '../../components/ui/ScrollArea';
 import { Text } from '../../components/ui/Text';
 import { useAppNavigation } from '../../routing/routes';
-import { useSession } from '../../session/context';
+import { useSessionManager } from '../../session/context';
 
-/** The app's name and, in place of its motto, why the member finds themselves here. */
+/** The app's name and, in place of its motto, why the user finds themselves here. */
 function Masthead(): ReactNode {
-  const notice = useStore(useSession().state, (state) => state.signOutNotice);
+  const notice = useStore(useSessionManager().state, (state) => state.signOutNotice);
   return (
     <View className="grow justify-center gap-2 px-5 py-4">
       <View className="flex-row items-center justify-center gap-2">

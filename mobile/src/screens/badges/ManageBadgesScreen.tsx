@@ -10,11 +10,11 @@ import { AwardIcon, PlusIcon } from '../../components/ui/icons';
 import { Chevron, RowCard } from '../../components/ui/Row';
 import { labelOf } from '../../format/labels';
 import { useAppNavigation } from '../../routing/routes';
-import { useWorkspace } from '../../session/context';
+import { useUserSession } from '../../session/context';
 
 export function ManageBadgesScreen(): ReactNode {
   const navigation = useAppNavigation();
-  const { drafts } = useWorkspace();
+  const { drafts } = useUserSession();
 
   async function edit(badge: Badge): Promise<void> {
     const params = { id: badge.id };

@@ -5,7 +5,7 @@ import {
   splitCodes,
   type Contest,
 } from '@townbell/contract/contests';
-import type { UnitRef } from '@townbell/contract/places';
+import type { UnitRef } from '@townbell/contract/units';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
@@ -22,14 +22,14 @@ import { TextField } from '../../components/forms/TextField';
 import { type DraftOf } from '../../components/forms/use-draft-form';
 import { useRecordForm } from '../../components/forms/use-record-form';
 import { WithRecord } from '../../components/layout/WithRecord';
-import { PlaceSelector } from '../../components/places/PlaceSelector';
 import { Button, LinkButton } from '../../components/ui/Button';
 import { RowCard } from '../../components/ui/Row';
 import { ConfirmButton } from '../../components/ui/SheetButton';
 import { Text } from '../../components/ui/Text';
+import { UnitSelector } from '../../components/units/UnitSelector';
 import { contestTitle } from '../../format/contests';
-import { nameOf, whereIs } from '../../format/places';
 import { daysFromToday, formatDay } from '../../format/times';
+import { nameOf, whereIs } from '../../format/units';
 import { useAppNavigation, type RouteProps } from '../../routing/routes';
 
 const ContestFields = ContestDetails.extend({
@@ -49,7 +49,7 @@ function AreasField({ form: { control } }: Pick<DraftOf<typeof ContestFields>, '
   const without = (area: UnitRef): UnitRef[] => areas.filter(({ id }) => id !== area.id);
   return (
     <>
-      <PlaceSelector
+      <UnitSelector
         label="Add an area"
         hint="For a Senate seat, add each of its LGAs."
         error={fieldState.error?.message}

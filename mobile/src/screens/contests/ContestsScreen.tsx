@@ -15,8 +15,8 @@ import { RowCard } from '../../components/ui/Row';
 import { ConfirmButton } from '../../components/ui/SheetButton';
 import { Text } from '../../components/ui/Text';
 import { contestTitle, dayChoices } from '../../format/contests';
-import { nameOf } from '../../format/places';
 import { formatDay } from '../../format/times';
+import { nameOf } from '../../format/units';
 import { countOf, dotted } from '../../format/words';
 import { useAppNavigation } from '../../routing/routes';
 

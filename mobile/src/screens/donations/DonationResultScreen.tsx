@@ -19,8 +19,8 @@ import {
   ReceiptTextIcon,
 } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
-import { tell } from '../../components/ui/toast';
-import { noteFault } from '../../device/log';
+import { toast } from '../../components/ui/toast';
+import { logError } from '../../device/log';
 import { labelOf, plainWords } from '../../format/labels';
 import { formatMoment } from '../../format/times';
 import { countOf } from '../../format/words';
@@ -74,12 +74,12 @@ export function DonationResultScreen({ route }: RouteProps<'DonationResult'>): R
     if (opening)
       handoff
         .openPage(opening)
-        .catch(() => tell('The checkout needs a web browser on this phone.'));
+        .catch(() => toast('The checkout needs a web browser on this phone.'));
   }, [handoff, opening]);
 
-  // A member who leaves this screen has seen where the donation stands.
+  // A user who leaves this screen has seen where the donation stands.
   useEffect(
-    () => navigation.addListener('beforeRemove', () => void forgetCheckout().catch(noteFault)),
+    () => navigation.addListener('beforeRemove', () => void forgetCheckout().catch(logError)),
     [forgetCheckout, navigation],
   );
 

@@ -21,13 +21,13 @@ import { LocateButton } from '../../components/LocateButton';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
-import { tell } from '../../components/ui/toast';
+import { toast } from '../../components/ui/toast';
 import type { Fix } from '../../device/device';
 import { messageOf } from '../../network/api-error';
 import { useAppNavigation, type RouteProps } from '../../routing/routes';
 import { useDevice } from '../../session/context';
 
-// A hopeless check-in is stopped here. Queued, it would be refused only after the member had left.
+// A hopeless check-in is stopped here. Queued, it would be refused only after the user had left.
 const CodeForm = z.object({
   code: z
     .string()
@@ -60,7 +60,7 @@ function Ways({ event }: { event: CivicEvent }): ReactNode {
   function sendScanned(code: string): void {
     setCamera('stopped');
     if (!CodeForm.safeParse({ code }).success) setProblem('That QR code is not a check-in code.');
-    else send({ code }).catch((error: unknown) => tell(messageOf(error)));
+    else send({ code }).catch((error: unknown) => toast(messageOf(error)));
   }
 
   async function sendPosition(fix: Fix): Promise<void> {

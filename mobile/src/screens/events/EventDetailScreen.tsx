@@ -24,8 +24,8 @@ import {
 import { Chevron, RowCard } from '../../components/ui/Row';
 import { ConfirmButton } from '../../components/ui/SheetButton';
 import { Text } from '../../components/ui/Text';
-import { fullNameOf } from '../../format/places';
 import { formatClock, formatMoment } from '../../format/times';
+import { fullNameOf } from '../../format/units';
 import { dotted } from '../../format/words';
 import { useAppNavigation, type RouteProps } from '../../routing/routes';
 import { useDevice } from '../../session/context';

@@ -14,9 +14,9 @@ import { EVENT_TYPES } from '../../components/events/EventCard';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { DateField } from '../../components/forms/DateField';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { chosenPlace, PlaceField } from '../../components/forms/PlaceField';
 import type { Description } from '../../components/forms/stale-edits';
 import { TextField } from '../../components/forms/TextField';
+import { requiredUnit, UnitField } from '../../components/forms/UnitField';
 import { useDraftForm, type DraftOf } from '../../components/forms/use-draft-form';
 import { useRecordForm } from '../../components/forms/use-record-form';
 import { WithRecord } from '../../components/layout/WithRecord';
@@ -24,19 +24,19 @@ import { LocateButton } from '../../components/LocateButton';
 import { Button } from '../../components/ui/Button';
 import { NavigationIcon } from '../../components/ui/icons';
 import { labelOf } from '../../format/labels';
-import { formatPosition } from '../../format/places';
 import { formatMoment } from '../../format/times';
+import { formatPosition } from '../../format/units';
 import { useAppNavigation, type RouteProps } from '../../routing/routes';
-import { useDevice, useWorkspace } from '../../session/context';
+import { useDevice, useUserSession } from '../../session/context';
 
 const EventForm = EventFields.extend({
-  unit: chosenPlace('Choose an area.'),
+  unit: requiredUnit('Choose an area.'),
   position: TypedPosition,
 }).superRefine(requireEndAfterStart);
 
 /** A new event is queued, so the server's own check would come only after the form had closed. */
 function useEventForm(): typeof EventForm {
-  const { clock } = useWorkspace();
+  const { clock } = useUserSession();
   return EventForm.refine(({ endsAt }) => !clock.hasPassed(endsAt), {
     path: ['endsAt'],
     error: END_HAS_PASSED,
@@ -102,7 +102,7 @@ export function NewEventScreen(): ReactNode {
       }
       onDone={() => navigation.popTo('ManageEvents')}
     >
-      <PlaceField control={draft.form.control} name="unit" label="Area" within={area} />
+      <UnitField control={draft.form.control} name="unit" label="Area" within={area} />
       <Fields form={draft.form} />
     </FormScreen>
   );
@@ -134,7 +134,7 @@ function EditEventForm({ event }: { event: CivicEvent }): ReactNode {
   });
 
   function save({ position, ...fields }: z.output<typeof EventForm>): Promise<CivicEvent> {
-    // The form shows rounded coordinates, and rounding is no reason to tell members that it moved.
+    // The form shows rounded coordinates, and rounding is no reason to tell users that it moved.
     const { lat, lng } = formatPosition(position) === formatPosition(event) ? event : position;
     return draft.saveRecord({ ...EventFields.parse(fields), lat, lng });
   }

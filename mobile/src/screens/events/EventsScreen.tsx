@@ -27,7 +27,7 @@ export function RemindersOffHint(): ReactNode {
 
 export function EventsScreen(): ReactNode {
   const navigation = useAppNavigation();
-  const isOrganiser = scopeOf(useMe()) !== null;
+  const isCoordinating = scopeOf(useMe()) !== null;
   const events = useEvents('nearby');
   const { isUnasked, ask } = useOwnPosition();
   const header = (
@@ -48,7 +48,7 @@ export function EventsScreen(): ReactNode {
       isTab
       title="Events"
       action={
-        isOrganiser && (
+        isCoordinating && (
           <LinkButton title="New event" onPress={() => navigation.navigate('NewEvent')} />
         )
       }

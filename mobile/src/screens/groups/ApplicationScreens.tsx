@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { applyForGroup, useGroup } from '../../api/groups';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { PhotoField } from '../../components/forms/PhotoField';
-import { PlaceField } from '../../components/forms/PlaceField';
 import { SteppedFormScreen, type Step } from '../../components/forms/SteppedFormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { TicksField } from '../../components/forms/TicksField';
+import { UnitField } from '../../components/forms/UnitField';
 import { WithRecord } from '../../components/layout/WithRecord';
 import { Button } from '../../components/ui/Button';
 import { useAppNavigation, type RouteProps } from '../../routing/routes';
@@ -26,7 +26,7 @@ function stepsOf(
     <>
       <TextField control={control} name="name" label="Group name" />
       <ChoiceField control={control} name="category" label="Category" choices={GROUP_CATEGORIES} />
-      <PlaceField
+      <UnitField
         control={control}
         name="unit"
         label="Area"

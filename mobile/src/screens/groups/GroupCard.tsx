@@ -10,7 +10,7 @@ import { Pill, pillOf, type PillProps } from '../../components/ui/Pill';
 import { RowCard } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { labelOf } from '../../format/labels';
-import { nameOf } from '../../format/places';
+import { nameOf } from '../../format/units';
 import { countOf, dotted } from '../../format/words';
 import { useAppNavigation } from '../../routing/routes';
 

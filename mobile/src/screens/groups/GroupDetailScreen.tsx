@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { useMe } from '../../api/accounts';
 import { groupSubject, reviewGroup, useGroup } from '../../api/groups';
 import { useEnqueue, useQueued } from '../../api/queued';
-import { ApprovalButtons } from '../../components/ApprovalButtons';
 import { DetailScreen } from '../../components/layout/DetailScreen';
 import { QueuedCards } from '../../components/outbox/QueuedCard';
+import { ReviewButtons } from '../../components/ReviewButtons';
 import { Button } from '../../components/ui/Button';
 import { Facts } from '../../components/ui/Facts';
 import { UsersIcon } from '../../components/ui/icons';
@@ -14,15 +14,15 @@ import { Notice } from '../../components/ui/Notice';
 import { Pill, pillOf } from '../../components/ui/Pill';
 import { Text } from '../../components/ui/Text';
 import { labelOf } from '../../format/labels';
-import { fullNameOf } from '../../format/places';
+import { fullNameOf } from '../../format/units';
 import { useAppNavigation, type RouteProps } from '../../routing/routes';
 import { Documents } from './Documents';
 import { GROUP_CATEGORIES, GROUP_PILLS } from './GroupCard';
 
-function ReviewButtons({ group }: { group: SupportGroup }): ReactNode {
+function SheetReviewButtons({ group }: { group: SupportGroup }): ReactNode {
   const enqueue = useEnqueue();
   return (
-    <ApprovalButtons
+    <ReviewButtons
       noun="application"
       consequence="The group is listed in its area, and its leader can keep a member list."
       onDecide={(review) => enqueue(reviewGroup(group, review))}
@@ -57,7 +57,7 @@ export function GroupDetailScreen({ route }: RouteProps<'GroupDetail'>): ReactNo
           onPress={() => navigation.navigate('ResubmitGroup', { id })}
         />
       );
-    return !isLeader && group.status === 'submitted' && <ReviewButtons group={group} />;
+    return !isLeader && group.status === 'submitted' && <SheetReviewButtons group={group} />;
   }
 
   return (

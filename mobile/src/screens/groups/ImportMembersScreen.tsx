@@ -9,7 +9,7 @@ import { Button } from '../../components/ui/Button';
 import { FileUpIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
-import { tell } from '../../components/ui/toast';
+import { toast } from '../../components/ui/toast';
 import type { KeptFile } from '../../device/device';
 import { countOf } from '../../format/words';
 import { messageOf } from '../../network/api-error';
@@ -40,7 +40,7 @@ export function ImportMembersScreen({ route }: RouteProps<'ImportMembers'>): Rea
   async function save(file: KeptFile, columns: MemberColumns): Promise<void> {
     const { added } = await sendFile(file, 'save', columns);
     device.files.remove(file.name);
-    tell(`${countOf(added, 'member')} added.`);
+    toast(`${countOf(added, 'member')} added.`);
     navigation.goBack();
   }
 

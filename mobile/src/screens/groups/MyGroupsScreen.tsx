@@ -9,7 +9,7 @@ import { PencilIcon, PlusIcon, UsersIcon } from '../../components/ui/icons';
 import { Pill } from '../../components/ui/Pill';
 import { RowCard } from '../../components/ui/Row';
 import { useAppNavigation } from '../../routing/routes';
-import { useWorkspace } from '../../session/context';
+import { useUserSession } from '../../session/context';
 import { GROUP_PILLS, GroupCard } from './GroupCard';
 
 const EMPTY = {
@@ -22,10 +22,10 @@ export function MyGroupsScreen(): ReactNode {
   const navigation = useAppNavigation();
   const read = useMyGroups();
   const queued = useQueued((item) => item.kind === 'group.apply');
-  const draft = useWorkspace().drafts.get({ name: 'GroupApplication' }) as
+  const draft = useUserSession().drafts.get({ name: 'GroupApplication' }) as
     { name?: string } | undefined;
   const openForm = (): void => navigation.navigate('GroupApplication');
-  // Until there is a verdict, an application that is still being sent shows as its queued item.
+  // Until there is a review, an application that is still being sent shows as its queued item.
   const arrived = read.data?.filter(
     (group) =>
       group.status !== 'submitted' || !queued.some((item) => item.clientId === group.clientId),

@@ -11,11 +11,11 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useMe } from '../../api/accounts';
 import { KeptFiles } from '../../components/forms/PhotoField';
-import { chosenPlace } from '../../components/forms/PlaceField';
 import { changesBetween, mergeEdits, type Description } from '../../components/forms/stale-edits';
+import { requiredUnit } from '../../components/forms/UnitField';
 import { useDraftForm, type DraftOf } from '../../components/forms/use-draft-form';
 import { labelOf } from '../../format/labels';
-import { fullNameOf } from '../../format/places';
+import { fullNameOf } from '../../format/units';
 import { GROUP_CATEGORIES } from './GroupCard';
 
 const ApplicationFields = GroupApplication.omit({
@@ -25,7 +25,7 @@ const ApplicationFields = GroupApplication.omit({
 })
   .extend({
     step: z.number(),
-    unit: chosenPlace('Choose an area.'),
+    unit: requiredUnit('Choose an area.'),
     memberCount: typedNumber(GroupApplication.shape.memberCount),
     documents: KeptFiles,
     keptUrls: z.array(z.string()),

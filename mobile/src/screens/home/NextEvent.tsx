@@ -7,12 +7,12 @@ import { Notice } from '../../components/ui/Notice';
 import { RowCard } from '../../components/ui/Row';
 import { formatMoment } from '../../format/times';
 import { useAppNavigation } from '../../routing/routes';
-import { useWorkspace } from '../../session/context';
+import { useUserSession } from '../../session/context';
 
 /** `fromHome` stands in until the user's own events, which are kept current, are on the phone. */
 export function NextEvent({ fromHome }: { fromHome: CivicEvent | null }): ReactNode {
   const navigation = useAppNavigation();
-  const { clock } = useWorkspace();
+  const { clock } = useUserSession();
   const mine = useMyEvents() ?? (fromHome ? [fromHome] : []);
   const upcoming = mine.filter(({ endsAt }) => !clock.hasPassed(endsAt));
   const [soonest] = upcoming;

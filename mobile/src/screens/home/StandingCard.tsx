@@ -6,7 +6,7 @@ import { useWardRank } from '../../api/leaderboard';
 import { MapPinIcon } from '../../components/ui/icons';
 import { Pill } from '../../components/ui/Pill';
 import { Text } from '../../components/ui/Text';
-import { fullNameOf } from '../../format/places';
+import { fullNameOf } from '../../format/units';
 import { countOf, formatSigned } from '../../format/words';
 import { colors, shadows } from '../../theme/theme';
 

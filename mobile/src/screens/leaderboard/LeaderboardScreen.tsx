@@ -76,7 +76,7 @@ function StandingRow({ standing, isMine }: { standing: Standing; isMine: boolean
   );
 }
 
-/** Everyone below the podium, and then the member's own row if it is further down. */
+/** Everyone below the podium, and then the user's own row if it is further down. */
 const rowsOf = ({ items, me }: Board): (Standing & { id: string })[] =>
   [...items.slice(ON_PODIUM), ...(me.rank > items.length ? [me] : [])].map((row) => ({
     ...row,

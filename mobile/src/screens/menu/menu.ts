@@ -1,4 +1,4 @@
-import { ORGANISERS, type Role } from '@townbell/contract/accounts';
+import { COORDINATING_ROLES, type Role } from '@townbell/contract/accounts';
 import {
   AwardIcon,
   CalendarDaysIcon,
@@ -68,7 +68,7 @@ const MENU: MenuSection[] = [
   },
   {
     title: 'Coordinate',
-    roles: ORGANISERS,
+    roles: COORDINATING_ROLES,
     entries: [
       { label: 'New task', icon: PlusIcon, screen: 'NewTask' },
       { label: 'Manage tasks', icon: ListChecksIcon, screen: 'ManageTasks' },

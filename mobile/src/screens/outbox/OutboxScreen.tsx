@@ -7,7 +7,7 @@ import { Button } from '../../components/ui/Button';
 import { CircleCheckIcon, SendIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
 import { countOf } from '../../format/words';
-import { useWorkspace } from '../../session/context';
+import { useUserSession } from '../../session/context';
 
 const ALL_SENT = {
   icon: CircleCheckIcon,
@@ -16,7 +16,7 @@ const ALL_SENT = {
 };
 
 export function OutboxScreen(): ReactNode {
-  const { wake, outbox } = useWorkspace();
+  const { wake, outbox } = useUserSession();
   const { unreadableCount } = outbox.queue;
   const items = useQueued().map((item) => ({ ...item, id: item.clientId }));
   const hasItems = items.length > 0;

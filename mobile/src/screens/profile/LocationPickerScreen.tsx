@@ -1,16 +1,16 @@
 import { DAYS_BETWEEN_MOVES } from '@townbell/contract/accounts';
-import { NATION } from '@townbell/contract/places';
+import { NATION } from '@townbell/contract/units';
 import type { ReactNode } from 'react';
 import { useChooseHomeUnit, useMe } from '../../api/accounts';
 import { Body } from '../../components/layout/Body';
 import { Screen } from '../../components/layout/Screen';
-import { choiceLabel } from '../../components/places/labels';
-import { PlaceChooser } from '../../components/places/PlaceChooser';
-import { usePlaceChoice } from '../../components/places/use-place-choice';
 import { SignOutButton } from '../../components/SignOutButton';
 import { Button } from '../../components/ui/Button';
 import { ConfirmButton } from '../../components/ui/SheetButton';
 import { Text } from '../../components/ui/Text';
+import { choiceLabel } from '../../components/units/labels';
+import { UnitChooser } from '../../components/units/UnitChooser';
+import { useUnitChoice } from '../../components/units/use-place-choice';
 import { useAppNavigation } from '../../routing/routes';
 
 /** The first pick after joining, and each later change from Profile. */
@@ -18,7 +18,7 @@ export function LocationPickerScreen(): ReactNode {
   const navigation = useAppNavigation();
   const { homeUnit } = useMe();
   const chooseHomeUnit = useChooseHomeUnit();
-  const choice = usePlaceChoice(NATION, 'pu', homeUnit?.code);
+  const choice = useUnitChoice(NATION, 'pu', homeUnit?.code);
   const isNewUnit = choice.unit.level === 'pu' && choice.unit.id !== homeUnit?.id;
   const button = {
     title: isNewUnit ? `Save ${choiceLabel(choice.unit)}` : 'Save polling unit',
@@ -47,7 +47,7 @@ export function LocationPickerScreen(): ReactNode {
     <Screen title="Your polling unit" footer={footer}>
       <Body>
         <Text color="muted">This sets the tasks, events and rankings that you see.</Text>
-        <PlaceChooser choice={choice} byCode />
+        <UnitChooser choice={choice} byCode />
         {!homeUnit && <SignOutButton variant="quiet" />}
       </Body>
     </Screen>

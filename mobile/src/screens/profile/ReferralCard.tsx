@@ -5,7 +5,7 @@ import { Card } from '../../components/ui/Card';
 import { CodeCard } from '../../components/ui/CodeCard';
 import { CopyIcon, Share2Icon } from '../../components/ui/icons';
 import { Text } from '../../components/ui/Text';
-import { tell } from '../../components/ui/toast';
+import { toast } from '../../components/ui/toast';
 import { useDevice } from '../../session/context';
 
 export function ReferralCard({ code }: { code: string }): ReactNode {
@@ -14,7 +14,7 @@ export function ReferralCard({ code }: { code: string }): ReactNode {
 
   async function copy(): Promise<void> {
     await handoff.copy(code);
-    tell('Code copied.');
+    toast('Code copied.');
   }
 
   return (

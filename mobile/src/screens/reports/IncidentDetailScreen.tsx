@@ -19,7 +19,7 @@ import { Button, ButtonRow } from '../../components/ui/Button';
 import { Facts } from '../../components/ui/Facts';
 import { ConfirmButton } from '../../components/ui/SheetButton';
 import { Text } from '../../components/ui/Text';
-import { formatPosition, fullNameOf } from '../../format/places';
+import { formatPosition, fullNameOf } from '../../format/units';
 import type { RouteProps } from '../../routing/routes';
 import { CorrectIrregularButton } from '../results/CorrectButtons';
 

@@ -5,20 +5,20 @@ import type { Control, Path } from 'react-hook-form';
 import { z } from 'zod';
 import { useField, type FieldProps } from '../../components/forms/field';
 import { KeptFiles, PhotoField } from '../../components/forms/PhotoField';
-import { chosenPlace, PlaceField } from '../../components/forms/PlaceField';
 import { TextField } from '../../components/forms/TextField';
+import { requiredUnit, UnitField } from '../../components/forms/UnitField';
 import { LocateButton } from '../../components/LocateButton';
 import { LinkButton } from '../../components/ui/Button';
 import { LocateFixedIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
 import { RowCard } from '../../components/ui/Row';
-import { formatPosition } from '../../format/places';
+import { formatPosition } from '../../format/units';
 
 /** What both kinds of incident ask for. */
 export const IncidentForm = z.object({
   description: IncidentDetails.shape.description,
   photos: KeptFiles,
-  unit: chosenPlace('Choose a polling unit.'),
+  unit: requiredUnit('Choose a polling unit.'),
   position: z.object({ lat: z.number(), lng: z.number() }).nullable(),
   addressText: IncidentDetails.shape.addressText,
 });
@@ -65,7 +65,7 @@ export function IncidentFields<Values extends Common, Output>({
         max={MAX_INCIDENT_PHOTOS}
         hint="Only if it is safe. Hidden details such as GPS are removed."
       />
-      <PlaceField {...field('unit', 'Nearest polling unit')} levels={['pu']} />
+      <UnitField {...field('unit', 'Nearest polling unit')} levels={['pu']} />
       {position.value ? (
         <RowCard
           icon={LocateFixedIcon}

@@ -11,7 +11,7 @@ import { ReportCard } from '../../components/reports/ReportCard';
 import { LinkButton } from '../../components/ui/Button';
 import { FileTextIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
-import { useWorkspace } from '../../session/context';
+import { useUserSession } from '../../session/context';
 
 const UNDECIDED: ReportStatus[] = ['pending', 'open'];
 
@@ -27,7 +27,7 @@ const AFTER_RESET =
   'Officers still have it, and you can go on reporting.';
 
 export function MyReportsScreen(): ReactNode {
-  const { wake } = useWorkspace();
+  const { wake } = useUserSession();
   const { reportsHidden } = useMe();
   const read = useMyReports();
   const queued = useQueued(isReport);

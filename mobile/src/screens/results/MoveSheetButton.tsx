@@ -3,10 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { useUnitContests } from '../../api/contests';
 import type { Form } from '../../components/forms/use-submit';
 import { Loaded } from '../../components/layout/Loaded';
-import { PlaceSelector } from '../../components/places/PlaceSelector';
 import { Chevron, RowCard } from '../../components/ui/Row';
 import { SheetButton } from '../../components/ui/SheetButton';
 import { Text } from '../../components/ui/Text';
+import { UnitSelector } from '../../components/units/UnitSelector';
 import { contestTitle } from '../../format/contests';
 import { formatDay } from '../../format/times';
 import type { TypedResult } from './result-form';
@@ -26,7 +26,7 @@ function SheetChoices({ form, onChosen }: Props & { onChosen: () => void }): Rea
 
   return (
     <>
-      <PlaceSelector label="Polling unit" levels={['pu']} value={unit} onChange={setUnit} />
+      <UnitSelector label="Polling unit" levels={['pu']} value={unit} onChange={setUnit} />
       <Loaded read={useUnitContests(unit)}>
         {(contests) =>
           contests.length === 0 ? (

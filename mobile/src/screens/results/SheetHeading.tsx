@@ -1,8 +1,8 @@
-import type { UnitRef } from '@townbell/contract/places';
+import type { UnitRef } from '@townbell/contract/units';
 import type { ReactNode } from 'react';
 import { RowCard } from '../../components/ui/Row';
 import { contestTitle } from '../../format/contests';
-import { nameOf } from '../../format/places';
+import { nameOf } from '../../format/units';
 import { dotted } from '../../format/words';
 
 interface Props {

@@ -1,6 +1,6 @@
 import type { Contest } from '@townbell/contract/contests';
-import type { UnitRef } from '@townbell/contract/places';
 import type { SentSheet } from '@townbell/contract/results';
+import type { UnitRef } from '@townbell/contract/units';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useQueued } from '../../api/queued';

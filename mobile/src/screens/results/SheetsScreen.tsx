@@ -1,5 +1,5 @@
 import type { Contest } from '@townbell/contract/contests';
-import { NATION, type UnitRef } from '@townbell/contract/places';
+import { NATION, type UnitRef } from '@townbell/contract/units';
 import { useState, type ReactNode } from 'react';
 import { useMe } from '../../api/accounts';
 import { useUnitContests } from '../../api/contests';
@@ -9,16 +9,16 @@ import { Body } from '../../components/layout/Body';
 import { Loaded } from '../../components/layout/Loaded';
 import { Screen } from '../../components/layout/Screen';
 import { QueuedCards } from '../../components/outbox/QueuedCard';
-import { PlaceSelector } from '../../components/places/PlaceSelector';
 import { Chips } from '../../components/ui/Chips';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Heading } from '../../components/ui/Heading';
 import { VoteIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
 import { Chevron, RowCard } from '../../components/ui/Row';
+import { UnitSelector } from '../../components/units/UnitSelector';
 import { useRemembered } from '../../components/use-remembered';
 import { contestTitle, dayChoices, nearestPollDate } from '../../format/contests';
-import { nameOf } from '../../format/places';
+import { nameOf } from '../../format/units';
 import { dotted } from '../../format/words';
 import { useAppNavigation, type RouteProps } from '../../routing/routes';
 import type { TypedResult } from './result-form';
@@ -87,7 +87,7 @@ export function SheetsScreen({ route }: RouteProps<'Sheets'>): ReactNode {
   return (
     <Screen title="Result sheets">
       <Body onRefresh={contests.refetch}>
-        <PlaceSelector
+        <UnitSelector
           label="Polling unit"
           levels={['pu']}
           hint="Check that this code is the one on your sheets."

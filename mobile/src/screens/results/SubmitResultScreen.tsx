@@ -10,7 +10,7 @@ import { Notice } from '../../components/ui/Notice';
 import { dotted } from '../../format/words';
 import type { Write } from '../../outbox/item';
 import { useAppNavigation, type RouteProps } from '../../routing/routes';
-import { useWorkspace } from '../../session/context';
+import { useUserSession } from '../../session/context';
 import {
   blankResult,
   figuresOf,
@@ -66,11 +66,11 @@ function useLatestContest(form: Form<TypedResult, TypedResult>): void {
 }
 
 /** The form always opens on saved values, which name its sheet: a draft's, or a refused item's. */
-function useOpeningValues(mendingId: string | undefined): TypedResult {
-  const { drafts, outbox } = useWorkspace();
+function useOpeningValues(refusedId: string | undefined): TypedResult {
+  const { drafts, outbox } = useUserSession();
   const address = useFormAddress();
   const [values] = useState(
-    drafts.get(address) ?? outbox.queue.find(mendingId ?? '')?.form?.values,
+    drafts.get(address) ?? outbox.queue.find(refusedId ?? '')?.form?.values,
   );
   return values as TypedResult;
 }

@@ -1,6 +1,6 @@
 import type { Contest } from '@townbell/contract/contests';
 import { arithmeticFaults, describeFaults, type Figures } from '@townbell/contract/figures';
-import type { UnitRef } from '@townbell/contract/places';
+import type { UnitRef } from '@townbell/contract/units';
 import { z } from 'zod';
 import type { KeptFile } from '../../device/device';
 import { FigureBoxes, readFigures, requireCounts, typedFigures } from './typed-figures';

@@ -1,8 +1,8 @@
 import { CommonActions, useIsFocused } from '@react-navigation/native';
-import type { UnitRef } from '@townbell/contract/places';
+import type { UnitRef } from '@townbell/contract/units';
 import type { OutboxItem } from '../../outbox/item';
 import { useAppNavigation } from '../../routing/routes';
-import { useWorkspace } from '../../session/context';
+import { useUserSession } from '../../session/context';
 import type { FormAddress } from '../../storage/drafts';
 import type { SheetContest, TypedResult } from './result-form';
 
@@ -31,7 +31,7 @@ interface SheetDrafts {
 /** Each sheet has a draft of its own, which holds its contest and unit too. */
 export function useSheetDrafts(): SheetDrafts {
   const navigation = useAppNavigation();
-  const { drafts } = useWorkspace();
+  const { drafts } = useUserSession();
   // Drafts change on another screen, so they are read again on coming back to this one.
   useIsFocused();
 

@@ -10,13 +10,13 @@ import { Notice } from '../../components/ui/Notice';
 import { Pill, pillOf, PillRow, type PillProps } from '../../components/ui/Pill';
 import { Text } from '../../components/ui/Text';
 import { contestTitle } from '../../format/contests';
-import { nameOf, readableName } from '../../format/places';
+import { nameOf, readableName } from '../../format/units';
 import { dotted } from '../../format/words';
 import { useAppNavigation } from '../../routing/routes';
 import { nameSheets, sheetsToShow, type NamedSheet } from './comparing';
 import { ComparisonTable } from './ComparisonTable';
 import { PinnedPhotos } from './PinnedPhotos';
-import { ReviewButtons } from './ReviewButtons';
+import { SheetReviewButtons } from './SheetReviewButtons';
 
 function SheetPills({ sheet }: { sheet: NamedSheet }): ReactNode {
   const { status, corrected, correctsId, observers, flags } = sheet;
@@ -81,7 +81,7 @@ export function UnitReview({
   const [left, right] = shown;
 
   const buttons = (
-    <ReviewButtons
+    <SheetReviewButtons
       result={result}
       sheets={sheets}
       chosen={chosen}

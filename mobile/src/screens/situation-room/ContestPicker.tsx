@@ -1,15 +1,15 @@
 import type { Contest, ContestsQuery, PollingDay } from '@townbell/contract/contests';
-import { NATION, type UnitRef } from '@townbell/contract/places';
+import { NATION, type UnitRef } from '@townbell/contract/units';
 import { useState, type ReactNode } from 'react';
 import { useContests } from '../../api/contests';
 import { Loaded } from '../../components/layout/Loaded';
-import { PlaceSelector } from '../../components/places/PlaceSelector';
 import { Button } from '../../components/ui/Button';
 import { Chips } from '../../components/ui/Chips';
 import { Labelled } from '../../components/ui/Labelled';
 import { Notice } from '../../components/ui/Notice';
 import { Chevron, RowCard } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
+import { UnitSelector } from '../../components/units/UnitSelector';
 import { contestTitle, dayChoices, officeChoices, officesOf } from '../../format/contests';
 
 /** What narrows a general election's contests down to a few seats. The empty office is any. */
@@ -79,7 +79,7 @@ export function ContestPicker({ days, start, onChoose }: Props): ReactNode {
           onChange={(chosen) => setFilters({ ...filters, office: chosen })}
         />
       </Labelled>
-      <PlaceSelector
+      <UnitSelector
         label="Seats in"
         levels={['national', 'state']}
         value={state}

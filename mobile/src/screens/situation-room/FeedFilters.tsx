@@ -1,9 +1,8 @@
-import { type UnitRef } from '@townbell/contract/places';
 import type { FeedQuery, ReportStatus } from '@townbell/contract/reports';
+import { type UnitRef } from '@townbell/contract/units';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useShareCsv } from '../../api/sending';
-import { PlaceSelector } from '../../components/places/PlaceSelector';
 import { INCIDENT_TYPES, SEVERITIES } from '../../components/reports/labels';
 import { Button, LinkButton } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -12,7 +11,8 @@ import { unlessAll, type Choices } from '../../components/ui/choices';
 import { Share2Icon } from '../../components/ui/icons';
 import { Labelled } from '../../components/ui/Labelled';
 import { Text } from '../../components/ui/Text';
-import { nameOf } from '../../format/places';
+import { UnitSelector } from '../../components/units/UnitSelector';
+import { nameOf } from '../../format/units';
 import { dotted } from '../../format/words';
 
 type Type = NonNullable<FeedQuery['type']>;
@@ -48,7 +48,7 @@ export function FeedFilters({ choice: { filters, place }, onChange }: FeedChoice
 
   const filterBy = (change: FeedQuery): void =>
     onChange({ place, filters: { ...filters, ...change } });
-  const choosePlace = (unit: UnitRef): void =>
+  const chooseUnit = (unit: UnitRef): void =>
     onChange({ place: unit, filters: { ...filters, unitId: unit.id } });
 
   return (
@@ -83,7 +83,7 @@ export function FeedFilters({ choice: { filters, place }, onChange }: FeedChoice
               onChange={(choice) => filterBy({ severity: unlessAll(choice) })}
             />
           </Labelled>
-          <PlaceSelector label="Place" value={place} onChange={choosePlace} />
+          <UnitSelector label="Place" value={place} onChange={chooseUnit} />
           <Button
             title="Share its incidents (CSV)"
             variant="outline"

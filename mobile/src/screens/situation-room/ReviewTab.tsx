@@ -1,22 +1,22 @@
-import { NATION, type UnitRef } from '@townbell/contract/places';
+import { NATION, type UnitRef } from '@townbell/contract/units';
 import type { ReactNode } from 'react';
 import { usePollingDays } from '../../api/contests';
 import { useQueued } from '../../api/queued';
 import { isDecision } from '../../api/report-writes';
 import { Body } from '../../components/layout/Body';
 import { QueuedCards } from '../../components/outbox/QueuedCard';
-import { PlaceSelector } from '../../components/places/PlaceSelector';
 import { Button } from '../../components/ui/Button';
 import { Chips } from '../../components/ui/Chips';
 import { Labelled } from '../../components/ui/Labelled';
 import { Text } from '../../components/ui/Text';
+import { UnitSelector } from '../../components/units/UnitSelector';
 import { useRemembered } from '../../components/use-remembered';
 import { officeChoices } from '../../format/contests';
 import { useAppNavigation } from '../../routing/routes';
 
 export function ReviewTab(): ReactNode {
   const navigation = useAppNavigation();
-  const [area = NATION, setArea] = useRemembered<UnitRef>('ReviewArea');
+  const [unit = NATION, setUnit] = useRemembered<UnitRef>('ReviewArea');
   const [chosenOffice = '', setOffice] = useRemembered<string>('ReviewOffice');
   const offices = officeChoices(usePollingDays().data ?? []);
   const office = chosenOffice in offices ? chosenOffice : '';
@@ -30,16 +30,16 @@ export function ReviewTab(): ReactNode {
       <Labelled label="Office">
         <Chips choices={offices} value={office} onChange={setOffice} />
       </Labelled>
-      <PlaceSelector
+      <UnitSelector
         label="Results from"
-        value={area}
+        value={unit}
         levels={['national', 'state']}
-        onChange={setArea}
+        onChange={setUnit}
       />
       <Button
         title="Review next"
         onPress={() =>
-          navigation.navigate('ReviewResult', { unitId: area.id, office: office || undefined })
+          navigation.navigate('ReviewResult', { unitId: unit.id, office: office || undefined })
         }
       />
       <QueuedCards items={useQueued(isDecision)} />

@@ -1,4 +1,4 @@
-import { NATION } from '@townbell/contract/places';
+import { NATION } from '@townbell/contract/units';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Screen } from '../../components/layout/Screen';

@@ -3,8 +3,8 @@ import { totalVotes } from '@townbell/contract/figures';
 import {
   mayShowLead,
   PERCENT_BEFORE_A_LEAD,
-  type AreaTally,
   type Tally,
+  type UnitTally,
 } from '@townbell/contract/tally';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -18,7 +18,7 @@ import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Row, RowCard } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { contestTitle } from '../../format/contests';
-import { nameOf } from '../../format/places';
+import { nameOf } from '../../format/units';
 import { countOf, dotted } from '../../format/words';
 import { byVotes, formatShare, percentOf, whoIsAhead } from './tally-words';
 
@@ -102,7 +102,7 @@ export function PartiesCard({ tally }: { tally: Tally }): ReactNode {
 function coveragePill({
   unit,
   units: { total, verified, pending, irregular },
-}: AreaTally): PillProps {
+}: UnitTally): PillProps {
   if (verified === 0 && pending > 0) return { tone: 'caution', label: 'Waiting' };
   if (verified === 0 && irregular > 0) return { tone: 'bad', label: 'Irregular' };
   if (verified === 0) return { tone: 'plain', label: 'Silent' };
@@ -113,7 +113,13 @@ function coveragePill({
   };
 }
 
-export function AreaCard({ tally, onPress }: { tally: AreaTally; onPress: () => void }): ReactNode {
+export function UnitTallyCard({
+  tally,
+  onPress,
+}: {
+  tally: UnitTally;
+  onPress: () => void;
+}): ReactNode {
   const { unit } = tally;
   return (
     <RowCard

@@ -9,7 +9,7 @@ import { Button } from '../../components/ui/Button';
 import { Heading } from '../../components/ui/Heading';
 import { VoteIcon } from '../../components/ui/icons';
 import { useAppNavigation, type RouteProps } from '../../routing/routes';
-import { AreaCard, CoverageCard, PartiesCard } from './TallyCards';
+import { CoverageCard, PartiesCard, UnitTallyCard } from './TallyCards';
 
 interface Props {
   contestId: string;
@@ -74,7 +74,7 @@ export function TallyView({ contestId, unitId, children }: Props): ReactNode {
             }
       }
       renderItem={(child) => (
-        <AreaCard
+        <UnitTallyCard
           tally={child}
           onPress={() => navigation.push('Tally', { contestId, unitId: child.id })}
         />

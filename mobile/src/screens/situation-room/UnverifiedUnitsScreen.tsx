@@ -10,7 +10,7 @@ import { CircleCheckIcon, Share2Icon } from '../../components/ui/icons';
 import { Chevron, RowCard } from '../../components/ui/Row';
 import { Segments } from '../../components/ui/Segments';
 import { labelOf } from '../../format/labels';
-import { nameOf, whereIs } from '../../format/places';
+import { nameOf, whereIs } from '../../format/units';
 import { useAppNavigation, type RouteProps } from '../../routing/routes';
 
 const STATUSES: Choices<UnverifiedStatus> = {

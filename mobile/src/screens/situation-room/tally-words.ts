@@ -1,5 +1,5 @@
 import { formatNumber } from '@townbell/contract/common';
-import { mayShowLead, type AreaTally } from '@townbell/contract/tally';
+import { mayShowLead, type UnitTally } from '@townbell/contract/tally';
 
 /** Rounded down, so that 100% always means every unit. */
 export const percentOf = (part: number, whole: number): number =>
@@ -8,11 +8,11 @@ export const percentOf = (part: number, whole: number): number =>
 export const formatShare = (part: number, whole: number): string =>
   `${(whole === 0 ? 0 : (100 * part) / whole).toFixed(1)}%`;
 
-export const byVotes = ({ votes }: Pick<AreaTally, 'votes'>): [string, number][] =>
+export const byVotes = ({ votes }: Pick<UnitTally, 'votes'>): [string, number][] =>
   Object.entries(votes).sort(([, a], [, b]) => b - a);
 
 /** Only INEC declares a winner, so a party is never more than "ahead". */
-export function whoIsAhead(tally: Pick<AreaTally, 'votes' | 'units'>): string {
+export function whoIsAhead(tally: Pick<UnitTally, 'votes' | 'units'>): string {
   const [first, second] = byVotes(tally);
   if (tally.units.verified === 0 || !first) return 'No verified result yet';
   if (!mayShowLead(tally.units)) return 'Too few units to say who leads';

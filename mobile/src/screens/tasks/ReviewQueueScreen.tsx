@@ -1,14 +1,14 @@
-import type { Approval } from '@townbell/contract/common';
+import type { Review } from '@townbell/contract/common';
 import type { WaitingCompletion } from '@townbell/contract/tasks';
 import type { ReactNode } from 'react';
 import { useEnqueue, usePendingAction, useQueued } from '../../api/queued';
 import { assignmentSubject, reviewCompletion, useReviewQueue } from '../../api/tasks';
-import { ApprovalButtons } from '../../components/ApprovalButtons';
 import { List } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
 import { QueuedCards } from '../../components/outbox/QueuedCard';
 import { QueuedPill } from '../../components/outbox/QueuedPill';
 import { PhotoStrip } from '../../components/photos/PhotoStrip';
+import { ReviewButtons } from '../../components/ReviewButtons';
 import { Avatar } from '../../components/ui/Avatar';
 import { Card } from '../../components/ui/Card';
 import { ClipboardCheckIcon } from '../../components/ui/icons';
@@ -22,7 +22,7 @@ import { isRefused } from '../../outbox/item';
 function CompletionCard({ completion }: { completion: WaitingCompletion }): ReactNode {
   const enqueue = useEnqueue();
   const decided = usePendingAction(assignmentSubject(completion.id));
-  const decide = (review: Approval): Promise<void> => enqueue(reviewCompletion(completion, review));
+  const decide = (review: Review): Promise<void> => enqueue(reviewCompletion(completion, review));
   const { volunteerName, taskTitle, points, updatedAt, arrivedLate, timeIsDoubtful } = completion;
 
   return (
@@ -49,7 +49,7 @@ function CompletionCard({ completion }: { completion: WaitingCompletion }): Reac
       {decided ? (
         <QueuedPill item={decided} />
       ) : (
-        <ApprovalButtons
+        <ReviewButtons
           noun="completion"
           consequence={`${volunteerName} gets ${countOf(points, 'point')}.`}
           onDecide={decide}

@@ -1,5 +1,5 @@
-import { isWithin } from '@townbell/contract/places';
 import { MAX_ACCEPTED_TASKS, type Task } from '@townbell/contract/tasks';
+import { isWithin } from '@townbell/contract/units';
 import type { ReactNode } from 'react';
 import { useMe } from '../../api/accounts';
 import { useHasPassed } from '../../api/clock';

@@ -7,18 +7,18 @@ import { useMe } from '../../api/accounts';
 import { createTask, useTask, useTaskApi } from '../../api/tasks';
 import { DateField } from '../../components/forms/DateField';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { chosenPlace, PlaceField } from '../../components/forms/PlaceField';
 import type { Description } from '../../components/forms/stale-edits';
 import { TextField } from '../../components/forms/TextField';
+import { requiredUnit, UnitField } from '../../components/forms/UnitField';
 import { useDraftForm, type DraftOf } from '../../components/forms/use-draft-form';
 import { useRecordForm } from '../../components/forms/use-record-form';
 import { WithRecord } from '../../components/layout/WithRecord';
 import { formatMoment } from '../../format/times';
 import { useAppNavigation, type RouteProps } from '../../routing/routes';
-import { useWorkspace } from '../../session/context';
+import { useUserSession } from '../../session/context';
 
 const TaskFields = TaskDetails.extend({
-  unit: chosenPlace('Choose an area.'),
+  unit: requiredUnit('Choose an area.'),
   points: typedNumber(TaskDetails.shape.points),
   slots: typedNumber(TaskDetails.shape.slots),
 });
@@ -26,7 +26,7 @@ type TaskDraft = DraftOf<typeof TaskFields>;
 
 /** A new task is queued, so the server's own check would come only after the form had closed. */
 function useTaskFields(): typeof TaskFields {
-  const { clock } = useWorkspace();
+  const { clock } = useUserSession();
   return TaskFields.extend({
     deadline: TaskFields.shape.deadline.refine(
       (time) => !clock.hasPassed(time),
@@ -93,7 +93,7 @@ export function NewTaskScreen(): ReactNode {
       }
       onDone={() => navigation.popTo('ManageTasks')}
     >
-      <PlaceField control={draft.form.control} name="unit" label="Area" within={area} />
+      <UnitField control={draft.form.control} name="unit" label="Area" within={area} />
       <Fields draft={draft} />
     </FormScreen>
   );

@@ -1,5 +1,5 @@
-import type { Level } from '@townbell/contract/places';
 import type { Task, TasksQuery, TaskStatus } from '@townbell/contract/tasks';
+import type { Level } from '@townbell/contract/units';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { PagedRead } from '../../api/reading';
@@ -43,7 +43,7 @@ function useFilteredTasks(query: TasksQuery): PagedRead<Task> {
   return { ...mine, data: mine.data?.filter((task) => !level || task.level === level) };
 }
 
-/** Tasks with their filters. A member's own tasks are already sorted by status, so have no such filter. */
+/** Tasks with their filters. A user's own tasks are already sorted by status, so have no such filter. */
 export function TaskList({ view, empty, children }: Props): ReactNode {
   const [level, setLevel] = useState<Level | 'all'>('all');
   const [status, setStatus] = useState<TaskStatus | 'all'>('all');

@@ -31,7 +31,7 @@ const EMPTY = {
 export function TasksScreen(): ReactNode {
   const navigation = useAppNavigation();
   const [view, setView] = useState<keyof typeof VIEWS>('nearby');
-  const isOrganiser = scopeOf(useMe()) !== null;
+  const isCoordinating = scopeOf(useMe()) !== null;
   const held = useAcceptedCount();
   const newTasks = useQueued((item) => item.kind === 'task.create');
 
@@ -40,7 +40,7 @@ export function TasksScreen(): ReactNode {
       isTab
       title="Tasks"
       action={
-        isOrganiser && (
+        isCoordinating && (
           <LinkButton title="New task" onPress={() => navigation.navigate('NewTask')} />
         )
       }

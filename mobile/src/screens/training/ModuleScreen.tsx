@@ -17,7 +17,7 @@ import { formatSigned } from '../../format/words';
 import type { RouteProps } from '../../routing/routes';
 import { useDevice } from '../../session/context';
 
-/** Video is costly, so nothing is fetched until the member asks. */
+/** Video is costly, so nothing is fetched until the user asks. */
 function Video({ url }: { url: string }): ReactNode {
   const { VideoPlayer, handoff } = useDevice();
   const [isPlaying, setPlaying] = useState(false);

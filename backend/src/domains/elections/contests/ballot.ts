@@ -1,7 +1,7 @@
 import { PartyCode, type Figures } from '@townbell/contract/figures';
 import type { Transaction } from '../../../core/database.ts';
 import { invalid } from '../../../core/errors.ts';
-import { mustBePollingUnit } from '../../places/service.ts';
+import { mustBePollingUnit } from '../../units/service.ts';
 import { holdContestAtUnit } from './queries.ts';
 
 /**

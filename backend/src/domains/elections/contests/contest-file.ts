@@ -1,8 +1,8 @@
 import { ContestDetails, splitCodes } from '@townbell/contract/contests';
-import { NATION, readUnitCode } from '@townbell/contract/places';
+import { NATION, readUnitCode } from '@townbell/contract/units';
 import { readTable, type Columns, type TableRow } from '../../../core/csv-reading.ts';
 import { invalid } from '../../../core/errors.ts';
-import { badRow } from '../../places/service.ts';
+import { badRow } from '../../units/service.ts';
 import { readPollDate } from './poll-dates.ts';
 
 export interface ListedContest extends Omit<ContestDetails, 'unitIds'> {

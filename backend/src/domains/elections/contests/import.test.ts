@@ -1,9 +1,9 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { runEntry } from '@townbell/tests/commands';
-import { givenVolunteer } from '@townbell/tests/members';
 import { givenResult } from '@townbell/tests/reports';
 import { listenAs } from '@townbell/tests/sockets';
+import { givenVolunteer } from '@townbell/tests/users';
 import { world } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 import { importContests } from './import.ts';
@@ -14,9 +14,9 @@ const HEADER = 'name,office,poll_date,areas,parties';
 const PRESIDENT = 'President,President,2027-01-16,Nigeria,OAK ELM FIG';
 const SENATE = 'Senate: Harbour,Senate,2027-01-16,24/11 24/12,OAK ELM';
 
-const load = (...lines) => importContests(world().parts, Buffer.from(lines.join('\n')));
+const load = (...lines) => importContests(world().services, Buffer.from(lines.join('\n')));
 
-const savedContests = () => listContests(world().parts.db, {}, '');
+const savedContests = () => listContests(world().services.db, {}, '');
 
 test('the command loads a file', async () => {
   const file = `${world().env.MEDIA_DIR}-contests.csv`;

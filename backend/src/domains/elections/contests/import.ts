@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import { ContestDetails, type Contest } from '@townbell/contract/contests';
-import { NATION, type UnitRef } from '@townbell/contract/places';
+import { NATION, type UnitRef } from '@townbell/contract/units';
 import type { Transaction } from '../../../core/database.ts';
 import { found, Refusal, validated } from '../../../core/errors.ts';
-import type { Parts } from '../../../core/parts.ts';
-import { badRow, unitsWithCodes } from '../../places/service.ts';
+import type { Services } from '../../../core/services.ts';
+import { badRow, unitsWithCodes } from '../../units/service.ts';
 import { identityOf, readContestFile, type ListedContest } from './contest-file.ts';
 import { insertContest, listContests, lockContest } from './queries.ts';
 import { outermost, reviseContest } from './service.ts';
@@ -45,7 +45,7 @@ async function save(
 
 /** Adds and updates contests, all or nothing. Those that the file leaves out are kept. */
 export async function importContests(
-  { db, live }: Pick<Parts, 'db' | 'live'>,
+  { db, live }: Pick<Services, 'db' | 'live'>,
   bytes: Uint8Array,
 ): Promise<Record<Outcome, number>> {
   const file = readContestFile(bytes);

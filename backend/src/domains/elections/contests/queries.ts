@@ -5,7 +5,7 @@ import type {
   ContestStatus,
   PollingDay,
 } from '@townbell/contract/contests';
-import type { Level } from '@townbell/contract/places';
+import type { Level } from '@townbell/contract/units';
 import type { Sql, Transaction } from '../../../core/database.ts';
 
 const CONTESTS = `
@@ -25,7 +25,7 @@ export const lockContest = (tx: Transaction, id: string): Promise<Contest | unde
 export const listContests = (
   sql: Sql,
   { status, pollDate, office, search = '', cursor }: ContestsQuery,
-  areaCode: string,
+  unitCode: string,
   limit?: number,
 ): Promise<Contest[]> =>
   sql.rows(
@@ -44,7 +44,7 @@ export const listContests = (
            and (c.poll_date < last.poll_date or (c.poll_date = last.poll_date and c.id > last.id))
        ))
      order by c.poll_date desc, c.id limit $7`,
-    [areaCode, status, pollDate, office, search.toLowerCase().split(/\s+/), cursor, limit],
+    [unitCode, status, pollDate, office, search.toLowerCase().split(/\s+/), cursor, limit],
   );
 
 export const listPollingDays = (sql: Sql): Promise<PollingDay[]> =>

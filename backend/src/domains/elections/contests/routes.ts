@@ -11,7 +11,7 @@ import {
 import { OptionalBody } from '@townbell/contract/writes';
 import type { App } from '../../../core/domain.ts';
 import { wholeList } from '../../../core/paging.ts';
-import type { Parts } from '../../../core/parts.ts';
+import type { Services } from '../../../core/services.ts';
 import { listPollingDays } from './queries.ts';
 import {
   createContest,
@@ -23,44 +23,44 @@ import {
   setPollingDayStatus,
 } from './service.ts';
 
-export function contestRoutes(app: App, parts: Parts): void {
+export function contestRoutes(app: App, services: Services): void {
   app.get(
     '/contests',
     { schema: { querystring: ContestsQuery, response: { 200: pageOf(Contest) } } },
-    ({ query }) => readContests(parts.db, query),
+    ({ query }) => readContests(services.db, query),
   );
 
   const response = { 200: Contest };
   app.get('/contests/:id', { schema: { params: IdParams, response } }, ({ params }) =>
-    readContest(parts.db, params.id),
+    readContest(services.db, params.id),
   );
 
   app.get('/polling-days', { schema: { response: { 200: pageOf(PollingDay) } } }, async () =>
-    wholeList(await listPollingDays(parts.db)),
+    wholeList(await listPollingDays(services.db)),
   );
 
   const config = { access: ['admin'] } as const;
   app.post('/contests', { config, schema: { body: NewContest, response } }, ({ actor, body }) =>
-    createContest(parts, actor, body),
+    createContest(services, actor, body),
   );
 
   app.put(
     '/contests/:id',
     { config, schema: { params: IdParams, body: ContestEdit, response } },
-    ({ actor, params, body }) => editContest(parts, actor, params.id, body),
+    ({ actor, params, body }) => editContest(services, actor, params.id, body),
   );
 
   app.put(
     '/contests/:id/status',
     { config, schema: { params: IdParams, body: ContestStatusChange, response } },
-    ({ actor, params, body }) => setContestStatus(parts, actor, params.id, body),
+    ({ actor, params, body }) => setContestStatus(services, actor, params.id, body),
   );
 
   app.delete(
     '/contests/:id',
     { config, schema: { params: IdParams, body: OptionalBody, response: { 200: Done } } },
     async ({ actor, params, body }) => {
-      await deleteContest(parts, actor, params.id, body?.clientId);
+      await deleteContest(services, actor, params.id, body?.clientId);
       return DONE;
     },
   );
@@ -75,6 +75,6 @@ export function contestRoutes(app: App, parts: Parts): void {
         response: { 200: PollingDay },
       },
     },
-    ({ actor, params, body }) => setPollingDayStatus(parts, actor, params.pollDate, body),
+    ({ actor, params, body }) => setPollingDayStatus(services, actor, params.pollDate, body),
   );
 }

@@ -1,5 +1,5 @@
-import { givenAdmin, HOME, LGA, WARD } from '@townbell/tests/members';
 import { givenContest, givenResult, sendResult } from '@townbell/tests/reports';
+import { givenAdmin, HOME, LGA, WARD } from '@townbell/tests/users';
 import { countRows, readAllPages, world } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 import { changeUnit } from '../service.ts';
@@ -48,7 +48,7 @@ test('an edit waits for a result that is on its way in, and then cannot remove i
   const unit = { contestId: contest.id, puId: (await admin.unit(HOME)).id };
   let edit;
 
-  await world().parts.db.transaction(async (tx) => {
+  await world().services.db.transaction(async (tx) => {
     await mustBelongToContest(tx, { ...unit, votes: { OAK: 141 } }, 'puId');
     edit = admin.put(`/contests/${contest.id}`, { ...contest, parties: ['ELM'] });
     await expect

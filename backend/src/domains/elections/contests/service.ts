@@ -9,24 +9,24 @@ import {
   type NewContest,
   type PollingDay,
 } from '@townbell/contract/contests';
-import { isWithin, NATION, type UnitRef } from '@townbell/contract/places';
 import { lagosDay } from '@townbell/contract/time';
+import { isWithin, NATION, type UnitRef } from '@townbell/contract/units';
 import type { Actor } from '../../../core/access.ts';
 import type { Sql, Transaction } from '../../../core/database.ts';
 import { conflict, found, notFound } from '../../../core/errors.ts';
 import { idempotentTransaction } from '../../../core/idempotency.ts';
 import { toPage, wholeList } from '../../../core/paging.ts';
-import type { Parts } from '../../../core/parts.ts';
+import type { Services } from '../../../core/services.ts';
 import { mustBeCurrent } from '../../../core/versions.ts';
 import { audit, type AuditedAction } from '../../audit/service.ts';
-import { areaCode, chosenUnit } from '../../places/service.ts';
+import { chosenUnit, unitCodeOf } from '../../units/service.ts';
 import * as queries from './queries.ts';
 
 export const readContest = async (sql: Sql, id: string): Promise<Contest> =>
   found(await queries.findContest(sql, id), 'contest');
 
 export async function readContests(sql: Sql, query: ContestsQuery): Promise<Page<Contest>> {
-  const code = query.unitCode ?? (await areaCode(sql, query.unitId));
+  const code = query.unitCode ?? (await unitCodeOf(sql, query.unitId));
   if (!query.limit) return wholeList(await queries.listContests(sql, query, code));
   return toPage(await queries.listContests(sql, query, code, query.limit + 1), query.limit);
 }
@@ -43,28 +43,28 @@ async function chosenAreas(sql: Sql, unitIds: string[]): Promise<UnitRef[]> {
 
 /** Audits an admin's change, and has phones fetch their contests again. */
 async function announce(
-  parts: Parts,
+  services: Services,
   tx: Transaction,
   actor: Actor,
   change: AuditedAction,
 ): Promise<void> {
-  await audit(parts, tx, actor, change);
-  parts.live.refreshResidents(tx, NATION, ['contests']);
+  await audit(services, tx, actor, change);
+  services.live.refreshResidents(tx, NATION, ['contests']);
 }
 
 export async function createContest(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   contest: NewContest,
 ): Promise<Contest> {
   const key = { userId: actor.id, clientId: contest.clientId, action: 'contest.create' };
-  const contestId = await idempotentTransaction(parts, key, async (tx) => {
+  const contestId = await idempotentTransaction(services, key, async (tx) => {
     const unitIds = (await chosenAreas(tx, contest.unitIds)).map((area) => area.id);
     const { id } = await queries.insertContest(tx, { ...contest, unitIds });
-    await announce(parts, tx, actor, { action: 'contest.create', subjectId: id });
+    await announce(services, tx, actor, { action: 'contest.create', subjectId: id });
     return id;
   });
-  return readContest(parts.db, contestId);
+  return readContest(services.db, contestId);
 }
 
 function mustOnlyGrow(contest: Contest, parties: string[], units: UnitRef[]): void {
@@ -90,51 +90,51 @@ export async function reviseContest(
 }
 
 export async function editContest(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   id: string,
   edit: ContestEdit,
 ): Promise<Contest> {
   const key = { userId: actor.id, clientId: edit.clientId, action: `contest.edit:${id}` };
-  await idempotentTransaction(parts, key, async (tx) => {
+  await idempotentTransaction(services, key, async (tx) => {
     const contest = found(await queries.lockContest(tx, id), 'contest');
     mustBeCurrent(contest, edit);
     await reviseContest(tx, contest, edit, await chosenAreas(tx, edit.unitIds));
-    await announce(parts, tx, actor, { action: 'contest.edit', subjectId: id });
+    await announce(services, tx, actor, { action: 'contest.edit', subjectId: id });
   });
-  return readContest(parts.db, id);
+  return readContest(services.db, id);
 }
 
 /** Closing only takes a contest off the form. Results that were queued still arrive. */
 export async function setContestStatus(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   id: string,
   { clientId, status }: ContestStatusChange,
 ): Promise<Contest> {
   const action = status === 'open' ? 'contest.reopen' : 'contest.close';
   const key = { userId: actor.id, clientId, action: `${action}:${id}` };
-  await idempotentTransaction(parts, key, async (tx) => {
+  await idempotentTransaction(services, key, async (tx) => {
     await readContest(tx, id);
     await queries.updateContestStatus(tx, id, status);
-    await announce(parts, tx, actor, { action, subjectId: id });
+    await announce(services, tx, actor, { action, subjectId: id });
   });
-  return readContest(parts.db, id);
+  return readContest(services.db, id);
 }
 
 export async function setPollingDayStatus(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   pollDate: string,
   { clientId, status }: ContestStatusChange,
 ): Promise<PollingDay> {
   const action = status === 'open' ? 'pollingDay.open' : 'pollingDay.close';
   const key = { userId: actor.id, clientId, action: `${action}:${pollDate}` };
-  await idempotentTransaction(parts, key, async (tx) => {
+  await idempotentTransaction(services, key, async (tx) => {
     if ((await queries.updateDayStatus(tx, pollDate, status)) === 0) throw notFound('polling day');
-    await announce(parts, tx, actor, { action, detail: { pollDate } });
+    await announce(services, tx, actor, { action, detail: { pollDate } });
   });
-  const days = await queries.listPollingDays(parts.db);
+  const days = await queries.listPollingDays(services.db);
   return found(
     days.find((day) => day.pollDate === pollDate),
     'polling day',
@@ -143,21 +143,21 @@ export async function setPollingDayStatus(
 
 /** From its polling day on, results for a contest may be waiting on phones, so it has to stay. */
 export async function deleteContest(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   id: string,
   clientId: string | undefined,
 ): Promise<void> {
   const key = { userId: actor.id, clientId, action: `contest.delete:${id}` };
-  await idempotentTransaction(parts, key, async (tx) => {
+  await idempotentTransaction(services, key, async (tx) => {
     const contest = found(await queries.lockContest(tx, id), 'contest');
     if (await queries.hasResults(tx, id))
       throw conflict('hasResults', 'This contest has results. Close it instead.');
-    if (contest.pollDate <= lagosDay(parts.now())) {
+    if (contest.pollDate <= lagosDay(services.now())) {
       const message = 'Its polling day has come, so results may be on their way. Close it instead.';
       throw conflict('pollingDayHasCome', message);
     }
     await queries.deleteContestRow(tx, id);
-    await announce(parts, tx, actor, { action: 'contest.delete', subjectId: id });
+    await announce(services, tx, actor, { action: 'contest.delete', subjectId: id });
   });
 }

@@ -1,5 +1,5 @@
-import { givenOfficer, givenVolunteer, IN_OTHER_LGA } from '@townbell/tests/members';
 import { changeParties, givenContest, givenResult, resultAs } from '@townbell/tests/reports';
+import { givenOfficer, givenVolunteer, IN_OTHER_LGA } from '@townbell/tests/users';
 import { expect, test } from 'vitest';
 
 async function flagsOn(result) {
@@ -31,7 +31,7 @@ test('registered voters on another polling day are not compared', async () => {
   expect(await flagsOn(await givenResult(await givenContest()))).toEqual([]);
 });
 
-test('one member reporting from several LGAs is flagged', async () => {
+test('one user reporting from several LGAs is flagged', async () => {
   const [contest, by] = [await givenContest(), await givenVolunteer()];
   await givenResult(contest, { by, at: IN_OTHER_LGA });
 

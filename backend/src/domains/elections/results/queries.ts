@@ -60,14 +60,14 @@ export const listUnitResults = (sql: Sql, { contestId, puId }: ContestUnit): Pro
 export const listResultsIn = (
   sql: Sql,
   contestId: string,
-  areaCode: string,
+  unitCode: string,
   cursor: string | undefined,
   limit: number,
 ): Promise<ResultRow[]> =>
-  sql.search(
+  sql.unpreparedRows(
     `${RESULTS} where r.contest_id = $1 and starts_with(r.unit_code, $2) and r.id > $3
      order by r.id limit $4`,
-    [contestId, areaCode, after(cursor), limit],
+    [contestId, unitCode, after(cursor), limit],
   );
 
 /** What the rest of its polling day says about a result. */

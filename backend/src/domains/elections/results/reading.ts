@@ -2,7 +2,7 @@ import { inBallotOrder, sameFigures } from '@townbell/contract/figures';
 import type { Result, UnitSubmission } from '@townbell/contract/results';
 import type { Actor } from '../../../core/access.ts';
 import { found, notFound } from '../../../core/errors.ts';
-import type { Parts } from '../../../core/parts.ts';
+import type { Services } from '../../../core/services.ts';
 import { isOwn, officerView, withOwnership } from '../../reports/service.ts';
 import { listIrregularIds } from '../units/irregular-queries.ts';
 import { needsReview, rivalOf } from '../units/status.ts';
@@ -32,15 +32,15 @@ function asSubmission(
   };
 }
 
-async function readAsOfficer(parts: Parts, officer: Actor, id: string): Promise<Result> {
-  const all = await listResultsBeside(parts.db, id);
+async function readAsOfficer(services: Services, officer: Actor, id: string): Promise<Result> {
+  const all = await listResultsBeside(services.db, id);
   const result = found(
     all.find((other) => other.id === id),
     'result',
   );
   const [history, irregularIds] = await Promise.all([
-    officerView(parts, parts.db, officer, result),
-    listIrregularIds(parts.db, result),
+    officerView(services, services.db, officer, result),
+    listIrregularIds(services.db, result),
   ]);
   return {
     ...asSeenBy(officer, result),
@@ -53,9 +53,9 @@ async function readAsOfficer(parts: Parts, officer: Actor, id: string): Promise<
   };
 }
 
-export async function readResult(parts: Parts, actor: Actor, id: string): Promise<Result> {
-  if (actor.role === 'officer') return readAsOfficer(parts, actor, id);
-  const result = found(await findResult(parts.db, id), 'result');
+export async function readResult(services: Services, actor: Actor, id: string): Promise<Result> {
+  if (actor.role === 'officer') return readAsOfficer(services, actor, id);
+  const result = found(await findResult(services.db, id), 'result');
   if (!isOwn(actor, result)) throw notFound('result');
   return asSeenBy(actor, result);
 }

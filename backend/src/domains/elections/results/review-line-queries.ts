@@ -4,13 +4,13 @@ import type { Sql } from '../../../core/database.ts';
 /** The part of the review line that an officer is working on. */
 export interface Line {
   /** Empty for the nation. */
-  areaCode: string;
+  unitCode: string;
   office: string | undefined;
   officerId: string;
   skipIds: string[];
 }
 
-export interface LinePlace {
+export interface WaitingUnit {
   contestId: string;
   puId: string;
   /** The unit's oldest result that needs a review. */
@@ -28,7 +28,7 @@ const WAITING_UNITS = `
 export async function countWaiting(sql: Sql, line: Line): Promise<number> {
   const { count } = await sql.one<{ count: number }>(
     `select count(*)::int from (${WAITING_UNITS} limit ${MOST_WAITING_COUNTED}) waiting`,
-    [line.areaCode, line.office],
+    [line.unitCode, line.office],
   );
   return count;
 }
@@ -39,11 +39,11 @@ export async function countWaiting(sql: Sql, line: Line): Promise<number> {
  */
 export async function lockFreeUnit(
   sql: Sql,
-  { areaCode, office, officerId, skipIds }: Line,
+  { unitCode, office, officerId, skipIds }: Line,
   now: Date,
   { evenSuspended }: { evenSuspended: boolean },
-): Promise<LinePlace | undefined> {
-  const [unit] = await sql.search<LinePlace>(
+): Promise<WaitingUnit | undefined> {
+  const [unit] = await sql.unpreparedRows<WaitingUnit>(
     `${WAITING_UNITS}
        and not review_ids && $4
        and (held_by is null or held_until <= $5)
@@ -54,20 +54,20 @@ export async function lockFreeUnit(
          where r.id = any(review_ids)
        )
      order by review_ids[1] limit 1 for no key update of unit skip locked`,
-    [areaCode, office, officerId, skipIds, now, evenSuspended],
+    [unitCode, office, officerId, skipIds, now, evenSuspended],
   );
   return unit;
 }
 
-export const lockHeldUnit = (sql: Sql, line: Line): Promise<LinePlace | undefined> =>
+export const lockHeldUnit = (sql: Sql, line: Line): Promise<WaitingUnit | undefined> =>
   sql.first(
     `${WAITING_UNITS} and held_by = $3 and not review_ids && $4 limit 1 for no key update of unit`,
-    [line.areaCode, line.office, line.officerId, line.skipIds],
+    [line.unitCode, line.office, line.officerId, line.skipIds],
   );
 
 export async function holdUnit(
   sql: Sql,
-  { contestId, puId }: LinePlace,
+  { contestId, puId }: WaitingUnit,
   officerId: string,
   until: Date,
 ): Promise<void> {

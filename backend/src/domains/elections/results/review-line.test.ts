@@ -1,5 +1,13 @@
 import { MINUTE } from '@townbell/contract/time';
 import {
+  correct,
+  givenContest,
+  givenResult,
+  givenVerifiedResult,
+  reject,
+  sendResult,
+} from '@townbell/tests/reports';
+import {
   givenAdmin,
   givenOfficer,
   givenVolunteer,
@@ -8,15 +16,7 @@ import {
   IN_OTHER_STATE,
   IN_OTHER_WARD,
   NEXT_DOOR,
-} from '@townbell/tests/members';
-import {
-  correct,
-  givenContest,
-  givenResult,
-  givenVerifiedResult,
-  reject,
-  sendResult,
-} from '@townbell/tests/reports';
+} from '@townbell/tests/users';
 import { ok, passTime, times } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 
@@ -151,7 +151,7 @@ test('the line can be kept to one office', async () => {
   expect(await nextFor(await givenOfficer(), { office: 'Senate' })).toBe(id);
 });
 
-test("a suspended member's result comes last", async () => {
+test("a suspended user's result comes last", async () => {
   const [contest, by, officer] = [
     await givenContest(),
     await givenVolunteer(),

@@ -1,8 +1,8 @@
 import type { NextResult, NextResultRequest } from '@townbell/contract/results';
 import { MINUTE } from '@townbell/contract/time';
 import type { Actor } from '../../../core/access.ts';
-import type { Parts } from '../../../core/parts.ts';
-import { areaCode } from '../../places/service.ts';
+import type { Services } from '../../../core/services.ts';
+import { unitCodeOf } from '../../units/service.ts';
 import { readResult } from './reading.ts';
 import * as queries from './review-line-queries.ts';
 
@@ -14,20 +14,20 @@ const HOLD_LASTS = 5 * MINUTE;
  * when the officer releases it, or when they have not asked for five minutes.
  */
 export async function nextToReview(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   { unitId, office, skipIds, releaseIds }: NextResultRequest,
 ): Promise<NextResult> {
-  const now = parts.now();
+  const now = services.now();
   const until = new Date(now.getTime() + HOLD_LASTS);
   const line = {
-    areaCode: await areaCode(parts.db, unitId),
+    unitCode: await unitCodeOf(services.db, unitId),
     office,
     officerId: actor.id,
     skipIds: [...skipIds, ...releaseIds],
   };
 
-  const unit = await parts.db.transaction(async (tx) => {
+  const unit = await services.db.transaction(async (tx) => {
     await tx.lock(`review line:${actor.id}`);
     if (releaseIds.length > 0) await queries.releaseUnits(tx, actor.id, releaseIds);
     if (skipIds.length > 0) await queries.renewHolds(tx, actor.id, skipIds, until);
@@ -42,8 +42,8 @@ export async function nextToReview(
   });
 
   const [result, waiting] = await Promise.all([
-    unit ? readResult(parts, actor, unit.resultId) : null,
-    queries.countWaiting(parts.db, line),
+    unit ? readResult(services, actor, unit.resultId) : null,
+    queries.countWaiting(services.db, line),
   ]);
   return { result, waiting };
 }

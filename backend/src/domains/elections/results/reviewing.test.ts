@@ -1,4 +1,3 @@
-import { givenOfficer, givenVolunteer } from '@townbell/tests/members';
 import {
   aResult,
   correct,
@@ -12,6 +11,7 @@ import {
   tallyOf,
   verify,
 } from '@townbell/tests/reports';
+import { givenOfficer, givenVolunteer } from '@townbell/tests/users';
 import { ok, times, world } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 
@@ -42,7 +42,7 @@ test.each([undefined, 'The sheet is clearer.'])(
 
     await Promise.all(rivals.map(([officer, result]) => verify(officer, result, reason)));
 
-    const verified = await world().parts.db.rows(
+    const verified = await world().services.db.rows(
       `select votes from results where status = 'verified'`,
     );
     expect(verified).toHaveLength(1);

@@ -5,8 +5,8 @@ import type { Result, ResultCorrection } from '@townbell/contract/results';
 import type { Actor } from '../../../core/access.ts';
 import { conflict, forbidden, found, invalid } from '../../../core/errors.ts';
 import { idempotentTransaction } from '../../../core/idempotency.ts';
-import type { Parts } from '../../../core/parts.ts';
-import { isRepeat, mustAwaitVerdict, mustNotBeOwn, recordDecision } from '../../reports/service.ts';
+import type { Services } from '../../../core/services.ts';
+import { isRepeat, mustBeReviewable, mustNotBeOwn, recordDecision } from '../../reports/service.ts';
 import { mustBelongToContest } from '../contests/ballot.ts';
 import { changeUnit } from '../units/service.ts';
 import {
@@ -53,19 +53,19 @@ function reasonToReject(
 }
 
 export async function reviewResult(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   id: string,
   review: ReportReview,
 ): Promise<Result> {
-  await parts.db.transaction(async (tx) => {
+  await services.db.transaction(async (tx) => {
     async function decide(
       result: ResultRow,
       decision: ReportReview,
       supersededBy?: string,
     ): Promise<void> {
       await updateResultStatus(tx, result.id, decision, supersededBy);
-      await recordDecision(parts, tx, actor, 'result', result, decision);
+      await recordDecision(services, tx, actor, 'result', result, decision);
     }
 
     const unit = found(await findResultRef(tx, id), 'result');
@@ -78,7 +78,7 @@ export async function reviewResult(
       if (await isRepeat(tx, actor, result, review)) return;
       if (result.corrected && result.status !== review.from)
         throw conflict('corrected', 'This result has since been corrected. Look at it again.');
-      mustAwaitVerdict(actor, result, review);
+      mustBeReviewable(actor, result, review);
 
       if (review.status === 'verified') {
         const others = all.filter((other) => other !== result);
@@ -95,7 +95,7 @@ export async function reviewResult(
       await decide(result, review);
     });
   });
-  return readResult(parts, actor, id);
+  return readResult(services, actor, id);
 }
 
 /**
@@ -103,13 +103,13 @@ export async function reviewResult(
  * original stands until a second officer verifies the correction.
  */
 export async function correctResult(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   id: string,
   { clientId, ...figures }: ResultCorrection,
 ): Promise<Result> {
   const key = { userId: actor.id, clientId, action: `result.correct:${id}` };
-  const correctionId = await idempotentTransaction(parts, key, async (tx) => {
+  const correctionId = await idempotentTransaction(services, key, async (tx) => {
     const unit = found(await findResultRef(tx, id), 'result');
     await mustBelongToContest(tx, { ...unit, votes: figures.votes }, 'puId');
 
@@ -122,11 +122,11 @@ export async function correctResult(
       if (isDeepStrictEqual(figures, Figures.parse(original)))
         throw invalid({ votes: 'These are the figures that it already has.' });
 
-      const correction = await insertCorrection(tx, id, actor.id, figures, parts.now());
+      const correction = await insertCorrection(tx, id, actor.id, figures, services.now());
       await releaseUnits(tx, actor.id, [id]);
-      parts.live.publish(tx, ['officers'], { type: 'result.created', id: correction.id });
+      services.live.publish(tx, ['officers'], { type: 'result.created', id: correction.id });
       return correction.id;
     });
   });
-  return readResult(parts, actor, correctionId);
+  return readResult(services, actor, correctionId);
 }

@@ -11,8 +11,8 @@ import {
 } from '@townbell/contract/results';
 import type { App } from '../../../core/domain.ts';
 import { wholeList } from '../../../core/paging.ts';
-import type { Parts } from '../../../core/parts.ts';
 import { timingOf } from '../../../core/queued.ts';
+import type { Services } from '../../../core/services.ts';
 import { listSentSheets } from './queries.ts';
 import { readResult } from './reading.ts';
 import { releaseUnits } from './review-line-queries.ts';
@@ -20,19 +20,19 @@ import { nextToReview } from './review-line.ts';
 import { correctResult, reviewResult } from './reviewing.ts';
 import { submitResult } from './submitting.ts';
 
-export function resultRoutes(app: App, parts: Parts): void {
+export function resultRoutes(app: App, services: Services): void {
   const response = { 200: Result };
 
   app.post('/results', { schema: { body: NewResult, response } }, (request) =>
-    submitResult(parts, request.actor, request.body, timingOf(request, parts.now())),
+    submitResult(services, request.actor, request.body, timingOf(request, services.now())),
   );
 
   app.get('/results/:id', { schema: { params: IdParams, response } }, ({ actor, params }) =>
-    readResult(parts, actor, params.id),
+    readResult(services, actor, params.id),
   );
 
   app.get('/me/sheets', { schema: { response: { 200: pageOf(SentSheet) } } }, async ({ actor }) =>
-    wholeList(await listSentSheets(parts.db, actor.id)),
+    wholeList(await listSentSheets(services.db, actor.id)),
   );
 
   const config = { access: ['officer'] } as const;
@@ -40,14 +40,14 @@ export function resultRoutes(app: App, parts: Parts): void {
   app.post(
     '/results/next',
     { config, schema: { body: NextResultRequest, response: { 200: NextResult } } },
-    ({ actor, body }) => nextToReview(parts, actor, body),
+    ({ actor, body }) => nextToReview(services, actor, body),
   );
 
   app.post(
     '/results/release',
     { config, schema: { body: ReleaseRequest, response: { 200: Done } } },
     async ({ actor, body }) => {
-      await releaseUnits(parts.db, actor.id, body.releaseIds);
+      await releaseUnits(services.db, actor.id, body.releaseIds);
       return DONE;
     },
   );
@@ -55,12 +55,12 @@ export function resultRoutes(app: App, parts: Parts): void {
   app.post(
     '/results/:id/review',
     { config, schema: { params: IdParams, body: ReportReview, response } },
-    ({ actor, params, body }) => reviewResult(parts, actor, params.id, body),
+    ({ actor, params, body }) => reviewResult(services, actor, params.id, body),
   );
 
   app.post(
     '/results/:id/correction',
     { config, schema: { params: IdParams, body: ResultCorrection, response } },
-    ({ actor, params, body }) => correctResult(parts, actor, params.id, body),
+    ({ actor, params, body }) => correctResult(services, actor, params.id, body),
   );
 }

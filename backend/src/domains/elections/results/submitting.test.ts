@@ -1,5 +1,4 @@
 import { DAY } from '@townbell/contract/time';
-import { givenOfficer, givenVolunteer, HOME, IN_OTHER_STATE, WARD } from '@townbell/tests/members';
 import {
   aResult,
   changeParties,
@@ -9,6 +8,7 @@ import {
   resultAs,
   sendResult,
 } from '@townbell/tests/reports';
+import { givenOfficer, givenVolunteer, HOME, IN_OTHER_STATE, WARD } from '@townbell/tests/users';
 import { ok, queuedFor, statusesOf, times } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 
@@ -79,7 +79,7 @@ test('nothing that an observer can read says that their unit has other results',
   expect(JSON.stringify([sent, replies])).not.toMatch(/duplicate|rival|submissions/);
 });
 
-test('a member may send five results for one unit and contest, however quickly', async () => {
+test('a user may send five results for one unit and contest, however quickly', async () => {
   const [contest, observer] = [await givenContest(), await givenVolunteer()];
 
   const replies = await times(7, () => sendResult(observer, contest));
@@ -87,7 +87,7 @@ test('a member may send five results for one unit and contest, however quickly',
   expect(statusesOf(replies)).toEqual([200, 200, 200, 200, 200, 409, 409]);
 });
 
-test("a correction supersedes the member's earlier result once its sheet is in", async () => {
+test("a correction supersedes the user's earlier result once its sheet is in", async () => {
   const [contest, by] = [await givenContest(), await givenVolunteer()];
   const earlier = await givenResult(contest, { by });
 
@@ -123,7 +123,7 @@ test('a correction can use the photo that was already sent', async () => {
   expect(correction.sheetPhotoUrl).toBe(earlier.sheetPhotoUrl);
 });
 
-test("a result cannot use another member's photo", async () => {
+test("a result cannot use another user's photo", async () => {
   const contest = await givenContest();
   const { id } = await givenResult(contest);
 

@@ -3,8 +3,8 @@ import type { Actor } from '../../../core/access.ts';
 import type { Sql, Transaction } from '../../../core/database.ts';
 import { conflict, found, invalid } from '../../../core/errors.ts';
 import { idempotent } from '../../../core/idempotency.ts';
-import type { Parts } from '../../../core/parts.ts';
 import type { Timing } from '../../../core/queued.ts';
+import type { Services } from '../../../core/services.ts';
 import { announceStatus, isOwn } from '../../reports/service.ts';
 import { mustBelongToContest } from '../contests/ballot.ts';
 import { changeUnit } from '../units/service.ts';
@@ -24,13 +24,13 @@ async function mustHaveThatPhoto(
 }
 
 /** A correction replaces nothing until its photo is in: until then it could not be verified. */
-async function supersedeEarlier(parts: Parts, tx: Transaction, id: string): Promise<void> {
+async function supersedeEarlier(services: Services, tx: Transaction, id: string): Promise<void> {
   for (const earlier of await queries.supersedeEarlierResults(tx, id))
-    announceStatus(parts, tx, 'result', earlier, 'rejected');
+    announceStatus(services, tx, 'result', earlier, 'rejected');
 }
 
 export async function submitResult(
-  parts: Parts,
+  services: Services,
   actor: Actor,
   result: NewResult,
   timing: Timing,
@@ -45,24 +45,24 @@ export async function submitResult(
         const message = `You can send ${MAX_RESULTS_PER_SHEET} results for one sheet, and you have.`;
         throw conflict('tooManyResults', message);
       }
-      if (added.sheetPhotoUrl) await supersedeEarlier(parts, tx, added.id);
-      parts.live.publish(tx, ['officers'], { type: 'result.created', id: added.id });
+      if (added.sheetPhotoUrl) await supersedeEarlier(services, tx, added.id);
+      services.live.publish(tx, ['officers'], { type: 'result.created', id: added.id });
       return added;
     });
   }
 
   const saved = await idempotent(
-    () => parts.db.transaction(insert),
-    () => queries.findResultByClientId(parts.db, actor.id, result.clientId),
+    () => services.db.transaction(insert),
+    () => queries.findResultByClientId(services.db, actor.id, result.clientId),
   );
   if (actor.role !== 'officer') return asSeenBy(actor, saved);
   // Officers are told whether it is a duplicate, which is settled only after it is saved.
-  return asSeenBy(actor, found(await queries.findResult(parts.db, saved.id), 'result'));
+  return asSeenBy(actor, found(await queries.findResult(services.db, saved.id), 'result'));
 }
 
 /** With its photo in, a result joins the review line. */
-export async function receiveSheet(parts: Parts, tx: Transaction, id: string): Promise<void> {
+export async function receiveSheet(services: Services, tx: Transaction, id: string): Promise<void> {
   const result = found(await queries.findResultRef(tx, id), 'result');
-  await changeUnit(tx, result, () => supersedeEarlier(parts, tx, id));
-  parts.live.publish(tx, ['officers'], { type: 'report.photo', id });
+  await changeUnit(tx, result, () => supersedeEarlier(services, tx, id));
+  services.live.publish(tx, ['officers'], { type: 'report.photo', id });
 }

@@ -1,13 +1,13 @@
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { runEntry } from '@townbell/tests/commands';
-import { givenOfficer, givenVolunteer, HOME, IN_OTHER_LGA, LGA } from '@townbell/tests/members';
 import {
   givenContest,
   givenIrregularSheet,
   givenResult,
   givenVerifiedResult,
 } from '@townbell/tests/reports';
+import { givenOfficer, givenVolunteer, HOME, IN_OTHER_LGA, LGA } from '@townbell/tests/users';
 import { ok, world } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 

@@ -8,7 +8,7 @@ import type { Contest } from '@townbell/contract/contests';
 import { csvStream, csvTime, type CsvColumns } from '../../../core/csv-writing.ts';
 import type { Sql } from '../../../core/database.ts';
 import { SetupError } from '../../../core/errors.ts';
-import type { Parts } from '../../../core/parts.ts';
+import type { Services } from '../../../core/services.ts';
 import { describeFile, readStored } from '../../media/service.ts';
 import { listDecisions, type DecisionRow } from '../../reports/service.ts';
 import { everySheetIn, sheetColumns, type SheetRow } from './export.ts';
@@ -45,9 +45,9 @@ async function writeCsv(folder: string, name: string, csv: Readable): Promise<vo
 
 /** Writes an area's submissions, their decisions and their sheets, as they stood at one moment. */
 export async function writeEvidence(
-  parts: Parts,
+  services: Services,
   contest: Contest,
-  areaCode: string,
+  unitCode: string,
   folder: string,
 ): Promise<EvidenceSummary> {
   await mkdir(folder, { recursive: true });
@@ -63,7 +63,7 @@ export async function writeEvidence(
     const name = `sheets/${unit.code.replaceAll('/', '-')}_${id}.${extension}`;
     await listSum(folder, name, photo.sha256);
 
-    const bytes = await readStored(parts, photo.id).catch((error: unknown) => {
+    const bytes = await readStored(services, photo.id).catch((error: unknown) => {
       summary.damaged.push(`${name}, stored as ${photo.id} (${String(error)})`);
     });
     if (bytes) {
@@ -74,7 +74,7 @@ export async function writeEvidence(
   }
 
   async function* withPhotos(sql: Sql): AsyncGenerator<WithPhoto> {
-    for await (const sheet of everySheetIn(sql, contest, areaCode)) {
+    for await (const sheet of everySheetIn(sql, contest, unitCode)) {
       const url = sheet.sheetPhotoUrl;
       summary.submissions += 1;
       yield { ...sheet, photoFile: url && (await writePhoto(sql, sheet, url)) };
@@ -82,11 +82,11 @@ export async function writeEvidence(
   }
 
   async function* decisions(sql: Sql): AsyncGenerator<DecisionRow> {
-    for await (const { id } of everySheetIn(sql, contest, areaCode))
+    for await (const { id } of everySheetIn(sql, contest, unitCode))
       yield* await listDecisions(sql, id);
   }
 
-  await parts.db.transaction(async (tx) => {
+  await services.db.transaction(async (tx) => {
     await tx.run('set transaction isolation level repeatable read, read only');
     const columns: CsvColumns<WithPhoto> = {
       ...(await sheetColumns(tx, contest)),

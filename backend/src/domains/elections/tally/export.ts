@@ -4,7 +4,7 @@ import type { UnverifiedUnit } from '@townbell/contract/tally';
 import type { CsvColumns } from '../../../core/csv-writing.ts';
 import type { Sql } from '../../../core/database.ts';
 import { everyRow } from '../../../core/paging.ts';
-import { OUTCOME_COLUMNS, PLACE_COLUMNS } from '../../reports/service.ts';
+import { OUTCOME_COLUMNS, UNIT_COLUMNS } from '../../reports/service.ts';
 import { listResultsIn, type ResultRow } from '../results/queries.ts';
 import { listIrregularSheets, type IrregularSheet } from '../units/irregular-queries.ts';
 import { listPartiesOffBallot } from './queries.ts';
@@ -22,7 +22,7 @@ export async function sheetColumns(sql: Sql, contest: Contest): Promise<CsvColum
   const parties = [...contest.parties, ...(await listPartiesOffBallot(sql, contest))];
   return {
     Submission: ({ id }) => idCell(id),
-    ...PLACE_COLUMNS,
+    ...UNIT_COLUMNS,
     Registered: ({ figures }) => figures.registered,
     Accredited: ({ figures }) => figures.accredited,
     Rejected: ({ figures }) => figures.rejected,
@@ -46,20 +46,20 @@ export async function sheetColumns(sql: Sql, contest: Contest): Promise<CsvColum
 export async function* everySheetIn(
   sql: Sql,
   contest: Contest,
-  areaCode: string,
+  unitCode: string,
 ): AsyncGenerator<SheetRow> {
   const results = everyRow((cursor, limit) =>
-    listResultsIn(sql, contest.id, areaCode, cursor, limit),
+    listResultsIn(sql, contest.id, unitCode, cursor, limit),
   );
   for await (const result of results) yield { ...result, kind: 'result', figures: result };
 
   const irregular = everyRow((cursor, limit) =>
-    listIrregularSheets(sql, contest.id, areaCode, cursor, limit),
+    listIrregularSheets(sql, contest.id, unitCode, cursor, limit),
   );
   for await (const sheet of irregular) yield { ...sheet, kind: 'irregular' };
 }
 
-export const UNIT_COLUMNS: CsvColumns<UnverifiedUnit> = {
-  ...PLACE_COLUMNS,
+export const UNVERIFIED_COLUMNS: CsvColumns<UnverifiedUnit> = {
+  ...UNIT_COLUMNS,
   Status: ({ status }) => (status === 'pending' ? 'waiting' : status),
 };

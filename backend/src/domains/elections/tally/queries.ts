@@ -5,15 +5,15 @@ import type { Sql } from '../../../core/database.ts';
 import { INCIDENT_SUMMARIES, RESULT_SUMMARIES, type SummaryRow } from '../../reports/service.ts';
 import type { Subtotal } from '../units/status.ts';
 
-/** Part or all of the tally of the place `placeId`. */
-export interface PlaceSubtotal extends Subtotal {
-  placeId: string;
+/** Part or all of the tally of the place `childId`. */
+export interface ChildSubtotal extends Subtotal {
+  childId: string;
 }
 
 /** Each state comes as one row for each of its LGAs. */
-export const listStateSubtotals = (sql: Sql, contestId: string): Promise<PlaceSubtotal[]> =>
+export const listStateSubtotals = (sql: Sql, contestId: string): Promise<ChildSubtotal[]> =>
   sql.rows(
-    `select state.id as "placeId", verified, pending, irregular, registered, accredited, rejected, votes
+    `select state.id as "childId", verified, pending, irregular, registered, accredited, rejected, votes
      from units state
      join units lga on lga.parent_id = state.id
      join area_tallies on area_id = lga.id and contest_id = $1
@@ -26,9 +26,9 @@ export const listAreaSubtotals = (
   sql: Sql,
   contestId: string,
   parentId: string,
-): Promise<PlaceSubtotal[]> =>
+): Promise<ChildSubtotal[]> =>
   sql.rows(
-    `select u.id as "placeId", verified, pending, irregular, registered, accredited, rejected, votes
+    `select u.id as "childId", verified, pending, irregular, registered, accredited, rejected, votes
      from units u join area_tallies on area_id = u.id and contest_id = $1 where u.parent_id = $2`,
     [contestId, parentId],
   );
@@ -38,9 +38,9 @@ export const listUnitSubtotals = (
   sql: Sql,
   contestId: string,
   unitId: string,
-): Promise<PlaceSubtotal[]> =>
+): Promise<ChildSubtotal[]> =>
   sql.rows(
-    `select u.id as "placeId", (cu.status = 'verified')::int as verified,
+    `select u.id as "childId", (cu.status = 'verified')::int as verified,
        (cu.status = 'pending')::int as pending, (cu.status = 'irregular')::int as irregular,
        coalesce(registered, 0) as registered, coalesce(accredited, 0) as accredited,
        coalesce(rejected, 0) as rejected, coalesce(votes, '{}') as votes
@@ -67,18 +67,18 @@ export const listSubmissions = (sql: Sql, contestId: string, puId: string): Prom
 
 export interface UnitFilter {
   contest: Contest;
-  areaCode: string;
+  unitCode: string;
   status: UnverifiedStatus | undefined;
 }
 
 /** The contest's polling units that have no verified result, in the order of their codes. */
 export const listUnverifiedUnits = (
   sql: Sql,
-  { contest, areaCode, status }: UnitFilter,
+  { contest, unitCode, status }: UnitFilter,
   cursor: string | undefined,
   limit: number,
 ): Promise<UnverifiedUnit[]> =>
-  sql.search(
+  sql.unpreparedRows(
     `select u.id, unit_ref(u) as unit, coalesce(cu.status, 'silent') as status
      from units u left join contest_units cu on cu.pu_id = u.id and cu.contest_id = $1
      where u.level = 'pu' and u.path && $2 and starts_with(u.code, $3)
@@ -89,7 +89,7 @@ export const listUnverifiedUnits = (
        end
        and u.code > coalesce((select code from units where id = $5), '')
      order by u.code limit $6`,
-    [contest.id, contest.unitIds, areaCode, status, cursor, limit],
+    [contest.id, contest.unitIds, unitCode, status, cursor, limit],
   );
 
 /** The parties that a contest's sheets name, and its ballot does not. */

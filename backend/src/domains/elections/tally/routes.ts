@@ -1,19 +1,19 @@
 import { IdParams, pageOf } from '@townbell/contract/common';
-import { AreaQuery } from '@townbell/contract/reports';
+import { WithinUnitQuery } from '@townbell/contract/reports';
 import { Tally, UnverifiedUnit, UnverifiedUnitsQuery } from '@townbell/contract/tally';
 import { csvStream, sendCsv } from '../../../core/csv-writing.ts';
 import type { App } from '../../../core/domain.ts';
 import { everyRow, PAGE_LIMIT, toPage } from '../../../core/paging.ts';
-import type { Parts } from '../../../core/parts.ts';
+import type { Services } from '../../../core/services.ts';
 import { audit } from '../../audit/service.ts';
-import { areaCode } from '../../places/service.ts';
+import { unitCodeOf } from '../../units/service.ts';
 import { readContest } from '../contests/service.ts';
-import { everySheetIn, sheetColumns, UNIT_COLUMNS } from './export.ts';
+import { everySheetIn, sheetColumns, UNVERIFIED_COLUMNS } from './export.ts';
 import { listUnverifiedUnits, type UnitFilter } from './queries.ts';
 import { readTally } from './service.ts';
 
-export function tallyRoutes(app: App, parts: Parts): void {
-  const { db } = parts;
+export function tallyRoutes(app: App, services: Services): void {
+  const { db } = services;
   const config = { access: ['officer'] } as const;
 
   const filterFor = async (
@@ -21,13 +21,16 @@ export function tallyRoutes(app: App, parts: Parts): void {
     query: UnverifiedUnitsQuery,
   ): Promise<UnitFilter> => ({
     contest: await readContest(db, contestId),
-    areaCode: await areaCode(db, query.unitId),
+    unitCode: await unitCodeOf(db, query.unitId),
     status: query.status,
   });
 
   app.get(
     '/contests/:id/tally',
-    { config, schema: { params: IdParams, querystring: AreaQuery, response: { 200: Tally } } },
+    {
+      config,
+      schema: { params: IdParams, querystring: WithinUnitQuery, response: { 200: Tally } },
+    },
     ({ actor, params, query }) => readTally(db, actor, params.id, query.unitId),
   );
 
@@ -56,18 +59,18 @@ export function tallyRoutes(app: App, parts: Parts): void {
     async ({ actor, params, query }, reply) => {
       const filter = await filterFor(params.id, query);
       const rows = everyRow((cursor, limit) => listUnverifiedUnits(db, filter, cursor, limit));
-      await audit(parts, db, actor, { action: 'units.export', subjectId: params.id });
-      return sendCsv(reply, 'units.csv', csvStream(UNIT_COLUMNS, rows));
+      await audit(services, db, actor, { action: 'units.export', subjectId: params.id });
+      return sendCsv(reply, 'units.csv', csvStream(UNVERIFIED_COLUMNS, rows));
     },
   );
 
   app.get(
     '/contests/:id/results.csv',
-    { config, schema: { params: IdParams, querystring: AreaQuery } },
+    { config, schema: { params: IdParams, querystring: WithinUnitQuery } },
     async ({ actor, params, query }, reply) => {
       const contest = await readContest(db, params.id);
-      const rows = everySheetIn(db, contest, await areaCode(db, query.unitId));
-      await audit(parts, db, actor, { action: 'results.export', subjectId: contest.id });
+      const rows = everySheetIn(db, contest, await unitCodeOf(db, query.unitId));
+      await audit(services, db, actor, { action: 'results.export', subjectId: contest.id });
       return sendCsv(reply, 'results.csv', csvStream(await sheetColumns(db, contest), rows));
     },
   );

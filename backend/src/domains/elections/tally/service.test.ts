@@ -1,17 +1,4 @@
 import {
-  givenOfficer,
-  givenVolunteer,
-  HOME,
-  IN_OTHER_LGA,
-  IN_OTHER_STATE,
-  IN_OTHER_WARD,
-  LGA,
-  NEXT_DOOR,
-  STATE,
-  WARD,
-} from '@townbell/tests/members';
-import { importPlaces, REGISTER_HEADER } from '@townbell/tests/places';
-import {
   aResult,
   changeParties,
   givenContest,
@@ -22,6 +9,19 @@ import {
   sendIncident,
   tallyOf,
 } from '@townbell/tests/reports';
+import { importUnits, REGISTER_HEADER } from '@townbell/tests/units';
+import {
+  givenOfficer,
+  givenVolunteer,
+  HOME,
+  IN_OTHER_LGA,
+  IN_OTHER_STATE,
+  IN_OTHER_WARD,
+  LGA,
+  NEXT_DOOR,
+  STATE,
+  WARD,
+} from '@townbell/tests/users';
 import { ok, world } from '@townbell/tests/world';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -75,7 +75,7 @@ test("a unit's votes follow it to another ward and LGA in a new register", async
   const [contest, officer] = [await givenContest(), await givenOfficer()];
   await givenVerifiedResult(contest, { at: HOME });
 
-  await importPlaces(
+  await importUnits(
     `${REGISTER_HEADER},previous_code\n24/12/01/002,LAGOS,LAGOON,CREEK END,TOWN HALL I,${HOME}`,
   );
 
@@ -87,7 +87,7 @@ test("a unit's votes follow it to another ward and LGA in a new register", async
   expect(votes).toEqual([141, 0, 0, 141, 141]);
 });
 
-test('after any mix of verdicts and replacements at once, the tally equals a plain recount', async () => {
+test('after any mix of reviews and replacements at once, the tally equals a plain recount', async () => {
   const [contest, officer] = [await givenContest(), await givenOfficer()];
   const step = fc.record({
     at: fc.constantFrom(HOME, NEXT_DOOR, IN_OTHER_WARD, IN_OTHER_LGA),
@@ -108,7 +108,7 @@ test('after any mix of verdicts and replacements at once, the tally equals a pla
     }),
   );
 
-  const recount = await world().parts.db.one(
+  const recount = await world().services.db.one(
     `select count(*)::int as verified, sum((votes ->> 'OAK')::int)::int as votes from results where status = 'verified'`,
   );
   expect(await tallyOf(officer, contest)).toMatchObject({

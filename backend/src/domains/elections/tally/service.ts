@@ -1,11 +1,11 @@
 import { covers, type Contest } from '@townbell/contract/contests';
 import { totalVotes } from '@townbell/contract/figures';
-import { isWithin, NATION, type UnitRef } from '@townbell/contract/places';
-import { mayShowLead, type AreaTally, type Tally } from '@townbell/contract/tally';
+import { mayShowLead, type Tally, type UnitTally } from '@townbell/contract/tally';
+import { isWithin, NATION, type UnitRef } from '@townbell/contract/units';
 import type { Actor } from '../../../core/access.ts';
 import type { Sql } from '../../../core/database.ts';
-import { chosenUnit, findUnits, listChildren, type UnitRow } from '../../places/service.ts';
 import { withOwnership } from '../../reports/service.ts';
+import { chosenUnit, findUnits, listChildren, type UnitRow } from '../../units/service.ts';
 import { readContest } from '../contests/service.ts';
 import type { Subtotal } from '../units/status.ts';
 import * as queries from './queries.ts';
@@ -15,7 +15,7 @@ function addUp(
   unit: UnitRef,
   subtotals: Subtotal[],
   unitsInContest: number,
-): AreaTally {
+): UnitTally {
   const sum = (figure: Exclude<keyof Subtotal, 'votes'>): number =>
     subtotals.reduce((total, subtotal) => total + subtotal[figure], 0);
 
@@ -47,9 +47,9 @@ function unitsInAreas(place: UnitRow, areas: UnitRow[]): number {
     .reduce((total, area) => total + area.puCount, 0);
 }
 
-function countQuarterStates({ parties }: Contest, states: AreaTally[]): Record<string, number> {
+function countQuarterStates({ parties }: Contest, states: UnitTally[]): Record<string, number> {
   const counted = states.filter(({ units, votes }) => mayShowLead(units) && totalVotes(votes) > 0);
-  const hasQuarter = (party: string, { votes }: AreaTally): boolean =>
+  const hasQuarter = (party: string, { votes }: UnitTally): boolean =>
     4 * (votes[party] ?? 0) >= totalVotes(votes);
   return Object.fromEntries(
     parties.map((party) => [party, counted.filter((state) => hasQuarter(party, state)).length]),
@@ -60,7 +60,7 @@ function listSubtotals(
   sql: Sql,
   contestId: string,
   unit: UnitRef,
-): Promise<queries.PlaceSubtotal[]> {
+): Promise<queries.ChildSubtotal[]> {
   if (unit.level === 'national') return queries.listStateSubtotals(sql, contestId);
   if (unit.level === 'state' || unit.level === 'lga')
     return queries.listAreaSubtotals(sql, contestId, unit.id);
@@ -83,7 +83,7 @@ export async function readTally(
 
   const children = places
     .map((place) => {
-      const own = subtotals.filter(({ placeId }) => placeId === place.id);
+      const own = subtotals.filter(({ childId }) => childId === place.id);
       return addUp(contest, place, own, unitsInAreas(place, areas));
     })
     .filter(({ units }) => units.total > 0);

@@ -1,6 +1,6 @@
 import type { Figures } from '@townbell/contract/figures';
-import type { UnitRef } from '@townbell/contract/places';
 import type { ReportSummary } from '@townbell/contract/reports';
+import type { UnitRef } from '@townbell/contract/units';
 import type { Sql } from '../../../core/database.ts';
 import { after } from '../../../core/paging.ts';
 import { REPORT_COLUMNS } from '../../reports/service.ts';
@@ -19,7 +19,7 @@ export interface IrregularSheet extends Pick<
 export const listIrregularSheets = (
   sql: Sql,
   contestId: string,
-  areaCode: string,
+  unitCode: string,
   cursor: string | undefined,
   limit: number,
 ): Promise<IrregularSheet[]> =>
@@ -29,7 +29,7 @@ export const listIrregularSheets = (
         order by position limit 1) as "sheetPhotoUrl"
      from incidents r join units u on u.id = r.unit_id
      where r.contest_id = $1 and starts_with(r.unit_code, $2) and r.id > $3 order by r.id limit $4`,
-    [contestId, areaCode, after(cursor), limit],
+    [contestId, unitCode, after(cursor), limit],
   );
 
 export async function listIrregularIds(

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { Input } from '../ui/Input';
 import { LevelPicker } from './LevelPicker';
-import type { PlaceChoice } from './use-place-choice';
+import type { UnitChoice } from './use-place-choice';
 
 interface Props {
-  choice: PlaceChoice;
+  choice: UnitChoice;
   byCode: boolean;
 }
 
 /** State, LGA, ward and polling unit, each list opening once the one above is chosen. */
-export function PlaceChooser({ choice, byCode }: Props): ReactNode {
+export function UnitChooser({ choice, byCode }: Props): ReactNode {
   return (
     <>
       {byCode && (

@@ -1,4 +1,4 @@
 import type { Domain } from '../../core/domain.ts';
 import { routes } from './routes.ts';
 
-export const places: Domain = { routes };
+export const units: Domain = { routes };

@@ -1,5 +1,5 @@
 import type { Transaction } from '../../core/database.ts';
-import type { ListedPlace, RegisterLevel } from './register-file.ts';
+import type { ListedUnit, RegisterLevel } from './register-file.ts';
 
 interface Clash {
   row: number;
@@ -21,10 +21,11 @@ export async function createListing(tx: Transaction): Promise<void> {
   );
 }
 
-export async function addToListing(tx: Transaction, places: ListedPlace[]): Promise<void> {
-  await tx.search('insert into listed select * from json_populate_recordset(null::listed, $1)', [
-    JSON.stringify(places),
-  ]);
+export async function addToListing(tx: Transaction, units: ListedUnit[]): Promise<void> {
+  await tx.unpreparedRows(
+    'insert into listed select * from json_populate_recordset(null::listed, $1)',
+    [JSON.stringify(units)],
+  );
 }
 
 /** `recoding` holds the changes of code that the file asks for and no earlier import has made. */

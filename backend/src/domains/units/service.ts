@@ -1,4 +1,4 @@
-import { NATION, type Level, type Unit, type UnitsQuery } from '@townbell/contract/places';
+import { NATION, type Level, type Unit, type UnitsQuery } from '@townbell/contract/units';
 import type { Sql } from '../../core/database.ts';
 import { invalid, type Refusal } from '../../core/errors.ts';
 import {
@@ -13,18 +13,18 @@ export { badRow } from './register-file.ts';
 
 export { findUnits, listChildren, type UnitRow } from './queries.ts';
 
-export const unknownPlace = (field: string): Refusal =>
+export const unknownUnit = (field: string): Refusal =>
   invalid({ [field]: 'That place is not in the register.' });
 
 /** The unit that a request names in `field`. */
 export async function chosenUnit(sql: Sql, id: string, field = 'unitId'): Promise<UnitRow> {
   const unit = await findUnit(sql, id);
-  if (!unit) throw unknownPlace(field);
+  if (!unit) throw unknownUnit(field);
   return unit;
 }
 
 export function mustBePollingUnit(level: Level | null, field: string): void {
-  if (!level) throw unknownPlace(field);
+  if (!level) throw unknownUnit(field);
   if (level !== 'pu') throw invalid({ [field]: 'Choose a polling unit.' });
 }
 
@@ -35,7 +35,7 @@ export async function chosenPollingUnit(sql: Sql, id: string): Promise<UnitRow> 
 }
 
 /** The code of the area that a filter names: every code in it starts with this. No area is the nation. */
-export const areaCode = async (sql: Sql, id: string | undefined): Promise<string> =>
+export const unitCodeOf = async (sql: Sql, id: string | undefined): Promise<string> =>
   id ? (await chosenUnit(sql, id)).code : NATION.code;
 
 export async function listUnits(sql: Sql, { code, parentId }: UnitsQuery): Promise<Unit[]> {

@@ -1,39 +1,39 @@
-import { Level, NATION, UnitRef } from '@townbell/contract/places';
+import { Level, NATION, UnitRef } from '@townbell/contract/units';
 import { useState, type ReactNode } from 'react';
-import { nameOf, whereIs } from '../../format/places';
+import { nameOf, whereIs } from '../../format/units';
 import { Button } from '../ui/Button';
 import { MapPinIcon } from '../ui/icons';
 import type { LabelProps } from '../ui/Labelled';
 import { Selector } from '../ui/Selector';
 import { Sheet } from '../ui/Sheet';
 import { choiceLabel } from './labels';
-import { PlaceChooser } from './PlaceChooser';
-import { usePlaceChoice } from './use-place-choice';
+import { UnitChooser } from './UnitChooser';
+import { useUnitChoice } from './use-place-choice';
 
-export interface PlaceLimits {
+export interface UnitLimits {
   /** Only this place and those inside it are offered. */
   within?: UnitRef;
   /** The levels that may be chosen, widest first. Any, unless given. */
   levels?: readonly Level[];
 }
 
-interface Props extends PlaceLimits, LabelProps {
+interface Props extends UnitLimits, LabelProps {
   value: UnitRef | null | undefined;
   onChange: (unit: UnitRef) => unknown;
 }
 
-function PlaceSheetContent({
+function UnitSheetContent({
   within = NATION,
   levels = Level.options,
   value,
   onChange,
 }: Props): ReactNode {
   const deepest = levels.at(-1) ?? 'pu';
-  const choice = usePlaceChoice(within, deepest, value?.code);
+  const choice = useUnitChoice(within, deepest, value?.code);
   const isAllowed = levels.includes(choice.unit.level);
   return (
     <>
-      <PlaceChooser choice={choice} byCode={levels[0] === 'pu'} />
+      <UnitChooser choice={choice} byCode={levels[0] === 'pu'} />
       <Button
         title={isAllowed ? `Use ${choiceLabel(choice.unit)}` : 'Use this place'}
         disabled={!isAllowed}
@@ -44,7 +44,7 @@ function PlaceSheetContent({
 }
 
 /** Shows a place, and opens the cascade to change it. */
-export function PlaceSelector(props: Props): ReactNode {
+export function UnitSelector(props: Props): ReactNode {
   const { label, hint, error, value, onChange } = props;
   const [isOpen, setOpen] = useState(false);
 
@@ -66,7 +66,7 @@ export function PlaceSelector(props: Props): ReactNode {
       />
       {isOpen && (
         <Sheet title={label} onClose={() => setOpen(false)}>
-          <PlaceSheetContent {...props} onChange={choose} />
+          <UnitSheetContent {...props} onChange={choose} />
         </Sheet>
       )}
     </>

@@ -1,5 +1,5 @@
-import type { UnitRef } from '@townbell/contract/places';
-import { nameOf } from '../../format/places';
+import type { UnitRef } from '@townbell/contract/units';
+import { nameOf } from '../../format/units';
 
 /** A chosen place, as the button that confirms it says it. Polling units share names. */
 export const choiceLabel = (unit: UnitRef): string =>

@@ -25,7 +25,7 @@ interface Props {
 }
 
 /** What an officer can do about the chosen one of a unit's sheets. */
-export function ReviewButtons({ result, sheets, chosen, verifyTitle }: Props): ReactNode {
+export function SheetReviewButtons({ result, sheets, chosen, verifyTitle }: Props): ReactNode {
   const navigation = useAppNavigation();
   const enqueue = useEnqueue();
   const title = resultTitle(result.contestName, result.unit);

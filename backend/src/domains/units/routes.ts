@@ -1,19 +1,19 @@
 import { pageOf } from '@townbell/contract/common';
-import { Unit, UnitsQuery } from '@townbell/contract/places';
+import { Unit, UnitsQuery } from '@townbell/contract/units';
 import type { App } from '../../core/domain.ts';
 import { wholeList } from '../../core/paging.ts';
-import type { Parts } from '../../core/parts.ts';
+import type { Services } from '../../core/services.ts';
 import { listAround } from './queries.ts';
 import { listUnits } from './service.ts';
 
-export function routes(app: App, { db }: Parts): void {
+export function routes(app: App, { db }: Services): void {
   app.get(
     '/units',
     { schema: { querystring: UnitsQuery, response: { 200: pageOf(Unit) } } },
     async ({ query }) => wholeList(await listUnits(db, query)),
   );
 
-  // What a phone keeps, so that its picker works with no signal in the member's own LGA.
+  // What a phone keeps, so that its picker works with no signal in the user's own LGA.
   app.get('/me/units', { schema: { response: { 200: pageOf(Unit) } } }, async ({ actor }) =>
     wholeList(await listAround(db, actor.homePath)),
   );

@@ -1,9 +1,9 @@
-import { matchesPlaceSearch } from '@townbell/contract/names';
-import type { Unit } from '@townbell/contract/places';
+import { matchesUnitSearch } from '@townbell/contract/names';
+import type { Unit } from '@townbell/contract/units';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Read } from '../../api/reading';
-import { nameOf } from '../../format/places';
+import { nameOf } from '../../format/units';
 import { dotted } from '../../format/words';
 import { messageOf } from '../../network/api-error';
 import { PencilIcon } from '../ui/icons';
@@ -59,7 +59,7 @@ export function LevelPicker({ label, places, chosen, onChoose }: Props): ReactNo
   }
 
   const matches = units.filter((unit) =>
-    matchesPlaceSearch({ name: labelOf(unit), code: unit.code }, search),
+    matchesUnitSearch({ name: labelOf(unit), code: unit.code }, search),
   );
   return (
     <View className="gap-2">

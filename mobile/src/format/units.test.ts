@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { readableName } from './places';
+import { readableName } from './units';
 
 test.each([
   ['OPEN SPACE, FERRY RD./BY THE WELL III', 'Open Space, Ferry Rd./By The Well III'],

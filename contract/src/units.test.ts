@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { readUnitCode } from './places.ts';
+import { readUnitCode } from './units.ts';
 
 test.each([
   '24/11/01/002',

@@ -1,4 +1,4 @@
-import type { Level, UnitRef } from '@townbell/contract/places';
+import type { Level, UnitRef } from '@townbell/contract/units';
 import { dotted } from './words';
 
 export const LEVEL_LABELS: Record<Level, string> = {

@@ -5,10 +5,10 @@ import {
   type Level,
   type Unit,
   type UnitRef,
-} from '@townbell/contract/places';
+} from '@townbell/contract/units';
 import { useState } from 'react';
-import { usePlacesIn } from '../../api/places';
 import type { Read } from '../../api/reading';
+import { useUnitsIn } from '../../api/units';
 
 /** The labels of the lists below the nation, a state, an LGA and a ward. */
 const NEXT_LEVEL: Partial<Record<Level, string>> = {
@@ -25,7 +25,7 @@ interface Step {
   chosen: Unit | undefined;
 }
 
-export interface PlaceChoice {
+export interface UnitChoice {
   /** The deepest place chosen so far. */
   unit: UnitRef;
   steps: Step[];
@@ -40,7 +40,7 @@ export interface PlaceChoice {
 
 function useStep(parent: UnitRef | undefined, code: string, deepest: Level): Step | undefined {
   const label = parent && parent.level !== deepest ? NEXT_LEVEL[parent.level] : undefined;
-  const places = usePlacesIn(label ? parent : undefined);
+  const places = useUnitsIn(label ? parent : undefined);
   if (!parent || !label) return undefined;
   return { parent, label, places, chosen: places.data?.find((unit) => isWithin({ code }, unit)) };
 }
@@ -58,11 +58,11 @@ function errorIn(typedCode: string, lastStep: Step | undefined): string | undefi
 }
 
 /** A code spells out the path to its unit, so it is all the state that the cascade needs. */
-export function usePlaceChoice(
+export function useUnitChoice(
   within: UnitRef,
   deepest: Level,
   startCode = within.code,
-): PlaceChoice {
+): UnitChoice {
   const [{ code, typedCode }, setEntry] = useState({ code: startCode, typedCode: '' });
   const first = useStep(within, code, deepest);
   const second = useStep(first?.chosen, code, deepest);

@@ -1,7 +1,7 @@
 import { CONSENT_VERSION } from '@townbell/contract/privacy';
 import { times, world } from './world.ts';
 
-/** Codes in `harness/register.csv`. Members live at HOME unless a test says otherwise. */
+/** Codes in `harness/register.csv`. Users live at HOME unless a test says otherwise. */
 export const STATE = '24';
 export const LGA = '24/11';
 export const WARD = '24/11/01';
@@ -33,22 +33,22 @@ export const givenVolunteer = ({ home = HOME, ...details } = {}) =>
 
 export const givenVolunteers = (count, details = {}) => times(count, () => givenVolunteer(details));
 
-export async function givenMember(role, { scope, ...details } = {}) {
-  const member = await givenVolunteer(details);
-  await world().setRole(member.id, role, scope && (await member.unit(scope)).id);
-  return member;
+export async function givenUser(role, { scope, ...details } = {}) {
+  const user = await givenVolunteer(details);
+  await world().setRole(user.id, role, scope && (await user.unit(scope)).id);
+  return user;
 }
 
 export const givenCoordinator = (details = {}) =>
-  givenMember('coordinator', { fullName: 'Chidi Okafor', scope: WARD, ...details });
+  givenUser('coordinator', { fullName: 'Chidi Okafor', scope: WARD, ...details });
 
 export const givenCoordinatorElsewhere = () =>
   givenCoordinator({ scope: '19', home: IN_OTHER_STATE });
 
 export const givenOfficer = (details = {}) =>
-  givenMember('officer', { fullName: 'Ngozi Umeh', ...details });
+  givenUser('officer', { fullName: 'Ngozi Umeh', ...details });
 
 export const givenAdmin = (details = {}) =>
-  givenMember('admin', { fullName: 'Tunde Adeyemi', ...details });
+  givenUser('admin', { fullName: 'Tunde Adeyemi', ...details });
 
-export const pointsOf = async (member) => (await member.get('/me')).body.points;
+export const pointsOf = async (user) => (await user.get('/me')).body.points;

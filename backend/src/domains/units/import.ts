@@ -41,14 +41,14 @@ export async function importRegister(
   report?: (progress: string) => void,
 ): Promise<ImportSummary> {
   report?.('Reading the file');
-  const places = readRegister(bytes);
+  const units = readRegister(bytes);
 
   return db.transaction(async (tx) => {
     await tx.lock('register import');
-    report?.(`Checking ${formatNumber(places.length)} places`);
+    report?.(`Checking ${formatNumber(units.length)} places`);
     await queries.createListing(tx);
-    for (let start = 0; start < places.length; start += BATCH_SIZE) {
-      await queries.addToListing(tx, places.slice(start, start + BATCH_SIZE));
+    for (let start = 0; start < units.length; start += BATCH_SIZE) {
+      await queries.addToListing(tx, units.slice(start, start + BATCH_SIZE));
     }
     await queries.planRecoding(tx);
     await refuseClashingCodes(tx);
@@ -61,11 +61,11 @@ export async function importRegister(
     }
     if (changes.recoded + changes.added > 0) {
       await queries.recountPollingUnits(tx);
-      for (const domain of domains) await domain.onPlacesChanged?.(tx);
+      for (const domain of domains) await domain.onUnitsChanged?.(tx);
     }
 
     const totals = await queries.countUnits(tx);
-    const listed = places.filter((place) => place.level === 'pu').length;
+    const listed = units.filter((unit) => unit.level === 'pu').length;
     return { ...changes, absent: totals.pu - listed, totals };
   });
 }

@@ -1,4 +1,4 @@
-import type { Unit } from '@townbell/contract/places';
+import type { Unit } from '@townbell/contract/units';
 import type { Sql } from '../../core/database.ts';
 
 export interface UnitRow extends Unit {

@@ -6,7 +6,7 @@ import type { Settings } from './settings.ts';
 import type { Vault } from './vault.ts';
 
 /** What the server is made of. Services take it as their first argument. */
-export interface Parts {
+export interface Services {
   settings: Settings;
   db: Database;
   /** The only source of the time, in TypeScript and in SQL. */

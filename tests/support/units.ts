@@ -1,7 +1,7 @@
 import { DOMAINS } from '@townbell/backend/domains/index';
-import { importRegister } from '@townbell/backend/domains/places/import';
+import { importRegister } from '@townbell/backend/domains/units/import';
 import { world } from './world.ts';
 
 export const REGISTER_HEADER = 'full_code,state_name,lga_name,ward_name,pu_name';
 
-export const importPlaces = (csv) => importRegister(world().parts.db, Buffer.from(csv), DOMAINS);
+export const importUnits = (csv) => importRegister(world().services.db, Buffer.from(csv), DOMAINS);

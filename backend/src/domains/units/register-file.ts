@@ -1,11 +1,11 @@
-import { CODE_LENGTH, readUnitCode } from '@townbell/contract/places';
+import { CODE_LENGTH, readUnitCode } from '@townbell/contract/units';
 import { readTable, type Columns, type TableRow } from '../../core/csv-reading.ts';
 import { invalid, type Refusal } from '../../core/errors.ts';
 
 export const REGISTER_LEVELS = ['state', 'lga', 'ward', 'pu'] as const;
 export type RegisterLevel = (typeof REGISTER_LEVELS)[number];
 
-export interface ListedPlace {
+export interface ListedUnit {
   row: number;
   level: RegisterLevel;
   code: string;
@@ -67,15 +67,15 @@ function readDegrees(row: Row, column: 'lat' | 'lng', limit: number): number | n
 }
 
 /** Every place that a register file names: its polling units and the areas above them. */
-export function readRegister(bytes: Uint8Array): ListedPlace[] {
-  const places = new Map<string, ListedPlace>();
+export function readRegister(bytes: Uint8Array): ListedUnit[] {
+  const units = new Map<string, ListedUnit>();
   const rowOfPreviousCode = new Map<string, number>();
 
-  function addArea(row: Row, level: RegisterLevel, code: string): void {
+  function addParent(row: Row, level: RegisterLevel, code: string): void {
     const name = readName(row, level);
-    const known = places.get(code);
+    const known = units.get(code);
     if (!known) {
-      places.set(code, {
+      units.set(code, {
         row: row.row,
         level,
         code,
@@ -90,7 +90,7 @@ export function readRegister(bytes: Uint8Array): ListedPlace[] {
   }
 
   function addPollingUnit(row: Row, code: string): void {
-    const twin = places.get(code);
+    const twin = units.get(code);
     if (twin) throw badRow(row.row, `${code} is also on row ${twin.row}`);
     const previousCode = row.cells.previousCode ? readCode(row, 'previousCode') : null;
     if (previousCode) {
@@ -99,7 +99,7 @@ export function readRegister(bytes: Uint8Array): ListedPlace[] {
       rowOfPreviousCode.set(previousCode, row.row);
     }
     const [lat, lng] = [readDegrees(row, 'lat', 90), readDegrees(row, 'lng', 180)];
-    places.set(code, {
+    units.set(code, {
       row: row.row,
       level: 'pu',
       code,
@@ -114,10 +114,10 @@ export function readRegister(bytes: Uint8Array): ListedPlace[] {
     if (row.overflows) throw badRow(row.row, 'it has more cells than the header');
     const code = readCode(row, 'code');
     for (const level of ['state', 'lga', 'ward'] as const) {
-      addArea(row, level, code.slice(0, CODE_LENGTH[level]));
+      addParent(row, level, code.slice(0, CODE_LENGTH[level]));
     }
     addPollingUnit(row, code);
   });
-  if (places.size === 0) throw invalid({ file: 'The file lists no polling units.' });
-  return [...places.values()];
+  if (units.size === 0) throw invalid({ file: 'The file lists no polling units.' });
+  return [...units.values()];
 }

@@ -1,10 +1,10 @@
-import type { Unit, UnitRef } from '@townbell/contract/places';
 import { DAY } from '@townbell/contract/time';
+import type { Unit, UnitRef } from '@townbell/contract/units';
 import { useMe } from './accounts';
 import { useListRead, type Read, type Source } from './reading';
 
-/** The picker's lists down to every polling unit of the member's own LGA. */
-export const ownPlaces = (homeUnitId: string | null): Source => ({
+/** The picker's lists down to every polling unit of the user's own LGA. */
+export const ownUnits = (homeUnitId: string | null): Source => ({
   topic: 'places',
   path: '/me/units',
   params: { homeUnitId },
@@ -12,8 +12,8 @@ export const ownPlaces = (homeUnitId: string | null): Source => ({
 });
 
 /** The places directly inside `parent`. Nothing is read while there is no parent. */
-export function usePlacesIn(parent: UnitRef | undefined): Read<Unit[]> {
-  const own = useListRead<Unit>(ownPlaces(useMe().homeUnitId), { enabled: false });
+export function useUnitsIn(parent: UnitRef | undefined): Read<Unit[]> {
+  const own = useListRead<Unit>(ownUnits(useMe().homeUnitId), { enabled: false });
   const kept = own.data?.filter((unit) => unit.parentId === parent?.id) ?? [];
   const fetched = useListRead<Unit>(
     { topic: 'places', path: '/units', params: { parentId: parent?.id } },

@@ -1,6 +1,6 @@
-import { givenVolunteer, HOME, IN_OTHER_WARD } from '@townbell/tests/members';
-import { REGISTER_HEADER as HEADER, importPlaces } from '@townbell/tests/places';
 import { givenTask } from '@townbell/tests/tasks';
+import { REGISTER_HEADER as HEADER, importUnits } from '@townbell/tests/units';
+import { givenVolunteer, HOME, IN_OTHER_WARD } from '@townbell/tests/users';
 import { countRows, world } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 import { findUnitByCode } from './queries.ts';
@@ -8,7 +8,7 @@ import { findUnitByCode } from './queries.ts';
 const WELL = '05/01/01/001,BAUCHI,HILLS,UPPER,"OLD WELL, ỌJÀ"';
 const MOVE_HOME = `${HEADER},previous_code\n24/11/02/009,LAGOS,HARBOUR,MARKET SIDE,TOWN HALL I,${HOME}`;
 
-const unit = (code) => findUnitByCode(world().parts.db, code);
+const unit = (code) => findUnitByCode(world().services.db, code);
 
 function aLongRegister(rows) {
   const pad = (n, width) => String(n).padStart(width, '0');
@@ -30,7 +30,7 @@ test.each([
   ['a title and blank rows', `Polling units, 2027\n\n${HEADER}\n,,,,\n${WELL}\n\n`],
   ['hyphenated codes', `${HEADER}\n${WELL.replaceAll('/', '-')}`],
 ])('a register with %s gives the same unit', async (_, csv) => {
-  await importPlaces(csv);
+  await importUnits(csv);
 
   expect(await unit('05/01/01/001')).toMatchObject({
     name: 'OLD WELL, ỌJÀ',
@@ -43,16 +43,16 @@ test('a blank code at row 3,434 is named, and nothing is written', async () => {
   rows[3433] = ',BAUCHI,HILLS,WARD 35,UNIT';
   const before = await countRows('units');
 
-  await expect(importPlaces(rows.join('\n'))).rejects.toThrow('Row 3434: full_code is empty');
+  await expect(importUnits(rows.join('\n'))).rejects.toThrow('Row 3434: full_code is empty');
 
   expect(await countRows('units')).toBe(before);
 });
 
 test('importing a file a second time changes nothing', async () => {
   const csv = [HEADER, ...aLongRegister(4000)].join('\n');
-  await importPlaces(csv);
+  await importUnits(csv);
 
-  expect(await importPlaces(csv)).toMatchObject({
+  expect(await importUnits(csv)).toMatchObject({
     added: 0,
     recoded: 0,
     updated: 0,
@@ -86,30 +86,30 @@ test.each([
     'which another unit has',
   ],
 ])('a register with %s is refused with its cause', async (_, csv, cause) => {
-  await expect(importPlaces(csv)).rejects.toThrow(cause);
+  await expect(importUnits(csv)).rejects.toThrow(cause);
 });
 
 test('a renamed ward shows under its new name on every unit in it', async () => {
-  await importPlaces(`${HEADER}\n${HOME},LAGOS,HARBOUR,GONG SQUARE,TOWN HALL I`);
+  await importUnits(`${HEADER}\n${HOME},LAGOS,HARBOUR,GONG SQUARE,TOWN HALL I`);
 
   expect((await unit('24/11/01/002')).trail).toEqual(['GONG SQUARE', 'HARBOUR', 'LAGOS']);
 });
 
-test('a recoded unit keeps its members and tasks', async () => {
-  const member = await givenVolunteer();
+test('a recoded unit keeps its users and tasks', async () => {
+  const user = await givenVolunteer();
   const task = await givenTask({ area: HOME });
 
-  await importPlaces(MOVE_HOME);
+  await importUnits(MOVE_HOME);
 
-  expect((await member.get('/me')).body.homeUnit.code).toBe('24/11/02/009');
-  expect((await member.get('/tasks')).body.items).toMatchObject([{ id: task.id }]);
+  expect((await user.get('/me')).body.homeUnit.code).toBe('24/11/02/009');
+  expect((await user.get('/tasks')).body.items).toMatchObject([{ id: task.id }]);
 });
 
-test("a member whose unit moves ward joins that ward's leaderboard", async () => {
+test("a user whose unit moves ward joins that ward's leaderboard", async () => {
   await givenVolunteer({ fullName: 'Musa Yaro' });
   const neighbour = await givenVolunteer({ home: IN_OTHER_WARD });
 
-  await importPlaces(MOVE_HOME);
+  await importUnits(MOVE_HOME);
 
   const board = await neighbour.get('/leaderboard?scope=ward');
   expect(board.body.items.map((row) => row.name)).toEqual(['Musa Y.', 'Amina B.']);
@@ -121,16 +121,16 @@ test('two units that swap codes stay swapped when the file is imported again', a
 24/11/01/002,LAGOS,HARBOUR,BELL SQUARE,TOWN HALL I,24/11/01/001
 24/11/01/001,LAGOS,HARBOUR,BELL SQUARE,TOWN HALL II,24/11/01/002`;
 
-  await importPlaces(swap);
-  await importPlaces(swap);
+  await importUnits(swap);
+  await importUnits(swap);
 
   expect((await unit('24/11/01/002')).id).toBe(id);
 });
 
 test('an older file cannot bring back a code that has changed', async () => {
-  await importPlaces(MOVE_HOME);
+  await importUnits(MOVE_HOME);
 
   await expect(
-    importPlaces(`${HEADER}\n${HOME},LAGOS,HARBOUR,BELL SQUARE,TOWN HALL I`),
+    importUnits(`${HEADER}\n${HOME},LAGOS,HARBOUR,BELL SQUARE,TOWN HALL I`),
   ).rejects.toThrow('older than the register');
 });

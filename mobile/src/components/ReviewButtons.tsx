@@ -1,4 +1,4 @@
-import type { Approval } from '@townbell/contract/common';
+import type { Review } from '@townbell/contract/common';
 import type { ReactNode } from 'react';
 import { ReasonButton } from './forms/ReasonButton';
 import { ButtonRow } from './ui/Button';
@@ -8,10 +8,10 @@ interface Props {
   noun: string;
   /** What approving does. */
   consequence: string;
-  onDecide: (review: Approval) => Promise<void>;
+  onDecide: (review: Review) => Promise<void>;
 }
 
-export function ApprovalButtons({ noun, consequence, onDecide }: Props): ReactNode {
+export function ReviewButtons({ noun, consequence, onDecide }: Props): ReactNode {
   return (
     <ButtonRow>
       <ReasonButton
