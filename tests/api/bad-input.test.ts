@@ -84,7 +84,8 @@ test.each([
 ])('a body of %s gets a clear refusal', async (_, body, type, status) => {
   const reply = await world().visitor.call('POST', '/auth/login', body, { 'content-type': type });
 
-  expect([reply.status, isClearRefusal(reply)]).toEqual([status, true]);
+  expect(reply.status).toBe(status);
+  expect(isClearRefusal(reply)).toBe(true);
 });
 
 test.each(['-5', 'soon', '1e99'])('a Queued-For of %s does not lose a report', async (seconds) => {
@@ -115,10 +116,8 @@ test("one user's flood of requests does not slow another's", async () => {
 
   const replies = await times(4, () => flooder.get('/me'));
 
-  expect([statusesOf(replies), (await other.get('/me')).status]).toEqual([
-    [200, 200, 200, 429],
-    200,
-  ]);
+  expect(statusesOf(replies)).toEqual([200, 200, 200, 429]);
+  expect((await other.get('/me')).status).toBe(200);
 });
 
 test.each(['application/json', 'application/x-www-form-urlencoded'])(

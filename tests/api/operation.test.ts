@@ -1,4 +1,6 @@
-import { expect, test } from 'vitest';
+import { startJobs } from '@townbell/backend/core/jobs';
+import { DOMAINS } from '@townbell/backend/domains/index';
+import { expect, test, vi } from 'vitest';
 import { emptyDatabase } from '../harness/databases.ts';
 import { runEntry } from '../support/commands.ts';
 import { givenIncident } from '../support/reports.ts';
@@ -63,7 +65,7 @@ test('stopping the server lets a request in flight finish', async () => {
   const server = await world().addServer({}, (app) =>
     app.addHook('onRequest', async () => {
       stopped = server.stop();
-      await new Promise((resolve) => setTimeout(resolve, 200));
+      await vi.waitUntil(() => !server.app.server.listening, 20_000);
     }),
   );
   user.origin = server.url;
@@ -93,21 +95,48 @@ test('live events flow again after the database has cut every connection', async
   expect((await after.hears('incident.created')).id).toBe(id);
 });
 
-test("a browser's security headers go on web pages, and not on the app's replies", async () => {
-  const hasPolicy = async (path) =>
-    (await world().visitor.get(path)).headers.has('content-security-policy');
+test.each([
+  ['/delete-account', true],
+  ['/operator', false],
+])("%s has a browser's security headers: %s", async (path, isWebPage) => {
+  const { headers } = await world().visitor.get(path);
 
-  expect([await hasPolicy('/delete-account'), await hasPolicy('/operator')]).toEqual([true, false]);
+  expect(headers.has('content-security-policy')).toBe(isWebPage);
 });
 
-test('two transactions that deadlock both finish', async () => {
+test('of two transactions that deadlock, the loser goes again and finishes', async () => {
+  const locked = [];
   const lockBoth = (first, second) =>
     world().services.db.transaction(async (tx) => {
       await tx.lock(first);
-      await tx.run('select pg_sleep(0.2)');
+      locked.push(first);
+      await vi.waitUntil(() => locked.length >= 2, 20_000);
       await tx.lock(second);
-      return first;
     });
 
-  expect(await Promise.all([lockBoth('a', 'b'), lockBoth('b', 'a')])).toEqual(['a', 'b']);
+  await Promise.all([lockBoth('a', 'b'), lockBoth('b', 'a')]);
+
+  expect(locked).toHaveLength(3);
 });
+
+test('the scheduler runs a job whose turn has come', async () => {
+  const { services } = world();
+  const run = vi.fn(async () => undefined);
+  const runner = await startJobs(services, [{ name: 'ringTheBell', schedule: '0 0 1 1 *', run }]);
+
+  // The scheduler keeps real time, so its turn is queued here as its own clock would queue it.
+  await runner.addJob('ringTheBell', { _cron: { ts: '2030-01-01T00:00:00Z' } });
+
+  await vi.waitUntil(() => run.mock.calls.length > 0, 20_000).finally(() => runner.stop());
+  expect(run).toHaveBeenCalledOnce();
+});
+
+test.each(DOMAINS.flatMap((domain) => domain.jobs ?? []))(
+  'the job $name has a schedule that the scheduler takes, and runs',
+  async (job) => {
+    const runner = await startJobs(world().services, [job]);
+    await runner.stop();
+
+    await expect(job.run(world().services)).resolves.toBeUndefined();
+  },
+);

@@ -60,7 +60,8 @@ test('what field work needs outlasts newer replies', async () => {
   await fillCache(queryClient);
 
   const kept = namesIn(await openCache(storage));
-  expect([kept.includes('contests'), kept.includes('list 0')]).toEqual([true, false]);
+  expect(kept.includes('contests')).toBe(true);
+  expect(kept.includes('list 0')).toBe(false);
 });
 
 test('a reply too large for Android to read back is not saved', async () => {

@@ -43,7 +43,8 @@ test('only the soonest 60 are set', async () => {
 
   const hours = hoursAhead(await afterSyncs(going));
 
-  expect([hours.length, Math.max(...hours)]).toEqual([60, 31 * 24 - 1]);
+  expect(hours.length).toBe(60);
+  expect(Math.max(...hours)).toBe(31 * 24 - 1);
 });
 
 test('after a cold start, reminders that the phone still lists are set again', async () => {

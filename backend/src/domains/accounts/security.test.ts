@@ -1,4 +1,4 @@
-import { HOUR } from '@townbell/contract/time';
+import { DAY, HOUR } from '@townbell/contract/time';
 import { givenAdmin, givenVolunteer, PASSWORD } from '@townbell/tests/users';
 import { ok, passTime, statusesOf, times, world } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
@@ -62,13 +62,13 @@ test.each([
   expect((await reset(member, code)).status).toBe(status);
 });
 
-test('changing the password signs out other phones, but not this one', async () => {
+test('changing the password signs out other phones', async () => {
   const member = await givenVolunteer();
   const other = await onAnotherPhone(member);
 
   await member.put('/me/password', { password: PASSWORD, newPassword: NEW_PASSWORD });
 
-  expect([(await member.get('/me')).status, (await other.get('/me')).status]).toEqual([200, 401]);
+  expect((await other.get('/me')).status).toBe(401);
 });
 
 test('signing out everywhere ends the sign-in on another phone', async () => {
@@ -89,4 +89,20 @@ test.each(['phone', 'email'])('a reset ends the lock-out on signing in by %s', a
   await reset(member, code);
 
   expect((await signIn(NEW_PASSWORD)).status).toBe(200);
+});
+
+test('changing the password leaves this phone signed in', async () => {
+  const user = await givenVolunteer();
+
+  await ok(user.put('/me/password', { password: PASSWORD, newPassword: NEW_PASSWORD }));
+
+  expect((await user.get('/me')).status).toBe(200);
+});
+
+test('a refresh token that has gone unused for 180 days is refused', async () => {
+  const { tokens } = await givenVolunteer();
+
+  passTime(180 * DAY);
+
+  expect((await world().visitor.post('/auth/refresh', tokens)).status).toBe(401);
 });

@@ -1,6 +1,6 @@
 import { DAY, HOUR } from '@townbell/contract/time';
 import { givenEvent, rsvp } from '@townbell/tests/events';
-import { givenVolunteer, givenVolunteers, STATE } from '@townbell/tests/users';
+import { givenVolunteer, STATE } from '@townbell/tests/users';
 import { fromNow, passTime, readAllPages, times, world } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 
@@ -26,7 +26,8 @@ test('pages of events that start together repeat and skip nothing', async () => 
 
   const seen = await readAllPages(await givenVolunteer(), '/events');
 
-  expect([seen.length, new Set(seen.map(({ id }) => id)).size]).toEqual([25, 25]);
+  expect(seen.length).toBe(25);
+  expect(new Set(seen.map(({ id }) => id)).size).toBe(25);
 });
 
 test('an event cannot end before it starts', async () => {
@@ -47,16 +48,21 @@ test.each([
   expect(await eventsFor(user)).toMatchObject([{ ...change, hasMoved }]);
 });
 
-test('a cancelled event stays listed only for those who were going', async () => {
-  const [{ event, coordinator }, [going, other]] = [await givenEvent(), await givenVolunteers(2)];
+test('a cancelled event stays listed for those who were going', async () => {
+  const [{ event, coordinator }, going] = [await givenEvent(), await givenVolunteer()];
   await rsvp(going, event);
 
   await coordinator.post(`/events/${event.id}/cancel`);
 
-  expect([await eventsFor(going), await eventsFor(other)]).toMatchObject([
-    [{ cancelledAt: expect.any(String) }],
-    [],
-  ]);
+  expect(await eventsFor(going)).toMatchObject([{ cancelledAt: expect.any(String) }]);
+});
+
+test('a cancelled event is not listed for anyone else', async () => {
+  const { event, coordinator } = await givenEvent();
+
+  await coordinator.post(`/events/${event.id}/cancel`);
+
+  expect(await eventsFor(await givenVolunteer())).toEqual([]);
 });
 
 test("Home shows the user's next event, and not a sooner one that they are not going to", async () => {

@@ -136,3 +136,22 @@ test("a late copy of one coordinator's step does not undo another's", async () =
 
   expect((await startReview()).body.status).toBe('resolved');
 });
+
+test('a coordinator cannot review their own civic report', async () => {
+  const coordinator = await givenCoordinator();
+  const { id } = await givenCivicReport({ by: coordinator });
+
+  const reply = await coordinator.post(`/incidents/${id}/review`, { status: 'resolved' });
+
+  expect(reply.status).toBe(403);
+});
+
+test("a coordinator's phone is told to refetch when a civic report arrives", async () => {
+  const socket = await listenAs(await givenCoordinator());
+
+  await givenCivicReport();
+
+  expect(
+    await socket.hears('changed', ({ topics }) => topics.includes('incidents')),
+  ).not.toHaveProperty('id');
+});

@@ -134,3 +134,14 @@ test.each([givenIncident, givenCivicReport])(
     expect(JSON.stringify(seen)).not.toContain(':41');
   },
 );
+
+test("a coordinator is not shown an officer's reason", async () => {
+  const { id } = await givenIncident();
+  await (
+    await givenOfficer()
+  ).post(`/incidents/${id}/review`, { status: 'rejected', reason: 'Amina withdrew it.' });
+
+  const seen = await ok((await givenCoordinator()).get(`/incidents/${id}`));
+
+  expect(seen).toMatchObject({ status: 'rejected', reason: null });
+});

@@ -101,7 +101,8 @@ test.each([
   const reply = await send(await makeFile());
 
   expect(reply.status).toBe(status);
-  expect([storedFiles().length, await countRows('media')]).toEqual([0, 0]);
+  expect(storedFiles().length).toBe(0);
+  expect(await countRows('media')).toBe(0);
 });
 
 test('a form that stops halfway is refused', async () => {
@@ -168,7 +169,8 @@ test('a media folder that cannot be written never yields a success', async () =>
 
   const reply = await send(await aPhoto());
 
-  expect([reply.status, await countRows('media')]).toEqual([500, 0]);
+  expect(reply.status).toBe(500);
+  expect(await countRows('media')).toBe(0);
 });
 
 test('a photo that was sent as evidence cannot be replaced', async () => {

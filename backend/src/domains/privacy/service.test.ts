@@ -77,7 +77,8 @@ test("a user's download has something in each section that they have used", asyn
 test('deleting an account needs its password', async () => {
   const reply = await (await givenVolunteer()).delete('/me', { password: 'wrong' });
 
-  expect([reply.status, await countRows('users')]).toEqual([400, 1]);
+  expect(reply.status).toBe(400);
+  expect(await countRows('users')).toBe(1);
 });
 
 test('after deletion, a report remains with its photo', async () => {
@@ -158,9 +159,8 @@ test('with a wrong password, the public page says so and deletes nothing', async
 
   const page = await deleteFromPage({ contact: ZAINAB.email, password: 'wrong' });
 
-  expect([String(page.body).includes('do not match an account'), await countRows('users')]).toEqual(
-    [true, 1],
-  );
+  expect(String(page.body).includes('do not match an account')).toBe(true);
+  expect(await countRows('users')).toBe(1);
 });
 
 test('the public notice names the operator as text, and says that data is never sold', async () => {

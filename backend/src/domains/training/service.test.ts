@@ -9,7 +9,8 @@ const titlesFor = async (user) => (await user.get('/modules')).body.items.map(({
 test('a new installation has modules, starting with the mission', async () => {
   const titles = await titlesFor(await givenVolunteer());
 
-  expect([titles.length, titles[0]]).toEqual([6, 'Why we are here']);
+  expect(titles.length).toBe(6);
+  expect(titles[0]).toBe('Why we are here');
 });
 
 test('marking a module complete many times at once pays its points once', async () => {
@@ -17,7 +18,8 @@ test('marking a module complete many times at once pays its points once', async 
 
   const replies = await times(5, () => user.post(`/modules/${id}/complete`));
 
-  expect([statusesOf(replies), await pointsOf(user)]).toEqual([Array(5).fill(200), 27]);
+  expect(statusesOf(replies)).toEqual(Array(5).fill(200));
+  expect(await pointsOf(user)).toBe(27);
 });
 
 test('a module can be moved to the top', async () => {
@@ -43,7 +45,8 @@ test('an edit keeps the pictures that the text shows, and deletes the rest', asy
 
   await admin.put(`/modules/${module.id}`, { ...module, body: `![A sheet](${shown.url})` });
 
-  expect([(await admin.get(shown.url)).status, storedFiles().length]).toEqual([200, 1]);
+  expect((await admin.get(shown.url)).status).toBe(200);
+  expect(storedFiles().length).toBe(1);
 });
 
 test('a video link must be https', async () => {
