@@ -1,7 +1,9 @@
 import expo from 'eslint-config-expo/flat.js';
 import prettier from 'eslint-config-prettier';
+import importPlugin from 'eslint-plugin-import';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import { zones } from './eslint.layers.js';
 
 const TESTS = ['tests/**', '**/*.test.ts', '**/*.{js,cjs}', 'vitest.config.ts'];
 
@@ -69,6 +71,13 @@ export default defineConfig(
         ),
       ],
     },
+  },
+  {
+    files: ['{backend,mobile}/src/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    plugins: { layers: importPlugin },
+    settings: { 'import/resolver': { node: { extensions: ['.ts', '.tsx'] } } },
+    rules: { 'layers/no-restricted-paths': ['error', { zones }] },
   },
   {
     files: TESTS,

@@ -1,0 +1,56 @@
+// A folder may import only from the rows below its own. docs/architecture.md draws both orders.
+
+const DOMAIN_LAYERS = [
+  ['home', 'feed', 'officers', 'privacy', 'sockets'],
+  ['administration', 'auth', 'incidents'],
+  ['tasks', 'events', 'training', 'news', 'groups', 'donations', 'elections'],
+  ['points', 'reports'],
+  ['accounts', 'badges'],
+  ['leaderboard', 'media', 'audit', 'units'],
+];
+
+const ELECTION_LAYERS = [['tally'], ['results'], ['units', 'contests']];
+
+const PHONE_LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['components', 'reminders'],
+  ['api'],
+  ['session'],
+  ['outbox', 'cache'],
+  ['network', 'storage'],
+  ['device'],
+  ['routing', 'format', 'theme'],
+];
+
+const oneWay = (root, layers) =>
+  layers.flatMap((layer, index) =>
+    layer.flatMap((folder) =>
+      layers
+        .slice(0, index + 1)
+        .flat()
+        .filter((other) => other !== folder)
+        .map((other) => ({
+          target: `${root}/${folder}`,
+          from: `${root}/${other}`,
+          message: `${other} is not below ${folder} in eslint.layers.js.`,
+        })),
+    ),
+  );
+
+const DOMAINS = 'backend/src/domains';
+
+const throughServices = DOMAIN_LAYERS.flat().map((domain, _index, all) => ({
+  target: all.filter((other) => other !== domain).map((other) => `${DOMAINS}/${other}`),
+  from: `${DOMAINS}/${domain}`,
+  except: ['service.ts'],
+  message: 'Other domains use only its service.ts.',
+}));
+
+export const zones = [
+  { target: 'backend/src/core', from: DOMAINS },
+  ...oneWay(DOMAINS, DOMAIN_LAYERS),
+  ...throughServices,
+  ...oneWay(`${DOMAINS}/elections`, ELECTION_LAYERS),
+  ...oneWay('mobile/src', PHONE_LAYERS),
+];
