@@ -4,7 +4,6 @@ import type { UnitRef } from '@townbell/contract/units';
 import type { Sql, Transaction } from '../../core/database.ts';
 import { before, PAGE_LIMIT } from '../../core/paging.ts';
 import type { Timing } from '../../core/queued.ts';
-import { urlsSentWhileHidden } from '../media/service.ts';
 import { REPORT_COLUMNS, type Authorship } from '../reports/service.ts';
 
 export interface IncidentRow extends Omit<Incident, 'addressText' | 'isMine'>, Authorship {

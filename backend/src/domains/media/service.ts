@@ -7,7 +7,7 @@ import type { Services } from '../../core/services.ts';
 import { makeThumbnail, type StoredFile } from './cleaning.ts';
 import { deleteMedia, deleteMediaAt, findMedia, type MediaRow } from './queries.ts';
 
-export { listUrlsUploadedBy, urlsSentWhileHidden } from './queries.ts';
+export { listUrlsUploadedBy } from './queries.ts';
 
 const thumbnailName = (id: string): string => `${id}.thumbnail`;
 
