@@ -58,8 +58,10 @@ test('an unchanged reply comes from memory after a 304', async () => {
 
 test.each(['https://elsewhere.test/photo', '//elsewhere.test/photo'])(
   'a signed address for %s is still on our server',
-  (path) => {
-    expect(new URL(givenApi().api.signed(path).url).host).toBe('townbell.test');
+  async (path) => {
+    const { url } = await givenApi().api.signed(path);
+
+    expect(new URL(url).host).toBe('townbell.test');
   },
 );
 

@@ -4,13 +4,13 @@ import { formatDay, formatRecent } from '../../format/times';
 import { readableName } from '../../format/units';
 import { dotted } from '../../format/words';
 import { useAppNavigation } from '../../routing/routes';
-import { ConstructionIcon, SirenIcon, VoteIcon, type LucideIcon } from '../ui/icons';
+import { ConstructionIcon, FileTextIcon, SirenIcon, VoteIcon, type LucideIcon } from '../ui/icons';
 import { RowCard } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { incidentTitle, resultTitle } from './labels';
 import { ReportPills } from './ReportPills';
 
-const ICONS: Record<ReportSummary['kind'], LucideIcon> = {
+const ICONS: Partial<Record<string, LucideIcon>> = {
   election: SirenIcon,
   civic: ConstructionIcon,
   result: VoteIcon,
@@ -21,7 +21,7 @@ export function ReportCard({ report }: { report: ReportSummary }): ReactNode {
   const { id, kind, unit, contestName, excerpt, reason } = report;
   return (
     <RowCard
-      icon={ICONS[kind]}
+      icon={ICONS[kind] ?? FileTextIcon}
       title={
         kind === 'result' && contestName ? resultTitle(contestName, unit) : incidentTitle(report)
       }
