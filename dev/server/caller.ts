@@ -135,12 +135,12 @@ export async function register(
   registration: Registration,
   homeCode?: string,
 ): Promise<SignedInCaller> {
-  const member = new SignedInCaller(
+  const user = new SignedInCaller(
     origin,
     await ok(new Caller(origin).post<SignedIn>('/auth/register', registration)),
   );
-  if (homeCode) await ok(member.put('/me/home-unit', { unitId: (await member.unit(homeCode)).id }));
-  return member;
+  if (homeCode) await ok(user.put('/me/home-unit', { unitId: (await user.unit(homeCode)).id }));
+  return user;
 }
 
 export async function signIn(origin: string, credentials: Credentials): Promise<SignedInCaller> {

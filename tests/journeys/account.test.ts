@@ -24,13 +24,13 @@ async function openAccount(entry) {
   await tap(entry);
 }
 
-async function openMemberAsAdmin(member) {
+async function openMemberAsAdmin(user) {
   await openAppAs(await givenAdmin());
   await openMenu('Members');
   await tap('Find by phone or email');
-  await fill({ 'Phone number or email': member.user.phone });
+  await fill({ 'Phone number or email': user.user.phone });
   await tap('Find');
-  await see(member.user.email);
+  await see(user.user.email);
 }
 
 test('a recovery code made in the app gets a user back in after they forget their password', async () => {
@@ -64,13 +64,13 @@ test('a change of email shows at once', async () => {
 });
 
 describe('details saved over a change from another phone', () => {
-  let member;
+  let user;
 
   beforeEach(async () => {
-    member = await openAppAs(await givenVolunteer());
+    user = await openAppAs(await givenVolunteer());
     await openAccount('Name, phone and email');
     await fill({ Email: 'amina@example.org', 'Your password': PASSWORD });
-    await ok(member.put('/me', { ...member.user, fullName: 'Amina Yusuf', password: PASSWORD }));
+    await ok(user.put('/me', { ...user.user, fullName: 'Amina Yusuf', password: PASSWORD }));
     await tap('Save details');
     await see('Full name is now: Amina Yusuf');
   });
@@ -79,7 +79,7 @@ describe('details saved over a change from another phone', () => {
     await tap('Save details');
 
     await see(/· amina@example.org$/);
-    expect((await ok(member.get('/me'))).fullName).toBe('Amina Yusuf');
+    expect((await ok(user.get('/me'))).fullName).toBe('Amina Yusuf');
   });
 
   test('leave no password on the phone', async () => {
@@ -92,13 +92,13 @@ describe('details saved over a change from another phone', () => {
 });
 
 test('a reset whose reply is lost completes on Retry', async () => {
-  const member = await givenVolunteer();
-  const { code } = await ok(member.post('/me/recovery-code', { password: PASSWORD }));
+  const user = await givenVolunteer();
+  const { code } = await ok(user.post('/me/recovery-code', { password: PASSWORD }));
   openApp();
   void link.loseReply('POST /auth/reset');
   await tap('Forgot password?');
   await fill({
-    'Phone number or email': member.user.email,
+    'Phone number or email': user.user.email,
     'Recovery or reset code': code,
     'New password': 'something else',
   });
@@ -122,14 +122,14 @@ test('a change of password whose reply is lost completes on Retry', async () => 
 });
 
 test('a user who agreed to an older notice reads the new one and agrees', async () => {
-  const member = await openAppAs(await givenVolunteer({ consentVersion: 1 }));
+  const user = await openAppAs(await givenVolunteer({ consentVersion: 1 }));
 
   await tap(/Read the new notice/);
   await tap('I agree');
 
   await see('in your ward');
   await seeNoMore('Read the new notice');
-  expect((await ok(member.get('/me'))).consentVersion).toBe(CONSENT_VERSION);
+  expect((await ok(user.get('/me'))).consentVersion).toBe(CONSENT_VERSION);
 });
 
 test('a new notice does not stand between a user and a report', async () => {
@@ -169,9 +169,9 @@ test('an admin makes a volunteer the coordinator of a state', async () => {
 });
 
 test('points that an admin takes back are recorded in the audit log', async () => {
-  const member = await givenVolunteer();
-  await earnPoints(member, 50);
-  await openMemberAsAdmin(member);
+  const user = await givenVolunteer();
+  await earnPoints(user, 50);
+  await openMemberAsAdmin(user);
 
   await tap('Take back 50 points');
   await tap('Yes, take them back');
@@ -182,10 +182,10 @@ test('points that an admin takes back are recorded in the audit log', async () =
 });
 
 test("a new role's tools appear in an open menu", async () => {
-  const member = await openAppAs(await givenVolunteer());
+  const user = await openAppAs(await givenVolunteer());
   await tap('Menu');
 
-  await (await givenAdmin()).put(`/users/${member.id}/role`, { role: 'officer' });
+  await (await givenAdmin()).put(`/users/${user.id}/role`, { role: 'officer' });
 
   await see('Situation Room');
 });

@@ -97,13 +97,13 @@ export function restartApp() {
 }
 
 /** Opens the app on a phone where that user signed in earlier, and waits for Home. */
-export async function openAppAs(member) {
+export async function openAppAs(caller) {
   endApp();
-  const user = await ok(member.get('/me'));
-  await phone.device.storage.set('session:current', JSON.stringify({ ...member.tokens, user }));
+  const user = await ok(caller.get('/me'));
+  await phone.device.storage.set('session:current', JSON.stringify({ ...caller.tokens, user }));
   openApp();
   await see('in your ward');
-  return member;
+  return caller;
 }
 
 /** Waits until the phone has saved the reply to that path. */

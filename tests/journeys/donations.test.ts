@@ -106,8 +106,8 @@ test('when the app is ended during a checkout, its next start asks how the payme
 });
 
 test('the history lists a donation with its reference', async () => {
-  const { member, reference } = await givenDonation('paystack');
-  await openAppAs(member);
+  const { user, reference } = await givenDonation('paystack');
+  await openAppAs(user);
 
   await openMenu('My donations');
 

@@ -101,12 +101,12 @@ test("the code on a voter's card fills in every level", async () => {
 });
 
 test("a state can be chosen from the phone's own list", async () => {
-  const member = await givenVolunteer({ home: null });
+  const user = await givenVolunteer({ home: null });
   openApp();
-  await signInAs(member);
+  await signInAs(user);
 
   const list = await seeLabel('State list');
-  fireEvent(list, 'valueChange', (await member.unit('19')).id);
+  fireEvent(list, 'valueChange', (await user.unit('19')).id);
   if (Platform.OS === 'ios') await tap('Choose Kano');
 
   await seeLabel('LGA list');

@@ -20,11 +20,11 @@ import { beFirstToRefetch, phoneHasSaved } from './refetching.ts';
 
 async function openModule(details = {}) {
   const module = await givenModule(details);
-  const member = await openAppAs(await givenVolunteer());
+  const user = await openAppAs(await givenVolunteer());
   await tap('Training');
   await tap(module.title);
   await see('Mark complete');
-  return { module, member };
+  return { module, user };
 }
 
 async function openArticle(body) {
@@ -34,13 +34,13 @@ async function openArticle(body) {
 }
 
 test('check 11: marking a module complete twice awards its points once', async () => {
-  const { module, member } = await openModule({ points: 25 });
-  await ok(member.post(`/modules/${module.id}/complete`));
+  const { module, user } = await openModule({ points: 25 });
+  await ok(user.post(`/modules/${module.id}/complete`));
 
   await tap('Mark complete');
 
   await see(/^Completed on/);
-  expect(await pointsOf(member)).toBe(27);
+  expect(await pointsOf(user)).toBe(27);
 });
 
 test('a module added while another screen is open can be read with no signal', async () => {

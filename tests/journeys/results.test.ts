@@ -270,7 +270,9 @@ test('a result refused on arrival keeps its figures and photo, says why, and can
     unitIds: [(await admin.unit('24/12')).id],
   });
   await photographAndSend();
-  await tap('Not accepted');
+  await see('Not accepted');
+  await tap('Back');
+  await openMenu('My reports');
   await see('That polling unit does not vote in Governor.');
 
   await tap('Edit and send again');

@@ -61,10 +61,10 @@ test('a sign-out with no signal reaches the server the next day, after a restart
 });
 
 test('a waiting sign-out is dropped when its sign-in has already ended', async () => {
-  const member = await openAppAs(await givenVolunteer());
+  const user = await openAppAs(await givenVolunteer());
   phone.setSignal(false);
   await signOut();
-  await member.post('/auth/logout-everywhere');
+  await user.post('/auth/logout-everywhere');
 
   phone.setSignal(true);
 

@@ -128,12 +128,14 @@ test('an incident draft opens with its words and photo', async () => {
   await seeLabel('photo 1');
 });
 
-test("a task's edit draft can be saved", async () => {
+test("a task's edit draft can be saved, once it has been shown beside the task as it now is", async () => {
   await openPhoneOf('coordinator');
   await tap('Tasks');
   await see('Available');
 
   for (const name of ['Clear the drains', 'Edit task', 'Save changes']) await tap(name);
+  await see('Changed while you were editing');
+  await tap('Save changes');
 
   await see('75 points');
 });

@@ -11,9 +11,9 @@ export const atCheckout = (checkoutUrl, choice) =>
 
 /** An unpaid ₦5,000 donation. Its processor sends no webhooks unless a test turns them on. */
 export async function givenDonation(processor, amountKobo = 500_000) {
-  const [member, standIn] = [await givenVolunteer(), world().checkouts[processor]];
+  const [user, standIn] = [await givenVolunteer(), world().checkouts[processor]];
   standIn.sendsWebhooks = false;
-  const { reference, checkoutUrl } = await ok(member.post('/donations', { amountKobo, processor }));
+  const { reference, checkoutUrl } = await ok(user.post('/donations', { amountKobo, processor }));
 
   /** What the ledger holds, read without prompting a check. */
   async function outcome() {
@@ -21,16 +21,16 @@ export async function givenDonation(processor, amountKobo = 500_000) {
       'select status, flag from donations where reference = $1',
       [reference],
     );
-    return { status, flag, earned: (await pointsOf(member)) - DAILY_LOGIN_POINTS };
+    return { status, flag, earned: (await pointsOf(user)) - DAILY_LOGIN_POINTS };
   }
 
   function poll() {
     passTime(5 * SECOND);
-    return member.get(`/donations/${reference}`);
+    return user.get(`/donations/${reference}`);
   }
 
   return {
-    member,
+    user,
     standIn,
     reference,
     checkoutUrl,

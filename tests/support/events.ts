@@ -27,13 +27,13 @@ export async function givenEvent({ area = WARD, startsIn = 0, ...details } = {})
 /** An event from 15:00 to 17:00 in Lagos, with the clock stopped at `time` on that day. */
 export async function givenEventAt(time) {
   world().setTime('2030-01-12T09:00:00+01:00');
-  const given = { ...(await givenEvent({ startsIn: 6 * HOUR })), member: await givenVolunteer() };
+  const given = { ...(await givenEvent({ startsIn: 6 * HOUR })), user: await givenVolunteer() };
   world().setTime(`2030-01-12T${time}+01:00`);
   return given;
 }
 
-export const rsvp = (member, event, status = 'going') =>
-  member.put(`/events/${event.id}/rsvp`, { status });
+export const rsvp = (user, event, status = 'going') =>
+  user.put(`/events/${event.id}/rsvp`, { status });
 
 /** That many users going to the event, all called Guest. Registering each would take minutes. */
 export async function givenCrowd(event, count) {

@@ -17,9 +17,9 @@ export class FakeServer {
     serverUrl: 'https://townbell.test',
     formWithFile: async (fields, { name }) => ({ ...fields, name }),
     adapter: async (config) => {
-      const [member, generation] = config.headers.Authorization.replace('Bearer ', '').split(':');
+      const [user, generation] = config.headers.Authorization.replace('Bearer ', '').split(':');
       const request = {
-        member,
+        user,
         generation: Number(generation),
         path: config.url,
         headers: config.headers,
@@ -36,8 +36,8 @@ export class FakeServer {
     },
   };
 
-  tokensFor(member) {
-    return { accessToken: `${member}:${this.generation}`, refreshToken: member };
+  tokensFor(user) {
+    return { accessToken: `${user}:${this.generation}`, refreshToken: user };
   }
 
   refusal(status) {
@@ -51,7 +51,7 @@ export class FakeServer {
     if (!request.clientId) return [200, { path: request.path }];
 
     const table = request.path === '/media' ? this.files : this.records;
-    const isSame = (row) => row.member === request.member && row.clientId === request.clientId;
+    const isSame = (row) => row.user === request.user && row.clientId === request.clientId;
     if (!table.some(isSame)) table.push({ ...request, id: String(table.length + 1) });
     return [200, { id: table.find(isSame).id }];
   }

@@ -30,18 +30,16 @@ async function live(events, fates) {
   };
 
   const made = [];
-  let member = 'amina';
-  await rig.start(member);
+  let user = 'amina';
+  await rig.start(user);
   for (const { photoCount, wait, restartAs, tokensExpire } of events) {
     if (wait) await vi.advanceTimersByTimeAsync(wait);
-    else if (restartAs) await rig.start((member = restartAs));
+    else if (restartAs) await rig.start((user = restartAs));
     else if (tokensExpire) rig.server.generation += 1;
     else {
       const write = rig.write(`report ${made.length}`, photoCount);
       await rig.outbox.add(write);
-      made.push(
-        [member, write.payload.words, ...write.attach.files.map(({ name }) => name)].join(),
-      );
+      made.push([user, write.payload.words, ...write.attach.files.map(({ name }) => name)].join());
     }
   }
 
@@ -63,10 +61,10 @@ test('through lost requests, lost replies, restarts and account switches, each i
         const { records, files } = rig.server;
         const filesOf = (record) =>
           files
-            .filter((file) => file.parentId === record.id && file.member === record.member)
+            .filter((file) => file.parentId === record.id && file.user === record.user)
             .map(({ name }) => name);
         const arrived = records.map((record) =>
-          [record.member, record.words, ...filesOf(record)].join(),
+          [record.user, record.words, ...filesOf(record)].join(),
         );
         expect(arrived.sort()).toEqual(made.sort());
         expect(await rig.storage.keys()).toEqual([]);

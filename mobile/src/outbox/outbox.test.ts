@@ -23,7 +23,7 @@ async function reportWhen(fate, ...details) {
   await pass();
 }
 
-function mendNetwork() {
+function restoreNetwork() {
   server.fate = () => undefined;
 }
 
@@ -69,7 +69,7 @@ test('after the server is down for 30 minutes, a report goes within 10 of its re
   await reportWhen(503, 'fire');
   await pass(30 * MINUTE);
 
-  mendNetwork();
+  restoreNetwork();
   await pass(10 * MINUTE);
 
   expect(wordsArrived()).toEqual(['fire']);
@@ -79,7 +79,7 @@ test('a request says how long it waited', async () => {
   await reportWhen('lost', 'fire');
   await pass(5 * SECOND);
 
-  mendNetwork();
+  restoreNetwork();
   await pass(30 * SECOND);
 
   expect(server.records[0].headers['queued-for']).toBe('35');
@@ -120,7 +120,7 @@ test('a refused report is not tried again', async () => {
 
 test('a refused report can be resubmitted and sent', async () => {
   await reportWhen(400, 'fier');
-  mendNetwork();
+  restoreNetwork();
 
   await rig.outbox.resubmit(rig.items[0].clientId, rig.write('fire'));
   await pass();
@@ -147,7 +147,7 @@ test('discarding a refused report deletes its photos', async () => {
 
 test("a second user on the phone does not see the first's report", async () => {
   await reportWhen('lost', 'fire');
-  mendNetwork();
+  restoreNetwork();
 
   await rig.start('musa');
   await pass(HOUR);
@@ -157,7 +157,7 @@ test("a second user on the phone does not see the first's report", async () => {
 
 test("a second user on the phone does not send the first's report", async () => {
   await reportWhen('lost', 'fire');
-  mendNetwork();
+  restoreNetwork();
 
   await rig.start('musa');
   await pass(HOUR);
@@ -167,12 +167,12 @@ test("a second user on the phone does not send the first's report", async () => 
 
 test('a report goes when its own user returns to the phone', async () => {
   await reportWhen('lost', 'fire');
-  mendNetwork();
+  restoreNetwork();
   await rig.start('musa');
 
   await rig.start('amina').then(pass);
 
-  expect(server.records).toMatchObject([{ words: 'fire', member: 'amina' }]);
+  expect(server.records).toMatchObject([{ words: 'fire', user: 'amina' }]);
 });
 
 test('when the second photo fails, the item stays queued and the first is not sent again', async () => {
@@ -214,7 +214,7 @@ test('a photo that has gone from the phone is refused, not retried for ever', as
   await reportWhen('lost', 'fire', 1);
   rig.kept.clear();
 
-  mendNetwork();
+  restoreNetwork();
   await pass(MINUTE);
 
   expect(rig.items[0].files).toMatchObject([

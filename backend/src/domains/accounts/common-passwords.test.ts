@@ -16,19 +16,19 @@ test.each(['password', 'Password123', 'password ', '12345678', '00000000', '8765
 );
 
 test('a password cannot be changed to a common one', async () => {
-  const member = await givenVolunteer();
+  const user = await givenVolunteer();
 
-  const reply = await member.put('/me/password', { password: PASSWORD, newPassword: 'password' });
+  const reply = await user.put('/me/password', { password: PASSWORD, newPassword: 'password' });
 
   expect(reply.body.error.fields).toEqual({ newPassword: ADVICE });
 });
 
 test('a password cannot be reset to a common one', async () => {
-  const member = await givenVolunteer();
-  const { code } = await ok(member.post('/me/recovery-code', { password: PASSWORD }));
+  const user = await givenVolunteer();
+  const { code } = await ok(user.post('/me/recovery-code', { password: PASSWORD }));
 
   const reply = await world().visitor.post('/auth/reset', {
-    contact: member.user.phone,
+    contact: user.user.phone,
     code,
     password: 'password',
   });

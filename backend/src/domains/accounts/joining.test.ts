@@ -109,9 +109,9 @@ test('the right password works again 15 minutes after too many guesses', async (
 });
 
 test("a stranger's guesses do not lock out a phone that is signed in", async () => {
-  const member = await givenVolunteer();
+  const user = await givenVolunteer();
 
-  await guessWrongly(11, member.user.phone);
+  await guessWrongly(11, user.user.phone);
 
-  expect((await world().visitor.post('/auth/refresh', member.tokens)).status).toBe(200);
+  expect((await world().visitor.post('/auth/refresh', user.tokens)).status).toBe(200);
 });

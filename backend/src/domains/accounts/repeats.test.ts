@@ -6,11 +6,10 @@ const clientId = 'sent-twice';
 const NEW_PASSWORD = 'a brand new password';
 
 const post = (path, body) => world().visitor.post(path, body);
-const makeCode = (member, id) =>
-  member.post('/me/recovery-code', { clientId: id, password: PASSWORD });
+const makeCode = (user, id) => user.post('/me/recovery-code', { clientId: id, password: PASSWORD });
 const aReset = ({ user }, code) => ({ contact: user.phone, code, password: NEW_PASSWORD });
-const changePassword = (member, details) =>
-  member.put('/me/password', {
+const changePassword = (user, details) =>
+  user.put('/me/password', {
     clientId,
     password: PASSWORD,
     newPassword: NEW_PASSWORD,
@@ -23,8 +22,8 @@ describe.each([
   [
     '/auth/reset',
     async () => {
-      const member = await givenVolunteer();
-      return aReset(member, (await ok(makeCode(member))).code);
+      const user = await givenVolunteer();
+      return aReset(user, (await ok(makeCode(user))).code);
     },
   ],
 ])('a repeat of %s', (path, givenBody) => {
@@ -74,46 +73,46 @@ describe.each([
 });
 
 test('a repeated change of password succeeds', async () => {
-  const member = await givenVolunteer();
-  await ok(changePassword(member));
+  const user = await givenVolunteer();
+  await ok(changePassword(user));
 
-  expect((await changePassword(member)).status).toBe(200);
+  expect((await changePassword(user)).status).toBe(200);
 });
 
 test('a repeated change of password does not sign out a phone that has signed in since', async () => {
-  const member = await givenVolunteer();
-  await ok(changePassword(member));
-  const other = await world().signIn({ phone: member.user.phone, password: NEW_PASSWORD });
+  const user = await givenVolunteer();
+  await ok(changePassword(user));
+  const other = await world().signIn({ phone: user.user.phone, password: NEW_PASSWORD });
 
-  await ok(changePassword(member));
+  await ok(changePassword(user));
 
   expect((await other.get('/me')).status).toBe(200);
 });
 
 test('guesses under the clientId of a change of password are limited', async () => {
-  const member = await givenVolunteer();
-  await ok(changePassword(member));
+  const user = await givenVolunteer();
+  await ok(changePassword(user));
 
-  const replies = await times(11, () => changePassword(member, { newPassword: 'only a guess' }));
+  const replies = await times(11, () => changePassword(user, { newPassword: 'only a guess' }));
 
   expect(statusesOf(replies)).toEqual([...Array(10).fill(400), 429]);
 });
 
 test('a repeated request for a recovery code shows the same code', async () => {
-  const member = await givenVolunteer();
-  const first = await ok(makeCode(member, clientId));
+  const user = await givenVolunteer();
+  const first = await ok(makeCode(user, clientId));
 
-  expect(await ok(makeCode(member, clientId))).toEqual(first);
+  expect(await ok(makeCode(user, clientId))).toEqual(first);
 });
 
 test('a late repeat does not end a newer recovery code', async () => {
-  const member = await givenVolunteer();
-  await ok(makeCode(member, clientId));
-  const { code } = await ok(makeCode(member, 'newer'));
+  const user = await givenVolunteer();
+  await ok(makeCode(user, clientId));
+  const { code } = await ok(makeCode(user, 'newer'));
 
-  await ok(makeCode(member, clientId));
+  await ok(makeCode(user, clientId));
 
-  expect((await post('/auth/reset', aReset(member, code))).status).toBe(200);
+  expect((await post('/auth/reset', aReset(user, code))).status).toBe(200);
 });
 
 describe.each([
@@ -121,35 +120,35 @@ describe.each([
   ['POST', '/auth/logout-everywhere'],
   ['DELETE', '/me'],
 ])('a repeat of %s %s', (method, path) => {
-  const send = (member) => member.call(method, path, { password: PASSWORD });
+  const send = (user) => user.call(method, path, { password: PASSWORD });
 
   test('succeeds, though its sign-in has ended', async () => {
-    const member = await givenVolunteer();
-    await ok(send(member));
+    const user = await givenVolunteer();
+    await ok(send(user));
 
-    expect((await send(member)).body).toEqual({ done: true });
+    expect((await send(user)).body).toEqual({ done: true });
   });
 
   test('succeeds when both copies arrive together', async () => {
-    const member = await givenVolunteer();
+    const user = await givenVolunteer();
 
-    expect(statusesOf(await times(2, () => send(member)))).toEqual([200, 200]);
+    expect(statusesOf(await times(2, () => send(user)))).toEqual([200, 200]);
   });
 });
 
 test('a repeat of signing out everywhere leaves a later sign-in alone', async () => {
-  const member = await givenVolunteer();
-  await ok(member.post('/auth/logout-everywhere'));
-  await world().signIn({ phone: member.user.phone, password: PASSWORD });
+  const user = await givenVolunteer();
+  await ok(user.post('/auth/logout-everywhere'));
+  await world().signIn({ phone: user.user.phone, password: PASSWORD });
 
-  await ok(member.post('/auth/logout-everywhere'));
+  await ok(user.post('/auth/logout-everywhere'));
 
   expect(await countRows('sessions')).toBe(1);
 });
 
 test('a phone that was only signed out is not told that its account is deleted', async () => {
-  const member = await givenVolunteer();
-  await ok(member.post('/auth/logout'));
+  const user = await givenVolunteer();
+  await ok(user.post('/auth/logout'));
 
-  expect((await member.delete('/me', { password: PASSWORD })).status).toBe(401);
+  expect((await user.delete('/me', { password: PASSWORD })).status).toBe(401);
 });

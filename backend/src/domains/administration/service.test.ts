@@ -21,11 +21,11 @@ const signIn = ({ user }) =>
   world().visitor.post('/auth/login', { email: user.email, password: PASSWORD });
 
 test('a user is found by their phone number, however it is spelled', async () => {
-  const member = await givenVolunteer({ phone: '+2348031234567' });
+  const user = await givenVolunteer({ phone: '+2348031234567' });
 
   expect(
     (await (await givenAdmin()).post('/users/lookup', { contact: '0803 123 4567' })).body.id,
-  ).toBe(member.id);
+  ).toBe(user.id);
 });
 
 test('users can be browsed by place and role', async () => {
@@ -50,9 +50,9 @@ test('an officer who is stood down loses their socket at once', async () => {
 });
 
 test("a coordinator's scope cannot be a polling unit", async () => {
-  const [admin, member] = [await givenAdmin(), await givenVolunteer()];
+  const [admin, user] = [await givenAdmin(), await givenVolunteer()];
 
-  const reply = await admin.put(`/users/${member.id}/role`, {
+  const reply = await admin.put(`/users/${user.id}/role`, {
     role: 'coordinator',
     scopeUnitId: (await admin.unit(HOME)).id,
   });
@@ -84,35 +84,35 @@ test('the last admin cannot delete their account', async () => {
 });
 
 test('a suspended user is signed out', async () => {
-  const member = await givenVolunteer();
+  const user = await givenVolunteer();
 
-  await (await givenAdmin()).put(`/users/${member.id}/suspension`, { suspended: true });
+  await (await givenAdmin()).put(`/users/${user.id}/suspension`, { suspended: true });
 
-  expect((await member.get('/me')).status).toBe(401);
+  expect((await user.get('/me')).status).toBe(401);
 });
 
 test('a suspended user cannot sign in', async () => {
-  const member = await givenVolunteer();
+  const user = await givenVolunteer();
 
-  await (await givenAdmin()).put(`/users/${member.id}/suspension`, { suspended: true });
+  await (await givenAdmin()).put(`/users/${user.id}/suspension`, { suspended: true });
 
-  expect((await signIn(member)).status).toBe(403);
+  expect((await signIn(user)).status).toBe(403);
 });
 
 test('a restored user can sign in again', async () => {
-  const [admin, member] = [await givenAdmin(), await givenVolunteer()];
+  const [admin, user] = [await givenAdmin(), await givenVolunteer()];
 
   for (const suspended of [true, false])
-    await admin.put(`/users/${member.id}/suspension`, { suspended });
+    await admin.put(`/users/${user.id}/suspension`, { suspended });
 
-  expect((await signIn(member)).status).toBe(200);
+  expect((await signIn(user)).status).toBe(200);
 });
 
 test('an admin corrects a home unit within the 30 days', async () => {
-  const [admin, member] = [await givenAdmin(), await givenVolunteer()];
-  await member.put('/me/home-unit', { unitId: (await member.unit(IN_OTHER_STATE)).id });
+  const [admin, user] = [await givenAdmin(), await givenVolunteer()];
+  await user.put('/me/home-unit', { unitId: (await user.unit(IN_OTHER_STATE)).id });
 
-  const reply = await admin.put(`/users/${member.id}/home-unit`, {
+  const reply = await admin.put(`/users/${user.id}/home-unit`, {
     unitId: (await admin.unit(NEXT_DOOR)).id,
   });
 
@@ -131,22 +131,22 @@ test('a freed number can be registered by its real owner', async () => {
 
 describe('reversing an award twice', () => {
   async function givenReversal() {
-    const [admin, member] = [await givenAdmin(), await givenVolunteer()];
-    await earnPoints(member, 50);
-    const [entry] = (await ok(member.get('/me/points'))).items;
+    const [admin, user] = [await givenAdmin(), await givenVolunteer()];
+    await earnPoints(user, 50);
+    const [entry] = (await ok(user.get('/me/points'))).items;
     await times(2, () => admin.post(`/points/${entry.id}/reversal`));
-    return { member, entry };
+    return { user, entry };
   }
 
   test('adds one linked negative entry', async () => {
-    const { member, entry } = await givenReversal();
+    const { user, entry } = await givenReversal();
 
-    expect((await ok(member.get('/me/points'))).items).toMatchObject([
+    expect((await ok(user.get('/me/points'))).items).toMatchObject([
       { amount: -50, reversesId: entry.id },
       { amount: 50 },
       { amount: 2 },
     ]);
-    expect(await pointsOf(member)).toBe(2);
+    expect(await pointsOf(user)).toBe(2);
   });
 
   test('takes back the badge that it earned', async () => {
@@ -157,9 +157,9 @@ describe('reversing an award twice', () => {
 });
 
 test('the audit log says who issued a reset code for whom, by id alone', async () => {
-  const [admin, member] = [await givenAdmin(), await givenVolunteer()];
+  const [admin, user] = [await givenAdmin(), await givenVolunteer()];
 
-  await admin.post(`/users/${member.id}/reset-code`);
+  await admin.post(`/users/${user.id}/reset-code`);
 
   const anyText = expect.any(String);
   expect((await ok(admin.get('/audit'))).items).toEqual([
@@ -168,7 +168,7 @@ test('the audit log says who issued a reset code for whom, by id alone', async (
       createdAt: anyText,
       action: 'member.resetCode',
       actorId: admin.id,
-      subjectId: member.id,
+      subjectId: user.id,
       detail: {},
     },
   ]);

@@ -5,8 +5,8 @@ import { givenAdmin, givenVolunteer } from '@townbell/tests/users';
 import { countRows, ok, statusesOf, times } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 
-const badgeNamed = async (member, name) =>
-  (await member.get('/badges')).body.items.find((badge) => badge.name === name);
+const badgeNamed = async (user, name) =>
+  (await user.get('/badges')).body.items.find((badge) => badge.name === name);
 
 test('a badge is earned in the moment that points change', async () => {
   await earnPoints(await givenVolunteer(), 10);
@@ -15,11 +15,11 @@ test('a badge is earned in the moment that points change', async () => {
 });
 
 test('a locked badge shows how far the user has got', async () => {
-  const member = await givenVolunteer();
+  const user = await givenVolunteer();
 
-  await earnPoints(member, 10);
+  await earnPoints(user, 10);
 
-  expect(await badgeNamed(member, 'Steady Hand')).toMatchObject({
+  expect(await badgeNamed(user, 'Steady Hand')).toMatchObject({
     rule: 'tasks>=10',
     count: 1,
     earnedAt: null,
@@ -27,31 +27,31 @@ test('a locked badge shows how far the user has got', async () => {
 });
 
 test('a new badge reaches a user who already qualifies', async () => {
-  const member = await givenVolunteer();
+  const user = await givenVolunteer();
 
   await (await givenAdmin()).post('/badges', aBadge('Logins >= 1'));
 
-  expect(await badgeNamed(member, 'Bookworm')).toMatchObject({ isNew: true });
+  expect(await badgeNamed(user, 'Bookworm')).toMatchObject({ isNew: true });
 });
 
 test('a badge is celebrated once', async () => {
-  const member = await givenVolunteer();
-  await earnPoints(member, 10);
+  const user = await givenVolunteer();
+  await earnPoints(user, 10);
 
-  await member.post(`/badges/${(await badgeNamed(member, 'First Step')).id}/seen`);
+  await user.post(`/badges/${(await badgeNamed(user, 'First Step')).id}/seen`);
 
-  expect(await badgeNamed(member, 'First Step')).toMatchObject({
+  expect(await badgeNamed(user, 'First Step')).toMatchObject({
     isNew: false,
     earnedAt: expect.any(String),
   });
 });
 
 test('a gift too small for points still counts toward a badge', async () => {
-  const { member, choose, poll } = await givenDonation('paystack', 10_000);
+  const { user, choose, poll } = await givenDonation('paystack', 10_000);
 
   await choose('pay').then(poll);
 
-  expect(await badgeNamed(member, 'Supporter')).toMatchObject({ isNew: true });
+  expect(await badgeNamed(user, 'Supporter')).toMatchObject({ isNew: true });
 });
 
 test.each(['reports>=1', 'points>0', 'points>=1 or true', 'process.exit()'])(

@@ -145,11 +145,11 @@ test("another donation's payment, named on the return page, credits nothing", as
 });
 
 test('twenty polls at once make one call to the processor', async () => {
-  const { member, standIn, reference } = await givenDonation('paystack');
+  const { user, standIn, reference } = await givenDonation('paystack');
   passTime(0);
   standIn.apiCalls = 0;
 
-  await times(20, () => member.get(`/donations/${reference}`));
+  await times(20, () => user.get(`/donations/${reference}`));
 
   expect(standIn.apiCalls).toBe(1);
 });
@@ -169,10 +169,10 @@ test('a donation under ₦1,000 succeeds and earns nothing', async () => {
 });
 
 test('a processor without its keys is not offered', async () => {
-  const member = await givenVolunteer();
-  member.origin = (await world().addServer({ FLUTTERWAVE_WEBHOOK_HASH: '' })).url;
+  const user = await givenVolunteer();
+  user.origin = (await world().addServer({ FLUTTERWAVE_WEBHOOK_HASH: '' })).url;
 
-  expect((await member.get('/processors')).body.items).toEqual(['paystack']);
+  expect((await user.get('/processors')).body.items).toEqual(['paystack']);
 });
 
 test("the ledger's total counts only what was paid, without fees", async () => {

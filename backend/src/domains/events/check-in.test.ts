@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 
 const METRES_PER_DEGREE = 111_194.93;
 
-const checkIn = (member, event, proof) => member.post(`/events/${event.id}/checkin`, proof);
+const checkIn = (user, event, proof) => user.post(`/events/${event.id}/checkin`, proof);
 const outcomeOf = ({ body }) => body.error?.code ?? body.status;
 const north = (metres) => ({ ...VENUE, lat: VENUE.lat + metres / METRES_PER_DEGREE });
 
@@ -15,51 +15,51 @@ test.each([
   ['17:00:00', 'checkedIn'],
   ['17:00:01', 'tooLate'],
 ])('a scan at %s, for an event from 15:00 to 17:00, is %s', async (time, outcome) => {
-  const { member, event, code } = await givenEventAt(time);
+  const { user, event, code } = await givenEventAt(time);
 
-  expect(outcomeOf(await checkIn(member, event, { code }))).toBe(outcome);
+  expect(outcomeOf(await checkIn(user, event, { code }))).toBe(outcome);
 });
 
 test('an early scan is told when check-in opens', async () => {
-  const { member, event, code } = await givenEventAt('13:00:00');
+  const { user, event, code } = await givenEventAt('13:00:00');
 
-  expect((await checkIn(member, event, { code })).body.error.message).toBe(
+  expect((await checkIn(user, event, { code })).body.error.message).toBe(
     'Check-in opens at 14:30 on Sat 12 Jan.',
   );
 });
 
 test('ten scans at once earn 10 points once', async () => {
-  const { member, event, code } = await givenEventAt('15:00:00');
+  const { user, event, code } = await givenEventAt('15:00:00');
   // Renews the token, which expired as the clock moved, so that the ten do not race to renew it.
-  await member.get('/me');
+  await user.get('/me');
 
-  const replies = await times(10, () => checkIn(member, event, { code }));
+  const replies = await times(10, () => checkIn(user, event, { code }));
 
   expect(replies.map(outcomeOf)).toEqual(Array(10).fill('checkedIn'));
-  expect(await pointsOf(member)).toBe(12);
+  expect(await pointsOf(user)).toBe(12);
 });
 
 test('a typed code may be in small letters, with spaces', async () => {
-  const { member, event, code } = await givenEventAt('15:00:00');
+  const { user, event, code } = await givenEventAt('15:00:00');
 
-  expect(outcomeOf(await checkIn(member, event, { code: [...code.toLowerCase()].join(' ') }))).toBe(
+  expect(outcomeOf(await checkIn(user, event, { code: [...code.toLowerCase()].join(' ') }))).toBe(
     'checkedIn',
   );
 });
 
 test("another event's code is named as such", async () => {
-  const { member, event } = await givenEventAt('15:00:00');
+  const { user, event } = await givenEventAt('15:00:00');
 
-  const reply = await checkIn(member, event, { code: (await givenEvent()).code });
+  const reply = await checkIn(user, event, { code: (await givenEvent()).code });
 
   expect(reply.body.error.message).toBe('That code is for another event.');
 });
 
 test('after ten wrong codes, even the right one has to wait', async () => {
-  const { member, event, code } = await givenEventAt('15:00:00');
-  await times(10, () => checkIn(member, event, { code: 'WRONG1' }));
+  const { user, event, code } = await givenEventAt('15:00:00');
+  await times(10, () => checkIn(user, event, { code: 'WRONG1' }));
 
-  expect((await checkIn(member, event, { code })).status).toBe(429);
+  expect((await checkIn(user, event, { code })).status).toBe(429);
 });
 
 test.each([
@@ -68,15 +68,15 @@ test.each([
   ['that is only approximate', { ...VENUE, accuracy: 3000 }, 'tooRough'],
   ['that is mocked', { ...VENUE, mocked: true }, 'mockedLocation'],
 ])('a check-in from a position %s has its outcome', async (_, fix, outcome) => {
-  const { member, event } = await givenEventAt('15:00:00');
+  const { user, event } = await givenEventAt('15:00:00');
 
-  expect(outcomeOf(await checkIn(member, event, fix))).toBe(outcome);
+  expect(outcomeOf(await checkIn(user, event, fix))).toBe(outcome);
 });
 
 test('a user who is too far is told how far', async () => {
-  const { member, event } = await givenEventAt('15:00:00');
+  const { user, event } = await givenEventAt('15:00:00');
 
-  expect((await checkIn(member, event, north(1200))).body.error.message).toMatch(
+  expect((await checkIn(user, event, north(1200))).body.error.message).toMatch(
     /^You are 1.2 km away/,
   );
 });
@@ -101,11 +101,11 @@ test('whoever made an event earns nothing when another coordinator checks them i
 });
 
 test('a coordinator checks a user in from the RSVPs', async () => {
-  const { member, event, coordinator } = await givenEventAt('15:00:00');
+  const { user, event, coordinator } = await givenEventAt('15:00:00');
 
-  await coordinator.post(`/rsvps/${(await rsvp(member, event)).body.id}/checkin`);
+  await coordinator.post(`/rsvps/${(await rsvp(user, event)).body.id}/checkin`);
 
-  expect(await pointsOf(member)).toBe(12);
+  expect(await pointsOf(user)).toBe(12);
 });
 
 test('a coordinator cannot check themselves in by hand', async () => {
@@ -119,16 +119,16 @@ test('a coordinator cannot check themselves in by hand', async () => {
 });
 
 test('cancelling an RSVP does not undo a check-in', async () => {
-  const { member, event, code } = await givenEventAt('15:00:00');
-  await checkIn(member, event, { code });
+  const { user, event, code } = await givenEventAt('15:00:00');
+  await checkIn(user, event, { code });
 
-  expect(outcomeOf(await rsvp(member, event, 'cancelled'))).toBe('checkedIn');
+  expect(outcomeOf(await rsvp(user, event, 'cancelled'))).toBe('checkedIn');
 });
 
 test('no reply to a volunteer contains the check-in code', async () => {
-  const { member, event, code } = await givenEventAt('15:00:00');
+  const { user, event, code } = await givenEventAt('15:00:00');
 
-  const replies = [await rsvp(member, event), await checkIn(member, event, VENUE)];
+  const replies = [await rsvp(user, event), await checkIn(user, event, VENUE)];
   for (const path of [
     '/home',
     '/events',
@@ -137,7 +137,7 @@ test('no reply to a volunteer contains the check-in code', async () => {
     `/events/${event.id}/checkin-code`,
     '/me/export',
   ]) {
-    replies.push(await member.get(path));
+    replies.push(await user.get(path));
   }
 
   expect(JSON.stringify(replies.map(({ body }) => body))).not.toContain(code);

@@ -63,7 +63,7 @@ const STEPS = {
 
 const aStep = fc.record({
   name: fc.oneof(fc.constantFrom('join', 'earn'), fc.constantFrom(...Object.keys(STEPS))),
-  member: fc.nat(),
+  user: fc.nat(),
   home: fc.nat(HOMES.length - 1),
 });
 
@@ -81,9 +81,9 @@ test('whatever happens, every rank equals a recount of the points entries', asyn
   await fc.assert(
     fc.asyncProperty(fc.array(aStep, { minLength: 40, maxLength: 50 }), async (steps) => {
       await db().run('delete from users');
-      for (const { name, member, home } of steps) {
+      for (const { name, user, home } of steps) {
         const users = await db().rows('select id from users order by id');
-        await STEPS[name]({ userId: users[member % users.length]?.id, unitId: units[home].id });
+        await STEPS[name]({ userId: users[user % users.length]?.id, unitId: units[home].id });
 
         for (const scope of Scope.options) {
           for (const { id, rank } of await recount(scope))

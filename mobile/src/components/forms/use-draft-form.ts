@@ -49,6 +49,7 @@ export function useDraftForm<Values extends FieldValues, Output>(
 ): DraftForm<Values, Output> {
   const { drafts, outbox } = useUserSession();
   const address = useFormAddress(sheet);
+  // Saved drafts are keyed by this parameter's name. It holds the id of a refused outbox item.
   const refusedId = (address.params as { mending?: string } | undefined)?.mending;
   const refused = refusedId ? outbox.queue.find(refusedId) : undefined;
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Input } from '../ui/Input';
 import { LevelPicker } from './LevelPicker';
-import type { UnitChoice } from './use-place-choice';
+import type { UnitChoice } from './use-unit-choice';
 
 interface Props {
   choice: UnitChoice;

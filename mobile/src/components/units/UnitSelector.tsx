@@ -8,7 +8,7 @@ import { Selector } from '../ui/Selector';
 import { Sheet } from '../ui/Sheet';
 import { choiceLabel } from './labels';
 import { UnitChooser } from './UnitChooser';
-import { useUnitChoice } from './use-place-choice';
+import { useUnitChoice } from './use-unit-choice';
 
 export interface UnitLimits {
   /** Only this place and those inside it are offered. */

@@ -24,12 +24,12 @@ const RoleFields = z
   .pipe(RoleChange);
 
 interface Props {
-  member: User;
+  user: User;
   tools: UserTools;
 }
 
-function RoleForm({ member, tools, onDone }: Props & { onDone: () => void }): ReactNode {
-  const form = usePlainForm(RoleFields, { role: member.role, scopeUnitId: member.scopeUnit });
+function RoleForm({ user, tools, onDone }: Props & { onDone: () => void }): ReactNode {
+  const form = usePlainForm(RoleFields, { role: user.role, scopeUnitId: user.scopeUnit });
   const role = useWatch({ control: form.control, name: 'role' });
   return (
     <SheetForm form={form} submitTitle="Save role" onSubmit={tools.setRole} onDone={onDone}>
@@ -68,8 +68,8 @@ function ResetCodeSteps({ tools }: Pick<Props, 'tools'>): ReactNode {
   );
 }
 
-export function MemberControls({ member, tools }: Props): ReactNode {
-  if (useMe().id === member.id)
+export function MemberControls({ user, tools }: Props): ReactNode {
+  if (useMe().id === user.id)
     return (
       <Notice tone="note" text="Only another administrator can change your role or account." />
     );
@@ -77,18 +77,18 @@ export function MemberControls({ member, tools }: Props): ReactNode {
     <>
       <UnitSelector
         label="Home unit"
-        value={member.homeUnit}
+        value={user.homeUnit}
         levels={['pu']}
         onChange={(unit) => tools.moveHome(unit.id)}
       />
       <ButtonRow>
         <SheetButton grow title="Set role">
-          {(close) => <RoleForm member={member} tools={tools} onDone={close} />}
+          {(close) => <RoleForm user={user} tools={tools} onDone={close} />}
         </SheetButton>
         <SheetButton grow title="Issue a reset code">
           {() => <ResetCodeSteps tools={tools} />}
         </SheetButton>
-        {member.suspended ? (
+        {user.suspended ? (
           <Button
             grow
             title="Restore"
@@ -105,7 +105,7 @@ export function MemberControls({ member, tools }: Props): ReactNode {
             onPress={() => tools.setSuspended(true)}
           />
         )}
-        {member.phone ? (
+        {user.phone ? (
           <ConfirmButton
             grow
             title="Free the number"

@@ -22,8 +22,8 @@ import { countOf, dotted } from '../../format/words';
 import type { RouteProps } from '../../routing/routes';
 import { MemberControls } from './MemberControls';
 
-function Summary({ member }: { member: User }): ReactNode {
-  const { fullName, role, scopeUnit, phone, email, points, createdAt, suspended } = member;
+function Summary({ user }: { user: User }): ReactNode {
+  const { fullName, role, scopeUnit, phone, email, points, createdAt, suspended } = user;
   return (
     <>
       <Row
@@ -53,10 +53,10 @@ export function MemberDetailScreen({ route }: RouteProps<'MemberDetail'>): React
 
   const header = (
     <Loaded read={useUser(id)}>
-      {(member) => (
+      {(user) => (
         <>
-          <Summary member={member} />
-          <MemberControls member={member} tools={tools} />
+          <Summary user={user} />
+          <MemberControls user={user} tools={tools} />
           <Heading title="Points history" />
         </>
       )}

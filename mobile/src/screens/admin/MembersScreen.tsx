@@ -71,12 +71,12 @@ export function MembersScreen(): ReactNode {
           title: 'No members match',
           hint: 'Try a wider place, or another role.',
         }}
-        renderItem={({ id, fullName, homeUnit, suspended, ...member }) => (
+        renderItem={({ id, fullName, homeUnit, suspended, ...user }) => (
           <RowCard
             lead={<Avatar name={fullName} />}
             title={fullName}
             caption={dotted(
-              labelOf(ROLE_LABELS, member.role),
+              labelOf(ROLE_LABELS, user.role),
               ...(homeUnit?.trail.map(readableName) ?? []),
             )}
             tail={suspended ? <Pill tone="bad" label="Suspended" /> : <Chevron />}

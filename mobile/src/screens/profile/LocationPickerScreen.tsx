@@ -10,7 +10,7 @@ import { ConfirmButton } from '../../components/ui/SheetButton';
 import { Text } from '../../components/ui/Text';
 import { choiceLabel } from '../../components/units/labels';
 import { UnitChooser } from '../../components/units/UnitChooser';
-import { useUnitChoice } from '../../components/units/use-place-choice';
+import { useUnitChoice } from '../../components/units/use-unit-choice';
 import { useAppNavigation } from '../../routing/routes';
 
 /** The first pick after joining, and each later change from Profile. */

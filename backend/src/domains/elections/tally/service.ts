@@ -40,10 +40,10 @@ function addUp(
 }
 
 /** How many of a place's polling units lie in these areas. */
-function unitsInAreas(place: UnitRow, areas: UnitRow[]): number {
-  if (covers({ units: areas }, place)) return place.puCount;
+function unitsInAreas(child: UnitRow, areas: UnitRow[]): number {
+  if (covers({ units: areas }, child)) return child.puCount;
   return areas
-    .filter((area) => isWithin(area, place))
+    .filter((area) => isWithin(area, child))
     .reduce((total, area) => total + area.puCount, 0);
 }
 
@@ -74,17 +74,17 @@ export async function readTally(
   unitId = NATION.id,
 ): Promise<Tally> {
   const [contest, unit] = await Promise.all([readContest(sql, contestId), chosenUnit(sql, unitId)]);
-  const [areas, places, subtotals, submissions] = await Promise.all([
+  const [areas, childUnits, subtotals, submissions] = await Promise.all([
     covers(contest, unit) ? [unit] : findUnits(sql, contest.unitIds),
     listChildren(sql, unit.id),
     listSubtotals(sql, contest.id, unit),
     unit.level === 'pu' ? queries.listSubmissions(sql, contest.id, unit.id) : [],
   ]);
 
-  const children = places
-    .map((place) => {
-      const own = subtotals.filter(({ childId }) => childId === place.id);
-      return addUp(contest, place, own, unitsInAreas(place, areas));
+  const children = childUnits
+    .map((child) => {
+      const own = subtotals.filter(({ childId }) => childId === child.id);
+      return addUp(contest, child, own, unitsInAreas(child, areas));
     })
     .filter(({ units }) => units.total > 0);
   const isWholeNation = unit.level === 'national' && covers(contest, NATION);
