@@ -30,6 +30,8 @@ export const Settings = z.object({
   LOG_LEVEL: z.enum(['error', 'warn', 'info'], 'must be error, warn or info').default('info'),
   OPERATOR_NAME: z.string().optional(),
   OPERATOR_EMAIL: z.email('must be an email address').optional(),
+  PLAY_STORE_URL: Address.optional(),
+  APP_STORE_URL: Address.optional(),
   PAYSTACK_SECRET_KEY: z.string().optional(),
   PAYSTACK_API_URL: Address.default('https://api.paystack.co'),
   FLUTTERWAVE_SECRET_KEY: z.string().optional(),
