@@ -5,6 +5,7 @@ process.env.TZ = 'America/Los_Angeles';
 
 export default defineConfig({
   test: {
+    maxWorkers: '100%',
     projects: [
       {
         test: {

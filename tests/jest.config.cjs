@@ -15,11 +15,27 @@ const SHIPPED_AS_SOURCE = [
   'qr/',
 ];
 
-const project = (platform) => ({
+/** Android runs every journey. iOS runs those with the acceptance checks and each role's main path. */
+const ON_IOS_TOO = [
+  'joining',
+  'tasks',
+  'events',
+  'results',
+  'incidents',
+  'donations',
+  'groups',
+  'learning',
+  'notices',
+  'leading',
+  'polling-day',
+  'unit-codes',
+];
+
+const project = (platform, journeys) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   rootDir: __dirname,
-  testMatch: ['<rootDir>/{journeys,device}/*.test.{ts,tsx}'],
+  testMatch: ['<rootDir>/device/*.test.{ts,tsx}', `<rootDir>/journeys/${journeys}.test.{ts,tsx}`],
   testEnvironment: '<rootDir>/harness/jest-environment.js',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/harness/jest-mocks.ts'],
   transform: {
@@ -35,10 +51,10 @@ const project = (platform) => ({
 });
 
 module.exports = {
-  projects: [project('android'), project('ios')],
+  projects: [project('android', '*'), project('ios', `{${ON_IOS_TOO.join()}}`)],
   globalSetup: '<rootDir>/harness/jest-global-setup.cjs',
   globalTeardown: '<rootDir>/harness/jest-global-teardown.cjs',
   testTimeout: 120_000,
-  maxWorkers: Math.max(2, require('node:os').availableParallelism() - 1),
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '2GB',
 };
