@@ -20,6 +20,8 @@ export class StandInPhone {
   readonly foreground = new Listeners<boolean>();
   /** Tell this the text of a QR code to hold it in front of the camera. */
   readonly codesInView = new Listeners<string>();
+  /** Tell this a link to open it while the app is running. */
+  readonly links = new Listeners<string>();
   /** Each kept file's URI, by name. */
   readonly kept = new Map<string, string>();
   /** All that was shared, copied or opened outside the app. */
@@ -34,6 +36,8 @@ export class StandInPhone {
     mocked: false,
   };
   wasAskedForLocation = false;
+  /** The link that starts the app. */
+  firstLink: string | undefined;
   /** What the document picker gives next. */
   nextDocument: KeptFile | undefined;
   /** Makes the camera hold on to its photo, as when Android ends the app behind it. */
@@ -62,6 +66,7 @@ export class StandInPhone {
       pickDocument: () => later(() => this.nextDocument),
       watchSignal: this.signal.add,
       watchForeground: this.foreground.add,
+      watchLinks: (listener) => this.watchLinks(listener),
       tapFeedback: () => undefined,
       hideSplash: () => undefined,
       DatePicker: TypedDatePicker,
@@ -85,6 +90,13 @@ export class StandInPhone {
     const name = `file-${Math.random().toString(36).slice(2)}`;
     this.kept.set(name, uri);
     return { name, type };
+  }
+
+  private watchLinks(listener: (url: string) => void): () => void {
+    const { firstLink } = this;
+    this.firstLink = undefined;
+    if (firstLink) void later(() => listener(firstLink));
+    return this.links.add(listener);
   }
 
   private files(): Files {

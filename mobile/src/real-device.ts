@@ -10,6 +10,7 @@ import type { Device } from './device/device';
 import { pickDocument } from './device/documents';
 import { files } from './device/files';
 import { handoff } from './device/handoff';
+import { watchLinks } from './device/links';
 import { locator } from './device/locator';
 import { logError } from './device/log';
 import { notifier } from './device/notifier';
@@ -61,6 +62,7 @@ export const phone: Device = {
   pickDocument,
   watchSignal,
   watchForeground,
+  watchLinks,
   tapFeedback: () => void impactAsync(ImpactFeedbackStyle.Light).catch(logError),
   hideSplash: hide,
   DatePicker,

@@ -122,6 +122,8 @@ export interface Device {
   /** Only a hint: a phone with signal may still have no data. */
   watchSignal: (listener: (hasSignal: boolean) => void) => () => void;
   watchForeground: (listener: (inFront: boolean) => void) => () => void;
+  /** Hears of each link that opens the app. The one that started it is heard once. */
+  watchLinks: (listener: (url: string) => void) => () => void;
   tapFeedback: () => void;
   hideSplash: () => void;
   /** Opens when mounted, and works in Lagos time. */

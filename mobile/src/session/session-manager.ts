@@ -39,7 +39,7 @@ export class SessionManager {
 
   constructor(
     readonly device: Device,
-    private readonly network: Network,
+    readonly network: Network,
   ) {
     this.publicApi = new Api({ network, onReach: this.onReach });
     this.store = new JsonStore(device.storage, 'session:');
