@@ -3,11 +3,12 @@ import { matchesPhoneSearch } from '@townbell/contract/phone-search';
 import { usePagedRead, type PagedRead, type Source } from './reading';
 import { useAfterPause } from './typing-pause';
 
-interface Person {
-  fullName: string;
-  /** Searched too, in a list that has it. */
-  phone?: string;
-}
+/** The phone number is searched too, in a list that has it. */
+type Person = ({ fullName: string } | { name: string }) & { phone?: string | null };
+
+const isMatch = (person: Person, search: string): boolean =>
+  matchesSearch('fullName' in person ? person.fullName : person.name, search) ||
+  matchesPhoneSearch(person.phone ?? '', search);
 
 export interface NameSearch<Item> extends PagedRead<Item> {
   /** How many names were searched, when the list has more and the server could not be asked. */
@@ -27,16 +28,13 @@ export function useSearchBeyond<Item extends Person>(
   const settled = useAfterPause(search);
   const needsServer = search !== '' && settled === search && !isWhole;
   const searched = usePagedRead<Item>(
-    { ...source, params: { search: settled } },
+    { ...source, params: { ...source.params, search: settled } },
     { staleTime: 0, enabled: needsServer },
   );
 
   if (search === '') return held;
   if (needsServer && searched.data) return searched;
-  const matches = held.data?.filter(
-    ({ fullName, phone = '' }) =>
-      matchesSearch(fullName, search) || matchesPhoneSearch(phone, search),
-  );
+  const matches = held.data?.filter((person) => isMatch(person, search));
   const onPhone = { ...held, data: matches, hasMore: false };
   if (needsServer && searched.error)
     return { ...onPhone, refetch: searched.refetch, searchedOnly: held.data?.length };
