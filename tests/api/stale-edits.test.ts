@@ -9,6 +9,7 @@ const SET_ONE_VALUE = [
   'PUT /contests/{contest.id}/status',
   'PUT /events/{event.id}/rsvp',
   'PUT /me/consent',
+  'PUT /me/contact',
   'PUT /me/home-unit',
   'PUT /me/password',
   'PUT /media/expected',

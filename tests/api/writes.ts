@@ -69,8 +69,16 @@ export async function givenWrite(route) {
   return { send: (changes = {}) => callRoute(caller, method, path, { ...body, ...changes }) };
 }
 
-/** A repeat still counts as a guess at a password, and reading a rank tidies the rank counts. */
-const BOOKKEEPING = ['guesses', 'count_changes', 'score_counts', 'block_counts'];
+/** A repeat still counts as a guess at a password, and timers tidy the counts of ranks and areas. */
+const BOOKKEEPING = [
+  'guesses',
+  'count_changes',
+  'score_counts',
+  'block_counts',
+  'users_to_recount',
+  'user_figures',
+  'area_figures',
+];
 
 /** All else that the server holds: each table's rows, and the names of its files. */
 export async function everythingStored() {
