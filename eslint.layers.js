@@ -6,13 +6,13 @@ const DOMAIN_LAYERS = [
   ['tasks', 'events', 'training', 'news', 'groups', 'donations', 'elections'],
   ['points', 'reports'],
   ['accounts', 'badges'],
-  ['leaderboard', 'media', 'audit', 'units'],
+  ['leaderboard', 'media', 'audit', 'units', 'notices'],
 ];
 
 const ELECTION_LAYERS = [['tally'], ['results'], ['units', 'contests']];
 
 const PHONE_LAYERS = [
-  ['navigation'],
+  ['navigation', 'background'],
   ['screens'],
   ['components', 'reminders'],
   ['api'],

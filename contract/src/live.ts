@@ -28,6 +28,7 @@ export type Topic =
   | 'modules'
   | 'myReports'
   | 'news'
+  | 'notices'
   | 'officers'
   | 'places'
   | 'points'

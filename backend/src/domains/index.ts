@@ -14,6 +14,7 @@ import { incidents } from './incidents/index.ts';
 import { leaderboard } from './leaderboard/index.ts';
 import { media } from './media/index.ts';
 import { news } from './news/index.ts';
+import { notices } from './notices/index.ts';
 import { officers } from './officers/index.ts';
 import { points } from './points/index.ts';
 import { privacy } from './privacy/index.ts';
@@ -44,5 +45,7 @@ export const DOMAINS: readonly Domain[] = [
   groups,
   administration,
   auditLog,
+  // After incidents and elections: hiding their reports waits for any review that is under way.
+  notices,
   privacy,
 ];

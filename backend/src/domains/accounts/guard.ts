@@ -10,6 +10,8 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** The route ends its caller's sign-in for this reason, so a repeat is told that it is done. */
     endsSession?: EndReason;
+    /** The route tells so little that any access token will do, as long as its sign-in stands. */
+    acceptsExpiredToken?: boolean;
   }
 }
 
@@ -21,12 +23,12 @@ export function requireSignIn(app: App, { db, now }: Services): void {
   app.decorateRequest('actor');
 
   app.addHook('onRequest', async (request, reply) => {
-    const { access, endsSession } = request.routeOptions.config;
+    const { access, endsSession, acceptsExpiredToken } = request.routeOptions.config;
     if (access === 'public' || request.is404) return;
 
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     if (!token) throw unauthenticated();
-    const session = readAccessToken(app.jwt, token, now());
+    const session = readAccessToken(app.jwt, token, now(), { acceptsExpiredToken });
     const actor = await findActor(db, session);
     if (!actor) {
       const isRepeat =

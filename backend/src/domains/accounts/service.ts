@@ -9,6 +9,7 @@ import type { Transaction } from '../../core/database.ts';
 import { conflict, found } from '../../core/errors.ts';
 import type { Services } from '../../core/services.ts';
 import { removeStanding, updateStanding } from '../leaderboard/service.ts';
+import { notifyOfRole } from '../notices/service.ts';
 import { chosenPollingUnit } from '../units/service.ts';
 import {
   clearPhone,
@@ -82,14 +83,17 @@ export async function moveHome(
 }
 
 export async function assignRole(
-  { live, now }: Services,
+  services: Services,
   tx: Transaction,
   userId: string,
   role: Role,
   scopeUnitId: string | null = null,
 ): Promise<void> {
-  await updateRole(tx, userId, role, scopeUnitId, now());
-  live.disconnect(tx, `user:${userId}`);
+  const before = found(await findUser(tx, userId), 'member');
+  await updateRole(tx, userId, role, scopeUnitId, services.now());
+  if (role !== before.role || scopeUnitId !== before.scopeUnitId)
+    await notifyOfRole(services, tx, userId, role, scopeUnitId);
+  services.live.disconnect(tx, `user:${userId}`);
 }
 
 export async function suspendOrRestore(

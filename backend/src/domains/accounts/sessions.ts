@@ -33,14 +33,19 @@ function signAccessToken(jwt: JWT, session: Session, now: Date): string {
   return jwt.sign({ sub: session.userId, sid: session.id, exp } satisfies Claims);
 }
 
-export function readAccessToken(jwt: JWT, token: string, now: Date): Session {
+export function readAccessToken(
+  jwt: JWT,
+  token: string,
+  now: Date,
+  { acceptsExpiredToken = false } = {},
+): Session {
   let claims: Claims;
   try {
     claims = jwt.verify<Claims>(token);
   } catch {
     throw unauthenticated();
   }
-  if (claims.exp * SECOND <= now.getTime()) throw unauthenticated();
+  if (claims.exp * SECOND <= now.getTime() && !acceptsExpiredToken) throw unauthenticated();
   return { id: claims.sid, userId: claims.sub };
 }
 

@@ -32,16 +32,17 @@ export const listBadgeProgress = (sql: Sql, userId: string): Promise<BadgeProgre
     [userId],
   );
 
-/** Gives a user each badge that they qualify for, and takes back any that they no longer do. */
-export async function syncBadges(sql: Sql, userId: string, now: Date): Promise<void> {
-  await sql.run(
+/** Awards each badge that a user qualifies for, and takes back the rest. Gives the new ones. */
+export function syncBadges(sql: Sql, userId: string, now: Date): Promise<{ id: string }[]> {
+  return sql.rows(
     `with ${STANDING},
      lost as (
        delete from user_badges
        where user_id = $1 and badge_id in (select id from standing where count < threshold)
      )
      insert into user_badges (user_id, badge_id, earned_at)
-     select $1, id, $2 from standing where count >= threshold on conflict do nothing`,
+     select $1, id, $2 from standing where count >= threshold on conflict do nothing
+     returning badge_id as id`,
     [userId, now],
   );
 }

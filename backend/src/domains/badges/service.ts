@@ -1,10 +1,12 @@
 import type { Badge, BadgeEdit, BadgeProgress, NewBadge } from '@townbell/contract/badges';
 import type { Actor } from '../../core/access.ts';
+import type { Transaction } from '../../core/database.ts';
 import { found } from '../../core/errors.ts';
 import { idempotentTransaction } from '../../core/idempotency.ts';
 import type { Services } from '../../core/services.ts';
 import { mustBeCurrent } from '../../core/versions.ts';
 import { audit } from '../audit/service.ts';
+import { notify } from '../notices/service.ts';
 import {
   deleteBadge,
   findBadge,
@@ -15,18 +17,27 @@ import {
   updateBadge,
 } from './queries.ts';
 
-export { syncBadges } from './queries.ts';
+/** Brings a user's badges into line with what they have done, and tells them of each new one. */
+export async function settleBadges(
+  services: Services,
+  tx: Transaction,
+  userId: string,
+): Promise<void> {
+  for (const { id } of await syncBadges(tx, userId, services.now()))
+    await notify(services, tx, userId, { kind: 'badge.earned', subjectId: id });
+}
 
 /**
  * A new or changed badge reaches each user when their app next reads this, which it does on
  * opening. An admin's change therefore never has to rewrite a million rows.
  */
-export async function readBadges({ db, now }: Services, userId: string): Promise<BadgeProgress[]> {
+export async function readBadges(services: Services, userId: string): Promise<BadgeProgress[]> {
+  const { db } = services;
   const badges = await listBadgeProgress(db, userId);
   const isCurrent = ({ count, threshold, earnedAt }: BadgeProgress): boolean =>
     earnedAt ? count >= threshold : count < threshold;
   if (badges.every(isCurrent)) return badges;
-  await syncBadges(db, userId, now());
+  await db.transaction((tx) => settleBadges(services, tx, userId));
   return listBadgeProgress(db, userId);
 }
 

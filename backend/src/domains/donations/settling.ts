@@ -4,8 +4,10 @@ import {
   type DonationFlag,
   type ProcessorName,
 } from '@townbell/contract/donations';
+import type { NoticeKind } from '@townbell/contract/notices';
 import type { Transaction } from '../../core/database.ts';
 import type { Services } from '../../core/services.ts';
+import { notify } from '../notices/service.ts';
 import { award } from '../points/service.ts';
 import type { Verification } from './processor.ts';
 import {
@@ -19,6 +21,13 @@ import { applyVerification } from './verdicts.ts';
 
 /** Makes a flag take turns with the verify that first learns its key, so neither misses the other. */
 const lockPaymentKey = (tx: Transaction, key: string): Promise<void> => tx.lock(`payment:${key}`);
+
+/** What the giver is told of a change. Its other flags are for an admin to look into. */
+function newsOf(before: Donation, after: Donation): NoticeKind | undefined {
+  if (after.flag === 'refund' && before.flag !== 'refund') return 'donation.refunded';
+  if (after.status === before.status || after.status === 'pending') return undefined;
+  return `donation.${after.status}`;
+}
 
 async function saveVerifications(
   services: Services,
@@ -35,6 +44,8 @@ async function saveVerifications(
     const amount = pointsForDonation(amountKobo);
     await award(services, tx, { userId, amount, reason: 'donation', refId: id });
   }
+  const kind = newsOf(before, after);
+  if (kind) await notify(services, tx, userId, { kind, subjectId: id });
   if (after.status !== before.status || after.flag !== before.flag)
     services.live.refresh(tx, userId, ['donations', 'badges']);
   return after;

@@ -17,6 +17,7 @@ import { idempotent, idempotentTransaction } from '../../core/idempotency.ts';
 import type { Services } from '../../core/services.ts';
 import { mustBeCurrent } from '../../core/versions.ts';
 import { audit } from '../audit/service.ts';
+import { notifyEventGoers } from '../notices/service.ts';
 import { chosenUnit } from '../units/service.ts';
 import { readCode, replaceCode } from './code-queries.ts';
 import {
@@ -92,6 +93,9 @@ export function createEvent(
 const isPostponed = (event: CivicEvent, { startsAt }: EventDetails): boolean =>
   new Date(startsAt) >= new Date(event.endsAt) || lagosDay(startsAt) > lagosDay(event.startsAt);
 
+const isMoved = (event: CivicEvent, edit: EventDetails): boolean =>
+  (['startsAt', 'venue', 'lat', 'lng'] as const).some((field) => edit[field] !== event[field]);
+
 export async function editEvent(
   services: Services,
   actor: Actor,
@@ -110,6 +114,8 @@ export async function editEvent(
       refreshAttendance(services, tx, event);
     }
     await refreshEvent(services, tx, event);
+    if (isMoved(event, edit))
+      await notifyEventGoers(services, tx, actor, { kind: 'event.moved', subjectId: id });
     await audit(services, tx, actor, { action: 'event.edit', subjectId: id });
   });
   return readEvent(services.db, actor, id);
@@ -122,6 +128,7 @@ export function cancelEvent(services: Services, actor: Actor, id: string): Promi
     mustNotHaveEnded(event, services.now());
     await markCancelled(tx, id, services.now());
     await refreshEvent(services, tx, event);
+    await notifyEventGoers(services, tx, actor, { kind: 'event.cancelled', subjectId: id });
     await audit(services, tx, actor, { action: 'event.cancel', subjectId: id });
     return readEvent(tx, actor, id);
   });

@@ -16,6 +16,7 @@ import { mustBeCurrent } from '../../core/versions.ts';
 import { assignRole, findUser, lockUser } from '../accounts/service.ts';
 import { audit } from '../audit/service.ts';
 import { removeFilesAt } from '../media/service.ts';
+import { notify } from '../notices/service.ts';
 import { chosenUnit } from '../units/service.ts';
 import {
   findGroup,
@@ -148,6 +149,7 @@ export async function reviewGroup(
       detail: { status: review.status },
     });
     announceApplication(services, tx, leaderId);
+    await notify(services, tx, leaderId, { kind: `group.${review.status}`, subjectId: id });
     if (review.status === 'approved') await promoteLeader(services, tx, leaderId);
   });
   return readGroup(services, actor, id);

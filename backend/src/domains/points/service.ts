@@ -5,8 +5,9 @@ import type { Transaction } from '../../core/database.ts';
 import { conflict, found } from '../../core/errors.ts';
 import type { Services } from '../../core/services.ts';
 import { addToPoints, findUser, lockUser, markLoginDay, readUser } from '../accounts/service.ts';
-import { syncBadges } from '../badges/service.ts';
+import { settleBadges } from '../badges/service.ts';
 import { updateStanding } from '../leaderboard/service.ts';
+import { notify } from '../notices/service.ts';
 import { findEntry, insertEntry, type NewEntry } from './queries.ts';
 
 export { findEntry, listEntries } from './queries.ts';
@@ -22,7 +23,11 @@ async function post(
   if (!posted) return undefined;
   await addToPoints(tx, entry.userId, entry.amount);
   await updateStanding(services, tx, entry.userId);
-  await syncBadges(tx, entry.userId, services.now());
+  if (entry.reversesId)
+    await notify(services, tx, entry.userId, { kind: 'points.reversed', subjectId: posted.id });
+  else if (entry.reason === 'referral')
+    await notify(services, tx, entry.userId, { kind: 'points.referral', subjectId: posted.id });
+  await settleBadges(services, tx, entry.userId);
   services.live.refresh(tx, entry.userId, ['me', 'home', 'points', 'leaderboard', 'badges']);
   return posted;
 }

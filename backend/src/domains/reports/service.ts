@@ -5,6 +5,7 @@ import { conflict, forbidden, invalid } from '../../core/errors.ts';
 import type { Audience } from '../../core/live.ts';
 import type { Services } from '../../core/services.ts';
 import { findUser } from '../accounts/service.ts';
+import { notify } from '../notices/service.ts';
 import type { Authorship } from './columns.ts';
 import { insertDecision, listDecisions } from './queries.ts';
 
@@ -138,4 +139,7 @@ export async function recordDecision(
 ): Promise<void> {
   await insertDecision(tx, report.id, actor.id, review, services.now());
   announceStatus(services, tx, kind, report, review.status);
+  const { id: subjectId, reporterId, hidden } = report;
+  if (reporterId)
+    await notify(services, tx, reporterId, { kind: `${kind}.reviewed`, subjectId, hidden });
 }

@@ -6,6 +6,7 @@ import { conflict, forbidden, found } from '../../core/errors.ts';
 import { toPage } from '../../core/paging.ts';
 import type { Services } from '../../core/services.ts';
 import { audit } from '../audit/service.ts';
+import { notify } from '../notices/service.ts';
 import { award, rewardReferrer } from '../points/service.ts';
 import { findAssignment, listWaiting, saveReview } from './assignment-queries.ts';
 import { lockAndReadTask } from './service.ts';
@@ -60,6 +61,7 @@ export function reviewCompletion(
       subjectId: id,
       detail: { status: review.status },
     });
+    await notify(services, tx, userId, { kind: `work.${review.status}`, subjectId: id });
     services.live.refresh(tx, userId, ['tasks']);
     services.live.refreshCoordinators(tx, task.unit, ['completions']);
     return saveReview(tx, services.now(), id, actor.id, review);

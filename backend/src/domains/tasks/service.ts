@@ -12,6 +12,7 @@ import { idempotent, idempotentTransaction } from '../../core/idempotency.ts';
 import type { Services } from '../../core/services.ts';
 import { mustBeCurrent } from '../../core/versions.ts';
 import { audit } from '../audit/service.ts';
+import { notifyTaskHolders } from '../notices/service.ts';
 import { chosenUnit } from '../units/service.ts';
 import { listHoldersLivingElsewhere } from './assignment-queries.ts';
 import * as queries from './queries.ts';
@@ -73,6 +74,10 @@ async function refreshTask({ live }: Services, tx: Transaction, task: Task): Pro
     live.refresh(tx, userId, ['tasks']);
 }
 
+/** Slots and points do not matter to a holder, whose points were fixed when they accepted. */
+const changesTheWork = (task: Task, edit: TaskEdit): boolean =>
+  (['title', 'description', 'deadline'] as const).some((field) => edit[field] !== task[field]);
+
 export async function editTask(
   services: Services,
   actor: Actor,
@@ -93,6 +98,8 @@ export async function editTask(
     await refreshTask(services, tx, task);
     if (task.status === 'closed') await endUnfinishedAssignments(tx, id, services.now());
     await queries.updateTask(tx, id, edit);
+    if (changesTheWork(task, edit))
+      await notifyTaskHolders(services, tx, actor, { kind: 'task.edited', subjectId: id });
     await audit(services, tx, actor, {
       action: 'task.edit',
       subjectId: id,
@@ -109,6 +116,7 @@ export function closeTask(services: Services, actor: Actor, id: string): Promise
     mustBeInScope(actor, task.unit);
     if (task.closedAt) return task;
     await refreshTask(services, tx, task);
+    await notifyTaskHolders(services, tx, actor, { kind: 'task.closed', subjectId: id });
     await queries.markClosed(tx, id, services.now());
     await endUnfinishedAssignments(tx, id, services.now());
     await audit(services, tx, actor, { action: 'task.close', subjectId: id });
