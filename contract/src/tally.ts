@@ -5,7 +5,7 @@ import { Totals } from './results.ts';
 import { UnitRef } from './units.ts';
 
 /** Where a polling unit stands in a contest. Of those that apply to it, it counts as the first. */
-export const UnitStatus = z.enum(['verified', 'pending', 'irregular', 'silent']);
+export const UnitStatus = z.enum(['verified', 'notHeld', 'pending', 'irregular', 'silent']);
 export type UnitStatus = z.infer<typeof UnitStatus>;
 
 export const UnitTally = Totals.extend({
@@ -16,6 +16,7 @@ export const UnitTally = Totals.extend({
     verified: z.number(),
     pending: z.number(),
     irregular: z.number(),
+    notHeld: z.number(),
   }),
 });
 export type UnitTally = z.infer<typeof UnitTally>;

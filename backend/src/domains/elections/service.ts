@@ -1,3 +1,4 @@
 // What other domains may ask of this one.
 export { mustBelongToContest } from './contests/ballot.ts';
-export { changeUnit } from './units/service.ts';
+export { listContestsAt } from './units/queries.ts';
+export { changeUnit, setNotHeld } from './units/service.ts';

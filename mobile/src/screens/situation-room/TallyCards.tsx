@@ -22,8 +22,11 @@ import { nameOf } from '../../format/units';
 import { countOf, dotted } from '../../format/words';
 import { byVotes, formatShare, percentOf, whoIsAhead } from './tally-words';
 
+/** A tally that an earlier release saved on the phone lacks these. */
+const NEWER_COUNTS = { irregular: 0, notHeld: 0 };
+
 export function CoverageCard({ tally }: { tally: Tally }): ReactNode {
-  const { total, verified, pending, irregular } = tally.units;
+  const { total, verified, pending, irregular, notHeld } = { ...NEWER_COUNTS, ...tally.units };
   const widthOf = (count: number): { width: `${number}%` } => ({
     width: `${(100 * count) / Math.max(total, 1)}%`,
   });
@@ -44,7 +47,8 @@ export function CoverageCard({ tally }: { tally: Tally }): ReactNode {
           `${formatNumber(verified)} verified`,
           `${formatNumber(pending)} waiting`,
           `${formatNumber(irregular)} irregular`,
-          `${formatNumber(total - verified - pending - irregular)} silent`,
+          notHeld > 0 && `${formatNumber(notHeld)} not held`,
+          `${formatNumber(total - verified - pending - irregular - notHeld)} silent`,
         )}
       </Text>
     </Gradient>
@@ -101,8 +105,9 @@ export function PartiesCard({ tally }: { tally: Tally }): ReactNode {
 
 function coveragePill({
   unit,
-  units: { total, verified, pending, irregular },
+  units: { total, verified, pending, irregular, notHeld },
 }: UnitTally): PillProps {
+  if (notHeld === total) return { tone: 'note', label: 'Not held' };
   if (verified === 0 && pending > 0) return { tone: 'caution', label: 'Waiting' };
   if (verified === 0 && irregular > 0) return { tone: 'bad', label: 'Irregular' };
   if (verified === 0) return { tone: 'plain', label: 'Silent' };

@@ -17,6 +17,7 @@ const STATUSES: Choices<UnverifiedStatus> = {
   silent: 'Silent',
   pending: 'Waiting',
   irregular: 'Irregular',
+  notHeld: 'Not held',
 };
 
 /** The polling units of an area that are not in a contest's tally, by why not. */
@@ -28,7 +29,10 @@ export function UnverifiedUnitsScreen({ route }: RouteProps<'UnverifiedUnits'>):
   const word = labelOf(STATUSES, status).toLowerCase();
 
   const share = (): Promise<void> =>
-    shareCsv(`/contests/${contestId}/units.csv?unitId=${unitId}&status=${status}`, `${word}-units`);
+    shareCsv(
+      `/contests/${contestId}/units.csv?unitId=${unitId}&status=${status}`,
+      `${word.replace(' ', '-')}-units`,
+    );
 
   return (
     <Screen
@@ -40,7 +44,10 @@ export function UnverifiedUnitsScreen({ route }: RouteProps<'UnverifiedUnits'>):
         header={<Segments choices={STATUSES} value={status} onChange={setStatus} />}
         empty={{
           icon: CircleCheckIcon,
-          title: `No ${word} units here`,
+          title:
+            status === 'notHeld'
+              ? 'No unit here is confirmed as not held'
+              : `No ${word} units here`,
           hint: 'Pull down to check again.',
         }}
         renderItem={({ unit }) => (

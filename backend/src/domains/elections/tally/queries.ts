@@ -13,7 +13,8 @@ export interface ChildSubtotal extends Subtotal {
 /** Each state comes as one row for each of its LGAs. */
 export const listStateSubtotals = (sql: Sql, contestId: string): Promise<ChildSubtotal[]> =>
   sql.rows(
-    `select state.id as "childId", verified, pending, irregular, registered, accredited, rejected, votes
+    `select state.id as "childId", verified, pending, irregular, not_held as "notHeld",
+       registered, accredited, rejected, votes
      from units state
      join units lga on lga.parent_id = state.id
      join area_tallies on area_id = lga.id and contest_id = $1
@@ -28,7 +29,8 @@ export const listAreaSubtotals = (
   parentId: string,
 ): Promise<ChildSubtotal[]> =>
   sql.rows(
-    `select u.id as "childId", verified, pending, irregular, registered, accredited, rejected, votes
+    `select u.id as "childId", verified, pending, irregular, not_held as "notHeld",
+       registered, accredited, rejected, votes
      from units u join area_tallies on area_id = u.id and contest_id = $1 where u.parent_id = $2`,
     [contestId, parentId],
   );
@@ -42,6 +44,7 @@ export const listUnitSubtotals = (
   sql.rows(
     `select u.id as "childId", (cu.status = 'verified')::int as verified,
        (cu.status = 'pending')::int as pending, (cu.status = 'irregular')::int as irregular,
+       (cu.status = 'notHeld')::int as "notHeld",
        coalesce(registered, 0) as registered, coalesce(accredited, 0) as accredited,
        coalesce(rejected, 0) as rejected, coalesce(votes, '{}') as votes
      from units u

@@ -27,11 +27,12 @@ function addUp(
   }
 
   const [verified, pending, irregular] = [sum('verified'), sum('pending'), sum('irregular')];
+  const notHeld = sum('notHeld');
   // A unit that has reported still counts if a new register moves it out of the contest's area.
-  const total = Math.max(unitsInContest, verified + pending + irregular);
+  const total = Math.max(unitsInContest, verified + pending + irregular + notHeld);
   return {
     unit,
-    units: { total, verified, pending, irregular },
+    units: { total, verified, pending, irregular, notHeld },
     registered: sum('registered'),
     accredited: sum('accredited'),
     rejected: sum('rejected'),

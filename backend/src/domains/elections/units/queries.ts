@@ -1,6 +1,6 @@
 import type { Duplicate } from '@townbell/contract/reports';
-import type { Transaction } from '../../../core/database.ts';
-import type { Subtotal, UnitResult, UnitState } from './status.ts';
+import type { Sql, Transaction } from '../../../core/database.ts';
+import type { Subtotal, UnitFacts, UnitState } from './status.ts';
 
 /** One polling unit in one contest. */
 export interface ContestUnit {
@@ -18,11 +18,10 @@ export const lockUnit = (tx: Transaction, { contestId, puId }: ContestUnit): Pro
     [contestId, puId],
   );
 
-/** Its results come oldest first. */
-export const findUnitSheets = (
+export const findUnitFacts = (
   tx: Transaction,
   { contestId, puId }: ContestUnit,
-): Promise<{ results: UnitResult[]; hasIrregularSheet: boolean }> =>
+): Promise<UnitFacts> =>
   tx.one(
     `select
        (select coalesce(json_agg(result), '[]') from (
@@ -32,7 +31,8 @@ export const findUnitSheets = (
         ) result) as results,
        exists (
          select from incidents where contest_id = $1 and unit_id = $2 and status <> 'rejected'
-       ) as "hasIrregularSheet"`,
+       ) as "hasIrregularSheet",
+       (select not_held from contest_units where contest_id = $1 and pu_id = $2) as "isNotHeld"`,
     [contestId, puId],
   );
 
@@ -47,6 +47,27 @@ export async function updateUnitState(
      where contest_id = $1 and pu_id = $2`,
     [contestId, puId, status, verifiedId, reviewIds],
   );
+}
+
+/** The contests that a polling unit votes in on that day. */
+export const listContestsAt = (sql: Sql, puId: string, pollDate: string): Promise<ContestUnit[]> =>
+  sql.rows(
+    `select c.id as "contestId", u.id as "puId"
+     from units u join contests c on u.path && c.unit_ids
+     where u.id = $1 and c.poll_date = $2 order by c.id`,
+    [puId, pollDate],
+  );
+
+export async function updateNotHeld(
+  tx: Transaction,
+  { contestId, puId }: ContestUnit,
+  isNotHeld: boolean,
+): Promise<void> {
+  await tx.run('update contest_units set not_held = $3 where contest_id = $1 and pu_id = $2', [
+    contestId,
+    puId,
+    isNotHeld,
+  ]);
 }
 
 export async function updateDuplicate(
@@ -65,19 +86,20 @@ export async function addToTotals(
 ): Promise<void> {
   await tx.run(
     `insert into area_tallies as total
-       (contest_id, area_id, verified, pending, irregular, registered, accredited, rejected, votes)
+       (contest_id, area_id, verified, pending, irregular, not_held, registered, accredited, rejected, votes)
      select $1, unnest(array[lga_of(u), ward_of(u)]),
-       verified, pending, irregular, registered, accredited, rejected, votes
+       verified, pending, irregular, not_held, registered, accredited, rejected, votes
      from units u, jsonb_populate_record(null::area_tallies, $3) where u.id = $2
      on conflict (contest_id, area_id) do update set
        verified = total.verified + excluded.verified,
        pending = total.pending + excluded.pending,
        irregular = total.irregular + excluded.irregular,
+       not_held = total.not_held + excluded.not_held,
        registered = total.registered + excluded.registered,
        accredited = total.accredited + excluded.accredited,
        rejected = total.rejected + excluded.rejected,
        votes = add_votes(total.votes, excluded.votes, 1)`,
-    [contestId, puId, change],
+    [contestId, puId, { ...change, not_held: change.notHeld }],
   );
 }
 
@@ -100,6 +122,7 @@ export async function rebuildTotals(tx: Transaction): Promise<void> {
          count(*) filter (where status = 'verified') as verified,
          count(*) filter (where status = 'pending') as pending,
          count(*) filter (where status = 'irregular') as irregular,
+         count(*) filter (where status = 'notHeld') as not_held,
          coalesce(sum(registered), 0) as registered,
          coalesce(sum(accredited), 0) as accredited,
          coalesce(sum(rejected), 0) as rejected
@@ -114,7 +137,7 @@ export async function rebuildTotals(tx: Transaction): Promise<void> {
        from by_party group by contest_id, area_id
      )
      insert into area_tallies
-       (contest_id, area_id, verified, pending, irregular, registered, accredited, rejected, votes)
+       (contest_id, area_id, verified, pending, irregular, not_held, registered, accredited, rejected, votes)
      select counts.*, coalesce(votes, '{}') from counts left join by_area using (contest_id, area_id)`,
   );
 }

@@ -18,15 +18,27 @@ export async function changeUnit<Outcome>(
   const before = await queries.lockUnit(tx, unit);
   const outcome = await change();
 
-  const { results, hasIrregularSheet } = await queries.findUnitSheets(tx, unit);
+  const facts = await queries.findUnitFacts(tx, unit);
+  const { results } = facts;
   for (const result of results) {
     const duplicate = duplicateOf(result, results);
     if (duplicate !== result.duplicate) await queries.updateDuplicate(tx, result.id, duplicate);
   }
 
-  const after = stateOf(results, hasIrregularSheet);
+  const after = stateOf(facts);
   if (!isDeepStrictEqual(after, before)) await queries.updateUnitState(tx, unit, after);
   if (after.status !== before.status || after.verifiedId !== before.verifiedId)
     await queries.addToTotals(tx, unit, changeInTotals(before, after, results));
   return outcome;
+}
+
+/** Counts a polling unit as not held in each of that day's contests, or undoes that. */
+export async function setNotHeld(
+  tx: Transaction,
+  puId: string,
+  pollDate: string,
+  isNotHeld: boolean,
+): Promise<void> {
+  for (const unit of await queries.listContestsAt(tx, puId, pollDate))
+    await changeUnit(tx, unit, () => queries.updateNotHeld(tx, unit, isNotHeld));
 }

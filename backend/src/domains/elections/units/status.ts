@@ -45,23 +45,37 @@ export function duplicateOf(result: UnitResult, all: UnitResult[]): Duplicate {
   return sameFigures(result, rival) ? 'agrees' : 'differs';
 }
 
-function statusOf(results: UnitResult[], hasIrregularSheet: boolean): UnitStatus {
+/** All that is known of a polling unit in one contest. */
+export interface UnitFacts {
+  /** Oldest first. */
+  results: UnitResult[];
+  hasIrregularSheet: boolean;
+  /** An officer has confirmed that no election was held there. */
+  isNotHeld: boolean;
+}
+
+function statusOf({ results, hasIrregularSheet, isNotHeld }: UnitFacts): UnitStatus {
   if (verifiedAmong(results)) return 'verified';
+  if (isNotHeld) return 'notHeld';
   if (results.some(({ status }) => status === 'pending')) return 'pending';
   return hasIrregularSheet ? 'irregular' : 'silent';
 }
 
-export const stateOf = (results: UnitResult[], hasIrregularSheet: boolean): UnitState => ({
-  status: statusOf(results, hasIrregularSheet),
-  verifiedId: verifiedAmong(results)?.id ?? null,
-  reviewIds: results.filter((result) => needsReview(result, results)).map(({ id }) => id),
-});
+export function stateOf(facts: UnitFacts): UnitState {
+  const { results } = facts;
+  return {
+    status: statusOf(facts),
+    verifiedId: verifiedAmong(results)?.id ?? null,
+    reviewIds: results.filter((result) => needsReview(result, results)).map(({ id }) => id),
+  };
+}
 
 /** What some polling units add to a tally: their number by status, and the verified figures. */
 export interface Subtotal extends Figures {
   verified: number;
   pending: number;
   irregular: number;
+  notHeld: number;
 }
 
 /** What must be added to the totals above a unit that goes from one state to another. */
@@ -77,6 +91,7 @@ export function changeInTotals(from: UnitState, to: UnitState, results: UnitResu
     verified: units('verified'),
     pending: units('pending'),
     irregular: units('irregular'),
+    notHeld: units('notHeld'),
     registered: rise(after?.registered, before?.registered),
     accredited: rise(after?.accredited, before?.accredited),
     rejected: rise(after?.rejected, before?.rejected),
