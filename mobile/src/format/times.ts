@@ -3,8 +3,8 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 // Every time is shown as Lagos time, whatever zone the phone is set to.
 
-export const daysFromToday = (time: Time): number =>
-  differenceInCalendarDays(lagosClock(time), lagosClock(Date.now()));
+export const daysFromToday = (time: Time, now: Time = Date.now()): number =>
+  differenceInCalendarDays(lagosClock(time), lagosClock(now));
 
 const yearUnlessThis = (time: Time): string =>
   formatInLagos(time, 'yyyy') === formatInLagos(Date.now(), 'yyyy') ? '' : ' yyyy';
@@ -20,8 +20,8 @@ export const formatDay = (time: Time): string =>
 export const formatMoment = (time: Time): string => `${formatDay(time)}, ${formatClock(time)}`;
 
 /** `Today 11:42`, `Yesterday 17:05`, and before that in full. */
-export function formatRecent(time: Time): string {
-  const days = daysFromToday(time);
+export function formatRecent(time: Time, now: Time = Date.now()): string {
+  const days = daysFromToday(time, now);
   if (days === 0) return `Today ${formatClock(time)}`;
   return days === -1 ? `Yesterday ${formatClock(time)}` : formatMoment(time);
 }

@@ -9,6 +9,10 @@ export interface Contact {
   phoneTime: number;
 }
 
+/** The server's time at a contact, plus what the phone counted from then until `phoneTime`. */
+export const serverTimeAt = (phoneTime: number, contact: Contact | undefined): number =>
+  contact ? contact.serverTime + Math.max(0, phoneTime - contact.phoneTime) : phoneTime;
+
 const SAVE_EVERY = MINUTE;
 
 /** The server's time as the phone last heard it. Cheap phones lose their own with their battery. */
@@ -34,11 +38,8 @@ export class ServerClock {
     this.store.put('lastContact', this.lastContact).catch(logError);
   }
 
-  /** The time of the last contact, plus what the phone has counted since. */
   now(): number {
-    if (!this.lastContact) return Date.now();
-    const { serverTime, phoneTime } = this.lastContact;
-    return serverTime + Math.max(0, Date.now() - phoneTime);
+    return serverTimeAt(Date.now(), this.lastContact);
   }
 
   hasPassed(time: string): boolean {

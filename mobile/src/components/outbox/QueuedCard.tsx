@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useUploadFraction } from '../../api/queued';
 import { isSheet } from '../../api/report-writes';
 import type { KeptFile } from '../../device/device';
-import { formatRecent } from '../../format/times';
 import { countOf, dotted } from '../../format/words';
 import { isRefused, type OutboxItem, type QueuedFile } from '../../outbox/item';
 import { useAppNavigation } from '../../routing/routes';
@@ -16,6 +15,7 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { Row } from '../ui/Row';
 import { ConfirmButton } from '../ui/SheetButton';
 import { Text } from '../ui/Text';
+import { formatMadeAt } from './made-at';
 import { QueuedPill } from './QueuedPill';
 
 function UploadProgress({ item }: { item: OutboxItem }): ReactNode {
@@ -109,12 +109,13 @@ function RefusedFile({ item, file }: { item: OutboxItem; file: QueuedFile }): Re
 /** An item in the outbox: how far it has got and, if it was refused, the ways to resubmit it. */
 export function QueuedCard({ item }: { item: OutboxItem }): ReactNode {
   const navigation = useAppNavigation();
-  const { clientId, title, madeAt, files, words } = item;
+  const madeAt = formatMadeAt(item, useUserSession().clock.now());
+  const { clientId, title, files, words } = item;
   const fileCount =
     files.length > 0 && countOf(files.length, item.parentKind === 'group' ? 'document' : 'photo');
   return (
     <Card>
-      <Row icon={CloudUploadIcon} title={title} caption={dotted(formatRecent(madeAt), fileCount)}>
+      <Row icon={CloudUploadIcon} title={title} caption={dotted(madeAt, fileCount)}>
         <QueuedPill item={item} />
       </Row>
       {words === 'sent' && files.length > 0 && <UploadProgress item={item} />}
