@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { Timestamp } from './common.ts';
+import { Id, PageQuery, Timestamp } from './common.ts';
 
 /** Every privileged action that is recorded, with the words for it. */
 export const AUDIT_ACTIONS = {
@@ -16,11 +16,15 @@ export const AUDIT_ACTIONS = {
   'contest.delete': 'Deleted a contest',
   'contest.edit': 'Edited a contest',
   'contest.reopen': 'Reopened a contest',
+  'donation.dealWithFlag': "Dealt with a donation's flag",
   'event.cancel': 'Cancelled an event',
   'event.create': 'Posted an event',
   'event.edit': 'Edited an event',
   'event.renewCode': 'Renewed a check-in code',
+  'group.edit': 'Edited a support group',
   'group.review': 'Reviewed a support group',
+  'group.reviewChange': "Reviewed a group's new name or area",
+  'group.withdraw': 'Withdrew a support group',
   'incidents.export': 'Exported incidents',
   'ledger.export': 'Exported the donation ledger',
   'member.freePhone': "Freed a member's phone number",
@@ -39,6 +43,7 @@ export const AUDIT_ACTIONS = {
   'pollingDay.open': 'Opened a polling day',
   'results.export': 'Exported results',
   'rsvp.checkIn': 'Checked a member in by hand',
+  'rsvp.undoCheckIn': 'Undid a check-in',
   'task.close': 'Closed a task',
   'task.create': 'Posted a task',
   'task.edit': 'Edited a task',
@@ -46,12 +51,59 @@ export const AUDIT_ACTIONS = {
 };
 export type AuditAction = keyof typeof AUDIT_ACTIONS;
 
-export const AuditEntry = z.object({
+export const AuditTopic = z.enum([
+  'all',
+  'members',
+  'tasks',
+  'events',
+  'groups',
+  'content',
+  'elections',
+  'donations',
+]);
+export type AuditTopic = z.infer<typeof AuditTopic>;
+
+/** The first words of the actions under each topic. Null stands for all of them. */
+export const AUDIT_TOPICS: Record<AuditTopic, string[] | null> = {
+  all: null,
+  members: ['admin', 'member'],
+  tasks: ['task', 'assignment'],
+  events: ['event', 'rsvp'],
+  groups: ['group'],
+  content: ['article', 'badge', 'module', 'modules'],
+  elections: ['contest', 'incidents', 'pollingDay', 'results', 'units'],
+  donations: ['donation', 'ledger'],
+};
+
+export const isDoneToUser = (action: AuditAction): boolean =>
+  /^(member|assignment|donation|rsvp)\./.test(action);
+
+export const AuditQuery = PageQuery.extend({
+  topic: AuditTopic.default('all'),
+  actorId: Id.optional(),
+});
+export type AuditQuery = z.infer<typeof AuditQuery>;
+
+/** What is stored: ids and fixed words. */
+export const AuditRecord = z.object({
   id: z.string(),
   actorId: z.string(),
   action: z.enum(Object.keys(AUDIT_ACTIONS) as AuditAction[]),
   subjectId: z.string().nullable(),
   detail: z.record(z.string(), z.union([z.string(), z.number(), z.null()])),
   createdAt: Timestamp,
+});
+export type AuditRecord = z.infer<typeof AuditRecord>;
+
+/** Names are looked up on reading, so each is null once its owner has been deleted. */
+export const AuditEntry = AuditRecord.extend({
+  actorName: z.string().nullable(),
+  /** The user to whom it was done. */
+  userId: z.string().nullable(),
+  userName: z.string().nullable(),
+  /** The task, event or other record to which it was done. */
+  subjectName: z.string().nullable(),
+  /** The area that came with a coordinator's role. */
+  areaName: z.string().nullable(),
 });
 export type AuditEntry = z.infer<typeof AuditEntry>;

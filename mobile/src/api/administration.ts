@@ -5,7 +5,7 @@ import type {
   UsersQuery,
   UserSummary,
 } from '@townbell/contract/administration';
-import type { AuditEntry } from '@townbell/contract/audit';
+import type { AuditEntry, AuditQuery } from '@townbell/contract/audit';
 import type { PointsEntry } from '@townbell/contract/points';
 import { usePagedRead, useRead, type PagedRead, type Read } from './reading';
 import { useSend } from './sending';
@@ -21,8 +21,8 @@ export const useUser = (id: string): Read<User> =>
 export const useUserPoints = (id: string): PagedRead<PointsEntry> =>
   usePagedRead({ topic: 'admin', path: `/users/${id}/points` });
 
-export const useAuditLog = (): PagedRead<AuditEntry> =>
-  usePagedRead({ topic: 'admin', path: '/audit' }, { staleTime: 0 });
+export const useAuditLog = (params: AuditQuery): PagedRead<AuditEntry> =>
+  usePagedRead({ topic: 'admin', path: '/audit', params }, { staleTime: 0 });
 
 export function useFindUser(): (lookup: { contact: string }) => Promise<User> {
   const send = useSend();

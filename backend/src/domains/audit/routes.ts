@@ -1,17 +1,16 @@
-import { AuditEntry } from '@townbell/contract/audit';
-import { pageOf, PageQuery } from '@townbell/contract/common';
+import { AuditEntry, AuditQuery } from '@townbell/contract/audit';
+import { pageOf } from '@townbell/contract/common';
 import type { App } from '../../core/domain.ts';
-import { toPage } from '../../core/paging.ts';
 import type { Services } from '../../core/services.ts';
-import { listAuditEntries } from './queries.ts';
+import { readAuditLog } from './reading.ts';
 
-export function routes(app: App, { db }: Services): void {
+export function routes(app: App, services: Services): void {
   app.get(
     '/audit',
     {
       config: { access: ['admin'] },
-      schema: { querystring: PageQuery, response: { 200: pageOf(AuditEntry) } },
+      schema: { querystring: AuditQuery, response: { 200: pageOf(AuditEntry) } },
     },
-    async ({ query }) => toPage(await listAuditEntries(db, query.cursor)),
+    ({ query }) => readAuditLog(services, query),
   );
 }

@@ -1,61 +1,63 @@
-import { AUDIT_ACTIONS, type AuditEntry } from '@townbell/contract/audit';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import type { AuditEntry, AuditTopic } from '@townbell/contract/audit';
+import { useState, type ReactNode } from 'react';
 import { useAuditLog } from '../../api/administration';
 import { List } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
-import { ROLE_LABELS } from '../../components/roles';
-import { LinkButton } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
+import { Chips } from '../../components/ui/Chips';
 import { ScrollTextIcon } from '../../components/ui/icons';
-import { Row } from '../../components/ui/Row';
-import { labelOf } from '../../format/labels';
-import { formatRecent } from '../../format/times';
-import { countOf, dotted } from '../../format/words';
-import { useAppNavigation } from '../../routing/routes';
+import { Notice } from '../../components/ui/Notice';
+import { actorOf, AuditCard } from './AuditCard';
 
-function describeDetail({ role, status, points }: AuditEntry['detail']): string {
-  return dotted(
-    typeof role === 'string' && labelOf(ROLE_LABELS, role),
-    typeof status === 'string' && status,
-    typeof points === 'number' && countOf(points, 'point'),
-  );
-}
+const TOPICS: Record<AuditTopic, string> = {
+  all: 'All',
+  members: 'Members',
+  tasks: 'Tasks',
+  events: 'Events',
+  groups: 'Groups',
+  content: 'Content',
+  elections: 'Elections',
+  donations: 'Donations',
+};
 
-function AuditCard({
-  entry: { action, actorId, subjectId, detail, createdAt },
-}: {
-  entry: AuditEntry;
-}): ReactNode {
-  const navigation = useAppNavigation();
-  const link = (title: string, id: string | null): ReactNode =>
-    id && <LinkButton title={title} onPress={() => navigation.navigate('MemberDetail', { id })} />;
-  return (
-    <Card className="pb-0">
-      <Row
-        icon={ScrollTextIcon}
-        title={labelOf(AUDIT_ACTIONS, action)}
-        caption={dotted(formatRecent(createdAt), describeDetail(detail))}
-      />
-      <View className="min-h-4 flex-row justify-end gap-5">
-        {link('Who did it', actorId)}
-        {action.startsWith('member.') && link('To whom', subjectId)}
-      </View>
-    </Card>
-  );
-}
+const NOTHING_RECORDED = {
+  title: 'Nothing recorded yet',
+  hint: 'Each privileged action is listed here.',
+};
+const NOTHING_MATCHES = { title: 'No entries match', hint: 'Try another filter.' };
 
 export function AuditLogScreen(): ReactNode {
+  const [topic, setTopic] = useState<AuditTopic>('all');
+  const [actor, setActor] = useState<{ id: string; name: string }>();
+  const filterByActorOf = (entry: AuditEntry): void =>
+    setActor({ id: entry.actorId, name: actorOf(entry) });
+
+  const header = (
+    <>
+      <Chips choices={TOPICS} value={topic} onChange={setTopic} />
+      {actor && (
+        <Notice
+          tone="brand"
+          text={`Only what ${actor.name} did.`}
+          link={{ title: 'Show everyone', onPress: () => setActor(undefined) }}
+        />
+      )}
+    </>
+  );
+
   return (
     <Screen title="Audit log">
       <List
-        read={useAuditLog()}
+        // A person is chosen far down the list, so it starts again from the top.
+        key={actor?.id}
+        read={useAuditLog({ topic, actorId: actor?.id })}
+        header={header}
         empty={{
           icon: ScrollTextIcon,
-          title: 'Nothing recorded yet',
-          hint: 'Each privileged action is listed here.',
+          ...(topic === 'all' && !actor ? NOTHING_RECORDED : NOTHING_MATCHES),
         }}
-        renderItem={(entry) => <AuditCard entry={entry} />}
+        renderItem={(entry) => (
+          <AuditCard entry={entry} onFilterByActor={() => filterByActorOf(entry)} />
+        )}
       />
     </Screen>
   );
