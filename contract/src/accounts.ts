@@ -60,6 +60,8 @@ export const Registration = Repeatable.extend({
   referralCode: unlessBlank(optionalText('a referral code', 20)),
   consent: z.boolean('Tick the box to join.').refine(Boolean, 'Tick the box to join.'),
   consentVersion: Consent.shape.consentVersion.optional(),
+  /** Left out, the user is asked afterwards. */
+  sharesWithCoordinators: z.boolean().optional(),
 });
 export type Registration = z.infer<typeof Registration>;
 
@@ -113,6 +115,16 @@ export const ACCOUNT_DELETED = 'accountDeleted';
 export const HomeUnitChoice = Repeatable.extend({ unitId: chosenId('Choose your polling unit.') });
 export type HomeUnitChoice = z.infer<typeof HomeUnitChoice>;
 
+/** Who may have a user's details: their coordinators, or the members whom they coordinate. */
+export const ContactAudience = z.enum(['coordinators', 'members']);
+export type ContactAudience = z.infer<typeof ContactAudience>;
+
+export const ContactChoice = Repeatable.extend({
+  shared: z.boolean('Say whether your details may be shared.'),
+  audience: ContactAudience.default('coordinators'),
+});
+export type ContactChoice = z.infer<typeof ContactChoice>;
+
 export const DAYS_BETWEEN_MOVES = 30;
 
 export const User = z.object({
@@ -138,6 +150,12 @@ export const User = z.object({
   suspended: z.boolean(),
   /** True from an admin's reset until an officer gives back, whether or not there are reports. */
   reportsHidden: z.boolean(),
+  /** Whether their coordinators get their full name, phone and polling unit. Null until asked. */
+  sharesWithCoordinators: z.boolean().nullable(),
+  /** Whether those whom they coordinate get their full name and phone. Asked at each appointment. */
+  sharesWithMembers: z.boolean().nullable(),
+  /** True from each new password until they make a recovery code or decline to. */
+  recoveryCodeDue: z.boolean(),
   consentAt: Timestamp,
   consentVersion: z.number(),
   createdAt: Timestamp,

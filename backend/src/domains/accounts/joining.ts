@@ -60,6 +60,7 @@ export async function createAccount(
     passwordHash: await hashPassword(registration.password),
     clientId: registration.clientId,
     consentVersion: registration.consentVersion ?? FIRST_CONSENT_VERSION,
+    sharesWithCoordinators: registration.sharesWithCoordinators,
   };
   let user: { id: string } | undefined;
   while (!user) {

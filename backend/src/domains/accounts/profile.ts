@@ -1,11 +1,13 @@
-import type { ProfileEdit, User } from '@townbell/contract/accounts';
+import type { ContactChoice, ProfileEdit, User } from '@townbell/contract/accounts';
 import { DAY } from '@townbell/contract/time';
-import { found } from '../../core/errors.ts';
+import type { Actor } from '../../core/access.ts';
+import { forbidden, found } from '../../core/errors.ts';
 import { countGuess, type GuessLimit } from '../../core/guesses.ts';
 import { idempotentTransaction } from '../../core/idempotency.ts';
 import type { Services } from '../../core/services.ts';
 import { mustBeCurrent } from '../../core/versions.ts';
 import { updateStanding } from '../leaderboard/service.ts';
+import { shareWithCoordinators, shareWithMembers } from './choice-queries.ts';
 import { confirmPassword } from './credentials.ts';
 import { explainTakenIdentity, sealIdentity } from './joining.ts';
 import { findUser, lockUser, updateConsent, updateIdentity } from './queries.ts';
@@ -39,6 +41,21 @@ export async function editProfile(
     services.live.refresh(tx, userId, ['me']);
   });
   return readUser(services, userId);
+}
+
+export async function chooseContact(
+  services: Services,
+  actor: Actor,
+  { shared, audience, clientId }: ContactChoice,
+): Promise<User> {
+  if (audience === 'members' && actor.role !== 'coordinator') throw forbidden();
+  const share = audience === 'members' ? shareWithMembers : shareWithCoordinators;
+  const key = { userId: actor.id, clientId, action: `contact.share:${audience}` };
+  await idempotentTransaction(services, key, async (tx) => {
+    await share(tx, actor.id, shared);
+    services.live.refresh(tx, actor.id, ['me']);
+  });
+  return readUser(services, actor.id);
 }
 
 export async function recordConsent(

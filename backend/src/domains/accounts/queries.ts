@@ -29,6 +29,8 @@ export const findUser = (sql: Sql, id: string): Promise<UserRow | undefined> =>
        m.referred_by as "referredBy", m.last_login_award_date as "lastLoginAwardDate",
        m.suspended_at is not null as suspended,
        exists (select from admin_resets where user_id = m.id) as "reportsHidden",
+       m.shares_with_coordinators as "sharesWithCoordinators",
+       m.shares_with_members as "sharesWithMembers", m.recovery_code_due as "recoveryCodeDue",
        m.consent_at as "consentAt", m.consent_version as "consentVersion",
        m.created_at as "createdAt"
      from users m
@@ -52,6 +54,7 @@ interface NewUser extends SealedIdentity {
   consentVersion: number;
   referralCode: string;
   referredBy: string | null;
+  sharesWithCoordinators: boolean | undefined;
 }
 
 /** Undefined when the referral code is already another user's. */
@@ -63,8 +66,8 @@ export const insertUser = (
   sql.first(
     `insert into users (sealed_name, sealed_phone, sealed_email, phone_hash, email_hash,
        password_hash, password_client_id, referral_code, referred_by, consent_version,
-       consent_at, created_at)
-     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $11)
+       consent_at, created_at, shares_with_coordinators, recovery_code_due)
+     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $11, $12, true)
      on conflict (referral_code) do nothing returning id`,
     [
       user.sealedName,
@@ -78,6 +81,7 @@ export const insertUser = (
       user.referredBy,
       user.consentVersion,
       now,
+      user.sharesWithCoordinators,
     ],
   );
 
@@ -102,7 +106,8 @@ export async function updateRole(
 ): Promise<void> {
   await sql.run(
     `update users set role = $2, scope_unit_id = $3,
-       role_since = case when role = $2 then role_since else $4 end
+       role_since = case when role = $2 then role_since else $4 end,
+       shares_with_members = case when scope_unit_id = $3 then shares_with_members end
      where id = $1`,
     [id, role, scopeUnitId, now],
   );

@@ -1,5 +1,6 @@
 import {
   Consent,
+  ContactChoice,
   HomeUnitChoice,
   PasswordChange,
   PasswordProof,
@@ -8,10 +9,11 @@ import {
   User,
 } from '@townbell/contract/accounts';
 import { Done } from '@townbell/contract/common';
+import { OptionalBody } from '@townbell/contract/writes';
 import type { App } from '../../core/domain.ts';
 import type { Services } from '../../core/services.ts';
-import { editProfile, recordConsent } from './profile.ts';
-import { changePassword, makeRecoveryCode } from './security.ts';
+import { chooseContact, editProfile, recordConsent } from './profile.ts';
+import { changePassword, declineRecoveryCode, makeRecoveryCode } from './security.ts';
 import { moveHome, readUser } from './service.ts';
 
 export function routes(app: App, services: Services): void {
@@ -39,6 +41,12 @@ export function routes(app: App, services: Services): void {
   );
 
   app.put(
+    '/me/contact',
+    { schema: { body: ContactChoice, response: { 200: User } } },
+    ({ actor, body }) => chooseContact(services, actor, body),
+  );
+
+  app.put(
     '/me/password',
     { schema: { body: PasswordChange, response: { 200: Done } } },
     ({ actor, body }) => changePassword(services, actor, body),
@@ -48,5 +56,11 @@ export function routes(app: App, services: Services): void {
     '/me/recovery-code',
     { schema: { body: PasswordProof, response: { 200: ResetCode } } },
     ({ actor, body }) => makeRecoveryCode(services, actor.id, body),
+  );
+
+  app.post(
+    '/me/recovery-code/decline',
+    { schema: { body: OptionalBody, response: { 200: Done } } },
+    ({ actor, body }) => declineRecoveryCode(services, actor.id, body?.clientId),
   );
 }

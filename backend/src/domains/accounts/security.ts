@@ -11,6 +11,7 @@ import type { Domain } from '../../core/domain.ts';
 import { limitGuesses } from '../../core/guesses.ts';
 import { idempotent, idempotentTransaction } from '../../core/idempotency.ts';
 import type { Services } from '../../core/services.ts';
+import { markRecoveryCodeDue } from './choice-queries.ts';
 import { refuseCommonPassword } from './common-passwords.ts';
 import { checkRepeat, confirmPassword, endLockOut } from './credentials.ts';
 import { findPassword, updatePassword } from './password-queries.ts';
@@ -36,6 +37,7 @@ async function replacePassword(
   const passwordHash = await hashPassword(password);
   await updatePassword(tx, userId, { passwordHash, clientId: clientId ?? null });
   await deleteResetCodes(tx, userId);
+  await markRecoveryCodeDue(tx, userId, true);
   await endSessionsOf(services, tx, userId, 'passwordChanged', keptSessionId);
   await endLockOut(services, tx, userId);
 }
@@ -64,10 +66,21 @@ export async function makeRecoveryCode(
 ): Promise<ResetCode> {
   await confirmPassword(services, userId, password);
   const { code, key } = prepareResetCode(services.vault, { issuerId: userId, userId, clientId });
-  await idempotentTransaction(services, key, (tx) =>
-    saveResetCode(services, tx, userId, 'member', code),
-  );
+  await idempotentTransaction(services, key, async (tx) => {
+    await saveResetCode(services, tx, userId, 'member', code);
+    await markRecoveryCodeDue(tx, userId, false);
+  });
   return { code };
+}
+
+export async function declineRecoveryCode(
+  services: Services,
+  userId: string,
+  clientId?: string,
+): Promise<Done> {
+  const key = { userId, clientId, action: 'recoveryCode.decline' };
+  await idempotentTransaction(services, key, (tx) => markRecoveryCodeDue(tx, userId, false));
+  return DONE;
 }
 
 /** The admin may have used the code themselves, and must gain nothing that is kept from admins. */

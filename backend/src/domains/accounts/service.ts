@@ -24,6 +24,7 @@ import {
 } from './queries.ts';
 import { endSessionsOf } from './sessions.ts';
 
+export { contactCard, shownName, shownPhone, type SealedContact } from './contact-cards.ts';
 export { checkCredentials, confirmPassword, credentialsOf } from './credentials.ts';
 export { register } from './joining.ts';
 export { addToPoints, findByContact, findUser, lockUser, markLoginDay } from './queries.ts';
