@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { Contact, Role, User } from './accounts.ts';
+import { Contact, isInScope, Role, scopeOf, User } from './accounts.ts';
 import { Id, PageQuery } from './common.ts';
-import type { Level } from './units.ts';
+import type { Level, UnitRef } from './units.ts';
 import { Repeatable } from './writes.ts';
 
 export const SCOPE_LEVELS: readonly Level[] = ['state', 'lga', 'ward'];
@@ -15,6 +15,17 @@ export const RoleChange = Repeatable.extend({ role: Role, scopeUnitId: Id.nullis
   },
 );
 export type RoleChange = z.infer<typeof RoleChange>;
+
+/** What a coordinator is told of a change of role. */
+export const Appointment = User.pick({ id: true, role: true, scopeUnitId: true });
+export type Appointment = z.infer<typeof Appointment>;
+
+/** Whether a user may appoint and remove a unit's coordinators: inside their scope, but not to it. */
+export const mayAppointTo = (
+  user: { role: Role; scopeUnit: { code: string } | null },
+  unit: Pick<UnitRef, 'code' | 'level'>,
+): boolean =>
+  SCOPE_LEVELS.includes(unit.level) && isInScope(user, unit) && unit.code !== scopeOf(user)?.code;
 
 export const Suspension = Repeatable.extend({ suspended: z.boolean() });
 export type Suspension = z.infer<typeof Suspension>;

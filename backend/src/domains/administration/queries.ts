@@ -20,6 +20,13 @@ export const listUsers = (
 export const listActiveAdmins = (sql: Sql): Promise<{ id: string }[]> =>
   sql.rows(`select id from users where role = 'admin' and suspended_at is null`);
 
+export async function leadsApprovedGroup(sql: Sql, userId: string): Promise<boolean> {
+  const group = await sql.first(`select from groups where leader_id = $1 and status = 'approved'`, [
+    userId,
+  ]);
+  return group !== undefined;
+}
+
 const DAYS_OF_GROWTH = 14;
 
 export const countEverything = (sql: Sql, today: string): Promise<Overview> =>

@@ -1,5 +1,6 @@
-import { HomeUnitChoice, ResetCode, User } from '@townbell/contract/accounts';
+import { COORDINATING_ROLES, HomeUnitChoice, ResetCode, User } from '@townbell/contract/accounts';
 import {
+  Appointment,
   Overview,
   RoleChange,
   Suspension,
@@ -18,6 +19,7 @@ import type { Services } from '../../core/services.ts';
 import { findByContact, findUser, readUser } from '../accounts/service.ts';
 import { listEntries } from '../points/service.ts';
 import { unitCodeOf } from '../units/service.ts';
+import { appointOrRemove } from './appointing.ts';
 import { countEverything, listUsers } from './queries.ts';
 import {
   correctHomeUnit,
@@ -71,8 +73,14 @@ export function routes(app: App, services: Services): void {
 
   app.put(
     '/users/:id/role',
-    { config, schema: { params: IdParams, body: RoleChange, response } },
-    ({ actor, params, body }) => setRole(services, actor, params.id, body),
+    {
+      config: { access: COORDINATING_ROLES },
+      schema: { params: IdParams, body: RoleChange, response: { 200: User.or(Appointment) } },
+    },
+    ({ actor, params, body }) =>
+      actor.role === 'admin'
+        ? setRole(services, actor, params.id, body)
+        : appointOrRemove(services, actor, params.id, body),
   );
 
   app.put(
