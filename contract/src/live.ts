@@ -30,6 +30,7 @@ export type Topic =
   | 'news'
   | 'notices'
   | 'officers'
+  | 'people'
   | 'places'
   | 'points'
   | 'results'

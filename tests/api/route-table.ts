@@ -52,6 +52,7 @@ export const ROUTES = [
   ['GET /openapi.json', ANYONE],
   ['GET /operator', ANYONE],
   ['GET /privacy', ANYONE],
+  ['GET /join/{owner.user.referralCode}', ANYONE],
   ['GET /delete-account', ANYONE],
   ['POST /delete-account', [], ({ owner }) => ({ contact: owner.user.email, ...wrongPassword() })],
   ['POST /auth/register', ANYONE, () => aRegistration({ referralCode: '' })],
@@ -93,7 +94,15 @@ export const ROUTES = [
   ['PUT /me/consent', USERS, () => ({ consentVersion: 2 })],
   ['PUT /me/password', USERS, () => ({ ...wrongPassword(), newPassword: PASSWORD })],
   ['POST /me/recovery-code', USERS, wrongPassword],
+  ['POST /me/recovery-code/decline', USERS],
   ['DELETE /me', USERS, wrongPassword],
+
+  ['GET /me/referrals', USERS],
+  ['GET /me/coordinators', USERS],
+  ['PUT /me/contact', USERS, () => ({ shared: true, audience: 'coordinators' })],
+  ['GET /people', COORDINATING],
+  ['GET /areas/{ward.id}', IN_CHARGE],
+  ['GET /areas/{ward.id}/report.csv', IN_CHARGE],
 
   ['GET {taskPhoto}', [...IN_CHARGE, ...OWNER]],
   ['GET {incidentPhoto}', [...OFFICER, ...OWNER]],
@@ -213,6 +222,7 @@ export const ROUTES = [
   ['POST /users/lookup', ADMIN, ({ owner }) => ({ contact: owner.user.email })],
   ['GET /users/{owner.id}', ADMIN],
   ['GET /users/{owner.id}/points', ADMIN],
+  // What a coordinator may do with this route is in roles-and-phones.test.ts.
   ['PUT /users/{owner.id}/role', ADMIN, () => ({ role: 'volunteer', scopeUnitId: null })],
   ['PUT /users/{owner.id}/suspension', ADMIN, () => ({ suspended: false })],
   ['PUT /users/{owner.id}/home-unit', ADMIN, ({ home }) => ({ unitId: home.id })],
