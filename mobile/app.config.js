@@ -81,6 +81,7 @@ module.exports = {
     ],
     './plugins/http2-ping.js',
     './plugins/no-icloud-backup.js',
+    'expo-background-task',
     'expo-video',
     'expo-web-browser',
     '@react-native-community/datetimepicker',

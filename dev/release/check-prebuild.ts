@@ -88,6 +88,11 @@ await test('iOS has a scene manifest, without which iOS 27 ends the app at launc
   assert.match(infoPlist, /UIApplicationSceneManifest/);
 });
 
+await test('iOS may run the background task', () => {
+  assert.match(infoPlist, /<string>processing<\/string>/);
+  assert.match(infoPlist, /<string>com\.expo\.modules\.backgroundtask\.processing<\/string>/);
+});
+
 await test('iOS has no push entitlement', () => {
   assert.doesNotMatch(generated('ios/Townbell/Townbell.entitlements'), /aps-environment/);
 });
