@@ -6,11 +6,13 @@ import {
   Longitude,
   optionalText,
   text,
+  Timestamp,
   wholeNumber,
 } from './common.ts';
 import { Figures } from './figures.ts';
 import { FeedQuery, IncidentType, OfficerView, ReportBase, Severity } from './reports.ts';
 import { UnitRef } from './units.ts';
+import { Repeatable } from './writes.ts';
 
 export const MAX_INCIDENT_PHOTOS = 5;
 
@@ -28,10 +30,14 @@ export const CIVIC_CATEGORIES = [
 
 export const LOCATION_ADVICE = 'Add your location or type an address.';
 
+export const WORDS_ADVICE = 'Enter a description, or add a photo.';
+
+export const Description = optionalText('a description', 4000);
+
 export const IncidentDetails = z.object({
   clientId: ClientId,
   unitId: chosenId('Choose where it happened.'),
-  description: text('a description', 4000),
+  description: Description.default(''),
   photoCount: wholeNumber(0, MAX_INCIDENT_PHOTOS).default(0),
   lat: Latitude.nullish(),
   lng: Longitude.nullish(),
@@ -57,6 +63,10 @@ export type NewCivicIncident = z.infer<typeof NewCivicIncident>;
 
 export const NewIncident = z
   .discriminatedUnion('kind', [NewElectionIncident, NewCivicIncident])
+  .refine(({ description, photoCount }) => description || photoCount > 0, {
+    path: ['description'],
+    error: WORDS_ADVICE,
+  })
   .refine(({ lat, lng }) => (typeof lat === 'number') === (typeof lng === 'number'), {
     path: ['lng'],
     error: 'Give both coordinates or neither.',
@@ -66,6 +76,31 @@ export const NewIncident = z
     { path: ['addressText'], error: LOCATION_ADVICE },
   );
 export type NewIncident = z.infer<typeof NewIncident>;
+
+export const PassedTo = z.enum(
+  ['police', 'inec', 'coordinator', 'lawyers'],
+  'Choose who it was passed to.',
+);
+export type PassedTo = z.infer<typeof PassedTo>;
+
+export const NoteText = optionalText('a note', 1000);
+
+/** An officer's words on an incident, a record of who it was passed to, or both. */
+export const NewNote = Repeatable.extend({
+  text: NoteText.nullish(),
+  passedTo: PassedTo.nullish(),
+}).refine((note) => note.passedTo ?? note.text, { path: ['text'], error: 'Enter a note.' });
+export type NewNote = z.infer<typeof NewNote>;
+
+export const IncidentNote = z.object({
+  id: z.string(),
+  text: z.string().nullable(),
+  passedTo: PassedTo.nullable(),
+  /** Null once the account is deleted. */
+  officerName: z.string().nullable(),
+  createdAt: Timestamp,
+});
+export type IncidentNote = z.infer<typeof IncidentNote>;
 
 export const Incident = ReportBase.extend({
   ...OfficerView.shape,
@@ -85,6 +120,8 @@ export const Incident = ReportBase.extend({
   lat: z.number().nullable(),
   lng: z.number().nullable(),
   addressText: z.string().nullable(),
+  /** For officers only. */
+  notes: z.array(IncidentNote).optional(),
 });
 export type Incident = z.infer<typeof Incident>;
 
@@ -93,3 +130,10 @@ export const IncidentsQuery = FeedQuery.extend({
   type: IncidentType.optional(),
 });
 export type IncidentsQuery = z.infer<typeof IncidentsQuery>;
+
+export const NextIncident = z.object({ incident: Incident.nullable(), waiting: z.number() });
+export type NextIncident = z.infer<typeof NextIncident>;
+
+/** The pending incidents of high severity that no officer holds, and when the first reached us. */
+export const SeriousWaiting = z.object({ count: z.number(), oldestAt: Timestamp.nullable() });
+export type SeriousWaiting = z.infer<typeof SeriousWaiting>;

@@ -40,7 +40,7 @@ export type Topic =
 /** What the server sends. Events about reports carry ids alone, and never name a reporter. */
 export type LiveEvent =
   | { type: 'leaderboard.updated'; scope: Scope; items: Standing[]; me?: Standing }
-  | { type: 'incident.created' | 'result.created' | 'report.photo'; id: string }
+  | { type: 'incident.created' | 'result.created' | 'report.photo' | 'report.note'; id: string }
   | { type: 'incident.status' | 'result.status'; id: string; status: ReportStatus }
   | { type: 'article.retracted'; id: string }
   /** These reads are stale. The phone waits a random part of `spreadMs` before it refetches. */

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { chosenId, ClientId, Id } from './common.ts';
 import { Office } from './contests.ts';
 import { Figures, requireArithmetic } from './figures.ts';
+import { NextRequest } from './lines.ts';
 import { Duplicate, OfficerView, ReportBase, VerificationStatus } from './reports.ts';
 import { UnitRef } from './units.ts';
 import { Repeatable } from './writes.ts';
@@ -98,23 +99,9 @@ export const SentSheet = z.object({
 });
 export type SentSheet = z.infer<typeof SentSheet>;
 
-export const MAX_SKIP_IDS = 200;
-
-export const NextResultRequest = z.object({
-  /** Keeps to one area, such as a state. */
-  unitId: Id.optional(),
-  office: Office.optional(),
-  /** Results whose units are not to be handed over again. The officer keeps any hold on them. */
-  skipIds: z.array(Id).max(MAX_SKIP_IDS).default([]),
-  /** Results whose units the officer lets go of. */
-  releaseIds: z.array(Id).max(MAX_SKIP_IDS).default([]),
-});
+/** Skipping or releasing a result does so for its whole unit. */
+export const NextResultRequest = NextRequest.extend({ office: Office.optional() });
 export type NextResultRequest = z.infer<typeof NextResultRequest>;
-
-export const ReleaseRequest = NextResultRequest.pick({ releaseIds: true });
-
-/** `waiting` is counted no further than this. */
-export const MOST_WAITING_COUNTED = 5000;
 
 /** `result` is the oldest of its unit's that need a review, and `waiting` counts units. */
 export const NextResult = z.object({ result: Result.nullable(), waiting: z.number() });

@@ -1,7 +1,8 @@
 import { openHeadlessPhone } from '@townbell/dev/device/headless-phone';
 import { RoughLink } from '@townbell/dev/network/rough-link';
+import { Line } from '@townbell/mobile/api/line';
+import { RESULT_LINE } from '@townbell/mobile/api/line-kinds';
 import { correctResult, reviewReport } from '@townbell/mobile/api/report-writes';
-import { ReviewLine } from '@townbell/mobile/api/review-line';
 import { wordsToSend } from '@townbell/mobile/outbox/item';
 import axios from 'axios';
 import { expect, onTestFinished, test } from 'vitest';
@@ -24,14 +25,14 @@ async function givenOfficerInLine(seed = 1) {
     tokens,
     photo: new Blob(),
   });
-  const line = new ReviewLine(api, outbox, {});
+  const line = new Line(RESULT_LINE, api, outbox, {});
   const leave = line.open();
   onTestFinished(() => outbox.close());
 
   const state = () => line.state.getState();
   const settled = () => expect.poll(() => state().isAsking, PATIENCE).toBe(false);
   const decide = (review) =>
-    outbox.add(reviewReport('results', state().units[0].result.id, 'a sheet', review));
+    outbox.add(reviewReport('results', state().held[0].report.id, 'a sheet', review));
   const sent = () =>
     expect.poll(() => outbox.queue.items.filter(wordsToSend), PATIENCE).toEqual([]);
   await settled();
@@ -51,8 +52,8 @@ async function givenUnitsWithResults(count) {
 /** Verifies until the line is empty, and gives the codes of the units that were shown. */
 async function clearLine(officer) {
   const shown = [];
-  while (officer.state().units.length > 0) {
-    shown.push(officer.state().units[0].result.unit.code);
+  while (officer.state().held.length > 0) {
+    shown.push(officer.state().held[0].report.unit.code);
     await officer.decide({ status: 'verified' });
     await officer.settled();
   }
@@ -78,19 +79,19 @@ test('a unit whose rejection was dropped on the way is not handed to a colleague
 
   const second = await givenOfficerInLine();
 
-  expect(second.state().units).toEqual([]);
+  expect(second.state().held).toEqual([]);
 });
 
 test('a unit whose decision is refused comes back, with the refusal', async () => {
   await givenUnitsWithResults(1);
   const officer = await givenOfficerInLine();
-  await ok(verify(await givenOfficer(), officer.state().units[0].result));
+  await ok(verify(await givenOfficer(), officer.state().held[0].report));
 
   await officer.decide({ status: 'rejected', reason: 'Forged.' });
 
   await expect
-    .poll(() => officer.state().units, PATIENCE)
-    .toMatchObject([{ result: { status: 'verified' }, refused: { words: 'refused' } }]);
+    .poll(() => officer.state().held, PATIENCE)
+    .toMatchObject([{ report: { status: 'verified' }, refused: { words: 'refused' } }]);
 });
 
 test('rejecting one of two differing sheets leaves the unit on screen for the other', async () => {
@@ -101,7 +102,7 @@ test('rejecting one of two differing sheets leaves the unit on screen for the ot
 
   await officer.decide({ status: 'rejected', reason: 'Forged.' });
 
-  expect(officer.state().units).toMatchObject([{ rejectedIds: [id] }]);
+  expect(officer.state().held).toMatchObject([{ rejectedIds: [id] }]);
 });
 
 test('a unit that an officer corrects leaves their line', async () => {
@@ -112,7 +113,7 @@ test('a unit that an officer corrects leaves their line', async () => {
   await officer.sent();
   await officer.settled();
 
-  expect(officer.state().units).toEqual([]);
+  expect(officer.state().held).toEqual([]);
 });
 
 test('the units in hand are freed when an officer leaves the line', async () => {

@@ -1,5 +1,5 @@
 import type { Figures } from '@townbell/contract/figures';
-import type { NewCivicIncident, NewElectionIncident } from '@townbell/contract/incidents';
+import type { NewCivicIncident, NewElectionIncident, NewNote } from '@townbell/contract/incidents';
 import type { ReportReview } from '@townbell/contract/reports';
 import type { NewResult } from '@townbell/contract/results';
 import type { KeptFile } from '../device/device';
@@ -8,6 +8,10 @@ import type { OutboxItem, Write } from '../outbox/item';
 /* What observers and officers queue. Nothing here needs React, so the benchmark sends the same. */
 
 export const reportSubject = (id: string): string => `report:${id}`;
+
+export const notesSubject = (id: string): string => `notes:${id}`;
+
+export type ReportTopic = 'incidents' | 'results';
 
 type IncidentWords =
   | Omit<NewElectionIncident, 'clientId' | 'photoCount'>
@@ -36,7 +40,7 @@ export const submitResult = (
 });
 
 export const reviewReport = (
-  topic: 'incidents' | 'results',
+  topic: ReportTopic,
   id: string,
   title: string,
   review: ReportReview,
@@ -58,6 +62,15 @@ export const correctResult = (id: string, title: string, figures: Figures): Writ
   topics: ['results'],
 });
 
+export const noteIncident = (id: string, title: string, note: NewNote): Write => ({
+  kind: 'incident.note',
+  subject: notesSubject(id),
+  title,
+  path: `/incidents/${id}/notes`,
+  payload: note,
+  topics: ['incidents'],
+});
+
 export const isReport = (item: OutboxItem): boolean =>
   item.kind === 'incident.create' || item.kind === 'result.create';
 
@@ -67,6 +80,8 @@ export const isSheet = (item: OutboxItem): boolean => item.form?.name === 'Submi
 export const isDecision = (item: OutboxItem): boolean =>
   item.kind === 'report.review' || item.kind === 'report.correct';
 
-/** The id of the result that an officer's queued review or correction is about. */
-export const decidedResultId = (item: OutboxItem): string | undefined =>
-  /^\/results\/(\d+)\//.exec(item.path)?.[1];
+/** The id of the incident or result that an officer's queued review or correction is about. */
+export function decidedId(topic: ReportTopic, item: OutboxItem): string | undefined {
+  const [, collection, id] = item.path.split('/');
+  return isDecision(item) && collection === topic ? id : undefined;
+}

@@ -1,13 +1,10 @@
 import { useQueries } from '@tanstack/react-query';
 import type { Result, SentSheet } from '@townbell/contract/results';
-import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 import { useUserSession } from '../session/context';
 import { useMe } from './accounts';
 import { contestsAround } from './contests';
 import { queryFor, useListRead, useRead, type Read, type Source } from './reading';
 import { useRefetchOn } from './reports';
-import { ReviewLine, type LineFilters, type LineState } from './review-line';
 
 export function useResult(id: string): Read<Result> {
   const read = useRead<Result>({ topic: 'results', path: `/results/${id}` }, { staleTime: 0 });
@@ -26,15 +23,4 @@ export function useKeptSheets(): void {
   const { homeUnit } = useMe();
   const sources = homeUnit ? [SENT_SHEETS, contestsAround(homeUnit, homeUnit)] : [];
   useQueries({ queries: sources.map((source) => queryFor(api, source)) });
-}
-
-/** Keeps an officer in the review line for as long as the screen is mounted. */
-export function useReviewLine(filters: LineFilters): LineState & { line: ReviewLine } {
-  const { api, outbox } = useUserSession();
-  const [line] = useState(() => new ReviewLine(api, outbox, filters));
-  useEffect(() => line.open(), [line]);
-  useRefetchOn(({ type }) => type === 'report.photo' || type === 'result.created', {
-    refetch: () => line.fill(),
-  });
-  return { ...useStore(line.state), line };
 }

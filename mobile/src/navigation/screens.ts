@@ -57,6 +57,7 @@ import { ResultDetailScreen } from '../screens/results/ResultDetailScreen';
 import { SheetsScreen } from '../screens/results/SheetsScreen';
 import { SubmitResultScreen } from '../screens/results/SubmitResultScreen';
 import { ReviewResultScreen } from '../screens/review/ReviewResultScreen';
+import { TriageIncidentScreen } from '../screens/review/TriageIncidentScreen';
 import { SituationRoomScreen } from '../screens/situation-room/SituationRoomScreen';
 import { TallyScreen } from '../screens/situation-room/TallyView';
 import { UnverifiedUnitsScreen } from '../screens/situation-room/UnverifiedUnitsScreen';
@@ -115,6 +116,7 @@ export const SIGNED_IN_SCREENS: Screens<SignedInRoutes> = {
   ResetAccounts: ResetAccountsScreen,
   SituationRoom: SituationRoomScreen,
   ReviewResult: ReviewResultScreen,
+  TriageIncident: TriageIncidentScreen,
   CorrectResult: CorrectResultScreen,
   Tally: TallyScreen,
   UnverifiedUnits: UnverifiedUnitsScreen,

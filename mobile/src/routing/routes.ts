@@ -55,6 +55,7 @@ export type SignedInRoutes = {
   ResetAccounts: undefined;
   SituationRoom: undefined;
   ReviewResult: { unitId: string; office?: string };
+  TriageIncident: { unitId?: string } | undefined;
   CorrectResult: ById;
   Tally: { contestId: string; unitId: string };
   UnverifiedUnits: { contestId: string; unitId: string };

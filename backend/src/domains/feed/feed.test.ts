@@ -121,5 +121,5 @@ test('a deep page of a feed of 200,000 touches about as few database pages as th
     const { Plan } = (await listFeed(explaining, { cursor }, ''))[0]['QUERY PLAN'][0];
     expect(Plan['Shared Hit Blocks'] + Plan['Shared Read Blocks']).toBeLessThan(200);
   }
-  await db.run('truncate incidents');
+  await db.run('truncate incidents cascade');
 });

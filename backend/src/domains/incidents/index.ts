@@ -1,6 +1,7 @@
 import { Incident } from '@townbell/contract/incidents';
 import type { Domain } from '../../core/domain.ts';
 import { hiddenPhotoLimit, isOwn } from '../reports/service.ts';
+import { listNoteTimesBy } from './notes.ts';
 import {
   anonymiseIncidents,
   expectPhotos,
@@ -10,10 +11,14 @@ import {
   setIncidentsHidden,
 } from './queries.ts';
 import { routes } from './routes.ts';
+import { triageRoutes } from './triage-routes.ts';
 import { sightOf, unsealed } from './visibility.ts';
 
 export const incidents: Domain = {
-  routes,
+  routes(app, services) {
+    routes(app, services);
+    triageRoutes(app, services);
+  },
   onUnitsChanged: recodeIncidents,
 
   mediaParent: {
@@ -38,6 +43,7 @@ export const incidents: Domain = {
       incidents: own.map((incident) =>
         Incident.parse({ ...unsealed(vault, incident), isMine: true }),
       ),
+      notesWrittenAsOfficer: await listNoteTimesBy(db, userId),
     };
   },
 

@@ -26,6 +26,7 @@ import {
   recordDecision,
 } from '../reports/service.ts';
 import { chosenUnit, unitCodeOf, unknownUnit } from '../units/service.ts';
+import { readNotes } from './notes.ts';
 import {
   findIncident,
   findIncidentByClientId,
@@ -36,6 +37,8 @@ import {
   type IncidentRow,
 } from './queries.ts';
 import { asSeenBy, sightOf } from './visibility.ts';
+
+export { countSeriousWaiting } from './triage-queries.ts';
 
 /** The contest and figures of a result sheet that is sent on because it does not add up. */
 function irregularSheetIn(
@@ -99,6 +102,7 @@ export async function readIncident(
   return {
     ...asSeenBy(services.vault, actor, incident),
     ...(await officerView(services, services.db, actor, incident)),
+    notes: actor.role === 'officer' ? await readNotes(services, id) : undefined,
   };
 }
 

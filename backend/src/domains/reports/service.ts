@@ -17,7 +17,7 @@ export {
   type SummaryRow,
 } from './columns.ts';
 export { OUTCOME_COLUMNS, UNIT_COLUMNS } from './csv-columns.ts';
-
+export { handOutNext, holdEnd, type Line, type LineQueries } from './line.ts';
 export { listDecisions, type DecisionRow } from './queries.ts';
 
 type ReportKind = 'incident' | 'result';

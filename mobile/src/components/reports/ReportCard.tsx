@@ -30,9 +30,7 @@ export function ReportCard({ report }: { report: ReportSummary }): ReactNode {
         report.timeDoubtful && 'time uncertain',
         ...[unit.name, ...unit.trail].slice(-3).map(readableName),
       )}
-      onPress={() =>
-        navigation.navigate(kind === 'result' ? 'ResultDetail' : 'IncidentDetail', { id })
-      }
+      onPress={() => navigation.push(kind === 'result' ? 'ResultDetail' : 'IncidentDetail', { id })}
     >
       {excerpt ? <Text numberOfLines={2}>{excerpt}</Text> : null}
       <ReportPills {...report} />

@@ -1,8 +1,9 @@
-import type { Incident } from '@townbell/contract/incidents';
+import type { Incident, NewNote, PassedTo } from '@townbell/contract/incidents';
 import type { IncidentType, ReportStatus, Severity } from '@townbell/contract/reports';
 import type { UnitRef } from '@townbell/contract/units';
 import { contestTitle } from '../../format/contests';
 import { labelOf } from '../../format/labels';
+import { countOf } from '../../format/words';
 import type { PillProps } from '../ui/Pill';
 
 export const INCIDENT_TYPES: Record<IncidentType, string> = {
@@ -39,3 +40,23 @@ export function incidentTitle({
 
 export const resultTitle = (contestName: string, unit: UnitRef): string =>
   `${contestTitle(contestName)} result, ${unit.code}`;
+
+export const PASSED_TO: Record<PassedTo, string> = {
+  police: 'Police',
+  inec: 'INEC',
+  coordinator: 'Our coordinator',
+  lawyers: 'Our lawyers',
+};
+
+const PASSED_TITLES: Record<PassedTo, string> = {
+  police: 'Passed to the police',
+  inec: 'Passed to INEC',
+  coordinator: 'Passed to our coordinator',
+  lawyers: 'Passed to our lawyers',
+};
+
+export const noteTitle = ({ passedTo }: Pick<NewNote, 'passedTo'>): string =>
+  passedTo ? labelOf(PASSED_TITLES, passedTo) : 'Note';
+
+export const seriousWaitingText = (count: number): string =>
+  `${countOf(count, 'serious report')} ${count === 1 ? 'has' : 'have'} no officer`;

@@ -1,5 +1,10 @@
 import type { User } from '@townbell/contract/accounts';
-import { IncidentDetails, MAX_INCIDENT_PHOTOS } from '@townbell/contract/incidents';
+import {
+  Description,
+  IncidentDetails,
+  MAX_INCIDENT_PHOTOS,
+  WORDS_ADVICE,
+} from '@townbell/contract/incidents';
 import type { ReactNode } from 'react';
 import type { Control, Path } from 'react-hook-form';
 import { z } from 'zod';
@@ -14,13 +19,18 @@ import { Notice } from '../../components/ui/Notice';
 import { RowCard } from '../../components/ui/Row';
 import { formatPosition } from '../../format/units';
 
+const WordsAndPhotos = z.object({ description: Description, photos: KeptFiles });
+
 /** What both kinds of incident ask for. */
-export const IncidentForm = z.object({
-  description: IncidentDetails.shape.description,
-  photos: KeptFiles,
+export const IncidentForm = WordsAndPhotos.extend({
   unit: requiredUnit('Choose a polling unit.'),
   position: z.object({ lat: z.number(), lng: z.number() }).nullable(),
   addressText: IncidentDetails.shape.addressText,
+}).refine(({ description, photos }) => description || photos.length > 0, {
+  path: ['description'],
+  error: WORDS_ADVICE,
+  // Checked even while other fields are wrong, so that all the errors show at once.
+  when: ({ value }) => WordsAndPhotos.safeParse(value).success,
 });
 type Common = z.input<typeof IncidentForm>;
 
@@ -58,7 +68,7 @@ export function IncidentFields<Values extends Common, Output>({
       <TextField
         {...field('description', 'Description')}
         kind="paragraph"
-        hint="Say what you saw. Leave out your own name."
+        hint="Say what you saw, or just add a photo. Leave out your own name."
       />
       <PhotoField
         {...field('photos', 'Photos')}

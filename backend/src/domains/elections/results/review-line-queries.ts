@@ -1,14 +1,6 @@
-import { MOST_WAITING_COUNTED } from '@townbell/contract/results';
+import { MOST_WAITING_COUNTED } from '@townbell/contract/lines';
 import type { Sql } from '../../../core/database.ts';
-
-/** The part of the review line that an officer is working on. */
-export interface Line {
-  /** Empty for the nation. */
-  unitCode: string;
-  office: string | undefined;
-  officerId: string;
-  skipIds: string[];
-}
+import type { Line } from '../../reports/service.ts';
 
 export interface WaitingUnit {
   contestId: string;

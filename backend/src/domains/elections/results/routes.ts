@@ -1,10 +1,10 @@
 import { Done, DONE, IdParams, pageOf } from '@townbell/contract/common';
+import { ReleaseRequest } from '@townbell/contract/lines';
 import { ReportReview } from '@townbell/contract/reports';
 import {
   NewResult,
   NextResult,
   NextResultRequest,
-  ReleaseRequest,
   Result,
   ResultCorrection,
   SentSheet,
