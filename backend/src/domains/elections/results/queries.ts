@@ -118,6 +118,23 @@ export const listSentSheets = (sql: Sql, userId: string): Promise<SentSheet[]> =
     [userId],
   );
 
+/** A `NewResult` with its `Timing`, given as JSON in $2. */
+const SENT = `
+  select * from jsonb_to_record($2) as sent (
+    "clientId" text, "contestId" bigint, "puId" bigint, "sheetFromId" bigint,
+    registered int, accredited int, rejected int, votes jsonb,
+    "madeAt" timestamptz, "receivedAt" timestamptz, "isDoubtful" boolean
+  )`;
+
+/** Saves `sent` as a result of user $1. */
+const INSERT_SENT = `
+  insert into results (reporter_id, client_id, contest_id, pu_id, unit_code, sheet_from_id,
+    registered, accredited, rejected, votes, made_at, created_at, time_doubtful)
+  select $1, "clientId", "contestId", "puId", (select code from units where id = "puId"),
+    (select coalesce(sheet_from_id, id) from results where id = "sheetFromId"),
+    registered, accredited, rejected, votes, "madeAt", "receivedAt", "isDoubtful"
+  from sent`;
+
 /** Undefined when the user has already sent as many results as they may for that unit and contest. */
 export const insertResult = (
   sql: Sql,
@@ -126,23 +143,45 @@ export const insertResult = (
   timing: Timing,
 ): Promise<ResultRow | undefined> =>
   sql.first(
-    `with r as (
-       insert into results (reporter_id, client_id, contest_id, pu_id, unit_code, sheet_from_id,
-         registered, accredited, rejected, votes, made_at, created_at, time_doubtful)
-       select $1, "clientId", "contestId", "puId", (select code from units where id = "puId"),
-         (select coalesce(sheet_from_id, id) from results where id = "sheetFromId"),
-         registered, accredited, rejected, votes, "madeAt", "receivedAt", "isDoubtful"
-       from jsonb_to_record($2) as sent (
-         "clientId" text, "contestId" bigint, "puId" bigint, "sheetFromId" bigint,
-         registered int, accredited int, rejected int, votes jsonb,
-         "madeAt" timestamptz, "receivedAt" timestamptz, "isDoubtful" boolean
-       )
+    `with sent as (${SENT}),
+     r as (
+       ${INSERT_SENT}
        where ${MAX_RESULTS_PER_SHEET} > (
          select count(*) from results
          where contest_id = "contestId" and pu_id = "puId" and reporter_id = $1
            and not hidden and corrects_id is null
        )
        returning *
+     )
+     select ${COLUMNS} from r join units u on u.id = r.pu_id join contests c on c.id = r.contest_id`,
+    [reporterId, { ...result, ...timing }],
+  );
+
+/**
+ * The common case in one statement: the first sheet from its unit, with only parties that are on
+ * the ballot, makes a silent unit pending. In any other case it saves nothing and gives undefined.
+ */
+export const insertUnitsFirstResult = (
+  sql: Sql,
+  reporterId: string,
+  result: NewResult,
+  timing: Timing,
+): Promise<ResultRow | undefined> =>
+  sql.first(
+    `with sent as (${SENT}),
+     unit as (
+       insert into contest_units (contest_id, pu_id, unit_code, status)
+       select c.id, u.id, u.code, 'pending'
+       from sent join contests c on c.id = "contestId" join units u on u.id = "puId"
+       where u.level = 'pu' and u.path && c.unit_ids and votes - c.parties = '{}' and "sheetFromId" is null
+       for key share of c
+       on conflict do nothing returning *
+     ),
+     r as (${INSERT_SENT} where exists (select from unit) returning *),
+     totals as (
+       insert into area_tallies as total (contest_id, area_id, pending)
+       select contest_id, unnest(array[lga_of(u), ward_of(u)]), 1 from r join units u on u.id = r.pu_id
+       on conflict (contest_id, area_id) do update set pending = total.pending + 1
      )
      select ${COLUMNS} from r join units u on u.id = r.pu_id join contests c on c.id = r.contest_id`,
     [reporterId, { ...result, ...timing }],

@@ -46,14 +46,20 @@ export async function submitResult(
         throw conflict('tooManyResults', message);
       }
       if (added.sheetPhotoUrl) await supersedeEarlier(services, tx, added.id);
-      services.live.publish(tx, ['officers'], { type: 'result.created', id: added.id });
       return added;
     });
   }
 
-  const saved = await idempotent(
-    () => services.db.transaction(insert),
-    () => queries.findResultByClientId(services.db, actor.id, result.clientId),
+  async function create(): Promise<queries.ResultRow> {
+    const added =
+      (await queries.insertUnitsFirstResult(services.db, actor.id, result, timing)) ??
+      (await services.db.transaction(insert));
+    services.live.publishNow(['officers'], { type: 'result.created', id: added.id });
+    return added;
+  }
+
+  const saved = await idempotent(create, () =>
+    queries.findResultByClientId(services.db, actor.id, result.clientId),
   );
   if (actor.role !== 'officer') return asSeenBy(actor, saved);
   // Officers are told whether it is a duplicate, which is settled only after it is saved.
