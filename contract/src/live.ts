@@ -1,11 +1,17 @@
 import { z } from 'zod';
+import { Id } from './common.ts';
 import { Scope, type Standing } from './leaderboard.ts';
 import type { ReportStatus } from './reports.ts';
+
+/** So that the message fits the server's limit of a kilobyte. */
+export const MAX_IDS_PER_WATCH = 40;
 
 /** What a phone sends on the socket. A socket watches one board at a time. */
 export const LiveRequest = z.discriminatedUnion('type', [
   z.object({ type: z.literal('leaderboard.watch'), scope: Scope }),
   z.object({ type: z.literal('leaderboard.unwatch') }),
+  // Adds to the reports of which an officer hears every event, and not just one a second.
+  z.object({ type: z.literal('reports.watch'), ids: z.array(Id).max(MAX_IDS_PER_WATCH) }),
   z.object({ type: z.literal('ping') }),
 ]);
 export type LiveRequest = z.infer<typeof LiveRequest>;

@@ -7,7 +7,9 @@ import type { Actor } from './access.ts';
 import { audiencesOf, coordinatorsOf, type Audience } from './audiences.ts';
 import type { Database, Transaction } from './database.ts';
 import type { Logger } from './log.ts';
+import { isReportEvent, OfficerSockets } from './officer-sockets.ts';
 import { Relay } from './relay.ts';
+import { sendOrDrop } from './socket-sending.ts';
 
 export type { Audience };
 
@@ -39,18 +41,13 @@ const STAFF_SPREAD_MS = 2 * SECOND;
 
 const COORDINATORS_HEAR_EVERY_MS = 10 * SECOND;
 
-/** What may wait in our memory for one socket, beyond what the system's own buffer holds. */
-export const MOST_BYTES_UNSENT = 32 * 1024;
-
-/** Sends JSON text, or drops a socket that has fallen behind. Its phone reconnects and refetches. */
-export function sendOrDrop(socket: WebSocket, message: string | Buffer): void {
-  if (socket.bufferedAmount > MOST_BYTES_UNSENT) socket.terminate();
-  else socket.send(message, { binary: false });
-}
+/** In one process. A phone has one, and leaves another behind each time that its signal drops. */
+export const MOST_SOCKETS_PER_USER = 10;
 
 /** Sends events to open sockets, whichever process holds them, after the transaction commits. */
 export class Live {
   readonly relay: Relay<Signal>;
+  readonly officers = new OfficerSockets();
   private readonly sockets = new Map<Audience, Set<WebSocket>>();
   private readonly boardListeners: ((change: BoardChange) => void)[] = [];
 
@@ -116,6 +113,8 @@ export class Live {
   }
 
   join(socket: WebSocket, actor: Actor): void {
+    this.makeRoomForSocket(actor.id);
+    if (actor.role === 'officer') this.officers.join(socket);
     const audiences = audiencesOf(actor);
     for (const audience of audiences) {
       const group = this.sockets.get(audience) ?? new Set();
@@ -130,19 +129,32 @@ export class Live {
     });
   }
 
+  /** The oldest go, since they are the likeliest to be dead. */
+  private makeRoomForSocket(userId: string): void {
+    const newestFirst = [...this.socketsOf([`user:${userId}`])].reverse();
+    for (const socket of newestFirst.slice(MOST_SOCKETS_PER_USER - 1)) socket.terminate();
+  }
+
+  private socketsOf(audiences: Audience[]): Set<WebSocket> {
+    return new Set(audiences.flatMap((audience) => [...(this.sockets.get(audience) ?? [])]));
+  }
+
   private deliver(signal: Signal): void {
     if (signal.kind === 'boardChanged') {
       for (const listener of this.boardListeners) listener(signal.change);
-      return;
+    } else if (signal.kind === 'disconnect') {
+      for (const socket of this.socketsOf(signal.to)) socket.close(SERVICE_RESTART);
+    } else if (isReportEvent(signal.event) && signal.to.includes('officers')) {
+      const others = signal.to.filter((audience) => audience !== 'officers');
+      this.officers.send(signal.event);
+      this.send(others, signal.event);
+    } else {
+      this.send(signal.to, signal.event);
     }
-    const sockets = new Set(
-      signal.to.flatMap((audience) => [...(this.sockets.get(audience) ?? [])]),
-    );
-    if (signal.kind === 'disconnect') {
-      for (const socket of sockets) socket.close(SERVICE_RESTART);
-      return;
-    }
-    const message = Buffer.from(JSON.stringify(signal.event));
-    for (const socket of sockets) sendOrDrop(socket, message);
+  }
+
+  private send(to: Audience[], event: LiveEvent): void {
+    const message = Buffer.from(JSON.stringify(event));
+    for (const socket of this.socketsOf(to)) sendOrDrop(socket, message);
   }
 }

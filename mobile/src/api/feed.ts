@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useUserSession } from '../session/context';
 import { useIsLive, useLiveEvents } from './live';
 import { keyOf, usePagedRead, type PagedRead, type Source } from './reading';
-import { useRefetchOn } from './reports';
+import { useRefetchOn, useWatchReports } from './reports';
 
 interface Feed extends PagedRead<ReportSummary> {
   /** Reports that came after what is on screen. They wait until it is refetched. */
@@ -55,6 +55,7 @@ export function useFeed(filters: FeedQuery): Feed {
   useEffect(() => void startAfresh(), [filters]);
   useEffect(() => live.state.subscribe(({ connected }) => !connected && setGap(true)), [live]);
 
+  useWatchReports(read.data?.map(({ id }) => id) ?? []);
   useLiveEvents((event) => {
     if ('status' in event && read.data?.some(({ id }) => id === event.id))
       setDecided((earlier) => ({ ...earlier, [event.id]: event.status }));

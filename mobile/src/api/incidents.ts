@@ -2,14 +2,14 @@ import type { Incident, IncidentsQuery, SeriousWaiting } from '@townbell/contrac
 import type { ReportSummary } from '@townbell/contract/reports';
 import { SECOND } from '@townbell/contract/time';
 import { usePagedRead, useRead, type PagedRead, type Read } from './reading';
-import { isAbout, useRefetchOn } from './reports';
+import { useRefetchOn, useRefetchOnChangeTo } from './reports';
 
 export function useIncident(id: string): Read<Incident> {
   const read = useRead<Incident>(
     { topic: 'incidents', path: `/incidents/${id}` },
     { staleTime: 0 },
   );
-  useRefetchOn(isAbout(id), read);
+  useRefetchOnChangeTo([id], read);
   return read;
 }
 

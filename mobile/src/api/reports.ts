@@ -3,7 +3,9 @@ import type { LiveEvent } from '@townbell/contract/live';
 import type { ReportSummary } from '@townbell/contract/reports';
 import { SECOND } from '@townbell/contract/time';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useLiveEvents } from './live';
+import { useUserSession } from '../session/context';
+import { useMe } from './accounts';
+import { useIsLive, useLiveEvents } from './live';
 import { usePagedRead, type PagedRead, type Read, type Source } from './reading';
 
 export const MY_REPORTS: Source = { topic: 'myReports', path: '/me/reports', essential: true };
@@ -38,7 +40,23 @@ export function useRefetchOn(
   }, [isStale, isFocused]);
 }
 
-export const isAbout =
-  (id: string) =>
-  (event: LiveEvent): boolean =>
-    'id' in event && event.id === id;
+/** An officer hears of other reports only once a second, but misses nothing about these. */
+export function useWatchReports(ids: string[]): void {
+  const { live } = useUserSession();
+  const isOfficer = useMe().role === 'officer';
+  const isLive = useIsLive();
+  const watched = useRef(new Set<string>());
+
+  useEffect(() => {
+    // A new socket watches nothing, so all are named again once the link is back.
+    const wanted = isOfficer && isLive ? ids : [];
+    live.watchReports(wanted.filter((id) => !watched.current.has(id)));
+    watched.current = new Set(wanted);
+  }, [live, isOfficer, isLive, ids]);
+}
+
+/** Refetches when any of these reports is decided on, or gains a photo. */
+export function useRefetchOnChangeTo(ids: string[], read: Pick<Read<unknown>, 'refetch'>): void {
+  useWatchReports(ids);
+  useRefetchOn((event) => 'id' in event && ids.includes(event.id), read);
+}

@@ -4,12 +4,12 @@ import { useUserSession } from '../session/context';
 import { useMe } from './accounts';
 import { contestsAround } from './contests';
 import { queryFor, useListRead, useRead, type Read, type Source } from './reading';
-import { useRefetchOn } from './reports';
+import { useRefetchOnChangeTo } from './reports';
 
 export function useResult(id: string): Read<Result> {
   const read = useRead<Result>({ topic: 'results', path: `/results/${id}` }, { staleTime: 0 });
   const ids = [id, ...(read.data?.submissions ?? []).map((submission) => submission.id)];
-  useRefetchOn((event) => 'id' in event && ids.includes(event.id), read);
+  useRefetchOnChangeTo(ids, read);
   return read;
 }
 

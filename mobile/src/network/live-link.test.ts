@@ -1,3 +1,4 @@
+import { LiveRequest } from '@townbell/contract/live';
 import { MINUTE, SECOND } from '@townbell/contract/time';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { LiveLink } from './live-link';
@@ -58,4 +59,14 @@ test('a socket given up while it was connecting is closed once it opens', async 
   sockets[1].onopen();
 
   expect(sockets[1].close).toHaveBeenCalledOnce();
+});
+
+test('a long list of reports is watched in messages that the server takes', async () => {
+  const { link, sockets } = await givenOpenLink();
+  const ids = Array.from({ length: 100 }, (_, index) => String(index + 1));
+
+  link.watchReports(ids);
+
+  const sent = sockets[0].send.mock.calls.map(([text]) => LiveRequest.parse(JSON.parse(text)));
+  expect(sent.flatMap((request) => request.ids)).toEqual(ids);
 });

@@ -1,5 +1,5 @@
 import type { Scope } from '@townbell/contract/leaderboard';
-import type { LiveEvent, LiveRequest } from '@townbell/contract/live';
+import { MAX_IDS_PER_WATCH, type LiveEvent, type LiveRequest } from '@townbell/contract/live';
 import { MINUTE, SECOND } from '@townbell/contract/time';
 import { createStore } from 'zustand/vanilla';
 import type { Network, Socket } from '../device/device';
@@ -27,7 +27,7 @@ export class LiveLink {
   private watched: Scope | undefined;
 
   constructor(
-    private readonly network: Network,
+    private readonly network: Pick<Network, 'serverUrl' | 'openSocket'>,
     private readonly hooks: Hooks,
   ) {}
 
@@ -70,6 +70,12 @@ export class LiveLink {
   watchBoard(scope: Scope | undefined): void {
     this.watched = scope;
     this.send(scope ? { type: 'leaderboard.watch', scope } : { type: 'leaderboard.unwatch' });
+  }
+
+  /** Asks for every event about these reports, for as long as the present socket lasts. */
+  watchReports(ids: string[]): void {
+    for (let start = 0; start < ids.length; start += MAX_IDS_PER_WATCH)
+      this.send({ type: 'reports.watch', ids: ids.slice(start, start + MAX_IDS_PER_WATCH) });
   }
 
   private send(request: LiveRequest): void {

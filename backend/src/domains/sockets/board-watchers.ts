@@ -1,8 +1,8 @@
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import type { WebSocket } from '@fastify/websocket';
 import type { LiveEvent } from '@townbell/contract/live';
-import { sendOrDrop } from '../../core/live.ts';
 import type { Services } from '../../core/services.ts';
+import { sendOrDrop } from '../../core/socket-sending.ts';
 import { readTop, type BoardRef } from '../leaderboard/service.ts';
 
 /** Changes that come within this time of one another are sent as one. */

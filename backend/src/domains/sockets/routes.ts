@@ -4,21 +4,26 @@ import { MINUTE } from '@townbell/contract/time';
 import type { Actor } from '../../core/access.ts';
 import type { App } from '../../core/domain.ts';
 import { Refusal } from '../../core/errors.ts';
-import { sendOrDrop } from '../../core/live.ts';
 import type { Services } from '../../core/services.ts';
+import { sendOrDrop } from '../../core/socket-sending.ts';
 import { boardOf } from '../leaderboard/service.ts';
 import { BoardWatchers } from './board-watchers.ts';
+import { limitMessages } from './message-limit.ts';
 
 /** After this much silence the system probes a socket, and drops it if the phone has gone. */
 const PROBE_AFTER = 2 * MINUTE;
 
-function serve(socket: WebSocket, actor: Actor, watchers: BoardWatchers): void {
+function serve({ live }: Services, socket: WebSocket, actor: Actor, watchers: BoardWatchers): void {
   const reply = (event: LiveEvent): void => sendOrDrop(socket, JSON.stringify(event));
   let stopWatching: (() => void) | undefined;
 
   function handle(request: LiveRequest): void {
     if (request.type === 'ping') {
       reply({ type: 'pong' });
+      return;
+    }
+    if (request.type === 'reports.watch') {
+      live.officers.watch(socket, request.ids);
       return;
     }
     stopWatching?.();
@@ -48,6 +53,7 @@ export function routes(app: App, services: Services): void {
   app.get('/live', { websocket: true }, (socket, request) => {
     request.socket.setKeepAlive(true, PROBE_AFTER);
     services.live.join(socket, request.actor);
-    serve(socket, request.actor, watchers);
+    limitMessages(socket);
+    serve(services, socket, request.actor, watchers);
   });
 }

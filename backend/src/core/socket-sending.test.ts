@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { MOST_BYTES_UNSENT, sendOrDrop } from './live.ts';
+import { MOST_BYTES_UNSENT, sendOrDrop } from './socket-sending.ts';
 
 test('a socket that has fallen behind is dropped, and sent no more', () => {
   const socket = { bufferedAmount: MOST_BYTES_UNSENT + 1, send: vi.fn(), terminate: vi.fn() };
