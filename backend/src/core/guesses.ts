@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@townbell/contract/time';
 import type { Sql } from './database.ts';
-import { tooMany } from './errors.ts';
+import { Refusal, tooMany } from './errors.ts';
 import type { Services } from './services.ts';
 
 export interface GuessLimit {
@@ -47,11 +47,19 @@ export async function limitGuesses<Result>(
   attempt: () => Promise<Result>,
 ): Promise<Result> {
   await countGuess(services, target, WRONG_SECRETS);
-  const result = await attempt();
-  await services.db.run('update guesses set count = count - 1 where target_hash = $1', [
-    services.vault.fingerprint(target),
-  ]);
+  const result = await attempt().catch(async (error: unknown) => {
+    // We were too busy to look at the secret, so it was no guess.
+    if (error instanceof Refusal && error.statusCode === 503) await uncountGuess(services, target);
+    throw error;
+  });
+  await uncountGuess(services, target);
   return result;
+}
+
+async function uncountGuess({ db, vault }: Services, target: string): Promise<void> {
+  await db.run('update guesses set count = count - 1 where target_hash = $1', [
+    vault.fingerprint(target),
+  ]);
 }
 
 export async function forgetGuesses(
