@@ -1,38 +1,63 @@
 import { Readable } from 'node:stream';
 import { formatInLagos } from '@townbell/contract/time';
-import { stringify } from 'csv-stringify';
+import { stringify } from 'csv-stringify/sync';
 import type { FastifyReply } from 'fastify';
+import { downloads, inExportTurn } from './export-turns.ts';
+
+/** Some milliseconds of work, which is as long as an export keeps another request waiting. */
+const ROWS_PER_TURN = 100;
 
 /** Each column's heading, and how to get its cell from a row. */
 export type CsvColumns<Row> = Record<string, (row: Row) => string | number | null>;
+
+type Rows<Row> = AsyncIterable<Row> | Iterable<Row>;
 
 /** For a column whose heading ends in "(Lagos time)". */
 export const csvTime = (time: string | null): string | null =>
   time && formatInLagos(time, 'yyyy-MM-dd HH:mm:ss');
 
-/** Streams a CSV that Excel opens with its letters intact, and in which no cell is a formula. */
-export function csvStream<Row>(
-  columns: CsvColumns<Row>,
-  rows: AsyncIterable<Row> | Iterable<Row>,
-): Readable {
-  const cellsOf = (row: Row): unknown[] => Object.values(columns).map((cell) => cell(row));
-  return Readable.from(rows)
-    .map(cellsOf)
-    .compose<Readable>(
-      stringify({
-        bom: true,
-        header: true,
-        columns: Object.keys(columns),
-        escape_formulas: true,
-        quoted_string: true,
-        record_delimiter: 'windows',
-      }),
-    );
+async function* csvPieces<Row>(columns: CsvColumns<Row>, rows: Rows<Row>): AsyncGenerator<string> {
+  let records: unknown[][] = [];
+  let isFirst = true;
+  const piece = (): string =>
+    stringify(records, {
+      bom: isFirst,
+      header: isFirst,
+      columns: Object.keys(columns),
+      escape_formulas: true,
+      quoted_string: true,
+      record_delimiter: 'windows',
+    });
+
+  for await (const row of rows) {
+    if (records.length === ROWS_PER_TURN) {
+      yield piece();
+      records = [];
+      isFirst = false;
+    }
+    records.push(Object.values(columns).map((cell) => cell(row)));
+  }
+  yield piece();
 }
 
-/** `fileName` is ours, never a user's text. */
-export const sendCsv = (reply: FastifyReply, fileName: string, csv: Readable): FastifyReply =>
-  reply
-    .type('text/csv; charset=utf-8')
-    .header('content-disposition', `attachment; filename="${fileName}"`)
-    .send(csv);
+/**
+ * Streams a CSV that Excel opens with its letters intact, and in which no cell is a formula. Its
+ * rows are read only as fast as they are sent, and in turn with every other export's.
+ */
+export function csvStream<Row>(columns: CsvColumns<Row>, rows: Rows<Row>): Readable {
+  const pieces = csvPieces(columns, rows);
+  const inTurns: AsyncIterator<string> = {
+    next: () => inExportTurn(() => pieces.next()),
+    return: () => pieces.return(undefined),
+  };
+  return Readable.from({ [Symbol.asyncIterator]: () => inTurns }, { objectMode: false });
+}
+
+/** Sends a `csvStream`, and resolves once it has gone. `fileName` is ours, never a user's text. */
+export const sendCsv = (reply: FastifyReply, fileName: string, csv: Readable): Promise<void> =>
+  downloads.run(reply.request.actor.id, async () => {
+    await reply
+      .type('text/csv; charset=utf-8')
+      .header('content-disposition', `attachment; filename="${fileName}"`)
+      .send(csv);
+  });

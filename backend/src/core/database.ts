@@ -102,7 +102,8 @@ export class Database extends Sql {
 
 /**
  * A link that is silently dropped raises no error. Keep-alive finds that out while it is idle, and
- * `queryTimeout` while a query waits on it.
+ * `queryTimeout` while a query waits on it. PostgreSQL itself ends a statement after half that time,
+ * since one that we merely gave up on would go on running, with its locks.
  */
 export async function connect(url: string, log: Logger, queryTimeout = MINUTE): Promise<Database> {
   const pool = new pg.Pool({
@@ -112,6 +113,7 @@ export async function connect(url: string, log: Logger, queryTimeout = MINUTE): 
     keepAlive: true,
     keepAliveInitialDelayMillis: 10 * SECOND,
     query_timeout: queryTimeout,
+    statement_timeout: queryTimeout / 2,
   });
   const noteLoss = (err: Error): void => log.warn({ err }, 'database connection lost');
   pool.on('error', noteLoss);

@@ -25,7 +25,7 @@ export const wholeList = <Item>(items: Item[]): Page<Item> => ({ items, nextCurs
 /** Walks a list of any length, holding only one batch of it at a time. */
 export async function* everyRow<Row extends { id: string }>(
   readBatch: (cursor: string | undefined, limit: number) => Promise<Row[]>,
-  batchSize = 2000,
+  batchSize = 500,
 ): AsyncGenerator<Row> {
   let batch: Row[] = [];
   do {

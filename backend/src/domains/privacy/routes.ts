@@ -5,6 +5,7 @@ import { Operator } from '@townbell/contract/privacy';
 import { z } from 'zod';
 import type { App, Domain } from '../../core/domain.ts';
 import { Refusal, validated } from '../../core/errors.ts';
+import { downloads } from '../../core/export-turns.ts';
 import { sendPage } from '../../core/pages.ts';
 import type { Services } from '../../core/services.ts';
 import { checkCredentials, credentialsOf } from '../accounts/service.ts';
@@ -17,7 +18,10 @@ export function routes(app: App, services: Services, domains: readonly Domain[])
   app.get(
     '/me/export',
     { schema: { response: { 200: z.record(z.string(), z.unknown()) } } },
-    ({ actor }) => exportUser(services, domains, actor.id),
+    ({ actor }, reply) =>
+      downloads.run(actor.id, async () => {
+        await reply.send(await exportUser(services, domains, actor.id));
+      }),
   );
 
   app.delete(

@@ -1,19 +1,22 @@
 import { DONE, type Done } from '@townbell/contract/common';
 import type { Domain } from '../../core/domain.ts';
+import { inExportTurn } from '../../core/export-turns.ts';
 import { idempotent } from '../../core/idempotency.ts';
 import type { Services } from '../../core/services.ts';
 import { closeAccount, confirmPassword, findUser } from '../accounts/service.ts';
 import { mustLeaveAnAdmin } from '../administration/service.ts';
 
-export async function exportUser(
+export function exportUser(
   services: Services,
   domains: readonly Domain[],
   userId: string,
 ): Promise<Record<string, unknown>> {
-  const sections = {};
-  for (const domain of domains)
-    Object.assign(sections, await domain.exportUser?.(services, userId));
-  return sections;
+  return inExportTurn(async () => {
+    const sections = {};
+    for (const domain of domains)
+      Object.assign(sections, await domain.exportUser?.(services, userId));
+    return sections;
+  });
 }
 
 /** The user's row is deleted, not blanked, so that nothing can go on pointing at them. */
