@@ -1,6 +1,9 @@
-import { MOST_QUERIES_WAITING } from '@townbell/backend/core/overload';
-import { expect, test } from 'vitest';
-import { givenVolunteer } from '../support/users.ts';
+import { once } from 'node:events';
+import { FLOOD, MOST_QUERIES_WAITING } from '@townbell/backend/core/overload';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { aPhoto } from '../support/files.ts';
+import { anIncident, aResult, givenContest, givenIncident } from '../support/reports.ts';
+import { givenVolunteer, HOME } from '../support/users.ts';
 import { times, world } from '../support/world.ts';
 
 /** Runs `act` while every connection is taken and that many queries wait for one. */
@@ -25,7 +28,7 @@ function expectBusyReply({ status, headers, body }) {
 test('a request is turned away while too many wait for the database', async () => {
   const user = await givenVolunteer();
 
-  expectBusyReply(await whileStarved(MOST_QUERIES_WAITING, () => user.get('/home')));
+  expectBusyReply(await whileStarved(MOST_QUERIES_WAITING.ordinary, () => user.get('/home')));
 });
 
 test('a request that gets no connection in time is turned away', async () => {
@@ -41,7 +44,95 @@ test('a request that gets no connection in time is turned away', async () => {
 
 test('the server serves again once the line has cleared', async () => {
   const user = await givenVolunteer();
-  await whileStarved(MOST_QUERIES_WAITING, () => user.get('/home'));
+  await whileStarved(MOST_QUERIES_WAITING.ordinary, () => user.get('/home'));
 
   expect((await user.get('/home')).status).toBe(200);
+});
+
+/** The reply to a request that arrives while that many queries wait, which are then let through. */
+async function replyBehind(waiting, send) {
+  const { pool } = world().services.db;
+  let reply;
+  await whileStarved(waiting, async () => {
+    const arrival = once(world().app.server, 'request');
+    reply = send();
+    await arrival;
+    await vi.waitUntil(() => pool.waitingCount > waiting, 20_000);
+  });
+  return reply;
+}
+
+test('an incident gets in while ordinary requests are turned away', async () => {
+  const user = await givenVolunteer();
+  const incident = anIncident({ unitId: (await user.unit(HOME)).id });
+
+  const reply = await replyBehind(MOST_QUERIES_WAITING.ordinary, () =>
+    user.post('/incidents', incident),
+  );
+
+  expect(reply.status).toBe(200);
+});
+
+test('a result gets in while ordinary requests are turned away', async () => {
+  const [user, contest] = [await givenVolunteer(), await givenContest()];
+  const result = aResult({ contestId: contest.id, puId: (await user.unit(HOME)).id });
+
+  const reply = await replyBehind(MOST_QUERIES_WAITING.ordinary, () =>
+    user.post('/results', result),
+  );
+
+  expect(reply.status).toBe(200);
+});
+
+test("a report's photo gets in while ordinary requests are turned away", async () => {
+  const [by, photo] = [await givenVolunteer(), await aPhoto()];
+  const { id } = await givenIncident({ by, photoCount: 1 });
+
+  const reply = await replyBehind(MOST_QUERIES_WAITING.ordinary, () =>
+    by.upload('incident', id, photo),
+  );
+
+  expect(reply.status).toBe(200);
+});
+
+test('a token is renewed while ordinary requests are turned away', async () => {
+  const { tokens } = await givenVolunteer();
+
+  const reply = await replyBehind(MOST_QUERIES_WAITING.ordinary, () =>
+    world().visitor.post('/auth/refresh', tokens),
+  );
+
+  expect(reply.status).toBe(200);
+});
+
+test('a reconnecting phone is turned away first', async () => {
+  const user = await givenVolunteer();
+
+  expectBusyReply(
+    await whileStarved(MOST_QUERIES_WAITING.reconnection, () => user.post('/me/visit')),
+  );
+});
+
+/** A user of a server that has had a flood of connections this second, and was busy for that share of it. */
+async function givenUserInFlood(utilization) {
+  const user = await givenVolunteer();
+  vi.useFakeTimers({ toFake: ['setInterval'] });
+  const { url } = await world().addServer().finally(vi.useRealTimers);
+  const spy = vi.spyOn(performance, 'eventLoopUtilization').mockReturnValue({ utilization });
+  onTestFinished(() => spy.mockRestore());
+  user.origin = url;
+  await times(FLOOD.connectionsInASecond + 1, () => user.get('/operator', { connection: 'close' }));
+  return user;
+}
+
+test('a flood of connections that leaves no time to spare turns reconnecting phones away', async () => {
+  expectBusyReply(await (await givenUserInFlood(1)).post('/me/visit'));
+});
+
+test('a flood of connections turns no read away', async () => {
+  expect((await (await givenUserInFlood(1)).get('/home')).status).toBe(200);
+});
+
+test('with time to spare, a flood of connections turns no phone away', async () => {
+  expect((await (await givenUserInFlood(0.5)).post('/me/visit')).status).toBe(200);
 });
