@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 import type { Extension } from '@townbell/backend/app';
@@ -39,9 +40,10 @@ const isSeeded = async (db: Database): Promise<boolean> =>
 export async function startDevServer({ name, env, extend }: DevServerOptions): Promise<Server> {
   const database = databaseName(name);
   const mediaDir = path.join('.data', database);
-  const needsSeeding = !(await withDatabase(await ensureDatabase(database), isSeeded));
+  const needsSeeding =
+    !existsSync(mediaDir) || !(await withDatabase(await ensureDatabase(database), isSeeded));
   if (needsSeeding) {
-    // An interrupted start may have left half of the data behind.
+    // An interrupted start, or another checkout, may have left half of the data behind.
     await dropDatabases(database);
     await rm(mediaDir, { recursive: true, force: true });
   }

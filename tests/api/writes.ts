@@ -69,9 +69,10 @@ export async function givenWrite(route) {
   return { send: (changes = {}) => callRoute(caller, method, path, { ...body, ...changes }) };
 }
 
-/** A repeat still counts as a guess at a password, and timers tidy the counts of ranks and areas. */
+/** A repeat still counts as a guess or as bytes sent, and timers tidy the counts of ranks and areas. */
 const BOOKKEEPING = [
   'guesses',
+  'upload_totals',
   'count_changes',
   'score_counts',
   'block_counts',

@@ -29,6 +29,8 @@ export interface MediaParent {
    * is: a file is kept if it fits that limit and dropped if not, and the answer is the same.
    */
   hiddenFileLimit?: (sql: Sql, actor: Actor, id: string) => Promise<number | undefined>;
+  /** Whether this record's files count, as a result's do, against the allowance for sheets. */
+  isIrregularSheet?: (sql: Sql, id: string) => Promise<boolean>;
   mayRead: (sql: Sql, actor: Actor, id: string) => Promise<boolean>;
   /** Lowers the number of files that the record waits for. */
   expectFewer?: (sql: Sql, id: string, count: number) => Promise<void>;
@@ -42,8 +44,11 @@ export interface Domain {
   jobs?: Job[];
   timers?: Timer[];
   mediaParent?: MediaParent;
-  /** Runs in the register's import, to put right whatever is derived from the tree of places. */
-  onUnitsChanged?: (tx: Transaction) => Promise<void>;
+  /**
+   * Runs in the register's import, to put right whatever is derived from the tree of places.
+   * `lgaIds` are those that units have left or joined. Reports from such units wait meanwhile.
+   */
+  onUnitsChanged?: (tx: Transaction, lgaIds: string[]) => Promise<void>;
   /** This domain's sections of "Download my data". */
   exportUser?: (services: Services, userId: string) => Promise<Record<string, unknown>>;
   /** Runs when an admin's reset code is used, since the admin may now hold the account. */

@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { mkdir, open, readdir, readFile, rename, rm, statfs, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { SetupError } from './errors.ts';
 import type { Vault } from './vault.ts';
+
+const hasCode = (error: unknown, code: string): boolean =>
+  error instanceof Error && 'code' in error && error.code === code;
 
 /** Encrypted files under MEDIA_DIR, spread over folders by the first two characters of a name. */
 export class FileStore {
@@ -10,11 +15,30 @@ export class FileStore {
     private readonly vault: Vault,
   ) {}
 
+  async create(): Promise<void> {
+    await mkdir(this.root, { recursive: true, mode: 0o700 });
+  }
+
+  async mustHoldFiles(): Promise<void> {
+    const names = existsSync(this.root) ? await readdir(this.root) : undefined;
+    // A newly formatted volume has this one folder.
+    if (names?.some((name) => name !== 'lost+found')) return;
+    throw new SetupError(
+      `MEDIA_DIR (${this.root}) is ${names ? 'empty' : 'missing'}, but the database names files. ` +
+        'Mount or restore their folder, or correct MEDIA_DIR.',
+    );
+  }
+
+  async freeBytes(): Promise<number> {
+    const { bavail, bsize } = await statfs(this.root);
+    return bavail * bsize;
+  }
+
   /** Resolves once the whole file would survive a power cut. No reader sees part of one. */
   async save(name: string, bytes: Buffer): Promise<void> {
     const target = this.pathOf(name);
     const partial = `${target}.${randomUUID()}.partial`;
-    const madeFolder = await mkdir(path.dirname(target), { recursive: true, mode: 0o700 });
+    const madeFolder = await makeFolder(path.dirname(target));
     try {
       await writeFile(partial, this.vault.seal(bytes), { flush: true, mode: 0o600 });
       await rename(partial, target);
@@ -31,7 +55,7 @@ export class FileStore {
     try {
       return this.vault.openBytes(await readFile(this.pathOf(name)));
     } catch (error) {
-      if (error instanceof Error && 'code' in error && error.code === 'ENOENT') return undefined;
+      if (hasCode(error, 'ENOENT')) return undefined;
       throw error;
     }
   }
@@ -42,6 +66,17 @@ export class FileStore {
 
   private pathOf(name: string): string {
     return path.join(this.root, name.slice(0, 2), name);
+  }
+}
+
+/** False if it was there. It never makes MEDIA_DIR itself, which may have gone with its volume. */
+async function makeFolder(folder: string): Promise<boolean> {
+  try {
+    await mkdir(folder, { mode: 0o700 });
+    return true;
+  } catch (error) {
+    if (hasCode(error, 'EEXIST')) return false;
+    throw error;
   }
 }
 

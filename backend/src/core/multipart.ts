@@ -3,6 +3,16 @@ import { MAX_FILE_MEGABYTES } from '@townbell/contract/media';
 import type { FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import { invalid, tooLarge, unsupported, validated } from './errors.ts';
+import { UserQueues } from './user-queues.ts';
+
+/** A phone sends one file at a time, but one that lost its signal holds its place for a while. */
+export const UPLOADS_PER_USER = { atOnce: 4, waiting: 28 };
+
+/** A file that waits here has not been read, so it takes no memory. */
+const uploads = new UserQueues({
+  ...UPLOADS_PER_USER,
+  message: 'You are sending too many files at once. This one can go when they have finished.',
+});
 
 function refuseAsUnreadable(): never {
   throw invalid({ file: 'The upload was cut off or is not valid form data.' });
@@ -28,7 +38,8 @@ export async function withUpload<Fields, Result>(
       name,
       field && 'value' in field ? field.value : undefined,
     ]);
-    return await receive(validated(schema, Object.fromEntries(sent)), () => readBytes(part));
+    const fields = validated(schema, Object.fromEntries(sent));
+    return await uploads.run(request.actor.id, () => receive(fields, () => readBytes(part)));
   } finally {
     // A phone reads our reply only once it has sent everything, so take in what was not read.
     part.file.resume();

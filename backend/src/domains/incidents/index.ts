@@ -29,6 +29,7 @@ export const incidents: Domain = {
     },
     hiddenFileLimit: async (sql, actor, id) =>
       hiddenPhotoLimit(sql, actor, await findIncident(sql, id)),
+    isIrregularSheet: async (sql, id) => Boolean((await findIncident(sql, id))?.figures),
     async mayRead(sql, actor, id) {
       const incident = await findIncident(sql, id);
       return incident !== undefined && sightOf(actor, incident) === 'whole';

@@ -56,3 +56,28 @@ test('a progressive JPEG loses its tags too', async () => {
 
   expect((await cleaned(progressive)).includes('Amina')).toBe(false);
 });
+
+const aPlainPicture = (width, height) =>
+  sharp({ create: { width, height, channels: 3, background: 'white' } });
+
+test.each([
+  ['a progressive JPEG', (picture) => picture.jpeg({ progressive: true })],
+  ['an interlaced PNG', (picture) => picture.png({ progressive: true, compressionLevel: 1 })],
+  ['a WebP', (picture) => picture.webp({ effort: 0 })],
+])('%s too large to decode whole is refused', async (_, encode) => {
+  const bytes = await encode(aPlainPicture(4400, 3000)).toBuffer();
+
+  await expect(cleanFile(bytes)).rejects.toThrow('13 megapixels at most');
+});
+
+test('a strip whose rows would fill the memory is refused', async () => {
+  const bytes = await aPlainPicture(100_000, 2).png().toBuffer();
+
+  await expect(cleanFile(bytes)).rejects.toThrow('10,000 pixels long at most');
+});
+
+test('a JPEG padded with tiny segments is encoded again, without them', async () => {
+  const padded = inserting(BARE, 2, ...Array(5000).fill(aSegment(0xdd, [0, 0])));
+
+  expect((await cleaned(padded)).length).toBeLessThan(2 * BARE.length);
+});

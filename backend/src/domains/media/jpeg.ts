@@ -9,6 +9,8 @@ const START_OF_SCAN = 0xffda;
 const END_OF_IMAGE = 0xffd9;
 /** The baseline frame, Huffman tables, quantization tables and restart interval. */
 const PIXEL_SEGMENTS = [0xffc0, 0xffc4, 0xffdb, 0xffdd];
+/** A real picture has about ten. A file of a million tiny ones would fill our memory. */
+const MOST_PIXEL_SEGMENTS = 100;
 
 const isMetadata = (marker: number): boolean =>
   marker === COMMENT || (marker >= JFIF && marker <= LAST_APPLICATION_SEGMENT && marker !== ADOBE);
@@ -36,7 +38,7 @@ function endOfPicture(bytes: Buffer, scanStart: number): number | undefined {
 export function withoutMetadata(bytes: Buffer): Buffer | undefined {
   const kept = [bytes.subarray(0, 2)];
   let offset = 2;
-  while (offset + 4 <= bytes.length) {
+  while (offset + 4 <= bytes.length && kept.length <= MOST_PIXEL_SEGMENTS) {
     const marker = bytes.readUInt16BE(offset);
     const length = bytes.readUInt16BE(offset + 2);
     const next = offset + 2 + length;

@@ -98,3 +98,6 @@ export async function disownMedia(sql: Sql, ownerId: string): Promise<void> {
     ownerId,
   ]);
 }
+
+export const hasAnyMedia = async (sql: Sql): Promise<boolean> =>
+  (await sql.first('select from media limit 1')) !== undefined;

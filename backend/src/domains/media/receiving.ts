@@ -1,10 +1,12 @@
 import { createHash, randomUUID } from 'node:crypto';
 import type { ExpectedFiles, Upload, UploadFields } from '@townbell/contract/media';
 import type { Actor } from '../../core/access.ts';
+import type { Sql } from '../../core/database.ts';
 import type { Domain, MediaParent } from '../../core/domain.ts';
 import { conflict, forbidden, found } from '../../core/errors.ts';
 import { idempotent, wasRefused } from '../../core/idempotency.ts';
 import type { Services } from '../../core/services.ts';
+import { withinAllowance, type Allowance } from './allowances.ts';
 import { cleanFile } from './cleaning.ts';
 import { findUpload, insertMedia, type NewMedia } from './queries.ts';
 import { parentOf, removeFilesAt } from './service.ts';
@@ -16,17 +18,23 @@ interface IncomingFile extends UploadFields {
 
 type CleanFile = NewMedia & { bytes: Buffer };
 
+/** The terms on which a record takes a file from its sender. */
+interface Destination {
+  limit: number;
+  allowance: Allowance;
+  isHidden: boolean;
+}
+
 /** The address of no file. */
 const NO_URL = '/media/00000000-0000-0000-0000-000000000000';
 
 async function prepare(
   parent: MediaParent,
   actor: Actor,
-  incoming: IncomingFile,
+  incoming: UploadFields,
+  bytes: Buffer,
 ): Promise<CleanFile> {
-  if (incoming.replaces && !parent.allowsReplacing)
-    throw forbidden('A file that has been sent cannot be replaced.');
-  const cleaned = await cleanFile(await incoming.readBytes(), parent.acceptsPdf);
+  const cleaned = await cleanFile(bytes, parent.acceptsPdf);
   const sha256 = createHash('sha256').update(cleaned.bytes).digest('hex');
   return {
     ...incoming,
@@ -83,6 +91,22 @@ async function attachUnseen(
   return { url: NO_URL, sha256: file.sha256 };
 }
 
+async function destinationOf(
+  sql: Sql,
+  parent: MediaParent,
+  actor: Actor,
+  parentId: string,
+): Promise<Destination> {
+  const limit = await parent.fileLimit(sql, actor, parentId);
+  if (limit !== undefined) {
+    const isSheet = parent.kind === 'result' || (await parent.isIrregularSheet?.(sql, parentId));
+    return { limit, allowance: isSheet ? 'sheets' : 'otherFiles', isHidden: false };
+  }
+  // The allowance must not depend on a record that the actor may not see, and it may be a sheet.
+  const hiddenLimit = await parent.hiddenFileLimit?.(sql, actor, parentId);
+  return { limit: found(hiddenLimit, 'record of yours'), allowance: 'sheets', isHidden: true };
+}
+
 export function receiveFile(
   services: Services,
   domains: readonly Domain[],
@@ -91,15 +115,22 @@ export function receiveFile(
 ): Promise<Upload> {
   async function receive(): Promise<Upload> {
     const parent = parentOf(domains, incoming.parentKind);
-    const limit = await parent.fileLimit(services.db, actor, incoming.parentId);
-    if (limit !== undefined)
-      return attach(services, parent, await prepare(parent, actor, incoming), limit);
-
-    const hiddenLimit = found(
-      await parent.hiddenFileLimit?.(services.db, actor, incoming.parentId),
-      'record of yours',
+    const { limit, allowance, isHidden } = await destinationOf(
+      services.db,
+      parent,
+      actor,
+      incoming.parentId,
     );
-    return attachUnseen(services, parent, await prepare(parent, actor, incoming), hiddenLimit);
+    if (incoming.replaces && !parent.allowsReplacing)
+      throw forbidden('A file that has been sent cannot be replaced.');
+
+    const bytes = await incoming.readBytes();
+    return withinAllowance(services, actor.id, { allowance, bytes: bytes.length }, async () => {
+      const file = await prepare(parent, actor, incoming, bytes);
+      return isHidden
+        ? attachUnseen(services, parent, file, limit)
+        : attach(services, parent, file, limit);
+    });
   }
   return idempotent(receive, () => findUpload(services.db, actor.id, incoming.clientId));
 }

@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
-import { mkdir, writeFile } from 'node:fs/promises';
-import path from 'node:path';
+import { rm, writeFile } from 'node:fs/promises';
 import { aPdf, aPhoto, aPicture, storedFiles } from '@townbell/tests/files';
 import { givenCompletion, givenTask } from '@townbell/tests/tasks';
 import { givenCoordinator, givenVolunteer } from '@townbell/tests/users';
@@ -164,7 +163,7 @@ test('reviewers stop waiting for a photo that its owner has dropped', async () =
 
 test('a media folder that cannot be written never yields a success', async () => {
   const { send } = await givenRecord();
-  await mkdir(path.dirname(world().env.MEDIA_DIR), { recursive: true });
+  await rm(world().env.MEDIA_DIR, { recursive: true });
   await writeFile(world().env.MEDIA_DIR, 'a file where the folder should be');
 
   const reply = await send(await aPhoto());

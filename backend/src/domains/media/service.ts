@@ -5,7 +5,7 @@ import type { Domain, MediaParent } from '../../core/domain.ts';
 import { found, notFound } from '../../core/errors.ts';
 import type { Services } from '../../core/services.ts';
 import { makeThumbnail, type StoredFile } from './cleaning.ts';
-import { deleteMedia, deleteMediaAt, findMedia, type MediaRow } from './queries.ts';
+import { deleteMedia, deleteMediaAt, findMedia, hasAnyMedia, type MediaRow } from './queries.ts';
 
 export { listUrlsUploadedBy } from './queries.ts';
 
@@ -13,6 +13,12 @@ const thumbnailName = (id: string): string => `${id}.thumbnail`;
 
 export const parentOf = (domains: readonly Domain[], kind: ParentKind): MediaParent =>
   found(domains.find((domain) => domain.mediaParent?.kind === kind)?.mediaParent, 'record');
+
+/** Once there are files, a missing or empty folder is the wrong one, and must not be used. */
+export async function prepareMediaFolder({ db, files }: Services): Promise<void> {
+  if (await hasAnyMedia(db)) await files.mustHoldFiles();
+  else await files.create();
+}
 
 /** What the database holds about the file at one of our own URLs. */
 export const describeFile = async (sql: Sql, url: string): Promise<MediaRow> =>
