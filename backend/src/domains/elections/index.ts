@@ -24,10 +24,10 @@ export const elections: Domain = {
     tallyRoutes(app, services);
   },
 
-  async onUnitsChanged(tx) {
+  async onUnitsChanged(tx, lgaIds) {
     await recodeContests(tx);
     await recodeResults(tx);
-    await rebuildTotals(tx);
+    await rebuildTotals(tx, lgaIds);
   },
 
   mediaParent: {

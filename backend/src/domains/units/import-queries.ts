@@ -38,6 +38,7 @@ export async function planRecoding(tx: Transaction): Promise<void> {
      where l.code <> u.code
        and not exists (select from units done where done.code = l.code and done.previous_code = u.code)`,
   );
+  await tx.run('analyze recoding');
 }
 
 export const findOutdatedCode = (tx: Transaction): Promise<Clash | undefined> =>
@@ -59,10 +60,26 @@ export const findTakenCode = (tx: Transaction): Promise<Clash | undefined> =>
      order by r.row limit 1`,
   );
 
-export const recodeUnits = (tx: Transaction): Promise<number> =>
-  tx.run(
-    'update units u set code = r.code, previous_code = r.old_code from recoding r where r.id = u.id',
+/** Until `recodeUnits`, a new unit may share its code with one that is about to give it up. */
+export async function beginRecoding(tx: Transaction): Promise<number> {
+  await tx.run('set constraints units_code_key deferred');
+  return tx.run('update units u set previous_code = r.old_code from recoding r where r.id = u.id');
+}
+
+/** From this until the commit, any write that names one of these units waits. */
+export async function recodeUnits(tx: Transaction): Promise<void> {
+  await tx.run('update units u set code = r.code from recoding r where r.id = u.id');
+}
+
+/** The LGAs that recoded units leave or join. */
+export async function listRecodedLgaIds(tx: Transaction): Promise<string[]> {
+  const lgas = await tx.rows<{ id: string }>(
+    `select id from units where code in (
+       select left(code, 5) from recoding union select left(old_code, 5) from recoding
+     )`,
   );
+  return lgas.map(({ id }) => id);
+}
 
 /** Takes in units that the file leaves out too, since a place above them may have a new name. */
 export const updateUnits = (tx: Transaction, level: RegisterLevel): Promise<number> =>
@@ -72,8 +89,10 @@ export const updateUnits = (tx: Transaction, level: RegisterLevel): Promise<numb
          coalesce(l.lat, u.lat) as lat, coalesce(l.lng, u.lng) as lng,
          parent.id as parent_id, parent.path || u.id as path, trail_below(parent) as trail
        from units u
-       join units parent on parent.code = ${parentCode('u.code')} and parent.level <> 'pu'
-       left join listed l on l.code = u.code
+       left join recoding r on r.id = u.id
+       join units parent
+         on parent.code = ${parentCode('coalesce(r.code, u.code)')} and parent.level <> 'pu'
+       left join listed l on l.code = coalesce(r.code, u.code)
        where u.level = $1
      )
      update units u
@@ -88,7 +107,10 @@ export const insertUnits = (tx: Transaction, level: RegisterLevel): Promise<numb
   tx.run(
     `with fresh as (
        select nextval('units_id_seq') as id, l.* from listed l
-       where l.level = $1 and not exists (select from units where code = l.code)
+       where l.level = $1 and not exists (
+         select from units u left join recoding r on r.id = u.id
+         where u.level = $1 and coalesce(r.code, u.code) = l.code
+       )
        order by l.code
      )
      insert into units (id, level, name, code, previous_code, parent_id, lat, lng, path, trail, pu_count)

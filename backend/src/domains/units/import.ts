@@ -53,19 +53,23 @@ export async function importRegister(
     await queries.planRecoding(tx);
     await refuseClashingCodes(tx);
 
-    const changes = { recoded: await queries.recodeUnits(tx), updated: 0, added: 0 };
+    const changes = { recoded: await queries.beginRecoding(tx), updated: 0, added: 0 };
     for (const level of REGISTER_LEVELS) {
       report?.(`Saving ${LEVEL_NAMES[level]}`);
       changes.updated += await queries.updateUnits(tx, level);
       changes.added += await queries.insertUnits(tx, level);
     }
-    if (changes.recoded + changes.added > 0) {
-      await queries.recountPollingUnits(tx);
-      for (const domain of domains) await domain.onUnitsChanged?.(tx);
-    }
-
+    const hasNewShape = changes.recoded + changes.added > 0;
+    if (hasNewShape) await queries.recountPollingUnits(tx);
     const totals = await queries.countUnits(tx);
     const listed = units.filter((unit) => unit.level === 'pu').length;
+
+    // Only this part makes other writes wait, so it comes after all that is slow.
+    if (hasNewShape) {
+      const lgaIds = await queries.listRecodedLgaIds(tx);
+      await queries.recodeUnits(tx);
+      for (const domain of domains) await domain.onUnitsChanged?.(tx, lgaIds);
+    }
     return { ...changes, absent: totals.pu - listed, totals };
   });
 }

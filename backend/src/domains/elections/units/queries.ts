@@ -103,19 +103,24 @@ export async function addToTotals(
   );
 }
 
-/** Counts everything afresh, for when a new register has moved units. */
-export async function rebuildTotals(tx: Transaction): Promise<void> {
+/** Counts afresh the LGAs in which a new register has moved units, or else all. Results wait for it. */
+export async function rebuildTotals(tx: Transaction, lgaIds?: string[]): Promise<void> {
   await tx.run(
     `update contest_units set unit_code = u.code from units u
      where u.id = pu_id and u.previous_code is not null and unit_code <> u.code`,
   );
   await tx.run('lock table area_tallies in exclusive mode');
-  await tx.run('delete from area_tallies');
-  await tx.run(
+  await tx.unpreparedRows(
+    `delete from area_tallies using units area
+     where area.id = area_id and ($1::bigint[] is null or lga_of(area) = any($1))`,
+    [lgaIds],
+  );
+  await tx.unpreparedRows(
     `with reported as (
        select cu.contest_id, unnest(array[lga_of(u), ward_of(u)]) as area_id, cu.status,
          r.registered, r.accredited, r.rejected, r.votes
        from contest_units cu join units u on u.id = cu.pu_id left join results r on r.id = cu.verified_id
+       where $1::bigint[] is null or lga_of(u) = any($1)
      ),
      counts as (
        select contest_id, area_id,
@@ -139,5 +144,6 @@ export async function rebuildTotals(tx: Transaction): Promise<void> {
      insert into area_tallies
        (contest_id, area_id, verified, pending, irregular, not_held, registered, accredited, rejected, votes)
      select counts.*, coalesce(votes, '{}') from counts left join by_area using (contest_id, area_id)`,
+    [lgaIds],
   );
 }
