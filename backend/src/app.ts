@@ -1,3 +1,4 @@
+import { MAX_FILE_BYTES } from '@townbell/contract/media';
 import { z } from 'zod';
 import type { App } from './core/domain.ts';
 import { unavailable } from './core/errors.ts';
@@ -8,6 +9,15 @@ import { DOMAINS } from './domains/index.ts';
 
 /** Lets whoever starts the server add hooks that run before sign-in is checked. */
 export type Extension = (app: App) => Promise<void>;
+
+async function findMediaTrouble({ files, log }: Services): Promise<string | undefined> {
+  try {
+    return (await files.freeBytes()) < MAX_FILE_BYTES ? 'media disk full' : undefined;
+  } catch (err) {
+    log.error({ err }, 'MEDIA_DIR cannot be reached');
+    return 'media folder unreachable';
+  }
+}
 
 export async function buildApp(services: Services, extend?: Extension): Promise<App> {
   const app = await createHttp(services);
@@ -27,7 +37,8 @@ export async function buildApp(services: Services, extend?: Extension): Promise<
         services.log.error({ err }, 'health check failed');
         throw unavailable('The database is not answering.');
       });
-      return { status: 'ok' };
+      // Still a 200, or a load balancer would keep written reports out too.
+      return { status: (await findMediaTrouble(services)) ?? 'ok' };
     },
   );
 

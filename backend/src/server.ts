@@ -1,3 +1,4 @@
+import { SECOND } from '@townbell/contract/time';
 import { buildApp, type Extension } from './app.ts';
 import { connect, type Database } from './core/database.ts';
 import type { App } from './core/domain.ts';
@@ -12,7 +13,14 @@ import type { Settings } from './core/settings.ts';
 import { startTimer } from './core/timers.ts';
 import { Vault } from './core/vault.ts';
 import { DOMAINS } from './domains/index.ts';
+import { prepareMediaFolder } from './domains/media/service.ts';
 import { pendingMigrations } from './migrations.ts';
+
+/** Connections that may wait to be accepted. The system caps it: on Linux, at `net.core.somaxconn`. */
+const BACKLOG = 16_384;
+
+/** How long a stopping server waits for its requests. A phone sends again whatever is cut off. */
+export const GRACE_MS = 10 * SECOND;
 
 export interface ServerOptions {
   settings: Settings;
@@ -27,8 +35,8 @@ export interface Server {
   app: App;
   services: Services;
   url: string;
-  /** Finishes the requests and jobs in flight, then lets go of the database. */
-  stop: () => Promise<void>;
+  /** Gives requests `graceMs` to finish, waits for jobs, then lets go of the database. */
+  stop: (graceMs?: number) => Promise<void>;
 }
 
 /** Every process that adds rows calls this first. */
@@ -69,27 +77,43 @@ export async function openServices(options: ServerOptions): Promise<Services> {
   return { settings, db, now, log, vault, files, live: new Live(db, log) };
 }
 
+async function closeApp(app: App, graceMs: number): Promise<void> {
+  // Closing drops only the connections that are idle at that moment, and would wait for the rest.
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
+  const deadline = setTimeout(() => {
+    app.log.warn('cutting off the connections that are still open');
+    app.server.closeAllConnections();
+    for (const socket of app.websocketServer.clients) socket.terminate();
+  }, graceMs);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
 export async function startServer(options: ServerOptions): Promise<Server> {
   const { settings, extend, scheduleJobs = true } = options;
   const services = await openServices(options);
+  try {
+    await prepareMediaFolder(services);
+  } catch (error) {
+    await services.db.pool.end();
+    throw error;
+  }
   const app = await buildApp(services, extend);
   await services.live.relay.start();
-  const url = await app.listen({ host: settings.HOST, port: settings.PORT });
+  const url = await app.listen({ host: settings.HOST, port: settings.PORT, backlog: BACKLOG });
   const jobs = DOMAINS.flatMap((domain) => domain.jobs ?? []);
   const timers = DOMAINS.flatMap((domain) => domain.timers ?? []);
   const timerStops = timers.map((timer) => startTimer(services, timer));
   const runner = scheduleJobs ? await startJobs(services, jobs) : undefined;
 
-  async function stop(): Promise<void> {
-    // Closing drops only the connections that are idle at that moment, and would wait for the rest.
-    const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
-    await app.close();
-    clearInterval(sweep);
+  async function stop(graceMs: number): Promise<void> {
+    await closeApp(app, graceMs);
     for (const stopTimer of timerStops) await stopTimer();
     await runner?.stop();
     await services.live.relay.stop();
     await services.db.pool.end();
   }
   let stopping: Promise<void> | undefined;
-  return { app, services, url, stop: () => (stopping ??= stop()) };
+  return { app, services, url, stop: (graceMs = GRACE_MS) => (stopping ??= stop(graceMs)) };
 }

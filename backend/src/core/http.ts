@@ -21,11 +21,15 @@ import { replyToError } from './error-replies.ts';
 import { notFound, tooMany } from './errors.ts';
 import { shedLoad } from './overload.ts';
 import type { Services } from './services.ts';
+import { logTraffic } from './traffic-log.ts';
 
 const MAX_BODY_BYTES = 256 * 1024;
 const MAX_SOCKET_MESSAGE_BYTES = 1024;
 /** A carrier puts thousands of phones behind one address. */
 const USERS_PER_ADDRESS = 20;
+
+/** An upload or download that has not moved for this long is cut off. The app gives up then too. */
+const LONGEST_SILENCE = 3 * MINUTE;
 
 /** Up to this size, compressing in one call costs less than handing the work to another thread. */
 const COMPRESS_AT_ONCE_BYTES = 32 * 1024;
@@ -57,6 +61,7 @@ export async function createHttp({ settings, db, log, now }: Services): Promise<
     frameworkErrors: (error, request, reply) => void replyToError(error, request, reply),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 30 * MINUTE,
+    connectionTimeout: LONGEST_SILENCE,
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);
@@ -111,5 +116,6 @@ export async function createHttp({ settings, db, log, now }: Services): Promise<
     },
   });
   shedLoad(app, db);
+  logTraffic(app, db);
   return app;
 }
