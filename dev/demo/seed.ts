@@ -2,6 +2,7 @@ import type { Server } from '@townbell/backend/server';
 import { registerCast } from './cast.ts';
 import { seedEvents, seedGroups, seedNews } from './community.ts';
 import { seedAdminReset } from './officers.ts';
+import { seedPeople } from './people.ts';
 import { seedReports } from './reports.ts';
 import { seedTasks } from './tasks.ts';
 
@@ -9,5 +10,6 @@ import { seedTasks } from './tasks.ts';
 export async function seedDemo(server: Server): Promise<void> {
   const cast = await registerCast(server);
   for (const seed of [seedTasks, seedEvents, seedNews, seedGroups, seedReports]) await seed(cast);
+  await seedPeople(cast);
   await seedAdminReset(cast);
 }

@@ -39,7 +39,7 @@ export interface UserTools {
 }
 
 export function useUserTools(id: string): UserTools {
-  const send = useSend('admin');
+  const send = useSend('admin', 'people');
   return {
     setRole: (change) => send('put', `/users/${id}/role`, change),
     setSuspended: (suspended) => send('put', `/users/${id}/suspension`, { suspended }),

@@ -1,4 +1,5 @@
 import type {
+  ContactChoice,
   PasswordChange,
   PasswordProof,
   ProfileEdit,
@@ -19,6 +20,8 @@ interface AccountTools {
   editDetails: (edit: ProfileEdit) => Promise<User>;
   changePassword: (change: PasswordChange) => Promise<Done>;
   makeRecoveryCode: (proof: PasswordProof) => Promise<ResetCode>;
+  declineRecoveryCode: () => Promise<Done>;
+  chooseContact: (choice: ContactChoice) => Promise<User>;
   signOutEverywhere: () => Promise<void>;
   agreeToNotice: () => Promise<User>;
   downloadData: () => Promise<void>;
@@ -39,7 +42,9 @@ export function useAccountTools(): AccountTools {
     },
     editDetails: (edit) => sendAndRefetchMe('put', '/me', edit),
     changePassword: (change) => send('put', '/me/password', change),
-    makeRecoveryCode: (proof) => send('post', '/me/recovery-code', proof),
+    makeRecoveryCode: (proof) => sendAndRefetchMe('post', '/me/recovery-code', proof),
+    declineRecoveryCode: () => sendAndRefetchMe('post', '/me/recovery-code/decline'),
+    chooseContact: (choice) => sendAndRefetchMe('put', '/me/contact', choice),
     agreeToNotice: () =>
       sendAndRefetchMe('put', '/me/consent', { consentVersion: CONSENT_VERSION }),
     downloadData: () =>

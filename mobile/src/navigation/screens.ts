@@ -12,6 +12,7 @@ import { AuditLogScreen } from '../screens/admin/AuditLogScreen';
 import { MemberDetailScreen } from '../screens/admin/MemberDetailScreen';
 import { MembersScreen } from '../screens/admin/MembersScreen';
 import { OverviewScreen } from '../screens/admin/OverviewScreen';
+import { AreaScreen } from '../screens/areas/AreaScreen';
 import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
 import { RegisterScreen } from '../screens/auth/RegisterScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
@@ -36,6 +37,7 @@ import { GroupMembersScreen } from '../screens/groups/GroupMembersScreen';
 import { GroupsScreen } from '../screens/groups/GroupsScreen';
 import { ImportMembersScreen } from '../screens/groups/ImportMembersScreen';
 import { MyGroupsScreen } from '../screens/groups/MyGroupsScreen';
+import { InviteScreen } from '../screens/inviting/InviteScreen';
 import { ArticleScreen } from '../screens/news/ArticleScreen';
 import { ComposeScreen, EditArticleScreen } from '../screens/news/ComposeScreens';
 import { NewsScreen } from '../screens/news/NewsScreen';
@@ -43,6 +45,8 @@ import { OfficerLogScreen } from '../screens/officers/OfficerLogScreen';
 import { OfficersScreen } from '../screens/officers/OfficersScreen';
 import { ResetAccountsScreen } from '../screens/officers/ResetAccountsScreen';
 import { OutboxScreen } from '../screens/outbox/OutboxScreen';
+import { AppointScreen } from '../screens/people/AppointScreen';
+import { PeopleScreen } from '../screens/people/PeopleScreen';
 import { LocationPickerScreen } from '../screens/profile/LocationPickerScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { AreaIncidentsScreen } from '../screens/reports/AreaIncidentsScreen';
@@ -158,6 +162,11 @@ export const SIGNED_IN_SCREENS: Screens<SignedInRoutes> = {
   GroupMembers: GroupMembersScreen,
   ImportMembers: ImportMembersScreen,
   Applications: ApplicationsScreen,
+
+  Area: AreaScreen,
+  People: PeopleScreen,
+  Appoint: AppointScreen,
+  Invite: InviteScreen,
 
   Account: AccountScreen,
   Privacy: PrivacyScreen,

@@ -17,7 +17,7 @@ export type TabRoutes = {
 
 export type GuestRoutes = {
   Welcome: undefined;
-  Register: undefined;
+  Register: { referralCode: string } | undefined;
   ForgotPassword: undefined;
   Privacy: undefined;
 };
@@ -97,6 +97,11 @@ export type SignedInRoutes = {
   GroupMembers: ById;
   ImportMembers: ById;
   Applications: undefined;
+
+  Area: { unit: UnitRef; month?: string } | undefined;
+  People: { unit: UnitRef } | undefined;
+  Appoint: { unit: UnitRef };
+  Invite: undefined;
 
   Account: undefined;
   Privacy: undefined;

@@ -9,9 +9,11 @@ import {
   DownloadIcon,
   KeyRoundIcon,
   LockIcon,
+  PhoneIcon,
   ShieldCheckIcon,
   TrashIcon,
   UserIcon,
+  UsersIcon,
 } from '../../components/ui/icons';
 import { Chevron, RowCard, type RowProps } from '../../components/ui/Row';
 import { Sheet } from '../../components/ui/Sheet';
@@ -24,6 +26,7 @@ import {
   RecoveryCodeForm,
   type AccountFormProps,
 } from './AccountForms';
+import { CONTACT_QUESTIONS, CoordinatorCallsForm, MemberCallsForm } from './ContactForms';
 import { DetailsForm } from './DetailsForm';
 
 function FormRow({
@@ -48,7 +51,7 @@ function FormRow({
 
 export function AccountScreen(): ReactNode {
   const navigation = useAppNavigation();
-  const { phone, email } = useMe();
+  const { phone, email, role, sharesWithCoordinators, sharesWithMembers } = useMe();
   const { downloadData, signOutEverywhere } = useAccountTools();
   return (
     <Screen title="Account and privacy">
@@ -75,6 +78,20 @@ export function AccountScreen(): ReactNode {
           onPress={signOutEverywhere}
         />
         <Heading title="Your data" />
+        <FormRow
+          icon={PhoneIcon}
+          title={CONTACT_QUESTIONS.coordinators.title}
+          caption={sharesWithCoordinators ? 'Allowed' : 'Not allowed'}
+          form={CoordinatorCallsForm}
+        />
+        {role === 'coordinator' && (
+          <FormRow
+            icon={UsersIcon}
+            title={CONTACT_QUESTIONS.members.title}
+            caption={sharesWithMembers ? 'Allowed' : 'Not allowed'}
+            form={MemberCallsForm}
+          />
+        )}
         <RowCard
           icon={ShieldCheckIcon}
           title="Privacy notice"

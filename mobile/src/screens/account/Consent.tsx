@@ -9,7 +9,6 @@ import { useAppNavigation } from '../../routing/routes';
 
 export const useHasNewNotice = (): boolean => useMe().consentVersion < CONSENT_VERSION;
 
-/** A line on Home and never a gate, since the user may have opened the app to report violence. */
 export function NewNoticePrompt(): ReactNode {
   const navigation = useAppNavigation();
   if (!useHasNewNotice()) return null;

@@ -1,53 +1,36 @@
 import { Role } from '@townbell/contract/accounts';
-import type { Overview } from '@townbell/contract/administration';
 import { formatNumber } from '@townbell/contract/common';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useOverview } from '../../api/administration';
 import { DetailScreen } from '../../components/layout/DetailScreen';
 import { ROLE_LABELS } from '../../components/roles';
 import { Card } from '../../components/ui/Card';
-import { Gradient } from '../../components/ui/Gradient';
 import { Heading } from '../../components/ui/Heading';
-import { ClipboardCheckIcon, RadioTowerIcon, UsersIcon } from '../../components/ui/icons';
+import {
+  ClipboardCheckIcon,
+  MapPinIcon,
+  RadioTowerIcon,
+  UsersIcon,
+} from '../../components/ui/icons';
 import { Chevron, Row, RowCard } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { labelOf } from '../../format/labels';
 import { countOf } from '../../format/words';
 import { useAppNavigation } from '../../routing/routes';
 
-function Growth({ days }: { days: Overview['joinedByDay'] }): ReactNode {
-  const joined = days.reduce((sum, { count }) => sum + count, 0);
-  const most = Math.max(1, ...days.map(({ count }) => count));
-  return (
-    <Card>
-      <Row title={`${formatNumber(joined)} joined`} caption={`In the last ${days.length} days`} />
-      <View aria-hidden className="h-20 flex-row items-end gap-1">
-        {days.map(({ day, count }) => (
-          <View
-            key={day}
-            className="min-h-0.5 flex-1 bg-brand-bright"
-            style={{ height: `${(100 * count) / most}%` }}
-          />
-        ))}
-      </View>
-    </Card>
-  );
-}
-
 export function OverviewScreen(): ReactNode {
   const navigation = useAppNavigation();
   return (
     <DetailScreen title="Overview" read={useOverview()}>
-      {({ members, roles, joinedByDay, waiting }) => (
+      {({ roles, waiting }) => (
         <>
-          <Gradient accessible className="rounded-lg p-4">
-            <Text variant="hero" color="accent">
-              {formatNumber(members)}
-            </Text>
-            <Text color="brand-soft">members</Text>
-          </Gradient>
-          <Growth days={joinedByDay} />
+          <RowCard
+            icon={MapPinIcon}
+            title="How each area is doing"
+            caption="Members, growth and vacancies"
+            tail={<Chevron />}
+            onPress={() => navigation.navigate('Area')}
+          />
           <Heading title="Waiting for review" />
           <RowCard
             icon={UsersIcon}

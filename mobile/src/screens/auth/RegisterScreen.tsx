@@ -1,6 +1,6 @@
 import { Registration } from '@townbell/contract/accounts';
 import { CONSENT_NOTICE } from '@townbell/contract/privacy';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useRegister } from '../../api/accounts';
 import { CheckField } from '../../components/forms/CheckField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
@@ -11,7 +11,8 @@ import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
-import { useAppNavigation } from '../../routing/routes';
+import { useAppNavigation, type RouteProps } from '../../routing/routes';
+import { CONTACT_QUESTIONS } from '../account/ContactForms';
 import { LeaveGuard } from './LeaveGuard';
 
 const BLANK = {
@@ -19,15 +20,21 @@ const BLANK = {
   phone: '',
   email: '',
   password: '',
-  referralCode: '',
+  sharesWithCoordinators: false,
   consent: false,
 };
 
-export function RegisterScreen(): ReactNode {
+export function RegisterScreen({ route }: RouteProps<'Register'>): ReactNode {
   const navigation = useAppNavigation();
-  const form = usePlainForm(Registration, BLANK);
+  const referralCode = route.params?.referralCode ?? '';
+  const form = usePlainForm(Registration, { ...BLANK, referralCode });
   const submission = useSubmit(form, useRegister());
-  const { control, setFocus, formState } = form;
+  const { control, setFocus, setValue, formState } = form;
+
+  // An invitation can also be opened once the form has been begun.
+  useEffect(() => {
+    if (referralCode) setValue('referralCode', referralCode);
+  }, [referralCode, setValue]);
 
   return (
     <Screen
@@ -71,6 +78,14 @@ export function RegisterScreen(): ReactNode {
           label="Referral code (optional)"
           kind="code"
         />
+        <Card>
+          <CheckField
+            control={control}
+            name="sharesWithCoordinators"
+            label={CONTACT_QUESTIONS.coordinators.label}
+          />
+          <Text variant="caption">{CONTACT_QUESTIONS.coordinators.explanation}</Text>
+        </Card>
         <Card>
           <Text variant="caption">{CONSENT_NOTICE}</Text>
           <CheckField

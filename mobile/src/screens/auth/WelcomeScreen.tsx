@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import bell from '../../../assets/splash.png';
 import { useSignIn } from '../../api/accounts';
+import { useOnInvitation } from '../../api/inviting';
 import { SubmitProblem } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
 import { usePlainForm, useSubmit } from '../../components/forms/use-submit';
@@ -48,6 +49,9 @@ export function WelcomeScreen(): ReactNode {
   const form = usePlainForm(Credentials, { phone: '', email: '', password: '' });
   const submission = useSubmit(form, useSignIn());
   const { control, setFocus } = form;
+  useOnInvitation((referralCode) =>
+    navigation.navigate('Register', { referralCode }, { pop: true }),
+  );
 
   return (
     <Gradient className="flex-1" style={{ paddingTop: insets.top }}>

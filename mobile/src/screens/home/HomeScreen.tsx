@@ -16,7 +16,7 @@ import { Heading } from '../../components/ui/Heading';
 import { ListChecksIcon, NewspaperIcon } from '../../components/ui/icons';
 import { RowCard } from '../../components/ui/Row';
 import { useAppNavigation } from '../../routing/routes';
-import { NewNoticePrompt } from '../account/Consent';
+import { AccountPrompts } from '../account/AccountPrompts';
 import { DonationNotice } from './DonationNotice';
 import { HomeHeader } from './HomeHeader';
 import { NextEvent } from './NextEvent';
@@ -76,7 +76,7 @@ export function HomeScreen(): ReactNode {
           <QuickActions />
           <UnsentNotice />
           <DonationNotice />
-          <NewNoticePrompt />
+          <AccountPrompts />
           <Celebration />
           <Loaded read={home}>{(data) => <Sections home={data} />}</Loaded>
         </View>

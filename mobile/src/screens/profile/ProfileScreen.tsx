@@ -21,8 +21,9 @@ import { formatDay } from '../../format/times';
 import { nameOf, whereIs } from '../../format/units';
 import { countOf, dotted } from '../../format/words';
 import { useAppNavigation } from '../../routing/routes';
+import { ReferralCard } from '../inviting/ReferralCard';
 import { BadgeShelf } from './BadgeShelf';
-import { ReferralCard } from './ReferralCard';
+import { OwnCoordinators } from './OwnCoordinators';
 
 function HomeUnitCard({ me: { homeUnit, homeUnitLockedUntil } }: { me: User }): ReactNode {
   const navigation = useAppNavigation();
@@ -71,11 +72,13 @@ export function ProfileScreen(): ReactNode {
         tail={<Chevron />}
         onPress={() => navigation.navigate('Account')}
       />
+      <Heading title="Your coordinators" />
+      <OwnCoordinators />
       <Heading title="Badges" />
       <Celebration />
       <BadgeShelf />
       <Heading title="Refer a friend" />
-      <ReferralCard code={me.referralCode} />
+      <ReferralCard />
       <Heading title="Points history" />
     </>
   );

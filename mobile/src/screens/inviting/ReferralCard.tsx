@@ -1,16 +1,18 @@
-import { REFERRAL_POINTS } from '@townbell/contract/points';
 import type { ReactNode } from 'react';
+import { useInvitation } from '../../api/inviting';
 import { Button, ButtonRow } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { CodeCard } from '../../components/ui/CodeCard';
-import { CopyIcon, Share2Icon } from '../../components/ui/icons';
-import { Text } from '../../components/ui/Text';
+import { CopyIcon, QrCodeIcon, Share2Icon } from '../../components/ui/icons';
 import { toast } from '../../components/ui/toast';
+import { useAppNavigation } from '../../routing/routes';
 import { useDevice } from '../../session/context';
+import { ReferralTotals } from './ReferralTotals';
 
-export function ReferralCard({ code }: { code: string }): ReactNode {
+export function ReferralCard(): ReactNode {
+  const navigation = useAppNavigation();
   const { handoff } = useDevice();
-  const invitation = `Join me on Townbell and volunteer in your ward. Enter my referral code when you register: ${code}`;
+  const { code, share } = useInvitation();
 
   async function copy(): Promise<void> {
     await handoff.copy(code);
@@ -19,20 +21,19 @@ export function ReferralCard({ code }: { code: string }): ReactNode {
 
   return (
     <Card className="gap-3">
-      <Text variant="caption">
-        You earn {REFERRAL_POINTS} points when a friend who joins with your code has a first task
-        approved.
-      </Text>
+      <ReferralTotals />
       <CodeCard code={code} />
       <ButtonRow>
         <Button grow title="Copy" variant="outline" icon={CopyIcon} onPress={copy} />
         <Button
           grow
-          title="Share code"
-          icon={Share2Icon}
-          onPress={() => handoff.shareText(invitation)}
+          title="QR code"
+          variant="outline"
+          icon={QrCodeIcon}
+          onPress={() => navigation.navigate('Invite')}
         />
       </ButtonRow>
+      <Button title="Share code" icon={Share2Icon} onPress={share} />
     </Card>
   );
 }

@@ -1,0 +1,86 @@
+import { useState, type ComponentType, type ReactNode } from 'react';
+import { useMe } from '../../api/accounts';
+import { useOnInvitation } from '../../api/inviting';
+import { useAccountTools } from '../../api/own-account';
+import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
+import { Sheet } from '../../components/ui/Sheet';
+import { toast } from '../../components/ui/toast';
+import { RecoveryCodeForm, type AccountFormProps } from './AccountForms';
+import { NewNoticePrompt } from './Consent';
+import { CONTACT_QUESTIONS, CoordinatorCallsForm, MemberCallsForm } from './ContactForms';
+
+interface PromptProps {
+  isDue: boolean;
+  text: string;
+  linkTitle: string;
+  sheetTitle: string;
+  form: ComponentType<AccountFormProps>;
+}
+
+/** The sheet outlasts the question, since a recovery code is shown after it stops being due. */
+function Prompt({ isDue, text, linkTitle, sheetTitle, form: Form }: PromptProps): ReactNode {
+  const [isOpen, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  return (
+    <>
+      {isDue && (
+        <Notice tone="note" text={text} link={{ title: linkTitle, onPress: () => setOpen(true) }} />
+      )}
+      {isOpen && (
+        <Sheet title={sheetTitle} onClose={close}>
+          <Form onDone={close} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+function RecoveryOffer({ onDone }: AccountFormProps): ReactNode {
+  const { declineRecoveryCode } = useAccountTools();
+  const { recoveryCodeDue } = useMe();
+  return (
+    <>
+      <RecoveryCodeForm onDone={onDone} />
+      {recoveryCodeDue && (
+        <Button
+          title="No, thank you"
+          variant="quiet"
+          onPress={() => declineRecoveryCode().then(onDone)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Lines on Home and never a gate, since the user may have opened the app to report violence. */
+export function AccountPrompts(): ReactNode {
+  const me = useMe();
+  useOnInvitation(() => toast('That invitation is for new members. You have already joined.'));
+  return (
+    <>
+      <NewNoticePrompt />
+      <Prompt
+        isDue={me.recoveryCodeDue}
+        text="Do not get locked out."
+        linkTitle="Get a recovery code"
+        sheetTitle="Your recovery code"
+        form={RecoveryOffer}
+      />
+      <Prompt
+        isDue={me.sharesWithCoordinators === null}
+        text="May your coordinators call you?"
+        linkTitle="Answer once"
+        sheetTitle={CONTACT_QUESTIONS.coordinators.title}
+        form={CoordinatorCallsForm}
+      />
+      <Prompt
+        isDue={me.role === 'coordinator' && me.sharesWithMembers === null}
+        text="May members in your area call you?"
+        linkTitle="Answer once"
+        sheetTitle={CONTACT_QUESTIONS.members.title}
+        form={MemberCallsForm}
+      />
+    </>
+  );
+}
