@@ -1,8 +1,8 @@
 // A folder may import only from the rows below its own. docs/architecture.md draws both orders.
 
 const DOMAIN_LAYERS = [
-  ['home', 'feed', 'officers', 'privacy', 'sockets', 'people'],
-  ['administration', 'auth', 'incidents', 'areas', 'inviting'],
+  ['home', 'feed', 'overview', 'officers', 'privacy', 'sockets', 'people'],
+  ['administration', 'auth', 'incidents', 'postings', 'areas', 'inviting'],
   ['tasks', 'events', 'training', 'news', 'groups', 'donations', 'elections'],
   ['points', 'reports'],
   ['accounts', 'badges'],

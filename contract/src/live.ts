@@ -36,9 +36,11 @@ export type Topic =
   | 'news'
   | 'notices'
   | 'officers'
+  | 'overview'
   | 'people'
   | 'places'
   | 'points'
+  | 'postings'
   | 'results'
   | 'retractions'
   | 'tasks';

@@ -12,6 +12,7 @@ const SET_ONE_VALUE = [
   'PUT /me/contact',
   'PUT /me/home-unit',
   'PUT /me/password',
+  'PUT /me/posting',
   'PUT /media/expected',
   'PUT /modules/order',
   'PUT /modules/{module.id}/retirement',

@@ -3,6 +3,7 @@ import { givenEvent, rsvp } from './events.ts';
 import { aPhoto } from './files.ts';
 import { givenApprovedGroup } from './groups.ts';
 import { givenAdminReset } from './officers.ts';
+import { answer, givenPollingDay, NOT_HELD } from './postings.ts';
 import { givenCivicReport, givenContest, givenIncident, givenResult } from './reports.ts';
 import { givenCompletion, givenTask } from './tasks.ts';
 import { givenVolunteer, HOME, WARD } from './users.ts';
@@ -28,6 +29,7 @@ export async function givenScene(ownerDetails = {}) {
     leaderName: owner.user.fullName,
     leaderPhone: owner.user.phone,
   });
+  await givenPollingDay();
   const fileOn = async (kind, { id }) => (await ok(owner.upload(kind, id, await aPhoto()))).url;
 
   return {
@@ -43,6 +45,7 @@ export async function givenScene(ownerDetails = {}) {
     ward: await owner.unit(WARD),
     home: await owner.unit(HOME),
     rsvp: await ok(rsvp(owner, event)),
+    posting: await ok(answer(owner, NOT_HELD)),
     civic: await givenCivicReport({ by: owner }),
     result: await givenResult(contest, { by: owner }),
     donation: await ok(owner.post('/donations', { amountKobo: 500_000, processor: 'paystack' })),

@@ -18,8 +18,10 @@ import { media } from './media/index.ts';
 import { news } from './news/index.ts';
 import { notices } from './notices/index.ts';
 import { officers } from './officers/index.ts';
+import { overview } from './overview/index.ts';
 import { people } from './people/index.ts';
 import { points } from './points/index.ts';
+import { postings } from './postings/index.ts';
 import { privacy } from './privacy/index.ts';
 import { sockets } from './sockets/index.ts';
 import { tasks } from './tasks/index.ts';
@@ -38,7 +40,9 @@ export const DOMAINS: readonly Domain[] = [
   tasks,
   elections,
   incidents,
+  postings,
   feed,
+  overview,
   officers,
   events,
   donations,

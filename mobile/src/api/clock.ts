@@ -1,4 +1,4 @@
-import { SECOND } from '@townbell/contract/time';
+import { lagosDay, SECOND } from '@townbell/contract/time';
 import { useSyncExternalStore } from 'react';
 import { useUserSession } from '../session/context';
 
@@ -11,4 +11,10 @@ function watchTime(onTick: () => void): () => void {
 export function useHasPassed(time: string): boolean {
   const { clock } = useUserSession();
   return useSyncExternalStore(watchTime, () => clock.hasPassed(time));
+}
+
+/** The date in Lagos, by the same clock. */
+export function useToday(): string {
+  const { clock } = useUserSession();
+  return useSyncExternalStore(watchTime, () => lagosDay(clock.now()));
 }

@@ -8,7 +8,7 @@ import {
   type PollingDay,
 } from '@townbell/contract/contests';
 import { CODE_LENGTH, type UnitRef } from '@townbell/contract/units';
-import { useMe } from './accounts';
+import { useFieldLgas } from './postings';
 import {
   useListRead,
   usePagedRead,
@@ -22,20 +22,20 @@ import { useSend } from './sending';
 
 const PAGE_SIZE = 50;
 
-/** The open contests of the LGA that a unit is in. The phone always keeps those of its own. */
-export function contestsAround(unit: UnitRef, home: UnitRef | null): Source {
-  const unitCode = unit.code.slice(0, CODE_LENGTH.lga);
+/** The open contests of the LGA that a unit is in. The phone always keeps those of its field LGAs. */
+export function contestsAround(code: string, fieldLgas: string[]): Source {
+  const unitCode = code.slice(0, CODE_LENGTH.lga);
   return {
     topic: 'contests',
     path: '/contests',
     params: { status: 'open', unitCode },
-    essential: home?.code.startsWith(unitCode),
+    essential: fieldLgas.includes(unitCode),
   };
 }
 
 /** The open contests that a polling unit votes in, highest office first. */
 export function useUnitContests(unit: UnitRef): Read<Contest[]> {
-  const read = useListRead<Contest>(contestsAround(unit, useMe().homeUnit));
+  const read = useListRead<Contest>(contestsAround(unit.code, useFieldLgas()));
   const data = read.data
     ?.filter((contest) => covers(contest, unit))
     .sort((a, b) => officeRank(a.office) - officeRank(b.office));

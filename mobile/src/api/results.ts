@@ -1,8 +1,8 @@
 import { useQueries } from '@tanstack/react-query';
 import type { Result, SentSheet } from '@townbell/contract/results';
 import { useUserSession } from '../session/context';
-import { useMe } from './accounts';
 import { contestsAround } from './contests';
+import { useFieldLgas } from './postings';
 import { queryFor, useListRead, useRead, type Read, type Source } from './reading';
 import { useRefetchOnChangeTo } from './reports';
 
@@ -20,7 +20,7 @@ export const useSentSheets = (): Read<SentSheet[]> => useListRead(SENT_SHEETS);
 /** Keeps the user's own contests and sheets on the phone, and current. */
 export function useKeptSheets(): void {
   const { api } = useUserSession();
-  const { homeUnit } = useMe();
-  const sources = homeUnit ? [SENT_SHEETS, contestsAround(homeUnit, homeUnit)] : [];
+  const lgas = useFieldLgas();
+  const sources = [SENT_SHEETS, ...lgas.map((code) => contestsAround(code, lgas))];
   useQueries({ queries: sources.map((source) => queryFor(api, source)) });
 }

@@ -35,7 +35,7 @@ export async function giveBack(
 
     for (const domain of domains) await domain.giveBackReports?.(services, tx, userId);
     await insertLogEntry(tx, { officerId: officer.id, action: 'giveBack', userId }, services.now());
-    services.live.refresh(tx, userId, ['me', 'myReports', 'incidents', 'results']);
+    services.live.refresh(tx, userId, ['me', 'myReports', 'incidents', 'results', 'postings']);
     services.live.refreshRole(tx, 'officer', ['officers']);
   });
 }

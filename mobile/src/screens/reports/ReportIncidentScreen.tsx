@@ -1,6 +1,7 @@
 import { IncidentType, Severity } from '@townbell/contract/reports';
 import type { ReactNode } from 'react';
 import { useMe } from '../../api/accounts';
+import { useTodaysPosting } from '../../api/postings';
 import { reportIncident } from '../../api/report-writes';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { FormScreen } from '../../components/forms/FormScreen';
@@ -13,7 +14,9 @@ const ElectionForm = IncidentForm.extend({ type: IncidentType, severity: Severit
 
 export function ReportIncidentScreen(): ReactNode {
   const navigation = useAppNavigation();
-  const draft = useDraftForm(ElectionForm, blankIncident(useMe()));
+  const blank = blankIncident(useMe());
+  const posting = useTodaysPosting();
+  const draft = useDraftForm(ElectionForm, { ...blank, unit: posting?.unit ?? blank.unit });
   const { control } = draft.form;
 
   return (
