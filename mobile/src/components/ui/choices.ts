@@ -4,7 +4,7 @@ export type Choices<Value extends string> = Partial<Record<Value, string>>;
 export interface ChoiceProps<Value extends string> {
   choices: Choices<Value>;
   value: Value | undefined;
-  onChange: (value: Value) => void;
+  onChange: (value: Value) => unknown;
 }
 
 export const listChoices = <Value extends string>(choices: Choices<Value>): [Value, string][] =>

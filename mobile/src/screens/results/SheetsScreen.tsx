@@ -3,6 +3,7 @@ import { NATION, type UnitRef } from '@townbell/contract/units';
 import { useState, type ReactNode } from 'react';
 import { useMe } from '../../api/accounts';
 import { useUnitContests } from '../../api/contests';
+import { useTodaysPosting } from '../../api/postings';
 import { useQueued } from '../../api/queued';
 import { isSheet } from '../../api/report-writes';
 import { Body } from '../../components/layout/Body';
@@ -32,12 +33,29 @@ const doubledOffice = (contests: Contest[]): string | null | undefined =>
       office && contests.some((other) => other.id !== id && other.office === office),
   )?.office;
 
+/** A unit's sheets for the contests of one day. */
+export function DaySheets({ unit, contests }: { unit: UnitRef; contests: Contest[] }): ReactNode {
+  const doubled = doubledOffice(contests);
+  return (
+    <>
+      {contests.map((contest) => (
+        <SheetRow key={contest.id} contest={contest} unit={unit} />
+      ))}
+      {doubled ? (
+        <Notice
+          tone="note"
+          text={`This unit is listed under more than one ${doubled} seat. Pick the one that is named on the sheet.`}
+        />
+      ) : null}
+    </>
+  );
+}
+
 function UnitSheets({ unit, contests }: { unit: UnitRef; contests: Contest[] }): ReactNode {
   const [chosenDay, setChosenDay] = useState('');
   const days = dayChoices(contests);
   const day = chosenDay in days ? chosenDay : nearestPollDate(contests);
   const sheets = contests.filter(({ pollDate }) => pollDate === day);
-  const doubled = doubledOffice(sheets);
 
   if (contests.length === 0) {
     return (
@@ -51,15 +69,7 @@ function UnitSheets({ unit, contests }: { unit: UnitRef; contests: Contest[] }):
   return (
     <>
       <Chips choices={days} value={day} onChange={setChosenDay} />
-      {sheets.map((contest) => (
-        <SheetRow key={contest.id} contest={contest} unit={unit} />
-      ))}
-      {doubled ? (
-        <Notice
-          tone="note"
-          text={`This unit is listed under more than one ${doubled} seat. Pick the one that is named on the sheet.`}
-        />
-      ) : null}
+      <DaySheets unit={unit} contests={sheets} />
     </>
   );
 }
@@ -68,8 +78,9 @@ function UnitSheets({ unit, contests }: { unit: UnitRef; contests: Contest[] }):
 export function SheetsScreen({ route }: RouteProps<'Sheets'>): ReactNode {
   const navigation = useAppNavigation();
   const { homeUnit } = useMe();
+  const posting = useTodaysPosting();
   const [remembered, remember] = useRemembered<UnitRef>('SheetsUnit');
-  const unit = route.params?.unit ?? remembered ?? homeUnit ?? NATION;
+  const unit = route.params?.unit ?? posting?.unit ?? remembered ?? homeUnit ?? NATION;
   const contests = useUnitContests(unit);
   const { unfinished, resume } = useSheetDrafts();
 
