@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { formatNumber, PageQuery, Timestamp } from './common.ts';
+import { PointsEntry } from './points.ts';
 import { readWholeNumber } from './typed-numbers.ts';
 import { Repeatable } from './writes.ts';
 
@@ -67,9 +68,25 @@ export type Donation = z.infer<typeof Donation>;
 export const isBeingChecked = ({ status, flag }: Pick<Donation, 'status' | 'flag'>): boolean =>
   Boolean(flag) && status !== 'success';
 
-export const LedgerEntry = Donation.omit({ checkoutUrl: true });
+export const LedgerEntry = Donation.omit({ checkoutUrl: true }).extend({
+  /** Null once the donor has deleted their account. */
+  donorName: z.string().nullable(),
+  /** An admin has dealt with the flag. A more serious one, or another payment, opens it again. */
+  isDealtWith: z.boolean(),
+});
 export type LedgerEntry = z.infer<typeof LedgerEntry>;
 
+/** `points` holds the donation's award, if it earned one, and then any reversal of it. */
+export const LedgerDetail = LedgerEntry.extend({ points: z.array(PointsEntry) });
+export type LedgerDetail = z.infer<typeof LedgerDetail>;
+
+/** `flag` is the one that the admin read. */
+export const DealtWithFlag = Repeatable.extend({
+  flag: z.enum(DonationFlag.options, 'Say which flag was dealt with.'),
+});
+export type DealtWithFlag = z.infer<typeof DealtWithFlag>;
+
+/** `flagged` leaves out the flags that have been dealt with. */
 export const LedgerQuery = PageQuery.extend({ view: z.enum(['all', 'flagged']).default('all') });
 export type LedgerQuery = z.infer<typeof LedgerQuery>;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { chosenId, ClientId, instant, PageQuery, text, Timestamp } from './common.ts';
+import { chosenId, ClientId, instant, optionalText, PageQuery, text, Timestamp } from './common.ts';
 import {
   formatDistance,
   isInNigeria,
@@ -33,6 +33,8 @@ export const EventFields = z.object({
   startsAt: instant('Choose when it starts.'),
   endsAt: instant('Choose when it ends.'),
   venue: text('a venue', 200),
+  /** An edit that leaves it out keeps the one that is there. */
+  description: optionalText('a description', 1000).optional(),
 });
 
 export function requireEndAfterStart(
@@ -66,8 +68,10 @@ export const EventsQuery = PageQuery.extend({
    * `nearby`: the home unit and above. `managed`: a coordinator's scope and below, with events
    * that ended in the last week. `all`: what is still to come in both.
    * `soon`: up to ten in a coordinator's scope that are on or start within a day, their own first.
+   * `past`: those that have ended, nearby or answered, latest first.
+   * `managedPast`: those in a coordinator's scope that have ended or were cancelled, latest first.
    */
-  view: z.enum(['all', 'nearby', 'managed', 'soon']).default('all'),
+  view: z.enum(['all', 'nearby', 'managed', 'soon', 'past', 'managedPast']).default('all'),
 });
 export type EventsQuery = z.infer<typeof EventsQuery>;
 
@@ -89,6 +93,8 @@ export const CivicEvent = z.object({
   startsAt: Timestamp,
   endsAt: Timestamp,
   venue: z.string(),
+  /** Empty when there is none. */
+  description: z.string(),
   lat: z.number(),
   lng: z.number(),
   points: z.number(),
@@ -100,6 +106,14 @@ export const CivicEvent = z.object({
   hasMoved: z.boolean(),
 });
 export type CivicEvent = z.infer<typeof CivicEvent>;
+
+/** `rsvps` counts all on the attendance list, including those who checked in with no RSVP first. */
+export const Turnout = z.object({ rsvps: z.number(), checkedIn: z.number() });
+export type Turnout = z.infer<typeof Turnout>;
+
+/** Only the two managed views have `turnout`. */
+export const ListedEvent = CivicEvent.extend({ turnout: Turnout.optional() });
+export type ListedEvent = z.infer<typeof ListedEvent>;
 
 export const RsvpChoice = Repeatable.extend({
   status: RsvpStatus.exclude(['checkedIn']),
@@ -119,10 +133,18 @@ export const Rsvp = z.object({
   arrivedLate: z.boolean(),
   /** The phone's clock jumped, or put the check-in outside the event's hours. */
   timeIsDoubtful: z.boolean(),
+  /** A coordinator made the check-in, and can undo it. */
+  byHand: z.boolean(),
 });
 export type Rsvp = z.infer<typeof Rsvp>;
 
-export const Attendee = Rsvp.omit({ reminderSet: true }).extend({ fullName: z.string() });
+export const Attendee = Rsvp.omit({ eventId: true, userId: true, reminderSet: true }).extend({
+  fullName: z.string(),
+  /** The name of their home ward. With the month, it tells namesakes apart. */
+  ward: z.string().nullable(),
+  /** Such as `2026-03`. */
+  joinedMonth: z.string(),
+});
 export type Attendee = z.infer<typeof Attendee>;
 
 export const CheckInCode = z.object({ code: text('the code', 200) });

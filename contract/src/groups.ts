@@ -7,6 +7,7 @@ import {
   IdParams,
   pageOf,
   PageQuery,
+  Reason,
   Review,
   text,
   wholeNumber,
@@ -35,6 +36,8 @@ export const GroupApplication = z.object({
   unitId: chosenId('Choose an area.'),
   leaderName: FullName,
   leaderPhone: Phone,
+  /** The leader agrees that members in the area may call that number. */
+  sharesPhone: z.boolean('sharesPhone is true or false.').default(false),
   memberCount: wholeNumber(1, 10_000_000),
   description: text('a description', 4000),
   /** How many new documents will follow. */
@@ -48,6 +51,14 @@ export const GroupResubmission = GroupApplication.extend({
   keptUrls: z.array(MediaUrl).max(MAX_GROUP_DOCUMENTS).optional(),
 });
 export type GroupResubmission = z.infer<typeof GroupResubmission>;
+
+/** The leader's edit of an approved group. */
+export const GroupEdit = GroupApplication.omit({ documentCount: true }).extend(Versioned.shape);
+export type GroupEdit = z.infer<typeof GroupEdit>;
+
+/** The part of an edit that an admin has to review. */
+export const NameAndArea = GroupApplication.pick({ name: true, unitId: true });
+export type NameAndArea = z.infer<typeof NameAndArea>;
 
 export const TOO_MANY_DOCUMENTS = `An application has ${MAX_GROUP_DOCUMENTS} documents at most. Leave one out.`;
 
@@ -64,12 +75,23 @@ export const GroupListing = z.object({
 });
 export type GroupListing = z.infer<typeof GroupListing>;
 
+/** A group that a member has opened. `leader` is null unless they have agreed to calls. */
+export const ListedGroup = GroupListing.extend({
+  leader: z.object({ name: z.string(), phone: z.string() }).nullable(),
+});
+export type ListedGroup = z.infer<typeof ListedGroup>;
+
 /** For its leader and for admins. */
 export const SupportGroup = GroupListing.extend({
   clientId: z.string().nullable(),
   leaderId: z.string().nullable(),
   leaderName: z.string().nullable(),
   leaderPhone: z.string().nullable(),
+  sharesPhone: z.boolean(),
+  /** It was approved, and an admin has since unlisted it. Its status is then `rejected`. */
+  isWithdrawn: z.boolean(),
+  /** An approved group's new name and area, while they wait for review. */
+  proposal: z.object({ name: z.string(), unit: UnitRef }).nullable(),
   documentCount: z.number(),
   documentUrls: z.array(z.string()),
   /** Those of `documentUrls` that are PDFs. */
@@ -86,6 +108,14 @@ export const GroupReview = Review.safeExtend({
 });
 export type GroupReview = z.infer<typeof GroupReview>;
 
+/** The name and area are those that the admin read. */
+export const ProposalReview = Review.safeExtend({ ...Repeatable.shape, ...NameAndArea.shape });
+export type ProposalReview = z.infer<typeof ProposalReview>;
+
+export const GroupWithdrawal = Repeatable.extend({ reason: Reason.min(1, 'Give a reason.') });
+export type GroupWithdrawal = z.infer<typeof GroupWithdrawal>;
+
+/** `submitted` also lists the approved groups whose new name or area waits for review. */
 export const ApplicationsQuery = PageQuery.extend({ status: GroupStatus.default('submitted') });
 
 export const GroupMemberDetails = z.object({ fullName: FullName, phone: Phone });

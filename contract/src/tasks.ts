@@ -105,11 +105,19 @@ export const Task = TaskSummary.extend({
   version: z.number(),
   /** The reviewer's words on the reader's latest assignment. */
   myReason: z.string().nullable(),
+  /** On the reader's second try: why the one before was rejected. */
+  myEarlierRejection: z.string().nullable(),
 });
 export type Task = z.infer<typeof Task>;
 
 export const WaitingCompletion = Assignment.extend({
   volunteerName: z.string(),
   taskTitle: z.string(),
+  /** On a second try: why the one before was rejected. */
+  earlierRejection: z.string().nullable(),
 });
 export type WaitingCompletion = z.infer<typeof WaitingCompletion>;
+
+/** `id` is the user's, and `name` is a first name and initial. */
+export const SlotHolder = z.object({ id: z.string(), name: z.string(), status: AssignmentStatus });
+export type SlotHolder = z.infer<typeof SlotHolder>;

@@ -117,6 +117,7 @@ export const ROUTES = [
   ['POST /tasks/{task.id}/completion', LOCALS, () => aCompletion({ photoCount: 0 })],
   ['POST /tasks', IN_CHARGE, inWard(() => aTask())],
   ['PUT /tasks/{task.id}', IN_CHARGE, () => aTask()],
+  ['GET /tasks/{task.id}/holders', IN_CHARGE],
   ['GET /assignments', COORDINATING],
   ['POST /assignments/{completion.id}/review', IN_CHARGE, approved],
   ['POST /tasks/{task.id}/close', IN_CHARGE],
@@ -129,7 +130,9 @@ export const ROUTES = [
   ['GET /events/{event.id}/checkin-code', IN_CHARGE],
   ['POST /events/{event.id}/checkin-code', IN_CHARGE],
   ['GET /events/{event.id}/attendees', IN_CHARGE],
+  ['GET /events/{event.id}/turnout', IN_CHARGE],
   ['POST /rsvps/{rsvp.id}/checkin', IN_CHARGE],
+  ['POST /rsvps/{rsvp.id}/undo-checkin', IN_CHARGE],
   ['POST /events/{event.id}/cancel', IN_CHARGE],
 
   ['GET /reports', OFFICER],
@@ -178,6 +181,8 @@ export const ROUTES = [
   ['POST /donations', USERS, () => ({ amountKobo: 10_000, processor: 'paystack' })],
   ['GET /donations/{donation.reference}', OWNER],
   ['GET /donations/{donation.reference}/return', ANYONE],
+  ['GET /ledger/{donation.id}', ADMIN],
+  ['POST /ledger/{donation.id}/dealt-with', ADMIN, () => ({ flag: 'refund' })],
   ['POST /webhooks/paystack', []],
   ['POST /webhooks/flutterwave', []],
 
@@ -208,6 +213,14 @@ export const ROUTES = [
   ['GET /groups/{group.id}/members/{listed.id}', OWNER],
   ['PUT /groups/{group.id}/members/{listed.id}', OWNER, ({ listed }) => listed],
   ['DELETE /groups/{group.id}/members/{listed.id}', OWNER],
+  ['GET /listed-groups/{group.id}', LOCALS],
+  ['PUT /groups/{group.id}/details', OWNER, inWard(() => anApplication({ sharesPhone: true }))],
+  [
+    'POST /groups/{group.id}/proposal/review',
+    ADMIN,
+    inWard(() => ({ ...approved(), name: 'Harbour Weavers' })),
+  ],
+  ['POST /groups/{group.id}/withdraw', ADMIN, () => ({ reason: 'It campaigns for a party.' })],
 
   ...[
     'overview',

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
+import { atCheckout } from '../support/donations.ts';
 import { aPhoto } from '../support/files.ts';
-import { givenApplication } from '../support/groups.ts';
+import { anApplication, givenApplication } from '../support/groups.ts';
 import { givenScene } from '../support/scene.ts';
 import { IN_OTHER_WARD, PASSWORD } from '../support/users.ts';
 import { ok, world } from '../support/world.ts';
@@ -51,6 +52,21 @@ const PREPARATIONS = {
     const rejection = { status: 'rejected', reason: 'Say more about the group.' };
     await ok(admin.post(`/groups/${scene.group.id}/review`, rejection));
     return { name: 'Harbour Weavers Guild' };
+  },
+  async 'POST /groups/{group.id}/proposal/review'({ owner, group }) {
+    const edit = anApplication({ name: 'Harbour Weavers', unitId: group.unitId });
+    await ok(owner.put(`/groups/${group.id}/details`, edit));
+  },
+  async 'POST /rsvps/{rsvp.id}/undo-checkin'({ rsvp }, { coordinator }) {
+    await ok(coordinator.post(`/rsvps/${rsvp.id}/checkin`));
+  },
+  async 'POST /ledger/{donation.id}/dealt-with'({ donation }) {
+    await atCheckout(donation.checkoutUrl, 'pay');
+    const refund = {
+      event: 'refund.processed',
+      data: { transaction_reference: donation.reference },
+    };
+    await world().checkouts.paystack.sendWebhook(world().url, refund);
   },
   'POST /groups/{group.id}/members': () => ({ phone: '+2348077650000' }),
 };

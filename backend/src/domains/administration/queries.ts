@@ -44,7 +44,7 @@ export const countEverything = (sql: Sql, today: string): Promise<Overview> =>
        (select json_agg(growth order by day) from growth) as "joinedByDay",
        json_build_object(
          'completions', (select count(*) from assignments where status = 'submitted'),
-         'groups', (select count(*) from groups where status = 'submitted'),
+         'groups', (select count(*) from groups where awaits_review),
          'incidents', (select count(*) from incidents where status = 'pending'),
          'results', (select count(*) from contest_units where review_ids <> '{}')
        ) as waiting`,

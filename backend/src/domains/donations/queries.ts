@@ -1,8 +1,6 @@
 import type {
   Donation,
   DonationFlag,
-  LedgerQuery,
-  LedgerTotals,
   NewDonation,
   ProcessorName,
 } from '@townbell/contract/donations';
@@ -48,26 +46,6 @@ export const listDonationsBy = (
   sql.rows(
     `select ${COLUMNS} from donations where user_id = $1 and id < $2 order by id desc limit ${limit}`,
     [userId, before(cursor)],
-  );
-
-export const listLedger = (
-  sql: Sql,
-  { view, cursor }: LedgerQuery,
-  limit = PAGE_LIMIT,
-): Promise<DonationRow[]> =>
-  sql.rows(
-    `select ${COLUMNS} from donations where id < $1 ${view === 'flagged' ? 'and flag is not null' : ''}
-     order by id desc limit ${limit}`,
-    [before(cursor)],
-  );
-
-export const sumLedger = (sql: Sql): Promise<LedgerTotals> =>
-  sql.one(
-    `select coalesce(sum(amount_kobo) filter (where status = 'success'), 0)::float8 as "paidKobo",
-       count(*) filter (where status = 'success')::int as paid,
-       count(*) filter (where status = 'pending')::int as pending,
-       count(*) filter (where status = 'failed')::int as failed, count(flag)::int as flagged
-     from donations`,
   );
 
 export const insertDonation = (
@@ -122,13 +100,15 @@ export const takeDueChecks = (
 export const lockDonation = (sql: Sql, id: string): Promise<DonationRow> =>
   sql.one(`select ${COLUMNS} from donations where id = $1 for no key update`, [id]);
 
+/** A new alias is another payment, so it opens a flag that had been dealt with. */
 export const savePaymentState = (
   sql: Sql,
   id: string,
   { status, flag, aliases }: PaymentState,
 ): Promise<DonationRow> =>
   sql.one(
-    `update donations set status = $2, flag = $3, aliases = $4, last_check_failed = false
+    `update donations set status = $2, flag = $3, aliases = $4, last_check_failed = false,
+       dealt_with_flag = case when aliases = $4 then dealt_with_flag end
      where id = $1 returning ${COLUMNS}`,
     [id, status, flag, aliases],
   );

@@ -1,7 +1,9 @@
-import { pageOf, PageQuery } from '@townbell/contract/common';
+import { IdParams, pageOf, PageQuery } from '@townbell/contract/common';
 import {
+  DealtWithFlag,
   Donation,
   KOBO_PER_NAIRA,
+  LedgerDetail,
   LedgerEntry,
   LedgerQuery,
   LedgerTotals,
@@ -15,11 +17,13 @@ import type { App } from '../../core/domain.ts';
 import { everyRow, toPage, wholeList } from '../../core/paging.ts';
 import type { Services } from '../../core/services.ts';
 import { audit } from '../audit/service.ts';
+import { listLedger, sumLedger, type LedgerRow } from './ledger-queries.ts';
+import { dealWithFlag, readLedger, readLedgerDetail } from './ledger.ts';
 import { processorRoutes } from './processor-routes.ts';
-import { listDonationsBy, listLedger, sumLedger } from './queries.ts';
+import { listDonationsBy } from './queries.ts';
 import { pollDonation, processorNamed, startDonation } from './service.ts';
 
-const LEDGER_COLUMNS: CsvColumns<LedgerEntry> = {
+const LEDGER_COLUMNS: CsvColumns<LedgerRow> = {
   Reference: ({ reference }) => reference,
   'Started (Lagos time)': ({ createdAt }) => csvTime(createdAt),
   'Amount (NGN)': ({ amountKobo }) => amountKobo / KOBO_PER_NAIRA,
@@ -27,6 +31,7 @@ const LEDGER_COLUMNS: CsvColumns<LedgerEntry> = {
   Status: ({ status }) => status,
   Flag: ({ flag }) => flag,
   'Member number': ({ userId }) => (userId ? Number(userId) : null),
+  'Flag dealt with': ({ isDealtWith }) => (isDealtWith ? 'yes' : null),
 };
 
 function memberRoutes(app: App, services: Services): void {
@@ -63,7 +68,19 @@ function adminRoutes(app: App, services: Services): void {
   app.get(
     '/ledger',
     { config, schema: { querystring: LedgerQuery, response: { 200: pageOf(LedgerEntry) } } },
-    async ({ query }) => toPage(await listLedger(db, query)),
+    ({ query }) => readLedger(services, query),
+  );
+
+  app.get(
+    '/ledger/:id',
+    { config, schema: { params: IdParams, response: { 200: LedgerDetail } } },
+    ({ params }) => readLedgerDetail(services, params.id),
+  );
+
+  app.post(
+    '/ledger/:id/dealt-with',
+    { config, schema: { params: IdParams, body: DealtWithFlag, response: { 200: LedgerDetail } } },
+    ({ actor, params, body }) => dealWithFlag(services, actor, params.id, body),
   );
 
   app.get('/ledger/totals', { config, schema: { response: { 200: LedgerTotals } } }, () =>

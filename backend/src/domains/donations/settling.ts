@@ -38,6 +38,7 @@ async function saveVerifications(
   const before = await lockDonation(tx, id);
   const after = await savePaymentState(tx, id, verifications.reduce(applyVerification, before));
   const { userId, amountKobo } = after;
+  if (after.flag) services.live.refreshRole(tx, 'admin', ['donations']);
   if (!userId) return after;
 
   if (after.status === 'success' && before.status !== 'success') {

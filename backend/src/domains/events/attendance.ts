@@ -1,12 +1,22 @@
 import type { Page, SearchQuery } from '@townbell/contract/common';
-import type { Attendee, Rsvp, RsvpChoice } from '@townbell/contract/events';
+import type {
+  Attendee,
+  EventsQuery,
+  ListedEvent,
+  Rsvp,
+  RsvpChoice,
+  Turnout,
+} from '@townbell/contract/events';
 import type { Actor } from '../../core/access.ts';
+import { found } from '../../core/errors.ts';
 import { idempotentTransaction } from '../../core/idempotency.ts';
 import { pageByName } from '../../core/name-search.ts';
+import { toPage } from '../../core/paging.ts';
 import { creditedAt, type Timing } from '../../core/queued.ts';
 import type { Services } from '../../core/services.ts';
+import { listEvents } from './queries.ts';
 import { refreshAttendance } from './refreshing.ts';
-import { listAttendees, readRsvpOf, saveRsvp } from './rsvp-queries.ts';
+import { countTurnouts, listAttendees, readRsvpOf, saveRsvp } from './rsvp-queries.ts';
 import { mustNotBeCancelled, mustNotHaveEnded, readEvent, readEventInScope } from './service.ts';
 
 /** Long pages, since a coordinator's phone fetches the whole list for use with no signal. */
@@ -43,4 +53,27 @@ export async function readAttendees(
   return pageByName(vault, query, ATTENDEES_PER_PAGE, (cursor, limit) =>
     listAttendees(db, id, cursor, limit),
   );
+}
+
+export async function readTurnout({ db }: Services, actor: Actor, id: string): Promise<Turnout> {
+  await readEventInScope(db, actor, id);
+  return found((await countTurnouts(db, [id])).get(id), 'event');
+}
+
+/** A page of events. Those of a coordinator's own lists come with their turnout. */
+export async function readEvents(
+  { db, now }: Services,
+  actor: Actor,
+  query: EventsQuery,
+): Promise<Page<ListedEvent>> {
+  const page = toPage(await listEvents(db, actor, now(), query));
+  if (query.view !== 'managed' && query.view !== 'managedPast') return page;
+  const turnouts = await countTurnouts(
+    db,
+    page.items.map(({ id }) => id),
+  );
+  return {
+    ...page,
+    items: page.items.map((event) => ({ ...event, turnout: turnouts.get(event.id) })),
+  };
 }

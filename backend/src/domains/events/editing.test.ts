@@ -97,3 +97,17 @@ test('those who are going hear of a cancellation, and are told to spread their r
   const notice = await socket.hears('changed', ({ topics }) => topics.includes('events'));
   expect(notice.spreadMs).toBeGreaterThan(0);
 });
+
+test('an edit that sends no description keeps the one that is there', async () => {
+  await ok(edit({ description: 'Bring a chair.' }));
+
+  const saved = await ok(edit({ description: undefined, version: undefined }));
+
+  expect(saved.description).toBe('Bring a chair.');
+});
+
+test('an edit with an empty description removes it', async () => {
+  await ok(edit({ description: 'Bring a chair.' }));
+
+  expect((await ok(edit({ description: '', version: 2 }))).description).toBe('');
+});

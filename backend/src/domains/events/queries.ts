@@ -17,7 +17,7 @@ const MOST_TO_RUN_SOON = 10;
 /** Events as user $1 sees them. */
 const EVENTS = `
   select e.id, e.unit_id as "unitId", unit_ref(u) as unit, e.title, e.type, e.venue, e.lat, e.lng,
-    e.starts_at as "startsAt", e.ends_at as "endsAt", ${EVENT_POINTS} as points,
+    e.description, e.starts_at as "startsAt", e.ends_at as "endsAt", ${EVENT_POINTS} as points,
     e.created_by as "createdBy", e.cancelled_at as "cancelledAt", e.version,
     mine.status as "myStatus", coalesce(mine.event_moved, false) as "hasMoved"
   from events e
@@ -45,6 +45,21 @@ const NEARBY_EVENTS = `${LISTED_EVENTS} and e.unit_id = any($4)
 const EVENTS_NEARBY_OR_IN_SCOPE = `${LISTED_EVENTS} and (u.id = any($4) or starts_with(u.code, $5))
   order by e.starts_at, e.id limit ${PAGE_LIMIT}`;
 
+/** Those of `EVENTS` that started before event $3. */
+const EARLIER_EVENTS = `${EVENTS}
+  where ($3::bigint is null or (e.starts_at, e.id) < (select starts_at, id from events where id = $3))`;
+
+const PAST_EVENTS = `${EARLIER_EVENTS} and e.ends_at < $2 and e.cancelled_at is null
+    and e.id in (
+      select id from events where unit_id = any($4)
+      union select event_id from rsvps where user_id = $1 and status <> 'cancelled'
+    )
+  order by e.starts_at desc, e.id desc limit ${PAGE_LIMIT}`;
+
+const PAST_EVENTS_IN_SCOPE = `${EARLIER_EVENTS}
+    and (e.ends_at < $2 or e.cancelled_at is not null) and starts_with(u.code, $4)
+  order by e.starts_at desc, e.id desc limit ${PAGE_LIMIT}`;
+
 export function listEvents(
   sql: Sql,
   actor: Actor,
@@ -52,7 +67,10 @@ export function listEvents(
   { view, cursor }: EventsQuery,
 ): Promise<CivicEvent[]> {
   if (view === 'soon') return listToRunSoon(sql, actor, now);
+  if (view === 'past') return sql.rows(PAST_EVENTS, [actor.id, now, cursor, actor.homePath]);
   const scope = scopeOf(actor)?.code;
+  if (view === 'managedPast')
+    return sql.unpreparedRows(PAST_EVENTS_IN_SCOPE, [actor.id, now, cursor, scope]);
   if (view === 'managed') {
     const weekAgo = new Date(now.getTime() - 7 * DAY);
     return sql.unpreparedRows(EVENTS_NEARBY_OR_IN_SCOPE, [actor.id, weekAgo, cursor, [], scope]);
@@ -105,9 +123,10 @@ export const insertEvent = (
   code: string,
 ): Promise<{ id: string }> =>
   sql.one(
-    `insert into events (title, type, starts_at, ends_at, venue, lat, lng, unit_id, created_by, client_id, checkin_code)
-     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11) returning id`,
-    [...valuesOf(event), event.unitId, createdBy, event.clientId, code],
+    `insert into events (title, type, starts_at, ends_at, venue, lat, lng, unit_id, created_by, client_id,
+       checkin_code, description)
+     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12) returning id`,
+    [...valuesOf(event), event.unitId, createdBy, event.clientId, code, event.description ?? ''],
   );
 
 export async function updateEvent(sql: Sql, id: string, event: EventDetails): Promise<void> {
@@ -118,9 +137,9 @@ export async function updateEvent(sql: Sql, id: string, event: EventDetails): Pr
          and (e.starts_at, e.venue, e.lat, e.lng) <> ($3, $5, $6, $7)
      )
      update events set (title, type, starts_at, ends_at, venue, lat, lng) = ($1, $2, $3, $4, $5, $6, $7),
-       version = version + 1
+       description = coalesce($9, description), version = version + 1
      where id = $8`,
-    [...valuesOf(event), id],
+    [...valuesOf(event), id, event.description],
   );
 }
 

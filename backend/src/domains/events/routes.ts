@@ -7,19 +7,21 @@ import {
   CivicEvent,
   EventEdit,
   EventsQuery,
+  ListedEvent,
   MyEventsQuery,
   NewEvent,
   Rsvp,
   RsvpChoice,
+  Turnout,
 } from '@townbell/contract/events';
 import { OptionalBody } from '@townbell/contract/writes';
 import type { App } from '../../core/domain.ts';
-import { toPage, wholeList } from '../../core/paging.ts';
+import { wholeList } from '../../core/paging.ts';
 import { timingOf } from '../../core/queued.ts';
 import type { Services } from '../../core/services.ts';
-import { answerEvent, readAttendees } from './attendance.ts';
+import { answerEvent, readAttendees, readEvents, readTurnout } from './attendance.ts';
 import { checkIn, checkInByHand } from './check-in.ts';
-import { listEvents, listGoing } from './queries.ts';
+import { listGoing } from './queries.ts';
 import {
   cancelEvent,
   createEvent,
@@ -28,6 +30,7 @@ import {
   readEvent,
   renewCheckInCode,
 } from './service.ts';
+import { undoCheckIn } from './undo-check-in.ts';
 
 /** More than a phone can hold reminders for. */
 const MOST_GOING_LISTED = 50;
@@ -37,8 +40,8 @@ function memberRoutes(app: App, services: Services): void {
 
   app.get(
     '/events',
-    { schema: { querystring: EventsQuery, response: { 200: pageOf(CivicEvent) } } },
-    async ({ actor, query }) => toPage(await listEvents(db, actor, now(), query)),
+    { schema: { querystring: EventsQuery, response: { 200: pageOf(ListedEvent) } } },
+    ({ actor, query }) => readEvents(services, actor, query),
   );
 
   app.get(
@@ -115,6 +118,18 @@ function coordinatorRoutes(app: App, services: Services): void {
       schema: { params: IdParams, querystring: SearchQuery, response: { 200: pageOf(Attendee) } },
     },
     ({ actor, params, query }) => readAttendees(services, actor, params.id, query),
+  );
+
+  app.get(
+    '/events/:id/turnout',
+    { config, schema: { params: IdParams, response: { 200: Turnout } } },
+    ({ actor, params }) => readTurnout(services, actor, params.id),
+  );
+
+  app.post(
+    '/rsvps/:id/undo-checkin',
+    { config, schema: { params: IdParams, body: OptionalBody, response: { 200: Rsvp } } },
+    ({ actor, params, body }) => undoCheckIn(services, actor, params.id, body?.clientId),
   );
 
   app.post(

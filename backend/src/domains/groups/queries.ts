@@ -22,6 +22,11 @@ const GROUPS = `
   select ${LISTING}, g.client_id as "clientId", g.leader_id as "leaderId",
     g.sealed_leader_name as "sealedName", g.sealed_leader_phone as "sealedPhone",
     g.review_note as "reviewNote", g.reviewer_id as "reviewerId", g.version,
+    g.shares_phone as "sharesPhone", g.withdrawn as "isWithdrawn",
+    (
+      select json_build_object('name', g.proposed_name, 'unit', unit_ref(proposed))
+      from units proposed where proposed.id = g.proposed_unit_id
+    ) as proposal,
     g.document_count as "documentCount", media_urls('group', g.id) as "documentUrls",
     array(
       select '/media/' || id from media
@@ -43,30 +48,54 @@ export const findGroupByClientId = (
 export const listGroupsLedBy = (sql: Sql, leaderId: string): Promise<GroupRow[]> =>
   sql.rows(`${GROUPS} where g.leader_id = $1 order by g.id desc`, [leaderId]);
 
-export const listApplications = (
+export function listApplications(
   sql: Sql,
   status: GroupStatus,
   cursor?: string,
-): Promise<GroupRow[]> =>
-  sql.rows(`${GROUPS} where g.status = $1 and g.id > $2 order by g.id limit ${PAGE_LIMIT}`, [
+): Promise<GroupRow[]> {
+  if (status === 'submitted')
+    return sql.rows(
+      `${GROUPS} where g.awaits_review and g.id > $1 order by g.id limit ${PAGE_LIMIT}`,
+      [after(cursor)],
+    );
+  return sql.rows(`${GROUPS} where g.status = $1 and g.id > $2 order by g.id limit ${PAGE_LIMIT}`, [
     status,
     after(cursor),
   ]);
+}
 
-/** Approved groups of the home unit and its ancestors, and of the other wards in its LGA. */
+/** Approved groups of the units on home path $1, and of the other wards in its LGA. */
+const GROUPS_NEAR = `
+  select ${LISTING} from groups g join units u on u.id = g.unit_id
+  where g.status = 'approved' and g.unit_id = any($1::bigint[] || array(
+    select id from units where level = 'ward' and parent_id = any($1)
+  ))`;
+
 export const listGroupsNear = (
   sql: Sql,
   homePath: string[],
   cursor?: string,
 ): Promise<GroupListing[]> =>
-  sql.rows(
-    `select ${LISTING} from groups g join units u on u.id = g.unit_id
-     where g.status = 'approved' and g.id < $2
-       and g.unit_id = any($1::bigint[] || array(
-         select id from units where level = 'ward' and parent_id = any($1)
-       ))
-     order by g.id desc limit ${PAGE_LIMIT}`,
-    [homePath, before(cursor)],
+  sql.rows(`${GROUPS_NEAR} and g.id < $2 order by g.id desc limit ${PAGE_LIMIT}`, [
+    homePath,
+    before(cursor),
+  ]);
+
+export const findGroupNear = (
+  sql: Sql,
+  homePath: string[],
+  id: string,
+): Promise<GroupListing | undefined> => sql.first(`${GROUPS_NEAR} and g.id = $2`, [homePath, id]);
+
+/** Undefined unless the leader has agreed to calls. */
+export const findSharedContact = (
+  sql: Sql,
+  id: string,
+): Promise<{ sealedName: Buffer; sealedPhone: Buffer } | undefined> =>
+  sql.first(
+    `select sealed_leader_name as "sealedName", sealed_leader_phone as "sealedPhone"
+     from groups where id = $1 and shares_phone`,
+    [id],
   );
 
 function valuesOf(vault: Vault, application: GroupApplication): unknown[] {
@@ -81,11 +110,12 @@ function valuesOf(vault: Vault, application: GroupApplication): unknown[] {
     vault.seal(application.leaderName),
     vault.seal(application.leaderPhone),
     documentCount,
+    application.sharesPhone,
   ];
 }
 
 const APPLIED = `client_id, name, category, unit_id, member_count, description,
-  sealed_leader_name, sealed_leader_phone, document_count`;
+  sealed_leader_name, sealed_leader_phone, document_count, shares_phone`;
 
 export const insertGroup = (
   sql: Sql,
@@ -94,7 +124,8 @@ export const insertGroup = (
   application: GroupApplication,
 ): Promise<{ id: string }> =>
   sql.one(
-    `insert into groups (${APPLIED}, leader_id) values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10) returning id`,
+    `insert into groups (${APPLIED}, leader_id)
+     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11) returning id`,
     [...valuesOf(vault, application), leaderId],
   );
 
@@ -105,9 +136,9 @@ export async function updateApplication(
   application: GroupApplication,
 ): Promise<void> {
   await sql.run(
-    `update groups set (${APPLIED}) = ($1, $2, $3, $4, $5, $6, $7, $8, $9),
-       status = 'submitted', version = version + 1
-     where id = $10`,
+    `update groups set (${APPLIED}) = ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10),
+       status = 'submitted', withdrawn = false, version = version + 1
+     where id = $11`,
     [...valuesOf(vault, application), id],
   );
 }
@@ -134,7 +165,8 @@ export async function forgetLeader(sql: Sql, leaderId: string): Promise<void> {
   await sql.run(
     `with orphaned as (
        update groups set sealed_leader_name = null, sealed_leader_phone = null, client_id = null,
-         review_note = null, document_count = 0
+         review_note = null, document_count = 0, shares_phone = false,
+         proposed_name = null, proposed_unit_id = null
        where leader_id = $1 returning id
      )
      delete from group_members where group_id in (select id from orphaned)`,

@@ -2,14 +2,20 @@ import { IdParams, pageOf, PageQuery } from '@townbell/contract/common';
 import {
   ApplicationsQuery,
   GroupApplication,
+  GroupEdit,
   GroupListing,
   GroupResubmission,
   GroupReview,
+  GroupWithdrawal,
+  ListedGroup,
+  ProposalReview,
   SupportGroup,
 } from '@townbell/contract/groups';
 import type { App } from '../../core/domain.ts';
 import { toPage, wholeList } from '../../core/paging.ts';
 import type { Services } from '../../core/services.ts';
+import { readListedGroup } from './browsing.ts';
+import { editGroup, reviewProposal, withdrawGroup } from './editing.ts';
 import { memberListRoutes } from './member-routes.ts';
 import { listApplications, listGroupsLedBy, listGroupsNear, type GroupRow } from './queries.ts';
 import { applyForGroup, openGroup, readGroup, resubmitGroup, reviewGroup } from './service.ts';
@@ -24,6 +30,12 @@ function groupRoutes(app: App, services: Services): void {
     '/groups',
     { schema: { querystring: PageQuery, response: { 200: pageOf(GroupListing) } } },
     async ({ actor, query }) => toPage(await listGroupsNear(db, actor.homePath, query.cursor)),
+  );
+
+  app.get(
+    '/listed-groups/:id',
+    { schema: { params: IdParams, response: { 200: ListedGroup } } },
+    ({ actor, params }) => readListedGroup(services, actor, params.id),
   );
 
   app.get(
@@ -46,6 +58,12 @@ function groupRoutes(app: App, services: Services): void {
     ({ actor, params, body }) => resubmitGroup(services, actor, params.id, body),
   );
 
+  app.put(
+    '/groups/:id/details',
+    { schema: { params: IdParams, body: GroupEdit, response } },
+    ({ actor, params, body }) => editGroup(services, actor, params.id, body),
+  );
+
   const config = { access: ['admin'] } as const;
 
   app.get(
@@ -58,6 +76,18 @@ function groupRoutes(app: App, services: Services): void {
     '/groups/:id/review',
     { config, schema: { params: IdParams, body: GroupReview, response } },
     ({ actor, params, body }) => reviewGroup(services, actor, params.id, body),
+  );
+
+  app.post(
+    '/groups/:id/proposal/review',
+    { config, schema: { params: IdParams, body: ProposalReview, response } },
+    ({ actor, params, body }) => reviewProposal(services, actor, params.id, body),
+  );
+
+  app.post(
+    '/groups/:id/withdraw',
+    { config, schema: { params: IdParams, body: GroupWithdrawal, response } },
+    ({ actor, params, body }) => withdrawGroup(services, actor, params.id, body),
   );
 }
 

@@ -58,8 +58,8 @@ export async function readOwnGroup(sql: Sql, actor: Actor, id: string): Promise<
   return group;
 }
 
-function announceApplication({ live }: Services, tx: Transaction, leaderId: string): void {
-  live.refresh(tx, leaderId, ['groups']);
+export function refreshGroups({ live }: Services, tx: Transaction, leaderId: string | null): void {
+  if (leaderId) live.refresh(tx, leaderId, ['groups']);
   live.refreshRole(tx, 'admin', ['groups']);
 }
 
@@ -87,7 +87,7 @@ export function applyForGroup(
     await chosenUnit(tx, application.unitId);
     if ((await listGroupsLedBy(tx, actor.id)).length >= MAX_GROUPS_LED)
       throw conflict('tooManyGroups', `One member can apply for ${MAX_GROUPS_LED} groups at most.`);
-    announceApplication(services, tx, actor.id);
+    refreshGroups(services, tx, actor.id);
     return insertGroup(tx, services.vault, actor.id, application);
   });
 }
@@ -114,7 +114,7 @@ export function resubmitGroup(
 
     await removeFilesAt(services, tx, { parentKind: 'group', parentId: id }, droppedUrls);
     await updateApplication(tx, services.vault, id, { ...application, documentCount });
-    announceApplication(services, tx, actor.id);
+    refreshGroups(services, tx, actor.id);
     return { id };
   });
 }
@@ -148,7 +148,7 @@ export async function reviewGroup(
       subjectId: id,
       detail: { status: review.status },
     });
-    announceApplication(services, tx, leaderId);
+    refreshGroups(services, tx, leaderId);
     await notify(services, tx, leaderId, { kind: `group.${review.status}`, subjectId: id });
     if (review.status === 'approved') await promoteLeader(services, tx, leaderId);
   });

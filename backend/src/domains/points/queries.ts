@@ -30,6 +30,16 @@ export const insertEntry = (
 export const findEntry = (sql: Sql, id: string): Promise<PointsEntry | undefined> =>
   sql.first(`select ${COLUMNS} from points_entries where id = $1`, [id]);
 
+/** The award for one thing, if it earned any, and then the entry that took it back, if one did. */
+export const listAwardAndReversal = (
+  sql: Sql,
+  { userId, reason, refId }: Pick<NewEntry, 'userId' | 'reason' | 'refId'>,
+): Promise<PointsEntry[]> =>
+  sql.rows(
+    `select ${COLUMNS} from points_entries where user_id = $1 and reason = $2 and ref_id = $3 order by id`,
+    [userId, reason, refId],
+  );
+
 export const listEntries = (sql: Sql, userId: string, cursor?: string): Promise<PointsEntry[]> =>
   sql.rows(
     `select ${COLUMNS} from points_entries where user_id = $1 and id < $2

@@ -10,7 +10,7 @@ import { updateStanding } from '../leaderboard/service.ts';
 import { notify } from '../notices/service.ts';
 import { findEntry, insertEntry, type NewEntry } from './queries.ts';
 
-export { findEntry, listEntries } from './queries.ts';
+export { findEntry, listAwardAndReversal, listEntries } from './queries.ts';
 
 /** Awards and reversals both come through here, so the total, ranks and badges always follow. */
 async function post(
@@ -32,24 +32,32 @@ async function post(
   return posted;
 }
 
-/** Pays a user, unless they have already been paid for this reason and reference. */
+/** Pays a user, unless they have already been paid for this reason and reference. Gives any new entry. */
 export async function award(
   services: Services,
   tx: Transaction,
   entry: Omit<NewEntry, 'reversesId'>,
-): Promise<void> {
-  if (entry.amount > 0) await post(services, tx, entry);
+): Promise<PointsEntry | undefined> {
+  return entry.amount > 0 ? post(services, tx, entry) : undefined;
 }
 
-/** Takes an award back with a linked negative entry. */
+/** Takes an award back with a linked negative entry. Undefined if it had been taken back already. */
+export async function reverseIfStanding(
+  services: Services,
+  tx: Transaction,
+  id: string,
+): Promise<PointsEntry | undefined> {
+  const entry = found(await findEntry(tx, id), 'points entry');
+  if (entry.reversesId) throw conflict('isReversal', 'A reversal cannot itself be reversed.');
+  return post(services, tx, { ...entry, amount: -entry.amount, reversesId: id });
+}
+
 export async function reverseEntry(
   services: Services,
   tx: Transaction,
   id: string,
 ): Promise<PointsEntry> {
-  const entry = found(await findEntry(tx, id), 'points entry');
-  if (entry.reversesId) throw conflict('isReversal', 'A reversal cannot itself be reversed.');
-  const reversal = await post(services, tx, { ...entry, amount: -entry.amount, reversesId: id });
+  const reversal = await reverseIfStanding(services, tx, id);
   if (!reversal) throw conflict('alreadyReversed', 'Those points have already been taken back.');
   return reversal;
 }

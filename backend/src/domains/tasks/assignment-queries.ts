@@ -1,6 +1,12 @@
 import { scopeOf } from '@townbell/contract/accounts';
 import type { Review } from '@townbell/contract/common';
-import type { Assignment, Completion, Task, WaitingCompletion } from '@townbell/contract/tasks';
+import type {
+  Assignment,
+  Completion,
+  SlotHolder,
+  Task,
+  WaitingCompletion,
+} from '@townbell/contract/tasks';
 import { type Actor } from '../../core/access.ts';
 import type { Sql } from '../../core/database.ts';
 import { after, PAGE_LIMIT } from '../../core/paging.ts';
@@ -59,7 +65,7 @@ export function listWaiting(
   cursor?: string,
 ): Promise<WaitingRow[]> {
   return sql.unpreparedRows(
-    `select ${COLUMNS}, t.title as "taskTitle",
+    `select ${COLUMNS}, t.title as "taskTitle", earlier_rejection(a) as "earlierRejection",
        (select sealed_name from users where id = a.user_id) as "sealedName"
      from assignments a join tasks t on t.id = a.task_id join units u on u.id = t.unit_id
      where a.status = 'submitted' and a.user_id <> $2 and starts_with(u.code, $3) and a.id > $4
@@ -67,6 +73,22 @@ export function listWaiting(
     [now, actor.id, scopeOf(actor)?.code, after(cursor)],
   );
 }
+
+/** The users whom a task's `acceptedCount` counts. */
+export const listHolders = (
+  sql: Sql,
+  now: Date,
+  taskId: string,
+  cursor?: string,
+): Promise<(Omit<SlotHolder, 'name'> & { sealedName: Buffer })[]> =>
+  sql.rows(
+    `select a.user_id as id, a.status, (select sealed_name from users where id = a.user_id) as "sealedName"
+     from assignments a
+     where a.task_id = $2 and a.user_id > $3 and a.status in ('accepted', 'submitted', 'approved')
+       and assignment_status(a, $1) <> 'expired'
+     order by a.user_id limit ${PAGE_LIMIT}`,
+    [now, taskId, after(cursor)],
+  );
 
 /** Those at work on a task who have since moved out of its unit. */
 export const listHoldersLivingElsewhere = (sql: Sql, task: Task): Promise<{ userId: string }[]> =>

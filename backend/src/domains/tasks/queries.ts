@@ -17,12 +17,13 @@ const TASKS = `
       select count(*)::int from assignments where task_id = t.id and status = 'accepted' and due_at < $2
     ) as "acceptedCount",
     mine.id as "myAssignmentId", mine.status as "myStatus", mine.reason as "myReason",
+    mine.earlier_rejection as "myEarlierRejection",
     case when mine.status not in ('rejected', 'expired') then mine.points end as "myPoints"
   from tasks t
   join units u on u.id = t.unit_id
   left join lateral (
-    select a.id, assignment_status(a, $2) as status, a.reason, a.points from assignments a
-    where a.user_id = $1 and a.task_id = t.id order by a.id desc limit 1
+    select a.id, assignment_status(a, $2) as status, a.reason, a.points, earlier_rejection(a)
+    from assignments a where a.user_id = $1 and a.task_id = t.id order by a.id desc limit 1
   ) mine on true`;
 
 export const findTask = (

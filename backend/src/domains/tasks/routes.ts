@@ -4,6 +4,7 @@ import {
   Assignment,
   Completion,
   NewTask,
+  SlotHolder,
   Task,
   TaskEdit,
   TasksQuery,
@@ -14,6 +15,7 @@ import type { App } from '../../core/domain.ts';
 import { toPage } from '../../core/paging.ts';
 import { timingOf } from '../../core/queued.ts';
 import type { Services } from '../../core/services.ts';
+import { readHolders } from './holders.ts';
 import { listTasks } from './queries.ts';
 import { readReviewQueue, reviewCompletion } from './reviewing.ts';
 import { closeTask, createTask, editTask, readTask } from './service.ts';
@@ -82,6 +84,15 @@ export function routes(app: App, services: Services): void {
     '/tasks/:id/close',
     { config, schema: { params: IdParams, response: { 200: Task } } },
     ({ actor, params }) => closeTask(services, actor, params.id),
+  );
+
+  app.get(
+    '/tasks/:id/holders',
+    {
+      config,
+      schema: { params: IdParams, querystring: PageQuery, response: { 200: pageOf(SlotHolder) } },
+    },
+    ({ actor, params, query }) => readHolders(services, actor, params.id, query.cursor),
   );
 
   app.get(
