@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { CivicEvent, NewEvent } from '@townbell/contract/events';
+import type { CivicEvent, NewEvent, Rsvp } from '@townbell/contract/events';
 import type { GroupCategory, SupportGroup } from '@townbell/contract/groups';
 import type { Article, ArticleDetails } from '@townbell/contract/news';
 import { ok, type SignedInCaller } from '../server/caller.ts';
@@ -61,13 +61,17 @@ export async function seedEvents({ coordinator, volunteer, neighbours }: Cast): 
     const { id } = await ok(
       coordinator.post<CivicEvent>('/events', {
         clientId: randomUUID(),
+        description: 'Everyone is welcome. Bring your voter card, and a neighbour.',
         ...details,
         ...times,
         ...unit,
       }),
     );
     const going = area === DEMO_WARD ? [volunteer, ...neighbours] : neighbours;
-    for (const user of going) await ok(user.put(`/events/${id}/rsvp`, { status: 'going' }));
+    for (const [index, user] of going.entries()) {
+      const rsvp = await ok(user.put<Rsvp>(`/events/${id}/rsvp`, { status: 'going' }));
+      if (days === 0 && index < 2) await ok(coordinator.post(`/rsvps/${rsvp.id}/checkin`));
+    }
   }
 }
 
@@ -110,8 +114,10 @@ export async function seedGroups({ groupLeader, admin, neighbours }: Cast): Prom
     }),
   );
 
-  const { id } = await apply(groupLeader, 'Sample Tailors Guild', 'artisan');
+  const { id, ...guild } = await apply(groupLeader, 'Sample Tailors Guild', 'artisan');
   await ok(admin.post(`/groups/${id}/review`, { status: 'approved' }));
+  const renamed = { ...guild, name: 'Sample Tailors and Weavers Guild', sharesPhone: true };
+  await ok(groupLeader.put(`/groups/${id}/details`, renamed));
   for (const [index, fullName] of ['Bísí Àjàyí', 'Emeka Obi', 'Rukayat Lawal'].entries()) {
     await ok(
       groupLeader.post(`/groups/${id}/members`, { fullName, phone: `+234800000900${index}` }),

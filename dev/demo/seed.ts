@@ -1,6 +1,7 @@
 import type { Server } from '@townbell/backend/server';
 import { registerCast } from './cast.ts';
 import { seedEvents, seedGroups, seedNews } from './community.ts';
+import { seedDonations } from './donations.ts';
 import { seedAdminReset } from './officers.ts';
 import { seedPeople } from './people.ts';
 import { seedReports } from './reports.ts';
@@ -11,5 +12,6 @@ export async function seedDemo(server: Server): Promise<void> {
   const cast = await registerCast(server);
   for (const seed of [seedTasks, seedEvents, seedNews, seedGroups, seedReports]) await seed(cast);
   await seedPeople(cast);
+  await seedDonations(server, cast);
   await seedAdminReset(cast);
 }

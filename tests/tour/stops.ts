@@ -24,6 +24,7 @@ const INCIDENT = [
 ];
 const TASK = ['Tasks', 'Market clean-up'];
 const EVENT = ['Events', 'Ward town hall'];
+const AT_THE_DESK = ['Events', 'Voter card help desk', 'Attendance'];
 const ROOM = ['Menu', 'Situation Room'];
 const GUILD = ['Menu', 'My groups', 'Sample Tailors Guild'];
 const PAYING = ['Donate', '₦5,000'];
@@ -79,6 +80,8 @@ export const STOPS = {
     ['News.failed', GO_OFFLINE, 'All news'],
     ['Article', 'Observer briefing'],
     ['Groups', 'Menu', 'Support groups'],
+    ['ListedGroup', 'Menu', 'Support groups', 'Sample Tailors Guild'],
+    ['ListedGroup.offline', 'Menu', 'Support groups', GO_OFFLINE, 'Sample Tailors Guild'],
     ['GroupApplication', 'Menu', 'Support groups', 'Register a group'],
     ['Account', 'Menu', 'Account and privacy'],
     ['Account.delete', 'Menu', 'Account and privacy', 'Delete my account'],
@@ -86,6 +89,9 @@ export const STOPS = {
   coordinator: [
     ['NewTask', 'Menu', 'New task'],
     ['EditTask', ...TASK, 'Edit task'],
+    ['CopyTask', 'Menu', 'Manage tasks', 'Past', 'Street light survey', 'Copy to a new task'],
+    ['TaskHolders', 'Menu', 'Manage tasks', 'Past', 'Street light survey', 'Who holds the slots'],
+    ['TaskDetail.managed', ...TASK],
     ['ManageTasks', 'Menu', 'Manage tasks'],
     ['ReviewQueue', 'Menu', 'Review completions'],
     ['ReviewQueue.photo', 'Menu', 'Review completions', 'Open photo 1'],
@@ -93,12 +99,18 @@ export const STOPS = {
     ['NewEvent.errors', 'Menu', 'New event', { Title: 'Ward walk' }, 'Town hall', 'Post event'],
     ['EditEvent', ...EVENT, 'Edit event'],
     ['ManageEvents', 'Menu', 'Manage events'],
+    ['EventDetail.managed', ...EVENT],
+    ['CopyEvent', ...EVENT, 'Copy to a new event'],
+    ['Attendance.underWay', ...AT_THE_DESK],
+    ['Attendance.undone', ...AT_THE_DESK, GO_OFFLINE, 'Undo', 'Yes, undo it'],
     ['CheckInCode', ...EVENT, 'Show check-in code'],
     ['Attendance', ...EVENT, 'Attendance'],
     ['AreaIncidents', 'Menu', 'Incidents in my area'],
   ],
   groupLeader: [
     ['MyGroups', 'Menu', 'My groups'],
+    ['GroupDetail.own', ...GUILD],
+    ['EditGroup', ...GUILD, 'Edit group'],
     ['GroupMembers', ...GUILD, 'Member list'],
     ['GroupMembers.errors', ...GUILD, 'Member list', 'Add member', 'Save member'],
     ['ImportMembers', ...GUILD, 'Member list', 'Import CSV'],
@@ -139,8 +151,10 @@ export const STOPS = {
     ['Members', 'Menu', 'Members'],
     ['MemberDetail', 'Menu', 'Members', 'Coordinator', 'Chidi Okafor'],
     ['AuditLog', 'Menu', 'Audit log'],
+    ['AuditLog.entry', 'Menu', 'Audit log', 'Tasks', 'Reviewed a completion'],
     ['Applications', 'Menu', 'Group applications'],
     ['GroupDetail', 'Menu', 'Group applications', 'Sample Nurses Forum'],
+    ['GroupDetail.change', 'Menu', 'Group applications', 'Sample Tailors Guild'],
     ['Contests', 'Menu', 'Contests'],
     ['NewContest', 'Menu', 'Contests', 'New contest'],
     ['EditContest', 'Menu', 'Contests', 'Governor'],
@@ -153,6 +167,7 @@ export const STOPS = {
       'Save contest',
     ],
     ['Ledger', 'Menu', 'Donation ledger'],
+    ['LedgerDetail', 'Menu', 'Donation ledger', 'Success'],
     ['ManageTraining', 'Menu', 'Manage training'],
     ['NewModule', 'Menu', 'Manage training', 'New module'],
     ['EditModule', 'Menu', 'Manage training', 'Edit Why we are here'],

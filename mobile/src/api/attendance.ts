@@ -1,6 +1,6 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 import type { Page } from '@townbell/contract/common';
-import type { Attendee, CheckInCode } from '@townbell/contract/events';
+import type { Attendee, CheckInCode, Turnout } from '@townbell/contract/events';
 import type { Api } from '../network/client';
 import type { Write } from '../outbox/item';
 import { useUserSession } from '../session/context';
@@ -63,6 +63,10 @@ export function useAttendees(
   return { ...useSearchBeyond(held, isWhole, source, search), isWhole };
 }
 
+export const useTurnout = (eventId: string): Turnout | undefined =>
+  useRead<Turnout>({ topic: 'attendance', path: `/events/${eventId}/turnout` }, { staleTime: 0 })
+    .data;
+
 export const rsvpSubject = (id: string): string => `rsvp:${id}`;
 
 export const checkInByHand = ({ id, fullName }: Attendee): Write => ({
@@ -70,5 +74,13 @@ export const checkInByHand = ({ id, fullName }: Attendee): Write => ({
   subject: rsvpSubject(id),
   title: `Check-in: ${fullName}`,
   path: `/rsvps/${id}/checkin`,
+  topics: ['attendance'],
+});
+
+export const undoCheckIn = ({ id, fullName }: Attendee): Write => ({
+  kind: 'rsvp.undoCheckIn',
+  subject: rsvpSubject(id),
+  title: `Undo check-in: ${fullName}`,
+  path: `/rsvps/${id}/undo-checkin`,
   topics: ['attendance'],
 });

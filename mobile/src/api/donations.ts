@@ -1,12 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import type {
   Donation,
+  LedgerDetail,
   LedgerEntry,
   LedgerQuery,
   LedgerTotals,
   NewDonation,
   ProcessorName,
 } from '@townbell/contract/donations';
+import type { PointsEntry } from '@townbell/contract/points';
 import { HOUR, SECOND } from '@townbell/contract/time';
 import { useCallback, useState } from 'react';
 import { useUserSession } from '../session/context';
@@ -86,3 +88,19 @@ export const useLedger = (view: LedgerQuery['view']): PagedRead<LedgerEntry> =>
 
 export const useLedgerTotals = (): Read<LedgerTotals> =>
   useRead({ topic: 'donations', path: '/ledger/totals' });
+
+export const useLedgerDetail = (id: string): Read<LedgerDetail> =>
+  useRead({ topic: 'donations', path: `/ledger/${id}` }, { staleTime: 0 });
+
+interface LedgerTools {
+  dealWith: (entry: LedgerEntry) => Promise<LedgerDetail>;
+  takeBack: (awardId: string) => Promise<PointsEntry>;
+}
+
+export function useLedgerTools(): LedgerTools {
+  const send = useSend('donations', 'admin');
+  return {
+    dealWith: ({ id, flag }) => send('post', `/ledger/${id}/dealt-with`, { flag }),
+    takeBack: (awardId) => send('post', `/points/${awardId}/reversal`),
+  };
+}

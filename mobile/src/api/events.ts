@@ -4,6 +4,7 @@ import type {
   CheckIn,
   CivicEvent,
   EventsQuery,
+  ListedEvent,
   NewEvent,
   RsvpChoice,
 } from '@townbell/contract/events';
@@ -37,6 +38,10 @@ export const eventsIn = (view: EventsQuery['view']): Source => ({
 
 export const useEvents = (view: EventsQuery['view']): PagedRead<CivicEvent> =>
   usePagedRead(eventsIn(view));
+
+/** Read afresh each time that it is shown, since the turnouts change. */
+export const useManagedEvents = (view: 'managed' | 'managedPast'): PagedRead<ListedEvent> =>
+  usePagedRead(eventsIn(view), { staleTime: 0 });
 
 export const useCivicEvent = (id: string): Read<CivicEvent> =>
   useRecordRead('events', '/events', id);

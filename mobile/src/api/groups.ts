@@ -7,9 +7,11 @@ import type {
   GroupResubmission,
   GroupStatus,
   ImportReport,
+  ListedGroup,
   MemberColumns,
   SupportGroup,
 } from '@townbell/contract/groups';
+import { newestRow } from '../cache/listings';
 import type { KeptFile } from '../device/device';
 import type { Write } from '../outbox/item';
 import { useUserSession } from '../session/context';
@@ -18,6 +20,7 @@ import {
   pagesFor,
   useListRead,
   usePagedRead,
+  useRead,
   useRecordRead,
   type PagedRead,
   type Read,
@@ -29,11 +32,37 @@ import { useSend, useUpload } from './sending';
 export const useGroupsNearby = (): PagedRead<GroupListing> =>
   usePagedRead({ topic: 'groups', path: '/groups' });
 
+/** Until the group itself is read, its row in the list stands in. A row says nothing of the leader. */
+export function useListedGroup(id: string): Read<GroupListing & Partial<ListedGroup>> {
+  const { queryClient } = useUserSession();
+  const read = useRead<ListedGroup>(
+    { topic: 'groups', path: `/listed-groups/${id}` },
+    { staleTime: 0 },
+  );
+  const row = newestRow(queryClient, '/listed-groups', id)?.row as GroupListing | undefined;
+  return { ...read, data: read.data ?? row };
+}
+
 export const MY_GROUPS: Source = { topic: 'groups', path: '/me/groups', essential: true };
 
 export const useMyGroups = (): Read<SupportGroup[]> => useListRead(MY_GROUPS);
 
 export const useGroup = (id: string): Read<SupportGroup> => useRecordRead('groups', '/groups', id);
+
+/** For an approved group. A PUT to the group's own path sends a rejected application again. */
+export function useGroupApi(): RecordApi<SupportGroup> {
+  const send = useSend('groups');
+  return {
+    ...useRecordApi<SupportGroup>('/groups', 'groups'),
+    edit: ({ id, version }, details) =>
+      send('put', `/groups/${id}/details`, { ...details, version }),
+  };
+}
+
+export function useWithdrawGroup(id: string): (reason: string) => Promise<void> {
+  const send = useSend('groups', 'admin');
+  return (reason) => send('post', `/groups/${id}/withdraw`, { reason });
+}
 
 export const useApplications = (status: GroupStatus): PagedRead<SupportGroup> =>
   usePagedRead({ topic: 'groups', path: '/group-applications', params: { status } });
@@ -102,5 +131,18 @@ export const reviewGroup = ({ id, name, clientId }: SupportGroup, review: Review
   title: `Decision: ${name}`,
   path: `/groups/${id}/review`,
   payload: { ...review, submission: clientId },
+  topics: ['groups', 'admin'],
+});
+
+export const reviewProposal = (
+  id: string,
+  { name, unit }: Pick<SupportGroup, 'name' | 'unit'>,
+  review: Review,
+): Write => ({
+  kind: 'group.reviewChange',
+  subject: groupSubject(id),
+  title: `Decision: ${name}`,
+  path: `/groups/${id}/proposal/review`,
+  payload: { ...review, name, unitId: unit.id },
   topics: ['groups', 'admin'],
 });

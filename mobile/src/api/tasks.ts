@@ -2,6 +2,7 @@ import type { Review } from '@townbell/contract/common';
 import type {
   AssignmentStatus,
   NewTask,
+  SlotHolder,
   Task,
   TasksQuery,
   TaskSummary,
@@ -23,6 +24,9 @@ export const useTask = (id: string): Read<Task> => useRecordRead('tasks', '/task
 
 export const useReviewQueue = (): PagedRead<WaitingCompletion> =>
   usePagedRead({ topic: 'completions', path: '/assignments' }, { staleTime: 0 });
+
+export const useHolders = (taskId: string): PagedRead<SlotHolder> =>
+  usePagedRead({ topic: 'completions', path: `/tasks/${taskId}/holders` }, { staleTime: 0 });
 
 export const useTaskApi = (): RecordApi<Task> => useRecordApi('/tasks', 'tasks', 'home');
 

@@ -26,6 +26,7 @@ const LISTINGS: Partial<Record<string, Listing>> = {
   },
   '/groups': { lists: ['/me/groups', '/group-applications'] },
   '/incidents': { lists: ['/incidents', '/reports', '/me/reports'] },
+  '/listed-groups': { lists: ['/groups'] },
   '/modules': { lists: ['/modules'] },
   '/news': { lists: ['/news'], leaveHome: ({ news }, id) => ({ news: without(news, id) }) },
   '/results': { lists: ['/reports', '/me/reports'] },

@@ -22,20 +22,27 @@ import { EditContestScreen, NewContestScreen } from '../screens/contests/Contest
 import { ContestsScreen } from '../screens/contests/ContestsScreen';
 import { DonateScreen } from '../screens/donations/DonateScreen';
 import { DonationResultScreen } from '../screens/donations/DonationResultScreen';
+import { LedgerDetailScreen } from '../screens/donations/LedgerDetailScreen';
 import { LedgerScreen } from '../screens/donations/LedgerScreen';
 import { MyDonationsScreen } from '../screens/donations/MyDonationsScreen';
 import { AttendanceScreen } from '../screens/events/AttendanceScreen';
 import { CheckInCodeScreen } from '../screens/events/CheckInCodeScreen';
 import { CheckInScreen } from '../screens/events/CheckInScreen';
 import { EventDetailScreen } from '../screens/events/EventDetailScreen';
-import { EditEventScreen, NewEventScreen } from '../screens/events/EventFormScreens';
+import {
+  CopyEventScreen,
+  EditEventScreen,
+  NewEventScreen,
+} from '../screens/events/EventFormScreens';
 import { ManageEventsScreen } from '../screens/events/ManageEventsScreen';
 import { GroupApplicationScreen, ResubmitGroupScreen } from '../screens/groups/ApplicationScreens';
 import { ApplicationsScreen } from '../screens/groups/ApplicationsScreen';
+import { EditGroupScreen } from '../screens/groups/EditGroupScreen';
 import { GroupDetailScreen } from '../screens/groups/GroupDetailScreen';
 import { GroupMembersScreen } from '../screens/groups/GroupMembersScreen';
 import { GroupsScreen } from '../screens/groups/GroupsScreen';
 import { ImportMembersScreen } from '../screens/groups/ImportMembersScreen';
+import { ListedGroupScreen } from '../screens/groups/ListedGroupScreen';
 import { MyGroupsScreen } from '../screens/groups/MyGroupsScreen';
 import { InviteScreen } from '../screens/inviting/InviteScreen';
 import { ArticleScreen } from '../screens/news/ArticleScreen';
@@ -69,7 +76,8 @@ import { ManageTasksScreen } from '../screens/tasks/ManageTasksScreen';
 import { ReviewQueueScreen } from '../screens/tasks/ReviewQueueScreen';
 import { SubmitCompletionScreen } from '../screens/tasks/SubmitCompletionScreen';
 import { TaskDetailScreen } from '../screens/tasks/TaskDetailScreen';
-import { EditTaskScreen, NewTaskScreen } from '../screens/tasks/TaskFormScreens';
+import { CopyTaskScreen, EditTaskScreen, NewTaskScreen } from '../screens/tasks/TaskFormScreens';
+import { TaskHoldersScreen } from '../screens/tasks/TaskHoldersScreen';
 import { ManageTrainingScreen } from '../screens/training/ManageTrainingScreen';
 import { EditModuleScreen, NewModuleScreen } from '../screens/training/ModuleFormScreens';
 import { ModuleScreen } from '../screens/training/ModuleScreen';
@@ -101,6 +109,8 @@ export const SIGNED_IN_SCREENS: Screens<SignedInRoutes> = {
   SubmitCompletion: SubmitCompletionScreen,
   NewTask: NewTaskScreen,
   EditTask: EditTaskScreen,
+  CopyTask: CopyTaskScreen,
+  TaskHolders: TaskHoldersScreen,
   ManageTasks: ManageTasksScreen,
   ReviewQueue: ReviewQueueScreen,
 
@@ -135,11 +145,13 @@ export const SIGNED_IN_SCREENS: Screens<SignedInRoutes> = {
   ManageEvents: ManageEventsScreen,
   NewEvent: NewEventScreen,
   EditEvent: EditEventScreen,
+  CopyEvent: CopyEventScreen,
 
   Donate: DonateScreen,
   DonationResult: DonationResultScreen,
   MyDonations: MyDonationsScreen,
   Ledger: LedgerScreen,
+  LedgerDetail: LedgerDetailScreen,
 
   Training: TrainingScreen,
   Module: ModuleScreen,
@@ -159,6 +171,8 @@ export const SIGNED_IN_SCREENS: Screens<SignedInRoutes> = {
   GroupApplication: GroupApplicationScreen,
   ResubmitGroup: ResubmitGroupScreen,
   GroupDetail: GroupDetailScreen,
+  EditGroup: EditGroupScreen,
+  ListedGroup: ListedGroupScreen,
   GroupMembers: GroupMembersScreen,
   ImportMembers: ImportMembersScreen,
   Applications: ApplicationsScreen,

@@ -6,6 +6,7 @@ import type {
 import type { UnitRef } from '@townbell/contract/units';
 
 type ById = { id: string };
+type ByPeriod = { period: 'current' | 'past' };
 
 export type TabRoutes = {
   Home: undefined;
@@ -36,7 +37,9 @@ export type SignedInRoutes = {
   SubmitCompletion: ById;
   NewTask: undefined;
   EditTask: ById;
-  ManageTasks: undefined;
+  CopyTask: ById;
+  TaskHolders: ById;
+  ManageTasks: ByPeriod | undefined;
   ReviewQueue: undefined;
 
   ElectionMonitoring: undefined;
@@ -67,14 +70,16 @@ export type SignedInRoutes = {
   CheckIn: ById;
   CheckInCode: ById;
   Attendance: ById;
-  ManageEvents: undefined;
+  ManageEvents: ByPeriod | undefined;
   NewEvent: undefined;
   EditEvent: ById;
+  CopyEvent: ById;
 
   Donate: undefined;
   DonationResult: { reference: string; opening?: string | null };
   MyDonations: undefined;
   Ledger: undefined;
+  LedgerDetail: ById;
 
   Training: undefined;
   Module: ById;
@@ -94,6 +99,8 @@ export type SignedInRoutes = {
   GroupApplication: undefined;
   ResubmitGroup: ById;
   GroupDetail: ById;
+  EditGroup: ById;
+  ListedGroup: ById;
   GroupMembers: ById;
   ImportMembers: ById;
   Applications: undefined;

@@ -1,10 +1,13 @@
-import type { CivicEvent, EventType } from '@townbell/contract/events';
+import { formatNumber } from '@townbell/contract/common';
+import type { CivicEvent, EventType, Turnout } from '@townbell/contract/events';
 import { formatInLagos } from '@townbell/contract/time';
 import type { ReactNode } from 'react';
+import { useHasPassed } from '../../api/clock';
 import { eventSubject } from '../../api/events';
 import { useQueuedFor } from '../../api/queued';
 import { labelOf } from '../../format/labels';
-import { dotted } from '../../format/words';
+import { formatMoment } from '../../format/times';
+import { countOf, dotted } from '../../format/words';
 import { useAppNavigation } from '../../routing/routes';
 import { QueuedPill } from '../outbox/QueuedPill';
 import { Gradient } from '../ui/Gradient';
@@ -18,6 +21,9 @@ export const EVENT_TYPES: Record<EventType, string> = {
   townHall: 'Town hall',
   civic: 'Civic event',
 };
+
+export const describeTurnout = ({ rsvps, checkedIn }: Turnout): string =>
+  dotted(countOf(rsvps, 'RSVP'), `${formatNumber(checkedIn)} checked in`);
 
 export function DateTile({ time }: { time: string }): ReactNode {
   return (
@@ -39,29 +45,40 @@ export function EventPills({
   event: CivicEvent;
   children?: ReactNode;
 }): ReactNode {
+  const hasEnded = useHasPassed(event.endsAt);
   if (event.cancelledAt) return <Pill tone="bad" label="Cancelled" />;
   return (
     <PillRow>
       <Pill tone="plain" label={labelOf(EVENT_TYPES, event.type)} />
-      {event.myStatus === 'going' && <Pill tone="good" label="Going" />}
+      {hasEnded && <Pill tone="plain" label="Ended" />}
+      {!hasEnded && event.myStatus === 'going' && <Pill tone="good" label="Going" />}
       {event.myStatus === 'checkedIn' && <Pill tone="good" label="Checked in" />}
-      {event.hasMoved && <Pill tone="caution" label="Time or place changed" />}
+      {!hasEnded && event.hasMoved && <Pill tone="caution" label="Time or place changed" />}
       {children}
     </PillRow>
   );
 }
 
-export function EventCard({ event }: { event: CivicEvent }): ReactNode {
+export function EventCard({ event, turnout }: { event: CivicEvent; turnout?: Turnout }): ReactNode {
   const navigation = useAppNavigation();
   const queued = useQueuedFor(eventSubject(event.id)).at(-1);
   const distance = useDistanceTo(event);
+  // The tile has no year, and a past event may be from any.
+  const start = useHasPassed(event.endsAt)
+    ? formatMoment(event.startsAt)
+    : formatInLagos(event.startsAt, 'EEE HH:mm');
   return (
     <RowCard
       lead={<DateTile time={event.startsAt} />}
       title={event.title}
-      caption={dotted(formatInLagos(event.startsAt, 'EEE HH:mm'), event.venue)}
+      caption={dotted(start, event.venue)}
       onPress={() => navigation.navigate('EventDetail', { id: event.id })}
     >
+      {turnout && (
+        <Text variant="label" color="brand">
+          {describeTurnout(turnout)}
+        </Text>
+      )}
       <EventPills event={event}>
         {distance ? <Pill tone="plain" label={distance} /> : null}
         {queued && <QueuedPill item={queued} />}

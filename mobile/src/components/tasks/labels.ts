@@ -2,7 +2,7 @@ import type { AssignmentStatus, TaskStatus, TaskSummary } from '@townbell/contra
 import { countOf } from '../../format/words';
 import { pillOf, type PillProps } from '../ui/Pill';
 
-const ASSIGNMENT_PILLS: Record<AssignmentStatus, PillProps> = {
+export const ASSIGNMENT_PILLS: Record<AssignmentStatus, PillProps> = {
   accepted: { tone: 'note', label: 'Accepted' },
   submitted: { tone: 'caution', label: 'In review' },
   approved: { tone: 'good', label: 'Approved' },

@@ -15,6 +15,7 @@ import { Text } from '../../components/ui/Text';
 import { labelOf } from '../../format/labels';
 import { formatRecent } from '../../format/times';
 import { dotted } from '../../format/words';
+import { useAppNavigation } from '../../routing/routes';
 
 const PILLS: Record<DonationStatus, PillProps> = {
   pending: { tone: 'caution', label: 'Pending' },
@@ -30,24 +31,58 @@ export const FLAG_LABELS: Record<DonationFlag, string> = {
   chargeback: 'Chargeback',
 };
 
+export const DELETED_DONOR = 'A deleted member';
+
+type PaymentState = Pick<Donation, 'status' | 'flag'> & { isDealtWith?: boolean };
+
+export function StatusPill({ donation }: { donation: PaymentState }): ReactNode {
+  const isOpen = isBeingChecked(donation) && !donation.isDealtWith;
+  return <Pill {...(isOpen ? BEING_CHECKED : pillOf(PILLS, donation.status))} />;
+}
+
+export function FlagPill({ flag, isDealtWith }: PaymentState): ReactNode {
+  if (!flag) return null;
+  const label = labelOf(FLAG_LABELS, flag);
+  return isDealtWith ? (
+    <Pill label={dotted(label, 'Dealt with')} />
+  ) : (
+    <Pill tone="bad" label={label} />
+  );
+}
+
 export function DonationCard({
   donation,
   onPress,
 }: {
-  donation: Donation | LedgerEntry;
+  donation: Donation;
   onPress?: () => void;
 }): ReactNode {
-  const { amountKobo, processor, createdAt, reference, status, flag } = donation;
-  const pill = isBeingChecked(donation) ? BEING_CHECKED : pillOf(PILLS, status);
+  const { amountKobo, processor, createdAt, reference } = donation;
   return (
     <Card onPress={onPress} className="gap-1">
       <Row
         title={formatNaira(amountKobo)}
         caption={dotted(formatRecent(createdAt), labelOf(PROCESSOR_LABELS, processor))}
-        tail={<Pill {...pill} />}
+        tail={<StatusPill donation={donation} />}
       />
       <Text variant="caption">{reference}</Text>
-      {flag && <Pill tone="bad" label={labelOf(FLAG_LABELS, flag)} />}
+      <FlagPill {...donation} />
+    </Card>
+  );
+}
+
+export function LedgerCard({ entry }: { entry: LedgerEntry }): ReactNode {
+  const navigation = useAppNavigation();
+  const { id, amountKobo, userId, donorName, processor, createdAt, reference } = entry;
+  return (
+    <Card onPress={() => navigation.navigate('LedgerDetail', { id })} className="gap-1">
+      <Row
+        title={dotted(formatNaira(amountKobo), userId ? donorName : DELETED_DONOR)}
+        caption={dotted(formatRecent(createdAt), labelOf(PROCESSOR_LABELS, processor))}
+        tail={<StatusPill donation={entry} />}
+      />
+      <Text variant="caption">{reference}</Text>
+      <FlagPill {...entry} />
     </Card>
   );
 }

@@ -11,8 +11,7 @@ import { ReceiptTextIcon } from '../../components/ui/icons';
 import { Segments } from '../../components/ui/Segments';
 import { Text } from '../../components/ui/Text';
 import { dotted } from '../../format/words';
-import { useAppNavigation } from '../../routing/routes';
-import { DonationCard } from './DonationCard';
+import { LedgerCard } from './DonationCard';
 
 function TotalsCard({
   totals: { paidKobo, paid, pending, failed },
@@ -39,12 +38,9 @@ function TotalsCard({
 }
 
 export function LedgerScreen(): ReactNode {
-  const navigation = useAppNavigation();
   const [view, setView] = useState<LedgerQuery['view']>('all');
   const totals = useLedgerTotals().data;
   const shareCsv = useShareCsv();
-  const openerOf = (id: string | null): (() => void) | undefined =>
-    id ? () => navigation.navigate('MemberDetail', { id }) : undefined;
   const header = (
     <>
       {totals && <TotalsCard totals={totals} />}
@@ -69,7 +65,7 @@ export function LedgerScreen(): ReactNode {
           title: view === 'all' ? 'No donations yet' : 'Nothing is flagged',
           hint: 'Wrong amounts, refunds and chargebacks are flagged for you.',
         }}
-        renderItem={(entry) => <DonationCard donation={entry} onPress={openerOf(entry.userId)} />}
+        renderItem={(entry) => <LedgerCard entry={entry} />}
       />
     </Screen>
   );

@@ -4,8 +4,7 @@ import { lagosDay } from '@townbell/contract/time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useMe } from '../../api/accounts';
-import { useHasPassed } from '../../api/clock';
-import { eventSubject, useCancelEvent, useCivicEvent } from '../../api/events';
+import { eventSubject, useCivicEvent } from '../../api/events';
 import { useQueuedFor } from '../../api/queued';
 import { DateTile, EventPills } from '../../components/events/EventCard';
 import { useDistanceTo } from '../../components/events/use-distance';
@@ -13,22 +12,14 @@ import { DetailScreen } from '../../components/layout/DetailScreen';
 import { QueuedCards } from '../../components/outbox/QueuedCard';
 import { Button, ButtonRow } from '../../components/ui/Button';
 import { Facts } from '../../components/ui/Facts';
-import { Heading } from '../../components/ui/Heading';
-import {
-  NavigationIcon,
-  PencilIcon,
-  QrCodeIcon,
-  Share2Icon,
-  UsersIcon,
-} from '../../components/ui/icons';
-import { Chevron, RowCard } from '../../components/ui/Row';
-import { ConfirmButton } from '../../components/ui/SheetButton';
+import { NavigationIcon, Share2Icon } from '../../components/ui/icons';
 import { Text } from '../../components/ui/Text';
 import { formatClock, formatMoment } from '../../format/times';
 import { fullNameOf } from '../../format/units';
 import { dotted } from '../../format/words';
-import { useAppNavigation, type RouteProps } from '../../routing/routes';
+import type { RouteProps } from '../../routing/routes';
 import { useDevice } from '../../session/context';
+import { CoordinatorTools } from './CoordinatorTools';
 import { EventActions, ReminderControl } from './EventActions';
 
 function formatSpan({ startsAt, endsAt }: CivicEvent): string {
@@ -36,54 +27,11 @@ function formatSpan({ startsAt, endsAt }: CivicEvent): string {
   return `${formatMoment(startsAt)} to ${end}`;
 }
 
-function CoordinatorTools({ event }: { event: CivicEvent }): ReactNode {
-  const { id, unit, cancelledAt, endsAt } = event;
-  const navigation = useAppNavigation();
-  const cancel = useCancelEvent(id);
-  const hasEnded = useHasPassed(endsAt);
-  if (!isInScope(useMe(), unit) || cancelledAt) return null;
-  return (
-    <>
-      <Heading title="Run this event" />
-      <RowCard
-        icon={QrCodeIcon}
-        title="Show check-in code"
-        tail={<Chevron />}
-        onPress={() => navigation.navigate('CheckInCode', { id })}
-      />
-      <RowCard
-        icon={UsersIcon}
-        title="Attendance"
-        tail={<Chevron />}
-        onPress={() => navigation.navigate('Attendance', { id })}
-      />
-      <ButtonRow>
-        <Button
-          grow
-          title="Edit event"
-          variant="outline"
-          icon={PencilIcon}
-          onPress={() => navigation.navigate('EditEvent', { id })}
-        />
-        {!hasEnded && (
-          <ConfirmButton
-            grow
-            title="Cancel event"
-            question="Cancel this event?"
-            consequence="Those who are going will see that it is off. This cannot be undone."
-            answer="Yes, cancel it"
-            onPress={cancel}
-          />
-        )}
-      </ButtonRow>
-    </>
-  );
-}
-
 function About({ event }: { event: CivicEvent }): ReactNode {
   const { handoff } = useDevice();
   const { title, venue, lat, lng } = event;
-  const points = pointsForCheckIn(event, useMe().id);
+  const me = useMe();
+  const points = pointsForCheckIn(event, me.id);
   return (
     <>
       <View className="flex-row items-center gap-3">
@@ -94,6 +42,7 @@ function About({ event }: { event: CivicEvent }): ReactNode {
       </View>
       <EventPills event={event} />
       <QueuedCards items={useQueuedFor(eventSubject(event.id))} />
+      {event.description ? <Text selectable>{event.description}</Text> : null}
       <Facts
         facts={{
           When: formatSpan(event),
@@ -119,7 +68,7 @@ function About({ event }: { event: CivicEvent }): ReactNode {
         />
       </ButtonRow>
       <ReminderControl event={event} />
-      <CoordinatorTools event={event} />
+      {isInScope(me, event.unit) && <CoordinatorTools event={event} />}
     </>
   );
 }

@@ -77,20 +77,41 @@ function Fields({ form }: Pick<DraftOf<typeof EventForm>, 'form'>): ReactNode {
         icon={NavigationIcon}
         onPress={showOnMap}
       />
+      <TextField
+        control={control}
+        name="description"
+        label="Description"
+        kind="paragraph"
+        hint="Optional. Say what will happen, and what to bring."
+      />
     </>
   );
 }
 
-export function NewEventScreen(): ReactNode {
+const valuesOf = (event: CivicEvent): z.input<typeof EventForm> => ({
+  unit: event.unit,
+  title: event.title,
+  type: event.type,
+  startsAt: event.startsAt,
+  endsAt: event.endsAt,
+  venue: event.venue,
+  position: formatPosition(event),
+  description: event.description,
+});
+
+/** A copy starts with all but the original's times. */
+function NewEventForm({ original }: { original?: CivicEvent }): ReactNode {
   const navigation = useAppNavigation();
   const area = scopeOf(useMe()) ?? undefined;
   const draft = useDraftForm(useEventForm(), {
     unit: area,
     title: '',
-    startsAt: '',
-    endsAt: '',
     venue: '',
     position: '',
+    description: '',
+    ...(original && valuesOf(original)),
+    startsAt: '',
+    endsAt: '',
   });
   return (
     <FormScreen
@@ -108,6 +129,16 @@ export function NewEventScreen(): ReactNode {
   );
 }
 
+export const NewEventScreen = (): ReactNode => <NewEventForm />;
+
+export function CopyEventScreen({ route }: RouteProps<'CopyEvent'>): ReactNode {
+  return (
+    <WithRecord title="New event" read={useCivicEvent(route.params.id)}>
+      {(event) => <NewEventForm original={event} />}
+    </WithRecord>
+  );
+}
+
 const describe = (event: CivicEvent): Description => ({
   Title: event.title,
   Type: labelOf(EVENT_TYPES, event.type),
@@ -115,21 +146,14 @@ const describe = (event: CivicEvent): Description => ({
   End: formatMoment(event.endsAt),
   Venue: event.venue,
   Position: formatPosition(event),
+  Description: event.description,
 });
 
 function EditEventForm({ event }: { event: CivicEvent }): ReactNode {
   const draft = useRecordForm(useEventForm(), {
     record: event,
     api: useEventApi(),
-    valuesOf: ({ unit, title, type, startsAt, endsAt, venue, lat, lng }: CivicEvent = event) => ({
-      unit,
-      title,
-      type,
-      startsAt,
-      endsAt,
-      venue,
-      position: formatPosition({ lat, lng }),
-    }),
+    valuesOf: (saved: CivicEvent = event) => valuesOf(saved),
     describe,
   });
 

@@ -1,5 +1,5 @@
 import { scopeOf } from '@townbell/contract/accounts';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useMe } from '../../api/accounts';
 import { useEvents } from '../../api/events';
 import { EventCard } from '../../components/events/EventCard';
@@ -9,9 +9,17 @@ import { Screen } from '../../components/layout/Screen';
 import { LinkButton } from '../../components/ui/Button';
 import { CalendarDaysIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
+import { Segments } from '../../components/ui/Segments';
 import { useReminderPermission } from '../../reminders/use-reminders';
 import { useAppNavigation } from '../../routing/routes';
 import { useDevice } from '../../session/context';
+
+const VIEWS = { nearby: 'Upcoming', past: 'Past' };
+
+const EMPTY = {
+  nearby: { title: 'No upcoming events', hint: 'Rallies and town halls in your area appear here.' },
+  past: { title: 'No past events', hint: 'Events move here once they end.' },
+};
 
 export function RemindersOffHint(): ReactNode {
   const { handoff } = useDevice();
@@ -28,12 +36,14 @@ export function RemindersOffHint(): ReactNode {
 export function EventsScreen(): ReactNode {
   const navigation = useAppNavigation();
   const isCoordinating = scopeOf(useMe()) !== null;
-  const events = useEvents('nearby');
+  const [view, setView] = useState<keyof typeof VIEWS>('nearby');
+  const events = useEvents(view);
   const { isUnasked, ask } = useOwnPosition();
   const header = (
     <>
+      <Segments choices={VIEWS} value={view} onChange={setView} />
       <RemindersOffHint />
-      {isUnasked && Boolean(events.data?.length) && (
+      {view === 'nearby' && isUnasked && Boolean(events.data?.length) && (
         <Notice
           tone="brand"
           text="Your phone can work out how far each event is."
@@ -56,11 +66,7 @@ export function EventsScreen(): ReactNode {
       <List
         read={events}
         header={header}
-        empty={{
-          icon: CalendarDaysIcon,
-          title: 'No upcoming events',
-          hint: 'Rallies and town halls in your area appear here.',
-        }}
+        empty={{ icon: CalendarDaysIcon, ...EMPTY[view] }}
         renderItem={(event) => <EventCard event={event} />}
       />
     </Screen>

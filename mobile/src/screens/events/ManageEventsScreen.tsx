@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useEvents } from '../../api/events';
+import { useManagedEvents } from '../../api/events';
 import { useQueued } from '../../api/queued';
 import { EventCard } from '../../components/events/EventCard';
 import { List } from '../../components/layout/List';
@@ -7,11 +7,32 @@ import { Screen } from '../../components/layout/Screen';
 import { QueuedCards } from '../../components/outbox/QueuedCard';
 import { Button } from '../../components/ui/Button';
 import { CalendarDaysIcon, PlusIcon } from '../../components/ui/icons';
-import { useAppNavigation } from '../../routing/routes';
+import { Segments } from '../../components/ui/Segments';
+import { useAppNavigation, type RouteProps } from '../../routing/routes';
 
-export function ManageEventsScreen(): ReactNode {
+const PERIODS = { current: 'Current', past: 'Past and cancelled' };
+
+const EMPTY = {
+  current: { title: 'No upcoming events', hint: 'Plan one for your area.' },
+  past: { title: 'No past events', hint: 'Events stay here once they end, and can be copied.' },
+};
+
+export function ManageEventsScreen({ route }: RouteProps<'ManageEvents'>): ReactNode {
   const navigation = useAppNavigation();
+  // A parameter, so that posting a copy of a past event comes back to the current ones.
+  const period = route.params?.period ?? 'current';
   const newEvents = useQueued((item) => item.kind === 'event.create');
+  const header = (
+    <>
+      <Segments
+        choices={PERIODS}
+        value={period}
+        onChange={(chosen) => navigation.setParams({ period: chosen })}
+      />
+      <QueuedCards items={newEvents} />
+    </>
+  );
+
   return (
     <Screen
       title="Manage events"
@@ -20,14 +41,10 @@ export function ManageEventsScreen(): ReactNode {
       }
     >
       <List
-        read={useEvents('managed')}
-        header={newEvents.length > 0 && <QueuedCards items={newEvents} />}
-        empty={{
-          icon: CalendarDaysIcon,
-          title: 'No upcoming events',
-          hint: 'Plan one for your area.',
-        }}
-        renderItem={(event) => <EventCard event={event} />}
+        read={useManagedEvents(period === 'past' ? 'managedPast' : 'managed')}
+        header={header}
+        empty={{ icon: CalendarDaysIcon, ...EMPTY[period] }}
+        renderItem={(event) => <EventCard event={event} turnout={event.turnout} />}
       />
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { MAX_GROUP_DOCUMENTS, type SupportGroup } from '@townbell/contract/groups';
 import type { ReactNode } from 'react';
 import { applyForGroup, useGroup } from '../../api/groups';
+import { CheckField } from '../../components/forms/CheckField';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { PhotoField } from '../../components/forms/PhotoField';
 import { SteppedFormScreen, type Step } from '../../components/forms/SteppedFormScreen';
@@ -11,7 +12,7 @@ import { WithRecord } from '../../components/layout/WithRecord';
 import { Button } from '../../components/ui/Button';
 import { useAppNavigation, type RouteProps } from '../../routing/routes';
 import { documentLabels, Documents } from './Documents';
-import { GROUP_CATEGORIES } from './GroupCard';
+import { FIELDS, GROUP_LEVELS } from './group-fields';
 import {
   useApplicationForm,
   type ApplicationDraft,
@@ -24,39 +25,22 @@ function stepsOf(
 ): Step<ApplicationValues>[] {
   const group = (
     <>
-      <TextField control={control} name="name" label="Group name" />
-      <ChoiceField control={control} name="category" label="Category" choices={GROUP_CATEGORIES} />
-      <UnitField
-        control={control}
-        name="unit"
-        label="Area"
-        levels={['national', 'state', 'lga', 'ward']}
-        hint="Where the group is active."
-      />
+      <TextField control={control} {...FIELDS.name} />
+      <ChoiceField control={control} {...FIELDS.category} />
+      <UnitField control={control} {...FIELDS.unit} levels={GROUP_LEVELS} />
     </>
   );
   const leader = (
     <>
-      <TextField control={control} name="leaderName" label="Leader's full name" kind="name" />
-      <TextField
-        control={control}
-        name="leaderPhone"
-        label="Leader's phone number"
-        kind="phone"
-        hint="Only administrators see these."
-      />
+      <TextField control={control} {...FIELDS.leaderName} />
+      <TextField control={control} {...FIELDS.leaderPhone} />
+      <CheckField control={control} {...FIELDS.sharesPhone} />
     </>
   );
   const about = (
     <>
-      <TextField control={control} name="memberCount" label="Number of members" kind="number" />
-      <TextField
-        control={control}
-        name="description"
-        label="Description"
-        kind="paragraph"
-        hint="Members in your area can read this once the group is approved."
-      />
+      <TextField control={control} {...FIELDS.memberCount} />
+      <TextField control={control} {...FIELDS.description} />
     </>
   );
   const documents = (

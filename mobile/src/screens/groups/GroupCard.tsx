@@ -6,7 +6,7 @@ import type {
 } from '@townbell/contract/groups';
 import type { ReactNode } from 'react';
 import { UsersIcon } from '../../components/ui/icons';
-import { Pill, pillOf, type PillProps } from '../../components/ui/Pill';
+import { Pill, pillOf, PillRow, type PillProps } from '../../components/ui/Pill';
 import { RowCard } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { labelOf } from '../../format/labels';
@@ -31,6 +31,16 @@ export const GROUP_PILLS: Record<GroupStatus, PillProps> = {
 export const describeGroup = ({ category, unit, memberCount }: GroupListing): string =>
   dotted(labelOf(GROUP_CATEGORIES, category), nameOf(unit), countOf(memberCount, 'member'));
 
+export function GroupPills({ group }: { group: SupportGroup }): ReactNode {
+  if (group.isWithdrawn) return <Pill tone="bad" label="Withdrawn" />;
+  return (
+    <PillRow>
+      <Pill {...pillOf(GROUP_PILLS, group.status)} />
+      {group.proposal && <Pill tone="caution" label="Change in review" />}
+    </PillRow>
+  );
+}
+
 /** For a group's leader and for admins. */
 export function GroupCard({ group }: { group: SupportGroup }): ReactNode {
   const navigation = useAppNavigation();
@@ -41,7 +51,7 @@ export function GroupCard({ group }: { group: SupportGroup }): ReactNode {
       caption={describeGroup(group)}
       onPress={() => navigation.navigate('GroupDetail', { id: group.id })}
     >
-      <Pill {...pillOf(GROUP_PILLS, group.status)} />
+      <GroupPills group={group} />
       {group.reviewNote ? <Text variant="caption">Review note: {group.reviewNote}</Text> : null}
     </RowCard>
   );

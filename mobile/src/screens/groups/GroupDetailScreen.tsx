@@ -2,31 +2,33 @@ import { formatNumber } from '@townbell/contract/common';
 import type { SupportGroup } from '@townbell/contract/groups';
 import type { ReactNode } from 'react';
 import { useMe } from '../../api/accounts';
-import { groupSubject, reviewGroup, useGroup } from '../../api/groups';
-import { useEnqueue, useQueued } from '../../api/queued';
+import { groupSubject, useGroup } from '../../api/groups';
+import { useQueued } from '../../api/queued';
 import { DetailScreen } from '../../components/layout/DetailScreen';
 import { QueuedCards } from '../../components/outbox/QueuedCard';
-import { ReviewButtons } from '../../components/ReviewButtons';
 import { Button } from '../../components/ui/Button';
 import { Facts } from '../../components/ui/Facts';
-import { UsersIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
-import { Pill, pillOf } from '../../components/ui/Pill';
 import { Text } from '../../components/ui/Text';
 import { labelOf } from '../../format/labels';
 import { fullNameOf } from '../../format/units';
 import { useAppNavigation, type RouteProps } from '../../routing/routes';
 import { Documents } from './Documents';
-import { GROUP_CATEGORIES, GROUP_PILLS } from './GroupCard';
+import { GroupReviewButtons, LeaderButtons, WithdrawButton } from './GroupActions';
+import { GROUP_CATEGORIES, GroupPills } from './GroupCard';
 
-function SheetReviewButtons({ group }: { group: SupportGroup }): ReactNode {
-  const enqueue = useEnqueue();
+function Proposal({ group: { proposal, name, unitId } }: { group: SupportGroup }): ReactNode {
+  if (!proposal) return null;
   return (
-    <ReviewButtons
-      noun="application"
-      consequence="The group is listed in its area, and its leader can keep a member list."
-      onDecide={(review) => enqueue(reviewGroup(group, review))}
-    />
+    <>
+      <Facts
+        facts={{
+          'New name': proposal.name !== name && proposal.name,
+          'New area': proposal.unit.id !== unitId && fullNameOf(proposal.unit),
+        }}
+      />
+      <Text variant="caption">Until this is approved, members see the group as it was.</Text>
+    </>
   );
 }
 
@@ -41,14 +43,7 @@ export function GroupDetailScreen({ route }: RouteProps<'GroupDetail'>): ReactNo
 
   function footer(group: SupportGroup): ReactNode {
     const isLeader = group.leaderId === me.id;
-    if (isLeader && group.status === 'approved')
-      return (
-        <Button
-          title="Member list"
-          icon={UsersIcon}
-          onPress={() => navigation.navigate('GroupMembers', { id })}
-        />
-      );
+    if (isLeader && group.status === 'approved') return <LeaderButtons id={id} />;
     if (queued.length > 0) return null;
     if (isLeader && group.status === 'rejected')
       return (
@@ -57,14 +52,15 @@ export function GroupDetailScreen({ route }: RouteProps<'GroupDetail'>): ReactNo
           onPress={() => navigation.navigate('ResubmitGroup', { id })}
         />
       );
-    return !isLeader && group.status === 'submitted' && <SheetReviewButtons group={group} />;
+    const awaitsReview = group.status === 'submitted' || Boolean(group.proposal);
+    return !isLeader && awaitsReview && <GroupReviewButtons group={group} />;
   }
 
   return (
     <DetailScreen title="Support group" read={useGroup(id)} footer={footer}>
       {(group) => (
         <>
-          <Pill {...pillOf(GROUP_PILLS, group.status)} />
+          <GroupPills group={group} />
           <Text role="heading" variant="headline">
             {group.name}
           </Text>
@@ -72,6 +68,7 @@ export function GroupDetailScreen({ route }: RouteProps<'GroupDetail'>): ReactNo
           {group.reviewNote ? (
             <Notice tone="caution" text={`Review note: ${group.reviewNote}`} />
           ) : null}
+          <Proposal group={group} />
           <Text>{group.description}</Text>
           <Facts
             facts={{
@@ -80,9 +77,13 @@ export function GroupDetailScreen({ route }: RouteProps<'GroupDetail'>): ReactNo
               Members: formatNumber(group.memberCount),
               Leader: group.leaderName,
               Phone: group.leaderPhone,
+              Calls: group.sharesPhone
+                ? 'Members in the area may call'
+                : 'Members do not see the number',
             }}
           />
           <Documents group={group} />
+          {me.role === 'admin' && group.status === 'approved' && <WithdrawButton id={id} />}
         </>
       )}
     </DetailScreen>

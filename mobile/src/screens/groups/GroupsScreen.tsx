@@ -4,7 +4,7 @@ import { List } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
 import { PlusIcon, UsersIcon } from '../../components/ui/icons';
-import { RowCard } from '../../components/ui/Row';
+import { Chevron, RowCard } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { useAppNavigation } from '../../routing/routes';
 import { describeGroup } from './GroupCard';
@@ -30,8 +30,14 @@ export function GroupsScreen(): ReactNode {
           hint: 'Professional, religious, artisan and humanitarian groups can register.',
         }}
         renderItem={(group) => (
-          <RowCard icon={UsersIcon} title={group.name} caption={describeGroup(group)}>
-            <Text>{group.description}</Text>
+          <RowCard
+            icon={UsersIcon}
+            title={group.name}
+            caption={describeGroup(group)}
+            tail={<Chevron />}
+            onPress={() => navigation.navigate('ListedGroup', { id: group.id })}
+          >
+            <Text numberOfLines={2}>{group.description}</Text>
           </RowCard>
         )}
       />

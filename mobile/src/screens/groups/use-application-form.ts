@@ -1,4 +1,3 @@
-import { formatNumber } from '@townbell/contract/common';
 import {
   GroupApplication,
   MAX_GROUP_DOCUMENTS,
@@ -14,9 +13,7 @@ import { KeptFiles } from '../../components/forms/PhotoField';
 import { changesBetween, mergeEdits, type Description } from '../../components/forms/stale-edits';
 import { requiredUnit } from '../../components/forms/UnitField';
 import { useDraftForm, type DraftOf } from '../../components/forms/use-draft-form';
-import { labelOf } from '../../format/labels';
-import { fullNameOf } from '../../format/units';
-import { GROUP_CATEGORIES } from './GroupCard';
+import { describeFields, fieldValuesOf } from './group-fields';
 
 const ApplicationFields = GroupApplication.omit({
   clientId: true,
@@ -43,25 +40,13 @@ export type ApplicationValues = z.input<typeof ApplicationFields>;
 export type ApplicationDraft = DraftOf<typeof ApplicationFields>;
 
 const valuesOf = (group: SupportGroup): Partial<ApplicationValues> => ({
-  name: group.name,
-  category: group.category,
-  unit: group.unit,
-  leaderName: group.leaderName ?? '',
-  leaderPhone: group.leaderPhone ?? '',
-  memberCount: String(group.memberCount),
-  description: group.description,
+  ...fieldValuesOf(group),
   keptUrls: group.documentUrls,
   original: group,
 });
 
 const describe = (group: SupportGroup): Description => ({
-  'Group name': group.name,
-  Category: labelOf(GROUP_CATEGORIES, group.category),
-  Area: fullNameOf(group.unit),
-  "Leader's full name": group.leaderName ?? '',
-  "Leader's phone number": group.leaderPhone ?? '',
-  'Number of members': formatNumber(group.memberCount),
-  Description: group.description,
+  ...describeFields(group),
   'Number of documents': String(group.documentCount),
 });
 
@@ -91,6 +76,7 @@ export function useApplicationForm(rejected: SupportGroup | undefined): Applicat
     unit: null,
     leaderName: me.fullName,
     leaderPhone: me.phone ?? '',
+    sharesPhone: false,
     memberCount: '',
     description: '',
     documents: [],

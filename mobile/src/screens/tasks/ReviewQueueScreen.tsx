@@ -12,27 +12,38 @@ import { ReviewButtons } from '../../components/ReviewButtons';
 import { Avatar } from '../../components/ui/Avatar';
 import { Card } from '../../components/ui/Card';
 import { ClipboardCheckIcon } from '../../components/ui/icons';
+import { Notice } from '../../components/ui/Notice';
 import { Pill } from '../../components/ui/Pill';
 import { Row } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { formatRecent } from '../../format/times';
-import { countOf, dotted, formatSigned } from '../../format/words';
+import { countOf, formatSigned } from '../../format/words';
 import { isRefused } from '../../outbox/item';
+import { useAppNavigation } from '../../routing/routes';
 
 function CompletionCard({ completion }: { completion: WaitingCompletion }): ReactNode {
+  const navigation = useAppNavigation();
   const enqueue = useEnqueue();
   const decided = usePendingAction(assignmentSubject(completion.id));
   const decide = (review: Review): Promise<void> => enqueue(reviewCompletion(completion, review));
   const { volunteerName, taskTitle, points, updatedAt, arrivedLate, timeIsDoubtful } = completion;
+  const openTask = (): void => navigation.navigate('TaskDetail', { id: completion.taskId });
 
   return (
     <Card className="gap-3">
       <Row
         lead={<Avatar name={volunteerName} />}
         title={volunteerName}
-        caption={dotted(taskTitle, formatRecent(updatedAt))}
+        caption={formatRecent(updatedAt)}
         tail={<Pill tone="accent" label={formatSigned(points)} />}
       />
+      <Notice tone="brand" text={taskTitle} link={{ title: 'Open the task', onPress: openTask }} />
+      {completion.earlierRejection ? (
+        <Notice
+          tone="caution"
+          text={`Their earlier try was rejected: ${completion.earlierRejection}`}
+        />
+      ) : null}
       {arrivedLate && (
         <Pill
           tone="caution"

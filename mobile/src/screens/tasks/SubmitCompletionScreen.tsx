@@ -8,6 +8,7 @@ import { TextField } from '../../components/forms/TextField';
 import { useDraftForm } from '../../components/forms/use-draft-form';
 import { WithRecord } from '../../components/layout/WithRecord';
 import { pointsOf } from '../../components/tasks/labels';
+import { ReviewerNotice } from '../../components/tasks/ReviewerNotice';
 import { UnconfirmedSlotNotice } from '../../components/tasks/UnconfirmedSlotNotice';
 import { ListChecksIcon } from '../../components/ui/icons';
 import { RowCard } from '../../components/ui/Row';
@@ -31,6 +32,7 @@ function CompletionForm({ task }: { task: Task }): ReactNode {
         title={task.title}
         caption={`${countOf(pointsOf(task), 'point')} once approved`}
       />
+      <ReviewerNotice task={task} />
       <UnconfirmedSlotNotice taskId={task.id} />
       <TextField control={control} name="note" label="What did you do?" kind="paragraph" />
       <PhotoField control={control} name="photos" label="Photos" max={MAX_COMPLETION_PHOTOS} />

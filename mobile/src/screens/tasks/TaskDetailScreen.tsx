@@ -8,11 +8,12 @@ import { taskSubject, useCloseTask, useTask } from '../../api/tasks';
 import { DetailScreen } from '../../components/layout/DetailScreen';
 import { QueuedCards } from '../../components/outbox/QueuedCard';
 import { assignmentPill, pointsOf, slotsLeft, TASK_PILLS } from '../../components/tasks/labels';
+import { ReviewerNotice } from '../../components/tasks/ReviewerNotice';
 import { Button, ButtonRow } from '../../components/ui/Button';
 import { Facts } from '../../components/ui/Facts';
-import { PencilIcon } from '../../components/ui/icons';
-import { Notice } from '../../components/ui/Notice';
+import { CopyIcon, PencilIcon, UsersIcon } from '../../components/ui/icons';
 import { Pill, pillOf, PillRow } from '../../components/ui/Pill';
+import { Chevron, RowCard } from '../../components/ui/Row';
 import { ConfirmButton } from '../../components/ui/SheetButton';
 import { Text } from '../../components/ui/Text';
 import { formatMoment } from '../../format/times';
@@ -32,10 +33,9 @@ function Pills({ task }: { task: Task }): ReactNode {
   );
 }
 
-function CoordinatorTools({ task }: { task: Task }): ReactNode {
+function EditButtons({ task }: { task: Task }): ReactNode {
   const navigation = useAppNavigation();
   const closeTask = useCloseTask(task.id);
-  if (!isInScope(useMe(), task.unit) || task.closedAt) return null;
   return (
     <ButtonRow>
       <Button
@@ -57,6 +57,29 @@ function CoordinatorTools({ task }: { task: Task }): ReactNode {
   );
 }
 
+function CoordinatorTools({ task }: { task: Task }): ReactNode {
+  const navigation = useAppNavigation();
+  const { id, unit, closedAt } = task;
+  if (!isInScope(useMe(), unit)) return null;
+  return (
+    <>
+      <RowCard
+        icon={UsersIcon}
+        title="Who holds the slots"
+        tail={<Chevron />}
+        onPress={() => navigation.navigate('TaskHolders', { id })}
+      />
+      {!closedAt && <EditButtons task={task} />}
+      <Button
+        title="Copy to a new task"
+        variant="outline"
+        icon={CopyIcon}
+        onPress={() => navigation.navigate('CopyTask', { id })}
+      />
+    </>
+  );
+}
+
 export function TaskDetailScreen({ route }: RouteProps<'TaskDetail'>): ReactNode {
   const { id } = route.params;
   const queued = useQueuedFor(taskSubject(id));
@@ -69,9 +92,7 @@ export function TaskDetailScreen({ route }: RouteProps<'TaskDetail'>): ReactNode
             {task.title}
           </Text>
           <QueuedCards items={queued} />
-          {task.myReason ? (
-            <Notice tone="caution" text={`Your coordinator says: ${task.myReason}`} />
-          ) : null}
+          <ReviewerNotice task={task} />
           <Text selectable>{task.description}</Text>
           <Facts
             facts={{

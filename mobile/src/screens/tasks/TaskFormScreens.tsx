@@ -3,6 +3,7 @@ import { formatNumber } from '@townbell/contract/common';
 import { DEADLINE_HAS_PASSED, TaskDetails, type Task } from '@townbell/contract/tasks';
 import { typedNumber } from '@townbell/contract/typed-numbers';
 import type { ReactNode } from 'react';
+import type { z } from 'zod';
 import { useMe } from '../../api/accounts';
 import { createTask, useTask, useTaskApi } from '../../api/tasks';
 import { DateField } from '../../components/forms/DateField';
@@ -72,7 +73,17 @@ function Fields({ draft }: { draft: TaskDraft }): ReactNode {
   );
 }
 
-export function NewTaskScreen(): ReactNode {
+const valuesOf = (task: Task): z.input<typeof TaskFields> => ({
+  unit: task.unit,
+  title: task.title,
+  description: task.description,
+  deadline: task.deadline,
+  points: String(task.points),
+  slots: String(task.slots),
+});
+
+/** A copy starts with all but the original's deadline. */
+function NewTaskForm({ original }: { original?: Task }): ReactNode {
   const navigation = useAppNavigation();
   const area = scopeOf(useMe()) ?? undefined;
   const draft = useDraftForm(useTaskFields(), {
@@ -81,6 +92,7 @@ export function NewTaskScreen(): ReactNode {
     description: '',
     points: '',
     slots: '',
+    ...(original && valuesOf(original)),
     deadline: '',
   });
   return (
@@ -99,6 +111,16 @@ export function NewTaskScreen(): ReactNode {
   );
 }
 
+export const NewTaskScreen = (): ReactNode => <NewTaskForm />;
+
+export function CopyTaskScreen({ route }: RouteProps<'CopyTask'>): ReactNode {
+  return (
+    <WithRecord title="New task" read={useTask(route.params.id)}>
+      {(task) => <NewTaskForm original={task} />}
+    </WithRecord>
+  );
+}
+
 const describe = (task: Task): Description => ({
   Title: task.title,
   Description: task.description,
@@ -111,14 +133,7 @@ function EditTaskForm({ task }: { task: Task }): ReactNode {
   const draft = useRecordForm(useTaskFields(), {
     record: task,
     api: useTaskApi(),
-    valuesOf: ({ unit, title, description, deadline, points, slots }: Task = task) => ({
-      unit,
-      title,
-      description,
-      deadline,
-      points: String(points),
-      slots: String(slots),
-    }),
+    valuesOf: (saved: Task = task) => valuesOf(saved),
     describe,
   });
   return (

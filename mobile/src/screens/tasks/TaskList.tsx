@@ -29,6 +29,8 @@ const STATUSES: Record<TaskStatus | 'all', string> = {
 
 interface Props {
   view: TasksQuery['view'];
+  /** Lists closed tasks, with no filter by status. */
+  onlyClosed?: boolean;
   empty: Pick<EmptyStateProps, 'title' | 'hint'>;
   /** Shown above the filters. */
   children: ReactNode;
@@ -44,12 +46,15 @@ function useFilteredTasks(query: TasksQuery): PagedRead<Task> {
 }
 
 /** Tasks with their filters. A user's own tasks are already sorted by status, so have no such filter. */
-export function TaskList({ view, empty, children }: Props): ReactNode {
+export function TaskList({ view, onlyClosed, empty, children }: Props): ReactNode {
   const [level, setLevel] = useState<Level | 'all'>('all');
   const [status, setStatus] = useState<TaskStatus | 'all'>('all');
   const [isChoosingStatus, setChoosingStatus] = useState(false);
-  const isByArea = view === 'nearby' || view === 'managed';
-  const filters = { level: unlessAll(level), status: isByArea ? unlessAll(status) : undefined };
+  const hasStatusFilter = !onlyClosed && (view === 'nearby' || view === 'managed');
+  const filters = {
+    level: unlessAll(level),
+    status: hasStatusFilter ? unlessAll(status) : undefined,
+  };
   const nothing =
     (filters.level ?? filters.status)
       ? { title: 'No tasks match', hint: 'Try another level or status.' }
@@ -59,7 +64,7 @@ export function TaskList({ view, empty, children }: Props): ReactNode {
     <>
       {children}
       <Chips choices={LEVELS} value={level} onChange={setLevel} />
-      {isByArea &&
+      {hasStatusFilter &&
         (isChoosingStatus ? (
           <Chips choices={STATUSES} value={status} onChange={setStatus} />
         ) : (
@@ -73,7 +78,7 @@ export function TaskList({ view, empty, children }: Props): ReactNode {
 
   return (
     <List
-      read={useFilteredTasks({ view, ...filters })}
+      read={useFilteredTasks({ view, ...filters, ...(onlyClosed && { status: 'closed' }) })}
       header={header}
       empty={{ icon: ListChecksIcon, ...nothing }}
       renderItem={(task) => <TaskCard task={task} />}

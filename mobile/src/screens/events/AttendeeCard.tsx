@@ -1,0 +1,87 @@
+import type { Attendee } from '@townbell/contract/events';
+import { formatInLagos } from '@townbell/contract/time';
+import type { ReactNode } from 'react';
+import { checkInByHand, rsvpSubject, undoCheckIn } from '../../api/attendance';
+import { useEnqueue, useQueuedFor } from '../../api/queued';
+import { QueuedCard } from '../../components/outbox/QueuedCard';
+import { QueuedPill } from '../../components/outbox/QueuedPill';
+import { Avatar } from '../../components/ui/Avatar';
+import { LinkButton } from '../../components/ui/Button';
+import { IconDisc } from '../../components/ui/IconDisc';
+import { CheckIcon } from '../../components/ui/icons';
+import { RowCard } from '../../components/ui/Row';
+import { ConfirmButton } from '../../components/ui/SheetButton';
+import { Text } from '../../components/ui/Text';
+import { formatClock } from '../../format/times';
+import { readableName } from '../../format/units';
+import { dotted } from '../../format/words';
+import { isRefused } from '../../outbox/item';
+
+/** What tells namesakes apart: `Anifowoshe · Joined Mar 2026`. */
+const describePerson = ({ ward, joinedMonth }: Attendee): string =>
+  dotted(
+    ward && readableName(ward),
+    joinedMonth && `Joined ${formatInLagos(`${joinedMonth}-01`, 'MMM yyyy')}`,
+  );
+
+function describeStatus({ checkedInAt, arrivedLate, timeIsDoubtful, byHand }: Attendee): string {
+  if (!checkedInAt) return 'Going';
+  return dotted(
+    timeIsDoubtful ? 'Checked in, time uncertain' : `Checked in at ${formatClock(checkedInAt)}`,
+    byHand && 'by hand',
+    arrivedLate && 'sent late',
+  );
+}
+
+function UndoButton({ attendee }: { attendee: Attendee }): ReactNode {
+  const enqueue = useEnqueue();
+  return (
+    <ConfirmButton
+      compact
+      title="Undo"
+      variant="quiet"
+      question="Undo this check-in?"
+      consequence={`${attendee.fullName} loses the points that it gave, and can check in again while the event is on.`}
+      answer="Yes, undo it"
+      onPress={() => enqueue(undoCheckIn(attendee))}
+    />
+  );
+}
+
+export function AttendeeCard({ attendee }: { attendee: Attendee }): ReactNode {
+  const enqueue = useEnqueue();
+  const queued = useQueuedFor(rsvpSubject(attendee.id)).at(-1);
+  if (queued && isRefused(queued)) return <QueuedCard item={queued} />;
+
+  // The card shows how things will be once what is queued has arrived.
+  const isCheckedIn = queued ? queued.kind === 'rsvp.checkIn' : attendee.checkedInAt !== null;
+  const canUndo = queued ? isCheckedIn : attendee.byHand;
+  return (
+    <RowCard
+      lead={
+        isCheckedIn ? (
+          <IconDisc icon={CheckIcon} tone="good" />
+        ) : (
+          <Avatar name={attendee.fullName} />
+        )
+      }
+      title={attendee.fullName}
+      caption={describePerson(attendee)}
+      tail={
+        isCheckedIn ? (
+          canUndo && <UndoButton attendee={attendee} />
+        ) : (
+          <LinkButton title="Check in" onPress={() => enqueue(checkInByHand(attendee))} />
+        )
+      }
+    >
+      {queued ? (
+        <QueuedPill item={queued} />
+      ) : (
+        <Text variant="tiny" color={isCheckedIn ? 'good' : 'muted'}>
+          {describeStatus(attendee)}
+        </Text>
+      )}
+    </RowCard>
+  );
+}

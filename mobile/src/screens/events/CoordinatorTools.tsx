@@ -1,0 +1,71 @@
+import type { CivicEvent } from '@townbell/contract/events';
+import type { ReactNode } from 'react';
+import { useTurnout } from '../../api/attendance';
+import { useHasPassed } from '../../api/clock';
+import { useCancelEvent } from '../../api/events';
+import { describeTurnout } from '../../components/events/EventCard';
+import { Button, ButtonRow } from '../../components/ui/Button';
+import { Heading } from '../../components/ui/Heading';
+import { CopyIcon, PencilIcon, QrCodeIcon, UsersIcon } from '../../components/ui/icons';
+import { Chevron, RowCard } from '../../components/ui/Row';
+import { ConfirmButton } from '../../components/ui/SheetButton';
+import { useAppNavigation } from '../../routing/routes';
+
+function RunningTools({ event: { id, endsAt } }: { event: CivicEvent }): ReactNode {
+  const navigation = useAppNavigation();
+  const cancel = useCancelEvent(id);
+  const hasEnded = useHasPassed(endsAt);
+  const turnout = useTurnout(id);
+  return (
+    <>
+      <Heading title="Run this event" />
+      <RowCard
+        icon={QrCodeIcon}
+        title="Show check-in code"
+        tail={<Chevron />}
+        onPress={() => navigation.navigate('CheckInCode', { id })}
+      />
+      <RowCard
+        icon={UsersIcon}
+        title="Attendance"
+        caption={turnout && describeTurnout(turnout)}
+        tail={<Chevron />}
+        onPress={() => navigation.navigate('Attendance', { id })}
+      />
+      <ButtonRow>
+        <Button
+          grow
+          title="Edit event"
+          variant="outline"
+          icon={PencilIcon}
+          onPress={() => navigation.navigate('EditEvent', { id })}
+        />
+        {!hasEnded && (
+          <ConfirmButton
+            grow
+            title="Cancel event"
+            question="Cancel this event?"
+            consequence="Those who are going will see that it is off. This cannot be undone."
+            answer="Yes, cancel it"
+            onPress={cancel}
+          />
+        )}
+      </ButtonRow>
+    </>
+  );
+}
+
+export function CoordinatorTools({ event }: { event: CivicEvent }): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <>
+      {!event.cancelledAt && <RunningTools event={event} />}
+      <Button
+        title="Copy to a new event"
+        variant="outline"
+        icon={CopyIcon}
+        onPress={() => navigation.navigate('CopyEvent', { id: event.id })}
+      />
+    </>
+  );
+}
