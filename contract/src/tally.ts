@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { PageQuery } from './common.ts';
+import { DeclaredComparison } from './declared.ts';
 import { ReportSummary, WithinUnitQuery } from './reports.ts';
 import { Totals } from './results.ts';
 import { UnitRef } from './units.ts';
@@ -18,6 +19,8 @@ export const UnitTally = Totals.extend({
     irregular: z.number(),
     notHeld: z.number(),
   }),
+  /** Null until an officer has recorded what was declared for this place. */
+  declared: DeclaredComparison.nullable(),
 });
 export type UnitTally = z.infer<typeof UnitTally>;
 

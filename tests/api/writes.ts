@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
+import { givenDeclared } from '../support/declared.ts';
 import { atCheckout } from '../support/donations.ts';
 import { aPhoto } from '../support/files.ts';
 import { anApplication, givenApplication } from '../support/groups.ts';
@@ -46,6 +47,9 @@ const PREPARATIONS = {
   'PUT /media/expected': () => ({ count: 1 }),
   'POST /tasks/{task.id}/withdraw': acceptTask,
   'POST /tasks/{task.id}/completion': acceptTask,
+  async 'PUT /contests/{contest.id}/declared'({ contest, ward }) {
+    await givenDeclared(contest, ward.code, { OAK: 9 });
+  },
   'POST /groups/{group.id}/review': applyForGroup,
   async 'PUT /groups/{group.id}'(scene, { admin }) {
     await applyForGroup(scene);

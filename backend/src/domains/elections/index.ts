@@ -3,6 +3,8 @@ import type { Domain } from '../../core/domain.ts';
 import { hiddenPhotoLimit, isOwn } from '../reports/service.ts';
 import { recodeContests } from './contests/queries.ts';
 import { contestRoutes } from './contests/routes.ts';
+import { listEntryTimesBy } from './declared/queries.ts';
+import { declaredRoutes } from './declared/routes.ts';
 import {
   anonymiseResults,
   findResultRef,
@@ -16,11 +18,12 @@ import { receiveSheet } from './results/submitting.ts';
 import { tallyRoutes } from './tally/routes.ts';
 import { rebuildTotals } from './units/queries.ts';
 
-/** Contests, where each polling unit stands in one, results and their review, and the tally. */
+/** Contests, where each polling unit stands in one, results, what was declared, and the tally. */
 export const elections: Domain = {
   routes(app, services) {
     contestRoutes(app, services);
     resultRoutes(app, services);
+    declaredRoutes(app, services);
     tallyRoutes(app, services);
   },
 
@@ -49,7 +52,10 @@ export const elections: Domain = {
   async exportUser({ db }, userId) {
     const own = await listResultsBy(db, userId);
     const observer = { id: userId, role: 'volunteer' } as const;
-    return { results: own.map((result) => Result.parse(asSeenBy(observer, result))) };
+    return {
+      results: own.map((result) => Result.parse(asSeenBy(observer, result))),
+      declaredResultsEnteredAsOfficer: await listEntryTimesBy(db, userId),
+    };
   },
 
   hideReports: (_services, tx, userId) => setResultsHidden(tx, userId, true),

@@ -1,4 +1,5 @@
 import { covers, type Contest } from '@townbell/contract/contests';
+import { declaredCodeOf } from '@townbell/contract/declared';
 import { totalVotes } from '@townbell/contract/figures';
 import { mayShowLead, type Tally, type UnitTally } from '@townbell/contract/tally';
 import { isWithin, NATION, type UnitRef } from '@townbell/contract/units';
@@ -7,6 +8,8 @@ import type { Sql } from '../../../core/database.ts';
 import { withOwnership } from '../../reports/service.ts';
 import { chosenUnit, findUnits, listChildren, type UnitRow } from '../../units/service.ts';
 import { readContest } from '../contests/service.ts';
+import { findCurrent } from '../declared/queries.ts';
+import { compareWithDeclared } from '../declared/service.ts';
 import type { Subtotal } from '../units/status.ts';
 import * as queries from './queries.ts';
 
@@ -15,7 +18,7 @@ function addUp(
   unit: UnitRef,
   subtotals: Subtotal[],
   unitsInContest: number,
-): UnitTally {
+): Omit<UnitTally, 'declared'> {
   const sum = (figure: Exclude<keyof Subtotal, 'votes'>): number =>
     subtotals.reduce((total, subtotal) => total + subtotal[figure], 0);
 
@@ -81,16 +84,24 @@ export async function readTally(
     listSubtotals(sql, contest.id, unit),
     unit.level === 'pu' ? queries.listSubmissions(sql, contest.id, unit.id) : [],
   ]);
+  const codes = [unit, ...childUnits].map((place) => declaredCodeOf(contest, place));
+  const declaredByCode = await findCurrent(sql, contest.id, codes);
+
+  function tallyOf(place: UnitRow, parts: Subtotal[]): UnitTally {
+    const ours = addUp(contest, place, parts, unitsInAreas(place, areas));
+    const declared = declaredByCode.get(declaredCodeOf(contest, place));
+    return { ...ours, declared: declared ? compareWithDeclared(ours.votes, declared.votes) : null };
+  }
 
   const children = childUnits
     .map((child) => {
       const own = subtotals.filter(({ childId }) => childId === child.id);
-      return addUp(contest, child, own, unitsInAreas(child, areas));
+      return tallyOf(child, own);
     })
     .filter(({ units }) => units.total > 0);
   const isWholeNation = unit.level === 'national' && covers(contest, NATION);
   return {
-    ...addUp(contest, unit, subtotals, unitsInAreas(unit, areas)),
+    ...tallyOf(unit, subtotals),
     contestName: contest.name,
     children,
     quarterStates: isWholeNation ? countQuarterStates(contest, children) : null,
