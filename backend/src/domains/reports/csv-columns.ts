@@ -8,10 +8,14 @@ const nameAt =
   ({ unit }: { unit: UnitRef }): string | null =>
     [unit.name, ...unit.trail].toReversed()[depth] ?? null;
 
-export const UNIT_COLUMNS: CsvColumns<{ unit: UnitRef }> = {
+export const AREA_COLUMNS: CsvColumns<{ unit: UnitRef }> = {
   State: nameAt(0),
   LGA: nameAt(1),
   Ward: nameAt(2),
+};
+
+export const UNIT_COLUMNS: CsvColumns<{ unit: UnitRef }> = {
+  ...AREA_COLUMNS,
   'Polling unit': nameAt(3),
   // A spreadsheet would take a ward's code, such as 24/11/01, for a date.
   'Polling unit code': ({ unit }) => (unit.level === 'pu' ? unit.code : null),

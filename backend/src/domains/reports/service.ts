@@ -16,7 +16,8 @@ export {
   type Authorship,
   type SummaryRow,
 } from './columns.ts';
-export { OUTCOME_COLUMNS, UNIT_COLUMNS } from './csv-columns.ts';
+export { AREA_COLUMNS, OUTCOME_COLUMNS, UNIT_COLUMNS } from './csv-columns.ts';
+export { EvidenceFolder } from './evidence-folder.ts';
 export { handOutNext, holdEnd, type Line, type LineQueries } from './line.ts';
 export { listDecisions, type DecisionRow } from './queries.ts';
 

@@ -26,7 +26,13 @@ async function exportEvidence() {
 test("SHA256SUMS lists the true sum of every file of the area's evidence", async () => {
   const { result, read } = await exportEvidence();
 
-  const names = [`sheets/24-11-01-001_${result.id}.jpeg`, 'submissions.csv', 'decisions.csv'];
+  const names = [
+    `sheets/24-11-01-001_${result.id}.jpeg`,
+    'submissions.csv',
+    'decisions.csv',
+    'declared.csv',
+    'incidents.csv',
+  ];
 
   const sums = names.map(
     (name) => `${createHash('sha256').update(read(name)).digest('hex')}  ${name}\n`,

@@ -1,16 +1,16 @@
-import { createHash } from 'node:crypto';
-import { createReadStream, createWriteStream } from 'node:fs';
-import { appendFile, mkdir, readdir, rename, writeFile } from 'node:fs/promises';
-import path from 'node:path';
-import type { Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
+import { posix } from 'node:path';
 import type { Contest } from '@townbell/contract/contests';
+import { holdsWholeSeat } from '@townbell/contract/declared';
+import { lagosDay } from '@townbell/contract/time';
 import { csvStream, csvTime, type CsvColumns } from '../../../core/csv-writing.ts';
 import type { Sql } from '../../../core/database.ts';
-import { SetupError } from '../../../core/errors.ts';
-import type { Services } from '../../../core/services.ts';
-import { describeFile, readStored } from '../../media/service.ts';
-import { listDecisions, type DecisionRow } from '../../reports/service.ts';
+import {
+  AREA_COLUMNS,
+  listDecisions,
+  type DecisionRow,
+  type EvidenceFolder,
+} from '../../reports/service.ts';
+import { listEntriesIn, type AreaEntry } from '../declared/queries.ts';
 import { everySheetIn, sheetColumns, type SheetRow } from './export.ts';
 
 const DECISION_COLUMNS: CsvColumns<DecisionRow> = {
@@ -21,80 +21,75 @@ const DECISION_COLUMNS: CsvColumns<DecisionRow> = {
   'Decided (Lagos time)': ({ createdAt }) => csvTime(createdAt),
 };
 
-/** The sums take their real name last, so an export that stopped halfway cannot pass a check. */
-const UNFINISHED_SUMS = 'SHA256SUMS.unfinished';
-
-export interface EvidenceSummary {
-  submissions: number;
-  sheets: number;
-  /** Each photo that could not be written, with why. SHA256SUMS still lists it. */
-  damaged: string[];
-}
-
 type WithPhoto = SheetRow & { photoFile: string | null };
 
-const listSum = (folder: string, name: string, sha256: string): Promise<void> =>
-  appendFile(path.join(folder, UNFINISHED_SUMS), `${sha256}  ${name}\n`);
+/** An irregular sheet is an incident, and of those the evidence gives only the day. */
+const timeCell = ({ kind }: SheetRow, time: string): string | null =>
+  kind === 'result' ? csvTime(time) : lagosDay(time);
 
-async function writeCsv(folder: string, name: string, csv: Readable): Promise<void> {
-  await pipeline(csv, createWriteStream(path.join(folder, name)));
-  const hash = createHash('sha256');
-  await pipeline(createReadStream(path.join(folder, name)), hash);
-  await listSum(folder, name, hash.digest('hex'));
+const submissionColumns = async (sql: Sql, contest: Contest): Promise<CsvColumns<WithPhoto>> => ({
+  ...(await sheetColumns(sql, contest)),
+  'Made (Lagos time)': (sheet) => timeCell(sheet, sheet.madeAt),
+  'Received (Lagos time)': (sheet) => timeCell(sheet, sheet.createdAt),
+  Sheet: ({ photoFile }) => photoFile,
+});
+
+/** A party whose declared figure is not known has an empty cell. */
+function declaredColumns(contest: Contest, entries: AreaEntry[]): CsvColumns<AreaEntry> {
+  const parties = new Set([
+    ...contest.parties,
+    ...entries.flatMap(({ votes }) => Object.keys(votes)),
+  ]);
+  return {
+    'Declared for': ({ unit }) => (holdsWholeSeat(contest, unit) ? 'whole seat' : unit.level),
+    ...AREA_COLUMNS,
+    ...Object.fromEntries(
+      [...parties].map((party) => [
+        `${party} votes`,
+        ({ votes }: AreaEntry) => votes[party] ?? null,
+      ]),
+    ),
+    Source: ({ source }) => source,
+    Version: ({ version }) => version,
+    Status: ({ isCurrent }) => (isCurrent ? 'current' : 'corrected'),
+    'Day recorded': ({ createdAt }) => lagosDay(createdAt),
+  };
 }
 
-/** Writes an area's submissions, their decisions and their sheets, as they stood at one moment. */
-export async function writeEvidence(
-  services: Services,
-  contest: Contest,
-  unitCode: string,
-  folder: string,
-): Promise<EvidenceSummary> {
-  await mkdir(folder, { recursive: true });
-  if ((await readdir(folder)).length > 0)
-    throw new SetupError(`${folder} is not empty. Choose a new folder.`);
-  await mkdir(path.join(folder, 'sheets'));
-  const summary: EvidenceSummary = { submissions: 0, sheets: 0, damaged: [] };
+/**
+ * Writes a contest's submissions in an area, with their sheets and decisions, and what was declared
+ * there. Gives the number of submissions.
+ */
+export async function writeContestEvidence(
+  sql: Sql,
+  folder: EvidenceFolder,
+  { contest, unitCode, under }: { contest: Contest; unitCode: string; under: string },
+): Promise<number> {
+  const named = (name: string): string => posix.join(under, name);
+  let submissions = 0;
 
-  /** The sum listed is the one taken when the photo arrived, so one altered since will not match. */
-  async function writePhoto(sql: Sql, { id, unit }: SheetRow, url: string): Promise<string> {
-    const photo = await describeFile(sql, url);
-    const extension = photo.contentType.replace('image/', '');
-    const name = `sheets/${unit.code.replaceAll('/', '-')}_${id}.${extension}`;
-    await listSum(folder, name, photo.sha256);
-
-    const bytes = await readStored(services, photo.id).catch((error: unknown) => {
-      summary.damaged.push(`${name}, stored as ${photo.id} (${String(error)})`);
-    });
-    if (bytes) {
-      await writeFile(path.join(folder, name), bytes);
-      summary.sheets += 1;
-    }
-    return name;
-  }
-
-  async function* withPhotos(sql: Sql): AsyncGenerator<WithPhoto> {
+  async function* withPhotos(): AsyncGenerator<WithPhoto> {
     for await (const sheet of everySheetIn(sql, contest, unitCode)) {
-      const url = sheet.sheetPhotoUrl;
-      summary.submissions += 1;
-      yield { ...sheet, photoFile: url && (await writePhoto(sql, sheet, url)) };
+      const { id, unit, sheetPhotoUrl: url } = sheet;
+      const stem = named(`sheets/${unit.code.replaceAll('/', '-')}_${id}`);
+      submissions += 1;
+      yield { ...sheet, photoFile: url && (await folder.writePhoto(sql, stem, url)) };
     }
   }
 
-  async function* decisions(sql: Sql): AsyncGenerator<DecisionRow> {
+  async function* decisions(): AsyncGenerator<DecisionRow> {
     for await (const { id } of everySheetIn(sql, contest, unitCode))
       yield* await listDecisions(sql, id);
   }
 
-  await services.db.transaction(async (tx) => {
-    await tx.run('set transaction isolation level repeatable read, read only');
-    const columns: CsvColumns<WithPhoto> = {
-      ...(await sheetColumns(tx, contest)),
-      Sheet: ({ photoFile }) => photoFile,
-    };
-    await writeCsv(folder, 'submissions.csv', csvStream(columns, withPhotos(tx)));
-    await writeCsv(folder, 'decisions.csv', csvStream(DECISION_COLUMNS, decisions(tx)));
-  });
-  await rename(path.join(folder, UNFINISHED_SUMS), path.join(folder, 'SHA256SUMS'));
-  return summary;
+  const columns = await submissionColumns(sql, contest);
+  const declared = await listEntriesIn(sql, contest.id, unitCode);
+  await folder.addFolder(named('sheets'));
+  await folder.writeCsv(named('submissions.csv'), csvStream(columns, withPhotos()));
+  await folder.writeCsv(named('decisions.csv'), csvStream(DECISION_COLUMNS, decisions()));
+  await folder.writeCsv(
+    named('declared.csv'),
+    csvStream(declaredColumns(contest, declared), declared),
+  );
+  return submissions;
 }
