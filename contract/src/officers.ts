@@ -25,7 +25,10 @@ export const AdminReset = z.object({
 export type AdminReset = z.infer<typeof AdminReset>;
 
 /** What an officer asked to be shown the reporter of. */
-export const LogSubject = z.object({ kind: z.enum(['incident', 'result']), id: z.string() });
+export const LogSubject = z.object({
+  kind: z.enum(['incident', 'result', 'posting']),
+  id: z.string(),
+});
 export type LogSubject = z.infer<typeof LogSubject>;
 
 export const OfficerLogEntry = z.object({

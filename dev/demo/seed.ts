@@ -4,6 +4,7 @@ import { seedEvents, seedGroups, seedNews } from './community.ts';
 import { seedDonations } from './donations.ts';
 import { seedAdminReset } from './officers.ts';
 import { seedPeople } from './people.ts';
+import { seedPostings } from './postings.ts';
 import { seedReports } from './reports.ts';
 import { seedTasks } from './tasks.ts';
 
@@ -13,5 +14,6 @@ export async function seedDemo(server: Server): Promise<void> {
   for (const seed of [seedTasks, seedEvents, seedNews, seedGroups, seedReports]) await seed(cast);
   await seedPeople(cast);
   await seedDonations(server, cast);
+  await seedPostings(cast);
   await seedAdminReset(cast);
 }

@@ -2,6 +2,7 @@ import { ContestDetails } from '@townbell/contract/contests';
 import { EventDetails } from '@townbell/contract/events';
 import { aBadge, aModule, anArticle } from '../support/content.ts';
 import { aMemberCsv, anApplication, givenApprovedGroup } from '../support/groups.ts';
+import { ARRIVED } from '../support/postings.ts';
 import { anIncident, aResult } from '../support/reports.ts';
 import { aCompletion, aTask } from '../support/tasks.ts';
 import {
@@ -44,6 +45,11 @@ const inWard = (make) => (scene) => ({
 });
 const verified = () => ({ status: 'verified' });
 const approved = () => ({ status: 'approved' });
+const atPostedUnit = ({ posting: { pollDate, unitId, changedAt } }) => ({
+  pollDate,
+  unitId,
+  madeAt: changedAt,
+});
 const onIncident = ({ incident }) => ({ parentKind: 'incident', parentId: incident.id });
 
 /** `[route, who may call it, its body]`. A body with a `file` is sent as multipart. */
@@ -134,6 +140,19 @@ export const ROUTES = [
   ['POST /rsvps/{rsvp.id}/checkin', IN_CHARGE],
   ['POST /rsvps/{rsvp.id}/undo-checkin', IN_CHARGE],
   ['POST /events/{event.id}/cancel', IN_CHARGE],
+
+  ['GET /me/postings', USERS],
+  ['GET /units/around', USERS],
+  ['PUT /me/posting', USERS, atPostedUnit],
+  ['POST /me/posting/answers', USERS, (scene) => ({ ...atPostedUnit(scene), answers: ARRIVED })],
+  ['POST /me/posting/withdraw', USERS, ({ posting }) => ({ pollDate: posting.pollDate })],
+  ['GET /postings/{posting.id}', OFFICER],
+  ['GET /coverage', [...COORDINATING, ...OFFICER]],
+  ['GET /polling-days/{posting.pollDate}/overview', OFFICER],
+  ['GET /polling-days/{posting.pollDate}/briefing', OFFICER],
+  ['GET /polling-days/{posting.pollDate}/units', OFFICER],
+  ['GET /polling-days/{posting.pollDate}/units/{home.id}', OFFICER],
+  ['POST /polling-days/{posting.pollDate}/units/{home.id}/review', OFFICER, verified],
 
   ['GET /reports', OFFICER],
   ['GET /reports/count', OFFICER],

@@ -194,6 +194,7 @@ test('when an officer is stood down, the reports that they read leave their phon
   const { id, description } = await givenIncident();
   const officer = await openAppAs(await givenOfficer());
   await openMenu('Situation Room');
+  await tap('Feed');
   await tap(description);
   await phoneHasCached(`/incidents/${id}`);
 

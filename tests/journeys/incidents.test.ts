@@ -39,6 +39,7 @@ test('check 6: an incident made in airplane mode waits, then reaches the Situati
 
   await openAppAs(await givenOfficer());
   await openMenu('Situation Room');
+  await tap('Feed');
   expect(await screen.findAllByText(SEEN)).toHaveLength(1);
   await tap(SEEN);
   await seeLabel('Open photo 2');
@@ -49,6 +50,7 @@ test("check 7: once an officer verifies an incident, its reporter's My Reports s
   await givenIncident({ by });
   await openAppAs(await givenOfficer());
   await openMenu('Situation Room');
+  await tap('Feed');
   await tap(SEEN);
 
   await tap('Verify');
@@ -177,6 +179,7 @@ test('a new report waits behind a button, and does not move what an officer is r
   await givenIncident();
   await openAppAs(await givenOfficer());
   await openMenu('Situation Room');
+  await tap('Feed');
   await see(SEEN);
   await see('● Live');
 
@@ -193,6 +196,7 @@ test('an officer filters the feed by severity', async () => {
   await givenIncident({ severity: 'low', description: 'Opened late.' });
   await openAppAs(await givenOfficer());
   await openMenu('Situation Room');
+  await tap('Feed');
   await see(SEEN);
 
   await tap('More filters');

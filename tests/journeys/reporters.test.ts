@@ -18,6 +18,7 @@ async function openReportBy(by) {
   const incident = await givenIncident({ by });
   const officer = await openAppAs(await givenOfficer());
   await openMenu('Situation Room');
+  await tap('Feed');
   await tap(/Cash is being handed out/);
   return { incident, officer };
 }

@@ -26,6 +26,8 @@ const TASK = ['Tasks', 'Market clean-up'];
 const EVENT = ['Events', 'Ward town hall'];
 const AT_THE_DESK = ['Events', 'Voter card help desk', 'Attendance'];
 const ROOM = ['Menu', 'Situation Room'];
+const FEED = [...ROOM, 'Feed'];
+const POSTING = ['Menu', 'Election monitoring', 'My posting'];
 const GUILD = ['Menu', 'My groups', 'Sample Tailors Guild'];
 const PAYING = ['Donate', '₦5,000'];
 
@@ -44,6 +46,7 @@ export const STOPS = {
   volunteer: [
     ['Tabs.badge'],
     ['Tabs.home', 'Wonderful'],
+    ['MyPosting', ...POSTING],
     ['Tabs.tasks', 'Tasks'],
     ['Tabs.events', 'Events', 'Show distances'],
     ['Tabs.ranking', 'Ranking'],
@@ -87,6 +90,7 @@ export const STOPS = {
     ['Account.delete', 'Menu', 'Account and privacy', 'Delete my account'],
   ],
   coordinator: [
+    ['Coverage', 'Menu', 'Observer coverage', 'Ikeja'],
     ['NewTask', 'Menu', 'New task'],
     ['EditTask', ...TASK, 'Edit task'],
     ['CopyTask', 'Menu', 'Manage tasks', 'Past', 'Street light survey', 'Copy to a new task'],
@@ -108,6 +112,9 @@ export const STOPS = {
     ['AreaIncidents', 'Menu', 'Incidents in my area'],
   ],
   groupLeader: [
+    ['MyPosting.posted', ...POSTING],
+    ['Tabs.opening', 'Voting opened', 'Just now'],
+    ['Tabs.pollingDay', GO_OFFLINE, 'Voting opened', 'Just now', 'Complete', 'Working'],
     ['MyGroups', 'Menu', 'My groups'],
     ['GroupDetail.own', ...GUILD],
     ['EditGroup', ...GUILD, 'Edit group'],
@@ -127,22 +134,40 @@ export const STOPS = {
   ],
   officer: [
     ['SituationRoom', ...ROOM],
-    ['SituationRoom.filters', ...ROOM, 'More filters'],
+    ['SituationRoom.opened', ...ROOM, 'Opened'],
+    ['DayOverview', ...ROOM, 'Lagos', 'Incidents'],
+    ['DayOverview.ward', ...ROOM, 'Lagos', 'Ikeja', 'Sample ward 1'],
+    ['UnitList', ...ROOM, 'Silent units'],
+    ['PostedUnit', ...ROOM, 'Call and confirm', '24/11/01/010'],
+    [
+      'PostingDetail',
+      ...ROOM,
+      'Silent units',
+      '24/11/01/009',
+      'Show reporter',
+      'Back',
+      'Back',
+      'Back',
+      "Officers' log",
+      'Saw who is posted',
+    ],
+    ['SituationRoom.feed', ...FEED],
+    ['SituationRoom.filters', ...FEED, 'More filters'],
     ['SituationRoom.review', ...ROOM, 'Review'],
     ['SituationRoom.tally', ...ROOM, 'Tally'],
     ['SituationRoom.contest', ...ROOM, 'Tally', 'Contest', 'Senate'],
     ['Tally', ...ROOM, 'Tally', 'Lagos', 'Ikeja'],
     ['UnverifiedUnits', ...ROOM, 'Tally', 'Units not tallied'],
-    ['IncidentDetail', ...ROOM, 'Intimidation'],
-    ['IncidentDetail.reporter', ...ROOM, 'Intimidation', 'Show reporter'],
+    ['IncidentDetail', ...FEED, 'Intimidation'],
+    ['IncidentDetail.reporter', ...FEED, 'Intimidation', 'Show reporter'],
     ['Officers', 'Menu', 'All officers'],
     ['OfficerLog', 'Menu', "Officers' log"],
     ['ResetAccounts', 'Menu', 'Reset accounts'],
     ['ResetAccounts.confirm', 'Menu', 'Reset accounts', 'Give back'],
-    ['ResultDetail', ...ROOM, '24/11/01/007'],
+    ['ResultDetail', ...FEED, '24/11/01/007'],
     ['ReviewResult', ...ROOM, 'Review', 'Review next'],
     ['ReviewResult.single', ...ROOM, 'Review', 'Review next', 'Skip'],
-    ['CorrectResult', ...ROOM, '24/11/01/007', 'Correct'],
+    ['CorrectResult', ...FEED, '24/11/01/007', 'Correct'],
     ['Compose', 'Menu', 'Compose news'],
     ['EditArticle', 'Observer briefing', 'Edit article', 'Preview'],
   ],

@@ -52,8 +52,13 @@ import { OfficerLogScreen } from '../screens/officers/OfficerLogScreen';
 import { OfficersScreen } from '../screens/officers/OfficersScreen';
 import { ResetAccountsScreen } from '../screens/officers/ResetAccountsScreen';
 import { OutboxScreen } from '../screens/outbox/OutboxScreen';
+import { CoverageScreen } from '../screens/overview/CoverageScreen';
+import { DayOverviewScreen } from '../screens/overview/OverviewView';
+import { UnitListScreen } from '../screens/overview/UnitListScreen';
 import { AppointScreen } from '../screens/people/AppointScreen';
 import { PeopleScreen } from '../screens/people/PeopleScreen';
+import { MyPostingScreen } from '../screens/postings/MyPostingScreen';
+import { PostedUnitScreen, PostingDetailScreen } from '../screens/postings/PostedUnitScreens';
 import { LocationPickerScreen } from '../screens/profile/LocationPickerScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { AreaIncidentsScreen } from '../screens/reports/AreaIncidentsScreen';
@@ -120,6 +125,13 @@ export const SIGNED_IN_SCREENS: Screens<SignedInRoutes> = {
   MyReports: MyReportsScreen,
   IncidentDetail: IncidentDetailScreen,
   AreaIncidents: AreaIncidentsScreen,
+
+  MyPosting: MyPostingScreen,
+  PostingDetail: PostingDetailScreen,
+  PostedUnit: PostedUnitScreen,
+  DayOverview: DayOverviewScreen,
+  UnitList: UnitListScreen,
+  Coverage: CoverageScreen,
 
   Sheets: SheetsScreen,
   SubmitResult: SubmitResultScreen,

@@ -3,6 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { UnitListName } from '@townbell/contract/postings';
 import type { UnitRef } from '@townbell/contract/units';
 
 type ById = { id: string };
@@ -48,6 +49,13 @@ export type SignedInRoutes = {
   MyReports: undefined;
   IncidentDetail: ById;
   AreaIncidents: undefined;
+
+  MyPosting: undefined;
+  PostingDetail: ById;
+  PostedUnit: { pollDate: string; unitId: string };
+  DayOverview: { pollDate: string; unitId: string };
+  UnitList: { pollDate: string; unitId?: string; list: UnitListName };
+  Coverage: { pollDate: string; unitId: string } | undefined;
 
   Sheets: { unit: UnitRef } | undefined;
   SubmitResult: { contestId?: string; puId?: string; mending?: string } | undefined;

@@ -3,7 +3,7 @@ import type { Severity } from '@townbell/contract/reports';
 import type { Sql } from '../../core/database.ts';
 import { before, PAGE_LIMIT } from '../../core/paging.ts';
 
-export type Allowance = 'ordinary' | 'serious';
+export type Allowance = 'ordinary' | 'serious' | 'posting';
 
 type OfficerRow = Omit<Officer, 'fullName'> & { sealedName: Buffer };
 
@@ -24,7 +24,9 @@ export const findReportRef = (sql: Sql, id: string): Promise<ReportRef | undefin
   sql.first(
     `select 'incident' as kind, id, reporter_id as "reporterId", severity from incidents where id = $1
      union all
-     select 'result', id, reporter_id, null from results where id = $1`,
+     select 'result', id, reporter_id, null from results where id = $1
+     union all
+     select 'posting', id, user_id, null from postings where id = $1`,
     [id],
   );
 

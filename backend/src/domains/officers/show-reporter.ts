@@ -7,12 +7,24 @@ import { conflict, found, tooMany } from '../../core/errors.ts';
 import { idempotentTransaction } from '../../core/idempotency.ts';
 import type { Services } from '../../core/services.ts';
 import { readUser } from '../accounts/service.ts';
-import { findReportRef, insertLogEntry, listUsesSince, type Allowance } from './queries.ts';
+import {
+  findReportRef,
+  insertLogEntry,
+  listUsesSince,
+  type Allowance,
+  type ReportRef,
+} from './queries.ts';
 
 const COUNTED: Record<Allowance, string> = {
   ordinary: 'reporters',
   serious: 'reporters of serious incidents',
+  posting: 'posted observers',
 };
+
+function allowanceFor({ kind, severity }: ReportRef): Allowance {
+  if (kind === 'posting') return 'posting';
+  return severity === 'high' ? 'serious' : 'ordinary';
+}
 
 async function mustHaveAllowance(
   tx: Transaction,
@@ -35,7 +47,7 @@ async function mustHaveAllowance(
   );
 }
 
-/** The only place where a report is joined to a name. */
+/** The only place where a report or a posting is joined to a name. */
 export async function showReporter(
   services: Services,
   officer: Actor,
@@ -45,7 +57,7 @@ export async function showReporter(
   const report = found(await findReportRef(services.db, reportId), 'report');
   if (!report.reporterId)
     throw conflict('reporterDeleted', 'This reporter has deleted their account.');
-  const allowance = report.severity === 'high' ? 'serious' : 'ordinary';
+  const allowance = allowanceFor(report);
 
   const key = { userId: officer.id, clientId, action: `reporter.show:${report.id}` };
   await idempotentTransaction(services, key, async (tx) => {

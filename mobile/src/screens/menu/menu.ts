@@ -7,6 +7,7 @@ import {
   ClipboardCheckIcon,
   CloudUploadIcon,
   ConstructionIcon,
+  EyeIcon,
   FileTextIcon,
   GraduationCapIcon,
   HeartHandshakeIcon,
@@ -80,6 +81,7 @@ const MENU: MenuSection[] = [
       { label: 'New event', icon: CalendarPlusIcon, screen: 'NewEvent' },
       { label: 'Manage events', icon: CalendarDaysIcon, screen: 'ManageEvents' },
       { label: 'Incidents in my area', icon: SirenIcon, screen: 'AreaIncidents' },
+      { label: 'Observer coverage', icon: EyeIcon, screen: 'Coverage' },
     ],
   },
   {

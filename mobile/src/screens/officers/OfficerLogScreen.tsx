@@ -10,8 +10,9 @@ import { dotted } from '../../format/words';
 import { useAppNavigation } from '../../routing/routes';
 
 const SUBJECTS = {
-  incident: { noun: 'an incident', screen: 'IncidentDetail' },
-  result: { noun: 'a result', screen: 'ResultDetail' },
+  incident: { deed: 'Saw who reported an incident', screen: 'IncidentDetail' },
+  result: { deed: 'Saw who reported a result', screen: 'ResultDetail' },
+  posting: { deed: 'Saw who is posted at a unit', screen: 'PostingDetail' },
 } as const;
 
 const EMPTY = {
@@ -30,12 +31,12 @@ function EntryCard({ entry }: { entry: OfficerLogEntry }): ReactNode {
     const deed = `Gave back any reports to ${memberName ?? 'a former member'}`;
     return <RowCard icon={KeyRoundIcon} title={officer} caption={dotted(deed, when)} />;
   }
-  const { noun, screen } = SUBJECTS[subject.kind];
+  const { deed, screen } = SUBJECTS[subject.kind];
   return (
     <RowCard
       icon={EyeIcon}
       title={officer}
-      caption={dotted(`Saw who reported ${noun}`, when)}
+      caption={dotted(deed, when)}
       tail={<Chevron />}
       onPress={() => navigation.navigate(screen, { id: subject.id })}
     />

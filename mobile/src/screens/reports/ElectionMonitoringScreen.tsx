@@ -3,7 +3,13 @@ import { useMe } from '../../api/accounts';
 import { Body } from '../../components/layout/Body';
 import { Screen } from '../../components/layout/Screen';
 import { Gradient } from '../../components/ui/Gradient';
-import { FileTextIcon, RadioTowerIcon, SirenIcon, VoteIcon } from '../../components/ui/icons';
+import {
+  FileTextIcon,
+  MapPinIcon,
+  RadioTowerIcon,
+  SirenIcon,
+  VoteIcon,
+} from '../../components/ui/icons';
 import { Chevron, RowCard } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { useOpenScreen, type PlainRoute } from '../../routing/routes';
@@ -41,6 +47,12 @@ export function ElectionMonitoringScreen(): ReactNode {
           {...opens('Sheets')}
         />
         <RowCard
+          icon={MapPinIcon}
+          title="My posting"
+          caption="Where you will observe on polling day"
+          {...opens('MyPosting')}
+        />
+        <RowCard
           icon={FileTextIcon}
           title="My reports"
           caption="What you sent, and what became of it"
@@ -50,7 +62,7 @@ export function ElectionMonitoringScreen(): ReactNode {
           <RowCard
             icon={RadioTowerIcon}
             title="Situation Room"
-            caption="The live feed, review line and tally"
+            caption="The overview, feed, review line and tally"
             {...opens('SituationRoom')}
           />
         )}
