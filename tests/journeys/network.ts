@@ -7,7 +7,7 @@ const { outside } = globalThis;
 const ROUGH = { seed: Number(process.env.LINK_SEED ?? 1), delayMs: [0, 80] };
 const SMOOTH = { seed: 1, delayMs: [0, 0], repeatsWrites: false };
 
-/** Each journey runs under both presets, and so over both a rough link and a perfect one. */
+/** A journey that runs under both presets meets both a rough link and a perfect one. */
 export const newLink = () =>
   new RoughLink(outside.httpAdapter, Platform.OS === 'android' ? ROUGH : SMOOTH);
 
