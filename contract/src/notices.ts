@@ -51,7 +51,7 @@ export const NoticeSubject = z.object({
   /** A reviewer's reason, an event's venue or an announcement's area. */
   note: z.string().nullish(),
   /** A task's deadline or an event's start. */
-  at: Timestamp.optional(),
+  at: Timestamp.overwrite((time) => new Date(time).toISOString()).optional(),
   points: z.number().optional(),
   amountKobo: z.number().optional(),
 });

@@ -1,30 +1,44 @@
-import { Done, Id, IdParams, pageOf, PageQuery } from '@townbell/contract/common';
-import { Article, ArticleEdit, Headline, NewArticle } from '@townbell/contract/news';
+import { Done, Id, IdParams, pageOf } from '@townbell/contract/common';
+import {
+  Article,
+  ArticleEdit,
+  Headline,
+  NewArticle,
+  NewsQuery,
+  PUBLISHING_ROLES,
+} from '@townbell/contract/news';
+import { OptionalBody } from '@townbell/contract/writes';
 import type { App } from '../../core/domain.ts';
-import { found } from '../../core/errors.ts';
-import { toPage, wholeList } from '../../core/paging.ts';
+import { wholeList } from '../../core/paging.ts';
 import type { Services } from '../../core/services.ts';
-import { findArticle, listHeadlines, listRetractedIds } from './queries.ts';
+import { listRetractedIds } from './queries.ts';
+import { markArticleRead, readArticle, readNews } from './reading.ts';
 import { editArticle, publishArticle, retractArticle } from './service.ts';
 
 export function routes(app: App, services: Services): void {
   app.get(
     '/news',
-    { schema: { querystring: PageQuery, response: { 200: pageOf(Headline) } } },
-    async ({ query }) => toPage(await listHeadlines(services.db, query.cursor)),
+    { schema: { querystring: NewsQuery, response: { 200: pageOf(Headline) } } },
+    ({ actor, query }) => readNews(services.db, actor, query),
   );
 
-  app.get('/news/retracted', { schema: { response: { 200: pageOf(Id) } } }, async () =>
-    wholeList(await listRetractedIds(services.db)),
+  app.get('/news/retracted', { schema: { response: { 200: pageOf(Id) } } }, async ({ actor }) =>
+    wholeList(await listRetractedIds(services.db, actor)),
   );
 
   app.get(
     '/news/:id',
     { schema: { params: IdParams, response: { 200: Article } } },
-    async ({ params }) => found(await findArticle(services.db, params.id), 'article'),
+    ({ actor, params }) => readArticle(services.db, actor, params.id),
   );
 
-  const config = { access: ['officer'] } as const;
+  app.post(
+    '/news/:id/read',
+    { schema: { params: IdParams, body: OptionalBody, response: { 200: Done } } },
+    ({ actor, params }) => markArticleRead(services, actor, params.id),
+  );
+
+  const config = { access: PUBLISHING_ROLES };
 
   app.post(
     '/news',

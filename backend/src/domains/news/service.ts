@@ -1,27 +1,51 @@
 import { DONE, type Done } from '@townbell/contract/common';
-import type { Article, ArticleEdit, NewArticle } from '@townbell/contract/news';
-import { NATION } from '@townbell/contract/units';
-import type { Actor } from '../../core/access.ts';
-import type { Transaction } from '../../core/database.ts';
-import { found, notFound } from '../../core/errors.ts';
+import {
+  mayChangeArticle,
+  type Article,
+  type ArticleDetails,
+  type ArticleEdit,
+  type NewArticle,
+} from '@townbell/contract/news';
+import type { UnitRef } from '@townbell/contract/units';
+import { mustBeInScope, type Actor } from '../../core/access.ts';
+import type { Sql, Transaction } from '../../core/database.ts';
+import { forbidden, found, notFound } from '../../core/errors.ts';
 import { idempotent, idempotentTransaction } from '../../core/idempotency.ts';
 import type { Services } from '../../core/services.ts';
 import { mustBeCurrent } from '../../core/versions.ts';
 import { audit } from '../audit/service.ts';
 import { removeFiles } from '../media/service.ts';
+import { notifyResidents, withdrawFromResidents } from '../notices/service.ts';
+import { chosenUnit } from '../units/service.ts';
 import {
-  findArticle,
+  findAreaByCode,
   findArticleByClientId,
   insertArticle,
   lockArticle,
   markRetracted,
   updateArticle,
 } from './queries.ts';
+import { areaOf, publishingAreaCode, readArticle } from './reading.ts';
 
-export { listLatestHeadlines } from './queries.ts';
+export { listLatestAndPinned } from './queries.ts';
 
-export function announceNews({ live }: Services, tx: Transaction): void {
-  live.refreshResidents(tx, NATION, ['news', 'home']);
+export function refreshNews({ live }: Services, tx: Transaction, area: UnitRef): void {
+  live.refreshResidents(tx, area, ['news', 'home']);
+}
+
+function mustBeAllowedTheTag(actor: Actor, { official }: ArticleDetails): void {
+  if (official && actor.role !== 'officer') throw forbidden('Only officers tag news as Official.');
+}
+
+function mustBeAllowedToChange(actor: Actor, article: Article): void {
+  if (!mayChangeArticle(actor, article)) throw forbidden('This article is not yours to change.');
+}
+
+async function chosenArea(sql: Sql, actor: Actor, unitId: string | undefined): Promise<UnitRef> {
+  if (!unitId) return findAreaByCode(sql, publishingAreaCode(actor));
+  const area = await chosenUnit(sql, unitId);
+  if (actor.role !== 'officer') mustBeInScope(actor, area);
+  return area;
 }
 
 export function publishArticle(
@@ -30,9 +54,19 @@ export function publishArticle(
   article: NewArticle,
 ): Promise<Article> {
   const create = async (tx: Transaction): Promise<Article> => {
-    const published = await insertArticle(tx, actor.id, article, services.now());
-    await audit(services, tx, actor, { action: 'article.publish', subjectId: published.id });
-    announceNews(services, tx);
+    mustBeAllowedTheTag(actor, article);
+    const area = await chosenArea(tx, actor, article.unitId);
+    const published = await insertArticle(
+      tx,
+      actor.id,
+      { ...article, unitId: area.id },
+      services.now(),
+    );
+    const subjectId = published.id;
+    await audit(services, tx, actor, { action: 'article.publish', subjectId });
+    if (article.priority === 'urgent')
+      await notifyResidents(services, tx, actor, area, { kind: 'announcement.urgent', subjectId });
+    refreshNews(services, tx, area);
     return published;
   };
   return idempotent(
@@ -49,26 +83,35 @@ export async function editArticle(
 ): Promise<Article> {
   const key = { userId: actor.id, clientId: edit.clientId, action: `article.edit:${id}` };
   await idempotentTransaction(services, key, async (tx) => {
-    const article = await lockArticle(tx, id);
+    const article = await lockArticle(tx, actor.id, id);
     if (!article || article.retracted) throw notFound('article');
+    mustBeAllowedToChange(actor, article);
+    mustBeAllowedTheTag(actor, edit);
     mustBeCurrent(article, edit);
     await updateArticle(tx, id, edit);
     if (!edit.keepImage) await removeFiles(services, tx, 'news', [id]);
     await audit(services, tx, actor, { action: 'article.edit', subjectId: id });
-    announceNews(services, tx);
+    refreshNews(services, tx, areaOf(article));
+    // An inbox shows the title.
+    if (article.priority === 'urgent' && edit.title !== article.title)
+      services.live.refreshResidents(tx, areaOf(article), ['notices']);
   });
-  return found(await findArticle(services.db, id), 'article');
+  return readArticle(services.db, actor, id);
 }
 
 export async function retractArticle(services: Services, actor: Actor, id: string): Promise<Done> {
   await services.db.transaction(async (tx) => {
-    if (found(await lockArticle(tx, id), 'article').retracted) return;
+    const article = found(await lockArticle(tx, actor.id, id), 'article');
+    mustBeAllowedToChange(actor, article);
+    if (article.retracted) return;
+    const area = areaOf(article);
     await markRetracted(tx, id);
     await removeFiles(services, tx, 'news', [id]);
+    await withdrawFromResidents(services, tx, area, { kind: 'announcement.urgent', subjectId: id });
     await audit(services, tx, actor, { action: 'article.retract', subjectId: id });
     // Each phone hides the article on hearing this, with no request of its own.
-    services.live.publish(tx, [`residents:${NATION.id}`], { type: 'article.retracted', id });
-    announceNews(services, tx);
+    services.live.publish(tx, [`residents:${area.id}`], { type: 'article.retracted', id });
+    refreshNews(services, tx, area);
   });
   return DONE;
 }

@@ -3,6 +3,7 @@ import { NATION } from '@townbell/contract/units';
 import type { Actor } from '../../core/access.ts';
 import type { Sql } from '../../core/database.ts';
 import { before, PAGE_LIMIT } from '../../core/paging.ts';
+import type { NewNotice } from './sending-queries.ts';
 
 const NOTICE = `id, kind, notice_subject(kind, subject_id) as subject,
   read_at as "readAt", created_at as "createdAt"`;
@@ -28,6 +29,16 @@ export const listNoticesOf = (sql: Sql, userId: string): Promise<InboxNotice[]> 
     `with home as (select path from units join users on users.home_unit_id = units.id where users.id = $1)
      select ${NOTICE} from inbox_of($1, coalesce((select path from home), '{${NATION.id}}')) order by id`,
     [userId],
+  );
+
+export const findUnread = (
+  sql: Sql,
+  reader: Actor,
+  { kind, subjectId }: NewNotice,
+): Promise<{ id: string } | undefined> =>
+  sql.first(
+    'select id from inbox_of($1, $2) where kind = $3 and subject_id = $4 and read_at is null',
+    [reader.id, reader.homePath, kind, subjectId],
   );
 
 export async function markRead(

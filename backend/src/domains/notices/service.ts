@@ -3,6 +3,7 @@ import type { UnitRef } from '@townbell/contract/units';
 import type { Actor } from '../../core/access.ts';
 import type { Transaction } from '../../core/database.ts';
 import type { Services } from '../../core/services.ts';
+import { findUnread, markRead } from './queries.ts';
 import { refreshInboxes } from './refreshing.ts';
 import {
   deleteForUnit,
@@ -80,4 +81,17 @@ export async function withdrawFromResidents(
   notice: NewNotice,
 ): Promise<void> {
   if (await deleteForUnit(tx, unit.id, notice)) live.refreshResidents(tx, unit, ['notices']);
+}
+
+/** For a reader who has reached a notice's subject by another way than their inbox. */
+export async function markReadAbout(
+  { live, now }: Services,
+  tx: Transaction,
+  reader: Actor,
+  notice: NewNotice,
+): Promise<void> {
+  const unread = await findUnread(tx, reader, notice);
+  if (!unread) return;
+  await markRead(tx, reader, { ids: [unread.id] }, now());
+  live.refresh(tx, reader.id, ['notices']);
 }
