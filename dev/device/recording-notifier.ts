@@ -1,4 +1,9 @@
-import { type Notifier, type Permission, type Reminder } from '@townbell/mobile/device/device';
+import {
+  type NoticeNotification,
+  type Notifier,
+  type Permission,
+  type Reminder,
+} from '@townbell/mobile/device/device';
 import { later } from './later.ts';
 import { Listeners } from './listeners.ts';
 
@@ -6,11 +11,16 @@ import { Listeners } from './listeners.ts';
 export class RecordingNotifier implements Notifier {
   readonly calls: (['schedule', string, Date] | ['cancel', string])[] = [];
   readonly taps = new Listeners<string>();
+  readonly noticeTaps = new Listeners<string>();
   reminders: Reminder[] = [];
+  /** Each notification that was raised and has not been dismissed. A repeat sounds again, so it counts. */
+  shown: NoticeNotification[] = [];
   /** What the user will answer when they are asked. */
   answer: Permission = 'granted';
   /** The event whose reminder was tapped to start the app. */
   launchedBy: string | undefined;
+  /** The notice whose notification was tapped to start the app. */
+  launchedByNotice: string | undefined;
   private wasAsked = false;
 
   schedule(eventId: string, at: Date, words: Pick<Reminder, 'title' | 'body'>): Promise<void> {
@@ -42,5 +52,19 @@ export class RecordingNotifier implements Notifier {
     if (this.launchedBy) listener(this.launchedBy);
     this.launchedBy = undefined;
     return this.taps.add(listener);
+  }
+
+  show(notification: NoticeNotification): Promise<void> {
+    return later(() => void this.shown.push(notification));
+  }
+
+  onNoticeOpened(listener: (noticeId: string) => void): () => void {
+    if (this.launchedByNotice) listener(this.launchedByNotice);
+    this.launchedByNotice = undefined;
+    return this.noticeTaps.add(listener);
+  }
+
+  dismissAll(): Promise<void> {
+    return later(() => void (this.shown = []));
   }
 }

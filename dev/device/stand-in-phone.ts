@@ -11,12 +11,14 @@ import { createElement } from 'react';
 import { later } from './later.ts';
 import { Listeners } from './listeners.ts';
 import { RecordingNotifier } from './recording-notifier.ts';
+import { StandInScheduler } from './stand-in-scheduler.ts';
 import { BlankVideo, TypedDatePicker, Viewfinder } from './views.tsx';
 
 /** A phone whose signal, permissions and surroundings a test or the preview decides. */
 export class StandInPhone {
   readonly device: Device;
   readonly notifier = new RecordingNotifier();
+  readonly scheduler = new StandInScheduler();
   readonly foreground = new Listeners<boolean>();
   /** Tell this the text of a QR code to hold it in front of the camera. */
   readonly codesInView = new Listeners<string>();
@@ -67,6 +69,7 @@ export class StandInPhone {
       watchSignal: this.signal.add,
       watchForeground: this.foreground.add,
       watchLinks: (listener) => this.watchLinks(listener),
+      scheduleInBackground: this.scheduler.schedule,
       tapFeedback: () => undefined,
       hideSplash: () => undefined,
       DatePicker: TypedDatePicker,

@@ -3,7 +3,7 @@ import { PlusJakartaSans_400Regular } from '@expo-google-fonts/plus-jakarta-sans
 import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -11,10 +11,9 @@ import { Button } from './components/ui/Button';
 import { EmptyState } from './components/ui/EmptyState';
 import { CircleAlertIcon } from './components/ui/icons';
 import { Toasts } from './components/ui/toast';
-import type { Device, Network } from './device/device';
 import { RootNavigator } from './navigation/RootNavigator';
 import { SessionManagerContext, useSessionManager } from './session/context';
-import { SessionManager } from './session/session-manager';
+import type { SessionManager } from './session/session-manager';
 
 const FONTS = {
   BricolageGrotesque_700Bold,
@@ -38,8 +37,8 @@ function StartFailed(): ReactNode {
   );
 }
 
-export function App({ device, network }: { device: Device; network: Network }): ReactNode {
-  const [session] = useState(() => new SessionManager(device, network));
+export function App({ session }: { session: SessionManager }): ReactNode {
+  const { device } = session;
   const phase = useStore(session.state, (state) => state.phase);
   // If the fonts fail to load, the system's will do.
   const [hasFonts, fontError] = useFonts(FONTS);

@@ -5,6 +5,7 @@ import { hide } from 'expo-splash-screen';
 import { AppState } from 'react-native';
 import { DatePicker } from './components/native/DatePicker';
 import { VideoPlayer } from './components/native/VideoPlayer';
+import { scheduleInBackground } from './device/background-task';
 import { camera } from './device/camera';
 import type { Device } from './device/device';
 import { pickDocument } from './device/documents';
@@ -63,6 +64,7 @@ export const phone: Device = {
   watchSignal,
   watchForeground,
   watchLinks,
+  scheduleInBackground,
   tapFeedback: () => void impactAsync(ImpactFeedbackStyle.Light).catch(logError),
   hideSplash: hide,
   DatePicker,

@@ -57,3 +57,27 @@ test('the tap that started the app names its event', async () => {
 
   expect(open).toHaveBeenCalledWith('7');
 });
+
+describe("a tap on a notice's notification", () => {
+  beforeEach(async () => {
+    await notifier.show({ noticeId: '9', ...WORDS });
+    const [request] = Notifications.pending.values();
+    Notifications.getLastNotificationResponse.mockReturnValue({ notification: { request } });
+  });
+
+  test('names the notice', () => {
+    const open = jest.fn();
+
+    notifier.onNoticeOpened(open);
+
+    expect(open).toHaveBeenCalledWith('9');
+  });
+
+  test('is not taken for a reminder', () => {
+    const open = jest.fn();
+
+    notifier.onOpened(open);
+
+    expect(open).not.toHaveBeenCalled();
+  });
+});

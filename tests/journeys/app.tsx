@@ -4,6 +4,7 @@ import { formatInLagos } from '@townbell/contract/time';
 import { memoryStorage } from '@townbell/dev/device/memory-storage';
 import { StandInPhone } from '@townbell/dev/device/stand-in-phone';
 import { App } from '@townbell/mobile/App.tsx';
+import { startSession } from '@townbell/mobile/start';
 import { aPhoto } from '../support/files.ts';
 import { ok, world } from '../support/world.ts';
 import { networkOf, newLink } from './network.ts';
@@ -80,14 +81,26 @@ export async function openMenu(entry) {
 }
 
 let running;
+let session;
 
-function endApp() {
+/** Loads the app's JavaScript, unless the screens or the background task have already done so. */
+const load = () => (session ??= startSession(phone.device, networkOf(phone, link)));
+
+export function endApp() {
   running?.unmount();
+  phone.scheduler.expire();
   running = undefined;
+  session = undefined;
+}
+
+/** Has the system run the background task once. */
+export function runBackgroundTask() {
+  load();
+  return phone.scheduler.run();
 }
 
 export function openApp() {
-  running = render(<App device={phone.device} network={networkOf(phone, link)} />);
+  running = render(<App session={load()} />);
 }
 
 /** Ends the app without warning and starts it again. */

@@ -31,7 +31,7 @@ test('an event cancelled while another tab is open shows as cancelled on Home wi
 
   await tap('Home');
 
-  await see(/^Ward town hall, on .* was cancelled/);
+  await see('Ward town hall is cancelled');
   expect(screen.queryByText('Going')).toBeNull();
 });
 

@@ -9,8 +9,9 @@ import type {
   RsvpChoice,
 } from '@townbell/contract/events';
 import { useMemo } from 'react';
-import { isRefused, type Write } from '../outbox/item';
+import type { Write } from '../outbox/item';
 import { useUserSession } from '../session/context';
+import { isQueuedAnswer, withQueuedAnswers } from './my-events';
 import { useQueued } from './queued';
 import {
   queryFor,
@@ -68,7 +69,7 @@ export const answerEvent = (event: CivicEvent, choice: RsvpChoice): Write => ({
 
 /** Events as they will be once the user's queued RSVPs have arrived, by id. */
 export function useQueuedAnswers(): Map<string, CivicEvent> {
-  const items = useQueued((item) => item.kind === 'event.rsvp' && !isRefused(item));
+  const items = useQueued(isQueuedAnswer);
   return useMemo(
     () =>
       new Map(items.map((item) => item.expected as CivicEvent).map((event) => [event.id, event])),
@@ -80,16 +81,8 @@ export function useQueuedAnswers(): Map<string, CivicEvent> {
 export function useMyEvents(): CivicEvent[] | undefined {
   const { api } = useUserSession();
   const confirmed = useQuery(queryFor<Page<CivicEvent>>(api, MY_EVENTS)).data?.items;
-  const answers = useQueuedAnswers();
-  return useMemo(() => {
-    if (!confirmed) return undefined;
-    const byId = new Map(confirmed.map((event) => [event.id, event]));
-    for (const [id, answered] of answers)
-      byId.set(id, { ...(byId.get(id) ?? answered), myStatus: answered.myStatus });
-    return [...byId.values()]
-      .filter(({ myStatus }) => myStatus !== 'cancelled')
-      .sort((a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt));
-  }, [answers, confirmed]);
+  const answers = useQueued(isQueuedAnswer);
+  return useMemo(() => confirmed && withQueuedAnswers(confirmed, answers), [answers, confirmed]);
 }
 
 export const checkInAt = ({ id, title }: CivicEvent, proof: CheckIn): Write => ({

@@ -15,8 +15,8 @@ interface Listing {
   leaveHome?: (home: Home, id: string) => Partial<Home>;
 }
 
-const without = <Item extends Row>(rows: Item[], id: string): Item[] =>
-  rows.filter((row) => row.id !== id);
+const without = <Item extends Row>(rows: Item[] | undefined, id: string): Item[] =>
+  rows?.filter((row) => row.id !== id) ?? [];
 
 /** Where else each kind of record shows, by the path under which one is read. */
 const LISTINGS: Partial<Record<string, Listing>> = {
@@ -28,7 +28,10 @@ const LISTINGS: Partial<Record<string, Listing>> = {
   '/incidents': { lists: ['/incidents', '/reports', '/me/reports'] },
   '/listed-groups': { lists: ['/groups'] },
   '/modules': { lists: ['/modules'] },
-  '/news': { lists: ['/news'], leaveHome: ({ news }, id) => ({ news: without(news, id) }) },
+  '/news': {
+    lists: ['/news'],
+    leaveHome: ({ news, pinned }, id) => ({ news: without(news, id), pinned: without(pinned, id) }),
+  },
   '/results': { lists: ['/reports', '/me/reports'] },
   '/tasks': { lists: ['/tasks'], leaveHome: ({ tasks }, id) => ({ tasks: without(tasks, id) }) },
   '/users': { lists: ['/users'] },

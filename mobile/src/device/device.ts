@@ -63,6 +63,13 @@ export interface Reminder {
   body: string;
 }
 
+/** A notice from the inbox, as the phone's own notifications show it. */
+export interface NoticeNotification {
+  noticeId: string;
+  title: string;
+  body: string;
+}
+
 export interface Notifier {
   schedule: (eventId: string, at: Date, words: Pick<Reminder, 'title' | 'body'>) => Promise<void>;
   cancel: (eventId: string) => Promise<void>;
@@ -71,7 +78,16 @@ export interface Notifier {
   askPermission: () => Promise<Permission>;
   /** Hears of each tap on a reminder, including the one that started the app. */
   onOpened: (listener: (eventId: string) => void) => () => void;
+  /** Shows it now, in the place of any that is showing for the same notice. */
+  show: (notification: NoticeNotification) => Promise<void>;
+  /** Like `onOpened`, for taps on what `show` showed. */
+  onNoticeOpened: (listener: (noticeId: string) => void) => () => void;
+  /** Removes every notification of ours that is showing. */
+  dismissAll: () => Promise<void>;
 }
+
+/** It must end once `deadline` has resolved. */
+export type BackgroundWork = (deadline: Promise<void>) => Promise<void>;
 
 export interface Download {
   url: string;
@@ -124,6 +140,8 @@ export interface Device {
   watchForeground: (listener: (inFront: boolean) => void) => () => void;
   /** Hears of each link that opens the app. The one that started it is heard once. */
   watchLinks: (listener: (url: string) => void) => () => void;
+  /** Asks for this to run now and then while the app is closed. The system may never run it. */
+  scheduleInBackground: (work: BackgroundWork) => void;
   tapFeedback: () => void;
   hideSplash: () => void;
   /** Opens when mounted, and works in Lagos time. */

@@ -3,7 +3,8 @@ import { Platform } from 'react-native';
 import type { Notifier, Reminder } from './device';
 import { toPermission } from './permission';
 
-const CHANNEL = 'event-reminders';
+const REMINDERS = { id: 'event-reminders', name: 'Event reminders' };
+const NOTICES = { id: 'notices', name: 'News for you' };
 
 // Without this nothing shows while the app is open, and on Android no sound means no pop-up.
 Notifications.setNotificationHandler({
@@ -17,10 +18,10 @@ Notifications.setNotificationHandler({
 });
 
 /** Android shows its permission prompt only once a channel exists. */
-async function ensureChannel(): Promise<void> {
+async function ensureChannel({ id, name }: { id: string; name: string }): Promise<void> {
   if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: 'Event reminders',
+  await Notifications.setNotificationChannelAsync(id, {
+    name,
     importance: Notifications.AndroidImportance.HIGH,
   });
 }
@@ -40,6 +41,19 @@ function reminderOf({ identifier, content }: Notifications.NotificationRequest):
 const scheduled = async (): Promise<Reminder[]> =>
   (await Notifications.getAllScheduledNotificationsAsync()).map(reminderOf);
 
+/** Hears of taps on the notifications whose identifier matches, and gives the id that is in it. */
+function onTap(identifier: RegExp, listener: (id: string) => void): () => void {
+  function open(response: Notifications.NotificationResponse | null): void {
+    const id = response?.notification.request.identifier.match(identifier)?.[1];
+    if (!id) return;
+    Notifications.clearLastNotificationResponse();
+    listener(id);
+  }
+  open(Notifications.getLastNotificationResponse());
+  const subscription = Notifications.addNotificationResponseReceivedListener(open);
+  return () => subscription.remove();
+}
+
 let wasAsked = false;
 
 /** Local notifications only. No push service is involved, and no push token is made. */
@@ -47,14 +61,14 @@ export const notifier: Notifier = {
   scheduled,
 
   async schedule(eventId, at, { title, body }) {
-    await ensureChannel();
+    await ensureChannel(REMINDERS);
     await Notifications.scheduleNotificationAsync({
       identifier: identifierOf(eventId, at),
       content: { title, body },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         date: at,
-        channelId: CHANNEL,
+        channelId: REMINDERS.id,
       },
     });
   },
@@ -73,18 +87,22 @@ export const notifier: Notifier = {
 
   async askPermission() {
     wasAsked = true;
-    await ensureChannel();
+    await ensureChannel(REMINDERS);
     return toPermission(await Notifications.requestPermissionsAsync());
   },
 
-  onOpened(listener) {
-    function open(response: Notifications.NotificationResponse | null): void {
-      if (!response) return;
-      Notifications.clearLastNotificationResponse();
-      listener(reminderOf(response.notification.request).eventId);
-    }
-    open(Notifications.getLastNotificationResponse());
-    const subscription = Notifications.addNotificationResponseReceivedListener(open);
-    return () => subscription.remove();
+  onOpened: (listener) => onTap(/^(\d+)@/, listener),
+
+  async show({ noticeId, title, body }) {
+    await ensureChannel(NOTICES);
+    await Notifications.scheduleNotificationAsync({
+      identifier: `notice:${noticeId}`,
+      content: { title, body },
+      trigger: { channelId: NOTICES.id },
+    });
   },
+
+  onNoticeOpened: (listener) => onTap(/^notice:(\d+)$/, listener),
+
+  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
 };

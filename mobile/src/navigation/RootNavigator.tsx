@@ -5,7 +5,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useMe } from '../api/accounts';
 import { AwakeWhileSending } from '../components/outbox/AwakeWhileSending';
-import { UserSessionContext, useSessionManager, useUserSession } from '../session/context';
+import { UserSessionContext, useSessionManager } from '../session/context';
 import { colors } from '../theme/theme';
 import { withCrashBoundary } from './CrashBoundary';
 import { GUEST_SCREENS, NEWCOMER_SCREENS, SIGNED_IN_SCREENS } from './screens';
@@ -32,7 +32,7 @@ function ScreenStack({
 }
 
 function SignedInStack(): ReactNode {
-  const { interruptedForm } = useUserSession();
+  const interruptedForm = useStore(useSessionManager().state, (state) => state.interruptedForm);
   const screens = useMe().homeUnitId ? SIGNED_IN_SCREENS : NEWCOMER_SCREENS;
   return (
     <ScreenStack

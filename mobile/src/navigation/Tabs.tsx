@@ -2,6 +2,8 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFieldKit } from '../api/field-kit';
+import { useKeptInbox } from '../api/notices';
+import { useNotificationTaps } from '../components/notices/use-open-notice';
 import {
   CalendarDaysIcon,
   HouseIcon,
@@ -66,6 +68,8 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 export function Tabs(): ReactNode {
   useFieldKit();
   useReminders();
+  useKeptInbox();
+  useNotificationTaps();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

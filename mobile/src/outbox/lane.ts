@@ -13,6 +13,7 @@ export class Lane {
   private readonly hurried = new Set<string>();
   private timer: ReturnType<typeof setTimeout> | undefined;
   private isRunning = false;
+  private latestRun = Promise.resolve();
   private isClosed = false;
 
   constructor(
@@ -26,8 +27,18 @@ export class Lane {
     void this.run();
   }
 
-  async run(): Promise<void> {
-    if (this.isRunning) return;
+  /** Resolves once nothing more can be tried without waiting. */
+  run(): Promise<void> {
+    if (!this.isRunning) this.latestRun = this.tryAllThatIsDue();
+    return this.latestRun;
+  }
+
+  close(): void {
+    this.isClosed = true;
+    clearTimeout(this.timer);
+  }
+
+  private async tryAllThatIsDue(): Promise<void> {
     this.isRunning = true;
     clearTimeout(this.timer);
     let now = Date.now();
@@ -38,11 +49,6 @@ export class Lane {
     }
     this.isRunning = false;
     this.sleep(now);
-  }
-
-  close(): void {
-    this.isClosed = true;
-    clearTimeout(this.timer);
   }
 
   private isDue({ clientId, nextAttemptAt }: OutboxItem, now: number): boolean {

@@ -49,6 +49,11 @@ export class Outbox {
     this.sender.sendNow();
   }
 
+  /** Like `sendNow`, and resolves once each item has gone or has to wait for another try. */
+  sendAll(): Promise<void> {
+    return this.sender.sendAll();
+  }
+
   /** Call it when the server can be reached again, to let delivered items go. */
   tidy(): void {
     for (const item of this.queue.items.filter(isDelivered)) this.settle(item).catch(logError);

@@ -66,6 +66,12 @@ export class Sender {
     this.filesLane.hurry();
   }
 
+  async sendAll(): Promise<void> {
+    this.sendNow();
+    await this.wordsLane.run();
+    await this.filesLane.run();
+  }
+
   close(): void {
     this.isClosed = true;
     this.wordsLane.close();

@@ -10,6 +10,9 @@ const MOST_REMINDERS = 60;
 
 type Going = Pick<CivicEvent, 'id' | 'title' | 'venue' | 'startsAt'>;
 
+export const stillGoing = (events: CivicEvent[]): Going[] =>
+  events.filter(({ myStatus, cancelledAt }) => myStatus === 'going' && !cancelledAt);
+
 /** Android may deliver a reminder late, so it gives the start time and not "in an hour". */
 function remindersFor(events: Going[]): Reminder[] {
   return events
@@ -38,8 +41,7 @@ const summaryOf = (reminders: Reminder[]): string =>
  */
 const syncedSinceStart = new WeakSet<Notifier>();
 
-/** Makes the phone's reminders match the events that the user is going to. */
-export async function syncReminders(notifier: Notifier, going: Going[]): Promise<void> {
+async function sync(notifier: Notifier, going: Going[]): Promise<void> {
   const wanted = remindersFor(going);
   const scheduled = await notifier.scheduled();
 
@@ -51,4 +53,13 @@ export async function syncReminders(notifier: Notifier, going: Going[]): Promise
     for (const { at, title, body } of want) await notifier.schedule(eventId, at, { title, body });
   }
   syncedSinceStart.add(notifier);
+}
+
+let lastSync = Promise.resolve();
+
+/** Makes the phone's reminders match the events that the user is going to. Calls take turns. */
+export function syncReminders(notifier: Notifier, going: Going[]): Promise<void> {
+  const turn = (): Promise<void> => sync(notifier, going);
+  lastSync = lastSync.then(turn, turn);
+  return lastSync;
 }

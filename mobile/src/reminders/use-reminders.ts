@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { useMyEvents } from '../api/events';
 import type { Permission } from '../device/device';
 import { logError } from '../device/log';
 import { useAppNavigation } from '../routing/routes';
 import { useDevice, useUserSession } from '../session/context';
-import { syncReminders } from './sync';
+import { stillGoing, syncReminders } from './sync';
 
 const PERMISSION_KEY = ['notificationPermission'];
 
@@ -36,14 +36,10 @@ export function useReminders(): void {
   const navigation = useAppNavigation();
   const { permission } = useReminderPermission();
   const myEvents = useMyEvents();
-  const lastSync = useRef(Promise.resolve());
 
   useEffect(() => {
-    if (!myEvents || permission !== 'granted') return;
-    const going = myEvents.filter(
-      ({ myStatus, cancelledAt }) => myStatus === 'going' && !cancelledAt,
-    );
-    lastSync.current = lastSync.current.then(() => syncReminders(notifier, going)).catch(logError);
+    if (myEvents && permission === 'granted')
+      syncReminders(notifier, stillGoing(myEvents)).catch(logError);
   }, [myEvents, notifier, permission]);
 
   useEffect(

@@ -5,6 +5,7 @@ import type { Device, Network } from '../device/device';
 import { logError } from '../device/log';
 import { Api } from '../network/client';
 import { isDelivered } from '../outbox/item';
+import type { FormAddress } from '../storage/drafts';
 import { JsonStore } from '../storage/json-store';
 import { SignOutQueue } from './sign-outs';
 import { eraseUnsentWork, sweepFiles } from './unused-files';
@@ -16,10 +17,14 @@ interface SignOutNotice {
 }
 
 export interface SessionState {
+  /** Of the screens. It stays at `starting` while only the background task runs. */
   phase: 'starting' | 'failed' | 'ready';
   /** Undefined while nobody is signed in. */
   userSession: UserSession | undefined;
   online: boolean;
+  isInFront: boolean;
+  /** The form that was waiting for the camera when Android ended the app. */
+  interruptedForm?: FormAddress;
   /** Why the last sign-in ended, when the user needs to be told. */
   signOutNotice?: SignOutNotice;
 }
@@ -30,11 +35,15 @@ export class SessionManager {
     phase: 'starting',
     userSession: undefined,
     online: true,
+    isInFront: false,
   }));
   /** For the calls that come before signing in. */
   readonly publicApi: Api;
   private readonly store: JsonStore<SignedIn>;
   private readonly signOuts: SignOutQueue;
+  /** How many of the app and the background task are using the sign-in. */
+  private useCount = 0;
+  private opening: Promise<void> | undefined;
   private readonly onReach = (online: boolean): void => this.state.setState({ online });
 
   constructor(
@@ -46,12 +55,11 @@ export class SessionManager {
     this.signOuts = new SignOutQueue(device.storage, network);
   }
 
-  /** Opens the saved sign-in, if there is one. Needs no signal. */
+  /** Readies the app's screens, with the saved sign-in if there is one. Needs no signal. */
   async restore(): Promise<void> {
     try {
       await sweepFiles(this.device);
-      const saved = (await this.store.all()).get('current');
-      if (saved) await this.open(saved);
+      await this.withUserSession((userSession) => this.show(userSession));
       this.state.setState({ phase: 'ready' });
     } catch (error) {
       logError(error);
@@ -59,30 +67,45 @@ export class SessionManager {
     }
   }
 
+  /** Runs `work` with the one open sign-in, if anyone is signed in, and keeps it open meanwhile. */
+  async withUserSession(work: (userSession: UserSession) => Promise<void>): Promise<void> {
+    const release = this.keepOpen();
+    try {
+      this.opening ??= this.openSaved();
+      await this.opening;
+      if (this.userSession) await work(this.userSession);
+    } finally {
+      release();
+    }
+  }
+
   /** Follows the phone's signal and the app's comings and goings. Gives the function that stops. */
   watch(): () => void {
+    const release = this.keepOpen();
     this.signOuts.start().catch(logError);
-    let isInFront = true;
+    this.state.setState({ isInFront: true });
     const stopWatchingSignal = this.device.watchSignal((hasSignal) => {
       this.onReach(hasSignal);
-      if (hasSignal && isInFront) this.wake();
+      if (hasSignal && this.state.getState().isInFront) this.wake();
     });
-    const stopWatchingForeground = this.device.watchForeground((inFront) => {
-      isInFront = inFront;
-      if (inFront) this.wake();
+    const stopWatchingForeground = this.device.watchForeground((isInFront) => {
+      this.state.setState({ isInFront });
+      if (isInFront) this.wake();
       else this.userSession?.live.disconnect();
     });
     return () => {
       stopWatchingSignal();
       stopWatchingForeground();
       this.signOuts.stop();
-      this.userSession?.close();
+      this.userSession?.live.disconnect();
+      this.state.setState({ phase: 'starting', isInFront: false });
+      release();
     };
   }
 
   async enter(signedIn: SignedIn): Promise<void> {
     await this.store.put('current', signedIn);
-    await this.open(signedIn);
+    await this.show(await this.open(signedIn));
   }
 
   /** Signs out here at once, and on the server as soon as it can be reached. */
@@ -104,6 +127,7 @@ export class SessionManager {
 
     await sweepFiles(device);
     await device.files.clearCaches();
+    await device.notifier.dismissAll();
     for (const { eventId } of await device.notifier.scheduled())
       await device.notifier.cancel(eventId);
   }
@@ -137,22 +161,53 @@ export class SessionManager {
     return this.state.getState().userSession;
   }
 
-  private async open(signedIn: SignedIn): Promise<void> {
+  /** Gives the function that lets go. The last to let go closes the sign-in, ending its requests. */
+  private keepOpen(): () => void {
+    this.useCount += 1;
+    return () => {
+      this.useCount -= 1;
+      if (this.useCount > 0) return;
+      this.userSession?.close();
+      this.opening = undefined;
+      this.state.setState({ userSession: undefined });
+    };
+  }
+
+  private async openSaved(): Promise<void> {
+    try {
+      const saved = (await this.store.all()).get('current');
+      if (saved) this.state.setState({ userSession: await this.open(saved) });
+    } catch (error) {
+      this.opening = undefined;
+      throw error;
+    }
+  }
+
+  private async show(userSession: UserSession): Promise<void> {
+    const interruptedForm = await userSession.drafts.resumeFromCamera(this.device.camera);
+    this.state.setState({ phase: 'ready', userSession, interruptedForm, signOutNotice: undefined });
+    userSession.wake();
+  }
+
+  private open(signedIn: SignedIn): Promise<UserSession> {
+    const hasScreens = (): boolean => this.state.getState().phase === 'ready';
     let saved = signedIn;
     const save = (change: Partial<SignedIn>): Promise<void> => {
       saved = { ...saved, ...change };
       return this.store.put('current', saved);
     };
-    const userSession = await openUserSession({
+    return openUserSession({
       device: this.device,
       network: this.network,
       signedIn,
       onReach: this.onReach,
       onRenewed: save,
       onProfile: (user) => void save({ user }).catch(logError),
-      onEnded: (reason) => void this.leaveBecause(reason, signedIn.user.id).catch(logError),
+      hasScreens,
+      // With no screen to say why, signing out waits until the app is next opened.
+      onEnded: (reason) => {
+        if (hasScreens()) this.leaveBecause(reason, signedIn.user.id).catch(logError);
+      },
     });
-    this.state.setState({ userSession, signOutNotice: undefined });
-    userSession.wake();
   }
 }

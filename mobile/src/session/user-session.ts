@@ -10,8 +10,10 @@ import { Api, type ApiOptions } from '../network/client';
 import { LiveLink } from '../network/live-link';
 import { Outbox } from '../outbox/outbox';
 import { httpTransport } from '../outbox/transport';
-import { Drafts, type FormAddress } from '../storage/drafts';
+import { Drafts } from '../storage/drafts';
+import { LastTold } from '../storage/last-told';
 import { ServerClock } from '../storage/server-clock';
+import { ReadMarkQueue } from './read-marks';
 
 export const ME_KEY = ['me'];
 
@@ -27,10 +29,10 @@ export interface UserSession {
   outbox: Outbox;
   drafts: Drafts;
   live: LiveLink;
+  readMarks: ReadMarkQueue;
+  lastTold: LastTold;
   /** The profile as it was when the app started. */
   savedUser: User;
-  /** The form that was waiting for the camera when Android ended the app. */
-  interruptedForm: FormAddress | undefined;
   /** Catches up, on coming to the front or regaining signal. */
   wake: () => void;
   close: () => void;
@@ -41,6 +43,8 @@ interface UserSessionOptions extends Pick<ApiOptions, 'onReach' | 'onRenewed' | 
   network: Network;
   signedIn: SignedIn;
   onProfile: (user: User) => void;
+  /** False while only the background task is running. */
+  hasScreens: () => boolean;
 }
 
 function watchProfile(queryClient: QueryClient, listener: (user: User) => void): void {
@@ -55,6 +59,7 @@ export async function openUserSession({
   network,
   signedIn,
   onProfile,
+  hasScreens,
   ...listeners
 }: UserSessionOptions): Promise<UserSession> {
   const { user, ...tokens } = signedIn;
@@ -75,6 +80,8 @@ export async function openUserSession({
 
   const cache = new ReplyCache(device.storage, user.id, queryClient);
   const drafts = new Drafts(device.storage, user.id);
+  const readMarks = new ReadMarkQueue(device.storage, user.id, api);
+  const lastTold = new LastTold(device.storage, user.id);
   const outbox = new Outbox({
     storage: device.storage,
     files: device.files,
@@ -82,12 +89,12 @@ export async function openUserSession({
     transport: httpTransport(api, device.files),
     clock,
     async onAnswered({ topics }) {
+      if (!hasScreens()) return 'outdated';
       await refreshTopics(queryClient, topics);
       return isOutdated(queryClient, topics) ? 'outdated' : undefined;
     },
   });
-  await Promise.all([clock.open(), cache.open(), drafts.open(), outbox.open()]);
-  const interruptedForm = await drafts.resumeFromCamera(device.camera);
+  await Promise.all([clock, cache, drafts, outbox, readMarks, lastTold].map((part) => part.open()));
 
   let { role } = user;
   watchProfile(queryClient, (profile) => {
@@ -105,8 +112,12 @@ export async function openUserSession({
   }
 
   const live = new LiveLink(network, {
-    // The socket connects whenever the app comes to the front, so that is when a visit is due.
-    beforeConnecting: recordVisit,
+    async beforeConnecting() {
+      // The socket connects whenever the app comes to the front, so that is when a visit is due.
+      await recordVisit();
+      // Before all is refetched, or what was read with no signal would be new again.
+      await readMarks.sendAll().catch(logError);
+    },
     // The visit has just used this token, and renewed it if it had to.
     accessToken: () => api.tokens?.accessToken ?? '',
     onOpen() {
@@ -142,8 +153,9 @@ export async function openUserSession({
     outbox,
     drafts,
     live,
+    readMarks,
+    lastTold,
     savedUser: user,
-    interruptedForm,
     wake,
     close,
   };

@@ -38,6 +38,7 @@ export { default as LocateFixedIcon } from 'lucide-react-native/icons/locate-fix
 export { default as LockIcon } from 'lucide-react-native/icons/lock';
 export { default as LogOutIcon } from 'lucide-react-native/icons/log-out';
 export { default as MapPinIcon } from 'lucide-react-native/icons/map-pin';
+export { default as MegaphoneIcon } from 'lucide-react-native/icons/megaphone';
 export { default as MenuIcon } from 'lucide-react-native/icons/menu';
 export { default as NavigationIcon } from 'lucide-react-native/icons/navigation';
 export { default as NewspaperIcon } from 'lucide-react-native/icons/newspaper';

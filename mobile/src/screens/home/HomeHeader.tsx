@@ -8,6 +8,7 @@ import { Gradient } from '../../components/ui/Gradient';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
 import { useAppNavigation } from '../../routing/routes';
+import { InboxBell } from './InboxBell';
 
 function greeting(): string {
   const hour = lagosClock(Date.now()).getHours();
@@ -28,6 +29,7 @@ export function HomeHeader(): ReactNode {
           {firstName(fullName)}
         </Text>
       </View>
+      <InboxBell />
       <Touch aria-label="Profile" className="p-1" onPress={() => navigation.navigate('Profile')}>
         <Avatar name={fullName} />
       </Touch>

@@ -19,6 +19,7 @@ import { useAppNavigation } from '../../routing/routes';
 import { AccountPrompts } from '../account/AccountPrompts';
 import { DonationNotice } from './DonationNotice';
 import { HomeHeader } from './HomeHeader';
+import { NeedsYou } from './NeedsYou';
 import { NextEvent } from './NextEvent';
 import { QuickActions } from './QuickActions';
 import { StandingCard } from './StandingCard';
@@ -26,7 +27,7 @@ import { UnsentNotice } from './UnsentNotice';
 
 function Sections({ home }: { home: Home }): ReactNode {
   const navigation = useAppNavigation();
-  const news = home.news.filter(useIsPublished());
+  const news = [...home.pinned, ...home.news].filter(useIsPublished());
   const myTasks = useMyTasks().data;
   return (
     <>
@@ -77,6 +78,7 @@ export function HomeScreen(): ReactNode {
           <UnsentNotice />
           <DonationNotice />
           <AccountPrompts />
+          <NeedsYou />
           <Celebration />
           <Loaded read={home}>{(data) => <Sections home={data} />}</Loaded>
         </View>

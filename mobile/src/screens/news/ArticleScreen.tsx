@@ -1,6 +1,7 @@
+import { mayChangeArticle, type Article } from '@townbell/contract/news';
 import type { ReactNode } from 'react';
 import { useMe } from '../../api/accounts';
-import { useArticle, useRetractArticle } from '../../api/news';
+import { useArticle, useMarkArticleRead, useRetractArticle } from '../../api/news';
 import { NewsPills } from '../../components/HeadlineCard';
 import { DetailScreen } from '../../components/layout/DetailScreen';
 import { Markdown } from '../../components/markdown/Markdown';
@@ -10,10 +11,12 @@ import { PencilIcon } from '../../components/ui/icons';
 import { ConfirmButton } from '../../components/ui/SheetButton';
 import { Text } from '../../components/ui/Text';
 import { formatMoment } from '../../format/times';
+import { nameOf } from '../../format/units';
+import { countOf, dotted } from '../../format/words';
 import { useAppNavigation, type RouteProps } from '../../routing/routes';
 import { useDevice } from '../../session/context';
 
-function OfficerTools({ id }: { id: string }): ReactNode {
+function ArticleTools({ id }: { id: string }): ReactNode {
   const navigation = useAppNavigation();
   const retract = useRetractArticle(id);
   return (
@@ -36,9 +39,30 @@ function OfficerTools({ id }: { id: string }): ReactNode {
   );
 }
 
+function ArticleView({ article }: { article: Article }): ReactNode {
+  useMarkArticleRead(article);
+  const { title, unit, publishedAt, readCount, imageUrl, body } = article;
+  return (
+    <>
+      <NewsPills {...article} unread={false} />
+      <Text role="heading" variant="headline">
+        {title}
+      </Text>
+      <Text variant="caption">
+        {dotted(unit && `For ${nameOf(unit)}`, formatMoment(publishedAt))}
+      </Text>
+      {readCount !== undefined && (
+        <Text variant="label">Read by {countOf(readCount, 'member')}</Text>
+      )}
+      {imageUrl ? <PhotoTile large source={imageUrl} label="the picture" /> : null}
+      <Markdown>{body}</Markdown>
+    </>
+  );
+}
+
 export function ArticleScreen({ route }: RouteProps<'Article'>): ReactNode {
   const { handoff } = useDevice();
-  const isOfficer = useMe().role === 'officer';
+  const me = useMe();
   return (
     <DetailScreen
       title="News"
@@ -46,21 +70,9 @@ export function ArticleScreen({ route }: RouteProps<'Article'>): ReactNode {
       action={({ title, body }) => (
         <LinkButton title="Share" onPress={() => handoff.shareText(`${title}\n\n${body}`)} />
       )}
-      footer={({ id }) => isOfficer && <OfficerTools id={id} />}
+      footer={(article) => mayChangeArticle(me, article) && <ArticleTools id={article.id} />}
     >
-      {(article) => (
-        <>
-          <NewsPills {...article} />
-          <Text role="heading" variant="headline">
-            {article.title}
-          </Text>
-          <Text variant="caption">{formatMoment(article.publishedAt)}</Text>
-          {article.imageUrl ? (
-            <PhotoTile large source={article.imageUrl} label="the picture" />
-          ) : null}
-          <Markdown>{article.body}</Markdown>
-        </>
-      )}
+      {(article) => <ArticleView article={article} />}
     </DetailScreen>
   );
 }

@@ -1,12 +1,17 @@
-import { ArticleEdit, type Article } from '@townbell/contract/news';
+import { scopeOf } from '@townbell/contract/accounts';
+import { ArticleEdit, NewArticle, type Article, type Priority } from '@townbell/contract/news';
+import { isWithin, NATION } from '@townbell/contract/units';
 import type { ReactNode } from 'react';
 import type { z } from 'zod';
+import { useMe } from '../../api/accounts';
 import { publishArticle, useArticle, useArticleApi, useSetPicture } from '../../api/news';
 import { CheckField } from '../../components/forms/CheckField';
+import { ChoiceField } from '../../components/forms/ChoiceField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { KeptFiles, PhotoField } from '../../components/forms/PhotoField';
 import type { Description } from '../../components/forms/stale-edits';
 import { TextField } from '../../components/forms/TextField';
+import { requiredUnit, UnitField } from '../../components/forms/UnitField';
 import { useDraftForm, type DraftOf } from '../../components/forms/use-draft-form';
 import { useRecordForm } from '../../components/forms/use-record-form';
 import { WithRecord } from '../../components/layout/WithRecord';
@@ -16,6 +21,8 @@ import { Notice } from '../../components/ui/Notice';
 import { useAppNavigation, type RouteProps } from '../../routing/routes';
 
 const ArticleFields = ArticleEdit.omit({ clientId: true, version: true }).extend({
+  unit: requiredUnit('Choose an area.'),
+  priority: NewArticle.shape.priority,
   image: KeptFiles,
 });
 
@@ -24,6 +31,8 @@ const valuesOf = (article?: Article): z.input<typeof ArticleFields> => ({
   body: article?.body ?? '',
   official: article?.official ?? false,
   pinned: article?.pinned ?? false,
+  unit: article?.unit ?? NATION,
+  priority: article?.priority ?? 'normal',
   keepImage: true,
   image: [],
 });
@@ -36,7 +45,17 @@ const describe = ({ title, body, official, pinned, imageUrl }: Article): Descrip
   'The picture': imageUrl ? 'added' : 'removed',
 });
 
-function Fields({ form: { control } }: Pick<DraftOf<typeof ArticleFields>, 'form'>): ReactNode {
+const PRIORITIES: Record<Priority, string> = {
+  normal: 'Normal',
+  important: 'Important',
+  urgent: 'Urgent',
+};
+
+function Fields({
+  form: { control },
+  children,
+}: Pick<DraftOf<typeof ArticleFields>, 'form'> & { children?: ReactNode }): ReactNode {
+  const isOfficer = useMe().role === 'officer';
   return (
     <>
       <Notice
@@ -45,7 +64,8 @@ function Fields({ form: { control } }: Pick<DraftOf<typeof ArticleFields>, 'form
       />
       <TextField control={control} name="title" label="Title" />
       <MarkdownField control={control} name="body" label="Article" />
-      <CheckField control={control} name="official" label="Tag as Official" />
+      {children}
+      {isOfficer && <CheckField control={control} name="official" label="Tag as Official" />}
       <CheckField control={control} name="pinned" label="Pin to the top of the feed" />
       <PhotoField control={control} name="image" label="Picture (optional)" max={1} />
     </>
@@ -54,16 +74,37 @@ function Fields({ form: { control } }: Pick<DraftOf<typeof ArticleFields>, 'form
 
 export function ComposeScreen(): ReactNode {
   const navigation = useAppNavigation();
-  const draft = useDraftForm(ArticleFields, valuesOf());
+  const me = useMe();
+  const widest = scopeOf(me) ?? NATION;
+  const draft = useDraftForm(ArticleFields, { ...valuesOf(), unit: widest });
+  const { control, getValues } = draft.form;
+
+  /** An article for a place where its author does not live is only in the wider list. */
+  function showInNews(): void {
+    const isForHome = me.homeUnit && isWithin(me.homeUnit, getValues('unit') ?? widest);
+    navigation.popTo('News', { view: isForHome ? 'home' : 'managed' });
+  }
+
   return (
     <FormScreen
       title="Compose"
       draft={draft}
       submitTitle="Publish"
-      onSubmit={({ image, ...article }) => draft.enqueue(publishArticle(article, image))}
-      onDone={() => navigation.popTo('News')}
+      onSubmit={({ image, unit, ...article }) =>
+        draft.enqueue(publishArticle({ ...article, unitId: unit.id }, image))
+      }
+      onDone={showInNews}
     >
-      <Fields form={draft.form} />
+      <UnitField control={control} name="unit" label="Area" within={widest} />
+      <Fields form={draft.form}>
+        <ChoiceField
+          control={control}
+          name="priority"
+          label="Priority"
+          choices={PRIORITIES}
+          hint="Urgent also goes to each member's inbox. A phone with Townbell closed may show it late, or not at all."
+        />
+      </Fields>
     </FormScreen>
   );
 }
@@ -74,7 +115,7 @@ function EditArticleForm({ article }: { article: Article }): ReactNode {
   const draft = useRecordForm(ArticleFields, { record: article, api, valuesOf, describe });
 
   async function save({ image, ...edit }: z.output<typeof ArticleFields>): Promise<void> {
-    const saved = await draft.saveRecord(edit);
+    const saved = await draft.saveRecord(ArticleEdit.parse(edit));
     if (image[0]) await setPicture(saved, image[0]);
   }
 

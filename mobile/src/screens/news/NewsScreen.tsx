@@ -1,4 +1,6 @@
+import { PUBLISHING_ROLES } from '@townbell/contract/news';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useMe } from '../../api/accounts';
 import { useNews } from '../../api/news';
 import { useQueued } from '../../api/queued';
@@ -8,17 +10,21 @@ import { Screen } from '../../components/layout/Screen';
 import { QueuedCards } from '../../components/outbox/QueuedCard';
 import { Button } from '../../components/ui/Button';
 import { NewspaperIcon, PencilIcon } from '../../components/ui/icons';
-import { useAppNavigation } from '../../routing/routes';
+import { Segments } from '../../components/ui/Segments';
+import { useAppNavigation, type RouteProps } from '../../routing/routes';
 
-export function NewsScreen(): ReactNode {
+const VIEWS = { home: 'For you', managed: 'All your areas' };
+
+export function NewsScreen({ route }: RouteProps<'News'>): ReactNode {
   const navigation = useAppNavigation();
-  const isOfficer = useMe().role === 'officer';
+  const mayPublish = PUBLISHING_ROLES.includes(useMe().role);
+  const view = mayPublish ? (route.params?.view ?? 'home') : 'home';
   const queued = useQueued((item) => item.kind === 'article.publish');
   return (
     <Screen
       title="News"
       footer={
-        isOfficer && (
+        mayPublish && (
           <Button
             title="Compose"
             icon={PencilIcon}
@@ -27,8 +33,17 @@ export function NewsScreen(): ReactNode {
         )
       }
     >
+      {mayPublish && (
+        <View className="px-4 pt-4">
+          <Segments
+            choices={VIEWS}
+            value={view}
+            onChange={(chosen) => navigation.setParams({ view: chosen })}
+          />
+        </View>
+      )}
       <List
-        read={useNews()}
+        read={useNews(view)}
         header={queued.length > 0 && <QueuedCards items={queued} />}
         empty={{
           icon: NewspaperIcon,
