@@ -2,6 +2,7 @@ import type { Server } from '@townbell/backend/server';
 import { registerCast } from './cast.ts';
 import { seedEvents, seedGroups, seedNews } from './community.ts';
 import { seedDonations } from './donations.ts';
+import { seedNotices } from './notices.ts';
 import { seedAdminReset } from './officers.ts';
 import { seedPeople } from './people.ts';
 import { seedPostings } from './postings.ts';
@@ -15,5 +16,6 @@ export async function seedDemo(server: Server): Promise<void> {
   await seedPeople(cast);
   await seedDonations(server, cast);
   await seedPostings(cast);
+  await seedNotices(cast);
   await seedAdminReset(cast);
 }

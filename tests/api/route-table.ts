@@ -80,6 +80,7 @@ export const ROUTES = [
   ].map((path) => [`GET /me${path}`, USERS]),
   ...[
     'home',
+    'home/reviews',
     'units',
     'leaderboard',
     'tasks',
@@ -213,7 +214,8 @@ export const ROUTES = [
   ['PUT /modules/order', ADMIN, () => ({ ids: [] })],
   ['GET /news/retracted', USERS],
   ['GET /news/{article.id}', USERS],
-  ['POST /news', OFFICER, () => anArticle()],
+  ['POST /news/{article.id}/read', USERS],
+  ['POST /news', [...OFFICER, ...IN_CHARGE], inWard(() => anArticle({ priority: 'urgent' }))],
   ['PUT /news/{article.id}', OFFICER, () => anArticle()],
   ['DELETE /news/{article.id}', OFFICER],
   ['POST /badges/{badge.id}/seen', USERS],

@@ -153,12 +153,13 @@ describe('a report queued with no signal', () => {
   });
 
   test('is finished by the next run when the deadline cuts one short', async () => {
-    link.holdReply('POST /incidents');
+    const release = link.holdReply('POST /incidents');
     const run = runBackgroundTask();
     await waitFor(async () => expect(await countRows('incidents')).toBe(1));
 
     phone.scheduler.expire();
     await run;
+    release();
     await runBackgroundTask();
 
     expect(await arrived()).toEqual({ reports: 1, photos: 1 });

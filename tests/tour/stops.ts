@@ -30,6 +30,8 @@ const FEED = [...ROOM, 'Feed'];
 const POSTING = ['Menu', 'Election monitoring', 'My posting'];
 const GUILD = ['Menu', 'My groups', 'Sample Tailors Guild'];
 const PAYING = ['Donate', '₦5,000'];
+/** The only text on Home's bell is its count. */
+const BELL = '[0-9]+';
 
 export const GO_OFFLINE = Symbol('go offline');
 
@@ -79,6 +81,7 @@ export const STOPS = {
     ['MyDonations', 'Menu', 'My donations'],
     ['Training', 'Training'],
     ['Module', 'Training', 'Reading and photographing'],
+    ['Inbox', BELL],
     ['News', 'All news'],
     ['News.failed', GO_OFFLINE, 'All news'],
     ['Article', 'Observer briefing'],
@@ -90,6 +93,10 @@ export const STOPS = {
     ['Account.delete', 'Menu', 'Account and privacy', 'Delete my account'],
   ],
   coordinator: [
+    ['Tabs.needsYou'],
+    ['Compose.announcement', 'Menu', 'New announcement', 'Urgent'],
+    ['News.managed', 'All news', 'All your areas'],
+    ['Article.own', 'Meet at the secretariat at 7'],
     ['Coverage', 'Menu', 'Observer coverage', 'Ikeja'],
     ['NewTask', 'Menu', 'New task'],
     ['EditTask', ...TASK, 'Edit task'],

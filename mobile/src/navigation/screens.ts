@@ -44,6 +44,7 @@ import { GroupsScreen } from '../screens/groups/GroupsScreen';
 import { ImportMembersScreen } from '../screens/groups/ImportMembersScreen';
 import { ListedGroupScreen } from '../screens/groups/ListedGroupScreen';
 import { MyGroupsScreen } from '../screens/groups/MyGroupsScreen';
+import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { InviteScreen } from '../screens/inviting/InviteScreen';
 import { ArticleScreen } from '../screens/news/ArticleScreen';
 import { ComposeScreen, EditArticleScreen } from '../screens/news/ComposeScreens';
@@ -109,6 +110,7 @@ export const SIGNED_IN_SCREENS: Screens<SignedInRoutes> = {
   Profile: ProfileScreen,
   ChangeHomeUnit: LocationPickerScreen,
   Outbox: OutboxScreen,
+  Inbox: InboxScreen,
 
   TaskDetail: TaskDetailScreen,
   SubmitCompletion: SubmitCompletionScreen,

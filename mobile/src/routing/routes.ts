@@ -3,6 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { NewsQuery } from '@townbell/contract/news';
 import type { UnitListName } from '@townbell/contract/postings';
 import type { UnitRef } from '@townbell/contract/units';
 
@@ -33,6 +34,7 @@ export type SignedInRoutes = {
   Profile: undefined;
   ChangeHomeUnit: undefined;
   Outbox: undefined;
+  Inbox: undefined;
 
   TaskDetail: ById;
   SubmitCompletion: ById;
@@ -97,7 +99,7 @@ export type SignedInRoutes = {
   ManageBadges: undefined;
   BadgeForm: Partial<ById>;
 
-  News: undefined;
+  News: Pick<NewsQuery, 'view'> | undefined;
   Article: ById;
   Compose: undefined;
   EditArticle: ById;
