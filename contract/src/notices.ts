@@ -50,7 +50,7 @@ export const NoticeSubject = z.object({
   name: z.string().nullish(),
   /** A reviewer's reason, an event's venue or an announcement's area. */
   note: z.string().nullish(),
-  /** A task's deadline or an event's start. */
+  /** A task's deadline or an event's start. PostgreSQL writes it in JSON with an offset, not in UTC. */
   at: Timestamp.overwrite((time) => new Date(time).toISOString()).optional(),
   points: z.number().optional(),
   amountKobo: z.number().optional(),

@@ -50,11 +50,26 @@ const WORDINGS: Record<NoticeKind, Wording> = {
     title: `${name ?? 'Your event'} is cancelled`,
     detail: at && `It was set for ${formatMoment(at)}`,
   }),
+  'event.checkInUndone': ({ name }) => ({
+    title: 'A coordinator undid your check-in',
+    detail: name,
+  }),
   'incident.reviewed': aboutReport,
   'result.reviewed': aboutReport,
   'group.approved': ({ name }) => ({ title: `${name ?? 'Your group'} was approved` }),
   'group.rejected': ({ name, note }) => ({
     title: `${name ?? 'Your group'} was not approved`,
+    detail: note,
+  }),
+  'group.changeApproved': ({ name }) => ({
+    title: `Your change to ${name ?? 'your group'} was approved`,
+  }),
+  'group.changeRejected': ({ name, note }) => ({
+    title: `Your change to ${name ?? 'your group'} was not approved`,
+    detail: note,
+  }),
+  'group.withdrawn': ({ name, note }) => ({
+    title: `${name ?? 'Your group'} is no longer listed`,
     detail: note,
   }),
   'donation.success': donation('was received'),

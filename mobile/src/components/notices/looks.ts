@@ -53,6 +53,7 @@ const LOOKS: Record<NoticeKind, Look> = {
   'task.due': { icon: HourglassIcon, tone: 'caution', opens: task },
   'event.moved': { icon: CalendarDaysIcon, tone: 'caution', opens: event },
   'event.cancelled': { icon: CalendarDaysIcon, tone: 'bad', opens: event },
+  'event.checkInUndone': { icon: CalendarDaysIcon, tone: 'caution', opens: event },
   'incident.reviewed': {
     icon: FileTextIcon,
     opens: (id) => ({ name: 'IncidentDetail', params: { id } }),
@@ -63,6 +64,9 @@ const LOOKS: Record<NoticeKind, Look> = {
   },
   'group.approved': { icon: UsersIcon, opens: group },
   'group.rejected': { icon: UsersIcon, tone: 'bad', opens: group },
+  'group.changeApproved': { icon: UsersIcon, opens: group },
+  'group.changeRejected': { icon: UsersIcon, tone: 'bad', opens: group },
+  'group.withdrawn': { icon: UsersIcon, tone: 'bad', opens: group },
   'donation.success': { icon: HeartHandshakeIcon, opens: donation },
   'donation.failed': { icon: HeartHandshakeIcon, tone: 'bad', opens: donation },
   'donation.refunded': { icon: HeartHandshakeIcon, tone: 'plain', opens: donation },
