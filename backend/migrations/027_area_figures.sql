@@ -37,6 +37,9 @@ create index on user_figures (left(ward_code, 2), user_id) where joined = 1;
 create index on user_figures (left(ward_code, 5), user_id) where joined = 1;
 create index on user_figures (left(ward_code, 8), user_id) where joined = 1;
 
+-- Groups are few enough to be counted on each read, given a quick way to their units' codes.
+create index on units (id) include (code);
+
 -- All that makes a user active. Opening the app is left out, since they may open it to report.
 create view activities as
 select id as user_id, 'joined' as kind, created_at as done_at from users
@@ -72,13 +75,13 @@ create function figures_of(member_id bigint) returns setof user_figures language
   group by 1, 2, 3
 $$;
 
--- Takes up to that many rows of `users_to_recount`, or all for null. False if there were none.
-create function recount_areas(most integer) returns boolean language plpgsql set jit = off as $$
+-- Takes up to that many rows of `users_to_recount`, or all for null.
+create function recount_areas(most integer) returns void language plpgsql set jit = off as $$
 declare
   user_ids bigint[];
 begin
   if not exists (select from users_to_recount) then
-    return false;
+    return;
   end if;
   perform pg_advisory_xact_lock(hashtextextended('area figures', 0));
 
@@ -112,7 +115,6 @@ begin
   set joined = total.joined + excluded.joined, active = total.active + excluded.active,
     trained = total.trained + excluded.trained, tasks_done = total.tasks_done + excluded.tasks_done,
     check_ins = total.check_ins + excluded.check_ins;
-  return true;
 end
 $$;
 
@@ -139,10 +141,14 @@ $$;
 
 create trigger recount after insert or delete or update of home_unit_id, suspended_at, created_at
   on users for each row execute function recount_user();
-create trigger recount after insert or delete or update of status, updated_at
-  on assignments for each row execute function recount_owner();
-create trigger recount after insert or delete or update of status, checked_in_at
-  on rsvps for each row execute function recount_owner();
+create trigger recount_new after insert or update
+  on assignments for each row when (new.status = 'approved') execute function recount_owner();
+create trigger recount_old after update or delete
+  on assignments for each row when (old.status = 'approved') execute function recount_owner();
+create trigger recount_new after insert or update
+  on rsvps for each row when (new.status = 'checkedIn') execute function recount_owner();
+create trigger recount_old after update or delete
+  on rsvps for each row when (old.status = 'checkedIn') execute function recount_owner();
 create trigger recount after insert or delete or update
   on training_progress for each row execute function recount_owner();
 create trigger recount after insert or update of retired

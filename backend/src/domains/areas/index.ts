@@ -1,10 +1,12 @@
 import type { Domain } from '../../core/domain.ts';
-import { recountMovedUsers } from './queries.ts';
+import { recountMovedUsers, recountUsers } from './queries.ts';
 import { routes } from './routes.ts';
-import { updateAreaFigures } from './service.ts';
+import { USERS_PER_RECOUNT } from './service.ts';
 
 export const areas: Domain = {
   routes,
-  timers: [{ name: 'updateAreaFigures', everyMs: 500, run: ({ db }) => updateAreaFigures(db) }],
+  timers: [
+    { name: 'recountUsers', everyMs: 500, run: ({ db }) => recountUsers(db, USERS_PER_RECOUNT) },
+  ],
   onUnitsChanged: recountMovedUsers,
 };

@@ -4,10 +4,17 @@ import type { Sql } from '../../core/database.ts';
 
 // The migration that makes `area_figures` says how it is kept.
 
-/** False when nobody was waiting to be recounted. */
-export async function recountUsers(sql: Sql, most: number | null): Promise<boolean> {
-  const { any } = await sql.one<{ any: boolean }>('select recount_areas($1) as any', [most]);
-  return any;
+/** Takes that many of the waiting changes, or all for null. */
+export async function recountUsers(sql: Sql, most: number | null): Promise<void> {
+  await sql.run('select recount_areas($1)', [most]);
+}
+
+/** Takes all of the waiting changes, or none if there are more than `most`. */
+export async function recountUsersIfFew(sql: Sql, most: number): Promise<void> {
+  await sql.run(
+    'select recount_areas($1) where not exists (select from users_to_recount offset $1)',
+    [most],
+  );
 }
 
 export async function recountMovedUsers(sql: Sql): Promise<void> {
@@ -49,17 +56,18 @@ export const listGrowth = (sql: Sql, areaCode: string, month: string): Promise<A
     [areaCode, `${month}-01`],
   );
 
-/** The approved groups in each of these areas that has any. */
+/** An area's approved groups, counted by that much of their unit's code. */
 export const countGroups = (
   sql: Sql,
-  unitIds: string[],
-): Promise<{ id: string; count: number }[]> =>
-  sql.rows(
-    `select area_id as id, count(*)::int
-     from groups, unnest((select path from units where units.id = unit_id)) area_id
-     where status = 'approved' and area_id = any($1)
-     group by area_id`,
-    [unitIds],
+  areaCode: string,
+  codeLength: number,
+): Promise<{ code: string; count: number }[]> =>
+  sql.unpreparedRows(
+    `select left(code, $2) as code, count(*)::int
+     from groups join units on units.id = unit_id
+     where status = 'approved' and starts_with(code, $1)
+     group by 1`,
+    [areaCode, codeLength],
   );
 
 export interface CoordinatorRow {

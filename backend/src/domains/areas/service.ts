@@ -1,6 +1,7 @@
 import { mayAppointTo } from '@townbell/contract/administration';
 import { lagosMonth, type Area, type AreaQuery } from '@townbell/contract/areas';
 import type { ContactCard, Coordinator } from '@townbell/contract/people';
+import { isWithin } from '@townbell/contract/units';
 import { livesIn, mustBeInScope, type Actor } from '../../core/access.ts';
 import type { Sql } from '../../core/database.ts';
 import { found, invalid } from '../../core/errors.ts';
@@ -13,19 +14,18 @@ import {
   listCoordinators,
   listFigures,
   listGrowth,
-  recountUsers,
+  recountUsersIfFew,
   type CoordinatorRow,
 } from './queries.ts';
 
-const USERS_PER_RECOUNT = 2000;
+export const USERS_PER_RECOUNT = 1000;
 
 /**
- * Counts what has changed since the last time. A timer calls this to keep that little, and each
- * reader to be exact. Only a change to the modules or the register leaves more than one call takes.
+ * Counts the few changes that the timer has yet to, so that a read is exact. A change to the modules
+ * or the register can leave many thousands. Those are left to the timer, and the read does not wait.
  */
-export async function updateAreaFigures(sql: Sql): Promise<void> {
-  await recountUsers(sql, USERS_PER_RECOUNT);
-}
+export const updateAreaFigures = (sql: Sql): Promise<void> =>
+  recountUsersIfFew(sql, USERS_PER_RECOUNT);
 
 /** A coordinator answers twice: for those above them, and for those who live in their area. */
 function coordinatorCard(vault: Vault, reader: Actor, row: CoordinatorRow): ContactCard {
@@ -56,15 +56,18 @@ export async function readArea(
   await updateAreaFigures(db);
   const rows = await listFigures(db, area.id, month);
   const unitIds = rows.map(({ unit }) => unit.id);
+  const longestCode = Math.max(...rows.map(({ unit }) => unit.code.length));
   const [growth, groups, coordinators] = await Promise.all([
     listGrowth(db, area.code, month),
-    countGroups(db, unitIds),
+    countGroups(db, area.code, longestCode),
     listCoordinators(db, unitIds),
   ]);
 
   const [whole, ...children] = rows.map((row) => ({
     ...row,
-    groups: groups.find(({ id }) => id === row.unit.id)?.count ?? 0,
+    groups: groups
+      .filter((part) => isWithin(part, row.unit))
+      .reduce((sum, { count }) => sum + count, 0),
     coordinators: coordinators
       .filter(({ scopeUnit }) => scopeUnit.id === row.unit.id)
       .map((coordinator) => coordinatorCard(vault, actor, coordinator)),

@@ -39,7 +39,7 @@ export const listContacts = (
        and case $6::text
          when 'new' then ${IS_NEW}
          when 'inactive' then not ${IS_ACTIVE}
-         when 'untrained' then not exists (select from trained_users where user_id = m.id)
+         when 'untrained' then (select trained_at from trained_users where user_id = m.id) is null
          else true
        end
      order by listed.user_id desc limit $8`,

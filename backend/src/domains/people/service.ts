@@ -17,7 +17,7 @@ import { periodsAt } from './periods.ts';
 import { listContacts, listDetails, type Selection } from './queries.ts';
 
 /** Other requests wait while a batch is opened, so it is kept to a few milliseconds' work. */
-const NAMES_PER_BATCH = 250;
+const NAMES_PER_BATCH = 150;
 /** After so many, a search answers with what it has found and a cursor to go on from. */
 const NAMES_PER_REQUEST = 100_000;
 
