@@ -70,14 +70,14 @@ export function AccountPrompts(): ReactNode {
       <Prompt
         isDue={me.sharesWithCoordinators === null}
         text="May your coordinators call you?"
-        linkTitle="Answer once"
+        linkTitle="Give your answer"
         sheetTitle={CONTACT_QUESTIONS.coordinators.title}
         form={CoordinatorCallsForm}
       />
       <Prompt
         isDue={me.role === 'coordinator' && me.sharesWithMembers === null}
         text="May members in your area call you?"
-        linkTitle="Answer once"
+        linkTitle="Give your answer"
         sheetTitle={CONTACT_QUESTIONS.members.title}
         form={MemberCallsForm}
       />

@@ -13,12 +13,12 @@ function trainingOf({ modulesDone, modulesInAll }: Person): string {
   return modulesDone === modulesInAll ? 'Trained' : `${modulesDone} of ${modulesInAll} modules`;
 }
 
-/** The line under a name in that area's list: `Unit 004 · Trained`. */
-export const describePerson = (person: Person, area: UnitRef): string =>
-  dotted(
-    person.scopeUnit && `Coordinates ${nameOf(person.scopeUnit)}`,
-    person.homeUnit && homeWithin(person.homeUnit, area),
-    trainingOf(person),
-    person.isNew && 'New',
-    !person.isActive && 'Inactive',
-  );
+/** What stands under a name in that area's list: where they are, if known, and how they are doing. */
+export function describePerson(person: Person, area: UnitRef): string {
+  const { scopeUnit, homeUnit, isNew, isActive } = person;
+  const where = scopeUnit
+    ? `Coordinates ${nameOf(scopeUnit)}`
+    : homeUnit && homeWithin(homeUnit, area);
+  const progress = dotted(trainingOf(person), isNew && 'New', !isActive && 'Inactive');
+  return where ? `${where}\n${progress}` : progress;
+}
