@@ -1,3 +1,5 @@
+import { formatInLagos } from '@townbell/contract/time';
+
 // Where the tour goes. Each stop is `[route name, ...steps from Home]`, and a name may end in a
 // variation such as `.tally`. A step taps the control with that name, or fills fields by label.
 
@@ -89,10 +91,20 @@ export const STOPS = {
     ['ListedGroup', 'Menu', 'Support groups', 'Sample Tailors Guild'],
     ['ListedGroup.offline', 'Menu', 'Support groups', GO_OFFLINE, 'Sample Tailors Guild'],
     ['GroupApplication', 'Menu', 'Support groups', 'Register a group'],
+    ['Invite', 'Menu', 'Invite a friend'],
+    ['Account.calls', 'Menu', 'Account and privacy', 'Calls from your coordinators'],
     ['Account', 'Menu', 'Account and privacy'],
     ['Account.delete', 'Menu', 'Account and privacy', 'Delete my account'],
   ],
   coordinator: [
+    ['Area', 'Menu', 'My area'],
+    ['Area.month', 'Menu', 'My area', formatInLagos(Date.now(), 'MMM yyyy')],
+    ['Area.vacancy', 'Menu', 'My area', 'Ikeja'],
+    ['Area.ward', 'Menu', 'My area', 'Ikeja', 'Efe Omoregie'],
+    ['Appoint', 'Menu', 'My area', 'Ikeja', 'Appoint a coordinator'],
+    ['Appoint.confirm', 'Menu', 'My area', 'Ikeja', 'Appoint a coordinator', 'Efe Omoregie'],
+    ['People', 'Menu', 'My people'],
+    ['People.empty', 'Menu', 'My people', 'Inactive'],
     ['Tabs.needsYou'],
     ['Compose.announcement', 'Menu', 'New announcement', 'Urgent'],
     ['News.managed', 'All news', 'All your areas'],
@@ -119,6 +131,7 @@ export const STOPS = {
     ['AreaIncidents', 'Menu', 'Incidents in my area'],
   ],
   groupLeader: [
+    ['Tabs.recovery', 'Get a recovery code'],
     ['MyPosting.posted', ...POSTING],
     ['Tabs.opening', 'Voting opened', 'Just now'],
     ['Tabs.pollingDay', GO_OFFLINE, 'Voting opened', 'Just now', 'Complete', 'Working'],
