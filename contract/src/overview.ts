@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { Timestamp } from './common.ts';
 import { PollDate } from './contests.ts';
+import { SeriousWaiting } from './incidents.ts';
 import { IncidentType, WithinUnitQuery } from './reports.ts';
 import { UnitRef } from './units.ts';
 
@@ -60,7 +60,7 @@ export type PlaceOverview = z.infer<typeof PlaceOverview>;
 export const DayOverview = z.object({
   unit: UnitRef,
   /** Serious incidents, of whatever day, that no officer has decided or holds. */
-  serious: z.object({ count: z.number(), oldestAt: Timestamp.nullable() }),
+  serious: SeriousWaiting,
   votingUnits: z.number(),
   counts: DayCounts,
   /** A sheet is one unit's in one contest, counted by where it stands in that tally. */

@@ -8,6 +8,7 @@ import { IncidentType } from '@townbell/contract/reports';
 import { NATION } from '@townbell/contract/units';
 import { invalid } from '../../core/errors.ts';
 import type { Services } from '../../core/services.ts';
+import { countSeriousWaiting } from '../incidents/service.ts';
 import { chosenUnit, listChildren, type UnitRow } from '../units/service.ts';
 import {
   countExpectedSheets,
@@ -49,7 +50,7 @@ export async function readOverview(
   const [incidents, incidentsByPlace, serious, areas, counts, sheets] = await Promise.all([
     queries.countIncidentsByTypeAndHour(db, pollDate, unit.code),
     queries.countIncidentsByPlace(db, pollDate, unit.code, children[0]?.code.length ?? 0),
-    queries.countUnattended(db, unit.code, now()),
+    countSeriousWaiting(db, unit.code, now()),
     queries.listVotingAreas(db, pollDate, unit.code),
     queries.listDayCounts(db, pollDate, parentIds),
     unit.level === 'ward'

@@ -90,9 +90,9 @@ export function countIncidentsByTypeAndHour(
 ): Promise<IncidentCount[]> {
   const { from, to } = pollingDaySpan(pollDate);
   return sql.unpreparedRows(
-    `select type, floor(date_part('epoch', made_at - $1) / 3600)::int as hour,
+    `select type, date_part('epoch', date_bin('1 hour', made_at, $1) - $1) / 3600 as hour,
        count(*)::int as count, count(*) filter (where status = 'verified')::int as verified
-     from (${INCIDENTS_OF_THE_DAY}) incident group by type, hour`,
+     from (${INCIDENTS_OF_THE_DAY}) incident group by type, date_bin('1 hour', made_at, $1)`,
     [from, to, code],
   );
 }
@@ -111,15 +111,3 @@ export function countIncidentsByPlace(
     [from, to, code, codeLength],
   );
 }
-
-export const countUnattended = (
-  sql: Sql,
-  code: string,
-  now: Date,
-): Promise<DayOverview['serious']> =>
-  sql.one(
-    `select count(*)::int as count, min(created_at) as "oldestAt" from incidents
-     where kind = 'election' and status = 'pending' and severity = 'high'
-       and starts_with(unit_code, $1) and (held_by is null or held_until <= $2)`,
-    [code, now],
-  );

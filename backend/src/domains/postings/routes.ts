@@ -20,9 +20,9 @@ import { unitCodeOf } from '../units/service.ts';
 import { saveAnswers } from './answering.ts';
 import { choosePosting, listOwnPostings, withdrawPosting } from './choosing.ts';
 import { isPosted } from './counting.ts';
+import { listUnits } from './list-queries.ts';
 import { findPosting } from './queries.ts';
 import { readPostedUnit, reviewNotHeld } from './reviewing.ts';
-import { listUnits } from './unit-queries.ts';
 
 export function routes(app: App, services: Services): void {
   const { db, now } = services;

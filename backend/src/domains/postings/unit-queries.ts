@@ -1,8 +1,6 @@
 import type { DayCounts } from '@townbell/contract/overview';
-import type { NotHeldReview, UnitListQuery } from '@townbell/contract/postings';
-import type { UnitRef } from '@townbell/contract/units';
+import type { NotHeldReview } from '@townbell/contract/postings';
 import type { Sql, Transaction } from '../../core/database.ts';
-import { PAGE_LIMIT } from '../../core/paging.ts';
 
 export const findReview = (
   sql: Sql,
@@ -77,35 +75,3 @@ export async function rebuildCounts(tx: Transaction): Promise<void> {
      select poll_date, place_id, jsonb_object_agg(name, total) from totals group by poll_date, place_id`,
   );
 }
-
-/** A page of an area's polling units, in the order of their codes. A result is a sign of life too. */
-export const listUnits = (
-  sql: Sql,
-  pollDate: string,
-  areaCode: string,
-  { list, cursor }: UnitListQuery,
-): Promise<UnitRef[]> =>
-  sql.unpreparedRows(
-    `select u.id, u.level, u.name, u.code, u.trail
-     from units u left join day_counts d on d.unit_id = u.id and d.poll_date = $1,
-       jsonb_to_record(d.counts) as day (
-         covered int, arrived int, opened int, counted int,
-         "notHeldWaiting" int, "notHeld" int
-       )
-     where u.level = 'pu' and starts_with(u.code, $2)
-       and u.code > coalesce((select code from units where id = $4), '')
-       and case $3::text
-         when 'nobody' then covered is distinct from 1
-           and exists (select from contests c where c.poll_date = $1 and u.path && c.unit_ids)
-         when 'notHeldWaiting' then "notHeldWaiting" = 1
-         when 'notHeld' then "notHeld" = 1
-         else covered = 1 and counted + "notHeldWaiting" + "notHeld" = 0
-           and $3 = case when opened = 1 then 'noCount' when arrived > 0 then 'noOpening' else 'noArrival' end
-           and not exists (
-             select from results r join contests c on c.id = r.contest_id
-             where r.pu_id = u.id and c.poll_date = $1 and r.status <> 'rejected'
-           )
-       end
-     order by u.code limit ${PAGE_LIMIT}`,
-    [pollDate, areaCode, list, cursor],
-  );
