@@ -17,6 +17,7 @@ import { ListChecksIcon, NewspaperIcon } from '../../components/ui/icons';
 import { RowCard } from '../../components/ui/Row';
 import { useAppNavigation } from '../../routing/routes';
 import { AccountPrompts } from '../account/AccountPrompts';
+import { ObserverDay } from '../postings/ObserverDay';
 import { DonationNotice } from './DonationNotice';
 import { HomeHeader } from './HomeHeader';
 import { NeedsYou } from './NeedsYou';
@@ -72,7 +73,8 @@ export function HomeScreen(): ReactNode {
       <OfflineBanner />
       <ScrollView className="bg-canvas" refreshControl={usePullToRefresh(home.refetch)}>
         <HomeHeader />
-        <View className="gap-3 p-4">
+        <View className="-mt-16 gap-3 p-4">
+          <ObserverDay />
           {home.data && <StandingCard home={home.data} />}
           <QuickActions />
           <UnsentNotice />

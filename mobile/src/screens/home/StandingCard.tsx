@@ -14,7 +14,7 @@ export function StandingCard({ home }: { home: Home }): ReactNode {
   const { points, pointsToday, ward } = home;
   const wardRank = useWardRank(home);
   return (
-    <View className="-mt-16 gap-2 rounded-lg bg-card p-4" style={shadows.raised}>
+    <View className="gap-2 rounded-lg bg-card p-4" style={shadows.raised}>
       <View className="flex-row flex-wrap items-center justify-between gap-3">
         <View accessible aria-label={countOf(points, 'point')}>
           <Text variant="figure" color="brand">
