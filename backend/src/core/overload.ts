@@ -1,9 +1,8 @@
-import { performance } from 'node:perf_hooks';
-import { SECOND } from '@townbell/contract/time';
 import type { FastifyRequest } from 'fastify';
 import type { Database } from './database.ts';
 import type { App } from './domain.ts';
 import { tooBusy } from './errors.ts';
+import { Reconnections } from './reconnections.ts';
 
 type Priority = 'report' | 'ordinary' | 'reconnection';
 
@@ -25,42 +24,20 @@ export const MOST_QUERIES_WAITING: Record<Priority, number> = {
   reconnection: 100,
 };
 
-export const FLOOD = { connectionsInASecond: 100, shareOfTimeBusy: 0.8 };
-
 const priorityOf = ({ method, routeOptions }: FastifyRequest): Priority =>
   PRIORITIES[`${method} ${routeOptions.url}`] ?? 'ordinary';
-
-/**
- * Gives a function that says whether connections are arriving faster than we can serve them. They
- * then wait in the system's own queue, where we cannot count them or let a report go first.
- */
-function watchForFlood(app: App): () => boolean {
-  let connections = 0;
-  let startOfSecond = performance.eventLoopUtilization();
-  const interval = setInterval(() => {
-    connections = 0;
-    startOfSecond = performance.eventLoopUtilization();
-  }, SECOND).unref();
-  app.server.on('connection', () => (connections += 1));
-  app.addHook('onClose', () => clearInterval(interval));
-
-  return () =>
-    connections > FLOOD.connectionsInASecond &&
-    performance.eventLoopUtilization(startOfSecond).utilization > FLOOD.shareOfTimeBusy;
-}
 
 /**
  * Turns new requests away while too many wait for the database: reconnecting phones first, and
  * reports last. Every request begins with a query, so that line grows whether it is the database or
  * this process that cannot keep up.
  */
-export function shedLoad(app: App, { pool }: Database): void {
-  const isFlooded = watchForFlood(app);
-  const hasNoRoomFor = (priority: Priority): boolean =>
-    pool.waitingCount >= MOST_QUERIES_WAITING[priority] ||
-    (priority === 'reconnection' && isFlooded());
+export function shedLoad(app: App, db: Database): void {
+  const reconnections = new Reconnections(app, db);
 
   app.addHook('onRequest', (request, _reply, done) => {
-    done(hasNoRoomFor(priorityOf(request)) ? tooBusy() : undefined);
+    const priority = priorityOf(request);
+    if (priority === 'reconnection' && reconnections.mustWait) reconnections.wait(done);
+    else done(db.pool.waitingCount >= MOST_QUERIES_WAITING[priority] ? tooBusy() : undefined);
   });
 }
