@@ -1,11 +1,8 @@
-import { Readable } from 'node:stream';
+import type { Readable } from 'node:stream';
 import { formatInLagos } from '@townbell/contract/time';
 import { stringify } from 'csv-stringify/sync';
 import type { FastifyReply } from 'fastify';
-import { downloads, inExportTurn } from './export-turns.ts';
-
-/** Some milliseconds of work, which is as long as an export keeps another request waiting. */
-const ROWS_PER_TURN = 100;
+import { downloads, ROWS_PER_TURN, streamInTurns } from './export-turns.ts';
 
 /** Each column's heading, and how to get its cell from a row. */
 export type CsvColumns<Row> = Record<string, (row: Row) => string | number | null>;
@@ -44,14 +41,8 @@ async function* csvPieces<Row>(columns: CsvColumns<Row>, rows: Rows<Row>): Async
  * Streams a CSV that Excel opens with its letters intact, and in which no cell is a formula. Its
  * rows are read only as fast as they are sent, and in turn with every other export's.
  */
-export function csvStream<Row>(columns: CsvColumns<Row>, rows: Rows<Row>): Readable {
-  const pieces = csvPieces(columns, rows);
-  const inTurns: AsyncIterator<string> = {
-    next: () => inExportTurn(() => pieces.next()),
-    return: () => pieces.return(undefined),
-  };
-  return Readable.from({ [Symbol.asyncIterator]: () => inTurns }, { objectMode: false });
-}
+export const csvStream = <Row>(columns: CsvColumns<Row>, rows: Rows<Row>): Readable =>
+  streamInTurns(csvPieces(columns, rows));
 
 /** Sends a `csvStream`, and resolves once it has gone. `fileName` is ours, never a user's text. */
 export const sendCsv = (reply: FastifyReply, fileName: string, csv: Readable): Promise<void> =>

@@ -39,11 +39,11 @@ export const incidents: Domain = {
   },
 
   async exportUser({ db, vault }, userId) {
-    const own = await listIncidentsBy(db, userId);
+    const own: Incident[] = [];
+    for await (const incident of listIncidentsBy(db, userId))
+      own.push(Incident.parse({ ...unsealed(vault, incident), isMine: true }));
     return {
-      incidents: own.map((incident) =>
-        Incident.parse({ ...unsealed(vault, incident), isMine: true }),
-      ),
+      incidents: own,
       notesWrittenAsOfficer: await listNoteTimesBy(db, userId),
     };
   },

@@ -2,7 +2,7 @@ import type { Incident, IncidentsQuery, NewIncident } from '@townbell/contract/i
 import type { ReportReview } from '@townbell/contract/reports';
 import type { UnitRef } from '@townbell/contract/units';
 import type { Sql, Transaction } from '../../core/database.ts';
-import { before, PAGE_LIMIT } from '../../core/paging.ts';
+import { after, before, everyRow, PAGE_LIMIT } from '../../core/paging.ts';
 import type { Timing } from '../../core/queued.ts';
 import { REPORT_COLUMNS, type Authorship } from '../reports/service.ts';
 
@@ -39,8 +39,13 @@ export const findIncidentByClientId = (
 ): Promise<IncidentRow | undefined> =>
   sql.first(`${INCIDENTS} where r.reporter_id = $1 and r.client_id = $2`, [userId, clientId]);
 
-export const listIncidentsBy = (sql: Sql, userId: string): Promise<IncidentRow[]> =>
-  sql.rows(`${INCIDENTS} where r.reporter_id = $1 and not r.hidden order by r.id`, [userId]);
+export const listIncidentsBy = (sql: Sql, userId: string): AsyncGenerator<IncidentRow> =>
+  everyRow((cursor, limit) =>
+    sql.unpreparedRows(
+      `${INCIDENTS} where r.reporter_id = $1 and not r.hidden and r.id > $2 order by r.id limit $3`,
+      [userId, after(cursor), limit],
+    ),
+  );
 
 export const listIncidents = (
   sql: Sql,

@@ -2,13 +2,13 @@ import formbody from '@fastify/formbody';
 import { ACCOUNT_DELETED, Contact, PasswordProof } from '@townbell/contract/accounts';
 import { Done } from '@townbell/contract/common';
 import { Operator } from '@townbell/contract/privacy';
-import { z } from 'zod';
 import type { App, Domain } from '../../core/domain.ts';
 import { Refusal, validated } from '../../core/errors.ts';
 import { downloads } from '../../core/export-turns.ts';
 import { sendPage } from '../../core/pages.ts';
 import type { Services } from '../../core/services.ts';
 import { checkCredentials, credentialsOf } from '../accounts/service.ts';
+import { jsonStream } from './json-stream.ts';
 import { DELETED_PAGE, deletionForm, privacyPage } from './pages.ts';
 import { deleteOwnAccount, eraseUser, exportUser } from './service.ts';
 
@@ -17,10 +17,11 @@ const DeletionRequest = PasswordProof.extend({ contact: Contact });
 export function routes(app: App, services: Services, domains: readonly Domain[]): void {
   app.get(
     '/me/export',
-    { schema: { response: { 200: z.record(z.string(), z.unknown()) } } },
+    { schema: { description: 'A JSON object, with a section for each kind of data.' } },
     ({ actor }, reply) =>
       downloads.run(actor.id, async () => {
-        await reply.send(await exportUser(services, domains, actor.id));
+        const sections = await exportUser(services, domains, actor.id);
+        await reply.type('application/json; charset=utf-8').send(jsonStream(sections));
       }),
   );
 

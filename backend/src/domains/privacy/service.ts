@@ -1,17 +1,20 @@
 import { DONE, type Done } from '@townbell/contract/common';
+import pLimit from 'p-limit';
 import type { Domain } from '../../core/domain.ts';
-import { inExportTurn } from '../../core/export-turns.ts';
 import { idempotent } from '../../core/idempotency.ts';
 import type { Services } from '../../core/services.ts';
 import { closeAccount, confirmPassword, findUser } from '../accounts/service.ts';
 import { mustLeaveAnAdmin } from '../administration/service.ts';
+
+/** Apart from other exports' turns, since one user's data can take a second to read. */
+const oneUserAtATime = pLimit(1);
 
 export function exportUser(
   services: Services,
   domains: readonly Domain[],
   userId: string,
 ): Promise<Record<string, unknown>> {
-  return inExportTurn(async () => {
+  return oneUserAtATime(async () => {
     const sections = {};
     for (const domain of domains)
       Object.assign(sections, await domain.exportUser?.(services, userId));
