@@ -13,8 +13,8 @@ export interface StoredFile {
 
 const PHOTO_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 const MAX_MEGAPIXELS = 50;
-/** For a picture that cannot be decoded a few rows at a time. A pixel takes up to eight bytes. */
-const MAX_MEGAPIXELS_DECODED_WHOLE = 13;
+/** For a picture that cannot be decoded a few rows at a time, or that has 16 bits a channel. */
+const MAX_COSTLY_MEGAPIXELS = 13;
 const MAX_EDGE = 10_000;
 const THUMBNAIL_EDGE = 240;
 /** The EXIF orientation of a picture that needs no turning. */
@@ -32,15 +32,16 @@ function refuseAsDamaged(): never {
   throw invalid({ file: 'This file is damaged or was cut off. Choose it again.' });
 }
 
-function mustFitInMemory({ width, height, format, isProgressive }: Metadata): void {
+function mustFitInMemory({ width, height, format, depth, isProgressive }: Metadata): void {
   const megapixels = (width * height) / 1e6;
   if (megapixels > MAX_MEGAPIXELS)
     throw tooLarge(`A photo can be ${MAX_MEGAPIXELS} megapixels at most.`);
   if (Math.max(width, height) > MAX_EDGE)
     throw tooLarge(`A photo can be ${formatNumber(MAX_EDGE)} pixels long at most.`);
-  if ((isProgressive || format === 'webp') && megapixels > MAX_MEGAPIXELS_DECODED_WHOLE) {
+  const isCostly = isProgressive || format === 'webp' || depth !== 'uchar';
+  if (isCostly && megapixels > MAX_COSTLY_MEGAPIXELS) {
     throw tooLarge(
-      `A progressive, interlaced or WebP photo can be ${MAX_MEGAPIXELS_DECODED_WHOLE} megapixels at most.`,
+      `A progressive, interlaced, 16-bit or WebP photo can be ${MAX_COSTLY_MEGAPIXELS} megapixels at most.`,
     );
   }
 }
