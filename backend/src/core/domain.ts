@@ -44,6 +44,8 @@ export interface Domain {
   jobs?: Job[];
   timers?: Timer[];
   mediaParent?: MediaParent;
+  /** Runs just before the import locks the units that it recodes, to take any lock that must come first. */
+  beforeUnitsChange?: (tx: Transaction) => Promise<void>;
   /**
    * Runs in the register's import, to put right whatever is derived from the tree of places.
    * `lgaIds` are those that units have left or joined. Reports from such units wait meanwhile.

@@ -16,7 +16,7 @@ import { asSeenBy } from './results/reading.ts';
 import { resultRoutes } from './results/routes.ts';
 import { receiveSheet } from './results/submitting.ts';
 import { tallyRoutes } from './tally/routes.ts';
-import { rebuildTotals } from './units/queries.ts';
+import { lockEveryUnit, rebuildTotals } from './units/queries.ts';
 
 /** Contests, where each polling unit stands in one, results, what was declared, and the tally. */
 export const elections: Domain = {
@@ -26,6 +26,9 @@ export const elections: Domain = {
     declaredRoutes(app, services);
     tallyRoutes(app, services);
   },
+
+  // Otherwise a result could hold the totals while it waited for its unit, and the two would deadlock.
+  beforeUnitsChange: lockEveryUnit,
 
   async onUnitsChanged(tx, lgaIds) {
     await recodeContests(tx);

@@ -49,6 +49,20 @@ test("a result sent during the import is counted in its unit's new ward", async 
   expect(counted).toEqual([{ code: '24/11' }, { code: '24/11/02' }]);
 });
 
+test("a result sent during the import's last step waits for it, and neither has to start again", async () => {
+  const { db } = world().services;
+  const [user, contest] = [await givenVolunteer(), await givenContest()];
+  const replies = [];
+  async function onUnitsChanged() {
+    replies.push(sendResult(user, contest));
+    await vi.waitUntil(() => isAnyoneWaiting(db), 20_000);
+  }
+
+  await importRegister(db, REGISTER, [{ onUnitsChanged }, ...DOMAINS]);
+
+  expect(await Promise.all(replies)).toMatchObject([{ status: 200 }]);
+});
+
 test('a new unit may take the code that another gives up in the same file', async () => {
   const { db } = world().services;
 

@@ -67,6 +67,7 @@ export async function importRegister(
     // Only this part makes other writes wait, so it comes after all that is slow.
     if (hasNewShape) {
       const lgaIds = await queries.listRecodedLgaIds(tx);
+      for (const domain of domains) await domain.beforeUnitsChange?.(tx);
       await queries.recodeUnits(tx);
       for (const domain of domains) await domain.onUnitsChanged?.(tx, lgaIds);
     }

@@ -18,6 +18,11 @@ export const lockUnit = (tx: Transaction, { contestId, puId }: ContestUnit): Pro
     [contestId, puId],
   );
 
+/** The same for all units at once. Reading goes on. */
+export async function lockEveryUnit(tx: Transaction): Promise<void> {
+  await tx.run('lock table contest_units in exclusive mode');
+}
+
 export const findUnitFacts = (
   tx: Transaction,
   { contestId, puId }: ContestUnit,
