@@ -16,29 +16,14 @@ import { Notice } from '../../components/ui/Notice';
 import { Pill } from '../../components/ui/Pill';
 import { RowCard } from '../../components/ui/Row';
 import { useRemembered } from '../../components/use-remembered';
-import { formatRecent } from '../../format/times';
 import { nameOf } from '../../format/units';
 import { countOf, dotted } from '../../format/words';
 import { useAppNavigation, type RouteProps } from '../../routing/routes';
 import { DayChips, type ChosenDay } from './ChosenDay';
 import { MEASURE_NAMES, readingOf, type Measure } from './measures';
 import { Headlines, MEASURE_DETAILS } from './OverviewCards';
+import { SeriousNotice } from './SeriousNotice';
 import { StateTiles } from './StateTiles';
-
-function SeriousNotice({ serious: { count, oldestAt }, unit }: DayOverview): ReactNode {
-  const navigation = useAppNavigation();
-  if (!oldestAt) return <Notice tone="good" text="No serious report is waiting for an officer." />;
-  return (
-    <Notice
-      tone="bad"
-      text={`Oldest: ${formatRecent(oldestAt)}`}
-      link={{
-        title: `${countOf(count, 'serious report')} ${count === 1 ? 'has' : 'have'} no officer`,
-        onPress: () => navigation.navigate('TriageIncident', { unitId: unit.id }),
-      }}
-    />
-  );
-}
 
 interface Props {
   pollDate: string;
