@@ -2,6 +2,7 @@ import type { Server } from '@townbell/backend/server';
 import { registerCast } from './cast.ts';
 import { seedEvents, seedGroups, seedNews } from './community.ts';
 import { seedDonations } from './donations.ts';
+import { seedFollowUp } from './follow-up.ts';
 import { seedNotices } from './notices.ts';
 import { seedAdminReset } from './officers.ts';
 import { seedPeople } from './people.ts';
@@ -17,5 +18,6 @@ export async function seedDemo(server: Server): Promise<void> {
   await seedDonations(server, cast);
   await seedPostings(cast);
   await seedNotices(cast);
+  await seedFollowUp(cast);
   await seedAdminReset(cast);
 }

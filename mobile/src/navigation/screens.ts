@@ -68,13 +68,16 @@ import { ElectionMonitoringScreen } from '../screens/reports/ElectionMonitoringS
 import { IncidentDetailScreen } from '../screens/reports/IncidentDetailScreen';
 import { MyReportsScreen } from '../screens/reports/MyReportsScreen';
 import { ReportIncidentScreen } from '../screens/reports/ReportIncidentScreen';
+import { ResultDetailScreen } from '../screens/reports/ResultDetailScreen';
 import { CorrectResultScreen } from '../screens/results/CorrectResultScreen';
 import { QueuedSheetScreen } from '../screens/results/QueuedSheetScreen';
-import { ResultDetailScreen } from '../screens/results/ResultDetailScreen';
 import { SheetsScreen } from '../screens/results/SheetsScreen';
 import { SubmitResultScreen } from '../screens/results/SubmitResultScreen';
 import { ReviewResultScreen } from '../screens/review/ReviewResultScreen';
 import { TriageIncidentScreen } from '../screens/review/TriageIncidentScreen';
+import { DeclaredResultScreen } from '../screens/situation-room/DeclaredResultScreen';
+import { ImportDeclaredScreen } from '../screens/situation-room/ImportDeclaredScreen';
+import { ShortfallsScreen } from '../screens/situation-room/ShortfallsScreen';
 import { SituationRoomScreen } from '../screens/situation-room/SituationRoomScreen';
 import { TallyScreen } from '../screens/situation-room/TallyView';
 import { UnverifiedUnitsScreen } from '../screens/situation-room/UnverifiedUnitsScreen';
@@ -147,6 +150,9 @@ export const SIGNED_IN_SCREENS: Screens<SignedInRoutes> = {
   TriageIncident: TriageIncidentScreen,
   CorrectResult: CorrectResultScreen,
   Tally: TallyScreen,
+  DeclaredResult: DeclaredResultScreen,
+  ImportDeclared: ImportDeclaredScreen,
+  Shortfalls: ShortfallsScreen,
   UnverifiedUnits: UnverifiedUnitsScreen,
   Contests: ContestsScreen,
   NewContest: NewContestScreen,

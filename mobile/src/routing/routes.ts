@@ -70,7 +70,10 @@ export type SignedInRoutes = {
   ReviewResult: { unitId: string; office?: string };
   TriageIncident: { unitId?: string } | undefined;
   CorrectResult: ById;
-  Tally: { contestId: string; unitId: string };
+  Tally: { contestId: string; unitId: string; party?: string };
+  DeclaredResult: { contestId: string; unitId: string };
+  ImportDeclared: { contestId: string };
+  Shortfalls: { contestId: string; unit: UnitRef };
   UnverifiedUnits: { contestId: string; unitId: string };
   Contests: undefined;
   NewContest: undefined;

@@ -11,9 +11,9 @@ import { useDraftForm } from '../../components/forms/use-draft-form';
 import { Screen } from '../../components/layout/Screen';
 import { WithRecord } from '../../components/layout/WithRecord';
 import { resultTitle } from '../../components/reports/labels';
+import { PinnedPhotos } from '../../components/reports/PinnedPhotos';
 import { Text } from '../../components/ui/Text';
 import type { RouteProps } from '../../routing/routes';
-import { PinnedPhotos } from '../review/PinnedPhotos';
 import { CountFields, PartyFields } from './FigureFields';
 import {
   FigureBoxes,

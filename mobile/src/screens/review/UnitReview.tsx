@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
 import { FiguresTable } from '../../components/reports/FiguresTable';
 import { REPORT_PILLS } from '../../components/reports/labels';
+import { PinnedPhotos } from '../../components/reports/PinnedPhotos';
 import { Chips } from '../../components/ui/Chips';
 import { byId } from '../../components/ui/choices';
 import { Notice } from '../../components/ui/Notice';
@@ -15,7 +16,6 @@ import { dotted } from '../../format/words';
 import { useAppNavigation } from '../../routing/routes';
 import { nameSheets, sheetsToShow, type NamedSheet } from './comparing';
 import { ComparisonTable } from './ComparisonTable';
-import { PinnedPhotos } from './PinnedPhotos';
 import { SheetReviewButtons } from './SheetReviewButtons';
 
 function SheetPills({ sheet }: { sheet: NamedSheet }): ReactNode {

@@ -13,13 +13,14 @@ import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Gradient } from '../../components/ui/Gradient';
 import { HourglassIcon } from '../../components/ui/icons';
-import { Pill, type PillProps } from '../../components/ui/Pill';
+import { Pill, PillRow, type PillProps } from '../../components/ui/Pill';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Row, RowCard } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { contestTitle } from '../../format/contests';
 import { nameOf } from '../../format/units';
 import { countOf, dotted } from '../../format/words';
+import { shortfallLabel, shortfallsOf } from './declared-words';
 import { byVotes, formatShare, percentOf, whoIsAhead } from './tally-words';
 
 /** A tally that an earlier release saved on the phone lacks these. */
@@ -118,20 +119,32 @@ function coveragePill({
   };
 }
 
-export function UnitTallyCard({
-  tally,
-  onPress,
-}: {
+interface UnitTallyProps {
   tally: UnitTally;
+  /** Shows this party's votes in place of who is ahead. */
+  party?: string;
   onPress: () => void;
-}): ReactNode {
-  const { unit } = tally;
+}
+
+export function UnitTallyCard({ tally, party, onPress }: UnitTallyProps): ReactNode {
+  const { unit, units, votes } = tally;
+  const [largest] = shortfallsOf(tally).map(([short, by]) => `${short} ${shortfallLabel(by)}`);
+  const standing =
+    party && units.verified > 0
+      ? `${countOf(votes[party] ?? 0, 'vote')} for ${party}`
+      : whoIsAhead(tally);
   return (
     <RowCard
       title={nameOf(unit)}
-      caption={dotted(unit.level === 'pu' && unit.code, whoIsAhead(tally))}
+      caption={dotted(unit.level === 'pu' && unit.code, standing)}
       tail={<Pill {...coveragePill(tally)} />}
       onPress={onPress}
-    />
+    >
+      {largest ? (
+        <PillRow>
+          <Pill tone="bad" label={largest} />
+        </PillRow>
+      ) : null}
+    </RowCard>
   );
 }

@@ -1,8 +1,8 @@
 import type { UnitSubmission } from '@townbell/contract/results';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ZoomablePhoto } from '../../components/photos/ZoomablePhoto';
-import { Text } from '../../components/ui/Text';
+import { ZoomablePhoto } from '../photos/ZoomablePhoto';
+import { Text } from '../ui/Text';
 
 /** The photos of the sheets on screen, side by side. They stay put while the figures scroll. */
 export function PinnedPhotos({

@@ -1,15 +1,12 @@
 import type { Result } from '@townbell/contract/results';
 import type { ReactNode } from 'react';
-import { useResult } from '../../api/results';
+import type { Read } from '../../api/reading';
 import { DetailScreen } from '../../components/layout/DetailScreen';
-import { usableData } from '../../components/layout/Loaded';
 import { PhotoTile } from '../../components/photos/PhotoTile';
 import { FiguresTable } from '../../components/reports/FiguresTable';
 import { ReportHistory } from '../../components/reports/ReportHistory';
 import { ReportPills } from '../../components/reports/ReportPills';
 import { Notice } from '../../components/ui/Notice';
-import type { RouteProps } from '../../routing/routes';
-import { OfficersResult } from '../review/OfficersResult';
 import { CorrectResultButton } from './CorrectButtons';
 import { SheetHeading } from './SheetHeading';
 
@@ -32,11 +29,8 @@ function OwnResult({ result }: { result: Result }): ReactNode {
   );
 }
 
-export function ResultDetailScreen({ route }: RouteProps<'ResultDetail'>): ReactNode {
-  const read = useResult(route.params.id);
-  const result = usableData(read);
-  if (result?.submissions && !result.isMine) return <OfficersResult result={result} />;
-
+/** A result as the observer who sent it sees it. */
+export function ObserversResult({ read }: { read: Read<Result> }): ReactNode {
   return (
     <DetailScreen
       title="Result"
