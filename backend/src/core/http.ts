@@ -102,6 +102,12 @@ export async function createHttp({ settings, db, log, now }: Services): Promise<
   await app.register(rateLimit, {
     timeWindow: MINUTE,
     cache: 50_000,
+    // These would be a fifth of each unchanged reply, and the app does not read them.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
     keyGenerator: (request) => (isPublic(request) ? request.ip : request.actor.id),
     max: (request) => settings.RATE_LIMIT_PER_MINUTE * (isPublic(request) ? USERS_PER_ADDRESS : 1),
     errorResponseBuilder: (_request, { ttl }) =>

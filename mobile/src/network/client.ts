@@ -56,6 +56,8 @@ export class Api {
       timeout: REQUEST_TIMEOUT,
       signal: this.closing.signal,
       validateStatus: null,
+      // The server does not read it, and users pay for each byte.
+      headers: { Accept: false },
       // A body that was cut off must fail, not pass as text.
       responseType: 'json',
       transitional: { silentJSONParsing: false },

@@ -13,6 +13,8 @@ interface Hooks {
   accessToken: () => string;
   /** Events may have been missed while the link was down. */
   onOpen: () => void;
+  /** A try has failed or the link has dropped, and another try will follow. */
+  onFailed?: () => void;
 }
 
 /** The live socket: it connects again with backoff, and notices a link that has silently died. */
@@ -113,6 +115,7 @@ export class LiveLink {
 
   /** The wait is partly random, so that a restarted server is not met by every phone at once. */
   private retryLater(): void {
+    this.hooks.onFailed?.();
     this.disconnect();
     const wait = Math.min(SECOND * 2 ** this.failures, LONGEST_RETRY) * (0.5 + Math.random());
     this.failures += 1;

@@ -1,6 +1,7 @@
 import { hashKey, QueryClient } from '@tanstack/react-query';
 import type { SignedIn, User } from '@townbell/contract/accounts';
 import { SECOND } from '@townbell/contract/time';
+import { CatchUp } from '../cache/catch-up';
 import { followChanges } from '../cache/live-changes';
 import { ReplyCache } from '../cache/reply-cache';
 import { isOutdated, refreshTopics } from '../cache/topics';
@@ -16,9 +17,6 @@ import { ServerClock } from '../storage/server-clock';
 import { ReadMarkQueue } from './read-marks';
 
 export const ME_KEY = ['me'];
-
-/** The profile has just come with the visit, and the others do not change with a gap in the link. */
-const KEPT_ON_RECONNECTING: unknown[] = ['me', 'places', 'position'];
 
 /** All that belongs to one sign-in. Nothing in it outlives the sign-in or meets another's token. */
 export interface UserSession {
@@ -74,9 +72,16 @@ export async function openUserSession({
   // The phone's word on its signal is only a hint, so a request is always tried.
   const queryClient = new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', retry: false, staleTime: 30 * SECOND, gcTime: Infinity },
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        staleTime: 30 * SECOND,
+        gcTime: Infinity,
+        refetchOnMount: (): boolean => !catchUp.isWaiting,
+      },
     },
   });
+  const catchUp = new CatchUp(queryClient);
 
   const cache = new ReplyCache(device.storage, user.id, queryClient);
   const drafts = new Drafts(device.storage, user.id);
@@ -123,10 +128,10 @@ export async function openUserSession({
     onOpen() {
       outbox.tidy();
       outbox.sendNow();
-      void queryClient.invalidateQueries(
-        { predicate: ({ queryKey }) => !KEPT_ON_RECONNECTING.includes(queryKey[0]) },
-        { cancelRefetch: false },
-      );
+      catchUp.refetchAll();
+    },
+    onFailed() {
+      if (catchUp.isWaiting) catchUp.refetchStale();
     },
   });
   const stopFollowing = followChanges(live, queryClient);
@@ -134,10 +139,12 @@ export async function openUserSession({
   function wake(): void {
     outbox.sendNow();
     live.connect();
-    void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+    if (live.state.getState().connected) catchUp.refetchStale();
+    else catchUp.waitForSocket();
   }
 
   function close(): void {
+    catchUp.stopWaiting();
     stopFollowing();
     live.disconnect();
     outbox.close();

@@ -1,0 +1,123 @@
+import { HOUR } from '@townbell/contract/time';
+import { givenArticle } from '../support/content';
+import { givenEvent } from '../support/events';
+import { aPhoto } from '../support/files';
+import { atClock, givenObserver, givenPollingDay } from '../support/postings';
+import { givenContest } from '../support/reports';
+import { givenTask } from '../support/tasks';
+import { givenCoordinator, givenOfficer, givenVolunteer } from '../support/users';
+import { countRows, world } from '../support/world';
+import {
+  fill,
+  link,
+  openAppAs,
+  phone,
+  restartApp,
+  screen,
+  see,
+  seeNoMore,
+  takePhotos,
+  tap,
+  waitFor,
+} from './app';
+
+// What a day costs in mobile data: every byte of HTTP/1.1 and of the socket, both ways. TLS would
+// add to that, and HTTP/2 would take away most of the headers.
+
+const QUIET_MS = 700;
+
+afterEach(() => jest.restoreAllMocks());
+
+/** Opens the app on a server that only this phone uses, as it was left the day before. */
+async function startMeteredDay(user) {
+  const { app, url } = await world().addServer();
+  const sockets = [];
+  let lastRequestAt = performance.now();
+  let connections = 0;
+  app.server.on('connection', (socket) => sockets.push(socket));
+  app.server.on('request', () => (lastRequestAt = performance.now()));
+  app.server.on('upgrade', () => {
+    connections += 1;
+    lastRequestAt = performance.now();
+  });
+  world().url = url;
+  link.repeatsWrites = false;
+
+  const total = () => sockets.reduce((sum, each) => sum + each.bytesRead + each.bytesWritten, 0);
+  const untilQuiet = () =>
+    waitFor(() => expect(performance.now() - lastRequestAt).toBeGreaterThan(QUIET_MS));
+  const realNow = Date.now;
+  async function anHourLater(open) {
+    const before = connections;
+    jest.spyOn(Date, 'now').mockImplementation(() => realNow() + before * HOUR);
+    await open();
+    await waitFor(() => expect(connections).toBeGreaterThan(before));
+    await untilQuiet();
+  }
+
+  await anHourLater(() => openAppAs(user));
+  const yesterday = total();
+  await anHourLater(restartApp);
+  return {
+    async comeBack() {
+      await untilQuiet();
+      phone.foreground.emit(false);
+      await anHourLater(() => phone.foreground.emit(true));
+    },
+    async bytes() {
+      await untilQuiet();
+      return total() - yesterday;
+    },
+  };
+}
+
+test('an ordinary day of three visits, a task and an article costs under 50 KB', async () => {
+  const [coordinator, officer] = [await givenCoordinator(), await givenOfficer()];
+  for (const name of ['Allen', 'Opebi', 'Toyin', 'Awolowo', 'Adeniyi']) {
+    await givenTask({ by: coordinator, title: `Clear ${name} Road` });
+    await givenEvent({ by: coordinator, title: `${name} town hall` });
+    await givenArticle({ by: officer, title: `News from ${name}` });
+  }
+  const day = await startMeteredDay(await givenVolunteer());
+
+  await tap(/News from Adeniyi/);
+  await day.comeBack();
+  for (const name of ['Back', 'Tasks', 'Clear Allen Road', 'Accept']) await tap(name);
+  await see('Accepted');
+  await day.comeBack();
+
+  expect(await day.bytes()).toBeLessThan(50_000);
+});
+
+async function answer(...names) {
+  for (const name of names) await tap(name);
+  await waitFor(() => expect(screen.queryAllByLabelText('Close').length).toBe(0));
+}
+
+async function sendSheet(contest) {
+  await tap(contest);
+  await fill({ 'Registered voters': '750', 'Accredited voters': '312', 'Rejected ballots': '6' });
+  await tap('Next: party votes');
+  await fill({ OAK: '141', ELM: '118', FIG: '47' });
+  await tap('Next: sheet photo');
+  await takePhotos(1);
+  for (const name of ['Next: last look', 'Send result']) await tap(name);
+  await seeNoMore('Send result');
+}
+
+test("an observer's day of three visits, three answers and three sheets costs under 100 KB, photos aside", async () => {
+  world().setTime(atClock('10:15'));
+  const { pollDate } = await givenPollingDay();
+  for (const name of ['Senate', 'Governor']) await givenContest({ name, office: name, pollDate });
+  const day = await startMeteredDay(await givenObserver());
+
+  await answer('I have arrived');
+  await day.comeBack();
+  await answer('Voting opened', '10:00', 'Complete', 'Working');
+  await day.comeBack();
+  await answer('Votes counted and posted', 'Counted, and the result posted');
+  for (const contest of ['President', 'Senate', 'Governor']) await sendSheet(contest);
+  await waitFor(async () => expect(await countRows('media')).toBe(3));
+
+  expect((await day.bytes()) - 3 * (await aPhoto()).length).toBeLessThan(100_000);
+});
