@@ -194,3 +194,9 @@ describe('withdrawing a group', () => {
     expect((await ok(leader.get(members))).items).toMatchObject([{ fullName: 'Yetunde Listed' }]);
   });
 });
+
+test("a new name that waits for review is counted on an admin's Home", async () => {
+  await ok(edit({ name: 'Ikeja Traders United' }));
+
+  expect((await ok(admin.get('/home/reviews'))).items).toEqual([{ kind: 'groups', count: 1 }]);
+});

@@ -27,7 +27,7 @@ export const countWaitingInArea = (
 export const countWaitingForAdmin = (sql: Sql, userId: string): Promise<WaitingReviews[]> =>
   sql.rows(
     `select 'groups' as kind, count(*)::int from (
-       select from groups where status = 'submitted' and leader_id <> $1 limit ${MOST_REVIEWS_COUNTED}
+       select from groups where awaits_review and leader_id <> $1 limit ${MOST_REVIEWS_COUNTED}
      ) waiting`,
     [userId],
   );
