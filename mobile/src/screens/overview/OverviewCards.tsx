@@ -44,7 +44,7 @@ export function Headlines({
       <View className="flex-row gap-2">
         <Headline
           figure={formatNumber(counts.arrived)}
-          caption={`there, of ${formatNumber(counts.observers)} posted`}
+          caption={`of ${countOf(counts.observers, 'observer')} there`}
         />
         <Headline figure={shareOf(counts.openBy0930, counts.reporting)} caption="open by 09:30" />
         <Headline

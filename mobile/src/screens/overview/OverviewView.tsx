@@ -37,6 +37,7 @@ function OverviewView({ pollDate, read, children }: Props): ReactNode {
   const navigation = useAppNavigation();
   const [measure = 'observers', setMeasure] = useRemembered<Measure>('OverviewMeasure');
   const overview = usableData(read);
+  const isNation = overview?.unit.level === 'national';
   const isWard = overview?.unit.level === 'ward';
   const Details = MEASURE_DETAILS[measure];
 
@@ -50,8 +51,10 @@ function OverviewView({ pollDate, read, children }: Props): ReactNode {
       <SeriousNotice {...overview} />
       <Headlines overview={overview} pollDate={pollDate} />
       <Chips choices={MEASURE_NAMES} value={measure} onChange={setMeasure} />
-      {overview.unit.level === 'national' && (
+      {isNation ? (
         <StateTiles states={overview.children} measure={measure} onOpen={open} />
+      ) : (
+        <Details overview={overview} />
       )}
       {overview.counts.notHeldWaiting > 0 && (
         <Notice
@@ -76,7 +79,7 @@ function OverviewView({ pollDate, read, children }: Props): ReactNode {
           onPress={() => openList('nobody')}
         />
       </ButtonRow>
-      <Details overview={overview} />
+      {isNation && <Details overview={overview} />}
     </>
   );
 

@@ -46,7 +46,7 @@ function QuestionRow({
     <View className="m-px h-[22px] w-[22px] rounded-full border-2 border-field" />
   );
   return (
-    <Touch className="min-h-12 justify-center" onPress={onPress}>
+    <Touch className="min-h-12 justify-center py-1" onPress={onPress}>
       <Row
         lead={mark}
         title={QUESTION_TITLES[question]}
