@@ -65,9 +65,9 @@ test.each([
   ['an interlaced PNG', (picture) => picture.png({ progressive: true, compressionLevel: 1 })],
   ['a WebP', (picture) => picture.webp({ effort: 0 })],
 ])('%s too large to decode whole is refused', async (_, encode) => {
-  const bytes = await encode(aPlainPicture(4400, 3000)).toBuffer();
+  const bytes = await encode(aPlainPicture(3100, 2000)).toBuffer();
 
-  await expect(cleanFile(bytes)).rejects.toThrow('13 megapixels at most');
+  await expect(cleanFile(bytes)).rejects.toThrow('6 megapixels at most');
 });
 
 test('a strip whose rows would fill the memory is refused', async () => {

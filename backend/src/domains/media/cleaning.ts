@@ -14,7 +14,7 @@ export interface StoredFile {
 const PHOTO_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 const MAX_MEGAPIXELS = 50;
 /** For a picture that cannot be decoded a few rows at a time, or that has 16 bits a channel. */
-const MAX_COSTLY_MEGAPIXELS = 13;
+const MAX_COSTLY_MEGAPIXELS = 6;
 const MAX_EDGE = 10_000;
 const THUMBNAIL_EDGE = 240;
 /** The EXIF orientation of a picture that needs no turning. */
