@@ -23,7 +23,7 @@ export async function recountMovedUsers(sql: Sql): Promise<void> {
      select user_id from area_members
      join users on users.id = user_id
      join units home on home.id = home_unit_id
-     where ward_code <> left(home.code, ${CODE_LENGTH.ward})`,
+     where home.previous_code is not null and ward_code <> left(home.code, ${CODE_LENGTH.ward})`,
   );
 }
 
