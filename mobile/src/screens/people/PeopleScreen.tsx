@@ -5,11 +5,11 @@ import { useState, type ReactNode } from 'react';
 import { useMe } from '../../api/accounts';
 import { ContactRow } from '../../components/ContactRow';
 import { Screen } from '../../components/layout/Screen';
-import { Button } from '../../components/ui/Button';
+import { Button, ButtonRow } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Chips } from '../../components/ui/Chips';
 import { unlessAll } from '../../components/ui/choices';
-import { QrCodeIcon } from '../../components/ui/icons';
+import { MegaphoneIcon, QrCodeIcon } from '../../components/ui/icons';
 import { Text } from '../../components/ui/Text';
 import { nameOf } from '../../format/units';
 import { useAppNavigation, type RouteProps } from '../../routing/routes';
@@ -37,14 +37,30 @@ export function PeopleScreen({ route }: RouteProps<'People'>): ReactNode {
   const scope = scopeOf(useMe()) ?? NATION;
   const unit = route.params?.unit ?? scope;
   const [filter, setFilter] = useState<Choice>('all');
+  const isWholeScope = unit.id === scope.id;
+
+  const footer = (
+    <ButtonRow>
+      <Button
+        grow
+        title="Invite"
+        variant="outline"
+        icon={QrCodeIcon}
+        onPress={() => navigation.navigate('Invite')}
+      />
+      {isWholeScope && (
+        <Button
+          grow
+          title="Announce"
+          icon={MegaphoneIcon}
+          onPress={() => navigation.navigate('Compose')}
+        />
+      )}
+    </ButtonRow>
+  );
 
   return (
-    <Screen
-      title={unit.id === scope.id ? 'My people' : `People in ${nameOf(unit)}`}
-      footer={
-        <Button title="Invite" icon={QrCodeIcon} onPress={() => navigation.navigate('Invite')} />
-      }
-    >
+    <Screen title={isWholeScope ? 'My people' : `People in ${nameOf(unit)}`} footer={footer}>
       <PeopleList
         unit={unit}
         filter={unlessAll(filter)}
