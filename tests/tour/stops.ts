@@ -136,8 +136,8 @@ export const STOPS = {
     ['Tabs.opening', 'Voting opened', 'Just now'],
     [
       'Tabs.pollingDay',
-      'Wonderful',
       GO_OFFLINE,
+      'Wonderful',
       'Voting opened',
       'Just now',
       'Complete',
