@@ -36,7 +36,8 @@ language sql stable as $$
   select n.id, kind, subject_id,
     (select read_at from notice_reads where user_id = reader and notice_id = n.id), created_at
   from notices n
-  where unit_id = any(home_path)
+  -- The sub-select hides the array's length, which would have PostgreSQL plan each call afresh.
+  where unit_id = any((select home_path)::bigint[])
     and created_at >= (select greatest(created_at, home_unit_changed_at) from users where id = reader)
 $$;
 

@@ -16,10 +16,13 @@ const HEADLINE = `n.id, n.title, n.official, n.pinned, n.priority, n.published_a
     and not exists (select from news_reads where news_id = n.id and user_id = $1) as unread`;
 const ARTICLE = `${HEADLINE}, n.body, n.author_id as "authorId", n.version, n.retracted`;
 
+/** The ids in $2. The sub-select hides how many they are, which would have each call planned afresh. */
+const HOME_AREAS = 'unnest((select $2::bigint[]))';
+
 /** Those for the reader's home and the places above it: pinned first, then newest first. */
 export const listHeadlines = (sql: Sql, reader: Actor, cursor?: string): Promise<Headline[]> =>
   sql.rows(
-    `select ${HEADLINE} from unnest($2::bigint[]) area_id, lateral (
+    `select ${HEADLINE} from ${HOME_AREAS} area_id, lateral (
        select * from news
        where unit_id = area_id and not retracted
          and (pinned, id) < (coalesce((select pinned from news where id = $3), true), $3)
@@ -48,7 +51,7 @@ export const listLatestAndPinned = (sql: Sql, reader: Actor, count: number): Pro
   sql.rows(
     `with candidates as (
        select newest.*, row_number() over (order by newest.id desc) as position
-       from unnest($2::bigint[]) area_id, unnest(array[true, false]) is_pinned, lateral (
+       from ${HOME_AREAS} area_id, unnest(array[true, false]) is_pinned, lateral (
          select id, pinned from news where unit_id = area_id and pinned = is_pinned and not retracted
          order by id desc limit ${count}
        ) newest
