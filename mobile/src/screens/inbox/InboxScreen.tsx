@@ -36,8 +36,13 @@ function NoticeCard({ notice }: { notice: InboxNotice }): ReactNode {
     <RowCard
       lead={<IconDisc icon={icon} tone={tone} />}
       title={title}
-      caption={detail ? `${detail}\n${time}` : time}
-      tail={readAt ? <Chevron /> : <Pill tone="note" label="New" />}
+      caption={detail ?? undefined}
+      tail={
+        <View className="items-end gap-1">
+          <Text variant="caption">{time}</Text>
+          <View>{readAt ? <Chevron /> : <Pill tone="note" label="New" />}</View>
+        </View>
+      }
       onPress={() => open(notice)}
     />
   );
