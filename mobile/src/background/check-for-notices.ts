@@ -14,7 +14,7 @@ const MOST_NOTIFICATIONS = 5;
 async function currentNotices({ api, queryClient, lastTold }: UserSession): Promise<InboxNotice[]> {
   const latest = await api.get<LatestNotice>('/me/notices/latest');
   if (latest.id && lastTold.isBefore(latest.id))
-    await queryClient.fetchInfiniteQuery({ ...pagesFor(api, INBOX), pages: 1, staleTime: 0 });
+    await queryClient.infiniteQuery({ ...pagesFor(api, INBOX), pages: 1, staleTime: 0 });
   return queryClient.getQueryData<InfiniteData<InboxPage>>(keyOf(INBOX))?.pages[0]?.items ?? [];
 }
 
@@ -40,6 +40,5 @@ export async function checkForNotices(
     await notifier.show(notification);
   if (notices[0]) await lastTold.advanceTo(notices[0].id);
 
-  for (const article of urgentArticlesIn(fresh))
-    await queryClient.fetchQuery(queryFor(api, article));
+  for (const article of urgentArticlesIn(fresh)) await queryClient.query(queryFor(api, article));
 }

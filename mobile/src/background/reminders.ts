@@ -33,7 +33,7 @@ export async function putRemindersRight(
   { api, queryClient, outbox }: UserSession,
 ): Promise<void> {
   const query = queryFor<Page<CivicEvent>>(api, MY_EVENTS);
-  const { items } = await queryClient.fetchQuery({ ...query, staleTime: 0 });
+  const { items } = await queryClient.query({ ...query, staleTime: 0 });
   if ((await notifier.permission()) === 'granted')
     await syncReminders(notifier, stillGoing(withQueuedAnswers(items, outbox.queue.items)));
 }

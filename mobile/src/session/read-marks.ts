@@ -6,8 +6,8 @@ import { failureOf } from '../network/api-error';
 import type { Api } from '../network/client';
 import { JsonStore } from '../storage/json-store';
 
-const ReadMark = z.object({ path: z.string(), body: z.looseObject({}).optional() });
-export type ReadMark = z.infer<typeof ReadMark>;
+const StoredMark = z.object({ path: z.string(), body: z.looseObject({}).optional() });
+type ReadMark = z.infer<typeof StoredMark>;
 
 /**
  * What the user has read, until the server has heard of it. These stay out of the outbox, where
@@ -23,7 +23,7 @@ export class ReadMarkQueue {
     private readonly api: Api,
   ) {
     // Under the session's prefix, so that signing out removes them.
-    this.store = new JsonStore(storage, `session:readMarks:${userId}:`, ReadMark);
+    this.store = new JsonStore(storage, `session:readMarks:${userId}:`, StoredMark);
   }
 
   async open(): Promise<void> {
