@@ -50,6 +50,15 @@ test('the user is told that their check-in was undone', async () => {
   expect(notice).toMatchObject({ kind: 'event.checkInUndone', subject: { id: event.id } });
 });
 
+test('the user is not told that an admin took the points back', async () => {
+  await checkInByHand();
+
+  await ok(undo());
+
+  const { items } = await ok(user.get('/me/notices'));
+  expect(items.map(({ kind }) => kind)).not.toContain('points.reversed');
+});
+
 test('after two undone check-ins, a scan earns the points', async () => {
   await checkInByHand().then(() => ok(undo()));
   await checkInByHand().then(() => ok(undo()));

@@ -23,9 +23,7 @@ async function post(
   if (!posted) return undefined;
   await addToPoints(tx, entry.userId, entry.amount);
   await updateStanding(services, tx, entry.userId);
-  if (entry.reversesId)
-    await notify(services, tx, entry.userId, { kind: 'points.reversed', subjectId: posted.id });
-  else if (entry.reason === 'referral')
+  if (entry.reason === 'referral')
     await notify(services, tx, entry.userId, { kind: 'points.referral', subjectId: posted.id });
   await settleBadges(services, tx, entry.userId);
   services.live.refresh(tx, entry.userId, ['me', 'home', 'points', 'leaderboard', 'badges']);
@@ -52,6 +50,7 @@ export async function reverseIfStanding(
   return post(services, tx, { ...entry, amount: -entry.amount, reversesId: id });
 }
 
+/** An admin's reversal, of which the user is told. */
 export async function reverseEntry(
   services: Services,
   tx: Transaction,
@@ -59,6 +58,7 @@ export async function reverseEntry(
 ): Promise<PointsEntry> {
   const reversal = await reverseIfStanding(services, tx, id);
   if (!reversal) throw conflict('alreadyReversed', 'Those points have already been taken back.');
+  await notify(services, tx, reversal.userId, { kind: 'points.reversed', subjectId: reversal.id });
   return reversal;
 }
 
