@@ -50,10 +50,10 @@ const EARLIER_EVENTS = `${EVENTS}
   where ($3::bigint is null or (e.starts_at, e.id) < (select starts_at, id from events where id = $3))`;
 
 const PAST_EVENTS = `${EARLIER_EVENTS} and e.ends_at < $2 and e.cancelled_at is null
-    and e.id in (
+    and e.id = any(array(
       select id from events where unit_id = any($4)
       union select event_id from rsvps where user_id = $1 and status <> 'cancelled'
-    )
+    ))
   order by e.starts_at desc, e.id desc limit ${PAGE_LIMIT}`;
 
 const PAST_EVENTS_IN_SCOPE = `${EARLIER_EVENTS}
