@@ -17,12 +17,11 @@ import { readableName } from '../../format/units';
 import { dotted } from '../../format/words';
 import { isRefused } from '../../outbox/item';
 
-/** What tells namesakes apart: `Anifowoshe · Joined Mar 2026`. */
-const describePerson = ({ ward, joinedMonth }: Attendee): string =>
-  dotted(
-    ward && readableName(ward),
-    joinedMonth && `Joined ${formatInLagos(`${joinedMonth}-01`, 'MMM yyyy')}`,
-  );
+/** What tells namesakes apart: their ward, and under it `Joined Mar 2026`. */
+function describePerson({ ward, joinedMonth }: Attendee): string {
+  const joined = joinedMonth && `Joined ${formatInLagos(`${joinedMonth}-01`, 'MMM yyyy')}`;
+  return [ward && readableName(ward), joined].filter(Boolean).join('\n');
+}
 
 function describeStatus({ checkedInAt, arrivedLate, timeIsDoubtful, byHand }: Attendee): string {
   if (!checkedInAt) return 'Going';
