@@ -114,3 +114,9 @@ test('the review line holds each unit that needs a review, but none that only co
 test('an officer whose appointment is not in the audit log is listed with no date', async () => {
   expect((await read('officer', '/officers')).items[0].appointedAt).toBeNull();
 });
+
+test("a group that was approved earlier does not show its leader's phone", async () => {
+  const [{ id }] = (await read('observer', '/groups')).items;
+
+  expect((await read('observer', `/listed-groups/${id}`)).leader).toBeNull();
+});
