@@ -13,7 +13,10 @@ export const SOURCE_HINT = 'Such as the collation form, or who published it. Nam
 /** A seat that spans several LGAs is kept under its state, whose name would mislead. */
 export function placeTitle({ unit, isWholeSeat }: Pick<Declared, 'unit' | 'isWholeSeat'>): string {
   if (unit.level === 'national') return nameOf(unit);
-  return isWholeSeat ? 'The whole seat' : `${nameOf(unit)} ${labelOf(LEVEL_LABELS, unit.level)}`;
+  if (isWholeSeat) return 'The whole seat';
+  // Many wards have "Ward" in their name already.
+  if (unit.level === 'ward') return nameOf(unit);
+  return `${nameOf(unit)} ${labelOf(LEVEL_LABELS, unit.level)}`;
 }
 
 export const votesText = (votes: Votes): string =>
