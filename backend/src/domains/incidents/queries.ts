@@ -83,6 +83,7 @@ export const insertIncident = (
          description text, figures json, "contestId" bigint, "photoCount" int, lat float, lng float,
          "madeAt" timestamptz, "receivedAt" timestamptz, "isDoubtful" boolean
        ) join units u on u.id = "unitId"
+       for key share of u -- waits for an import that is changing the unit's code
        returning *
      )
      select ${COLUMNS} from r join units u on u.id = r.unit_id`,

@@ -70,3 +70,18 @@ test('a new unit may take the code that another gives up in the same file', asyn
 
   expect((await findUnitByCode(db, HOME)).name).toBe('NEW CLINIC');
 });
+
+test("an incident sent as the import ends takes its unit's new code", async () => {
+  const { db } = world().services;
+  const user = await givenVolunteer();
+  let reply;
+  async function onUnitsChanged() {
+    reply = sendIncident(user);
+    await vi.waitUntil(() => isAnyoneWaiting(db), 20_000);
+  }
+
+  await importRegister(db, REGISTER, [...DOMAINS, { onUnitsChanged }]);
+  await reply;
+
+  expect(await db.rows('select unit_code from incidents')).toEqual([{ unit_code: '24/11/02/009' }]);
+});
