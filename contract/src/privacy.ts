@@ -14,7 +14,7 @@ export const CONSENT_NOTICE =
 
 export const DELETION_NOTICE =
   'Deleting your account removes your details, points, task photos, group documents and member ' +
-  'lists, and cannot be undone. Your reports and results stay, with no link to you. ' +
+  'lists, and cannot be undone. Your reports, results and polling-day answers stay, with no link to you. ' +
   "So do your group's name, and any tasks, events or news that you posted. " +
   'Donations keep their amount, date and reference.';
 
@@ -29,28 +29,38 @@ export const privacyNotice = (
   {
     heading: 'What is held',
     text:
-      'Your name, phone number, email and polling unit; who referred you; your tasks, events, training, points, badges and donations; ' +
+      'Your name, phone number, email and polling unit; who referred you; whether you agree to be called; your tasks, events, training, points, badges, donations, notices and the news that you have read; ' +
+      'where you choose to observe, with your answers there; ' +
       'and the reports, photos, documents and member lists that you send. Your position is kept only when you add it to a report, or to an event that you organise. ' +
       'Being a member can reveal your political opinion.',
   },
   {
     heading: 'Who sees it',
     text:
-      'Other members see your first name, initial and points on the leaderboards of your area. Coordinators and administrators see your task completions, and your name when you RSVP or check in. ' +
-      'Administrators see your details, points, donations and group applications. ' +
+      'Other members see your first name, initial and points on the leaderboards of your area. Whoever invited you sees only how many joined, and the author of an article only how many read it. ' +
+      'If you are a coordinator or lead a group, members in its area can call you only if you agree. ' +
+      'Administrators see your details, points, donations and group applications. Their audit log names you when someone reviews your work, checks you in or changes your account, and when you use the tools of a role. ' +
       'If you donate, Paystack or Flutterwave is given your email and the amount.',
+  },
+  {
+    heading: 'What your coordinators see',
+    text:
+      'The coordinators of your ward, LGA and state see your first name, initial and ward, the tasks that you accept and your completions, how much training you have done, and whether you are new or have lately taken part. ' +
+      'When you RSVP or check in, they also see your full name and the month in which you joined. ' +
+      'They see your phone number and polling unit only if you agree to be called. You can change that answer under Account and privacy.',
   },
   {
     heading: 'Who sees your reports',
     text:
       'Situation Room officers see them whole. Coordinators and administrators see the words, type, ward and day of an incident, and also the address, position and photos of a civic one. ' +
       'They are not shown which reports are yours, though your own words or photos could give you away. ' +
-      'An officer can ask for the name and phone number behind a report. Administrators appoint officers; the other officers can see each appointment and each request.',
+      'If you choose a unit to observe, they see only how many units in each ward have an observer. Officers may publish totals for a state or the nation. ' +
+      'An officer can ask for the name and phone number behind a report or a posting. Administrators appoint officers; the other officers can see each appointment and each request.',
   },
   {
     heading: 'If an administrator resets your password',
     text:
-      "Once an administrator's reset code is used, anything that you reported before is hidden from your account, and left out of your download, until an officer gives it back. " +
+      "Once an administrator's reset code is used, your earlier reports and postings are hidden from your account, and left out of your download, until an officer gives them back. " +
       'Officers see your name and phone number so that they can check with you first. Your own recovery code hides nothing.',
   },
   {

@@ -112,7 +112,7 @@ async function cacheAfterRefusal(code) {
   const rows = [{ id: '4' }, { id: '3' }];
   await fetchInto(ARTICLE, () => ({ id: '4' }));
   await fetchInto(NEWS, () => ({ pages: [{ items: rows }], pageParams: [null] }));
-  await fetchInto(HOME, () => ({ news: rows, tasks: rows }));
+  await fetchInto(HOME, () => ({ news: rows, pinned: rows, tasks: rows }));
   await fetchInto(ARTICLE, () => Promise.reject(new ApiError('refused', { code, message: 'No.' })));
   return openCache(storage);
 }
@@ -130,6 +130,7 @@ test('a record that is gone leaves its saved list', async () => {
 test('an article that is gone leaves Home, and a task with the same id stays', async () => {
   expect((await cacheAfterRefusal('notFound')).getQueryData(HOME)).toEqual({
     news: [{ id: '3' }],
+    pinned: [{ id: '3' }],
     tasks: [{ id: '4' }, { id: '3' }],
   });
 });
