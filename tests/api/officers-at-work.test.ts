@@ -45,7 +45,7 @@ async function givenUnitsWithResults(count) {
     [REGISTER_HEADER, ...codes.map((code) => `${code},LAGOS,HARBOUR,MARKET SIDE,STALL`)].join('\n'),
   );
   const [contest, by] = [await givenContest(), await givenVolunteer()];
-  await Promise.all(codes.map((at) => givenResult(contest, { by, at })));
+  for (const at of codes) await givenResult(contest, { by, at });
   return codes;
 }
 
