@@ -21,6 +21,8 @@ export default defineConfig({
           globalSetup: 'tests/harness/databases.ts',
           setupFiles: 'tests/harness/vitest-setup.ts',
           isolate: false,
+          // Each test builds a server and throws it away, which a larger nursery makes cheaper.
+          execArgv: ['--max-semi-space-size=64'],
           testTimeout: 60_000,
           hookTimeout: 60_000,
         },

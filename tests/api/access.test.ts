@@ -3,7 +3,8 @@ import { givenScene } from '../support/scene.ts';
 import { listenAs } from '../support/sockets.ts';
 import { PASSWORD } from '../support/users.ts';
 import { world } from '../support/world.ts';
-import { CALLERS, callRoute, givenCallers, pathIn, ROUTES } from './route-table.ts';
+import { callRoute, givenCallers, pathIn } from './callers.ts';
+import { CALLERS, ROUTES } from './route-table.ts';
 
 const TURNED_AWAY = [401, 403, 404];
 

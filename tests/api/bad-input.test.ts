@@ -4,7 +4,8 @@ import { givenScene } from '../support/scene.ts';
 import { listenAs } from '../support/sockets.ts';
 import { givenVolunteer, givenVolunteers } from '../support/users.ts';
 import { ok, statusesOf, times, world } from '../support/world.ts';
-import { callRoute, givenCallers, pathIn, ROUTES } from './route-table.ts';
+import { callRoute, givenCallers, pathIn } from './callers.ts';
+import { ROUTES } from './route-table.ts';
 
 const BAD_VALUES = [
   'a\0b',

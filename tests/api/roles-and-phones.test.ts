@@ -2,7 +2,8 @@ import { expect, test } from 'vitest';
 import { AGREES, suspend } from '../support/people.ts';
 import { givenScene } from '../support/scene.ts';
 import { givenCoordinator, LGA, STATE, WARD } from '../support/users.ts';
-import { callRoute, givenCallers, pathIn, ROUTES } from './route-table.ts';
+import { callRoute, givenCallers, pathIn } from './callers.ts';
+import { ROUTES } from './route-table.ts';
 
 /** The table's callers, and a state's coordinator, who has the most reach short of an admin. */
 async function givenEveryone(ownerDetails) {

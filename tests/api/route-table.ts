@@ -1,20 +1,12 @@
 import { ContestDetails } from '@townbell/contract/contests';
 import { EventDetails } from '@townbell/contract/events';
 import { aBadge, aModule, anArticle } from '../support/content.ts';
-import { aMemberCsv, anApplication, givenApprovedGroup } from '../support/groups.ts';
+import { aMemberCsv, anApplication } from '../support/groups.ts';
 import { ARRIVED } from '../support/postings.ts';
 import { anIncident, aResult } from '../support/reports.ts';
 import { aCompletion, aTask } from '../support/tasks.ts';
-import {
-  aRegistration,
-  givenAdmin,
-  givenCoordinator,
-  givenCoordinatorElsewhere,
-  givenOfficer,
-  givenVolunteer,
-  PASSWORD,
-} from '../support/users.ts';
-import { newClientId, world } from '../support/world.ts';
+import { aRegistration, PASSWORD } from '../support/users.ts';
+import { newClientId } from '../support/world.ts';
 
 // Every route: who may call it, and a request that is well formed. `{task.id}` is from the scene,
 // whose records are the owner's, in the coordinator's area. The outsider coordinates another state.
@@ -285,26 +277,3 @@ export const ROUTES = [
   ['POST /auth/logout', USERS],
   ['POST /auth/logout-everywhere', USERS],
 ];
-
-export async function givenCallers({ owner }) {
-  return {
-    visitor: world().visitor,
-    volunteer: await givenVolunteer(),
-    groupLeader: (await givenApprovedGroup()).leader,
-    outsider: await givenCoordinatorElsewhere(),
-    officer: await givenOfficer(),
-    coordinator: await givenCoordinator(),
-    admin: await givenAdmin(),
-    owner,
-  };
-}
-
-export const pathIn = (scene, route) =>
-  route
-    .split(' ')[1]
-    .replace(/\{(.+?)\}/g, (_, name) => name.split('.').reduce((value, key) => value[key], scene));
-
-export function callRoute(caller, method, path, { file, ...fields } = {}) {
-  if (file) return caller.postFile(path, fields, String(file));
-  return caller.callOnce(method, path, method === 'GET' ? undefined : fields);
-}

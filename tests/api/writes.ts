@@ -5,9 +5,10 @@ import { atCheckout } from '../support/donations.ts';
 import { aPhoto } from '../support/files.ts';
 import { anApplication, givenApplication } from '../support/groups.ts';
 import { givenScene } from '../support/scene.ts';
-import { IN_OTHER_WARD, PASSWORD } from '../support/users.ts';
+import { givenAdmin, IN_OTHER_WARD, PASSWORD } from '../support/users.ts';
 import { ok, world } from '../support/world.ts';
-import { callRoute, givenCallers, pathIn, ROUTES } from './route-table.ts';
+import { callRoute, givenCaller, pathIn } from './callers.ts';
+import { ROUTES } from './route-table.ts';
 
 /** Every route in the table that is not a read. */
 export const WRITES = ROUTES.map(([route]) => route).filter((route) => !route.startsWith('GET'));
@@ -16,7 +17,7 @@ const rightPassword = () => ({ password: PASSWORD });
 
 const anotherHome = async ({ owner }) => ({ unitId: (await owner.unit(IN_OTHER_WARD)).id });
 
-async function acceptTask({ task }, { volunteer }) {
+async function acceptTask({ task }, volunteer) {
   await ok(volunteer.post(`/tasks/${task.id}/accept`));
 }
 
@@ -51,7 +52,8 @@ const PREPARATIONS = {
     await givenDeclared(contest, ward.code, { OAK: 9 });
   },
   'POST /groups/{group.id}/review': applyForGroup,
-  async 'PUT /groups/{group.id}'(scene, { admin }) {
+  async 'PUT /groups/{group.id}'(scene) {
+    const admin = await givenAdmin();
     await applyForGroup(scene);
     const rejection = { status: 'rejected', reason: 'Say more about the group.' };
     await ok(admin.post(`/groups/${scene.group.id}/review`, rejection));
@@ -61,7 +63,7 @@ const PREPARATIONS = {
     const edit = anApplication({ name: 'Harbour Weavers', unitId: group.unitId });
     await ok(owner.put(`/groups/${group.id}/details`, edit));
   },
-  async 'POST /rsvps/{rsvp.id}/undo-checkin'({ rsvp }, { coordinator }) {
+  async 'POST /rsvps/{rsvp.id}/undo-checkin'({ rsvp }, coordinator) {
     await ok(coordinator.post(`/rsvps/${rsvp.id}/checkin`));
   },
   async 'POST /ledger/{donation.id}/dealt-with'({ donation }) {
@@ -79,9 +81,9 @@ const PREPARATIONS = {
 export async function givenWrite(route) {
   const [, allowed, bodyFor] = ROUTES.find(([name]) => name === route);
   const scene = await givenScene();
-  const callers = await givenCallers(scene);
-  const caller = callers[allowed[0] ?? 'visitor'];
-  const prepared = await PREPARATIONS[route]?.(scene, callers);
+  const [who = 'visitor'] = allowed;
+  const caller = await givenCaller(who, scene);
+  const prepared = await PREPARATIONS[route]?.(scene, caller);
   const { file, ...body } = { ...bodyFor?.(scene), clientId: randomUUID(), ...prepared };
   const [method] = route.split(' ');
   const path = pathIn(scene, route);

@@ -4,7 +4,7 @@ import { Photo } from '@townbell/mobile/components/photos/Photo.tsx';
 import { usePrefetchPhotos } from '@townbell/mobile/components/photos/use-photo';
 import { PHOTO_TIMEOUT } from '@townbell/mobile/network/client';
 import { SessionManagerContext, UserSessionContext } from '@townbell/mobile/session/context';
-import { Session } from '@townbell/mobile/session/session-manager';
+import { SessionManager } from '@townbell/mobile/session/session-manager';
 import { aPhoto } from '../support/files.ts';
 import { givenIncident } from '../support/reports.ts';
 import { givenVolunteer } from '../support/users.ts';
@@ -40,7 +40,7 @@ beforeEach(async () => {
   const by = await givenVolunteer();
   const { id } = await givenIncident({ by, photoCount: 1 });
   ({ url } = await ok(by.upload('incident', id, await aPhoto())));
-  session = new Session(phone.device, networkOf(phone));
+  session = new SessionManager(phone.device, networkOf(phone));
   await session.enter({ ...by.tokens, user: await ok(by.get('/me')) });
   view = render(<></>, { wrapper: SignedIn });
 });

@@ -24,6 +24,7 @@ import {
 // What a day costs in mobile data: every byte of HTTP/1.1 and of the socket, both ways. TLS would
 // add to that, and HTTP/2 would take away most of the headers.
 
+const KILOBYTE = 1000;
 const QUIET_MS = 700;
 
 afterEach(() => jest.restoreAllMocks());
@@ -86,7 +87,9 @@ test('an ordinary day of three visits, a task and an article costs under 50 KB',
   await see('Accepted');
   await day.comeBack();
 
-  expect(await day.bytes()).toBeLessThan(50_000);
+  const bytes = await day.bytes();
+  console.log(`An ordinary day: ${bytes} bytes`);
+  expect(bytes).toBeLessThan(50 * KILOBYTE);
 });
 
 async function answer(...names) {
@@ -119,5 +122,7 @@ test("an observer's day of three visits, three answers and three sheets costs un
   for (const contest of ['President', 'Senate', 'Governor']) await sendSheet(contest);
   await waitFor(async () => expect(await countRows('media')).toBe(3));
 
-  expect((await day.bytes()) - 3 * (await aPhoto()).length).toBeLessThan(100_000);
+  const bytes = (await day.bytes()) - 3 * (await aPhoto()).length;
+  console.log(`An observer's day: ${bytes} bytes`);
+  expect(bytes).toBeLessThan(100 * KILOBYTE);
 });
