@@ -37,10 +37,10 @@ export class Vault {
       sealed.subarray(0, NONCE_BYTES),
     );
     decipher.setAuthTag(sealed.subarray(-TAG_BYTES));
-    return Buffer.concat([
-      decipher.update(sealed.subarray(NONCE_BYTES, -TAG_BYTES)),
-      decipher.final(),
-    ]);
+    const plain = decipher.update(sealed.subarray(NONCE_BYTES, -TAG_BYTES));
+    // With GCM this adds no bytes. It throws if the value has been altered.
+    decipher.final();
+    return plain;
   }
 
   open(sealed: Buffer): string {

@@ -45,6 +45,8 @@ export function routes(app: App, services: Services, domains: readonly Domain[])
         id: params.id.toLowerCase(),
         size: query.size,
       });
+      // A file never changes, so its id saves hashing it for an ETag.
+      reply.header('etag', `"${params.id}-${query.size}"`);
       return reply.type(file.contentType).send(file.bytes);
     },
   );
