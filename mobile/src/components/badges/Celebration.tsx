@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { acknowledgeBadge, useBadges } from '../../api/badges';
 import { useEnqueue, useQueued } from '../../api/queued';
@@ -16,21 +17,24 @@ export function Celebration(): ReactNode {
   if (!badge || isAcknowledging) return null;
 
   return (
-    <Gradient accessibilityLiveRegion="polite" className="items-center gap-1 rounded-lg p-4">
-      <Animated.View entering={ZoomIn.springify()}>
-        <IconDisc icon={AwardIcon} tone="accent" large />
-      </Animated.View>
-      <Text variant="label" color="accent">
-        You earned a badge
-      </Text>
-      <Text variant="headline" color="card" className="text-center">
-        {badge.name}
-      </Text>
-      <Text color="brand-soft" className="mb-2 text-center">
-        {badge.description}
-      </Text>
+    <Gradient accessibilityLiveRegion="polite" className="gap-3 rounded-lg p-4">
+      <View className="flex-row items-center gap-3">
+        <Animated.View entering={ZoomIn.springify()}>
+          <IconDisc icon={AwardIcon} tone="accent" large />
+        </Animated.View>
+        <View className="flex-1">
+          <Text variant="label" color="accent">
+            You earned a badge
+          </Text>
+          <Text variant="headline" color="card">
+            {badge.name}
+          </Text>
+          <Text color="brand-soft">{badge.description}</Text>
+        </View>
+      </View>
       <Button
         title="Wonderful"
+        variant="outline"
         icon={PartyPopperIcon}
         onPress={() => enqueue(acknowledgeBadge(badge))}
       />

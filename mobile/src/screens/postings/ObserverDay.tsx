@@ -116,6 +116,12 @@ function Day({ posting }: { posting: OwnPosting }): ReactNode {
           <QuestionRow posting={posting} question="notHeld" onPress={() => ask('notHeld')} />
         )}
       </Card>
+      <Button
+        title="Report incident"
+        variant="outline"
+        icon={SirenIcon}
+        onPress={() => navigation.navigate('ReportIncident')}
+      />
       <QueuedCards items={useQueued((item) => isPostingChange(item) && isRefused(item))} />
 
       <Heading title="Your sheets" />
@@ -124,12 +130,6 @@ function Day({ posting }: { posting: OwnPosting }): ReactNode {
           <DaySheets unit={unit} contests={open.filter((one) => one.pollDate === pollDate)} />
         )}
       </Loaded>
-      <Button
-        title="Report incident"
-        variant="outline"
-        icon={SirenIcon}
-        onPress={() => navigation.navigate('ReportIncident')}
-      />
       {!answers.notHeld && (
         <Button title={QUESTION_TITLES.notHeld} variant="quiet" onPress={() => ask('notHeld')} />
       )}
