@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import type { Standing } from '@townbell/contract/leaderboard';
 import { shortName } from '@townbell/contract/names';
 import { LRUCache } from 'lru-cache';
@@ -8,22 +9,28 @@ import { listTop, type BoardRef } from './queries.ts';
 /** The top of a board, by user id, in rank order. */
 export type Top = Map<string, Standing>;
 
-/** Opening names is most of a board's cost. This holds every board down to LGAs, and the busiest wards. */
-const shortNames = new LRUCache<string, string>({ max: 150_000 });
+/** Opening names is most of a board's cost, so they are kept until its order changes. Every board fits. */
+const namesByBoard = new LRUCache<string, { digest: string; names: string }>({ max: 10_000 });
 
-function shortNameOf(vault: Vault, userId: string, sealedName: Buffer): string {
-  const key = `${userId} ${sealedName.toString('base64')}`;
-  const name = shortNames.get(key) ?? shortName(vault.open(sealedName));
-  shortNames.set(key, name);
-  return name;
+function shortNamesOf(vault: Vault, { unitId }: BoardRef, sealedNames: Buffer[]): string[] {
+  const digest = hash('sha256', Buffer.concat(sealedNames));
+  const known = namesByBoard.get(unitId);
+  if (known?.digest === digest) return known.names.split('\n');
+
+  const names = sealedNames.map((sealed) => shortName(vault.open(sealed)));
+  // One string takes a third of the memory of a hundred.
+  namesByBoard.set(unitId, { digest, names: names.join('\n') });
+  return names;
 }
 
 export async function readTop({ db, vault }: Services, board: BoardRef): Promise<Top> {
   const rows = await listTop(db, board);
+  const sealedNames = rows.map(({ sealedName }) => sealedName);
+  const names = shortNamesOf(vault, board, sealedNames);
   return new Map(
-    rows.map(({ userId, points, sealedName }, index) => [
+    rows.map(({ userId, points }, index) => [
       userId,
-      { rank: index + 1, name: shortNameOf(vault, userId, sealedName), points },
+      { rank: index + 1, name: names[index] ?? '', points },
     ]),
   );
 }
