@@ -140,3 +140,22 @@ test.each(DOMAINS.flatMap((domain) => domain.jobs ?? []))(
     await expect(job.run(world().services)).resolves.toBeUndefined();
   },
 );
+
+test('a job that ends while no connection is free is still recorded as done', async () => {
+  const { services } = world();
+  const { db } = services;
+  let noConnection;
+  async function run() {
+    noConnection = vi.spyOn(db.pool, 'connect');
+    noConnection.mockRejectedValueOnce(new Error('timeout exceeded when trying to connect'));
+  }
+  const runner = await startJobs(services, [{ name: 'tollOnce', schedule: '0 0 1 1 *', run }]);
+
+  await runner.addJob('tollOnce', { _cron: { ts: 'now' } });
+  await vi.waitUntil(() => noConnection?.mock.calls.length > 1, 20_000);
+  await runner.stop();
+
+  expect(
+    await db.rows(`select from graphile_worker.jobs where task_identifier = 'tollOnce'`),
+  ).toEqual([]);
+});

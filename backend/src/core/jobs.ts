@@ -30,6 +30,8 @@ export function startJobs(services: Services, jobs: Job[]): Promise<Runner> {
     pgPool: services.db.pool,
     concurrency: 2,
     noHandleSignals: true,
+    // Only in batches does the runner retry recording a job's end. Otherwise a busy pool ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: workerLogger(services.log),
     taskList: Object.fromEntries(
       jobs.map((job) => [job.name, (payload) => runTurn(services, job, payload)]),

@@ -16,6 +16,7 @@ import type { App } from '../../core/domain.ts';
 import { found } from '../../core/errors.ts';
 import { toPage } from '../../core/paging.ts';
 import type { Services } from '../../core/services.ts';
+import { sharedCount } from '../../core/shared-count.ts';
 import { findByContact, findUser, readUser } from '../accounts/service.ts';
 import { listEntries } from '../points/service.ts';
 import { unitCodeOf } from '../units/service.ts';
@@ -35,8 +36,10 @@ export function routes(app: App, services: Services): void {
   const config = { access: ['admin'] } as const;
   const response = { 200: User };
 
-  app.get('/overview', { config, schema: { response: { 200: Overview } } }, () =>
-    countEverything(db, lagosDay(now())),
+  app.get(
+    '/overview',
+    { config, schema: { response: { 200: Overview } } },
+    sharedCount(() => countEverything(db, lagosDay(now()))),
   );
 
   app.get(
