@@ -65,7 +65,7 @@ export const listResultsIn = (
   limit: number,
 ): Promise<ResultRow[]> =>
   sql.unpreparedRows(
-    `${RESULTS} where r.contest_id = $1 and starts_with(r.unit_code, $2) and r.id > $3
+    `${RESULTS} where r.contest_id = $1 and in_area(r.unit_code, $2) and r.id > $3
      order by r.id limit $4`,
     [contestId, unitCode, after(cursor), limit],
   );
