@@ -14,6 +14,7 @@ import {
 } from '@townbell/tests/users';
 import { ok, passTime, readAllPages, world } from '@townbell/tests/world';
 import { describe, expect, test } from 'vitest';
+import { recountUsers } from '../areas/queries.ts';
 
 test('a user who has not agreed is a first name and an initial, with no phone or unit', async () => {
   await givenVolunteer();
@@ -122,9 +123,10 @@ describe('a search', () => {
 
   async function givenGuestsBeside(user, count) {
     await givenCrowd((await givenEvent()).event, count);
-    await world().services.db.run('update users set home_unit_id = $1', [
-      (await user.unit(HOME)).id,
-    ]);
+    const { db } = world().services;
+    await db.run('update users set home_unit_id = $1', [(await user.unit(HOME)).id]);
+    // A read leaves so many changes to the timer.
+    await recountUsers(db, null);
   }
 });
 
