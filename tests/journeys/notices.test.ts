@@ -198,7 +198,7 @@ test("a ward's announcement reaches that ward alone", async () => {
     await givenVolunteer({ home: IN_OTHER_WARD }),
   ];
   await openAppAs(await givenCoordinator());
-  await openMenu('New announcement');
+  await openMenu('Announce');
   await fill({ Title: title, Article: 'Bring a pen.' });
   await tap('Urgent');
   await tap('Publish');

@@ -58,6 +58,16 @@ test('"Verify and next" takes one tap, and the next unit is there even with no s
   await see(IN_OTHER_WARD);
 });
 
+test.each([[['Menu', 'Review results']], [['1 result to review']]])(
+  'from Home, tapping %j hands an officer the next result',
+  async (taps) => {
+    await givenResult(await givenContest());
+    await openAppAs(await givenOfficer());
+    for (const name of taps) await tap(name);
+    await see('Verify and next');
+  },
+);
+
 test('two differing sheets are shown side by side, and one tap settles both', async () => {
   const contest = await givenContest();
   await givenResult(contest);

@@ -67,7 +67,7 @@ export type SignedInRoutes = {
   OfficerLog: undefined;
   ResetAccounts: undefined;
   SituationRoom: undefined;
-  ReviewResult: { unitId: string; office?: string };
+  ReviewResult: { unitId: string; office?: string } | undefined;
   TriageIncident: { unitId?: string } | undefined;
   CorrectResult: ById;
   Tally: { contestId: string; unitId: string; party?: string };

@@ -1,18 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Shortcut, type ShortcutProps } from '../../components/Shortcut';
 import {
   GraduationCapIcon,
   HeartHandshakeIcon,
   SirenIcon,
   VoteIcon,
-  type LucideIcon,
 } from '../../components/ui/icons';
-import { Text } from '../../components/ui/Text';
-import { Touch } from '../../components/ui/Touch';
-import { useOpenScreen, type PlainRoute } from '../../routing/routes';
-import { colors, shadows } from '../../theme/theme';
+import { shadows } from '../../theme/theme';
 
-const ACTIONS: { label: string; icon: LucideIcon; screen: PlainRoute }[] = [
+const ACTIONS: ShortcutProps[] = [
   { label: 'Report', icon: SirenIcon, screen: 'ReportIncident' },
   { label: 'Result', icon: VoteIcon, screen: 'Sheets' },
   { label: 'Training', icon: GraduationCapIcon, screen: 'Training' },
@@ -20,21 +17,12 @@ const ACTIONS: { label: string; icon: LucideIcon; screen: PlainRoute }[] = [
 ];
 
 export function QuickActions(): ReactNode {
-  const open = useOpenScreen();
   return (
     <View className="flex-row gap-2">
-      {ACTIONS.map(({ label, icon: Icon, screen }) => (
-        <Touch
-          key={screen}
-          className="flex-1 items-center gap-1 rounded-lg bg-card py-3"
-          style={shadows.card}
-          onPress={() => open(screen)}
-        >
-          <Icon size={22} color={colors.brand} />
-          <Text variant="label" maxFontSizeMultiplier={1.2}>
-            {label}
-          </Text>
-        </Touch>
+      {ACTIONS.map((action) => (
+        <View key={action.screen} className="flex-1 rounded-lg bg-card py-0.5" style={shadows.card}>
+          <Shortcut {...action} maxFontSizeMultiplier={1.2} />
+        </View>
       ))}
     </View>
   );

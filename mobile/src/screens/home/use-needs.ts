@@ -95,8 +95,8 @@ const REVIEWS: Record<
   completions: { noun: 'completion', icon: ClipboardCheckIcon, screen: 'ReviewQueue' },
   civicReports: { noun: 'civic report', icon: ConstructionIcon, screen: 'AreaIncidents' },
   groups: { noun: 'group application', icon: UsersIcon, screen: 'Applications' },
-  incidents: { noun: 'incident', icon: SirenIcon, screen: 'SituationRoom' },
-  results: { noun: 'result', icon: VoteIcon, screen: 'SituationRoom' },
+  incidents: { noun: 'incident', icon: SirenIcon, screen: 'TriageIncident' },
+  results: { noun: 'result', icon: VoteIcon, screen: 'ReviewResult' },
   adminResets: { noun: 'reset account', icon: KeyRoundIcon, screen: 'ResetAccounts' },
 };
 

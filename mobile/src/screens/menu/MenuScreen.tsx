@@ -1,28 +1,32 @@
 import { Fragment, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useMe } from '../../api/accounts';
 import { Body } from '../../components/layout/Body';
 import { Screen } from '../../components/layout/Screen';
 import { ROLE_LABELS } from '../../components/roles';
+import { Shortcut, type ShortcutProps } from '../../components/Shortcut';
 import { SignOutButton } from '../../components/SignOutButton';
 import { Avatar } from '../../components/ui/Avatar';
 import { Heading } from '../../components/ui/Heading';
-import { Chevron, Row, RowCard } from '../../components/ui/Row';
-import { Touch } from '../../components/ui/Touch';
+import { Chevron, RowCard } from '../../components/ui/Row';
 import { labelOf } from '../../format/labels';
 import { dotted } from '../../format/words';
-import { useAppNavigation, useOpenScreen } from '../../routing/routes';
+import { useAppNavigation } from '../../routing/routes';
 import { shadows } from '../../theme/theme';
-import { menuFor, type MenuEntry } from './menu';
+import { FOR_EVERYONE, toolsOf } from './menu';
 
-function Entries({ entries }: { entries: MenuEntry[] }): ReactNode {
-  const open = useOpenScreen();
+/** The least width of screen, at ordinary text size, on which three tiles hold their longest words. */
+const THREE_TILES_WIDE = 320;
+
+function Tiles({ entries }: { entries: ShortcutProps[] }): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const tileWidth = width / fontScale >= THREE_TILES_WIDE ? 'w-[33%]' : 'w-[49%]';
   return (
-    <View className="rounded-lg bg-card py-2" style={shadows.card}>
-      {entries.map(({ label, icon, screen }) => (
-        <Touch key={screen} className="px-4 py-1.5" onPress={() => open(screen)}>
-          <Row icon={icon} title={label} tail={<Chevron />} />
-        </Touch>
+    <View className="flex-row flex-wrap rounded-lg bg-card py-1" style={shadows.card}>
+      {entries.map((entry) => (
+        <View key={entry.screen} className={`px-1.5 ${tileWidth}`}>
+          <Shortcut {...entry} />
+        </View>
       ))}
     </View>
   );
@@ -31,6 +35,7 @@ function Entries({ entries }: { entries: MenuEntry[] }): ReactNode {
 export function MenuScreen(): ReactNode {
   const navigation = useAppNavigation();
   const { fullName, role } = useMe();
+  const tools = toolsOf(role);
   return (
     <Screen isTab title="Menu">
       <Body>
@@ -41,12 +46,14 @@ export function MenuScreen(): ReactNode {
           tail={<Chevron />}
           onPress={() => navigation.navigate('Profile')}
         />
-        {menuFor(role).map(({ title, entries }) => (
+        {tools.map(({ title, entries }) => (
           <Fragment key={title}>
             <Heading title={title} />
-            <Entries entries={entries} />
+            <Tiles entries={entries} />
           </Fragment>
         ))}
+        {tools.length > 0 && <Heading title="Take part" />}
+        <Tiles entries={FOR_EVERYONE} />
         <SignOutButton />
       </Body>
     </Screen>

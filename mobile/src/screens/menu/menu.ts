@@ -1,4 +1,5 @@
 import { COORDINATING_ROLES, type Role } from '@townbell/contract/accounts';
+import type { ShortcutProps } from '../../components/Shortcut';
 import {
   AwardIcon,
   CalendarDaysIcon,
@@ -27,28 +28,38 @@ import {
   UserPlusIcon,
   UsersIcon,
   VoteIcon,
-  type LucideIcon,
 } from '../../components/ui/icons';
-import type { PlainRoute } from '../../routing/routes';
 
-export interface MenuEntry {
-  label: string;
-  icon: LucideIcon;
-  screen: PlainRoute;
-}
+/** All of a volunteer's menu. One more row of three would not fit a small phone's screen. */
+export const FOR_EVERYONE: ShortcutProps[] = [
+  { label: 'Election monitoring', icon: VoteIcon, screen: 'ElectionMonitoring' },
+  { label: 'Civic incident report', icon: ConstructionIcon, screen: 'CivicReport' },
+  { label: 'My reports', icon: FileTextIcon, screen: 'MyReports' },
+  { label: 'Training', icon: GraduationCapIcon, screen: 'Training' },
+  { label: 'Donate', icon: HeartHandshakeIcon, screen: 'Donate' },
+  { label: 'My donations', icon: ReceiptTextIcon, screen: 'MyDonations' },
+  { label: 'News', icon: NewspaperIcon, screen: 'News' },
+  { label: 'Support groups', icon: UsersIcon, screen: 'Groups' },
+  { label: 'My groups', icon: UserIcon, screen: 'MyGroups' },
+  { label: 'Invite a friend', icon: UserPlusIcon, screen: 'Invite' },
+  { label: 'Outbox', icon: CloudUploadIcon, screen: 'Outbox' },
+  { label: 'Account and privacy', icon: ShieldCheckIcon, screen: 'Account' },
+];
 
-interface MenuSection {
+interface RoleTools {
   title: string;
-  /** Every role, unless given. */
-  roles?: readonly Role[];
-  entries: MenuEntry[];
+  roles: readonly Role[];
+  /** The commonest job comes first. */
+  entries: ShortcutProps[];
 }
 
-const MENU: MenuSection[] = [
+const TOOLS: RoleTools[] = [
   {
     title: 'Officers',
     roles: ['officer'],
     entries: [
+      { label: 'Review results', icon: ClipboardCheckIcon, screen: 'ReviewResult' },
+      { label: 'Triage incidents', icon: SirenIcon, screen: 'TriageIncident' },
       { label: 'Situation Room', icon: RadioTowerIcon, screen: 'SituationRoom' },
       { label: 'Compose news', icon: PencilIcon, screen: 'Compose' },
       { label: 'Reset accounts', icon: KeyRoundIcon, screen: 'ResetAccounts' },
@@ -60,9 +71,9 @@ const MENU: MenuSection[] = [
     title: 'Administer',
     roles: ['admin'],
     entries: [
-      { label: 'Overview', icon: ChartColumnIcon, screen: 'Overview' },
       { label: 'Members', icon: UserIcon, screen: 'Members' },
       { label: 'Group applications', icon: UsersIcon, screen: 'Applications' },
+      { label: 'Overview', icon: ChartColumnIcon, screen: 'Overview' },
       { label: 'Contests', icon: VoteIcon, screen: 'Contests' },
       { label: 'Donation ledger', icon: ReceiptTextIcon, screen: 'Ledger' },
       { label: 'Manage training', icon: GraduationCapIcon, screen: 'ManageTraining' },
@@ -74,46 +85,19 @@ const MENU: MenuSection[] = [
     title: 'Coordinate',
     roles: COORDINATING_ROLES,
     entries: [
-      { label: 'My area', icon: MapPinIcon, screen: 'Area' },
-      { label: 'My people', icon: UsersIcon, screen: 'People' },
+      { label: 'Review completions', icon: ClipboardCheckIcon, screen: 'ReviewQueue' },
       { label: 'New task', icon: PlusIcon, screen: 'NewTask' },
       { label: 'Manage tasks', icon: ListChecksIcon, screen: 'ManageTasks' },
-      { label: 'Review completions', icon: ClipboardCheckIcon, screen: 'ReviewQueue' },
+      { label: 'Announce', icon: MegaphoneIcon, screen: 'Compose' },
       { label: 'New event', icon: CalendarPlusIcon, screen: 'NewEvent' },
       { label: 'Manage events', icon: CalendarDaysIcon, screen: 'ManageEvents' },
-      { label: 'New announcement', icon: MegaphoneIcon, screen: 'Compose' },
+      { label: 'My area', icon: MapPinIcon, screen: 'Area' },
+      { label: 'My people', icon: UsersIcon, screen: 'People' },
       { label: 'Incidents in my area', icon: SirenIcon, screen: 'AreaIncidents' },
       { label: 'Observer coverage', icon: EyeIcon, screen: 'Coverage' },
     ],
   },
-  {
-    title: 'Report',
-    entries: [
-      { label: 'Election monitoring', icon: VoteIcon, screen: 'ElectionMonitoring' },
-      { label: 'Civic incident report', icon: ConstructionIcon, screen: 'CivicReport' },
-      { label: 'My reports', icon: FileTextIcon, screen: 'MyReports' },
-    ],
-  },
-  {
-    title: 'Take part',
-    entries: [
-      { label: 'Training', icon: GraduationCapIcon, screen: 'Training' },
-      { label: 'News', icon: NewspaperIcon, screen: 'News' },
-      { label: 'Support groups', icon: UsersIcon, screen: 'Groups' },
-      { label: 'Invite a friend', icon: UserPlusIcon, screen: 'Invite' },
-      { label: 'Donate', icon: HeartHandshakeIcon, screen: 'Donate' },
-    ],
-  },
-  {
-    title: 'You',
-    entries: [
-      { label: 'Outbox', icon: CloudUploadIcon, screen: 'Outbox' },
-      { label: 'My donations', icon: ReceiptTextIcon, screen: 'MyDonations' },
-      { label: 'My groups', icon: UsersIcon, screen: 'MyGroups' },
-      { label: 'Account and privacy', icon: ShieldCheckIcon, screen: 'Account' },
-    ],
-  },
 ];
 
-export const menuFor = (role: Role): MenuSection[] =>
-  MENU.filter(({ roles }) => roles?.includes(role) ?? true);
+export const toolsOf = (role: Role): RoleTools[] =>
+  TOOLS.filter(({ roles }) => roles.includes(role));

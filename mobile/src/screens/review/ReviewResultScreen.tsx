@@ -7,7 +7,7 @@ import { EmptyLineScreen, RefusalNotice, SkipAction } from './LineParts';
 import { UnitReview } from './UnitReview';
 
 export function ReviewResultScreen({ route }: RouteProps<'ReviewResult'>): ReactNode {
-  const line = useLine(RESULT_LINE, route.params);
+  const line = useLine(RESULT_LINE, route.params ?? {});
   const [chosenId, setChosenId] = useState<string>();
   const [unit] = line.held;
   usePrefetchPhotos(
