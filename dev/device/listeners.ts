@@ -6,6 +6,10 @@ export class Listeners<Value> {
     return () => this.all.delete(listener);
   };
 
+  get isEmpty(): boolean {
+    return this.all.size === 0;
+  }
+
   emit(value: Value): void {
     for (const listener of this.all) listener(value);
   }

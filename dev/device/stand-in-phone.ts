@@ -2,6 +2,7 @@ import type {
   Camera,
   Device,
   Files,
+  Fix,
   Handoff,
   KeptFile,
   Locator,
@@ -14,7 +15,12 @@ import { RecordingNotifier } from './recording-notifier.ts';
 import { StandInScheduler } from './stand-in-scheduler.ts';
 import { BlankVideo, TypedDatePicker, Viewfinder } from './views.tsx';
 
-/** A phone whose signal, permissions and surroundings a test or the preview decides. */
+/** In Ikeja, Lagos. */
+export const STARTING_POSITION: Fix = { lat: 6.6018, lng: 3.3515, accuracy: 12, mocked: false };
+
+export const newFileName = (): string => `file-${Math.random().toString(36).slice(2)}`;
+
+/** A phone whose signal, permissions and surroundings a test decides. */
 export class StandInPhone {
   readonly device: Device;
   readonly notifier = new RecordingNotifier();
@@ -31,12 +37,7 @@ export class StandInPhone {
 
   hasSignal = true;
   isCameraAllowed = true;
-  position: Awaited<ReturnType<Locator['locate']>> = {
-    lat: 6.6018,
-    lng: 3.3515,
-    accuracy: 12,
-    mocked: false,
-  };
+  position: Awaited<ReturnType<Locator['locate']>> = STARTING_POSITION;
   wasAskedForLocation = false;
   /** The link that starts the app. */
   firstLink: string | undefined;
@@ -90,7 +91,7 @@ export class StandInPhone {
   }
 
   keep(uri: string, type: string): KeptFile {
-    const name = `file-${Math.random().toString(36).slice(2)}`;
+    const name = newFileName();
     this.kept.set(name, uri);
     return { name, type };
   }

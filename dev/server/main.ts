@@ -41,6 +41,7 @@ await runCommand(async () => {
     extend: isPreview ? previewSupport : undefined,
   });
   printLogins(PUBLIC_URL);
+  if (isPreview) console.log("In a narrow window, F2 opens the stand-in phone's controls.\n");
 
   const expo = spawn(
     process.execPath,
