@@ -1,38 +1,20 @@
-import { assignRole } from '@townbell/backend/domains/accounts/service';
-import type { Server } from '@townbell/backend/server';
-import type { Registration, Role } from '@townbell/contract/accounts';
+import type { Role } from '@townbell/contract/accounts';
 import { DAY, lagosDay } from '@townbell/contract/time';
-import { register, signIn, type SignedInCaller } from '../server/caller.ts';
+import { signIn, type SignedInCaller } from '../server/caller.ts';
 import { LOGINS, NEIGHBOURS } from './logins.ts';
-import { DEMO_WARD } from './sample-register.ts';
 
 /** The demo users, signed in. */
 export type Cast = Record<Role, SignedInCaller> & { neighbours: SignedInCaller[] };
 
-async function gather(
-  enter: (person: Registration, index: number) => Promise<SignedInCaller>,
-): Promise<Cast> {
+export async function signInCast(url: string): Promise<Cast> {
   return {
-    volunteer: await enter(LOGINS.volunteer, 1),
-    coordinator: await enter(LOGINS.coordinator, 0),
-    groupLeader: await enter(LOGINS.groupLeader, 2),
-    officer: await enter(LOGINS.officer, 3),
-    admin: await enter(LOGINS.admin, 4),
-    neighbours: await Promise.all(NEIGHBOURS.map(enter)),
+    volunteer: await signIn(url, LOGINS.volunteer),
+    coordinator: await signIn(url, LOGINS.coordinator),
+    groupLeader: await signIn(url, LOGINS.groupLeader),
+    officer: await signIn(url, LOGINS.officer),
+    admin: await signIn(url, LOGINS.admin),
+    neighbours: await Promise.all(NEIGHBOURS.map((neighbour) => signIn(url, neighbour))),
   };
-}
-
-export const signInCast = (url: string): Promise<Cast> => gather((person) => signIn(url, person));
-
-export async function registerCast({ url, services }: Server): Promise<Cast> {
-  const cast = await gather((person, index) => register(url, person, `${DEMO_WARD}/${index + 1}`));
-  const state = await cast.coordinator.unit(DEMO_WARD.slice(0, 2));
-  await services.db.transaction(async (tx) => {
-    await assignRole(services, tx, cast.coordinator.id, 'coordinator', state.id);
-    await assignRole(services, tx, cast.officer.id, 'officer');
-    await assignRole(services, tx, cast.admin.id, 'admin');
-  });
-  return cast;
 }
 
 /** Goes round a list for ever. */

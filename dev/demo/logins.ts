@@ -33,3 +33,5 @@ export const NEIGHBOURS: Registration[] = [
   'Boma Briggs',
   'Kehinde Salami',
 ].map((name, index) => person(name, 100 + index, `neighbour${index + 1}`));
+
+export const WARD_COORDINATOR = NEIGHBOURS.find(({ fullName }) => fullName === 'Efe Omoregie');

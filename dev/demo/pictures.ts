@@ -13,7 +13,7 @@ const toJpeg = (width: number, height: number, shapes: string): Promise<Buffer> 
     .toBuffer();
 
 /** A drawing of a street, in colours that vary with `seed`. */
-function streetScene(seed: number): Promise<Buffer> {
+export function streetScene(seed: number): Promise<Buffer> {
   const houses = [0, 1, 2].map(
     (index) => `<g transform="translate(${60 + index * 250} ${220 + ((seed + index) % 3) * 20})">
       <rect width="190" height="220" fill="hsl(${(seed * 70 + index * 45) % 360}, 40%, 72%)"/>

@@ -5,10 +5,10 @@ import type { Contest } from '@townbell/contract/contests';
 import { totalVotes } from '@townbell/contract/figures';
 import type { Incident, NewElectionIncident } from '@townbell/contract/incidents';
 import type { Result } from '@townbell/contract/results';
-import { DAY, lagosDay } from '@townbell/contract/time';
-import { CODE_LENGTH, NATION, type Unit } from '@townbell/contract/units';
+import type { Unit } from '@townbell/contract/units';
 import { ok, type SignedInCaller } from '../server/caller.ts';
 import { nth, type Cast } from './cast.ts';
+import { PARTIES } from './election/contests.ts';
 import { attachScenes, resultSheet } from './pictures.ts';
 import { DEMO_WARD } from './sample-register.ts';
 
@@ -29,9 +29,6 @@ const INCIDENTS: Pick<NewElectionIncident, 'type' | 'severity' | 'description'>[
     description: 'A group is turning voters away at the gate.',
   },
 ];
-
-/** Made up, so that the demo says nothing about any real party. */
-const PARTIES = ['ALPHA', 'BETA', 'GAMMA', 'SIGMA'];
 
 async function file(
   reporter: SignedInCaller,
@@ -85,33 +82,13 @@ async function playResult(
   return result;
 }
 
-/** A general election today and a governorship in three weeks. Gives the presidential contest. */
-async function addContests(admin: SignedInCaller): Promise<Contest> {
-  async function add(name: string, office: string, unitId: string, inDays = 0): Promise<Contest> {
-    const pollDate = lagosDay(Date.now() + inDays * DAY);
-    return ok(
-      admin.post<Contest>('/contests', {
-        name,
-        office,
-        pollDate,
-        unitIds: [unitId],
-        parties: PARTIES,
-      }),
-    );
-  }
-
-  const state = await admin.unit(DEMO_WARD.slice(0, CODE_LENGTH.state));
-  const lga = await admin.unit(DEMO_WARD.slice(0, CODE_LENGTH.lga));
-  const president = await add('President: practice', 'President', NATION.id);
-  await add('Senate: Lagos practice seat', 'Senate', state.id);
-  await add('Reps: Ikeja practice seat', 'House of Representatives', lga.id);
-  await add('Governor: Lagos practice', 'Governor', state.id, 21);
-  return president;
+export async function presidentialContest(reader: SignedInCaller): Promise<Contest> {
+  return nth((await ok(reader.get<Page<Contest>>('/contests?office=President'))).items, 0);
 }
 
 export async function seedReports(cast: Cast): Promise<void> {
   const { admin, volunteer, neighbours } = cast;
-  const contest = await addContests(admin);
+  const contest = await presidentialContest(admin);
   const units = (
     await ok(admin.get<Page<Unit>>(`/units?parentId=${(await admin.unit(DEMO_WARD)).id}`))
   ).items;

@@ -1,8 +1,11 @@
+import { CODE_LENGTH } from '@townbell/contract/units';
 import { stringify } from 'csv-stringify/sync';
 import nigeria from 'nigerian-states-and-lgas';
 
 /** The ward where the test logins live. It is in Ikeja, in the sample and in the real register. */
 export const DEMO_WARD = '24/11/01';
+export const DEMO_LGA = DEMO_WARD.slice(0, CODE_LENGTH.lga);
+export const DEMO_STATE = DEMO_WARD.slice(0, CODE_LENGTH.state);
 
 /** Where the package's spelling is not the register's. */
 const STATE_NAMES: Record<string, string> = {
@@ -22,8 +25,9 @@ export function sampleRegister(): Buffer {
   const rows = [['full_code', 'state_name', 'lga_name', 'ward_name', 'pu_name']];
   for (const [stateIndex, { state, lgas }] of nigeria.all().entries()) {
     for (const [lgaIndex, lga] of lgas.entries()) {
-      for (const ward of numbers(2)) {
-        const wardCode = `${pad(stateIndex + 1)}/${pad(lgaIndex + 1)}/${pad(ward)}`;
+      const lgaCode = `${pad(stateIndex + 1)}/${pad(lgaIndex + 1)}`;
+      for (const ward of numbers(lgaCode === DEMO_LGA ? 8 : 2)) {
+        const wardCode = `${lgaCode}/${pad(ward)}`;
         for (const unit of numbers(wardCode === DEMO_WARD ? 12 : 3)) {
           const name = wardCode === DEMO_WARD && unit === 2 ? LONG_NAME : `Sample unit ${unit}`;
           rows.push([

@@ -23,7 +23,7 @@ await runCommand(async () => {
 
   for (let round = 0; round < rounds; round += 1) {
     const user = nth(cast.neighbours, round * 3);
-    await playTask(cast, [user], round);
+    await playTask(cast, user, round);
     await narrate(`${user.user.fullName} had a task approved`);
 
     const { id } = await playIncident(user, round);

@@ -1,0 +1,39 @@
+import { nth } from '../cast.ts';
+
+const MODULUS = 2 ** 31 - 1;
+const MULTIPLIER = 48_271;
+
+/** Park and Miller's generator. One seed always gives the same throws, and so the same demo. */
+export class Dice {
+  constructor(private state: number) {}
+
+  between(from: number, to: number): number {
+    this.state = (this.state * MULTIPLIER) % MODULUS;
+    return from + ((to - from) * this.state) / MODULUS;
+  }
+
+  /** Either end can come up. */
+  whole(least: number, most: number): number {
+    return Math.floor(this.between(least, most + 1));
+  }
+
+  chance(probability: number): boolean {
+    return this.between(0, 1) < probability;
+  }
+
+  pick<Item>(items: Item[]): Item {
+    return nth(items, this.whole(0, items.length - 1));
+  }
+
+  /** The first items come up far more often than the last. */
+  pickUnevenly<Item>(items: Item[]): Item {
+    return nth(items, Math.floor(items.length * this.between(0, 1) ** 1.7));
+  }
+
+  shuffled<Item>(items: Item[]): Item[] {
+    return items
+      .map((item) => ({ item, place: this.between(0, 1) }))
+      .sort((a, b) => a.place - b.place)
+      .map(({ item }) => item);
+  }
+}
