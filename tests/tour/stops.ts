@@ -31,6 +31,7 @@ const ROOM = ['Menu', 'Situation Room'];
 const FEED = [...ROOM, 'Feed'];
 const POSTING = ['Menu', 'Election monitoring', 'My posting'];
 const GUILD = ['Menu', 'My groups', 'Sample Tailors Guild'];
+const ANY_UNIT = '[0-9]{2}/[0-9]{3}';
 const PAYING = ['Donate', '₦5,000'];
 /** The only text on Home's bell is its count. */
 const BELL = '[0-9]+';
@@ -103,9 +104,9 @@ export const STOPS = {
     ['Area.vacancy', 'Menu', 'My area', 'Ikeja'],
     ['Area.ward', 'Menu', 'My area', 'Ikeja', 'Efe Omoregie'],
     ['Appoint', 'Menu', 'My area', 'Ikeja', 'Appoint a coordinator'],
-    ['Appoint.confirm', 'Menu', 'My area', 'Ikeja', 'Appoint a coordinator', 'Efe Omoregie'],
+    ['Appoint.confirm', 'Menu', 'My area', 'Ikeja', 'Appoint a coordinator', 'Sample ward'],
     ['People', 'Menu', 'My people'],
-    ['People.empty', 'Menu', 'My people', 'Inactive'],
+    ['People.inactive', 'Menu', 'My people', 'Inactive'],
     ['Tabs.needsYou'],
     ['Compose.announcement', 'Menu', 'Announce', 'Urgent'],
     ['News.managed', 'All news', 'All your areas'],
@@ -173,7 +174,7 @@ export const STOPS = {
       'PostingDetail',
       ...ROOM,
       'Silent units',
-      '24/11/01/009',
+      ANY_UNIT,
       'Show reporter',
       'Back',
       'Back',
@@ -211,7 +212,7 @@ export const STOPS = {
     ['Tabs.adminMenu', 'Menu'],
     ['Overview', 'Menu', 'Overview'],
     ['Members', 'Menu', 'Members'],
-    ['MemberDetail', 'Menu', 'Members', 'Coordinator', 'Chidi Okafor'],
+    ['MemberDetail', 'Menu', 'Members', 'Coordinator', 'Sample ward'],
     ['AuditLog', 'Menu', 'Audit log'],
     ['AuditLog.entry', 'Menu', 'Audit log', 'Tasks', 'Reviewed a completion'],
     ['Applications', 'Menu', 'Group applications'],
