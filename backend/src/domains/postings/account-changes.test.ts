@@ -6,9 +6,11 @@ import {
   givenObserver,
   givenPollingDay,
   homeUnitAs,
+  NOT_HELD,
   overviewOf,
   post,
   postingsOf,
+  reviewNotHeld,
   withdraw,
 } from '@townbell/tests/postings';
 import { givenOfficer, HOME, NEXT_DOOR, PASSWORD } from '@townbell/tests/users';
@@ -50,6 +52,13 @@ test('nothing that the account does touches its hidden posting', async () => {
   await ok(post(account, { at: NEXT_DOOR }));
 
   expect(await homeUnitAs(officer)).toEqual(before);
+});
+
+test('made an officer, the account is not told that a hidden "not held" is its own', async () => {
+  const account = await resetByAdmin(await givenObserver({ answers: NOT_HELD }));
+  await world().setRole(account.id, 'officer');
+
+  expect((await reviewNotHeld(account)).status).toBe(200);
 });
 
 test("neither an admin's reset nor then deleting the account lowers a count", async () => {

@@ -34,7 +34,9 @@ export async function reviewNotHeld(
         throw conflict('notClaimed', 'No observer now says that the election was not held there.');
       if (notHeld !== from)
         throw conflict('alreadyDecided', 'This has changed since you looked. Open the unit again.');
-      if (postings.some(({ userId, answers }) => userId === reviewerId && answers.notHeld))
+      // A hidden posting is like anyone else's, or the refusal would show whose it is.
+      const own = postings.filter(({ userId, hidden }) => userId === reviewerId && !hidden);
+      if (own.some(({ answers }) => answers.notHeld))
         throw forbidden('Another officer must review your own report.');
 
       await saveReview(tx, { pollDate, puId, status, reviewerId }, services.now());
