@@ -1,3 +1,4 @@
+import { SERVER_HEADER } from '@townbell/contract/common';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { isPoolTimeout } from './database.ts';
@@ -33,7 +34,8 @@ export function replyToError(
   reply: FastifyReply,
 ): FastifyReply {
   const refusal = asRefusal(error);
-  reply.type('application/json');
+  // No hook has run for an address that the router could not read.
+  reply.type('application/json').header(SERVER_HEADER, '1');
   if (!refusal) {
     request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
     const message = 'Something went wrong on our side. Try again.';
