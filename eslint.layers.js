@@ -9,7 +9,7 @@ const DOMAIN_LAYERS = [
   ['leaderboard', 'media', 'audit', 'units', 'notices'],
 ];
 
-const ELECTION_LAYERS = [['tally'], ['results', 'declared'], ['units', 'contests']];
+const ELECTION_LAYERS = [['tally'], ['results', 'declared'], ['contests'], ['units']];
 
 const PHONE_LAYERS = [
   ['navigation', 'background'],

@@ -6,8 +6,9 @@ import { found, Refusal, validated } from '../../../core/errors.ts';
 import type { Services } from '../../../core/services.ts';
 import { badRow, unitsWithCodes } from '../../units/service.ts';
 import { identityOf, readContestFile, type ListedContest } from './contest-file.ts';
-import { insertContest, listContests, lockContest } from './queries.ts';
-import { outermost, reviseContest } from './service.ts';
+import { lockNotHeldReviews } from './not-held.ts';
+import { listContests, lockContest } from './queries.ts';
+import { addContest, outermost, reviseContest } from './service.ts';
 
 type Outcome = 'added' | 'updated' | 'unchanged';
 
@@ -35,7 +36,7 @@ async function save(
 ): Promise<Outcome> {
   const details = validated(ContestDetails, { ...listed, unitIds: areas.map((area) => area.id) });
   if (!saved) {
-    await insertContest(tx, details);
+    await addContest(tx, details);
     return 'added';
   }
   if (isUnchanged(saved, details)) return 'unchanged';
@@ -52,6 +53,7 @@ export async function importContests(
 
   return db.transaction(async (tx) => {
     await tx.lock('contest import');
+    await lockNotHeldReviews(tx);
     const units = await unitsWithCodes(
       tx,
       file.flatMap(({ areaCodes }) => areaCodes),

@@ -21,7 +21,7 @@ export const findContest = (sql: Sql, id: string): Promise<Contest | undefined> 
 export const lockContest = (tx: Transaction, id: string): Promise<Contest | undefined> =>
   tx.first(`${CONTESTS} where c.id = $1 for update`, [id]);
 
-/** The latest polling day first. `areaCode` is empty for the nation. */
+/** The latest polling day first. `unitCode` is empty for the nation. */
 export const listContests = (
   sql: Sql,
   { status, pollDate, office, search = '', cursor }: ContestsQuery,
@@ -111,13 +111,24 @@ export const updateDayStatus = (
 ): Promise<number> =>
   sql.run('update contests set status = $2 where poll_date = $1', [pollDate, status]);
 
-export async function deleteContestRow(sql: Sql, id: string): Promise<void> {
+/** Even with no results, it has units and totals if some unit was not held. */
+export async function deleteContestRows(sql: Sql, id: string): Promise<void> {
+  await sql.run('delete from contest_units where contest_id = $1', [id]);
+  await sql.run('delete from area_tallies where contest_id = $1', [id]);
   await sql.run('delete from contests where id = $1', [id]);
 }
 
 /** True once any result or irregular sheet has come in. */
-export const hasResults = async (sql: Sql, id: string): Promise<boolean> =>
-  (await sql.first('select from contest_units where contest_id = $1 limit 1', [id])) !== undefined;
+export async function hasResults(sql: Sql, id: string): Promise<boolean> {
+  const sheet = await sql.first(
+    `select from contest_units join results using (contest_id, pu_id) where contest_id = $1
+     union all
+     select from incidents where contest_id = $1
+     limit 1`,
+    [id],
+  );
+  return sheet !== undefined;
+}
 
 export async function recodeContests(sql: Sql): Promise<void> {
   await sql.run(

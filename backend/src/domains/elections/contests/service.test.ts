@@ -1,7 +1,9 @@
-import { givenContest, givenResult, sendResult } from '@townbell/tests/reports';
+import { aResult, givenContest, givenResult, sendResult } from '@townbell/tests/reports';
 import { givenAdmin, HOME, LGA, WARD } from '@townbell/tests/users';
 import { countRows, readAllPages, world } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
+import { timingOf } from '../../../core/queued.ts';
+import { insertResult } from '../results/queries.ts';
 import { changeUnit } from '../service.ts';
 import { mustBelongToContest } from './ballot.ts';
 
@@ -60,7 +62,8 @@ test('an edit waits for a result that is on its way in, and then cannot remove i
         { timeout: 20_000 },
       )
       .toBe(1);
-    await changeUnit(tx, unit, async () => undefined);
+    const timing = timingOf({ headers: {} }, world().now());
+    await changeUnit(tx, unit, () => insertResult(tx, admin.id, aResult(unit), timing));
   });
 
   expect((await edit).body.error.code).toBe('hasResults');

@@ -20,6 +20,7 @@ import type { Services } from '../../../core/services.ts';
 import { mustBeCurrent } from '../../../core/versions.ts';
 import { audit, type AuditedAction } from '../../audit/service.ts';
 import { chosenUnit, unitCodeOf } from '../../units/service.ts';
+import { lockNotHeldReviews, recountNotHeld } from './not-held.ts';
 import * as queries from './queries.ts';
 
 export const readContest = async (sql: Sql, id: string): Promise<Contest> =>
@@ -52,6 +53,13 @@ async function announce(
   services.live.refreshResidents(tx, NATION, ['contests']);
 }
 
+/** Gives the new contest's id. */
+export async function addContest(tx: Transaction, details: ContestDetails): Promise<string> {
+  const { id } = await queries.insertContest(tx, details);
+  await recountNotHeld(tx, id);
+  return id;
+}
+
 export async function createContest(
   services: Services,
   actor: Actor,
@@ -59,8 +67,9 @@ export async function createContest(
 ): Promise<Contest> {
   const key = { userId: actor.id, clientId: contest.clientId, action: 'contest.create' };
   const contestId = await idempotentTransaction(services, key, async (tx) => {
+    await lockNotHeldReviews(tx);
     const unitIds = (await chosenAreas(tx, contest.unitIds)).map((area) => area.id);
-    const { id } = await queries.insertContest(tx, { ...contest, unitIds });
+    const id = await addContest(tx, { ...contest, unitIds });
     await announce(services, tx, actor, { action: 'contest.create', subjectId: id });
     return id;
   });
@@ -87,6 +96,7 @@ export async function reviseContest(
   if (await queries.hasResults(tx, contest.id)) mustOnlyGrow(contest, details.parties, areas);
   const unitIds = areas.map((area) => area.id);
   await queries.updateContest(tx, contest.id, { ...details, office, unitIds });
+  await recountNotHeld(tx, contest.id);
 }
 
 export async function editContest(
@@ -97,6 +107,7 @@ export async function editContest(
 ): Promise<Contest> {
   const key = { userId: actor.id, clientId: edit.clientId, action: `contest.edit:${id}` };
   await idempotentTransaction(services, key, async (tx) => {
+    await lockNotHeldReviews(tx);
     const contest = found(await queries.lockContest(tx, id), 'contest');
     mustBeCurrent(contest, edit);
     await reviseContest(tx, contest, edit, await chosenAreas(tx, edit.unitIds));
@@ -157,7 +168,7 @@ export async function deleteContest(
       const message = 'Its polling day has come, so results may be on their way. Close it instead.';
       throw conflict('pollingDayHasCome', message);
     }
-    await queries.deleteContestRow(tx, id);
+    await queries.deleteContestRows(tx, id);
     await announce(services, tx, actor, { action: 'contest.delete', subjectId: id });
   });
 }
