@@ -56,6 +56,8 @@ export const Donation = z.object({
   reference: z.string(),
   status: DonationStatus,
   flag: DonationFlag.nullable(),
+  /** An admin has dealt with the flag. A more serious one, or another payment, opens it again. */
+  isDealtWith: z.boolean(),
   /** Null once it is paid or flagged, so that nobody pays twice. */
   checkoutUrl: z.string().nullable(),
   /** The processor gave no usable answer when it was last asked. */
@@ -65,14 +67,12 @@ export const Donation = z.object({
 export type Donation = z.infer<typeof Donation>;
 
 /** Money has moved, though it does not count as paid. "Pending" or "Failed" would invite paying again. */
-export const isBeingChecked = ({ status, flag }: Pick<Donation, 'status' | 'flag'>): boolean =>
+export const isUncounted = ({ status, flag }: Pick<Donation, 'status' | 'flag'>): boolean =>
   Boolean(flag) && status !== 'success';
 
 export const LedgerEntry = Donation.omit({ checkoutUrl: true }).extend({
   /** Null once the donor has deleted their account. */
   donorName: z.string().nullable(),
-  /** An admin has dealt with the flag. A more serious one, or another payment, opens it again. */
-  isDealtWith: z.boolean(),
 });
 export type LedgerEntry = z.infer<typeof LedgerEntry>;
 

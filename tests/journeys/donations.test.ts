@@ -2,7 +2,7 @@ import { PROCESSOR_LABELS } from '@townbell/contract/donations';
 import { MINUTE, SECOND } from '@townbell/contract/time';
 import { atCheckout, givenDonation, PROCESSORS } from '../support/donations.ts';
 import { givenAdmin, givenVolunteer } from '../support/users.ts';
-import { countRows, passTime, world } from '../support/world.ts';
+import { countRows, ok, passTime, world } from '../support/world.ts';
 import {
   fill,
   handedOff,
@@ -81,6 +81,21 @@ test('a payment of the wrong amount does not invite paying again', async () => {
 
   await see(/Do not pay again/);
   expect(screen.queryByText('Open the checkout again')).toBeNull();
+});
+
+test('a payment that was being checked shows as not counted once an admin has dealt with it', async () => {
+  const admin = await givenAdmin();
+  world().checkouts.paystack.verifyOverride = { amount: 400_000 };
+  await atCheckout(await startCheckout('paystack'), 'pay');
+  await see('Being checked');
+  await tap('Done');
+  await openMenu('My donations');
+  await see('Being checked');
+  const [{ id, flag }] = (await ok(admin.get('/ledger'))).items;
+
+  await ok(admin.post(`/ledger/${id}/dealt-with`, { flag }));
+
+  await see('Not counted');
 });
 
 test('Retry after a lost reply starts no second donation', async () => {

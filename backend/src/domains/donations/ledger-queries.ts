@@ -1,16 +1,14 @@
 import type { LedgerEntry, LedgerQuery, LedgerTotals } from '@townbell/contract/donations';
 import type { Sql } from '../../core/database.ts';
 import { before, PAGE_LIMIT } from '../../core/paging.ts';
+import { COLUMNS } from './queries.ts';
 
 export interface LedgerRow extends Omit<LedgerEntry, 'donorName'> {
   sealedName: Buffer | null;
 }
 
 const LEDGER = `
-  select id, user_id as "userId", amount_kobo as "amountKobo", processor, reference, status, flag,
-    last_check_failed as "lastCheckFailed", created_at as "createdAt",
-    (flag = dealt_with_flag) is true as "isDealtWith",
-    (select sealed_name from users where id = d.user_id) as "sealedName"
+  select ${COLUMNS}, (select sealed_name from users where id = d.user_id) as "sealedName"
   from donations d`;
 
 export const findLedgerRow = (sql: Sql, id: string): Promise<LedgerRow | undefined> =>

@@ -34,6 +34,12 @@ test('a row names nobody once its donor has deleted their account', async () => 
   expect(await detail()).toMatchObject({ userId: null, donorName: null });
 });
 
+test("a row has no checkout address, since that page shows the donor's email", async () => {
+  const { checkoutUrl } = await givenDonation('paystack');
+
+  expect(JSON.stringify(await ledger())).not.toContain(checkoutUrl);
+});
+
 test('the CSV names no donor', async () => {
   expect(String(await ok(admin.get('/ledger.csv')))).not.toContain('Amina');
 });

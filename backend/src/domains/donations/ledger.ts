@@ -62,6 +62,7 @@ export async function dealWithFlag(
       detail: { flag },
     });
     services.live.refreshRole(tx, 'admin', ['donations']);
+    if (entry.userId) services.live.refresh(tx, entry.userId, ['donations']);
   });
   return readLedgerDetail(services, id);
 }

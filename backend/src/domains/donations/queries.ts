@@ -10,8 +10,9 @@ import type { PaymentState } from './verdicts.ts';
 
 export type DonationRow = Donation & PaymentState;
 
-const COLUMNS = `id, user_id as "userId", amount_kobo as "amountKobo", processor, reference, status, flag,
+export const COLUMNS = `id, user_id as "userId", amount_kobo as "amountKobo", processor, reference, status, flag,
   case when status <> 'success' and flag is null then checkout_url end as "checkoutUrl",
+  (flag = dealt_with_flag) is true as "isDealtWith",
   aliases, last_check_failed as "lastCheckFailed", created_at as "createdAt"`;
 
 export const findDonation = (sql: Sql, reference: string): Promise<DonationRow | undefined> =>

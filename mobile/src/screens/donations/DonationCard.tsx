@@ -1,6 +1,6 @@
 import {
   formatNaira,
-  isBeingChecked,
+  isUncounted,
   PROCESSOR_LABELS,
   type Donation,
   type DonationFlag,
@@ -24,6 +24,7 @@ const PILLS: Record<DonationStatus, PillProps> = {
 };
 
 const BEING_CHECKED: PillProps = { tone: 'caution', label: 'Being checked' };
+const NOT_COUNTED: PillProps = { tone: 'plain', label: 'Not counted' };
 
 export const FLAG_LABELS: Record<DonationFlag, string> = {
   mismatch: 'Wrong amount or currency, or paid twice',
@@ -33,11 +34,12 @@ export const FLAG_LABELS: Record<DonationFlag, string> = {
 
 export const DELETED_DONOR = 'A deleted member';
 
-type PaymentState = Pick<Donation, 'status' | 'flag'> & { isDealtWith?: boolean };
+type PaymentState = Pick<Donation, 'status' | 'flag' | 'isDealtWith'>;
 
 export function StatusPill({ donation }: { donation: PaymentState }): ReactNode {
-  const isOpen = isBeingChecked(donation) && !donation.isDealtWith;
-  return <Pill {...(isOpen ? BEING_CHECKED : pillOf(PILLS, donation.status))} />;
+  if (isUncounted(donation))
+    return <Pill {...(donation.isDealtWith ? NOT_COUNTED : BEING_CHECKED)} />;
+  return <Pill {...pillOf(PILLS, donation.status)} />;
 }
 
 export function FlagPill({ flag, isDealtWith }: PaymentState): ReactNode {

@@ -1,6 +1,6 @@
 import {
   formatNaira,
-  isBeingChecked,
+  isUncounted,
   pointsForDonation,
   PROCESSOR_LABELS,
   type Donation,
@@ -35,8 +35,14 @@ const BEING_CHECKED: EmptyStateProps = {
   hint: 'A payment was made, and an administrator needs to look at it. Do not pay again.',
 };
 
+const NOT_COUNTED: EmptyStateProps = {
+  icon: ReceiptTextIcon,
+  title: 'Not counted',
+  hint: 'An administrator has looked at this payment, and it does not count as a donation. If your money has not come back, give them the reference below.',
+};
+
 function outcomeOf(donation: Donation): EmptyStateProps {
-  if (isBeingChecked(donation)) return BEING_CHECKED;
+  if (isUncounted(donation)) return donation.isDealtWith ? NOT_COUNTED : BEING_CHECKED;
   const { status, amountKobo } = donation;
   const points = pointsForDonation(amountKobo);
   const outcomes: Record<DonationStatus, EmptyStateProps> = {

@@ -1,6 +1,6 @@
 import {
   formatNaira,
-  isBeingChecked,
+  isUncounted,
   type Donation,
   type DonationStatus,
 } from '@townbell/contract/donations';
@@ -18,7 +18,8 @@ const WORDS: Record<DonationStatus, string> = {
 
 function outcomeOf(donation: Donation): string {
   const { status } = donation;
-  if (isBeingChecked(donation)) return 'is being checked. Do not pay again';
+  if (isUncounted(donation))
+    return donation.isDealtWith ? 'was not counted' : 'is being checked. Do not pay again';
   return status in WORDS ? WORDS[status] : `is marked “${plainWords(status)}”`;
 }
 
