@@ -8,6 +8,14 @@ export const IncidentType = z.enum(
 );
 export type IncidentType = z.infer<typeof IncidentType>;
 
+export const INCIDENT_TYPES: Record<IncidentType, string> = {
+  violence: 'Violence',
+  voteBuying: 'Vote buying',
+  materialsLate: 'Materials late',
+  intimidation: 'Intimidation',
+  other: 'Other',
+};
+
 export const Severity = z.enum(['low', 'medium', 'high'], 'Choose how serious it is.');
 export type Severity = z.infer<typeof Severity>;
 

@@ -6,19 +6,11 @@ import {
   type Briefing,
   type DayOverview,
 } from '@townbell/contract/overview';
-import type { IncidentType } from '@townbell/contract/reports';
+import { INCIDENT_TYPES } from '@townbell/contract/reports';
 import { formatInLagos } from '@townbell/contract/time';
 import { invalid } from '../../core/errors.ts';
 import type { Services } from '../../core/services.ts';
 import { readOverview } from './overview.ts';
-
-const INCIDENT_NAMES: Record<IncidentType, string> = {
-  violence: 'Violence',
-  voteBuying: 'Vote buying',
-  materialsLate: 'Materials late',
-  intimidation: 'Intimidation',
-  other: 'Other',
-};
 
 const partOf = (part: number, whole: number): string =>
   `${formatNumber(part)} of ${formatNumber(whole)} (${shareOf(part, whole)})`;
@@ -38,7 +30,7 @@ function openingLines({ counts }: DayOverview): string[] {
 function incidentLines({ incidents }: DayOverview): string[] {
   const types = incidents.byType.filter(({ verified }) => verified > 0);
   if (types.length === 0) return ['None so far.'];
-  return types.map(({ type, verified }) => `${INCIDENT_NAMES[type]}: ${formatNumber(verified)}`);
+  return types.map(({ type, verified }) => `${INCIDENT_TYPES[type]}: ${formatNumber(verified)}`);
 }
 
 /** A text to publish. Counts for less than a state could point to the person behind them. */

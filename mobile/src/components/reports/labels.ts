@@ -1,18 +1,10 @@
 import type { Incident, NewNote, PassedTo } from '@townbell/contract/incidents';
-import type { IncidentType, ReportStatus, Severity } from '@townbell/contract/reports';
+import { INCIDENT_TYPES, type ReportStatus, type Severity } from '@townbell/contract/reports';
 import type { UnitRef } from '@townbell/contract/units';
 import { contestTitle } from '../../format/contests';
 import { labelOf } from '../../format/labels';
 import { countOf } from '../../format/words';
 import type { PillProps } from '../ui/Pill';
-
-export const INCIDENT_TYPES: Record<IncidentType, string> = {
-  violence: 'Violence',
-  voteBuying: 'Vote buying',
-  materialsLate: 'Materials late',
-  intimidation: 'Intimidation',
-  other: 'Other',
-};
 
 export const SEVERITIES: Record<Severity, string> = { low: 'Low', medium: 'Medium', high: 'High' };
 

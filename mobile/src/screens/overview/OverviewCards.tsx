@@ -5,9 +5,9 @@ import {
   shareOf,
   type DayOverview,
 } from '@townbell/contract/overview';
+import { INCIDENT_TYPES } from '@townbell/contract/reports';
 import type { ComponentType, ReactNode } from 'react';
 import { View } from 'react-native';
-import { INCIDENT_TYPES } from '../../components/reports/labels';
 import { Card } from '../../components/ui/Card';
 import { Gradient } from '../../components/ui/Gradient';
 import { ProgressBar } from '../../components/ui/ProgressBar';

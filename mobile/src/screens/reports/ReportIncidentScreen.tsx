@@ -1,4 +1,4 @@
-import { IncidentType, Severity } from '@townbell/contract/reports';
+import { INCIDENT_TYPES, IncidentType, Severity } from '@townbell/contract/reports';
 import type { ReactNode } from 'react';
 import { useMe } from '../../api/accounts';
 import { useTodaysPosting } from '../../api/postings';
@@ -6,7 +6,7 @@ import { reportIncident } from '../../api/report-writes';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useDraftForm } from '../../components/forms/use-draft-form';
-import { INCIDENT_TYPES, incidentTitle, SEVERITIES } from '../../components/reports/labels';
+import { incidentTitle, SEVERITIES } from '../../components/reports/labels';
 import { useAppNavigation } from '../../routing/routes';
 import { blankIncident, EmergencyNotice, IncidentFields, IncidentForm } from './IncidentFields';
 

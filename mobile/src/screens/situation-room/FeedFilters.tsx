@@ -1,9 +1,9 @@
-import type { FeedQuery, ReportStatus } from '@townbell/contract/reports';
+import { INCIDENT_TYPES, type FeedQuery, type ReportStatus } from '@townbell/contract/reports';
 import { type UnitRef } from '@townbell/contract/units';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useShareCsv } from '../../api/sending';
-import { INCIDENT_TYPES, SEVERITIES } from '../../components/reports/labels';
+import { SEVERITIES } from '../../components/reports/labels';
 import { Button, LinkButton } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Chips } from '../../components/ui/Chips';
