@@ -1,8 +1,9 @@
 import { formatNumber } from '@townbell/contract/common';
+import { badRow } from '../../core/bad-rows.ts';
 import type { Database, Transaction } from '../../core/database.ts';
 import type { Domain } from '../../core/domain.ts';
 import * as queries from './import-queries.ts';
-import { badRow, readRegister, REGISTER_LEVELS, type RegisterLevel } from './register-file.ts';
+import { readRegister, REGISTER_LEVELS, type RegisterLevel } from './register-file.ts';
 
 export interface ImportSummary {
   added: number;

@@ -1,4 +1,5 @@
 import { CODE_LENGTH, readUnitCode } from '@townbell/contract/units';
+import { badRow, quoted } from '../../core/bad-rows.ts';
 import { readTable, type Columns, type TableRow } from '../../core/csv-reading.ts';
 import { invalid, type Refusal } from '../../core/errors.ts';
 
@@ -34,12 +35,9 @@ const COLUMNS: Columns<Column> = {
 
 const MAX_NAME_LENGTH = 300;
 
-export const badRow = (row: number, problem: string): Refusal =>
-  invalid({ file: `Row ${row}: ${problem}. Nothing was imported.` });
-
 function badCell({ row, cells }: Row, column: Column, expected: string): Refusal {
-  const found = cells[column] ? JSON.stringify(cells[column].slice(0, 40)) : 'empty';
-  return badRow(row, `${COLUMNS.headings[column][0]} is ${found}, and should be ${expected}`);
+  const [heading] = COLUMNS.headings[column];
+  return badRow(row, `${heading} is ${quoted(cells[column])}, and should be ${expected}`);
 }
 
 function readCode(row: Row, column: 'code' | 'previousCode'): string {

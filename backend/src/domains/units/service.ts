@@ -9,8 +9,6 @@ import {
   type UnitRow,
 } from './queries.ts';
 
-export { badRow } from './register-file.ts';
-
 export { findUnits, listChildren, type UnitRow } from './queries.ts';
 
 export const unknownUnit = (field: string): Refusal =>

@@ -1,8 +1,8 @@
 import { ContestDetails, splitCodes } from '@townbell/contract/contests';
 import { NATION, readUnitCode } from '@townbell/contract/units';
+import { badRow, quoted } from '../../../core/bad-rows.ts';
 import { readTable, type Columns, type TableRow } from '../../../core/csv-reading.ts';
 import { invalid } from '../../../core/errors.ts';
-import { badRow } from '../../units/service.ts';
 import { readPollDate } from './poll-dates.ts';
 
 export interface ListedContest extends Omit<ContestDetails, 'unitIds'> {
@@ -27,8 +27,6 @@ const COLUMNS: Columns<Column> = {
 const Details = ContestDetails.omit({ unitIds: true });
 
 const tidyWords = (words: string): string => words.replace(/\s+/g, ' ').normalize();
-
-const quoted = (cell: string): string => (cell ? JSON.stringify(cell.slice(0, 40)) : 'empty');
 
 /** A name and a polling day identify a contest. */
 export const identityOf = ({ name, pollDate }: Pick<ContestDetails, 'name' | 'pollDate'>): string =>

@@ -1,10 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import { ContestDetails, type Contest } from '@townbell/contract/contests';
 import { NATION, type UnitRef } from '@townbell/contract/units';
+import { badRow } from '../../../core/bad-rows.ts';
 import type { Transaction } from '../../../core/database.ts';
 import { found, Refusal, validated } from '../../../core/errors.ts';
 import type { Services } from '../../../core/services.ts';
-import { badRow, unitsWithCodes } from '../../units/service.ts';
+import { unitsWithCodes } from '../../units/service.ts';
 import { identityOf, readContestFile, type ListedContest } from './contest-file.ts';
 import { lockNotHeldReviews } from './not-held.ts';
 import { listContests, lockContest } from './queries.ts';

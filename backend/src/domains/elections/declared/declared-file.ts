@@ -1,8 +1,8 @@
 import { readDeclaredCount, Source, type Votes } from '@townbell/contract/declared';
 import { NATION, readUnitCode } from '@townbell/contract/units';
+import { badRow, quoted } from '../../../core/bad-rows.ts';
 import { readRows, ROWS_SEARCHED_FOR_HEADER, type Row } from '../../../core/csv-reading.ts';
 import { invalid } from '../../../core/errors.ts';
-import { badRow } from '../../units/service.ts';
 
 export interface ListedPlace {
   row: number;
@@ -40,8 +40,6 @@ export const isSameName = (one: string, other: string): boolean =>
   lettersOf(one) === lettersOf(other);
 
 const lettersOf = (name: string): string => name.toLowerCase().replace(/[^a-z0-9%]/g, '');
-
-const quoted = (cell: string): string => (cell ? JSON.stringify(cell.slice(0, 40)) : 'empty');
 
 const positionOf = (headings: string[], { cells }: Row): number =>
   headings

@@ -11,11 +11,12 @@ import {
 import { NATION } from '@townbell/contract/units';
 import { z } from 'zod';
 import type { Actor } from '../../../core/access.ts';
+import { badRow } from '../../../core/bad-rows.ts';
 import type { Sql } from '../../../core/database.ts';
 import { validated } from '../../../core/errors.ts';
 import { idempotentTransaction } from '../../../core/idempotency.ts';
 import type { Services } from '../../../core/services.ts';
-import { badRow, unitsWithCodes } from '../../units/service.ts';
+import { unitsWithCodes } from '../../units/service.ts';
 import { readContest } from '../contests/service.ts';
 import { isSameName, readDeclaredFile, type ListedPlace } from './declared-file.ts';
 import { findCurrent, type NewEntry } from './queries.ts';
