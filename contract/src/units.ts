@@ -33,6 +33,16 @@ export const isWithin = (unit: Pick<UnitRef, 'code'>, area: Pick<UnitRef, 'code'
 /** How much of `24/11/01/002` is the code of each level. */
 export const CODE_LENGTH = { state: 2, lga: 5, ward: 8, pu: 12 };
 
+/** Leaves out each area that lies inside another, whose units would otherwise count twice. */
+export function outermost<Area extends Pick<UnitRef, 'code'>>(areas: Area[]): Area[] {
+  const codes = new Set(areas.map(({ code }) => code));
+  const lengths = [0, ...Object.values(CODE_LENGTH)];
+  return areas.filter(
+    ({ code }) =>
+      !lengths.some((length) => length < code.length && codes.has(code.slice(0, length))),
+  );
+}
+
 /** Words that are copied along with a code, such as `PU:` or `Polling unit code`. */
 const LABEL = /^(?:(?:pu|polling|unit|code|delim|no)[\s.:#]*)+/i;
 const SEPARATED_CODE = /^(\d{1,2})(?: (\d{1,2})(?: (\d{1,2})(?: (\d{1,3}))?)?)?$/;

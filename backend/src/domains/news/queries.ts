@@ -138,9 +138,6 @@ export const listArticlesReadBy = (
     [userId],
   );
 
-export const findAreaByCode = (sql: Sql, code: string): Promise<UnitRef> =>
-  sql.one('select id, level, name, code, trail from units where code = $1', [code]);
-
 export const findAreaOfArticle = (sql: Sql, id: string): Promise<UnitRef> =>
   sql.one(
     'select u.id, level, name, code, trail from units u join news n on n.unit_id = u.id where n.id = $1',

@@ -16,9 +16,8 @@ import { mustBeCurrent } from '../../core/versions.ts';
 import { audit } from '../audit/service.ts';
 import { removeFiles } from '../media/service.ts';
 import { notifyResidents, withdrawFromResidents } from '../notices/service.ts';
-import { chosenUnit } from '../units/service.ts';
+import { chosenUnit, unitWithCode } from '../units/service.ts';
 import {
-  findAreaByCode,
   findArticleByClientId,
   insertArticle,
   lockArticle,
@@ -42,7 +41,7 @@ function mustBeAllowedToChange(actor: Actor, article: Article): void {
 }
 
 async function chosenArea(sql: Sql, actor: Actor, unitId: string | undefined): Promise<UnitRef> {
-  if (!unitId) return findAreaByCode(sql, publishingAreaCode(actor));
+  if (!unitId) return unitWithCode(sql, publishingAreaCode(actor));
   const area = await chosenUnit(sql, unitId);
   if (actor.role !== 'officer') mustBeInScope(actor, area);
   return area;

@@ -1,10 +1,10 @@
 import type { Coverage, CoverageQuery, PlaceCoverage } from '@townbell/contract/overview';
-import { CODE_LENGTH, NATION } from '@townbell/contract/units';
+import { CODE_LENGTH, NATION, outermost } from '@townbell/contract/units';
 import { mustBeInScope, type Actor } from '../../core/access.ts';
 import type { Sql } from '../../core/database.ts';
 import { forbidden } from '../../core/errors.ts';
 import { chosenUnit, listChildren, type UnitRow } from '../units/service.ts';
-import { countVotingUnits, inside, outermost, parentsOfTotals, sumOf } from './places.ts';
+import { countVotingUnits, inside, parentsOfTotals, sumOf } from './places.ts';
 import { listDayCounts, listVotingAreas, type VotingArea } from './queries.ts';
 
 /** A polling unit may have one member, so to say that it is covered could name them. */

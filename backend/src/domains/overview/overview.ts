@@ -5,19 +5,12 @@ import {
   type PlaceOverview,
 } from '@townbell/contract/overview';
 import { IncidentType } from '@townbell/contract/reports';
-import { NATION } from '@townbell/contract/units';
+import { NATION, outermost } from '@townbell/contract/units';
 import { invalid } from '../../core/errors.ts';
 import type { Services } from '../../core/services.ts';
 import { countSeriousWaiting } from '../incidents/service.ts';
 import { chosenUnit, listChildren, type UnitRow } from '../units/service.ts';
-import {
-  countExpectedSheets,
-  countVotingUnits,
-  inside,
-  outermost,
-  parentsOfTotals,
-  sumOf,
-} from './places.ts';
+import { countExpectedSheets, countVotingUnits, inside, parentsOfTotals, sumOf } from './places.ts';
 import * as queries from './queries.ts';
 
 const addCounts = (rows: queries.PlaceCounts[]): DayCounts =>

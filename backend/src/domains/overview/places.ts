@@ -1,4 +1,4 @@
-import { CODE_LENGTH, isWithin } from '@townbell/contract/units';
+import { isWithin } from '@townbell/contract/units';
 import type { UnitRow } from '../units/service.ts';
 import type { VotingArea } from './queries.ts';
 
@@ -17,16 +17,6 @@ export const parentsOfTotals = (place: UnitRow, children: UnitRow[]): string[] =
 function unitsInBoth(place: UnitRow, area: VotingArea): number {
   if (isWithin(place, area)) return place.puCount;
   return isWithin(area, place) ? area.puCount : 0;
-}
-
-/** Leaves out each area that lies inside another, whose units would otherwise count twice. */
-export function outermost(areas: VotingArea[]): VotingArea[] {
-  const codes = new Set(areas.map(({ code }) => code));
-  const lengths = [0, ...Object.values(CODE_LENGTH)];
-  return areas.filter(
-    ({ code }) =>
-      !lengths.some((length) => length < code.length && codes.has(code.slice(0, length))),
-  );
 }
 
 /** How many of a place's polling units vote, given the day's outermost areas. */

@@ -6,13 +6,13 @@ import { matchesPhoneSearch } from '@townbell/contract/phone-search';
 import type { UnitRef } from '@townbell/contract/units';
 import { mustBeInScope, type Actor } from '../../core/access.ts';
 import type { Sql } from '../../core/database.ts';
-import { found } from '../../core/errors.ts';
+import { forbidden } from '../../core/errors.ts';
 import { everyRow, PAGE_LIMIT, toPage } from '../../core/paging.ts';
 import type { Services } from '../../core/services.ts';
 import type { Vault } from '../../core/vault.ts';
 import { contactCard, shownName, shownPhone, type SealedContact } from '../accounts/service.ts';
 import { updateAreaFigures } from '../areas/service.ts';
-import { chosenUnit, listUnits } from '../units/service.ts';
+import { chosenUnit, unitWithCode } from '../units/service.ts';
 import { periodsAt } from './periods.ts';
 import { listContacts, listDetails, type Selection } from './queries.ts';
 
@@ -50,9 +50,10 @@ async function findContacts(
   return toPage(matches);
 }
 
-async function wholeScopeOf(sql: Sql, actor: Actor): Promise<UnitRef> {
-  const [unit] = await listUnits(sql, { code: scopeOf(actor)?.code });
-  return found(unit, 'area');
+function wholeScopeOf(sql: Sql, actor: Actor): Promise<UnitRef> {
+  const scope = scopeOf(actor);
+  if (!scope) throw forbidden();
+  return unitWithCode(sql, scope.code);
 }
 
 export async function readPeople(

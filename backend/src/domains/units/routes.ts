@@ -1,11 +1,10 @@
 import { pageOf } from '@townbell/contract/common';
 import { Unit, UnitsQuery } from '@townbell/contract/units';
 import type { App } from '../../core/domain.ts';
-import { found } from '../../core/errors.ts';
 import { wholeList } from '../../core/paging.ts';
 import type { Services } from '../../core/services.ts';
-import { findUnitByCode, listAround } from './queries.ts';
-import { listUnits } from './service.ts';
+import { listAround } from './queries.ts';
+import { listUnits, unitWithCode } from './service.ts';
 
 export function routes(app: App, { db }: Services): void {
   app.get(
@@ -29,7 +28,7 @@ export function routes(app: App, { db }: Services): void {
       },
     },
     async ({ query }) => {
-      const { path } = found(await findUnitByCode(db, query.code), 'place');
+      const { path } = await unitWithCode(db, query.code);
       return wholeList(await listAround(db, path));
     },
   );

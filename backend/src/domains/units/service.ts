@@ -1,6 +1,6 @@
 import { NATION, type Level, type Unit, type UnitsQuery } from '@townbell/contract/units';
 import type { Sql } from '../../core/database.ts';
-import { invalid, type Refusal } from '../../core/errors.ts';
+import { found, invalid, type Refusal } from '../../core/errors.ts';
 import {
   findUnit,
   findUnitByCode,
@@ -41,6 +41,9 @@ export async function listUnits(sql: Sql, { code, parentId }: UnitsQuery): Promi
   const unit = await findUnitByCode(sql, code);
   return unit ? [unit] : [];
 }
+
+export const unitWithCode = async (sql: Sql, code: string): Promise<UnitRow> =>
+  found(await findUnitByCode(sql, code), 'place');
 
 /** Those of these codes that are in the register, each with its unit. */
 export const unitsWithCodes = async (sql: Sql, codes: string[]): Promise<Map<string, UnitRow>> =>

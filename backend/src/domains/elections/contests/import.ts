@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { ContestDetails, type Contest } from '@townbell/contract/contests';
-import { NATION, type UnitRef } from '@townbell/contract/units';
+import { NATION, outermost, type UnitRef } from '@townbell/contract/units';
 import { badRow } from '../../../core/bad-rows.ts';
 import type { Transaction } from '../../../core/database.ts';
 import { found, Refusal, validated } from '../../../core/errors.ts';
@@ -9,7 +9,7 @@ import { unitsWithCodes } from '../../units/service.ts';
 import { identityOf, readContestFile, type ListedContest } from './contest-file.ts';
 import { lockNotHeldReviews } from './not-held.ts';
 import { listContests, lockContest } from './queries.ts';
-import { addContest, outermost, reviseContest } from './service.ts';
+import { addContest, reviseContest } from './service.ts';
 
 type Outcome = 'added' | 'updated' | 'unchanged';
 

@@ -10,7 +10,7 @@ import {
   type PollingDay,
 } from '@townbell/contract/contests';
 import { lagosDay } from '@townbell/contract/time';
-import { isWithin, NATION, type UnitRef } from '@townbell/contract/units';
+import { NATION, outermost, type UnitRef } from '@townbell/contract/units';
 import type { Actor } from '../../../core/access.ts';
 import type { Sql, Transaction } from '../../../core/database.ts';
 import { conflict, found, notFound } from '../../../core/errors.ts';
@@ -31,10 +31,6 @@ export async function readContests(sql: Sql, query: ContestsQuery): Promise<Page
   if (!query.limit) return wholeList(await queries.listContests(sql, query, code));
   return toPage(await queries.listContests(sql, query, code, query.limit + 1), query.limit);
 }
-
-/** Drops any area that lies inside another, whose units would otherwise count twice. */
-export const outermost = (areas: UnitRef[]): UnitRef[] =>
-  areas.filter((area) => !areas.some((other) => other.id !== area.id && isWithin(area, other)));
 
 async function chosenAreas(sql: Sql, unitIds: string[]): Promise<UnitRef[]> {
   const areas: UnitRef[] = [];

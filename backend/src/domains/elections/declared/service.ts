@@ -11,11 +11,11 @@ import {
 import { isWithin, NATION, type UnitRef } from '@townbell/contract/units';
 import type { Actor } from '../../../core/access.ts';
 import type { Sql, Transaction } from '../../../core/database.ts';
-import { found, invalid } from '../../../core/errors.ts';
+import { invalid } from '../../../core/errors.ts';
 import { idempotentTransaction } from '../../../core/idempotency.ts';
 import type { Services } from '../../../core/services.ts';
 import { mustBeCurrent } from '../../../core/versions.ts';
-import { chosenUnit, unitsWithCodes } from '../../units/service.ts';
+import { chosenUnit, unitWithCode } from '../../units/service.ts';
 import { readContest } from '../contests/service.ts';
 import * as queries from './queries.ts';
 
@@ -40,8 +40,7 @@ async function chosenPlace(sql: Sql, contest: Contest, unitId: string): Promise<
   const unit = await chosenUnit(sql, unitId);
   const problem = whyNotDeclarable(contest, unit);
   if (problem) throw invalid({ unitId: `That place ${problem}.` });
-  const code = declaredCodeOf(contest, unit);
-  return found((await unitsWithCodes(sql, [code])).get(code), 'place');
+  return unitWithCode(sql, declaredCodeOf(contest, unit));
 }
 
 /** The ballot, and then any other party that the contest's verified sheets name. */
