@@ -45,6 +45,9 @@ export async function lockUser(tx: Transaction, id: string): Promise<void> {
   await tx.run('select from users where id = $1 for no key update', [id]);
 }
 
+/** Makes hiding an account's reports and giving them back take turns. */
+export const lockAdminResets = (tx: Transaction): Promise<void> => tx.lock('admin resets');
+
 export const findByReferralCode = (sql: Sql, code: string): Promise<{ id: string } | undefined> =>
   sql.first('select id from users where referral_code = $1', [code]);
 

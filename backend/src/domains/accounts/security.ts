@@ -16,7 +16,7 @@ import { refuseCommonPassword } from './common-passwords.ts';
 import { checkRepeat, confirmPassword, endLockOut } from './credentials.ts';
 import { findPassword, updatePassword } from './password-queries.ts';
 import { hashPassword } from './passwords.ts';
-import { findUser } from './queries.ts';
+import { findUser, lockAdminResets } from './queries.ts';
 import {
   deleteResetCodes,
   prepareResetCode,
@@ -90,7 +90,7 @@ async function guardAgainstAdmin(
   tx: Transaction,
   userId: string,
 ): Promise<void> {
-  await tx.lock('admin resets');
+  await lockAdminResets(tx);
   const user = await findUser(tx, userId);
   if (user?.role === 'officer') await assignRole(services, tx, userId, 'volunteer');
   for (const domain of domains) await domain.hideReports?.(services, tx, userId);

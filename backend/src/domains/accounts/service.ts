@@ -27,7 +27,14 @@ import { endSessionsOf } from './sessions.ts';
 export { contactCard, shownName, shownPhone, type SealedContact } from './contact-cards.ts';
 export { checkCredentials, confirmPassword, credentialsOf } from './credentials.ts';
 export { register } from './joining.ts';
-export { addToPoints, findByContact, findUser, lockUser, markLoginDay } from './queries.ts';
+export {
+  addToPoints,
+  findByContact,
+  findUser,
+  lockAdminResets,
+  lockUser,
+  markLoginDay,
+} from './queries.ts';
 export { registrationLimit } from './registration-limit.ts';
 export { prepareResetCode, saveResetCode } from './reset-codes.ts';
 export { resetPassword } from './security.ts';

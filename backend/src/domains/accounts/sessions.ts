@@ -6,6 +6,7 @@ import type { Actor } from '../../core/access.ts';
 import type { Transaction } from '../../core/database.ts';
 import { unauthenticated } from '../../core/errors.ts';
 import type { Services } from '../../core/services.ts';
+import type { Vault } from '../../core/vault.ts';
 import { sessionEnded, type EndReason } from './end-reasons.ts';
 import {
   findEndedSessionByToken,
@@ -25,6 +26,9 @@ interface Claims {
   sid: string;
   exp: number;
 }
+
+const hashOf = (vault: Vault, refreshToken: string): Buffer =>
+  vault.fingerprint(`refresh:${refreshToken}`);
 
 const idleLimit = (now: Date): Date => new Date(now.getTime() + IDLE_LIFETIME);
 
@@ -60,7 +64,7 @@ export async function startSession(
   const session = await insertSession(db, {
     userId,
     clientId,
-    tokenHash: vault.fingerprint(`refresh:${token}`),
+    tokenHash: hashOf(vault, token),
     sealedToken: vault.seal(token),
     expiresAt: idleLimit(now()),
   });
@@ -77,10 +81,10 @@ export async function refreshSession(
   used: string,
 ): Promise<Tokens> {
   const refreshToken = vault.fingerprint(`successor:${used}`).toString('base64url');
-  const usedHash = vault.fingerprint(`refresh:${used}`);
+  const usedHash = hashOf(vault, used);
   const session = await rotateSession(db, {
     usedHash,
-    nextHash: vault.fingerprint(`refresh:${refreshToken}`),
+    nextHash: hashOf(vault, refreshToken),
     now: now(),
     expiresAt: idleLimit(now()),
   });

@@ -15,7 +15,7 @@ import { audit } from '../audit/service.ts';
 import { notify } from '../notices/service.ts';
 import { chosenUnit } from '../units/service.ts';
 import { applyProposal, closeProposal, markWithdrawn, updateDetails } from './editing-queries.ts';
-import { findGroup, listGroupsLedBy, type GroupRow } from './queries.ts';
+import { findGroup, listGroupsLedBy, lockGroup, type GroupRow } from './queries.ts';
 import { readGroup, readOwnGroup, refreshGroups } from './service.ts';
 
 function mustBeApproved({ status, isWithdrawn }: GroupRow): void {
@@ -32,7 +32,7 @@ export async function editGroup(
 ): Promise<SupportGroup> {
   const key = { userId: actor.id, clientId: edit.clientId, action: `group.edit:${id}` };
   await idempotentTransaction(services, key, async (tx) => {
-    await tx.lock(`group:${id}`);
+    await lockGroup(tx, id);
     const group = await readOwnGroup(tx, actor, id);
     mustBeApproved(group);
     mustBeCurrent(group, edit);
@@ -54,7 +54,7 @@ export async function reviewProposal(
 ): Promise<SupportGroup> {
   const key = { userId: actor.id, clientId: review.clientId, action: `group.reviewChange:${id}` };
   await idempotentTransaction(services, key, async (tx) => {
-    await tx.lock(`group:${id}`);
+    await lockGroup(tx, id);
     const { leaderId, proposal } = found(await findGroup(tx, id), 'group');
     if (leaderId === actor.id) throw forbidden('Another administrator must review your own group.');
     if (!proposal || !leaderId)
@@ -98,7 +98,7 @@ export async function withdrawGroup(
 ): Promise<SupportGroup> {
   const key = { userId: actor.id, clientId, action: `group.withdraw:${id}` };
   await idempotentTransaction(services, key, async (tx) => {
-    await tx.lock(`group:${id}`);
+    await lockGroup(tx, id);
     const group = found(await findGroup(tx, id), 'group');
     mustBeApproved(group);
 

@@ -29,6 +29,7 @@ import {
   phoneHashIn,
   updateMember,
 } from './member-queries.ts';
+import { lockGroup } from './queries.ts';
 import { readOwnGroup } from './service.ts';
 
 const MAX_MEMBERS = 20_000;
@@ -51,7 +52,7 @@ async function onlyNew(
   groupId: string,
   members: GroupMemberDetails[],
 ): Promise<GroupMemberDetails[]> {
-  await tx.lock(`group:${groupId}`);
+  await lockGroup(tx, groupId);
   const known = await listPhoneHashes(tx, groupId);
   const fresh: GroupMemberDetails[] = [];
   for (const member of members) {
@@ -136,7 +137,7 @@ export async function editMember(
   };
   await idempotentTransaction(services, key, async (tx) => {
     await mustLead(tx, actor, which.id);
-    await tx.lock(`group:${which.id}`);
+    await lockGroup(tx, which.id);
     mustBeCurrent(found(await findMember(tx, which), 'member'), edit);
     await updateMember(tx, services.vault, which, edit).catch((error: unknown) => {
       throw brokenUniqueKey(error) ? alreadyListed() : error;

@@ -5,7 +5,7 @@ import type {
   GroupStatus,
   SupportGroup,
 } from '@townbell/contract/groups';
-import type { Sql } from '../../core/database.ts';
+import type { Sql, Transaction } from '../../core/database.ts';
 import { after, before, PAGE_LIMIT } from '../../core/paging.ts';
 import type { Vault } from '../../core/vault.ts';
 
@@ -37,6 +37,9 @@ const GROUPS = `
 
 export const findGroup = (sql: Sql, id: string): Promise<GroupRow | undefined> =>
   sql.first(`${GROUPS} where g.id = $1`, [id]);
+
+/** Makes the writes to one group and its member list take turns. */
+export const lockGroup = (tx: Transaction, id: string): Promise<void> => tx.lock(`group:${id}`);
 
 export const findGroupByClientId = (
   sql: Sql,

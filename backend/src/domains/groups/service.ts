@@ -23,6 +23,7 @@ import {
   findGroupByClientId,
   insertGroup,
   listGroupsLedBy,
+  lockGroup,
   saveGroupReview,
   updateApplication,
   type GroupRow,
@@ -99,7 +100,7 @@ export function resubmitGroup(
   application: GroupResubmission,
 ): Promise<SupportGroup> {
   return submitOnce(services, actor, application.clientId, async (tx) => {
-    await tx.lock(`group:${id}`);
+    await lockGroup(tx, id);
     const group = await readOwnGroup(tx, actor, id);
     mustBeCurrent(group, application);
     if (group.status !== 'rejected' || group.clientId === application.clientId)
@@ -133,7 +134,7 @@ export async function reviewGroup(
 ): Promise<SupportGroup> {
   const key = { userId: actor.id, clientId: review.clientId, action: `group.review:${id}` };
   await idempotentTransaction(services, key, async (tx) => {
-    await tx.lock(`group:${id}`);
+    await lockGroup(tx, id);
     const { leaderId, status, reviewerId, clientId } = found(await findGroup(tx, id), 'group');
     if (leaderId === actor.id) throw forbidden('Another administrator must review your own group.');
     if (reviewerId === actor.id && status === review.status) return;

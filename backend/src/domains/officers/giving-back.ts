@@ -4,6 +4,7 @@ import type { Domain } from '../../core/domain.ts';
 import { conflict, forbidden } from '../../core/errors.ts';
 import { idempotentTransaction } from '../../core/idempotency.ts';
 import type { Services } from '../../core/services.ts';
+import { lockAdminResets } from '../accounts/service.ts';
 import { deleteAdminReset, insertLogEntry, saveAdminReset } from './queries.ts';
 
 /** Every account that an admin's code resets waits for an officer, whether or not it has reports. */
@@ -25,8 +26,7 @@ export async function giveBack(
 ): Promise<void> {
   const key = { userId: officer.id, clientId, action: `reset.giveBack:${resetId}` };
   await idempotentTransaction(services, key, async (tx) => {
-    // A reset takes this lock too, so that hiding and giving back never interleave.
-    await tx.lock('admin resets');
+    await lockAdminResets(tx);
     const reset = await deleteAdminReset(tx, resetId);
     if (!reset)
       throw conflict('notWaiting', 'This account has since been given back, or reset again.');
