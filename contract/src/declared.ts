@@ -8,7 +8,7 @@ import { CODE_LENGTH, isWithin, UnitRef } from './units.ts';
 import { Repeatable, Versioned } from './writes.ts';
 
 /** Above the nation's register. */
-export const DeclaredCount = wholeNumber(0, 200_000_000);
+const DeclaredCount = wholeNumber(0, 200_000_000);
 
 export const FIGURE_ADVICE = 'Enter a whole number, or leave it blank if it is not known.';
 export const NO_FIGURES_ADVICE = 'Enter the votes of at least one party.';

@@ -80,8 +80,7 @@ export const MyEventsQuery = z.object({
   withCancelled: z.stringbool('withCancelled is true or false.').default(false),
 });
 
-export const RsvpStatus = z.enum(['going', 'cancelled', 'checkedIn']);
-export type RsvpStatus = z.infer<typeof RsvpStatus>;
+const RsvpStatus = z.enum(['going', 'cancelled', 'checkedIn']);
 
 /** The check-in code is not here: it has a route of its own, for coordinators. */
 export const CivicEvent = z.object({

@@ -8,7 +8,7 @@ export const DAYS_NOTICES_ARE_KEPT = 90;
 /** How long before its deadline a task is nearly due. */
 export const NEARLY_DUE_MS = DAY;
 
-export const MOST_MARKED_AT_ONCE = 200;
+const MOST_MARKED_AT_ONCE = 200;
 
 /** The part before the dot says what the subject is. The SQL function `notice_subject` reads it. */
 export const NoticeKind = z.enum([

@@ -20,7 +20,7 @@ import { mustNotBeCancelled } from './service.ts';
  * The phone's clock may be wrong, so a check-in counts if the event's window overlaps the time
  * from the phone's last contact to its arrival. It has a day after the end to arrive.
  */
-export function requireWindow(event: CivicEvent, { earliestAt, receivedAt }: Timing): void {
+export function mustBeInWindow(event: CivicEvent, { earliestAt, receivedAt }: Timing): void {
   mustNotBeCancelled(event);
   const opensAt = checkInOpensAt(event);
   if (receivedAt < opensAt)
@@ -34,14 +34,14 @@ export function requireWindow(event: CivicEvent, { earliestAt, receivedAt }: Tim
     throw conflict('tooLate', 'A check-in has to reach us within a day of the event.');
 }
 
-function requirePresence(event: CivicEvent, fix: CheckInFix, { receivedAt }: Timing): void {
+function mustBePresent(event: CivicEvent, fix: CheckInFix, { receivedAt }: Timing): void {
   if (receivedAt > new Date(event.endsAt))
     throw conflict('tooLate', 'A check-in by location has to reach us before the event ends.');
   const fault = presenceFault(event, fix);
   if (fault) throw conflict(fault.code, fault.message);
 }
 
-async function requireCode(
+async function mustHaveCode(
   sql: Sql,
   event: CivicEvent,
   typed: string,
@@ -55,17 +55,17 @@ async function requireCode(
     : conflict('wrongCode', "That is not this event's check-in code.");
 }
 
-export async function requireProof(
+export async function mustHaveProof(
   services: Services,
   actor: Actor,
   event: CivicEvent,
   proof: CheckIn,
   timing: Timing,
 ): Promise<void> {
-  requireWindow(event, timing);
+  mustBeInWindow(event, timing);
   if ('code' in proof)
     await limitGuesses(services, `check-in:${actor.id}`, () =>
-      requireCode(services.db, event, proof.code, timing),
+      mustHaveCode(services.db, event, proof.code, timing),
     );
-  else requirePresence(event, proof, timing);
+  else mustBePresent(event, proof, timing);
 }

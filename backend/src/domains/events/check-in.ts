@@ -14,7 +14,7 @@ import type { Services } from '../../core/services.ts';
 import { lockUser } from '../accounts/service.ts';
 import { audit } from '../audit/service.ts';
 import { award } from '../points/service.ts';
-import { requireProof, requireWindow } from './check-in-proof.ts';
+import { mustBeInWindow, mustHaveProof } from './check-in-proof.ts';
 import { listCodesReplacedSince } from './code-queries.ts';
 import { refreshAttendance } from './refreshing.ts';
 import { findRsvp, findRsvpOf, readRsvpOf, saveCheckIn } from './rsvp-queries.ts';
@@ -67,7 +67,7 @@ export async function checkIn(
   if (earlier && !earlier.byHand) return earlier;
 
   try {
-    await requireProof(services, actor, event, proof, timing);
+    await mustHaveProof(services, actor, event, proof, timing);
   } catch (error) {
     // Someone who was checked in by hand stays so, whatever is wrong with their own proof.
     if (earlier && error instanceof Refusal) return earlier;
@@ -92,7 +92,7 @@ export async function checkInByHand(
     if (rsvp.userId === actor.id) throw forbidden('You cannot check yourself in by hand.');
     if (rsvp.status === 'checkedIn') return;
 
-    requireWindow(event, timing);
+    mustBeInWindow(event, timing);
     await audit(services, tx, actor, { action: 'rsvp.checkIn', subjectId: rsvpId });
     services.live.refresh(tx, rsvp.userId, ['events']);
     await recordCheckIn(services, tx, event, { userId: rsvp.userId, byHand: true }, timing);

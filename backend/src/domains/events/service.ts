@@ -65,7 +65,7 @@ export function mustNotBeCancelled(event: CivicEvent): void {
   if (event.cancelledAt) throw conflict('eventCancelled', 'This event was cancelled.');
 }
 
-function requireFutureEnd({ endsAt }: EventDetails, now: Date): void {
+function mustEndInFuture({ endsAt }: EventDetails, now: Date): void {
   if (new Date(endsAt) <= now) throw invalid({ endsAt: END_HAS_PASSED });
 }
 
@@ -77,7 +77,7 @@ export function createEvent(
   const create = async (tx: Transaction): Promise<CivicEvent> => {
     const unit = await chosenUnit(tx, event.unitId);
     mustBeInScope(actor, unit);
-    requireFutureEnd(event, services.now());
+    mustEndInFuture(event, services.now());
     const { id } = await insertEvent(tx, actor.id, event, makeCode(CHECK_IN_CODE_LENGTH));
     await audit(services, tx, actor, { action: 'event.create', subjectId: id });
     services.live.refreshCoordinators(tx, unit, ['events']);
@@ -107,7 +107,7 @@ export async function editEvent(
     const event = await lockAndReadEventInScope(tx, actor, id);
     mustNotBeCancelled(event);
     mustBeCurrent(event, edit);
-    requireFutureEnd(edit, services.now());
+    mustEndInFuture(edit, services.now());
     await updateEvent(tx, id, edit);
     if (isPostponed(event, edit)) {
       await resetCheckIns(tx, id);

@@ -56,10 +56,10 @@ export function findHeader(rows: Row[]): Row | undefined {
   if (known) return known;
 
   // Headings in any other words are known by the text that stands over the first phone number.
-  const firstUser = early.find((row) => phonePosition(row) >= 0);
-  if (!firstUser) return undefined;
-  const above = early[early.indexOf(firstUser) - 1];
-  return /^\p{L}/u.test(above?.cells[phonePosition(firstUser)] ?? '') ? above : undefined;
+  const firstMember = early.find((row) => phonePosition(row) >= 0);
+  if (!firstMember) return undefined;
+  const above = early[early.indexOf(firstMember) - 1];
+  return /^\p{L}/u.test(above?.cells[phonePosition(firstMember)] ?? '') ? above : undefined;
 }
 
 export function columnsOf(header: Row | undefined, rows: Row[]): Column[] {
@@ -104,10 +104,8 @@ export function guessNameColumns(allColumns: Column[], rows: Row[]): number[] {
       !NOT_THE_MEMBER.test(heading.toLowerCase()) && cells.some((cell) => /\p{L}/u.test(cell)),
   );
   const [name] = headed(FULL_NAME, columns);
-  const services = [...new Set(NAME_PARTS.flatMap((part) => headed(part, columns).slice(0, 1)))];
-  const chosen = name
-    ? [name, ...services.filter((part) => !isPartOf(name, part, rows))]
-    : services;
+  const parts = [...new Set(NAME_PARTS.flatMap((part) => headed(part, columns).slice(0, 1)))];
+  const chosen = name ? [name, ...parts.filter((part) => !isPartOf(name, part, rows))] : parts;
   if (chosen.length > 0) return chosen.map(({ position }) => position);
 
   const likeliest =

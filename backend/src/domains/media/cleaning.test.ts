@@ -13,8 +13,8 @@ const aGrainyPicture = () =>
     },
   });
 
-function aSegment(marker, ...services) {
-  const content = Buffer.concat(services.map((part) => Buffer.from(part)));
+function aSegment(marker, ...parts) {
+  const content = Buffer.concat(parts.map((part) => Buffer.from(part)));
   const head = Buffer.from([0xff, marker, 0, 0]);
   head.writeUInt16BE(content.length + 2, 2);
   return Buffer.concat([head, content]);

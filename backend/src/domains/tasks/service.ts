@@ -44,14 +44,14 @@ export async function lockAndReadTask(
   return readTask(services, tx, actor, id);
 }
 
-function requireFutureDeadline(deadline: string, now: Date): void {
+function mustBeDueInFuture(deadline: string, now: Date): void {
   if (new Date(deadline) <= now) throw invalid({ deadline: DEADLINE_HAS_PASSED });
 }
 
 export function createTask(services: Services, actor: Actor, task: NewTask): Promise<Task> {
   const create = async (tx: Transaction): Promise<Task> => {
     mustBeInScope(actor, await chosenUnit(tx, task.unitId));
-    requireFutureDeadline(task.deadline, services.now());
+    mustBeDueInFuture(task.deadline, services.now());
     const { id } = await queries.insertTask(tx, actor.id, task);
     await audit(services, tx, actor, {
       action: 'task.create',
@@ -91,7 +91,7 @@ export async function editTask(
     if (task.closedAt)
       throw conflict('taskClosed', 'This task was closed, so it cannot be changed.');
     mustBeCurrent(task, edit);
-    requireFutureDeadline(edit.deadline, services.now());
+    mustBeDueInFuture(edit.deadline, services.now());
     if (edit.slots < task.acceptedCount) {
       throw invalid({ slots: `Volunteers already hold ${task.acceptedCount} slots.` });
     }
