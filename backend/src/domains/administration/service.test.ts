@@ -1,3 +1,4 @@
+import { suspend } from '@townbell/tests/people';
 import { listenAs } from '@townbell/tests/sockets';
 import { earnPoints } from '@townbell/tests/tasks';
 import {
@@ -86,7 +87,7 @@ test('the last admin cannot delete their account', async () => {
 test('a suspended user is signed out', async () => {
   const user = await givenVolunteer();
 
-  await (await givenAdmin()).put(`/users/${user.id}/suspension`, { suspended: true });
+  await suspend(await givenAdmin(), user);
 
   expect((await user.get('/me')).status).toBe(401);
 });
@@ -94,7 +95,7 @@ test('a suspended user is signed out', async () => {
 test('a suspended user cannot sign in', async () => {
   const user = await givenVolunteer();
 
-  await (await givenAdmin()).put(`/users/${user.id}/suspension`, { suspended: true });
+  await suspend(await givenAdmin(), user);
 
   expect((await signIn(user)).status).toBe(403);
 });
@@ -103,7 +104,7 @@ test('a restored user can sign in again', async () => {
   const [admin, user] = [await givenAdmin(), await givenVolunteer()];
 
   for (const suspended of [true, false])
-    await admin.put(`/users/${user.id}/suspension`, { suspended });
+    await ok(admin.put(`/users/${user.id}/suspension`, { suspended }));
 
   expect((await signIn(user)).status).toBe(200);
 });

@@ -15,8 +15,8 @@ async function givenList() {
   };
 }
 
-test('a preview names each bad row, counts repeats and saves nothing', async () => {
-  const { send, listed } = await givenList();
+test('a preview accounts for every row', async () => {
+  const { send } = await givenList();
 
   const reply = await send(
     'Title\nname,phone\nAda,08031112222\n\nObi,123\n,08031113333\nAda again,803 111 2222',
@@ -31,6 +31,13 @@ test('a preview names each bad row, counts repeats and saves nothing', async () 
       { row: 6, problem: 'The name is missing.' },
     ],
   });
+});
+
+test('a preview saves nothing', async () => {
+  const { send, listed } = await givenList();
+
+  await ok(send(aMemberCsv(3), 'preview'));
+
   expect(await listed()).toEqual([]);
 });
 

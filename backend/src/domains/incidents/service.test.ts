@@ -44,6 +44,18 @@ test('a queued report keeps both when it was made and when it was received', asy
   });
 });
 
+test('an incident with a photo needs no words', async () => {
+  expect(await givenIncident({ description: undefined, photoCount: 1 })).toMatchObject({
+    description: '',
+  });
+});
+
+test('an incident with neither words nor a photo is refused', async () => {
+  const reply = await sendIncident(await givenVolunteer(), { description: ' ' });
+
+  expect(reply.body.error.fields).toEqual({ description: 'Enter a description, or add a photo.' });
+});
+
 test('a civic report needs a location or an address', async () => {
   const reply = await sendIncident(await givenVolunteer(), { kind: 'civic', category: 'Roads' });
 

@@ -1,4 +1,5 @@
 import { MINUTE } from '@townbell/contract/time';
+import { suspend } from '@townbell/tests/people';
 import { givenCivicReport, givenIncident, sendIncident } from '@townbell/tests/reports';
 import { givenAdmin, givenOfficer, givenVolunteer, IN_OTHER_STATE } from '@townbell/tests/users';
 import { ok, passTime, times } from '@townbell/tests/world';
@@ -88,10 +89,12 @@ test('a released incident goes at once to the next officer who asks', async () =
 });
 
 test('an officer whose reply was lost is handed the same incident again', async () => {
-  await times(2, () => givenIncident());
-  const officer = await givenOfficer();
+  const [{ id }, officer] = [await givenIncident(), await givenOfficer()];
+  await givenIncident();
 
-  expect(await nextFor(officer)).toBe(await nextFor(officer));
+  await nextFor(officer);
+
+  expect(await nextFor(officer)).toBe(id);
 });
 
 test('an officer who comes back after their hold ran out is handed the worst', async () => {
@@ -139,7 +142,7 @@ test("a suspended user's incident comes last", async () => {
   const by = await givenVolunteer();
   const serious = await givenIncident({ by, severity: 'high' });
   const slight = await givenIncident({ severity: 'low' });
-  await ok((await givenAdmin()).put(`/users/${by.id}/suspension`, { suspended: true }));
+  await suspend(await givenAdmin(), by);
 
   expect(await lineOf(await givenOfficer())).toEqual([slight.id, serious.id]);
 });
@@ -165,15 +168,3 @@ test.each([
     expect(await seriousWaiting()).toMatchObject({ count });
   },
 );
-
-test('an incident with a photo needs no words', async () => {
-  expect(await givenIncident({ description: undefined, photoCount: 1 })).toMatchObject({
-    description: '',
-  });
-});
-
-test('an incident with neither words nor a photo is refused', async () => {
-  const reply = await sendIncident(await givenVolunteer(), { description: ' ' });
-
-  expect(reply.body.error.fields).toEqual({ description: 'Enter a description, or add a photo.' });
-});

@@ -95,45 +95,51 @@ test('only officers hear of a new report', async () => {
   expect(socket.all('incident.created')).toEqual([]);
 });
 
+const exportedCsv = async () => String(await ok((await givenOfficer()).get('/incidents.csv')));
+
 test('an export names no reporter, address or position', async () => {
   await givenDetailedIncident();
 
-  const csv = String(await ok((await givenOfficer()).get('/incidents.csv')));
+  const csv = await exportedCsv();
 
   expect(csv).toContain('Cash is being handed out');
   expect(csv).not.toMatch(/zainab|\+234|Ferry Road|3\.35/i);
 });
 
-test('an export opens in Excel with its letters intact, no live formula, and Lagos times', async () => {
-  world().setTime('2030-01-16T14:00:00Z');
-  for (const description of ['Ọláyínká', '+2348031234567', '=1+1'])
-    await givenIncident({ description });
+test('an export has the mark by which Excel keeps its letters intact', async () => {
+  await givenIncident({ description: 'Ọláyínká' });
 
-  const csv = String(await ok((await givenOfficer()).get('/incidents.csv')));
-
-  expect(csv.startsWith('\uFEFF')).toBe(true);
-  for (const cell of [
-    'Ọláyínká',
-    "'+2348031234567",
-    "'=1+1",
-    'Made (Lagos time)',
-    '2030-01-16 15:00:00',
-  ])
-    expect(csv).toContain(`"${cell}"`);
+  expect(await exportedCsv()).toMatch(/^\uFEFF.*"Ọláyínká"/s);
 });
 
-test.each([givenIncident, givenCivicReport])(
-  "an admin gets a report's ward and day, and not its unit or minute",
-  async (givenReport) => {
-    world().setTime('2030-01-16T09:41:00Z');
-    const { id } = await givenReport();
+test.each(['=1+1', '+2348031234567'])(
+  'in an export, %s is no live formula',
+  async (description) => {
+    await givenIncident({ description });
 
-    const seen = await ok((await givenAdmin()).get(`/incidents/${id}`));
-
-    expect(seen).toMatchObject({ unit: { code: WARD }, madeAt: '2030-01-16T00:00:00.000Z' });
-    expect(JSON.stringify(seen)).not.toContain(':41');
+    expect(await exportedCsv()).toContain(`"'${description}"`);
   },
 );
+
+test('an export has Lagos times', async () => {
+  world().setTime('2030-01-16T14:00:00Z');
+  await givenIncident();
+
+  expect(await exportedCsv()).toContain('"2030-01-16 15:00:00"');
+});
+
+test.each([
+  ['an election incident', givenIncident],
+  ['a civic report', givenCivicReport],
+])('an admin gets the ward and day of %s, and not its unit or minute', async (_, givenReport) => {
+  world().setTime('2030-01-16T09:41:00Z');
+  const { id } = await givenReport();
+
+  const seen = await ok((await givenAdmin()).get(`/incidents/${id}`));
+
+  expect(seen).toMatchObject({ unit: { code: WARD }, madeAt: '2030-01-16T00:00:00.000Z' });
+  expect(JSON.stringify(seen)).not.toContain(':41');
+});
 
 test("a coordinator is not shown an officer's reason", async () => {
   const { id } = await givenIncident();

@@ -118,11 +118,20 @@ test("asking who is posted goes in the officers' log", async () => {
   expect(await logSeenBy(officer)).toMatchObject([{ subject: { kind: 'posting', id } }]);
 });
 
-test('the allowance for postings runs out by itself', async () => {
+async function givenSpentAllowance() {
   const [officer, posting] = [await givenOfficer(), await ok(post(await givenVolunteer()))];
-
   await times(REPORTERS_PER_HOUR, () => ok(showReporter(officer, posting)));
+  return { officer, posting };
+}
+
+test('the allowance for postings runs out', async () => {
+  const { officer, posting } = await givenSpentAllowance();
 
   expect((await showReporter(officer, posting)).status).toBe(429);
+});
+
+test('postings use none of the allowance for reports', async () => {
+  const { officer } = await givenSpentAllowance();
+
   expect((await showReporter(officer, await givenIncident({ severity: 'low' }))).status).toBe(200);
 });

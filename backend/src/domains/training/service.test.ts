@@ -30,12 +30,20 @@ test('a module can be moved to the top', async () => {
   expect((await titlesFor(admin)).slice(0, 2)).toEqual([title, 'Why we are here']);
 });
 
-test('a retired module is neither listed nor paid for', async () => {
-  const [{ id, title }, user] = [await givenModule(), await givenVolunteer()];
+async function givenRetiredModule() {
+  const { id } = await givenModule();
+  return ok((await givenAdmin()).put(`/modules/${id}/retirement`, { retired: true }));
+}
 
-  await (await givenAdmin()).put(`/modules/${id}/retirement`, { retired: true });
+test('a retired module is not listed', async () => {
+  const { title } = await givenRetiredModule();
 
-  expect(await titlesFor(user)).not.toContain(title);
+  expect(await titlesFor(await givenVolunteer())).not.toContain(title);
+});
+
+test('a retired module cannot be completed', async () => {
+  const [{ id }, user] = [await givenRetiredModule(), await givenVolunteer()];
+
   expect((await user.post(`/modules/${id}/complete`)).body.error.code).toBe('moduleRetired');
 });
 

@@ -1,19 +1,25 @@
 import { aResult, givenContest, givenResult, sendResult } from '@townbell/tests/reports';
-import { givenAdmin, HOME, LGA, WARD } from '@townbell/tests/users';
-import { countRows, readAllPages, world } from '@townbell/tests/world';
+import { givenAdmin, givenVolunteer, HOME, LGA, WARD } from '@townbell/tests/users';
+import { countRows, ok, readAllPages, world } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 import { timingOf } from '../../../core/queued.ts';
 import { insertResult } from '../results/queries.ts';
 import { changeUnit } from '../service.ts';
 import { mustBelongToContest } from './ballot.ts';
 
-test('a closed contest leaves the open list but still takes queued results', async () => {
-  const [contest, admin] = [await givenContest(), await givenAdmin()];
+async function givenClosedContest() {
+  const { id } = await givenContest();
+  return ok((await givenAdmin()).put(`/contests/${id}/status`, { status: 'closed' }));
+}
 
-  await admin.put(`/contests/${contest.id}/status`, { status: 'closed' });
+test('a closed contest leaves the open list', async () => {
+  await givenClosedContest();
 
-  expect((await admin.get('/contests?status=open')).body.items).toEqual([]);
-  expect((await sendResult(admin, contest)).status).toBe(200);
+  expect((await ok((await givenVolunteer()).get('/contests?status=open'))).items).toEqual([]);
+});
+
+test('a closed contest still takes queued results', async () => {
+  expect((await sendResult(await givenVolunteer(), await givenClosedContest())).status).toBe(200);
 });
 
 test('an area inside another is dropped', async () => {

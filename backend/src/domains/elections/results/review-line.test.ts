@@ -1,4 +1,5 @@
 import { MINUTE } from '@townbell/contract/time';
+import { suspend } from '@townbell/tests/people';
 import {
   correct,
   givenContest,
@@ -101,9 +102,12 @@ test('a hold lasts for as long as its officer keeps working', async () => {
 
 test('an officer whose reply was lost is handed the same unit again', async () => {
   const [contest, officer] = [await givenContest(), await givenOfficer()];
-  for (const at of [HOME, NEXT_DOOR]) await givenResult(contest, { at });
+  const { id } = await givenResult(contest);
+  await givenResult(contest, { at: NEXT_DOOR });
 
-  expect(await nextFor(officer)).toBe(await nextFor(officer));
+  await nextFor(officer);
+
+  expect(await nextFor(officer)).toBe(id);
 });
 
 test("a unit's results are handed over together", async () => {
@@ -161,7 +165,7 @@ test("a suspended user's result comes last", async () => {
     await givenResult(contest, { by }),
     await givenResult(contest, { at: NEXT_DOOR }),
   ];
-  await ok((await givenAdmin()).put(`/users/${by.id}/suspension`, { suspended: true }));
+  await suspend(await givenAdmin(), by);
 
   const first = await nextFor(officer);
   const second = await nextFor(officer, { skipIds: [first] });
