@@ -141,21 +141,23 @@ test.each(DOMAINS.flatMap((domain) => domain.jobs ?? []))(
   },
 );
 
-test('a job that ends while no connection is free is still recorded as done', async () => {
+test('a job that ends while requests hold every connection is still recorded as done', async () => {
   const { services } = world();
-  const { db } = services;
-  let noConnection;
+  const { pool } = services.db;
+  const onlooker = await pool.connect();
+  const taken = [onlooker];
   async function run() {
-    noConnection = vi.spyOn(db.pool, 'connect');
-    noConnection.mockRejectedValueOnce(new Error('timeout exceeded when trying to connect'));
+    while (taken.length < pool.options.max) taken.push(pool.connect());
   }
   const runner = await startJobs(services, [{ name: 'tollOnce', schedule: '0 0 1 1 *', run }]);
 
-  await runner.addJob('tollOnce', { _cron: { ts: 'now' } });
-  await vi.waitUntil(() => noConnection?.mock.calls.length > 1, 20_000);
-  await runner.stop();
+  const { id } = await runner.addJob('tollOnce', { _cron: { ts: 'now' } });
 
-  expect(
-    await db.rows(`select from graphile_worker.jobs where task_identifier = 'tollOnce'`),
-  ).toEqual([]);
+  const unfinished = () => onlooker.query('select from graphile_worker.jobs where id = $1', [id]);
+  try {
+    await expect.poll(unfinished, { timeout: 20_000 }).toMatchObject({ rowCount: 0 });
+  } finally {
+    for (const connection of taken) (await connection).release();
+    await runner.stop();
+  }
 });

@@ -1,5 +1,6 @@
 import { parseCronItems, run, Logger as WorkerLogger, type Runner } from 'graphile-worker';
 import { z } from 'zod';
+import { connect } from './database.ts';
 import type { Logger } from './log.ts';
 import type { Services } from './services.ts';
 
@@ -25,12 +26,14 @@ function runTurn(services: Services, job: Job, payload: unknown): Promise<void> 
   return job.run(services);
 }
 
-export function startJobs(services: Services, jobs: Job[]): Promise<Runner> {
-  return run({
-    pgPool: services.db.pool,
+export async function startJobs(services: Services, jobs: Job[]): Promise<Runner> {
+  // The runner stops for good if it cannot record a job's end, so it never queues behind requests.
+  const { pool } = await connect(services.settings.DATABASE_URL, services.log);
+  const runner = await run({
+    pgPool: pool,
     concurrency: 2,
     noHandleSignals: true,
-    // Only in batches does the runner retry recording a job's end. Otherwise a busy pool ends the process.
+    // Unless it is batched, a failure to record a job's end ends the whole process.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: workerLogger(services.log),
     taskList: Object.fromEntries(
@@ -45,4 +48,5 @@ export function startJobs(services: Services, jobs: Job[]): Promise<Runner> {
       })),
     ),
   });
+  return { ...runner, stop: () => runner.stop().finally(() => pool.end()) };
 }
