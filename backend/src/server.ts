@@ -8,7 +8,7 @@ import { advanceIdSequences } from './core/id-sequences.ts';
 import { startJobs } from './core/jobs.ts';
 import { Live } from './core/live.ts';
 import { createLogger, type Logger } from './core/log.ts';
-import type { Services } from './core/services.ts';
+import type { HashCost, Services } from './core/services.ts';
 import type { Settings } from './core/settings.ts';
 import { startTimer } from './core/timers.ts';
 import { Vault } from './core/vault.ts';
@@ -22,10 +22,13 @@ const BACKLOG = 16_384;
 /** How long a stopping server waits for its requests. A phone sends again whatever is cut off. */
 export const GRACE_MS = 10 * SECOND;
 
+const HASH_COST: HashCost = { memoryCost: 19 * 1024, timeCost: 2 };
+
 export interface ServerOptions {
   settings: Settings;
   now?: () => Date;
   log?: Logger;
+  hashCost?: HashCost;
   extend?: Extension;
   /** False when the caller runs each job itself. */
   scheduleJobs?: boolean;
@@ -63,6 +66,7 @@ export async function openServices(options: ServerOptions): Promise<Services> {
     settings,
     now = (): Date => new Date(),
     log = createLogger(settings.LOG_LEVEL),
+    hashCost = HASH_COST,
   } = options;
   const db = await connect(settings.DATABASE_URL, log);
   const vault = new Vault(settings.DATA_KEY);
@@ -74,7 +78,7 @@ export async function openServices(options: ServerOptions): Promise<Services> {
     throw error;
   }
   const files = new FileStore(settings.MEDIA_DIR, vault);
-  return { settings, db, now, log, vault, files, live: new Live(db, log) };
+  return { settings, db, now, log, vault, hashCost, files, live: new Live(db, log) };
 }
 
 async function closeApp(app: App, graceMs: number): Promise<void> {

@@ -2,6 +2,8 @@ import { readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { runCommand, withDatabase } from '@townbell/backend/commands/run-command';
+import { connect } from '@townbell/backend/core/database';
+import { createLogger } from '@townbell/backend/core/log';
 import { importRegister } from '@townbell/backend/domains/units/import';
 import {
   dropDatabases,
@@ -22,6 +24,8 @@ const tablesIn = async (db, schema) =>
 
 export async function setup() {
   process.env.TOWNBELL_TEST_RUN = `townbell_test_${process.pid}_`;
+  // No test outlives a crash of PostgreSQL, or reads enough rows to repay compiling a query.
+  process.env.PGOPTIONS = '-c synchronous_commit=off -c jit=off';
   await runCommand(async () => {
     await dropDatabases(runName());
     await withDatabase(await ensureMigratedDatabase(`${runName()}template`), async (db) => {
@@ -43,22 +47,34 @@ export async function teardown() {
 /** A database with no tables, dropped with the rest when the run ends. */
 export const emptyDatabase = (name) => ensureDatabase(`${runName()}${name}`);
 
-/** This worker's database, holding what a new installation holds and the small register. */
-export async function freshDatabase() {
+let workerDatabase;
+
+/** The connection is kept, since planning the statements below costs far more than running them. */
+async function openWorkerDatabase() {
   const worker = process.env.VITEST_POOL_ID ?? process.env.JEST_WORKER_ID;
   const url = await ensureDatabase(`${runName()}${worker}`, `${runName()}template`);
-  await withDatabase(url, async (db) => {
-    // First, since its trigger adds rows to another table.
-    await db.run('delete from standings');
-    // As one statement, foreign keys are checked only once every table has had its turn.
-    const together = (steps) =>
-      db.run(`with ${steps.map((step, i) => `s${i} as (${step})`).join()} select`);
-    await together((await tablesIn(db, 'public')).map((table) => `delete from ${table}`));
-    await together(
-      (await tablesIn(db, 'pristine')).map(
-        (table) => `insert into ${table} overriding system value table pristine.${table}`,
-      ),
-    );
-  });
+  return { url, db: await connect(url, createLogger('error')) };
+}
+
+export async function closeWorkerDatabase() {
+  await workerDatabase?.db.pool.end();
+  workerDatabase = undefined;
+}
+
+/** This worker's database, holding what a new installation holds and the small register. */
+export async function freshDatabase() {
+  workerDatabase ??= await openWorkerDatabase();
+  const { url, db } = workerDatabase;
+  // First, since its trigger adds rows to another table.
+  await db.run('delete from standings');
+  // As one statement, foreign keys are checked only once every table has had its turn.
+  const together = (steps) =>
+    db.run(`with ${steps.map((step, i) => `s${i} as (${step})`).join()} select`);
+  await together((await tablesIn(db, 'public')).map((table) => `delete from ${table}`));
+  await together(
+    (await tablesIn(db, 'pristine')).map(
+      (table) => `insert into ${table} overriding system value table pristine.${table}`,
+    ),
+  );
   return url;
 }

@@ -18,4 +18,10 @@ export default class extends ReactNativeEnvironment {
       sharp,
     };
   }
+
+  async teardown() {
+    const { closeWorkerDatabase } = await import('./databases.ts');
+    await closeWorkerDatabase();
+    await super.teardown();
+  }
 }

@@ -11,6 +11,9 @@ import sharp from 'sharp';
 import { WebSocket } from 'ws';
 import { freshDatabase, scratchFolder } from './databases.ts';
 
+/** The least that Argon2 allows. A run makes thousands of users. */
+const hashCost = { memoryCost: 8, timeCost: 1 };
+
 /**
  * The real server on a fresh database, with a clock that tests can move. Journeys run inside
  * Jest's sandbox, so whatever needs Node's own network or native code is reached through here.
@@ -39,7 +42,7 @@ export async function startWorld(installation = {}) {
   /** Starts another server on the same database and files. */
   async function addServer(overrides = {}, extend = undefined) {
     const settings = readSettings(Settings, { ...env, ...overrides });
-    const server = await startServer({ settings, now, log, extend, scheduleJobs: false });
+    const server = await startServer({ settings, now, log, hashCost, extend, scheduleJobs: false });
     servers.push(server);
     return server;
   }

@@ -5,6 +5,12 @@ import type { Logger } from './log.ts';
 import type { Settings } from './settings.ts';
 import type { Vault } from './vault.ts';
 
+/** The memory, in KiB, and the passes that one Argon2id hash takes. */
+export interface HashCost {
+  memoryCost: number;
+  timeCost: number;
+}
+
 /** What the server is made of. Services take it as their first argument. */
 export interface Services {
   settings: Settings;
@@ -13,6 +19,7 @@ export interface Services {
   now: () => Date;
   log: Logger;
   vault: Vault;
+  hashCost: HashCost;
   files: FileStore;
   live: Live;
 }

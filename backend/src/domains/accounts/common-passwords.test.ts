@@ -38,7 +38,8 @@ test('a password cannot be reset to a common one', async () => {
 
 test('a common password that is already in use still signs in', async () => {
   const { id, user } = await givenVolunteer();
-  await updatePassword(world().services.db, id, { passwordHash: await hashPassword('password') });
+  const { db, hashCost } = world().services;
+  await updatePassword(db, id, { passwordHash: await hashPassword('password', hashCost) });
 
   expect((await world().signIn({ phone: user.phone, password: 'password' })).id).toBe(id);
 });

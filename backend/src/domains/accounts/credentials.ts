@@ -23,7 +23,7 @@ export async function checkCredentials(
     value ? services.vault.fingerprint(value) : null;
   const login = await limitGuesses(services, signInTarget(phone ?? email ?? ''), async () => {
     const candidate = await findLogin(services.db, hashOf(phone), hashOf(email));
-    const matches = await passwordMatches(candidate?.passwordHash, password);
+    const matches = await passwordMatches(candidate?.passwordHash, password, services.hashCost);
     if (!candidate || !matches)
       throw unauthenticated('Those details do not match an account. Check them and try again.');
     return candidate;
@@ -57,7 +57,7 @@ export function confirmPassword(
 ): Promise<void> {
   return limitGuesses(services, confirmationTarget(userId), async () => {
     const { passwordHash } = found(await findPassword(services.db, userId), 'member');
-    if (!(await passwordMatches(passwordHash, password)))
+    if (!(await passwordMatches(passwordHash, password, services.hashCost)))
       throw invalid({ password: 'That is not your password.' });
   });
 }

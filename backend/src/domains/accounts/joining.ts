@@ -50,14 +50,14 @@ async function referrerId(sql: Sql, code: string | undefined): Promise<string | 
 
 /** Makes a volunteer, and gives their id. */
 export async function createAccount(
-  { db, vault, now }: Services,
+  { db, vault, hashCost, now }: Services,
   registration: Registration,
 ): Promise<string> {
   refuseCommonPassword(registration.password);
   const details = {
     ...sealIdentity(vault, registration),
     referredBy: await referrerId(db, registration.referralCode),
-    passwordHash: await hashPassword(registration.password),
+    passwordHash: await hashPassword(registration.password, hashCost),
     clientId: registration.clientId,
     consentVersion: registration.consentVersion ?? FIRST_CONSENT_VERSION,
     sharesWithCoordinators: registration.sharesWithCoordinators,

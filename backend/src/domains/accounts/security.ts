@@ -34,7 +34,7 @@ async function replacePassword(
   { password, clientId }: PasswordProof,
   keptSessionId?: string,
 ): Promise<void> {
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await hashPassword(password, services.hashCost);
   await updatePassword(tx, userId, { passwordHash, clientId: clientId ?? null });
   await deleteResetCodes(tx, userId);
   await markRecoveryCodeDue(tx, userId, true);
