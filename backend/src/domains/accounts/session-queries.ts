@@ -8,8 +8,8 @@ export interface Session {
   userId: string;
 }
 
-export const findActor = (sql: Sql, { id, userId }: Session): Promise<Actor | undefined> =>
-  sql.first(
+export const listActors = (sql: Sql, sessionIds: string[]): Promise<Actor[]> =>
+  sql.rows(
     `select m.id, s.id as "sessionId", m.role,
        case when scope.id is not null then json_build_object('code', scope.code) end as "scopeUnit",
        coalesce(home.path, '{${NATION.id}}') as "homePath"
@@ -17,8 +17,8 @@ export const findActor = (sql: Sql, { id, userId }: Session): Promise<Actor | un
      join users m on m.id = s.user_id
      left join units home on home.id = m.home_unit_id
      left join units scope on scope.id = m.scope_unit_id
-     where s.id = $1 and s.user_id = $2 and m.suspended_at is null`,
-    [id, userId],
+     where s.id = any((select $1::bigint[])::bigint[]) and m.suspended_at is null`,
+    [sessionIds],
   );
 
 interface NewSession {
