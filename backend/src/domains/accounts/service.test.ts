@@ -39,6 +39,15 @@ test('a referral pays nothing when the friend has only joined', async () => {
   expect(await pointsOf(referrer)).toBe(2);
 });
 
+test("a referral's entry does not say who the friend is", async () => {
+  const referrer = await givenVolunteer();
+
+  await earnPoints(await givenVolunteer({ referralCode: referrer.user.referralCode }), 10);
+
+  const [entry] = (await referrer.get('/me/points')).body.items;
+  expect(entry).toMatchObject({ reason: 'referral', refId: '' });
+});
+
 test("a referral pays 20 for the friend's first approved task, and not for the second", async () => {
   const referrer = await givenVolunteer();
   const friend = await givenVolunteer({ referralCode: referrer.user.referralCode.toLowerCase() });

@@ -12,7 +12,9 @@ export interface NewEntry {
   reversesId?: string;
 }
 
-const COLUMNS = `id, user_id as "userId", amount, reason, ref_id as "refId", title,
+/** A referral's reference is the friend's id, which their referrer is not told. */
+const COLUMNS = `id, user_id as "userId", amount, reason, title,
+  case reason when 'referral' then '' else ref_id end as "refId",
   reverses_id as "reversesId", created_at as "createdAt"`;
 
 /** Undefined when that award or reversal has already been made. */
