@@ -1,4 +1,3 @@
-import { SERVER_HEADER } from '@townbell/contract/common';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { isPoolTimeout } from './database.ts';
@@ -34,8 +33,7 @@ export function replyToError(
   reply: FastifyReply,
 ): FastifyReply {
   const refusal = asRefusal(error);
-  // No hook has run for an address that the router could not read.
-  reply.type('application/json').header(SERVER_HEADER, '1');
+  reply.type('application/json');
   if (!refusal) {
     request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
     const message = 'Something went wrong on our side. Try again.';

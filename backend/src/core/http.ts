@@ -58,7 +58,9 @@ export async function createHttp({ settings, db, log, now }: Services): Promise<
     // An access log would record which address reported, and when.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.TRUSTED_PROXIES,
-    frameworkErrors: (error, request, reply) => void replyToError(error, request, reply),
+    // No hook has run for an address that the router could not read.
+    frameworkErrors: (error, request, reply) =>
+      void replyToError(error, request, reply.headers(HEADERS_OF_EVERY_REPLY)),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 30 * MINUTE,
     connectionTimeout: LONGEST_SILENCE,

@@ -65,8 +65,10 @@ export class Relay<Signal> {
   }
 
   private async run(): Promise<void> {
-    while (!this.stopped) {
+    let isLastRound = false;
+    while (!isLastRound) {
       await sleep(FLUSH_EVERY_MS);
+      isLastRound = this.stopped;
       try {
         if (!this.listener) {
           this.listener = await this.listen();
