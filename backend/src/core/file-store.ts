@@ -10,6 +10,8 @@ const hasCode = (error: unknown, code: string): boolean =>
 
 /** Encrypted files under MEDIA_DIR, spread over folders by the first two characters of a name. */
 export class FileStore {
+  private readonly knownFolders = new Set<string>();
+
   constructor(
     private readonly root: string,
     private readonly vault: Vault,
@@ -38,16 +40,17 @@ export class FileStore {
   async save(name: string, bytes: Buffer): Promise<void> {
     const target = this.pathOf(name);
     const partial = `${target}.${randomUUID()}.partial`;
-    const madeFolder = await makeFolder(path.dirname(target));
+    await this.ensureFolder(path.dirname(target));
     try {
       await writeFile(partial, this.vault.seal(bytes), { flush: true, mode: 0o600 });
       await rename(partial, target);
     } catch (error) {
+      // The volume may have been replaced, and its folders with it.
+      this.knownFolders.clear();
       await rm(partial, { force: true });
       throw error;
     }
     await syncFolder(path.dirname(target));
-    if (madeFolder) await syncFolder(this.root);
   }
 
   /** Undefined when there is no such file. */
@@ -67,16 +70,17 @@ export class FileStore {
   private pathOf(name: string): string {
     return path.join(this.root, name.slice(0, 2), name);
   }
-}
 
-/** False if it was there. It never makes MEDIA_DIR itself, which may have gone with its volume. */
-async function makeFolder(folder: string): Promise<boolean> {
-  try {
-    await mkdir(folder, { mode: 0o700 });
-    return true;
-  } catch (error) {
-    if (hasCode(error, 'EEXIST')) return false;
-    throw error;
+  /** It never makes MEDIA_DIR itself, which may have gone with its volume. */
+  private async ensureFolder(folder: string): Promise<void> {
+    if (this.knownFolders.has(folder)) return;
+    try {
+      await mkdir(folder, { mode: 0o700 });
+    } catch (error) {
+      if (!hasCode(error, 'EEXIST')) throw error;
+    }
+    await syncFolder(this.root);
+    this.knownFolders.add(folder);
   }
 }
 
