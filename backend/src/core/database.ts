@@ -14,14 +14,24 @@ export const NO_QUERY_TIMEOUT = 0;
 
 const statementNames = new Map<string, string>();
 
-/** A named statement is parsed and planned once per connection. */
+/**
+ * A named statement is parsed and planned once per connection, unless knowing a value would lower its
+ * estimated cost. Writing a cursor or an array as `(select $1)` keeps that value from the planner.
+ */
 function statementName(sql: string): string {
   const name = statementNames.get(sql) ?? `s${statementNames.size}`;
   statementNames.set(sql, name);
   return name;
 }
 
-/** Runs SQL, on the pool or inside a transaction. Values always go in as parameters. */
+/**
+ * A choice from a short, fixed list, to be written into a statement. Each choice then has a plan of
+ * its own, made once, with the index that suits it.
+ */
+export const sqlChoice = (choice: string | undefined): string =>
+  choice === undefined ? 'null' : pg.escapeLiteral(choice);
+
+/** Runs SQL, on the pool or inside a transaction. What users type always goes in as parameters. */
 export class Sql {
   constructor(private readonly connection: pg.Pool | pg.PoolClient) {}
 
@@ -40,6 +50,15 @@ export class Sql {
   async unpreparedRows<Row extends object>(text: string, values: unknown[]): Promise<Row[]> {
     const result = await this.connection.query<Row>(text, values);
     return result.rows;
+  }
+
+  /** Like `rows`, and quicker for a long list. Select ids as text, and no times or bytes. */
+  async rowsAsJson<Row extends object>(text: string, values: unknown[] = []): Promise<Row[]> {
+    const { rows } = await this.one<{ rows: Row[] }>(
+      `select to_json(array(select listed from (${text}) listed)) as rows`,
+      values,
+    );
+    return rows;
   }
 
   async first<Row extends object>(text: string, values: unknown[] = []): Promise<Row | undefined> {
@@ -114,6 +133,8 @@ export async function connect(url: string, log: Logger, queryTimeout = MINUTE): 
     keepAliveInitialDelayMillis: 10 * SECOND,
     query_timeout: queryTimeout,
     statement_timeout: queryTimeout / 2,
+    // At the default, which suits spinning disks, a state's list walks the whole nation's rows.
+    options: '-c random_page_cost=1.1',
   });
   const noteLoss = (err: Error): void => log.warn({ err }, 'database connection lost');
   pool.on('error', noteLoss);

@@ -85,6 +85,7 @@ async function addAssignments(
   const tries = tasks.flatMap((task) => task.tries.map((one) => ({ ...one, task })));
   const assignments = await insertInOrder(services.db, 'assignments', tries, (one) => ({
     task_id: one.task.id,
+    unit_code: one.task.chapter.area.code,
     user_id: one.member.id,
     status: one.status,
     points: one.task.points,

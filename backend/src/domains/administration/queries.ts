@@ -1,6 +1,7 @@
 import type { Overview, UsersQuery, UserSummary } from '@townbell/contract/administration';
 import { LAGOS_ZONE } from '@townbell/contract/time';
-import type { Sql } from '../../core/database.ts';
+import { CODE_LENGTH } from '@townbell/contract/units';
+import { sqlChoice, type Sql } from '../../core/database.ts';
 import { before, PAGE_LIMIT } from '../../core/paging.ts';
 
 export const listUsers = (
@@ -8,13 +9,22 @@ export const listUsers = (
   { cursor, role }: UsersQuery,
   unitCode: string,
 ): Promise<(Omit<UserSummary, 'fullName'> & { sealedName: Buffer })[]> =>
-  sql.unpreparedRows(
+  sql.rows(
     `select users.id, sealed_name as "sealedName", role, unit_ref(home) as "homeUnit",
        suspended_at is not null as suspended
      from users left join units home on home.id = home_unit_id
-     where users.id < $1 and ($2::text is null or role = $2) and ($3 = '' or starts_with(home.code, $3))
-     order by users.id desc limit ${PAGE_LIMIT}`,
-    [before(cursor), role, unitCode],
+     where users.id = any(array(
+       select id from users
+       where id < (select $1::bigint) and (${sqlChoice(role)} is null or role = ${sqlChoice(role)})
+         and case ${unitCode.length}
+           when 0 then true
+           when ${CODE_LENGTH.state} then starts_with((select code from units where id = home_unit_id), $2)
+           else home_unit_id = any((select unit_ids_in($2))::bigint[])
+         end
+       order by id desc limit ${PAGE_LIMIT}
+     ))
+     order by users.id desc`,
+    [before(cursor), unitCode],
   );
 
 export const listActiveAdmins = (sql: Sql): Promise<{ id: string }[]> =>

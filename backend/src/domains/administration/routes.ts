@@ -16,7 +16,7 @@ import type { App } from '../../core/domain.ts';
 import { found } from '../../core/errors.ts';
 import { toPage } from '../../core/paging.ts';
 import type { Services } from '../../core/services.ts';
-import { sharedCount } from '../../core/shared-count.ts';
+import { SharedCounts } from '../../core/shared-counts.ts';
 import { findByContact, findUser, readUser } from '../accounts/service.ts';
 import { listEntries } from '../points/service.ts';
 import { unitCodeOf } from '../units/service.ts';
@@ -31,15 +31,15 @@ import {
   takeBackPoints,
 } from './service.ts';
 
+const overviews = new SharedCounts<Overview>();
+
 export function routes(app: App, services: Services): void {
   const { db, vault, now } = services;
   const config = { access: ['admin'] } as const;
   const response = { 200: User };
 
-  app.get(
-    '/overview',
-    { config, schema: { response: { 200: Overview } } },
-    sharedCount(() => countEverything(db, lagosDay(now()))),
+  app.get('/overview', { config, schema: { response: { 200: Overview } } }, () =>
+    overviews.share('overview', () => countEverything(db, lagosDay(now()))),
   );
 
   app.get(

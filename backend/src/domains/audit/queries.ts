@@ -1,5 +1,5 @@
 import { AUDIT_TOPICS, type AuditQuery, type AuditRecord } from '@townbell/contract/audit';
-import type { Sql } from '../../core/database.ts';
+import { sqlChoice, type Sql } from '../../core/database.ts';
 import { before, PAGE_LIMIT } from '../../core/paging.ts';
 
 export interface AuditRow extends AuditRecord {
@@ -25,15 +25,16 @@ export async function insertAuditEntry(
  * Entries, newest first, with the present names of what their ids stand for. An action's first word
  * says what kind of record its subject is. No report or reporter is ever looked up.
  */
-export const listAuditEntries = (
+export function listAuditEntries(
   sql: Sql,
   { cursor, topic, actorId }: AuditQuery,
-): Promise<AuditRow[]> =>
-  sql.unpreparedRows(
+): Promise<AuditRow[]> {
+  const kinds = sqlChoice(AUDIT_TOPICS[topic]?.join());
+  return sql.rows(
     `with page as (
        select *, split_part(action, '.', 1) as kind from audit_entries
-       where id < $1 and ($2::text[] is null or split_part(action, '.', 1) = any($2))
-         and ($3::bigint is null or actor_id = $3)
+       where id < (select $1::bigint) and (${actorId === undefined} or actor_id = $2)
+         and (${kinds} is null or split_part(action, '.', 1) = any(string_to_array(${kinds}, ',')))
        order by id desc limit ${PAGE_LIMIT}
      )
      select page.id, actor_id as "actorId", action, subject_id as "subjectId", detail,
@@ -67,5 +68,6 @@ export const listAuditEntries = (
        when 'rsvp' then (select user_id from rsvps where id = subject_id)
      end
      order by page.id desc`,
-    [before(cursor), AUDIT_TOPICS[topic], actorId],
+    [before(cursor), actorId],
   );
+}

@@ -16,7 +16,7 @@ import { csvStream, csvTime, sendCsv, type CsvColumns } from '../../core/csv-wri
 import type { App } from '../../core/domain.ts';
 import { everyRow, toPage, wholeList } from '../../core/paging.ts';
 import type { Services } from '../../core/services.ts';
-import { sharedCount } from '../../core/shared-count.ts';
+import { SharedCounts } from '../../core/shared-counts.ts';
 import { audit } from '../audit/service.ts';
 import { listLedger, sumLedger, type LedgerRow } from './ledger-queries.ts';
 import { dealWithFlag, readLedger, readLedgerDetail } from './ledger.ts';
@@ -84,10 +84,8 @@ function adminRoutes(app: App, services: Services): void {
     ({ actor, params, body }) => dealWithFlag(services, actor, params.id, body),
   );
 
-  app.get(
-    '/ledger/totals',
-    { config, schema: { response: { 200: LedgerTotals } } },
-    sharedCount(() => sumLedger(db)),
+  app.get('/ledger/totals', { config, schema: { response: { 200: LedgerTotals } } }, () =>
+    totals.share('ledger', () => sumLedger(db)),
   );
 
   app.get('/ledger.csv', { config }, async ({ actor }, reply) => {
@@ -96,6 +94,8 @@ function adminRoutes(app: App, services: Services): void {
     return sendCsv(reply, 'donations.csv', csvStream(LEDGER_COLUMNS, entries));
   });
 }
+
+const totals = new SharedCounts<LedgerTotals>();
 
 export function routes(app: App, services: Services): void {
   memberRoutes(app, services);

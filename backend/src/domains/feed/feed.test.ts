@@ -113,8 +113,7 @@ test('a deep page of a feed of 200,000 touches about as few database pages as th
   );
   await db.run('analyze incidents');
   const explaining = {
-    unpreparedRows: (sql, values) =>
-      db.unpreparedRows(`explain (analyze, buffers, format json) ${sql}`, values),
+    rows: (sql, values) => db.rows(`explain (analyze, buffers, format json) ${sql}`, values),
   };
 
   for (const cursor of [undefined, String(Number(id) + 1000)]) {

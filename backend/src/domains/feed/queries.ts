@@ -1,5 +1,5 @@
 import type { FeedCountQuery, FeedQuery } from '@townbell/contract/reports';
-import type { Sql } from '../../core/database.ts';
+import { sqlChoice, type Sql } from '../../core/database.ts';
 import { before, PAGE_LIMIT } from '../../core/paging.ts';
 import { INCIDENT_SUMMARIES, RESULT_SUMMARIES, type SummaryRow } from '../reports/service.ts';
 
@@ -12,38 +12,40 @@ export const listReportsBy = (sql: Sql, userId: string, cursor?: string): Promis
     [userId, before(cursor)],
   );
 
-/** In the order of the two filters below: area, status, type and severity. */
-const filterValues = ({ status, type, severity }: FeedQuery, unitCode: string): unknown[] => [
-  unitCode,
-  status,
-  type ?? 'election',
-  severity,
-];
+/** The conditions on each kind of report `r`, with the area's code as $1. */
+function filtersOf(query: FeedQuery, unitCode: string): { incidents: string; results: string } {
+  const status = sqlChoice(query.status);
+  const type = sqlChoice(query.type ?? 'election');
+  const severity = sqlChoice(query.severity);
+  const both = `in_area(r.unit_code, $1, ${unitCode.length}) and (${status} is null or r.status = ${status})`;
+  return {
+    incidents: `${both} and ${type} <> 'result' and ${type} in (r.kind, r.type)
+      and (${severity} is null or r.severity = ${severity})`,
+    results: `${both} and ${type} in ('election', 'result') and ${severity} is null`,
+  };
+}
 
-const INCIDENT_FILTER = `in_area(r.unit_code, $1) and ($2::text is null or r.status = $2)
-  and $3 <> 'result' and $3 in (r.kind, r.type) and ($4::text is null or r.severity = $4)`;
-
-const RESULT_FILTER = `in_area(r.unit_code, $1) and ($2::text is null or r.status = $2)
-  and $3 in ('election', 'result') and $4::text is null`;
-
-export const listFeed = (sql: Sql, query: FeedQuery, unitCode: string): Promise<SummaryRow[]> =>
-  sql.unpreparedRows(
-    `(${INCIDENT_SUMMARIES} where ${INCIDENT_FILTER} and r.id < $5 order by r.id desc limit ${PAGE_LIMIT})
+export function listFeed(sql: Sql, query: FeedQuery, unitCode: string): Promise<SummaryRow[]> {
+  const { incidents, results } = filtersOf(query, unitCode);
+  return sql.rows(
+    `(${INCIDENT_SUMMARIES} where ${incidents} and r.id < (select $2::bigint) order by r.id desc limit ${PAGE_LIMIT})
      union all
-     (${RESULT_SUMMARIES} where ${RESULT_FILTER} and r.id < $5 order by r.id desc limit ${PAGE_LIMIT})
+     (${RESULT_SUMMARIES} where ${results} and r.id < (select $2::bigint) order by r.id desc limit ${PAGE_LIMIT})
      order by id desc limit ${PAGE_LIMIT}`,
-    [...filterValues(query, unitCode), before(query.cursor)],
+    [unitCode, before(query.cursor)],
   );
+}
 
 export async function countFeed(
   sql: Sql,
   query: FeedCountQuery,
   unitCode: string,
 ): Promise<number> {
+  const { incidents, results } = filtersOf(query, unitCode);
   const [row] = await sql.unpreparedRows<{ count: string }>(
-    `select (select count(*) from incidents r where ${INCIDENT_FILTER} and r.id > $5)
-       + (select count(*) from results r where ${RESULT_FILTER} and r.id > $5) as count`,
-    [...filterValues(query, unitCode), query.afterId],
+    `select (select count(*) from incidents r where ${incidents} and r.id > $2)
+       + (select count(*) from results r where ${results} and r.id > $2) as count`,
+    [unitCode, query.afterId],
   );
   return Number(row?.count);
 }

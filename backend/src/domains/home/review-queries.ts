@@ -8,17 +8,17 @@ export const countWaitingInArea = (
   userId: string,
   areaCode: string,
 ): Promise<WaitingReviews[]> =>
-  sql.unpreparedRows(
+  sql.rows(
     `select 'completions' as kind, count(*)::int, min(updated_at) as "oldestAt" from (
-       select a.updated_at
-       from assignments a join tasks t on t.id = a.task_id join units u on u.id = t.unit_id
-       where a.status = 'submitted' and a.user_id <> $1 and starts_with(u.code, $2)
+       select updated_at from assignments
+       where status = 'submitted' and user_id <> $1 and in_area(unit_code, $2, ${areaCode.length})
        limit ${MOST_REVIEWS_COUNTED}
      ) waiting
      union all
      select 'civicReports', count(*)::int, null from (
        select from incidents
-       where status = 'open' and in_area(unit_code, $2) and (reporter_id is distinct from $1 or hidden)
+       where status = 'open' and in_area(unit_code, $2, ${areaCode.length})
+         and (reporter_id is distinct from $1 or hidden)
        limit ${MOST_REVIEWS_COUNTED}
      ) waiting`,
     [userId, areaCode],

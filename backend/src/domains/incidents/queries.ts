@@ -1,7 +1,7 @@
 import type { Incident, IncidentsQuery, NewIncident } from '@townbell/contract/incidents';
 import type { ReportReview } from '@townbell/contract/reports';
 import type { UnitRef } from '@townbell/contract/units';
-import type { Sql, Transaction } from '../../core/database.ts';
+import { sqlChoice, type Sql, type Transaction } from '../../core/database.ts';
 import { after, before, everyRow, PAGE_LIMIT } from '../../core/paging.ts';
 import type { Timing } from '../../core/queued.ts';
 import { REPORT_COLUMNS, type Authorship } from '../reports/service.ts';
@@ -47,20 +47,23 @@ export const listIncidentsBy = (sql: Sql, userId: string): AsyncGenerator<Incide
     ),
   );
 
-export const listIncidents = (
+export function listIncidents(
   sql: Sql,
-  { cursor, kind, status, type, severity }: IncidentsQuery,
+  query: IncidentsQuery,
   unitCode: string,
   limit = PAGE_LIMIT,
-): Promise<IncidentRow[]> =>
-  sql.unpreparedRows(
+): Promise<IncidentRow[]> {
+  const kind = sqlChoice(query.kind);
+  const status = sqlChoice(query.status);
+  return sql.rows(
     `${INCIDENTS}
-     where r.id < $1 and in_area(r.unit_code, $2)
-       and ($3::text is null or r.kind = $3) and ($4::text is null or r.status = $4)
-       and ($5::text is null or r.type = $5) and ($6::text is null or r.severity = $6)
-     order by r.id desc limit $7`,
-    [before(cursor), unitCode, kind, status, type, severity, limit],
+     where r.id < (select $1::bigint) and in_area(r.unit_code, $2, ${unitCode.length})
+       and (${kind} is null or r.kind = ${kind}) and (${status} is null or r.status = ${status})
+       and ($3::text is null or r.type = $3) and ($4::text is null or r.severity = $4)
+     order by r.id desc limit ${limit}`,
+    [before(query.cursor), unitCode, query.type, query.severity],
   );
+}
 
 /** Undefined when the unit is not in the register. */
 export const insertIncident = (

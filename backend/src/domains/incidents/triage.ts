@@ -10,12 +10,10 @@ import { findIncident } from './queries.ts';
 import { readIncident } from './service.ts';
 import * as queries from './triage-queries.ts';
 
-const INCIDENT_LINE: LineQueries<queries.WaitingIncident> = {
+const INCIDENT_LINE: LineQueries = {
   name: 'triage line',
   countWaiting: queries.countWaiting,
-  lockHeld: queries.lockHeldIncident,
-  lockFree: queries.lockFreeIncident,
-  hold: queries.holdIncident,
+  holdNext: queries.holdNextIncident,
   renew: queries.renewHolds,
   release: queries.releaseIncidents,
 };

@@ -13,22 +13,24 @@ export interface BoardRef {
 export interface StandingRow {
   userId: string;
   points: number;
-  sealedName: Buffer;
+  /** In base64. */
+  sealedName: string;
 }
 
-const STANDINGS = 'select user_id as "userId", points, sealed_name as "sealedName" from standings';
+const STANDINGS = `select user_id::text as "userId", points, encode(sealed_name, 'base64') as "sealedName"
+  from standings`;
 const TOP = `order by points desc, last_entry_id limit ${BOARD_SIZE}`;
 
 export function listTop(sql: Sql, { scope, unitId }: BoardRef): Promise<StandingRow[]> {
   switch (scope) {
     case 'national':
-      return sql.rows(`${STANDINGS} ${TOP}`);
+      return sql.rowsAsJson(`${STANDINGS} ${TOP}`);
     case 'state':
-      return sql.rows(`${STANDINGS} where state_id = $1 ${TOP}`, [unitId]);
+      return sql.rowsAsJson(`${STANDINGS} where state_id = $1 ${TOP}`, [unitId]);
     case 'lga':
-      return sql.rows(`${STANDINGS} where lga_id = $1 ${TOP}`, [unitId]);
+      return sql.rowsAsJson(`${STANDINGS} where lga_id = $1 ${TOP}`, [unitId]);
     case 'ward':
-      return sql.rows(`${STANDINGS} where ward_id = $1 ${TOP}`, [unitId]);
+      return sql.rowsAsJson(`${STANDINGS} where ward_id = $1 ${TOP}`, [unitId]);
   }
 }
 

@@ -12,12 +12,12 @@ export type Top = Map<string, Standing>;
 /** Opening names is most of a board's cost, so they are kept until its order changes. Every board fits. */
 const namesByBoard = new LRUCache<string, { digest: string; names: string }>({ max: 10_000 });
 
-function shortNamesOf(vault: Vault, { unitId }: BoardRef, sealedNames: Buffer[]): string[] {
-  const digest = hash('sha256', Buffer.concat(sealedNames));
+function shortNamesOf(vault: Vault, { unitId }: BoardRef, sealedNames: string[]): string[] {
+  const digest = hash('sha256', sealedNames.join());
   const known = namesByBoard.get(unitId);
   if (known?.digest === digest) return known.names.split('\n');
 
-  const names = sealedNames.map((sealed) => shortName(vault.open(sealed)));
+  const names = sealedNames.map((sealed) => shortName(vault.open(Buffer.from(sealed, 'base64'))));
   // One string takes a third of the memory of a hundred.
   namesByBoard.set(unitId, { digest, names: names.join('\n') });
   return names;

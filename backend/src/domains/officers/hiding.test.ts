@@ -12,7 +12,14 @@ import {
   sendResult,
 } from '@townbell/tests/reports';
 import { listenAs } from '@townbell/tests/sockets';
-import { givenAdmin, givenOfficer, givenVolunteer, PASSWORD, WARD } from '@townbell/tests/users';
+import {
+  givenAdmin,
+  givenOfficer,
+  givenVolunteer,
+  IN_OTHER_LGA,
+  PASSWORD,
+  WARD,
+} from '@townbell/tests/users';
 import { ok, times, world } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 
@@ -32,6 +39,15 @@ test("after an admin's reset, no list or export holds an earlier report", async 
   expect((await ok(account.get('/me/reports'))).items).toEqual([]);
   expect((await ok(account.get('/me/sheets'))).items).toEqual([]);
   expect(await ok(account.get('/me/export'))).toMatchObject({ incidents: [], results: [] });
+});
+
+test('a result sent since the reset, from another LGA, puts no flag on a hidden one', async () => {
+  const { account, contest, result } = await givenResetReporter();
+
+  await givenResult(contest, { by: account, at: IN_OTHER_LGA });
+
+  const [{ flags }] = (await resultAs(await givenOfficer(), result)).submissions;
+  expect(flags.map(({ kind }) => kind)).not.toContain('severalLgas');
 });
 
 test('an earlier report and its photo are not found', async () => {

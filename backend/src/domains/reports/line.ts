@@ -3,6 +3,8 @@ import { MINUTE } from '@townbell/contract/time';
 import type { Actor } from '../../core/access.ts';
 import type { Sql } from '../../core/database.ts';
 import type { Services } from '../../core/services.ts';
+import { SharedCounts } from '../../core/shared-counts.ts';
+import { UserQueues } from '../../core/user-queues.ts';
 import { unitCodeOf } from '../units/service.ts';
 
 const HOLD_LASTS = 5 * MINUTE;
@@ -19,53 +21,63 @@ export interface Line {
   skipIds: string[];
 }
 
+export interface Hold {
+  now: Date;
+  until: Date;
+  /** Reports from suspended users come only when nothing else waits. */
+  evenSuspended: boolean;
+}
+
 /** How one line, of results or of incidents, finds and holds what waits in it. */
-export interface LineQueries<Item> {
+export interface LineQueries {
   name: string;
   countWaiting: (sql: Sql, line: Line) => Promise<number>;
-  lockHeld: (sql: Sql, line: Line, now: Date) => Promise<Item | undefined>;
-  lockFree: (
-    sql: Sql,
-    line: Line,
-    now: Date,
-    options: { evenSuspended: boolean },
-  ) => Promise<Item | undefined>;
-  hold: (sql: Sql, item: Item, officerId: string, until: Date) => Promise<void>;
+  /**
+   * Holds the next report for the officer. One that they hold already, and do not name, comes
+   * first: they never got the reply that brought it.
+   */
+  holdNext: (sql: Sql, line: Line, hold: Hold) => Promise<{ id: string } | undefined>;
   renew: (sql: Sql, officerId: string, reportIds: string[], until: Date) => Promise<void>;
   release: (sql: Sql, officerId: string, reportIds: string[]) => Promise<void>;
 }
+
+/** Two copies of one request take turns, so that the second is handed what the first was. */
+const requests = new UserQueues({
+  atOnce: 1,
+  waiting: 50,
+  message: 'You have asked for too many reports at once. Try again shortly.',
+});
+
+const waitingCounts = new SharedCounts<number>();
 
 /**
  * Hands an officer the next in a line, and holds it for them. Asking again frees nothing, since
  * their decision on the last may still be on its way: a hold ends with the decision, when the
  * officer releases it, or when they have not asked for five minutes.
  */
-export async function handOutNext<Item>(
+export async function handOutNext(
   services: Services,
   officer: Actor,
   { unitId, office, skipIds, releaseIds }: NextRequest & Pick<Line, 'office'>,
-  queries: LineQueries<Item>,
-): Promise<{ next: Item | undefined; waiting: number }> {
+  queries: LineQueries,
+): Promise<{ next: { id: string } | undefined; waiting: number }> {
+  const { db } = services;
   const now = services.now();
-  const line = {
-    unitCode: await unitCodeOf(services.db, unitId),
-    office,
-    officerId: officer.id,
-    skipIds: [...skipIds, ...releaseIds],
-  };
+  const until = holdEnd(now);
+  const unitCode = await unitCodeOf(db, unitId);
+  const line = { unitCode, office, officerId: officer.id, skipIds: [...skipIds, ...releaseIds] };
 
-  const next = await services.db.transaction(async (tx) => {
-    await tx.lock(`${queries.name}:${officer.id}`);
-    if (releaseIds.length > 0) await queries.release(tx, officer.id, releaseIds);
-    if (skipIds.length > 0) await queries.renew(tx, officer.id, skipIds, holdEnd(now));
-
-    // One that they hold and do not name is one whose reply they never got.
-    const item =
-      (await queries.lockHeld(tx, line, now)) ??
-      (await queries.lockFree(tx, line, now, { evenSuspended: false })) ??
-      (await queries.lockFree(tx, line, now, { evenSuspended: true }));
-    if (item) await queries.hold(tx, item, officer.id, holdEnd(now));
-    return item;
+  const next = await requests.run(officer.id, async () => {
+    if (releaseIds.length > 0) await queries.release(db, officer.id, releaseIds);
+    if (skipIds.length > 0) await queries.renew(db, officer.id, skipIds, until);
+    return (
+      (await queries.holdNext(db, line, { now, until, evenSuspended: false })) ??
+      (await queries.holdNext(db, line, { now, until, evenSuspended: true }))
+    );
   });
-  return { next, waiting: await queries.countWaiting(services.db, line) };
+  const count = (): Promise<number> => queries.countWaiting(db, line);
+  return {
+    next,
+    waiting: await waitingCounts.share([queries.name, unitCode, office].join(), count),
+  };
 }

@@ -7,7 +7,7 @@ import type { Services } from '../../core/services.ts';
 import { findUser } from '../accounts/service.ts';
 import { notify } from '../notices/service.ts';
 import type { Authorship } from './columns.ts';
-import { insertDecision, listDecisions } from './queries.ts';
+import { insertDecision, listDecisions, type DecisionRow } from './queries.ts';
 
 export {
   INCIDENT_SUMMARIES,
@@ -18,7 +18,7 @@ export {
 } from './columns.ts';
 export { AREA_COLUMNS, OUTCOME_COLUMNS, UNIT_COLUMNS } from './csv-columns.ts';
 export { EvidenceFolder } from './evidence-folder.ts';
-export { handOutNext, holdEnd, type Line, type LineQueries } from './line.ts';
+export { handOutNext, holdEnd, type Hold, type Line, type LineQueries } from './line.ts';
 export { listDecisions, type DecisionRow } from './queries.ts';
 
 type ReportKind = 'incident' | 'result';
@@ -56,6 +56,10 @@ export const withOwnership = <Report extends Authorship>(
     ? { ...report, isMine: true, clientId: report.reporterClientId ?? undefined }
     : { ...report, isMine: false };
 
+/** No decision leaves a report pending, so most need no query. */
+const decisionsOn = async (sql: Sql, report: StoredReport): Promise<DecisionRow[]> =>
+  report.status === 'pending' ? [] : listDecisions(sql, report.id);
+
 /** Who decided what on a report. Anyone but an officer gets nothing. */
 export async function officerView(
   { vault }: Services,
@@ -64,7 +68,7 @@ export async function officerView(
   report: StoredReport,
 ): Promise<OfficerView> {
   if (actor.role !== 'officer') return {};
-  const decisions = await listDecisions(sql, report.id);
+  const decisions = await decisionsOn(sql, report);
   return {
     decisions: decisions.map((decision) => ({
       ...decision,
@@ -87,7 +91,7 @@ export async function isRepeat(
   report: StoredReport,
   review: ReportReview,
 ): Promise<boolean> {
-  const decisions = await listDecisions(sql, report.id);
+  const decisions = await decisionsOn(sql, report);
   const own = decisions.filter(({ reviewerId }) => reviewerId === actor.id);
   return own.some(({ clientId, status }) =>
     review.clientId ? clientId === review.clientId : status === review.status,

@@ -1,4 +1,3 @@
-import { scopeOf } from '@townbell/contract/accounts';
 import type { Review } from '@townbell/contract/common';
 import type {
   Assignment,
@@ -7,7 +6,6 @@ import type {
   Task,
   WaitingCompletion,
 } from '@townbell/contract/tasks';
-import { type Actor } from '../../core/access.ts';
 import type { Sql } from '../../core/database.ts';
 import { after, PAGE_LIMIT } from '../../core/paging.ts';
 import type { Timing } from '../../core/queued.ts';
@@ -57,22 +55,24 @@ export const listAssignmentsOf = (sql: Sql, now: Date, userId: string): Promise<
     userId,
   ]);
 
-/** Other users' completions in the actor's area, oldest assignment first. */
-export function listWaiting(
+/** Other users' completions in an area, oldest assignment first. */
+export const listWaiting = (
   sql: Sql,
   now: Date,
-  actor: Actor,
+  reviewerId: string,
+  areaCode: string,
   cursor?: string,
-): Promise<WaitingRow[]> {
-  return sql.unpreparedRows(
-    `select ${COLUMNS}, t.title as "taskTitle", earlier_rejection(a) as "earlierRejection",
+): Promise<WaitingRow[]> =>
+  sql.rows(
+    `select ${COLUMNS}, (select title from tasks where id = a.task_id) as "taskTitle",
+       earlier_rejection(a) as "earlierRejection",
        (select sealed_name from users where id = a.user_id) as "sealedName"
-     from assignments a join tasks t on t.id = a.task_id join units u on u.id = t.unit_id
-     where a.status = 'submitted' and a.user_id <> $2 and starts_with(u.code, $3) and a.id > $4
+     from assignments a
+     where a.status = 'submitted' and a.user_id <> $2 and in_area(a.unit_code, $3, ${areaCode.length})
+       and a.id > (select $4::bigint)
      order by a.id limit ${PAGE_LIMIT}`,
-    [now, actor.id, scopeOf(actor)?.code, after(cursor)],
+    [now, reviewerId, areaCode, after(cursor)],
   );
-}
 
 /** The users whom a task's `acceptedCount` counts. */
 export const listHolders = (
@@ -104,9 +104,7 @@ export const findPhotoAccess = (
   id: string,
 ): Promise<{ userId: string; photoCount: number; code: string } | undefined> =>
   sql.first(
-    `select a.user_id as "userId", a.photo_count as "photoCount", u.code
-     from assignments a join tasks t on t.id = a.task_id join units u on u.id = t.unit_id
-     where a.id = $1`,
+    'select user_id as "userId", photo_count as "photoCount", unit_code as code from assignments where id = $1',
     [id],
   );
 
@@ -125,8 +123,10 @@ export const insertAssignment = (
   userId: string,
 ): Promise<Assignment> =>
   sql.one(
-    `insert into assignments as a (updated_at, task_id, user_id, status, due_at, points, accepted_late)
-     select $1, id, $3, 'accepted', deadline, points, deadline < $1 from tasks where id = $2
+    `insert into assignments as a (updated_at, task_id, user_id, status, due_at, points, accepted_late, unit_code)
+     select $1, t.id, $3, 'accepted', deadline, points, deadline < $1, u.code
+     from tasks t join units u on u.id = t.unit_id where t.id = $2
+     for key share of u -- waits for an import that is changing the unit's code
      returning ${COLUMNS}`,
     [now, taskId, userId],
   );
@@ -163,4 +163,12 @@ export const saveReview = (
 
 export async function updatePhotoCount(sql: Sql, id: string, count: number): Promise<void> {
   await sql.run('update assignments set photo_count = $2 where id = $1', [id, count]);
+}
+
+/** Puts right each assignment's copy of its unit's code, after a new register has changed some. */
+export async function recodeAssignments(sql: Sql): Promise<void> {
+  await sql.run(
+    `update assignments set unit_code = u.code from tasks t join units u on u.id = t.unit_id
+     where t.id = task_id and u.previous_code is not null and unit_code <> u.code`,
+  );
 }

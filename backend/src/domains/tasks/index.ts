@@ -1,12 +1,18 @@
 import { isInScope } from '@townbell/contract/accounts';
 import type { Domain } from '../../core/domain.ts';
 import { removeFiles } from '../media/service.ts';
-import { findPhotoAccess, listAssignmentsOf, updatePhotoCount } from './assignment-queries.ts';
+import {
+  findPhotoAccess,
+  listAssignmentsOf,
+  recodeAssignments,
+  updatePhotoCount,
+} from './assignment-queries.ts';
 import { routes } from './routes.ts';
 import { freeSlotsOf } from './slots.ts';
 
 export const tasks: Domain = {
   routes,
+  onUnitsChanged: recodeAssignments,
 
   mediaParent: {
     kind: 'assignment',

@@ -1,3 +1,4 @@
+import { scopeOf } from '@townbell/contract/accounts';
 import type { Page, Review } from '@townbell/contract/common';
 import { shortName } from '@townbell/contract/names';
 import type { Assignment, WaitingCompletion } from '@townbell/contract/tasks';
@@ -17,7 +18,8 @@ export async function readReviewQueue(
   actor: Actor,
   cursor?: string,
 ): Promise<Page<WaitingCompletion>> {
-  const rows = await listWaiting(db, now(), actor, cursor);
+  const { code } = found(scopeOf(actor) ?? undefined, 'area');
+  const rows = await listWaiting(db, now(), actor.id, code, cursor);
   return toPage(
     rows.map((row) => ({ ...row, volunteerName: shortName(vault.open(row.sealedName)) })),
   );

@@ -1,6 +1,6 @@
-import { givenTask } from '@townbell/tests/tasks';
+import { givenCompletion, givenTask } from '@townbell/tests/tasks';
 import { REGISTER_HEADER as HEADER, importUnits } from '@townbell/tests/units';
-import { givenVolunteer, HOME, IN_OTHER_WARD } from '@townbell/tests/users';
+import { givenCoordinator, givenVolunteer, HOME, IN_OTHER_WARD } from '@townbell/tests/users';
 import { countRows, world } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 import { findUnitByCode } from './queries.ts';
@@ -113,6 +113,15 @@ test("a user whose unit moves ward joins that ward's leaderboard", async () => {
 
   const board = await neighbour.get('/leaderboard?scope=ward');
   expect(board.body.items.map((row) => row.name)).toEqual(['Musa Y.', 'Amina B.']);
+});
+
+test("work done in a unit that moves ward waits for that ward's coordinator", async () => {
+  const { id } = await givenCompletion(await givenVolunteer(), await givenTask({ area: HOME }));
+  const coordinator = await givenCoordinator({ scope: '24/11/02' });
+
+  await importUnits(MOVE_HOME);
+
+  expect((await coordinator.get('/assignments')).body.items).toMatchObject([{ id }]);
 });
 
 test('two units that swap codes stay swapped when the file is imported again', async () => {

@@ -7,25 +7,24 @@ export interface UnitRow extends Unit {
   puCount: number;
 }
 
-// Arrays come as JSON, which is several times quicker to parse.
-const COLUMNS = 'id, level, name, code, to_json(trail) as trail, parent_id as "parentId", lat, lng';
-const UNITS = `select ${COLUMNS}, to_json(path::text[]) as path, pu_count as "puCount" from units`;
+const COLUMNS = 'id::text, level, name, code, trail, parent_id::text as "parentId", lat, lng';
+const UNITS = `select ${COLUMNS}, path::text[], pu_count as "puCount" from units`;
 
 export const findUnit = (sql: Sql, id: string): Promise<UnitRow | undefined> =>
   sql.first(`${UNITS} where id = $1`, [id]);
 
 export const findUnits = (sql: Sql, ids: string[]): Promise<UnitRow[]> =>
-  sql.rows(`${UNITS} where id = any($1)`, [ids]);
+  sql.rowsAsJson(`${UNITS} where id = any($1)`, [ids]);
 
 export const findUnitByCode = (sql: Sql, code: string): Promise<UnitRow | undefined> =>
   sql.first(`${UNITS} where code = $1`, [code]);
 
 export const listChildren = (sql: Sql, parentId: string): Promise<UnitRow[]> =>
-  sql.rows(`${UNITS} where parent_id = $1 order by code`, [parentId]);
+  sql.rowsAsJson(`${UNITS} where parent_id = $1 order by code`, [parentId]);
 
 /** The states, the LGAs of the path's state, and every ward and polling unit of its LGA. */
 export const listAround = (sql: Sql, path: string[]): Promise<Unit[]> =>
-  sql.rows(
+  sql.rowsAsJson(
     `select ${COLUMNS} from units
      where parent_id = any(array(
        select id from units where id = any($1) and level <> 'pu'
@@ -37,4 +36,4 @@ export const listAround = (sql: Sql, path: string[]): Promise<Unit[]> =>
   );
 
 export const findUnitsByCode = (sql: Sql, codes: string[]): Promise<UnitRow[]> =>
-  sql.rows(`${UNITS} where code = any($1)`, [codes]);
+  sql.rowsAsJson(`${UNITS} where code = any($1)`, [codes]);

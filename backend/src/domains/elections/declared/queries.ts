@@ -1,5 +1,5 @@
 import type { DeclaredEntry, Shortfall, ShortfallsQuery, Votes } from '@townbell/contract/declared';
-import type { UnitRef } from '@townbell/contract/units';
+import { NATION, type UnitRef } from '@townbell/contract/units';
 import type { Sql } from '../../../core/database.ts';
 import { after, PAGE_LIMIT } from '../../../core/paging.ts';
 
@@ -20,10 +20,10 @@ export async function findCurrent(
   contestId: string,
   codes: string[],
 ): Promise<Map<string, NewEntry>> {
-  const rows = await sql.rows<NewEntry & { code: string }>(
-    `select u.code, d.unit_id as "unitId", d.version, d.votes, d.source
+  const rows = await sql.rowsAsJson<NewEntry & { code: string }>(
+    `select u.code, d.unit_id::text as "unitId", d.version, d.votes, d.source
      from units u join current_declared_results d on d.unit_id = u.id and d.contest_id = $1
-     where u.code = any($2)`,
+     where u.code = any((select $2::text[])::text[])`,
     [contestId, codes],
   );
   return new Map(rows.map((row) => [row.code, row]));
@@ -115,7 +115,7 @@ export const listShortfalls = (
        union all
        select d.contest_id, d.unit_id, party, figure::int, sum((t.votes -> party)::int)::int
        from declared d
-       join units state on state.parent_id = 1 and starts_with(state.code, d.code)
+       join units state on state.parent_id = ${NATION.id} and starts_with(state.code, d.code)
        join units lga on lga.parent_id = state.id
        join area_tallies t on (t.contest_id, t.area_id) = (d.contest_id, lga.id),
          jsonb_each(d.votes) as figures (party, figure)

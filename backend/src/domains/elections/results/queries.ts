@@ -76,6 +76,8 @@ export interface ResultContext {
   otherRegistered: number[];
   reporterLgas: number;
   reporterSuspended: boolean;
+  /** The unit's irregular sheets in this contest that have not been rejected. */
+  irregularIds: string[];
 }
 
 /** Every result for the same unit and contest as that one, oldest first. */
@@ -90,8 +92,11 @@ export const listResultsBeside = (sql: Sql, id: string): Promise<(ResultRow & Re
        ) as "otherRegistered",
        (select count(distinct lga_of(units))::int
         from results other join contests on contests.id = other.contest_id join units on units.id = other.pu_id
-        where other.reporter_id = r.reporter_id and contests.poll_date = c.poll_date
-       ) as "reporterLgas"
+        where (other.reporter_id, other.hidden) = (r.reporter_id, r.hidden) and contests.poll_date = c.poll_date
+       ) as "reporterLgas",
+       array(
+         select id from incidents where contest_id = c.id and unit_id = u.id and status <> 'rejected'
+       ) as "irregularIds"
      from results r
      join units u on u.id = r.pu_id
      join contests c on c.id = r.contest_id
@@ -169,22 +174,22 @@ export const insertUnitsFirstResult = (
 ): Promise<ResultRow | undefined> =>
   sql.first(
     `with sent as (${SENT}),
+     c as (select * from contests where id = $3 for key share),
+     u as (select * from units where id = $4 and level = 'pu'),
      unit as (
        insert into contest_units (contest_id, pu_id, unit_code, status)
-       select c.id, u.id, u.code, 'pending'
-       from sent join contests c on c.id = "contestId" join units u on u.id = "puId"
-       where u.level = 'pu' and u.path && c.unit_ids and votes - c.parties = '{}' and "sheetFromId" is null
-       for key share of c
-       on conflict do nothing returning *
+       select c.id, u.id, u.code, 'pending' from sent, c, u
+       where u.path && c.unit_ids and votes - c.parties = '{}' and "sheetFromId" is null
+       on conflict do nothing returning pu_id
      ),
      r as (${INSERT_SENT} where exists (select from unit) returning *),
      totals as (
        insert into area_tallies as total (contest_id, area_id, pending)
-       select contest_id, unnest(array[lga_of(u), ward_of(u)]), 1 from r join units u on u.id = r.pu_id
+       select contest_id, unnest(array[lga_of(u), ward_of(u)]), 1 from r, u
        on conflict (contest_id, area_id) do update set pending = total.pending + 1
      )
-     select ${COLUMNS} from r join units u on u.id = r.pu_id join contests c on c.id = r.contest_id`,
-    [reporterId, { ...result, ...timing }],
+     select ${COLUMNS} from r, u, c`,
+    [reporterId, { ...result, ...timing }, result.contestId, result.puId],
   );
 
 /** It stays the observer's result, with the original's photo and time. */

@@ -4,7 +4,6 @@ import type { Actor } from '../../../core/access.ts';
 import { found, notFound } from '../../../core/errors.ts';
 import type { Services } from '../../../core/services.ts';
 import { isOwn, officerView, withOwnership } from '../../reports/service.ts';
-import { listIrregularIds } from '../units/irregular-queries.ts';
 import { needsReview, rivalOf } from '../units/status.ts';
 import { flagsOf } from './flags.ts';
 import { findResult, listResultsBeside, type ResultContext, type ResultRow } from './queries.ts';
@@ -15,6 +14,10 @@ export const asSeenBy = (actor: Pick<Actor, 'id' | 'role'>, result: ResultRow): 
   votes: inBallotOrder(result.votes, result.parties),
   duplicate: actor.role === 'officer' ? result.duplicate : undefined,
 });
+
+/** Once accounts are deleted, each of their results stands for an observer. */
+const observerOf = ({ reporterId, id, correctsId }: ResultRow): string =>
+  reporterId ?? `of ${correctsId ?? id}`;
 
 function asSubmission(
   officer: Actor,
@@ -27,7 +30,7 @@ function asSubmission(
     votes: inBallotOrder(result.votes, result.parties),
     needsReview: needsReview(result, all),
     mayReview: !isOwn(officer, result) && result.correctedBy !== officer.id,
-    observers: new Set(agreeing.map(({ reporterId }) => reporterId)).size,
+    observers: new Set(agreeing.map(observerOf)).size,
     flags: flagsOf(result),
   };
 }
@@ -38,14 +41,10 @@ async function readAsOfficer(services: Services, officer: Actor, id: string): Pr
     all.find((other) => other.id === id),
     'result',
   );
-  const [history, irregularIds] = await Promise.all([
-    officerView(services, services.db, officer, result),
-    listIrregularIds(services.db, result),
-  ]);
   return {
     ...asSeenBy(officer, result),
-    ...history,
-    irregularIds,
+    ...(await officerView(services, services.db, officer, result)),
+    irregularIds: result.irregularIds,
     rival: rivalOf(result, all) ?? null,
     submissions: all
       .filter((other) => other === result || other.status !== 'rejected')

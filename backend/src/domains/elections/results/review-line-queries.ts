@@ -1,73 +1,54 @@
 import { MOST_WAITING_COUNTED } from '@townbell/contract/lines';
+import { NATION } from '@townbell/contract/units';
 import type { Sql } from '../../../core/database.ts';
-import type { Line } from '../../reports/service.ts';
+import type { Hold, Line } from '../../reports/service.ts';
 
-export interface WaitingUnit {
-  contestId: string;
-  puId: string;
-  /** The unit's oldest result that needs a review. */
-  resultId: string;
-}
-
-/** The units that need a review, in area $1 and for office $2. */
-const WAITING_UNITS = `
-  select contest_id as "contestId", pu_id as "puId", review_ids[1] as "resultId"
-  from contest_units unit
-  where review_ids <> '{}'
-    and ($1 = '' or (left(unit_code, 2) = left($1, 2) and starts_with(unit_code, $1)))
-    and ($2::text is null or contest_id = any(array(select id from contests where office = $2)))`;
+/** Whether a unit needs a review, in area $1 and for office $2. */
+const isWaiting = ({ unitCode, office }: Line): string => `review_ids <> '{}'
+  and (${unitCode === NATION.code} or (left(unit_code, 2) = left($1, 2) and starts_with(unit_code, $1)))
+  and (${office === undefined} or contest_id = any(array(select id from contests where office = $2)))`;
 
 export async function countWaiting(sql: Sql, line: Line): Promise<number> {
   const { count } = await sql.one<{ count: number }>(
-    `select count(*)::int from (${WAITING_UNITS} limit ${MOST_WAITING_COUNTED}) waiting`,
+    `select count(*)::int from (
+       select from contest_units where ${isWaiting(line)} limit ${MOST_WAITING_COUNTED}
+     ) waiting`,
     [line.unitCode, line.office],
   );
   return count;
 }
 
 /**
- * Locks the oldest unit that nobody holds, and in which the officer has sent or typed nothing that
- * waits. A unit whose waiting results are all from suspended users counts only if `evenSuspended`.
+ * Holds the oldest unit that nobody else holds, and in which the officer has sent or typed nothing
+ * that waits. Gives the oldest of its results that need a review.
  */
-export async function lockFreeUnit(
+export const holdNextUnit = (
   sql: Sql,
-  { unitCode, office, officerId, skipIds }: Line,
-  now: Date,
-  { evenSuspended }: { evenSuspended: boolean },
-): Promise<WaitingUnit | undefined> {
-  const [unit] = await sql.unpreparedRows<WaitingUnit>(
-    `${WAITING_UNITS}
-       and not review_ids && $4
-       and (held_by is null or held_until <= $5)
-       and (
-         select bool_and((r.reporter_id is distinct from $3 or r.hidden) and r.corrected_by is distinct from $3)
-           and ($6 or bool_or(reporter.suspended_at is null))
-         from results r left join users reporter on reporter.id = r.reporter_id
-         where r.id = any(review_ids)
-       )
-     order by review_ids[1] limit 1 for no key update of unit skip locked`,
-    [unitCode, office, officerId, skipIds, now, evenSuspended],
-  );
-  return unit;
-}
-
-export const lockHeldUnit = (sql: Sql, line: Line): Promise<WaitingUnit | undefined> =>
+  line: Line,
+  { now, until, evenSuspended }: Hold,
+): Promise<{ id: string } | undefined> =>
   sql.first(
-    `${WAITING_UNITS} and held_by = $3 and not review_ids && $4 limit 1 for no key update of unit`,
-    [line.unitCode, line.office, line.officerId, line.skipIds],
+    `with held as (
+       select contest_id, pu_id from contest_units
+       where ${isWaiting(line)} and not review_ids && $4 and held_by = $3
+       limit 1 for no key update
+     ), free as (
+       select contest_id, pu_id from contest_units
+       where ${isWaiting(line)} and not review_ids && $4 and (held_by is null or held_until <= $5)
+         and not exists (select from held)
+         and (
+           select bool_and((r.reporter_id is distinct from $3 or r.hidden) and r.corrected_by is distinct from $3)
+             and ($7 or bool_or(reporter.suspended_at is null))
+           from results r left join users reporter on reporter.id = r.reporter_id
+           where r.id = any(review_ids)
+         )
+       order by review_ids[1] limit 1 for no key update skip locked
+     )
+     update contest_units set held_by = $3, held_until = $6
+     where (contest_id, pu_id) = (select * from held union all select * from free)
+     returning review_ids[1] as id`,
+    [line.unitCode, line.office, line.officerId, line.skipIds, now, until, evenSuspended],
   );
-
-export async function holdUnit(
-  sql: Sql,
-  { contestId, puId }: WaitingUnit,
-  officerId: string,
-  until: Date,
-): Promise<void> {
-  await sql.run(
-    'update contest_units set held_by = $3, held_until = $4 where contest_id = $1 and pu_id = $2',
-    [contestId, puId, officerId, until],
-  );
-}
 
 export async function renewHolds(
   sql: Sql,

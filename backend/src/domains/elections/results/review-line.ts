@@ -5,12 +5,10 @@ import { handOutNext, type LineQueries } from '../../reports/service.ts';
 import { readResult } from './reading.ts';
 import * as queries from './review-line-queries.ts';
 
-const RESULT_LINE: LineQueries<queries.WaitingUnit> = {
+const RESULT_LINE: LineQueries = {
   name: 'review line',
   countWaiting: queries.countWaiting,
-  lockHeld: queries.lockHeldUnit,
-  lockFree: queries.lockFreeUnit,
-  hold: queries.holdUnit,
+  holdNext: queries.holdNextUnit,
   renew: queries.renewHolds,
   release: queries.releaseUnits,
 };
@@ -22,5 +20,5 @@ export async function nextToReview(
   request: NextResultRequest,
 ): Promise<NextResult> {
   const { next, waiting } = await handOutNext(services, actor, request, RESULT_LINE);
-  return { result: next ? await readResult(services, actor, next.resultId) : null, waiting };
+  return { result: next ? await readResult(services, actor, next.id) : null, waiting };
 }

@@ -11,7 +11,7 @@ import {
   tallyOf,
   verify,
 } from '@townbell/tests/reports';
-import { givenOfficer, givenVolunteer } from '@townbell/tests/users';
+import { givenOfficer, givenVolunteer, givenVolunteers, PASSWORD } from '@townbell/tests/users';
 import { ok, times, world } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 
@@ -183,4 +183,13 @@ test('a correction that changes nothing is refused', async () => {
   const reply = await (await givenOfficer()).post(`/results/${id}/correction`, aResult());
 
   expect(reply.body.error.message).toBe('These are the figures that it already has.');
+});
+
+test('two observers who agree still count as two once their accounts are deleted', async () => {
+  const [contest, observers] = [await givenContest(), await givenVolunteers(2)];
+  const [result] = await Promise.all(observers.map((by) => givenResult(contest, { by })));
+
+  for (const observer of observers) await ok(observer.delete('/me', { password: PASSWORD }));
+
+  expect((await resultAs(await givenOfficer(), result)).submissions[0].observers).toBe(2);
 });

@@ -1,6 +1,7 @@
 import type { Contest } from '@townbell/contract/contests';
 import { MAX_PARTIES } from '@townbell/contract/figures';
 import type { UnverifiedStatus, UnverifiedUnit } from '@townbell/contract/tally';
+import { NATION } from '@townbell/contract/units';
 import type { Sql } from '../../../core/database.ts';
 import { INCIDENT_SUMMARIES, RESULT_SUMMARIES, type SummaryRow } from '../../reports/service.ts';
 import type { Subtotal } from '../units/status.ts';
@@ -12,13 +13,13 @@ export interface ChildSubtotal extends Subtotal {
 
 /** Each state comes as one row for each of its LGAs. */
 export const listStateSubtotals = (sql: Sql, contestId: string): Promise<ChildSubtotal[]> =>
-  sql.rows(
-    `select state.id as "childId", verified, pending, irregular, not_held as "notHeld",
+  sql.rowsAsJson(
+    `select state.id::text as "childId", verified, pending, irregular, not_held as "notHeld",
        registered, accredited, rejected, votes
      from units state
      join units lga on lga.parent_id = state.id
      join area_tallies on area_id = lga.id and contest_id = $1
-     where state.parent_id = 1`,
+     where state.parent_id = ${NATION.id}`,
     [contestId],
   );
 
@@ -28,8 +29,8 @@ export const listAreaSubtotals = (
   contestId: string,
   parentId: string,
 ): Promise<ChildSubtotal[]> =>
-  sql.rows(
-    `select u.id as "childId", verified, pending, irregular, not_held as "notHeld",
+  sql.rowsAsJson(
+    `select u.id::text as "childId", verified, pending, irregular, not_held as "notHeld",
        registered, accredited, rejected, votes
      from units u join area_tallies on area_id = u.id and contest_id = $1 where u.parent_id = $2`,
     [contestId, parentId],
@@ -41,8 +42,8 @@ export const listUnitSubtotals = (
   contestId: string,
   unitId: string,
 ): Promise<ChildSubtotal[]> =>
-  sql.rows(
-    `select u.id as "childId", (cu.status = 'verified')::int as verified,
+  sql.rowsAsJson(
+    `select u.id::text as "childId", (cu.status = 'verified')::int as verified,
        (cu.status = 'pending')::int as pending, (cu.status = 'irregular')::int as irregular,
        (cu.status = 'notHeld')::int as "notHeld",
        coalesce(registered, 0) as registered, coalesce(accredited, 0) as accredited,

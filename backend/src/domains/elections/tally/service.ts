@@ -23,10 +23,13 @@ function addUp(
     subtotals.reduce((total, subtotal) => total + subtotal[figure], 0);
 
   // A party that has left the ballot is listed too, if a verified sheet gives it votes.
-  const votes = Object.fromEntries(contest.parties.map((party) => [party, 0]));
+  const votes: Record<string, number> = {};
+  for (const party of contest.parties) votes[party] = 0;
   for (const subtotal of subtotals) {
-    for (const [party, count] of Object.entries(subtotal.votes))
-      if (count > 0) votes[party] = (votes[party] ?? 0) + count;
+    for (const party in subtotal.votes) {
+      const count = subtotal.votes[party];
+      if (count) votes[party] = (votes[party] ?? 0) + count;
+    }
   }
 
   const [verified, pending, irregular] = [sum('verified'), sum('pending'), sum('irregular')];

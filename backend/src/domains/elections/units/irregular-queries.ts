@@ -4,7 +4,6 @@ import type { UnitRef } from '@townbell/contract/units';
 import type { Sql } from '../../../core/database.ts';
 import { after } from '../../../core/paging.ts';
 import { REPORT_COLUMNS } from '../../reports/service.ts';
-import type { ContestUnit } from './queries.ts';
 
 /** A result sheet that does not add up. It is stored as an incident that names its contest. */
 export interface IrregularSheet extends Pick<
@@ -25,20 +24,8 @@ export const listIrregularSheets = (
 ): Promise<IrregularSheet[]> =>
   sql.rows(
     `select ${REPORT_COLUMNS}, unit_ref(u) as unit, r.figures,
-       (select '/media/' || id from media where parent_kind = 'incident' and parent_id = r.id
-        order by position limit 1) as "sheetPhotoUrl"
+       (media_urls('incident', r.id))[1] as "sheetPhotoUrl"
      from incidents r join units u on u.id = r.unit_id
      where r.contest_id = $1 and starts_with(r.unit_code, $2) and r.id > $3 order by r.id limit $4`,
     [contestId, unitCode, after(cursor), limit],
   );
-
-export async function listIrregularIds(
-  sql: Sql,
-  { contestId, puId }: ContestUnit,
-): Promise<string[]> {
-  const sheets = await sql.rows<{ id: string }>(
-    `select id from incidents where contest_id = $1 and unit_id = $2 and status <> 'rejected'`,
-    [contestId, puId],
-  );
-  return sheets.map(({ id }) => id);
-}
