@@ -8,7 +8,7 @@ import { idempotentTransaction } from '../../../core/idempotency.ts';
 import type { Services } from '../../../core/services.ts';
 import { isRepeat, mustBeReviewable, mustNotBeOwn, recordDecision } from '../../reports/service.ts';
 import { mustBelongToContest } from '../contests/ballot.ts';
-import { changeUnit } from '../units/service.ts';
+import { changeUnit, changeUnitOf } from '../units/service.ts';
 import {
   findResult,
   findResultRef,
@@ -68,8 +68,7 @@ export async function reviewResult(
       await recordDecision(services, tx, actor, 'result', result, decision);
     }
 
-    const unit = found(await findResultRef(tx, id), 'result');
-    await changeUnit(tx, unit, async () => {
+    await changeUnitOf(tx, id, async (unit) => {
       const all = await listUnitResults(tx, unit);
       const result = found(
         all.find((other) => other.id === id),

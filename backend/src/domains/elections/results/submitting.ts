@@ -7,7 +7,7 @@ import type { Timing } from '../../../core/queued.ts';
 import type { Services } from '../../../core/services.ts';
 import { announceStatus, isOwn } from '../../reports/service.ts';
 import { mustBelongToContest } from '../contests/ballot.ts';
-import { changeUnit } from '../units/service.ts';
+import { changeUnit, changeUnitOf } from '../units/service.ts';
 import * as queries from './queries.ts';
 import { asSeenBy } from './reading.ts';
 
@@ -68,7 +68,6 @@ export async function submitResult(
 
 /** With its photo in, a result joins the review line. */
 export async function receiveSheet(services: Services, tx: Transaction, id: string): Promise<void> {
-  const result = found(await queries.findResultRef(tx, id), 'result');
-  await changeUnit(tx, result, () => supersedeEarlier(services, tx, id));
+  await changeUnitOf(tx, id, () => supersedeEarlier(services, tx, id));
   services.live.publish(tx, ['officers'], { type: 'report.photo', id });
 }

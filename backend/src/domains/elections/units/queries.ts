@@ -8,14 +8,28 @@ export interface ContestUnit {
   puId: string;
 }
 
+const STATE_COLUMNS = 'status, verified_id as "verifiedId", review_ids as "reviewIds"';
+
 /** Gives the unit's state, and makes others who would change its results wait for `tx`. */
 export const lockUnit = (tx: Transaction, { contestId, puId }: ContestUnit): Promise<UnitState> =>
   tx.one(
     `insert into contest_units (contest_id, pu_id, unit_code)
      select $1, id, code from units where id = $2
      on conflict (contest_id, pu_id) do update set unit_code = excluded.unit_code
-     returning status, verified_id as "verifiedId", review_ids as "reviewIds"`,
+     returning ${STATE_COLUMNS}`,
     [contestId, puId],
+  );
+
+/** The same for the unit that a result is from. */
+export const lockUnitOf = (
+  tx: Transaction,
+  resultId: string,
+): Promise<(ContestUnit & UnitState) | undefined> =>
+  tx.first(
+    `select contest_id as "contestId", pu_id as "puId", ${STATE_COLUMNS} from contest_units
+     where (contest_id, pu_id) = (select contest_id, pu_id from results where id = $1)
+     for no key update`,
+    [resultId],
   );
 
 /** The same for all units at once. Reading goes on. */

@@ -1,23 +1,20 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from '../../../core/database.ts';
+import { found } from '../../../core/errors.ts';
 import * as queries from './queries.ts';
-import { changeInTotals, duplicateOf, stateOf } from './status.ts';
+import { changeInTotals, duplicateOf, stateOf, type UnitState } from './status.ts';
 
 /**
- * Every change to a unit's results or irregular sheets runs inside this. It locks the unit, and
- * afterwards puts right all that follows from them: duplicates, the review line and the tally.
+ * Puts right all that follows from a unit's results: duplicates, the review line and the tally.
  *
  * Adding up every sheet on each read is too slow, and one national total would make every officer
  * queue for one row. So the tally is kept for each ward and each LGA.
  */
-export async function changeUnit<Outcome>(
+async function settleUnit(
   tx: Transaction,
   unit: queries.ContestUnit,
-  change: () => Promise<Outcome>,
-): Promise<Outcome> {
-  const before = await queries.lockUnit(tx, unit);
-  const outcome = await change();
-
+  before: UnitState,
+): Promise<void> {
   const facts = await queries.findUnitFacts(tx, unit);
   const { results } = facts;
   for (const result of results) {
@@ -29,6 +26,29 @@ export async function changeUnit<Outcome>(
   if (!isDeepStrictEqual(after, before)) await queries.updateUnitState(tx, unit, after);
   if (after.status !== before.status || after.verifiedId !== before.verifiedId)
     await queries.addToTotals(tx, unit, changeInTotals(before, after, results));
+}
+
+/** Every change to a unit's results or irregular sheets runs inside this, which locks and then settles it. */
+export async function changeUnit<Outcome>(
+  tx: Transaction,
+  unit: queries.ContestUnit,
+  change: () => Promise<Outcome>,
+): Promise<Outcome> {
+  const before = await queries.lockUnit(tx, unit);
+  const outcome = await change();
+  await settleUnit(tx, unit, before);
+  return outcome;
+}
+
+/** The same for the unit that a result is from. */
+export async function changeUnitOf<Outcome>(
+  tx: Transaction,
+  resultId: string,
+  change: (unit: queries.ContestUnit) => Promise<Outcome>,
+): Promise<Outcome> {
+  const { contestId, puId, ...before } = found(await queries.lockUnitOf(tx, resultId), 'result');
+  const outcome = await change({ contestId, puId });
+  await settleUnit(tx, { contestId, puId }, before);
   return outcome;
 }
 
