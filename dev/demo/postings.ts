@@ -4,14 +4,19 @@ import { ok, type SignedInCaller } from '../server/caller.ts';
 import { nth, type Cast } from './cast.ts';
 import { DEMO_WARD } from './sample-register.ts';
 
-/** Posts the group leader and some neighbours for today's practice election, each at another stage. */
+/** Posts the group leader and some neighbours for today's practice election, at every stage. */
 export async function seedPostings({ groupLeader, neighbours }: Cast): Promise<void> {
   const pollDate = lagosDay(Date.now());
   const arrived = { at: clockOn(pollDate, '07:40').toISOString() };
-  const openedAt = (clock: string, materialsComplete = true): Answers => ({
+  const finished: Answers = {
     arrived,
-    opened: { at: clockOn(pollDate, clock).toISOString(), materialsComplete, bvasWorking: true },
-  });
+    opened: {
+      at: clockOn(pollDate, '08:25').toISOString(),
+      materialsComplete: true,
+      bvasWorking: true,
+    },
+    counted: { resultPosted: true },
+  };
 
   async function post(observer: SignedInCaller, code: string, answers?: Answers): Promise<void> {
     const posting = { pollDate, unitId: (await observer.unit(code)).id };
@@ -19,16 +24,13 @@ export async function seedPostings({ groupLeader, neighbours }: Cast): Promise<v
     if (answers) await ok(observer.post('/me/posting/answers', { ...posting, answers }));
   }
 
-  await Promise.all([
-    post(groupLeader, `${DEMO_WARD}/003`, { arrived }),
-    post(nth(neighbours, 0), `${DEMO_WARD}/001`, {
-      ...openedAt('08:25'),
-      counted: { resultPosted: true },
-    }),
-    post(nth(neighbours, 1), `${DEMO_WARD}/009`),
-    post(nth(neighbours, 2), `${DEMO_WARD}/010`, { arrived, notHeld: { reason: 'noOfficials' } }),
-    post(nth(neighbours, 3), '19/01/01/001', openedAt('09:10')),
-    post(nth(neighbours, 4), '32/01/01/001', openedAt('11:05', false)),
-    post(nth(neighbours, 5), '37/01/01/001', openedAt('08:30')),
-  ]);
+  // These seven have sent their sheets.
+  for (const [index, neighbour] of neighbours.slice(0, 7).entries())
+    await post(neighbour, `${DEMO_WARD}/00${index + 1}`, finished);
+  await post(groupLeader, `${DEMO_WARD}/008`, { arrived });
+  await post(nth(neighbours, 8), `${DEMO_WARD}/009`);
+  await post(nth(neighbours, 9), `${DEMO_WARD}/010`, {
+    arrived,
+    notHeld: { reason: 'noOfficials' },
+  });
 }

@@ -16,7 +16,7 @@ const INCIDENTS: Pick<NewElectionIncident, 'type' | 'severity' | 'description'>[
   {
     type: 'materialsLate',
     severity: 'low',
-    description: 'Officials came at 10:40. About 200 people were waiting.',
+    description: 'Officials came two hours late. About 200 people were waiting.',
   },
   {
     type: 'voteBuying',

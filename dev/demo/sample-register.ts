@@ -28,7 +28,7 @@ export function sampleRegister(): Buffer {
       const lgaCode = `${pad(stateIndex + 1)}/${pad(lgaIndex + 1)}`;
       for (const ward of numbers(lgaCode === DEMO_LGA ? 8 : 2)) {
         const wardCode = `${lgaCode}/${pad(ward)}`;
-        for (const unit of numbers(wardCode === DEMO_WARD ? 12 : 3)) {
+        for (const unit of numbers(lgaCode === DEMO_LGA ? 12 : 3)) {
           const name = wardCode === DEMO_WARD && unit === 2 ? LONG_NAME : `Sample unit ${unit}`;
           rows.push([
             `${wardCode}/${pad(unit, 3)}`,

@@ -17,7 +17,8 @@ import { seedPostings } from './postings.ts';
 import { seedReports } from './reports.ts';
 import { seedTasks } from './tasks.ts';
 
-const HISTORY_SEED = 19_601_001;
+/** With either register, this one leaves the volunteer less than 50 points behind a neighbour. */
+const HISTORY_SEED = 19_601_025;
 const ELECTION_SEED = 19_990_529;
 
 /** Thousands of members and what they have done. Over HTTP it would take minutes, and be dated now. */

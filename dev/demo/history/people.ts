@@ -44,7 +44,7 @@ function planCast(placeAt: PlaceAt): Person[] {
       role: 'coordinator',
       scope: placeAt(DEMO_STATE),
     },
-    person(LOGINS.volunteer, 1, 74.5, 0.6),
+    person(LOGINS.volunteer, 1, 85.5, 0.75),
     person(LOGINS.groupLeader, 2, 61.5, 0.45),
     ...NEIGHBOURS.map((who, index): Person => {
       const neighbour = person(who, index, 90.5 - 2 * index, 0.85 - 0.05 * index);
