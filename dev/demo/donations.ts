@@ -10,7 +10,10 @@ const GIFTS = [
   { naira: 2000, payments: 1 },
 ];
 
-export async function seedDonations({ services }: Server, { neighbours }: Cast): Promise<void> {
+export async function seedDonations(
+  { services }: Server,
+  { admin, neighbours }: Cast,
+): Promise<void> {
   const usesRealProcessor = services.settings.FLUTTERWAVE_API_URL.startsWith('https:');
   if (usesRealProcessor) return;
 
@@ -19,4 +22,6 @@ export async function seedDonations({ services }: Server, { neighbours }: Cast):
     const { checkoutUrl } = await ok(nth(neighbours, index).post<Donation>('/donations', gift));
     for (let paid = 0; paid < payments; paid += 1) await fetch(`${checkoutUrl}/pay`);
   }
+  // This gives the audit log an entry under Donations.
+  await ok(admin.get('/ledger.csv'));
 }
