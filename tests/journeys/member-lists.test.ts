@@ -63,6 +63,19 @@ test('an import that is tried again after a lost reply says how many it added', 
   await see('3 members added.');
 });
 
+test('an import that is answered late does not close the screen that the leader went back to', async () => {
+  await openMemberList();
+  await chooseFile(aMemberCsv(3));
+  await see('Import 3 members');
+  const release = link.holdReply(/import$/);
+  await tap('Import 3 members');
+  await tap('Back');
+  release();
+  await see('3 members added.');
+  await tap('Add member');
+  await see('Save member');
+});
+
 test.each([
   ['a short list', 3],
   ['a list longer than the phone holds', 120],

@@ -146,6 +146,14 @@ export type RouteProps<Name extends keyof Routes> = Pick<
 export const useAppNavigation = (): NativeStackNavigationProp<Routes> =>
   useNavigation<NativeStackNavigationProp<Routes>>();
 
+/** Goes back once some work is done, unless the user has gone to another screen meanwhile. */
+export function useLeave(): () => void {
+  const navigation = useAppNavigation();
+  return () => {
+    if (navigation.isFocused()) navigation.goBack();
+  };
+}
+
 /** For a screen that is chosen from a table, such as the menu. */
 export function useOpenScreen(): (screen: PlainRoute) => void {
   const navigation = useAppNavigation();

@@ -5,7 +5,7 @@ import { useAccountTools } from '../../api/own-account';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
-import { useAppNavigation } from '../../routing/routes';
+import { useAppNavigation, useLeave } from '../../routing/routes';
 
 export const useHasNewNotice = (): boolean => useMe().consentVersion < CONSENT_VERSION;
 
@@ -22,12 +22,12 @@ export function NewNoticePrompt(): ReactNode {
 }
 
 export function ConsentFooter(): ReactNode {
-  const navigation = useAppNavigation();
+  const leave = useLeave();
   const { agreeToNotice } = useAccountTools();
 
   async function agree(): Promise<void> {
     await agreeToNotice();
-    if (navigation.isFocused()) navigation.goBack();
+    leave();
   }
 
   return (

@@ -18,7 +18,7 @@ import { useRecordForm } from '../../components/forms/use-record-form';
 import { WithRecord } from '../../components/layout/WithRecord';
 import { ConfirmButton } from '../../components/ui/SheetButton';
 import { labelOf } from '../../format/labels';
-import { useAppNavigation, type RouteProps } from '../../routing/routes';
+import { useLeave, type RouteProps } from '../../routing/routes';
 
 const BadgeFields = BadgeDetails.omit({ rule: true }).extend({
   metric: BadgeMetric,
@@ -40,7 +40,7 @@ const describe = ({ name, description, metric, threshold }: Badge): Description 
 });
 
 function BadgeForm({ badge }: { badge?: Badge }): ReactNode {
-  const navigation = useAppNavigation();
+  const leave = useLeave();
   const api = useBadgeApi();
   const deleteBadge = useDeleteBadge();
   const draft = useRecordForm(BadgeFields, { record: badge, api, valuesOf, describe });
@@ -49,7 +49,7 @@ function BadgeForm({ badge }: { badge?: Badge }): ReactNode {
   async function remove(id: string): Promise<void> {
     await deleteBadge(id);
     await draft.forget();
-    navigation.goBack();
+    leave();
   }
 
   return (

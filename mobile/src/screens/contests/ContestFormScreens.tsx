@@ -30,7 +30,7 @@ import { UnitSelector } from '../../components/units/UnitSelector';
 import { contestTitle } from '../../format/contests';
 import { daysFromToday, formatDay } from '../../format/times';
 import { nameOf, whereIs } from '../../format/units';
-import { useAppNavigation, type RouteProps } from '../../routing/routes';
+import { useLeave, type RouteProps } from '../../routing/routes';
 
 const ContestFields = ContestDetails.extend({
   // Named as the server names it, so that a refusal lands on it.
@@ -87,7 +87,7 @@ function StatusButton({ contest }: { contest: Contest }): ReactNode {
 }
 
 function DeleteButton({ contest }: { contest: Contest }): ReactNode {
-  const navigation = useAppNavigation();
+  const leave = useLeave();
   const deleteContest = useDeleteContest(contest.id);
   return (
     <ConfirmButton
@@ -95,7 +95,7 @@ function DeleteButton({ contest }: { contest: Contest }): ReactNode {
       question={`Delete ${contestTitle(contest.name)}?`}
       consequence="This cannot be undone. A contest that has results cannot be deleted."
       answer="Yes, delete it"
-      onPress={() => deleteContest().then(() => navigation.goBack())}
+      onPress={() => deleteContest().then(leave)}
     />
   );
 }

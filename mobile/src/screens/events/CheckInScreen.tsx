@@ -24,7 +24,7 @@ import { Text } from '../../components/ui/Text';
 import { toast } from '../../components/ui/toast';
 import type { Fix } from '../../device/device';
 import { messageOf } from '../../network/api-error';
-import { useAppNavigation, type RouteProps } from '../../routing/routes';
+import { useLeave, type RouteProps } from '../../routing/routes';
 import { useDevice } from '../../session/context';
 
 // A hopeless check-in is stopped here. Queued, it would be refused only after the user had left.
@@ -43,7 +43,7 @@ const CodeForm = z.object({
 });
 
 function Ways({ event }: { event: CivicEvent }): ReactNode {
-  const navigation = useAppNavigation();
+  const leave = useLeave();
   const enqueue = useEnqueue();
   const { Scanner } = useDevice();
   const isFocused = useIsFocused();
@@ -54,7 +54,7 @@ function Ways({ event }: { event: CivicEvent }): ReactNode {
   /** The event's screen shows what becomes of it. */
   async function send(proof: CheckIn): Promise<void> {
     await enqueue(checkInAt(event, proof));
-    if (navigation.isFocused()) navigation.goBack();
+    leave();
   }
 
   function sendScanned(code: string): void {

@@ -13,12 +13,12 @@ import { toast } from '../../components/ui/toast';
 import type { KeptFile } from '../../device/device';
 import { countOf } from '../../format/words';
 import { messageOf } from '../../network/api-error';
-import { useAppNavigation, type RouteProps } from '../../routing/routes';
+import { useLeave, type RouteProps } from '../../routing/routes';
 import { useDevice } from '../../session/context';
 import { ImportPreview } from './ImportPreview';
 
 export function ImportMembersScreen({ route }: RouteProps<'ImportMembers'>): ReactNode {
-  const navigation = useAppNavigation();
+  const leave = useLeave();
   const device = useDevice();
   const sendFile = useSendMemberFile(route.params.id);
   const [preview, setPreview] = useState<ImportReport & { file: KeptFile }>();
@@ -41,7 +41,7 @@ export function ImportMembersScreen({ route }: RouteProps<'ImportMembers'>): Rea
     const { added } = await sendFile(file, 'save', columns);
     device.files.remove(file.name);
     toast(`${countOf(added, 'member')} added.`);
-    navigation.goBack();
+    leave();
   }
 
   const header = (

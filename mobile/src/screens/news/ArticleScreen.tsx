@@ -13,11 +13,12 @@ import { Text } from '../../components/ui/Text';
 import { formatMoment } from '../../format/times';
 import { nameOf } from '../../format/units';
 import { countOf, dotted } from '../../format/words';
-import { useAppNavigation, type RouteProps } from '../../routing/routes';
+import { useAppNavigation, useLeave, type RouteProps } from '../../routing/routes';
 import { useDevice } from '../../session/context';
 
 function ArticleTools({ id }: { id: string }): ReactNode {
   const navigation = useAppNavigation();
+  const leave = useLeave();
   const retract = useRetractArticle(id);
   return (
     <ButtonRow>
@@ -26,7 +27,7 @@ function ArticleTools({ id }: { id: string }): ReactNode {
         question="Retract this article?"
         consequence="It leaves the feed for good."
         answer="Yes, retract it"
-        onPress={() => retract().then(() => navigation.goBack())}
+        onPress={() => retract().then(leave)}
       />
       <Button
         grow

@@ -15,7 +15,7 @@ import { Chevron, RowCard } from '../../components/ui/Row';
 import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
 import { nameOf } from '../../format/units';
-import { useAppNavigation, type RouteProps } from '../../routing/routes';
+import { useLeave, type RouteProps } from '../../routing/routes';
 import { PeopleList } from './PeopleList';
 import { describePerson } from './person-words';
 
@@ -34,14 +34,14 @@ interface ConfirmationProps {
 }
 
 function Confirmation({ person, unit, onClose }: ConfirmationProps): ReactNode {
-  const navigation = useAppNavigation();
+  const leave = useLeave();
   const { appoint } = useAppointments();
   const warning = postGivenUp(person);
 
   async function confirm(): Promise<void> {
     await appoint(person.id, unit.id);
     onClose();
-    if (navigation.isFocused()) navigation.goBack();
+    leave();
   }
 
   return (

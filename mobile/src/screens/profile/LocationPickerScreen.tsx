@@ -11,11 +11,11 @@ import { Text } from '../../components/ui/Text';
 import { choiceLabel } from '../../components/units/labels';
 import { UnitChooser } from '../../components/units/UnitChooser';
 import { useUnitChoice } from '../../components/units/use-unit-choice';
-import { useAppNavigation } from '../../routing/routes';
+import { useLeave } from '../../routing/routes';
 
 /** The first pick after joining, and each later change from Profile. */
 export function LocationPickerScreen(): ReactNode {
-  const navigation = useAppNavigation();
+  const leave = useLeave();
   const { homeUnit } = useMe();
   const chooseHomeUnit = useChooseHomeUnit();
   const choice = useUnitChoice(NATION, 'pu', homeUnit?.code);
@@ -27,7 +27,7 @@ export function LocationPickerScreen(): ReactNode {
 
   async function move(): Promise<void> {
     await chooseHomeUnit(choice.unit.id);
-    navigation.goBack();
+    leave();
   }
 
   const footer = homeUnit ? (

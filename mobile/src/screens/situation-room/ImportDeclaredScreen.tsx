@@ -18,7 +18,7 @@ import type { KeptFile } from '../../device/device';
 import { contestTitle } from '../../format/contests';
 import { countOf } from '../../format/words';
 import { messageOf } from '../../network/api-error';
-import { useAppNavigation, type RouteProps } from '../../routing/routes';
+import { useLeave, type RouteProps } from '../../routing/routes';
 import { useDevice } from '../../session/context';
 import { SOURCE_HINT } from './declared-words';
 import { changesText, DeclaredPreview } from './DeclaredPreview';
@@ -26,7 +26,7 @@ import { changesText, DeclaredPreview } from './DeclaredPreview';
 const SourceForm = DeclaredImportFields.pick({ source: true });
 
 export function ImportDeclaredScreen({ route }: RouteProps<'ImportDeclared'>): ReactNode {
-  const navigation = useAppNavigation();
+  const leave = useLeave();
   const device = useDevice();
   const contest = useContest(route.params.contestId).data;
   const sendFile = useSendDeclaredFile(route.params.contestId);
@@ -52,7 +52,7 @@ export function ImportDeclaredScreen({ route }: RouteProps<'ImportDeclared'>): R
     const { added, corrected } = await sendFile(preview.file, { mode: 'save', source });
     device.files.remove(preview.file.name);
     toast(`${countOf(added + corrected, 'declared result')} saved.`);
-    if (navigation.isFocused()) navigation.goBack();
+    leave();
   });
 
   const footer =
