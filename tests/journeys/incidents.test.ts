@@ -13,8 +13,10 @@ import {
   screen,
   see,
   seeLabel,
+  seeNoMore,
   takePhotos,
   tap,
+  waitFor,
 } from './app.tsx';
 
 const SEEN = 'Cash is being handed out beside the queue.';
@@ -218,19 +220,37 @@ test('a coordinator takes a civic report through to resolved', async () => {
   await see('Reopen');
 });
 
-test('a report sent while its photo is still being shrunk goes with the photo', async () => {
+/** Gives the function that lets the photo finish shrinking. */
+async function chooseSlowPhoto() {
   await openAppAs(await givenVolunteer());
   await writeIncident();
-  let finishShrinking;
-  const shrinking = new Promise((resolve) => (finishShrinking = resolve));
+  let finish;
+  const shrinking = new Promise((resolve) => (finish = resolve));
   phone.makePhoto = () => shrinking;
   await tap('Gallery');
+  return async () => finish(dataUri(await aPhoto()));
+}
 
+test('a report sent while its photo is still being shrunk goes with the photo', async () => {
+  const finishShrinking = await chooseSlowPhoto();
   await tap('Send report');
-  finishShrinking(dataUri(await aPhoto()));
+  await finishShrinking();
 
   await see('Pending');
   expect(await countRows('media')).toBe(1);
+});
+
+test('a form left while its photo is still being shrunk keeps the photo', async () => {
+  const finishShrinking = await chooseSlowPhoto();
+  await tap('Back');
+  await seeNoMore('Send report');
+  await finishShrinking();
+  await waitFor(async () =>
+    expect((await phone.device.storage.keys()).join()).not.toContain(':camera:'),
+  );
+
+  await tap('Report');
+  await seeLabel('Remove photo 1');
 });
 
 test('a report does not vanish when the signal goes just after it is sent', async () => {

@@ -77,11 +77,15 @@ export class Drafts {
     return this.store.remove(keyOf(form));
   }
 
-  /** Android may end the app while the camera is open, so where the photo belongs is saved first. */
-  whileAtCamera(trip: CameraTrip, visit: () => Promise<void>): Promise<void> {
+  /**
+   * Android may end the app while the camera is open, so where the photo belongs is saved first.
+   * What `visit` gives goes into the draft, since its form may have been closed by then.
+   */
+  whileAtCamera(trip: CameraTrip, visit: () => Promise<KeptFile[]>): Promise<void> {
     const done = this.trips
       .put('trip', trip)
       .then(visit)
+      .then((added) => this.addPhotos(trip, added))
       .finally(() => this.trips.remove('trip'));
     this.photosAdded = Promise.allSettled([done]);
     return done;
@@ -92,11 +96,14 @@ export class Drafts {
     const trip = (await this.trips.all()).get('trip');
     if (!trip) return undefined;
     const recovered = (await camera.recover().catch(logError)) ?? [];
-    await this.save(trip.form, {
-      ...this.get(trip.form),
-      [trip.field]: [...trip.photos, ...recovered.slice(0, trip.room)],
-    });
+    // On a full phone the draft is still in memory, and the app must start.
+    await this.addPhotos(trip, recovered.slice(0, trip.room)).catch(logError);
     await this.trips.remove('trip');
     return trip.form;
+  }
+
+  private async addPhotos({ form, field, photos }: CameraTrip, added: KeptFile[]): Promise<void> {
+    if (added.length === 0) return;
+    await this.save(form, { ...this.get(form), [field]: [...photos, ...added] });
   }
 }

@@ -47,8 +47,13 @@ export function PhotoField<Values extends FieldValues, Output>(
   const room = props.max - photos.length;
 
   async function addFrom(visit: () => Promise<KeptFile[]>): Promise<void> {
+    async function add(): Promise<KeptFile[]> {
+      const added = (await visit()).slice(0, room);
+      onChange([...photos, ...added]);
+      return added;
+    }
+
     setAdding(true);
-    const add = async (): Promise<void> => onChange([...photos, ...(await visit()).slice(0, room)]);
     await drafts
       .whileAtCamera({ form, field: props.name, photos, room }, add)
       .finally(() => setAdding(false));
