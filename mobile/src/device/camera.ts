@@ -32,13 +32,15 @@ async function keepAsJpeg(uri: string): Promise<KeptFile> {
 
 /** One at a time, since a cheap phone has the memory for only one decoded photo. */
 async function keepAll({ assets }: { assets: { uri: string }[] | null }): Promise<KeptFile[]> {
-  const photos: KeptFile[] = [];
-  for (const { uri } of assets ?? []) {
-    photos.push(await keepAsJpeg(uri));
-    // The picker's own copy still has its tags.
-    if (uri.startsWith(Paths.cache.uri)) removeIfThere(new File(uri));
+  const uris = assets?.map(({ uri }) => uri) ?? [];
+  try {
+    const photos: KeptFile[] = [];
+    for (const uri of uris) photos.push(await keepAsJpeg(uri));
+    return photos;
+  } finally {
+    // The picker's own copies still have their tags.
+    for (const uri of uris) if (uri.startsWith(Paths.cache.uri)) removeIfThere(new File(uri));
   }
-  return photos;
 }
 
 /** When Android ends the whole process the picker forgets its result, but the camera's file is there. */
