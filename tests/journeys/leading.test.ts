@@ -1,5 +1,6 @@
 import { lagosMonth } from '@townbell/contract/areas';
 import { DAY, formatInLagos } from '@townbell/contract/time';
+import { ScrollView } from 'react-native';
 import { givenEvent } from '../support/events.ts';
 import { givenApprovedGroup } from '../support/groups.ts';
 import { AGREES, finishModules, peopleOf } from '../support/people.ts';
@@ -27,6 +28,7 @@ import {
   phone,
   phoneHasCached,
   restartApp,
+  screen,
   see,
   seeLabel,
   seeNoMore,
@@ -206,6 +208,17 @@ test('a new user is offered a recovery code until they have one', async () => {
 
   await seeNoMore('Get a recovery code');
   await see(/^\w{4}-\w{4}-\w{4}$/);
+});
+
+// A touch in a sheet passes through the scroll views of the screen that opened it.
+test('with the keyboard open in a sheet on Home, no scroll view takes the first tap', async () => {
+  await openAppAs(await givenVolunteer());
+  await tap('Get a recovery code');
+  await see('Make my code');
+  const settings = screen
+    .UNSAFE_getAllByType(ScrollView)
+    .map(({ props }) => props.keyboardShouldPersistTaps);
+  expect(settings).toEqual(['handled', 'handled']);
 });
 
 test('an invitation opened over a half-filled form adds its code and keeps the rest', async () => {

@@ -1,6 +1,6 @@
 import type { Home } from '@townbell/contract/home';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHome } from '../../api/home';
 import { useIsPublished } from '../../api/retractions';
@@ -15,7 +15,9 @@ import { TaskCard } from '../../components/tasks/TaskCard';
 import { Heading } from '../../components/ui/Heading';
 import { ListChecksIcon, NewspaperIcon } from '../../components/ui/icons';
 import { RowCard } from '../../components/ui/Row';
+import { ScrollArea } from '../../components/ui/ScrollArea';
 import { useAppNavigation } from '../../routing/routes';
+import { colors } from '../../theme/theme';
 import { AccountPrompts } from '../account/AccountPrompts';
 import { ObserverDay } from '../postings/ObserverDay';
 import { DonationNotice } from './DonationNotice';
@@ -71,7 +73,10 @@ export function HomeScreen(): ReactNode {
     <View className="flex-1 bg-brand-deep" style={{ paddingTop: useSafeAreaInsets().top }}>
       <LightStatusBar />
       <OfflineBanner />
-      <ScrollView className="bg-canvas" refreshControl={usePullToRefresh(home.refetch)}>
+      <ScrollArea
+        style={{ backgroundColor: colors.canvas }}
+        refreshControl={usePullToRefresh(home.refetch)}
+      >
         <HomeHeader />
         <View className="-mt-16 gap-3 p-4">
           <ObserverDay />
@@ -84,7 +89,7 @@ export function HomeScreen(): ReactNode {
           <Celebration />
           <Loaded read={home}>{(data) => <Sections home={data} />}</Loaded>
         </View>
-      </ScrollView>
+      </ScrollArea>
     </View>
   );
 }

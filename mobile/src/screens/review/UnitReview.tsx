@@ -1,6 +1,5 @@
 import type { Result } from '@townbell/contract/results';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
 import { FiguresTable } from '../../components/reports/FiguresTable';
 import { REPORT_PILLS } from '../../components/reports/labels';
@@ -9,6 +8,7 @@ import { Chips } from '../../components/ui/Chips';
 import { byId } from '../../components/ui/choices';
 import { Notice } from '../../components/ui/Notice';
 import { Pill, pillOf, PillRow, type PillProps } from '../../components/ui/Pill';
+import { ScrollArea } from '../../components/ui/ScrollArea';
 import { Text } from '../../components/ui/Text';
 import { contestTitle } from '../../format/contests';
 import { nameOf, readableName } from '../../format/units';
@@ -96,43 +96,41 @@ export function UnitReview({
       footer={!isDeciding && buttons}
     >
       <PinnedPhotos sheets={shown} />
-      <ScrollView>
-        <View className="gap-2 px-4 py-2">
-          {above}
-          <Text variant="caption" numberOfLines={1}>
-            <Text variant="label">{unit.code}</Text> · {nameOf(unit)}
-          </Text>
-          {sheets.length > 1 && (
-            <Chips
-              choices={byId(sheets.map((sheet) => ({ id: sheet.id, name: choiceLabel(sheet) })))}
-              value={chosen.id}
-              onChange={onChoose}
-            />
-          )}
-          <SheetPills sheet={chosen} />
-          {left && right ? (
-            <ComparisonTable left={left} right={right} />
-          ) : (
-            <FiguresTable figures={chosen} parties={parties} />
-          )}
-          {right && chosen.needsReview && (
-            <Text variant="caption">Verifying one sheet rejects those that differ from it.</Text>
-          )}
-          {irregularIds.map((id) => (
-            <Notice
-              key={id}
-              tone="caution"
-              text="A sheet from this unit was sent as irregular."
-              link={{
-                title: 'See it',
-                onPress: () => navigation.navigate('IncidentDetail', { id }),
-              }}
-            />
-          ))}
-          <Text variant="caption">{dotted(...unit.trail.map(readableName))}</Text>
-          {below}
-        </View>
-      </ScrollView>
+      <ScrollArea className="gap-2 px-4 py-2">
+        {above}
+        <Text variant="caption" numberOfLines={1}>
+          <Text variant="label">{unit.code}</Text> · {nameOf(unit)}
+        </Text>
+        {sheets.length > 1 && (
+          <Chips
+            choices={byId(sheets.map((sheet) => ({ id: sheet.id, name: choiceLabel(sheet) })))}
+            value={chosen.id}
+            onChange={onChoose}
+          />
+        )}
+        <SheetPills sheet={chosen} />
+        {left && right ? (
+          <ComparisonTable left={left} right={right} />
+        ) : (
+          <FiguresTable figures={chosen} parties={parties} />
+        )}
+        {right && chosen.needsReview && (
+          <Text variant="caption">Verifying one sheet rejects those that differ from it.</Text>
+        )}
+        {irregularIds.map((id) => (
+          <Notice
+            key={id}
+            tone="caution"
+            text="A sheet from this unit was sent as irregular."
+            link={{
+              title: 'See it',
+              onPress: () => navigation.navigate('IncidentDetail', { id }),
+            }}
+          />
+        ))}
+        <Text variant="caption">{dotted(...unit.trail.map(readableName))}</Text>
+        {below}
+      </ScrollArea>
     </Screen>
   );
 }
