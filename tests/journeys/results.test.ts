@@ -124,6 +124,16 @@ test("after a restart with no signal, an observer is offered their unit's sheets
   await waitFor(() => expect(sheetsOffered()).toEqual(['President', 'Lagos West']));
 });
 
+test("today's sheets are offered though the phone's own date is three weeks out", async () => {
+  await givenGeneralElection();
+  const observer = await givenVolunteer();
+  const realNow = Date.now;
+  const wrongClock = jest.spyOn(Date, 'now').mockImplementation(() => realNow() + 21 * DAY);
+  await openAppAs(observer);
+  await tap('Result');
+  await see('President').finally(() => wrongClock.mockRestore());
+});
+
 test("another polling day's sheets are one tap away", async () => {
   await givenGeneralElection();
   await openAppAs(await givenVolunteer());

@@ -1,3 +1,4 @@
+import { nearestDay } from '@townbell/contract/contests';
 import { lagosDay, SECOND } from '@townbell/contract/time';
 import { useSyncExternalStore } from 'react';
 import { useUserSession } from '../session/context';
@@ -17,4 +18,10 @@ export function useHasPassed(time: string): boolean {
 export function useToday(): string {
   const { clock } = useUserSession();
   return useSyncExternalStore(watchTime, () => lagosDay(clock.now()));
+}
+
+/** The one of these polling days that is nearest to today. */
+export function useNearestPollDate(days: { pollDate: string }[]): string | undefined {
+  const dates = days.map(({ pollDate }) => pollDate);
+  return nearestDay(dates, useToday());
 }

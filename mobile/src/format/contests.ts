@@ -1,5 +1,4 @@
-import { nearestDay, officeRank, type Contest, type PollingDay } from '@townbell/contract/contests';
-import { lagosDay } from '@townbell/contract/time';
+import { officeRank, type Contest, type PollingDay } from '@townbell/contract/contests';
 import { formatDay } from './times';
 import { readableName } from './units';
 
@@ -9,12 +8,6 @@ export const contestTitle = (name: string): string => name.replace(/[^:()]+/g, r
 /** What a contest's name adds to its office: `Lagos West`, or nothing for the presidency. */
 export const seatOf = ({ name, office }: Pick<Contest, 'name' | 'office'>): string | undefined =>
   office && name !== office ? contestTitle(name).replace(/^[^:]+:\s*/, '') : undefined;
-
-export const nearestPollDate = (days: { pollDate: string }[]): string | undefined =>
-  nearestDay(
-    days.map(({ pollDate }) => pollDate),
-    lagosDay(Date.now()),
-  );
 
 /** Each polling day with its label, earliest first. */
 export function dayChoices(days: { pollDate: string }[]): Record<string, string> {

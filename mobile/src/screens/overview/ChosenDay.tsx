@@ -1,5 +1,6 @@
 import type { PollingDay } from '@townbell/contract/contests';
 import { useState, type ReactNode } from 'react';
+import { useNearestPollDate } from '../../api/clock';
 import { usePollingDays } from '../../api/contests';
 import type { Read } from '../../api/reading';
 import { Body } from '../../components/layout/Body';
@@ -8,7 +9,7 @@ import { Chips } from '../../components/ui/Chips';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { VoteIcon } from '../../components/ui/icons';
 import { Labelled } from '../../components/ui/Labelled';
-import { dayChoices, nearestPollDate } from '../../format/contests';
+import { dayChoices } from '../../format/contests';
 
 export interface ChosenDay {
   days: Read<PollingDay[]>;
@@ -20,7 +21,8 @@ export interface ChosenDay {
 export function useChosenDay(start?: string): ChosenDay {
   const days = usePollingDays();
   const [chosen, choose] = useState(start);
-  return { days, pollDate: chosen ?? nearestPollDate(days.data ?? []), choose };
+  const nearest = useNearestPollDate(days.data ?? []);
+  return { days, pollDate: chosen ?? nearest, choose };
 }
 
 export function DayChips({ days, pollDate, choose }: ChosenDay): ReactNode {
@@ -32,7 +34,7 @@ export function DayChips({ days, pollDate, choose }: ChosenDay): ReactNode {
 }
 
 /** Shown while the polling days load, and if there are none. */
-export function NoDay({ days }: ChosenDay): ReactNode {
+export function NoDay({ days }: Pick<ChosenDay, 'days'>): ReactNode {
   return (
     <Body onRefresh={days.refetch}>
       <Loaded read={days}>

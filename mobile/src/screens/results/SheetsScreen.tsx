@@ -2,6 +2,7 @@ import type { Contest } from '@townbell/contract/contests';
 import { NATION, type UnitRef } from '@townbell/contract/units';
 import { useState, type ReactNode } from 'react';
 import { useMe } from '../../api/accounts';
+import { useNearestPollDate } from '../../api/clock';
 import { useUnitContests } from '../../api/contests';
 import { useTodaysPosting } from '../../api/postings';
 import { useQueued } from '../../api/queued';
@@ -18,7 +19,7 @@ import { Notice } from '../../components/ui/Notice';
 import { Chevron, RowCard } from '../../components/ui/Row';
 import { UnitSelector } from '../../components/units/UnitSelector';
 import { useRemembered } from '../../components/use-remembered';
-import { contestTitle, dayChoices, nearestPollDate } from '../../format/contests';
+import { contestTitle, dayChoices } from '../../format/contests';
 import { nameOf } from '../../format/units';
 import { dotted } from '../../format/words';
 import { useAppNavigation, type RouteProps } from '../../routing/routes';
@@ -54,7 +55,8 @@ export function DaySheets({ unit, contests }: { unit: UnitRef; contests: Contest
 function UnitSheets({ unit, contests }: { unit: UnitRef; contests: Contest[] }): ReactNode {
   const [chosenDay, setChosenDay] = useState('');
   const days = dayChoices(contests);
-  const day = chosenDay in days ? chosenDay : nearestPollDate(contests);
+  const nearest = useNearestPollDate(contests);
+  const day = chosenDay in days ? chosenDay : nearest;
   const sheets = contests.filter(({ pollDate }) => pollDate === day);
 
   if (contests.length === 0) {

@@ -1,16 +1,17 @@
 import type { Contest, PollingDay } from '@townbell/contract/contests';
 import { useState, type ReactNode } from 'react';
+import { useNearestPollDate } from '../../api/clock';
 import { useContests, usePollingDays } from '../../api/contests';
 import { Body } from '../../components/layout/Body';
 import { Loaded } from '../../components/layout/Loaded';
-import { EmptyState } from '../../components/ui/EmptyState';
-import { PencilIcon, VoteIcon } from '../../components/ui/icons';
+import { PencilIcon } from '../../components/ui/icons';
 import { Selector } from '../../components/ui/Selector';
 import { Sheet } from '../../components/ui/Sheet';
 import { useRemembered } from '../../components/use-remembered';
-import { contestTitle, nearestPollDate } from '../../format/contests';
+import { contestTitle } from '../../format/contests';
 import { formatDay } from '../../format/times';
 import { dotted } from '../../format/words';
+import { NoDay } from '../overview/ChosenDay';
 import { ContestPicker, contestsQuery, filtersFor, type ContestFilters } from './ContestPicker';
 import { TallyView } from './TallyView';
 
@@ -69,20 +70,7 @@ function ChosenTally({ days, nearest }: Props): ReactNode {
 export function TallyTab(): ReactNode {
   const read = usePollingDays();
   const days = read.data ?? [];
-  const nearest = nearestPollDate(days);
-  if (nearest) return <ChosenTally key={nearest} days={days} nearest={nearest} />;
-
-  return (
-    <Body onRefresh={read.refetch}>
-      <Loaded read={read}>
-        {() => (
-          <EmptyState
-            icon={VoteIcon}
-            title="No contests yet"
-            hint="An administrator sets them up before polling day."
-          />
-        )}
-      </Loaded>
-    </Body>
-  );
+  const nearest = useNearestPollDate(days);
+  if (!nearest) return <NoDay days={read} />;
+  return <ChosenTally key={nearest} days={days} nearest={nearest} />;
 }
