@@ -16,6 +16,10 @@ export const formatClock = (time: Time): string => formatInLagos(time, 'HH:mm');
 export const formatDay = (time: Time): string =>
   formatInLagos(time, `EEE d MMM${yearUnlessThis(time)}`);
 
+/** `Jan 2027`, for the month `2027-01`. */
+export const formatMonth = (month: string, pattern = 'MMM yyyy'): string =>
+  formatInLagos(`${month}-01`, pattern);
+
 /** `Sat 9 Jan, 10:00` */
 export const formatMoment = (time: Time): string => `${formatDay(time)}, ${formatClock(time)}`;
 

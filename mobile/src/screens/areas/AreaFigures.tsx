@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Card } from '../../components/ui/Card';
 import { Gradient } from '../../components/ui/Gradient';
 import { Text } from '../../components/ui/Text';
-import { formatMonth } from './months';
+import { formatMonth } from '../../format/times';
 
 interface FigureProps {
   value: number;

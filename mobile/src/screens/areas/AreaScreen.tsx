@@ -4,6 +4,7 @@ import { NATION, type Level, type UnitRef } from '@townbell/contract/units';
 import { useState, type ReactNode } from 'react';
 import { useMe } from '../../api/accounts';
 import { useArea, useShareAreaReport } from '../../api/areas';
+import { useToday } from '../../api/clock';
 import { Body } from '../../components/layout/Body';
 import { Loaded, usableData } from '../../components/layout/Loaded';
 import { Screen } from '../../components/layout/Screen';
@@ -63,7 +64,7 @@ export function AreaScreen({ route }: RouteProps<'Area'>): ReactNode {
   const unit = route.params?.unit ?? scope;
   // This month is asked for by giving none, so the last reply still opens once the month has turned.
   const [month, setMonth] = useState(route.params?.month);
-  const thisMonth = lagosMonth(new Date());
+  const thisMonth = lagosMonth(useToday());
   const read = useArea(unit.id, { month });
   const shown = usableData(read);
 

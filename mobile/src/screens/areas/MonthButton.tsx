@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { useToday } from '../../api/clock';
 import { Chips } from '../../components/ui/Chips';
 import { CalendarDaysIcon } from '../../components/ui/icons';
 import { SheetButton } from '../../components/ui/SheetButton';
-import { formatMonth, recentMonths } from './months';
+import { formatMonth } from '../../format/times';
+import { recentMonths } from './months';
 
 interface Props {
   month: string;
@@ -10,7 +12,8 @@ interface Props {
 }
 
 export function MonthButton({ month, onChange }: Props): ReactNode {
-  const choices = Object.fromEntries(recentMonths().map((each) => [each, formatMonth(each)]));
+  const months = recentMonths(useToday());
+  const choices = Object.fromEntries(months.map((each) => [each, formatMonth(each)]));
   return (
     <SheetButton
       compact

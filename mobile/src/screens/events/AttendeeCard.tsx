@@ -1,5 +1,4 @@
 import type { Attendee } from '@townbell/contract/events';
-import { formatInLagos } from '@townbell/contract/time';
 import type { ReactNode } from 'react';
 import { checkInByHand, rsvpSubject, undoCheckIn } from '../../api/attendance';
 import { useEnqueue, useQueuedFor } from '../../api/queued';
@@ -12,14 +11,14 @@ import { CheckIcon } from '../../components/ui/icons';
 import { RowCard } from '../../components/ui/Row';
 import { ConfirmButton } from '../../components/ui/SheetButton';
 import { Text } from '../../components/ui/Text';
-import { formatClock } from '../../format/times';
+import { formatClock, formatMonth } from '../../format/times';
 import { readableName } from '../../format/units';
 import { dotted } from '../../format/words';
 import { isRefused } from '../../outbox/item';
 
 /** What tells namesakes apart: their ward, and under it `Joined Mar 2026`. */
 function describePerson({ ward, joinedMonth }: Attendee): string {
-  const joined = joinedMonth && `Joined ${formatInLagos(`${joinedMonth}-01`, 'MMM yyyy')}`;
+  const joined = joinedMonth && `Joined ${formatMonth(joinedMonth)}`;
   return [ward && readableName(ward), joined].filter(Boolean).join('\n');
 }
 
