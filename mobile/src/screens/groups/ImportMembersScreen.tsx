@@ -1,18 +1,17 @@
 import { formatNumber } from '@townbell/contract/common';
-import { MAX_IMPORT_ROWS, type ImportReport, type MemberColumns } from '@townbell/contract/groups';
-import { useState, type ReactNode } from 'react';
+import { MAX_IMPORT_ROWS, type MemberColumns } from '@townbell/contract/groups';
+import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSendMemberFile } from '../../api/groups';
 import { Screen } from '../../components/layout/Screen';
-import { chooseDocument } from '../../components/photos/pickers';
 import { Button } from '../../components/ui/Button';
 import { FileUpIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { toast } from '../../components/ui/toast';
+import { useFilePreview } from '../../components/use-file-preview';
 import type { KeptFile } from '../../device/device';
 import { countOf } from '../../format/words';
-import { messageOf } from '../../network/api-error';
 import { useLeave, type RouteProps } from '../../routing/routes';
 import { useDevice } from '../../session/context';
 import { ImportPreview } from './ImportPreview';
@@ -21,20 +20,12 @@ export function ImportMembersScreen({ route }: RouteProps<'ImportMembers'>): Rea
   const leave = useLeave();
   const device = useDevice();
   const sendFile = useSendMemberFile(route.params.id);
-  const [preview, setPreview] = useState<ImportReport & { file: KeptFile }>();
-  const [problem, setProblem] = useState<string>();
+  const { preview, setPreview, problem, choose } = useFilePreview((file) =>
+    sendFile(file, 'preview'),
+  );
 
-  async function show(file: KeptFile, columns?: MemberColumns): Promise<void> {
+  async function changeColumns(file: KeptFile, columns: MemberColumns): Promise<void> {
     setPreview({ ...(await sendFile(file, 'preview', columns)), file });
-  }
-
-  async function choose(): Promise<void> {
-    // Phones disagree about a CSV's type, so any file can be picked and the server judges it.
-    const [file] = await chooseDocument(device, '*/*');
-    if (!file) return;
-    setPreview(undefined);
-    setProblem(undefined);
-    await show(file).catch((error: unknown) => setProblem(messageOf(error)));
   }
 
   async function save(file: KeptFile, columns: MemberColumns): Promise<void> {
@@ -50,7 +41,7 @@ export function ImportMembersScreen({ route }: RouteProps<'ImportMembers'>): Rea
         <ImportPreview
           fileName={preview.file.label}
           report={preview}
-          onChangeColumns={(columns) => show(preview.file, columns)}
+          onChangeColumns={(columns) => changeColumns(preview.file, columns)}
         />
       ) : (
         <Text>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useWatch, type Path, type PathValue } from 'react-hook-form';
-import { View } from 'react-native';
 import { TextField } from '../../components/forms/TextField';
 import type { Form } from '../../components/forms/use-submit';
+import { PartyGrid } from '../../components/reports/PartyGrid';
 import { Button } from '../../components/ui/Button';
 import type { TypedFigures } from './typed-figures';
 
@@ -38,9 +38,10 @@ export function CountFields<Values extends TypedFigures, Output>({
 }
 
 export function PartyFields<Values extends TypedFigures, Output>({
-  form: { control, setFocus, setValue },
+  form,
   parties,
 }: Props<Values, Output> & { parties: string[] }): ReactNode {
+  const { control, setValue } = form;
   const path = (party: string): Path<Values> => `parties.${party}` as Path<Values>;
   const typed = useWatch({ control, compute: (values: Values) => values.parties });
   const blanks = parties.filter((party) => !typed[party]?.trim());
@@ -51,22 +52,7 @@ export function PartyFields<Values extends TypedFigures, Output>({
 
   return (
     <>
-      <View className="flex-row flex-wrap justify-between gap-y-3">
-        {parties.map((party, index) => {
-          const next = parties[index + 1];
-          return (
-            <View key={party} className="w-[48%]">
-              <TextField
-                control={control}
-                name={path(party)}
-                label={party}
-                kind="number"
-                onNext={next ? () => setFocus(path(next)) : undefined}
-              />
-            </View>
-          );
-        })}
-      </View>
+      <PartyGrid form={form} parties={parties} fieldOf={path} />
       {blanks.length > 0 && (
         <Button title="The rest are 0" variant="outline" onPress={fillBlanks} />
       )}

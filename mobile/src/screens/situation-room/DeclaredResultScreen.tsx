@@ -1,11 +1,11 @@
 import type { Declared, DeclaredEntry } from '@townbell/contract/declared';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useDeclared, useDeclaredApi } from '../../api/declared';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { useRecordForm } from '../../components/forms/use-record-form';
 import { WithRecord } from '../../components/layout/WithRecord';
+import { PartyGrid } from '../../components/reports/PartyGrid';
 import { Heading } from '../../components/ui/Heading';
 import { Pill } from '../../components/ui/Pill';
 import { Row, RowCard } from '../../components/ui/Row';
@@ -41,7 +41,7 @@ function DeclaredForm({ declared }: { declared: Declared }): ReactNode {
     valuesOf: (record) => typedDeclared(record ?? declared),
     describe: describeDeclared,
   });
-  const { control, setFocus } = draft.form;
+  const { control } = draft.form;
 
   return (
     <FormScreen
@@ -55,23 +55,12 @@ function DeclaredForm({ declared }: { declared: Declared }): ReactNode {
       <Text variant="caption">
         Leave a party blank if you do not know its figure. A blank is not 0.
       </Text>
-      <View className="flex-row flex-wrap justify-between gap-y-3">
-        {parties.map((party, index) => {
-          const next = parties[index + 1];
-          return (
-            <View key={party} className="w-[48%]">
-              <TextField
-                control={control}
-                name={party}
-                label={party}
-                kind="number"
-                placeholder="Not known"
-                onNext={next ? () => setFocus(next) : undefined}
-              />
-            </View>
-          );
-        })}
-      </View>
+      <PartyGrid
+        form={draft.form}
+        parties={parties}
+        fieldOf={(party) => party}
+        placeholder="Not known"
+      />
       {entries.length > 0 && <Heading title="Entered so far" />}
       {entries.map((entry) => (
         <EntryCard

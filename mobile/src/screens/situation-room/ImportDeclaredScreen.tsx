@@ -1,5 +1,5 @@
-import { DeclaredImportFields, type DeclaredImport } from '@townbell/contract/declared';
-import { useState, type ReactNode } from 'react';
+import { DeclaredImportFields } from '@townbell/contract/declared';
+import type { ReactNode } from 'react';
 import { useContest } from '../../api/contests';
 import { useSendDeclaredFile } from '../../api/declared';
 import { SubmitButton } from '../../components/forms/SubmitButton';
@@ -7,17 +7,15 @@ import { TextField } from '../../components/forms/TextField';
 import { usePlainForm, useSubmit } from '../../components/forms/use-submit';
 import { Body } from '../../components/layout/Body';
 import { Screen } from '../../components/layout/Screen';
-import { chooseDocument } from '../../components/photos/pickers';
 import { Button } from '../../components/ui/Button';
 import { FileTextIcon, FileUpIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
 import { RowCard } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { toast } from '../../components/ui/toast';
-import type { KeptFile } from '../../device/device';
+import { useFilePreview } from '../../components/use-file-preview';
 import { contestTitle } from '../../format/contests';
 import { countOf } from '../../format/words';
-import { messageOf } from '../../network/api-error';
 import { useLeave, type RouteProps } from '../../routing/routes';
 import { useDevice } from '../../session/context';
 import { SOURCE_HINT } from './declared-words';
@@ -30,22 +28,11 @@ export function ImportDeclaredScreen({ route }: RouteProps<'ImportDeclared'>): R
   const device = useDevice();
   const contest = useContest(route.params.contestId).data;
   const sendFile = useSendDeclaredFile(route.params.contestId);
-  const [preview, setPreview] = useState<DeclaredImport & { file: KeptFile }>();
-  const [problem, setProblem] = useState<string>();
+  const { preview, problem, choose } = useFilePreview((file) =>
+    sendFile(file, { mode: 'preview', source: '' }),
+  );
   const form = usePlainForm(SourceForm, { source: '' });
   const toSave = preview ? preview.added + preview.corrected : 0;
-
-  async function choose(): Promise<void> {
-    // Phones disagree about a CSV's type, so any file can be picked and the server judges it.
-    const [file] = await chooseDocument(device, '*/*');
-    if (!file) return;
-    setPreview(undefined);
-    setProblem(undefined);
-    await sendFile(file, { mode: 'preview', source: '' }).then(
-      (report) => setPreview({ ...report, file }),
-      (error: unknown) => setProblem(messageOf(error)),
-    );
-  }
 
   const submission = useSubmit(form, async ({ source }) => {
     if (!preview) return;
