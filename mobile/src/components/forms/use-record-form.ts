@@ -5,7 +5,7 @@ import uuid from 'react-native-uuid';
 import type { z } from 'zod';
 import type { Editable, RecordApi } from '../../api/records';
 import { logError } from '../../device/log';
-import { ApiError, failureOf } from '../../network/api-error';
+import { codeOf, failureOf } from '../../network/api-error';
 import { useUserSession } from '../../session/context';
 import { changesBetween, mergeEdits, type Description } from './stale-edits';
 import { useDraftForm, useFormAddress, type DraftForm } from './use-draft-form';
@@ -103,8 +103,7 @@ export function useRecordForm<Saved extends Editable, Values extends FieldValues
         ? api.edit({ id, version }, { ...details, clientId })
         : api.create(details, clientId));
     } catch (error) {
-      if (id && error instanceof ApiError && error.detail.code === STALE_VERSION)
-        await catchUpWith(await api.read(id));
+      if (id && codeOf(error) === STALE_VERSION) await catchUpWith(await api.read(id));
       else if (failureOf(error) === 'refused') await remember(before);
       throw error;
     }

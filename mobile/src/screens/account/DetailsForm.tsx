@@ -9,7 +9,7 @@ import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
 import { usePlainForm, useSubmit } from '../../components/forms/use-submit';
 import { Problem } from '../../components/ui/ScrollArea';
-import { ApiError } from '../../network/api-error';
+import { codeOf } from '../../network/api-error';
 import type { AccountFormProps } from './AccountForms';
 
 /** A profile that was saved without a version gets one that no copy has, and so counts as stale. */
@@ -49,7 +49,7 @@ export function DetailsForm({ onDone }: AccountFormProps): ReactNode {
       await editDetails(edit);
       onDone();
     } catch (error) {
-      if (!(error instanceof ApiError && error.detail.code === STALE_VERSION)) throw error;
+      if (codeOf(error) !== STALE_VERSION) throw error;
       catchUpWith(await readLatestDetails());
     }
   });

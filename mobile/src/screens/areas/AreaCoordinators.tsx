@@ -8,6 +8,7 @@ import { Button, ButtonRow } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
 import { ConfirmButton } from '../../components/ui/SheetButton';
+import { labelOf } from '../../format/labels';
 import { LEVEL_LABELS, nameOf } from '../../format/units';
 import { useAppNavigation } from '../../routing/routes';
 
@@ -31,7 +32,10 @@ export function AreaCoordinators({ area: { unit, coordinators } }: { area: Area 
   }
   return coordinators.map((coordinator) => (
     <Card key={coordinator.id} className="gap-3">
-      <ContactRow contact={coordinator} caption={`${LEVEL_LABELS[unit.level]} coordinator`} />
+      <ContactRow
+        contact={coordinator}
+        caption={`${labelOf(LEVEL_LABELS, unit.level)} coordinator`}
+      />
       {mayAppoint && (
         <ButtonRow>
           <ConfirmButton

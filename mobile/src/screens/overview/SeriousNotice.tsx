@@ -1,13 +1,13 @@
 import type { DayOverview } from '@townbell/contract/overview';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { seriousWaitingText } from '../../components/reports/labels';
 import { SirenIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
 import { Chevron } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
 import { formatRecent } from '../../format/times';
-import { countOf } from '../../format/words';
 import { useAppNavigation } from '../../routing/routes';
 import { colors } from '../../theme/theme';
 
@@ -23,7 +23,7 @@ export function SeriousNotice({ serious: { count, oldestAt }, unit }: DayOvervie
       <SirenIcon size={20} color={colors.bad} />
       <View className="flex-1">
         <Text variant="strong" color="bad">
-          {countOf(count, 'serious report')} {count === 1 ? 'has' : 'have'} no officer
+          {seriousWaitingText(count)}
         </Text>
         <Text variant="caption">The oldest: {formatRecent(oldestAt)}</Text>
       </View>

@@ -5,6 +5,7 @@ import { ContactRow } from '../../components/ContactRow';
 import { Loaded } from '../../components/layout/Loaded';
 import { Card } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
+import { labelOf } from '../../format/labels';
 import { LEVEL_LABELS, nameOf } from '../../format/units';
 import { dotted } from '../../format/words';
 
@@ -20,7 +21,10 @@ export function OwnCoordinators(): ReactNode {
             <ContactRow
               key={contact.id}
               contact={contact}
-              caption={dotted(`${LEVEL_LABELS[scopeUnit.level]} coordinator`, nameOf(scopeUnit))}
+              caption={dotted(
+                `${labelOf(LEVEL_LABELS, scopeUnit.level)} coordinator`,
+                nameOf(scopeUnit),
+              )}
             />
           ))}
           {coordinators.length === 0 && (

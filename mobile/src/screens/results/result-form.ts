@@ -2,7 +2,7 @@ import type { Contest } from '@townbell/contract/contests';
 import { arithmeticFaults, describeFaults, type Figures } from '@townbell/contract/figures';
 import type { UnitRef } from '@townbell/contract/units';
 import { z } from 'zod';
-import type { KeptFile } from '../../device/device';
+import { KeptFiles } from '../../components/forms/PhotoField';
 import { FigureBoxes, readFigures, requireCounts, typedFigures } from './typed-figures';
 
 export type SheetContest = Pick<Contest, 'id' | 'name' | 'parties'>;
@@ -12,7 +12,7 @@ const Typed = FigureBoxes.extend({
   /** A copy, so that a draft can still be finished after its contest has closed. */
   contest: z.custom<SheetContest>(),
   unit: z.custom<UnitRef>(),
-  photos: z.array(z.custom<KeptFile>()),
+  photos: KeptFiles,
   /** In a correction, the photo that the server already has. A new one takes its place. */
   sentPhoto: z.object({ resultId: z.string(), url: z.string() }).nullable(),
   /** For each fault of arithmetic that the observer has confirmed, the figures that they meant. */

@@ -1,5 +1,6 @@
 import { formatNumber } from '@townbell/contract/common';
 import { totalVotes } from '@townbell/contract/figures';
+import { shareOf } from '@townbell/contract/overview';
 import {
   mayShowLead,
   PERCENT_BEFORE_A_LEAD,
@@ -21,7 +22,7 @@ import { contestTitle } from '../../format/contests';
 import { nameOf } from '../../format/units';
 import { countOf, dotted } from '../../format/words';
 import { shortfallLabel, shortfallsOf } from './declared-words';
-import { byVotes, formatShare, percentOf, whoIsAhead } from './tally-words';
+import { byVotes, formatShare, whoIsAhead } from './tally-words';
 
 /** A tally that an earlier release saved on the phone lacks these. */
 const NEWER_COUNTS = { irregular: 0, notHeld: 0 };
@@ -115,7 +116,7 @@ function coveragePill({
   if (unit.level === 'pu') return REPORT_PILLS.verified;
   return {
     tone: 2 * verified >= total ? 'brand' : 'caution',
-    label: `${percentOf(verified, total) || '<1'}% in`,
+    label: `${shareOf(verified, total)} in`,
   };
 }
 

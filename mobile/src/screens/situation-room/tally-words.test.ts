@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { percentOf, whoIsAhead } from './tally-words';
+import { whoIsAhead } from './tally-words';
 
 test.each([
   [{ OAK: 10, ELM: 1210 }, 5, 'ELM ahead by 1,200'],
@@ -8,8 +8,4 @@ test.each([
   [{ OAK: 0, ELM: 0 }, 0, 'No verified result yet'],
 ])('%j over %i verified units of 100 reads "%s"', (votes, verified, words) => {
   expect(whoIsAhead({ votes, units: { verified, total: 100 } })).toBe(words);
-});
-
-test('all but one of many units is not 100%', () => {
-  expect(percentOf(9999, 10_000)).toBe(99);
 });

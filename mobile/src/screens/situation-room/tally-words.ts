@@ -1,10 +1,6 @@
 import { formatNumber } from '@townbell/contract/common';
 import { mayShowLead, type UnitTally } from '@townbell/contract/tally';
 
-/** Rounded down, so that 100% always means every unit. */
-export const percentOf = (part: number, whole: number): number =>
-  whole === 0 ? 0 : Math.floor((100 * part) / whole);
-
 export const formatShare = (part: number, whole: number): string =>
   `${(whole === 0 ? 0 : (100 * part) / whole).toFixed(1)}%`;
 
