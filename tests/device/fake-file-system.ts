@@ -18,8 +18,8 @@ export class File {
 
   size = 1;
 
-  constructor(...services) {
-    this.uri = services.map((part) => part.uri ?? part).join('/');
+  constructor(...parts) {
+    this.uri = parts.map((part) => part.uri ?? part).join('/');
     this.name = this.uri.split('/').at(-1);
   }
 

@@ -17,8 +17,8 @@ const EXPORT = {
   mimeType: 'text/csv',
 };
 
-function givenFile(...services) {
-  const file = new File(...services);
+function givenFile(...parts) {
+  const file = new File(...parts);
   file.write(CONTENT);
   return file;
 }

@@ -32,7 +32,8 @@ export function useAccountTools(): AccountTools {
   const session = useSessionManager();
   const { api, queryClient } = useUserSession();
   const { id } = useMe();
-  const [send, sendAndRefetchMe] = [useSend(), useSend('me')];
+  const send = useSend();
+  const sendAndRefetchMe = useSend('me');
   const shareFile = useShareFile();
   return {
     async readLatestDetails() {

@@ -1,4 +1,4 @@
-/** A name from the server as words: `member.roleChanged` is "User role changed". */
+/** A name from the server as words: `member.roleChanged` is "Member role changed". */
 export function plainWords(name: string): string {
   const words = name.split(/[._]|(?=[A-Z])/).join(' ');
   return words.charAt(0).toUpperCase() + words.slice(1).toLowerCase();

@@ -13,6 +13,3 @@ export const listChoices = <Value extends string>(choices: Choices<Value>): [Val
 /** For a filter whose "all" choice means no filter. */
 export const unlessAll = <Value extends string>(value: Value | 'all'): Value | undefined =>
   value === 'all' ? undefined : value;
-
-export const byId = (records: { id: string; name: string }[]): Choices<string> =>
-  Object.fromEntries(records.map(({ id, name }) => [id, name]));

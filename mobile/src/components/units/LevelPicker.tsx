@@ -24,7 +24,7 @@ interface Props {
 }
 
 /** Names repeat within a ward, so a polling unit goes by its number too. */
-const labelOf = (unit: Unit): string =>
+const listedName = (unit: Unit): string =>
   dotted(unit.level === 'pu' && unit.code.slice(-3), nameOf(unit));
 
 /** One step of the cascade: a list with a search until a place is chosen, and then that place. */
@@ -40,7 +40,7 @@ export function LevelPicker({ label, places, chosen, onChoose }: Props): ReactNo
     return (
       <Selector
         label={label}
-        value={labelOf(chosen)}
+        value={listedName(chosen)}
         icon={PencilIcon}
         onPress={() => choose(undefined)}
       />
@@ -59,7 +59,7 @@ export function LevelPicker({ label, places, chosen, onChoose }: Props): ReactNo
   }
 
   const matches = units.filter((unit) =>
-    matchesUnitSearch({ name: labelOf(unit), code: unit.code }, search),
+    matchesUnitSearch({ name: listedName(unit), code: unit.code }, search),
   );
   return (
     <View className="gap-2">
@@ -75,11 +75,11 @@ export function LevelPicker({ label, places, chosen, onChoose }: Props): ReactNo
         matches
           .slice(0, MATCHES_SHOWN)
           .map((unit) => (
-            <RowCard key={unit.id} title={labelOf(unit)} onPress={() => choose(unit)} />
+            <RowCard key={unit.id} title={listedName(unit)} onPress={() => choose(unit)} />
           ))}
       <SystemList
         label={label}
-        items={matches.map((unit) => ({ id: unit.id, label: labelOf(unit) }))}
+        items={matches.map((unit) => ({ id: unit.id, label: listedName(unit) }))}
         onChoose={(id) => choose(units.find((unit) => unit.id === id))}
       />
     </View>

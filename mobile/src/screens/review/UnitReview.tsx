@@ -5,7 +5,6 @@ import { FiguresTable } from '../../components/reports/FiguresTable';
 import { REPORT_PILLS } from '../../components/reports/labels';
 import { PinnedPhotos } from '../../components/reports/PinnedPhotos';
 import { Chips } from '../../components/ui/Chips';
-import { byId } from '../../components/ui/choices';
 import { Notice } from '../../components/ui/Notice';
 import { Pill, pillOf, PillRow, type PillProps } from '../../components/ui/Pill';
 import { ScrollArea } from '../../components/ui/ScrollArea';
@@ -103,7 +102,7 @@ export function UnitReview({
         </Text>
         {sheets.length > 1 && (
           <Chips
-            choices={byId(sheets.map((sheet) => ({ id: sheet.id, name: choiceLabel(sheet) })))}
+            choices={Object.fromEntries(sheets.map((sheet) => [sheet.id, choiceLabel(sheet)]))}
             value={chosen.id}
             onChange={onChoose}
           />
