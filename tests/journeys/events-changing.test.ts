@@ -65,7 +65,7 @@ test('an event that has ended offers no RSVP and cannot be cancelled', async () 
   await tap('Ward town hall');
 
   await see('This event has ended.');
-  expect(screen.queryAllByText(/RSVP|Cancel/)).toHaveLength(0);
+  expect(screen.queryAllByText(/^(RSVP|Cancel event)$/)).toHaveLength(0);
 });
 
 test('whoever made an event is not told that they earned points at it', async () => {

@@ -211,7 +211,7 @@ test('a coordinator posts an event in Lagos time, at their own location', async 
 });
 
 test('a check-in code that was opened once shows again with no signal', async () => {
-  const { code, coordinator } = await givenEvent();
+  const { code, coordinator } = await givenEvent({ startsIn: 3 * DAY });
   await openEvent(coordinator);
   await tap('Show check-in code');
   await see(code);
