@@ -46,7 +46,7 @@ function planAnswers(calendar: Calendar, progress: Progress, dice: Dice): Answer
 const mayObserve = ({ isCast, role, daysAgo }: Member): boolean =>
   !isCast && role !== 'officer' && daysAgo > 1;
 
-/** A state's observers. Each takes their own unit, or else a free one in their LGA. */
+/** A state's observers. Each takes their own unit, or else a free one in their ward. */
 export function planObservers(movement: Movement, state: Place, dice: Dice): Observer[] {
   const progress =
     state.code === DEMO_STATE
@@ -62,9 +62,8 @@ export function planObservers(movement: Movement, state: Place, dice: Dice): Obs
   const observers: Observer[] = [];
   for (const member of residentsOf(movement, state)) {
     if (!mayObserve(member) || !dice.chance(progress.posted)) continue;
-    const lga = movement.placeAt(member.home.code.slice(0, CODE_LENGTH.lga));
-    const nearby = [member.home, ...lga.children.flatMap((ward) => ward.children)];
-    const unit = nearby.find((one) => !taken.has(one));
+    const ward = movement.placeAt(member.home.code.slice(0, CODE_LENGTH.ward));
+    const unit = [member.home, ...ward.children].find((one) => !taken.has(one));
     if (!unit) continue;
     taken.add(unit);
     observers.push({ member, unit, answers: planAnswers(movement.calendar, progress, dice) });
