@@ -5,6 +5,7 @@ import { countRows } from '../support/world.ts';
 import {
   dataUri,
   fill,
+  link,
   openAppAs,
   openMenu,
   phone,
@@ -263,6 +264,24 @@ test('a report does not vanish when the signal goes just after it is sent', asyn
   await see('Sent');
   restartApp();
 
+  await openMenu('My reports');
+  await see('Sent');
+});
+
+test('a report does not vanish when the app is closed just after it is sent', async () => {
+  await openAppAs(await givenVolunteer());
+  await writeIncident();
+  const { adapter } = link;
+  const untilEnded = ({ signal }) =>
+    new Promise((_, reject) => signal.addEventListener('abort', reject));
+  link.adapter = (config) => (config.url === '/me/reports' ? untilEnded(config) : adapter(config));
+  await tap('Send report');
+  await see('Sent');
+
+  restartApp();
+  await see('in your ward');
+  phone.setSignal(false);
+  restartApp();
   await openMenu('My reports');
   await see('Sent');
 });

@@ -96,7 +96,8 @@ export async function openUserSession({
     async onAnswered({ topics }) {
       if (!hasScreens()) return 'outdated';
       await refreshTopics(queryClient, topics);
-      return isOutdated(queryClient, topics) ? 'outdated' : undefined;
+      // If the app was closed meanwhile, the refetch was cut short and saved nothing.
+      return !hasScreens() || isOutdated(queryClient, topics) ? 'outdated' : undefined;
     },
   });
   await Promise.all([clock, cache, drafts, outbox, readMarks, lastTold].map((part) => part.open()));
