@@ -1,11 +1,12 @@
 import { defineConfig } from 'vitest/config';
+import maxWorkers from './tests/harness/workers.cjs';
 
 // Far from Lagos, so that code which leans on the machine's zone fails.
 process.env.TZ = 'America/Los_Angeles';
 
 export default defineConfig({
   test: {
-    maxWorkers: '100%',
+    maxWorkers,
     projects: [
       {
         test: {

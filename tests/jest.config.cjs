@@ -1,4 +1,5 @@
 const path = require('node:path');
+const maxWorkers = require('./harness/workers.cjs');
 
 const SHIPPED_AS_SOURCE = [
   '(jest-)?react-native',
@@ -38,6 +39,8 @@ const project = (platform, journeys) => ({
   testMatch: ['<rootDir>/device/*.test.{ts,tsx}', `<rootDir>/journeys/${journeys}.test.{ts,tsx}`],
   testEnvironment: '<rootDir>/harness/jest-environment.js',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/harness/jest-mocks.ts'],
+  // Looking up a global is slow in Jest's sandbox, and React does it for every element.
+  sandboxInjectedGlobals: ['Array', 'Error', 'JSON', 'Math', 'Object', 'Reflect'],
   transform: {
     '\\.mjs$': ['babel-jest', { configFile: path.join(__dirname, 'babel.config.cjs') }],
   },
@@ -46,6 +49,8 @@ const project = (platform, journeys) => ({
     '/node_modules/react-native-(reanimated|worklets)/plugin/',
     '/node_modules/@react-native/babel-preset/',
     '/node_modules/(nativewind|react-native-css-interop)/(dist/)?babel',
+    // These come compiled.
+    '/node_modules/react-native-(svg|screens|gesture-handler)/lib/commonjs/.*\\.js$',
     '/harness/jest-(global|environment)',
   ],
 });
@@ -55,6 +60,6 @@ module.exports = {
   globalSetup: '<rootDir>/harness/jest-global-setup.cjs',
   globalTeardown: '<rootDir>/harness/jest-global-teardown.cjs',
   testTimeout: 120_000,
-  maxWorkers: '100%',
+  maxWorkers,
   workerIdleMemoryLimit: '2GB',
 };
