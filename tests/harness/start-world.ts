@@ -9,7 +9,10 @@ import { startCheckouts } from '@townbell/dev/checkouts/start';
 import { Caller, register, signIn } from '@townbell/dev/server/caller';
 import sharp from 'sharp';
 import { WebSocket } from 'ws';
+import { TESTS_START_AT } from '../support/today.ts';
 import { freshDatabase, scratchFolder } from './databases.ts';
+
+const clockOffset = Date.parse(TESTS_START_AT) - Date.now();
 
 /** The least that Argon2 allows. A run makes thousands of users. */
 const hashCost = { memoryCost: 8, timeCost: 1 };
@@ -37,7 +40,7 @@ export async function startWorld(installation = {}) {
   const log = createLogger('info', { write: (line) => logLines.push(line) });
   const servers = [];
   let stoppedClock;
-  const now = () => new Date(stoppedClock ?? Date.now());
+  const now = () => new Date(stoppedClock ?? Date.now() + clockOffset);
 
   /** Starts another server on the same database and files. */
   async function addServer(overrides = {}, extend = undefined) {
@@ -56,6 +59,7 @@ export async function startWorld(installation = {}) {
     env,
     logLines,
     now,
+    clockOffset,
     addServer,
     checkouts,
     fetch,

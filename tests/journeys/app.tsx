@@ -13,6 +13,8 @@ import { networkOf, newLink } from './network.ts';
 
 expect.extend({ toHaveDisplayValue, toHaveProp });
 configure({ asyncUtilTimeout: 20_000 });
+// In development, React records a stack for every element. Jest would have each go 100 frames deep.
+Error.stackTraceLimit = 10;
 
 export { screen, waitFor };
 
@@ -24,8 +26,12 @@ export let link;
 export const dataUri = (bytes) =>
   `data:application/octet-stream;base64,${Buffer.from(bytes).toString('base64')}`;
 
+const machineNow = Date.now;
+
 beforeEach(async () => {
   globalThis.world = await globalThis.outside.startWorld();
+  const { clockOffset } = world();
+  Date.now = () => machineNow() + clockOffset;
   phone = new StandInPhone(memoryStorage(), async () => dataUri(await aPhoto()));
   link = newLink();
   // Replies and live events arrive when they will, as on a phone, and not inside `act`.

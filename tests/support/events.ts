@@ -42,10 +42,10 @@ export async function givenCrowd(event, count) {
     `with guests as (
        insert into users (sealed_name, sealed_email, email_hash, password_hash, referral_code,
          consent_at, consent_version, created_at)
-       select $3, $3, sha256(n::text::bytea), '', 'guest' || n, now(), 1, now()
+       select $3, $3, sha256(n::text::bytea), '', 'guest' || n, $4, 1, $4
        from generate_series(1, $2) n returning id
      )
      insert into rsvps (event_id, user_id, status) select $1, id, 'going' from guests`,
-    [event.id, count, vault.seal('Guest')],
+    [event.id, count, vault.seal('Guest'), world().now()],
   );
 }

@@ -1,10 +1,11 @@
 import { clockOn } from '@townbell/contract/postings';
 import { lagosDay } from '@townbell/contract/time';
 import { givenContest } from './reports.ts';
+import { TESTS_START_AT } from './today.ts';
 import { givenOfficer, givenVolunteer, HOME } from './users.ts';
 import { ok } from './world.ts';
 
-export const POLL_DATE = lagosDay(Date.now());
+export const POLL_DATE = lagosDay(TESTS_START_AT);
 
 /** That Lagos time on polling day. */
 export const atClock = (clock) => clockOn(POLL_DATE, clock).toISOString();

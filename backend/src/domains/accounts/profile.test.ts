@@ -1,6 +1,6 @@
 import { CONSENT_VERSION } from '@townbell/contract/privacy';
 import { givenAdmin, givenVolunteer, givenVolunteers, PASSWORD } from '@townbell/tests/users';
-import { ok, times, world } from '@townbell/tests/world';
+import { ok, passTime, times, world } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
 
 /** An edit that begins from the profile as it was on joining. */
@@ -65,7 +65,7 @@ test('a registration that names no notice is consent to the first', async () => 
 
 test('agreeing to the new notice records which, and when', async () => {
   const user = await givenVolunteer({ consentVersion: 1 });
-  world().setTime(Date.now() + 1000);
+  passTime(1000);
 
   expect(await ok(user.put('/me/consent', { consentVersion: CONSENT_VERSION }))).toMatchObject({
     consentVersion: CONSENT_VERSION,
