@@ -7,19 +7,8 @@ import { givenContest } from '../support/reports';
 import { givenTask } from '../support/tasks';
 import { givenCoordinator, givenOfficer, givenVolunteer } from '../support/users';
 import { countRows, world } from '../support/world';
-import {
-  fill,
-  link,
-  openAppAs,
-  phone,
-  restartApp,
-  screen,
-  see,
-  seeNoMore,
-  takePhotos,
-  tap,
-  waitFor,
-} from './app';
+import { link, openAppAs, phone, restartApp, see, tap, waitFor } from './app';
+import { answer, sendSheet } from './observing';
 
 // What a day costs in mobile data: every byte of HTTP/1.1 and of the socket, both ways. TLS would
 // add to that, and HTTP/2 would take away most of the headers.
@@ -91,22 +80,6 @@ test('an ordinary day of three visits, a task and an article costs under 50 KB',
   console.log(`An ordinary day: ${bytes} bytes`);
   expect(bytes).toBeLessThan(50 * KILOBYTE);
 });
-
-async function answer(...names) {
-  for (const name of names) await tap(name);
-  await waitFor(() => expect(screen.queryAllByLabelText('Close').length).toBe(0));
-}
-
-async function sendSheet(contest) {
-  await tap(contest);
-  await fill({ 'Registered voters': '750', 'Accredited voters': '312', 'Rejected ballots': '6' });
-  await tap('Next: party votes');
-  await fill({ OAK: '141', ELM: '118', FIG: '47' });
-  await tap('Next: sheet photo');
-  await takePhotos(1);
-  for (const name of ['Next: last look', 'Send result']) await tap(name);
-  await seeNoMore('Send result');
-}
 
 test("an observer's day of three visits, three answers and three sheets costs under 100 KB, photos aside", async () => {
   world().setTime(atClock('10:15'));

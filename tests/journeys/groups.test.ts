@@ -16,7 +16,7 @@ import {
   takePhotos,
   tap,
 } from './app.tsx';
-import { phoneHasSaved } from './refetching.ts';
+import { phoneHasSaved } from './saved-replies.ts';
 
 function putInPicker(label, bytes, type) {
   phone.nextDocument = { ...phone.keep(dataUri(bytes), type), label };
@@ -162,7 +162,7 @@ test('a review that came on another screen can be read with no signal', async ()
   await openAppAs(leader);
   await phoneHasCached('/me/groups');
   await review(group, REJECT);
-  await phoneHasSaved('/me/groups', 'rejected');
+  await phoneHasSaved('"/me/groups"', 'rejected');
 
   phone.setSignal(false);
   restartApp();

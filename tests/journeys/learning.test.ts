@@ -16,7 +16,8 @@ import {
   takePhotos,
   tap,
 } from './app.tsx';
-import { beFirstToRefetch, phoneHasSaved } from './refetching.ts';
+import { beFirstToRefetch } from './refetching.ts';
+import { phoneHasSaved } from './saved-replies.ts';
 
 async function openModule(details = {}) {
   const module = await givenModule(details);
@@ -48,7 +49,7 @@ test('a module added while another screen is open can be read with no signal', a
   await openAppAs(await givenVolunteer());
   await phoneHasCached('/modules');
   const { title } = await givenModule({ body: 'Count aloud.' });
-  await phoneHasSaved('/modules', title);
+  await phoneHasSaved('"/modules"', title);
   phone.setSignal(false);
 
   await tap('Training');

@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { RoughLink } from '@townbell/dev/network/rough-link';
 import { Platform } from 'react-native';
 import { world } from '../support/world.ts';
@@ -6,6 +7,9 @@ const { outside } = globalThis;
 
 const ROUGH = { seed: Number(process.env.LINK_SEED ?? 1), delayMs: [0, 80] };
 const SMOOTH = { seed: 1, delayMs: [0, 0], repeatsWrites: false };
+
+/** Each listens to the client's one abort signal. Node takes 11 for a leak, but Home starts more. */
+const MOST_REQUESTS_IN_FLIGHT = 30;
 
 /** A journey that runs under both presets meets both a rough link and a perfect one. */
 export const newLink = () =>
@@ -23,6 +27,7 @@ export function networkOf(phone, link = newLink()) {
 
     async adapter(config) {
       if (!phone.hasSignal) throw new Error('Network Error');
+      setMaxListeners(MOST_REQUESTS_IN_FLIGHT, config.signal);
       const reply = await link.adapter(config);
       phone.onReply?.(config.url);
       return reply;

@@ -16,7 +16,8 @@ import {
   takePhotos,
   tap,
 } from './app.tsx';
-import { beFirstToRefetch, phoneHasSaved } from './refetching.ts';
+import { beFirstToRefetch } from './refetching.ts';
+import { phoneHasSaved } from './saved-replies.ts';
 
 /** A volunteer whose phone has saved an article and the news list, and is showing the article. */
 async function readArticle() {
@@ -47,7 +48,7 @@ test('an article retracted while the phone was away does not come back with no s
   await see(title);
   phone.setSignal(true);
   await seeNoMore(title);
-  await phoneHasSaved('/news/retracted', `["${id}"]`);
+  await phoneHasSaved('"/news/retracted"', `["${id}"]`);
 
   phone.setSignal(false);
   restartApp();

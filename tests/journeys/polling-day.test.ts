@@ -29,10 +29,10 @@ import {
   see,
   seeLabel,
   seeNoMore,
-  takePhotos,
   tap,
   waitFor,
 } from './app';
+import { answer, sendSheet } from './observing';
 
 let contest;
 beforeEach(async () => {
@@ -40,26 +40,9 @@ beforeEach(async () => {
   contest = await givenPollingDay();
 });
 
-async function answer(question, ...choices) {
-  for (const name of [question, ...choices]) await tap(name);
-  await waitFor(() => expect(screen.queryAllByLabelText('Close').length).toBe(0));
-}
-
 async function openMyPosting() {
   await openMenu('Election monitoring');
   await tap('My posting');
-}
-
-async function sendSheet() {
-  await tap('President');
-  await fill({ 'Registered voters': '750', 'Accredited voters': '312', 'Rejected ballots': '6' });
-  await tap('Next: party votes');
-  await fill({ OAK: '141', ELM: '118', FIG: '47' });
-  await tap('Next: sheet photo');
-  await takePhotos(1);
-  await tap('Next: last look');
-  await tap('Send result');
-  await seeNoMore('Send result');
 }
 
 async function openOverview() {
@@ -97,7 +80,7 @@ test('a posted observer gets through the day with no signal, and the Overview th
   await answer('Voting opened', '09:00', 'Some missing', 'Working');
   await see('09:00 · materials missing · BVAS working');
   await answer('Votes counted and posted', 'Counted, and the result posted');
-  await sendSheet();
+  await sendSheet('President');
   restartApp();
   await tap('Report incident');
   for (const choice of ['Violence', 'High']) await tap(choice);

@@ -1,5 +1,3 @@
-import { phone, waitFor } from './app.tsx';
-
 const { random } = Math;
 
 /** Phones spread a nationwide refetch over a minute, at random. This one gets the first seconds. */
@@ -10,11 +8,3 @@ export function beFirstToRefetch() {
 afterEach(() => {
   Math.random = random;
 });
-
-/** Waits until the reply that the phone has saved for that path contains `text`. */
-export const phoneHasSaved = (path, text) =>
-  waitFor(async () => {
-    const { storage } = phone.device;
-    const key = (await storage.keys()).find((each) => each.includes(`"${path}"`));
-    expect(await storage.get(key)).toContain(text);
-  });
