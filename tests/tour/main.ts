@@ -1,10 +1,14 @@
 import { readFile, rm } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import { LOGINS } from '@townbell/dev/demo/logins';
 import { register, signIn } from '@townbell/dev/server/caller';
 import { CHECKOUTS, tryCheckout } from './checkouts.ts';
 import { setStage } from './stage.ts';
 import { STOPS } from './stops.ts';
 import { visit } from './visit.ts';
+
+/** A page spends much of its time waiting between taps. */
+const PAGES_AT_ONCE = Math.ceil(1.5 * availableParallelism());
 
 async function routesWithNoStop() {
   const routes = (await readFile('mobile/src/navigation/screens.ts', 'utf8')).match(
@@ -30,8 +34,9 @@ if (!process.argv[2]) await rm('screenshots', { recursive: true, force: true });
 
 const faults = (await routesWithNoStop()).map((route) => `${route}: the tour has no stop here`);
 const stage = await setStage();
-const roles = Object.entries(STOPS);
+const roles = Object.entries(STOPS).sort(([, a], [, b]) => b.length - a.length);
 
+/** A role's stops stay in order, since one may leave what the next needs. */
 async function tourNextRoles() {
   while (roles.length > 0) {
     const [who, stops] = roles.shift();
@@ -41,7 +46,7 @@ async function tourNextRoles() {
   }
 }
 
-await Promise.all([tourNextRoles(), tourNextRoles()]);
+await Promise.all(Array.from({ length: PAGES_AT_ONCE }, tourNextRoles));
 for (const checkout of CHECKOUTS.filter(({ name }) => only.test(name)))
   faults.push(...(await tryCheckout(stage, checkout)));
 await stage.strike();

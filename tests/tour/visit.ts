@@ -15,11 +15,10 @@ async function tap(page, name) {
   await labelled.or(containing).first().waitFor();
   const exact = labelled.or(controls.filter({ hasText: new RegExp(`^${name}$`) }));
   await ((await exact.count()) > 0 ? exact : containing).last().click();
-  await page.waitForTimeout(DOUBLE_TAP_MS);
 }
 
-async function settle(page) {
-  await page.waitForTimeout(200);
+async function settle(page, pauseMs = 200) {
+  await page.waitForTimeout(pauseMs);
   await page.locator('[aria-label=Loading]:visible').first().waitFor({ state: 'detached' });
 }
 
@@ -68,7 +67,7 @@ export async function visit({ browser, appUrl }, signedIn, [name, ...steps]) {
       else
         for (const [label, text] of Object.entries(step))
           await page.getByRole('textbox', { name: label, exact: true }).fill(text);
-      await settle(page);
+      await settle(page, typeof step === 'string' ? DOUBLE_TAP_MS : undefined);
     }
 
     await settle(page);
