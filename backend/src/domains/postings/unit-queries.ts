@@ -60,18 +60,24 @@ export async function addToCounts(
   );
 }
 
-/** Adds up every ward and LGA afresh, for when a new register has moved units. */
-export async function rebuildCounts(tx: Transaction): Promise<void> {
+/** Adds up afresh the LGAs in which a new register has moved units, and their wards, or else all. */
+export async function rebuildCounts(tx: Transaction, lgaIds?: string[]): Promise<void> {
+  const areas = `select id from units where level = 'lga' and ($1::bigint[] is null or id = any($1))
+    union all
+    select id from units where level = 'ward' and ($1::bigint[] is null or parent_id = any($1))`;
+
   await tx.run('lock table day_counts in exclusive mode');
-  await tx.run(`delete from day_counts using units u where u.id = unit_id and u.level <> 'pu'`);
-  await tx.run(
+  await tx.unpreparedRows(`delete from day_counts where unit_id in (${areas})`, [lgaIds]);
+  await tx.unpreparedRows(
     `with totals as (
        select poll_date, place_id, key as name, sum(value::integer) as total
        from day_counts join units u on u.id = unit_id,
          unnest(array[lga_of(u), ward_of(u)]) place_id, jsonb_each(counts)
+       where u.level = 'pu' and u.parent_id in (${areas})
        group by poll_date, place_id, key
      )
      insert into day_counts (poll_date, unit_id, counts)
      select poll_date, place_id, jsonb_object_agg(name, total) from totals group by poll_date, place_id`,
+    [lgaIds],
   );
 }
