@@ -10,7 +10,7 @@ const oneAtATime = pLimit(1);
  * exports are running, they use one database connection between them. Sending is not part of a
  * step, so a slow download holds up nobody else's.
  */
-const inExportTurn = <Result>(step: () => Promise<Result>): Promise<Result> =>
+export const inExportTurn = <Result>(step: () => Promise<Result>): Promise<Result> =>
   oneAtATime(async () => {
     await yieldToOthers();
     return step();

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { SharedCounts } from './shared-counts.ts';
+import { SharedReads } from './shared-reads.ts';
 
 function aCounter() {
-  const counts = new SharedCounts();
+  const counts = new SharedReads();
   let runs = 0;
   return (name) => counts.share(name, async () => (runs += 1));
 }

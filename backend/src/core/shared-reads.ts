@@ -1,9 +1,9 @@
-/** Those who ask while a count of many rows is running get its answer, and start no other. */
-export class SharedCounts<Count> {
-  private readonly running = new Map<string, Promise<Count>>();
+/** Those who ask while a read of many rows is running get its answer, and start no other. */
+export class SharedReads<Answer> {
+  private readonly running = new Map<string, Promise<Answer>>();
 
-  share(name: string, count: () => Promise<Count>): Promise<Count> {
-    const answer = this.running.get(name) ?? count().finally(() => this.running.delete(name));
+  share(name: string, read: () => Promise<Answer>): Promise<Answer> {
+    const answer = this.running.get(name) ?? read().finally(() => this.running.delete(name));
     this.running.set(name, answer);
     return answer;
   }

@@ -16,7 +16,7 @@ import type { App } from '../../core/domain.ts';
 import { found } from '../../core/errors.ts';
 import { toPage } from '../../core/paging.ts';
 import type { Services } from '../../core/services.ts';
-import { SharedCounts } from '../../core/shared-counts.ts';
+import { SharedReads } from '../../core/shared-reads.ts';
 import { findByContact, findUser, readUser } from '../accounts/service.ts';
 import { listEntries } from '../points/service.ts';
 import { unitCodeOf } from '../units/service.ts';
@@ -31,7 +31,7 @@ import {
   takeBackPoints,
 } from './service.ts';
 
-const overviews = new SharedCounts<Overview>();
+const overviews = new SharedReads<Overview>();
 
 export function routes(app: App, services: Services): void {
   const { db, vault, now } = services;

@@ -16,7 +16,7 @@ import { csvStream, csvTime, sendCsv, type CsvColumns } from '../../core/csv-wri
 import type { App } from '../../core/domain.ts';
 import { everyRow, toPage, wholeList } from '../../core/paging.ts';
 import type { Services } from '../../core/services.ts';
-import { SharedCounts } from '../../core/shared-counts.ts';
+import { SharedReads } from '../../core/shared-reads.ts';
 import { audit } from '../audit/service.ts';
 import { listLedger, sumLedger, type LedgerRow } from './ledger-queries.ts';
 import { dealWithFlag, readLedger, readLedgerDetail } from './ledger.ts';
@@ -95,7 +95,7 @@ function adminRoutes(app: App, services: Services): void {
   });
 }
 
-const totals = new SharedCounts<LedgerTotals>();
+const totals = new SharedReads<LedgerTotals>();
 
 export function routes(app: App, services: Services): void {
   memberRoutes(app, services);

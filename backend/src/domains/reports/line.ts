@@ -3,7 +3,7 @@ import { MINUTE } from '@townbell/contract/time';
 import type { Actor } from '../../core/access.ts';
 import type { Sql } from '../../core/database.ts';
 import type { Services } from '../../core/services.ts';
-import { SharedCounts } from '../../core/shared-counts.ts';
+import { SharedReads } from '../../core/shared-reads.ts';
 import { UserQueues } from '../../core/user-queues.ts';
 import { unitCodeOf } from '../units/service.ts';
 
@@ -48,7 +48,7 @@ const requests = new UserQueues({
   message: 'You have asked for too many reports at once. Try again shortly.',
 });
 
-const waitingCounts = new SharedCounts<number>();
+const waitingCounts = new SharedReads<number>();
 
 /**
  * Hands an officer the next in a line, and holds it for them. Asking again frees nothing, since

@@ -3,7 +3,9 @@ import { describeFaults } from '@townbell/contract/figures';
 import type { UnverifiedUnit } from '@townbell/contract/tally';
 import type { CsvColumns } from '../../../core/csv-writing.ts';
 import type { Sql } from '../../../core/database.ts';
+import { inExportTurn } from '../../../core/export-turns.ts';
 import { everyRow } from '../../../core/paging.ts';
+import { SharedReads } from '../../../core/shared-reads.ts';
 import { OUTCOME_COLUMNS, UNIT_COLUMNS } from '../../reports/service.ts';
 import { listResultsIn, type ResultRow } from '../results/queries.ts';
 import { listIrregularSheets, type IrregularSheet } from '../units/irregular-queries.ts';
@@ -17,9 +19,17 @@ export interface SheetRow
 
 const idCell = (id: string | null | undefined): number | null => (id ? Number(id) : null);
 
+const searches = new SharedReads<string[]>();
+
+/** It reads every sheet, so exports that begin together share one search. */
+const readPartiesOffBallot = (sql: Sql, contest: Contest): Promise<string[]> =>
+  searches.share(`${contest.id}:${contest.version}`, () =>
+    inExportTurn(() => listPartiesOffBallot(sql, contest)),
+  );
+
 /** A party that nobody typed a figure for has an empty cell. */
 export async function sheetColumns(sql: Sql, contest: Contest): Promise<CsvColumns<SheetRow>> {
-  const parties = [...contest.parties, ...(await listPartiesOffBallot(sql, contest))];
+  const parties = [...contest.parties, ...(await readPartiesOffBallot(sql, contest))];
   return {
     Submission: ({ id }) => idCell(id),
     ...UNIT_COLUMNS,
