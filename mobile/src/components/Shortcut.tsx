@@ -9,22 +9,15 @@ export interface ShortcutProps {
   label: string;
   icon: LucideIcon;
   screen: PlainRoute;
-  /** For a tile that has no room to widen. */
-  maxFontSizeMultiplier?: number;
 }
 
 /** A tile that opens a screen. */
-export function Shortcut({
-  label,
-  icon: Icon,
-  screen,
-  maxFontSizeMultiplier,
-}: ShortcutProps): ReactNode {
+export function Shortcut({ label, icon: Icon, screen }: ShortcutProps): ReactNode {
   const open = useOpenScreen();
   return (
     <Touch className="grow items-center gap-1 py-2.5" onPress={() => open(screen)}>
       <Icon size={22} color={colors.brand} />
-      <Text variant="label" className="text-center" maxFontSizeMultiplier={maxFontSizeMultiplier}>
+      <Text variant="label" className="text-center">
         {label}
       </Text>
     </Touch>

@@ -15,7 +15,7 @@ export function OfflineBanner(): ReactNode {
       className="flex-row items-center gap-2.5 bg-ink px-4 py-2.5"
     >
       <WifiOffIcon size={16} color={colors.card} />
-      <Text variant="caption" color="card" className="flex-1">
+      <Text variant="caption" color="card" className="flex-1" maxFontSizeMultiplier={1.3}>
         {isSignedIn
           ? 'Offline. Your work is saved on this phone.'
           : 'Offline. You need signal to go on.'}

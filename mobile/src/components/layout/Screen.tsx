@@ -6,6 +6,7 @@ import { useAppNavigation } from '../../routing/routes';
 import { AboveKeyboard } from '../ui/AboveKeyboard';
 import { IconButton } from '../ui/Button';
 import { ArrowLeftIcon } from '../ui/icons';
+import { TextGrowthLimit } from '../ui/large-text';
 import { Text } from '../ui/Text';
 import { OfflineBanner } from './OfflineBanner';
 
@@ -21,6 +22,9 @@ export interface ScreenProps {
   onBack?: () => void;
   children: ReactNode;
 }
+
+/** The title bar and footer never scroll away, so large text must leave room between them. */
+const FIXED_BAR_GROWTH = 1.3;
 
 function useBackButton(onBack: (() => void) | undefined): void {
   useFocusEffect(
@@ -59,15 +63,21 @@ export function Screen({ title, action, footer, isTab, onBack, children }: Scree
                 onPress={onBack ?? (() => navigation.goBack())}
               />
             )}
-            <Text role="heading" variant={hasBack ? 'heading' : 'title'} className="flex-1">
-              {title}
-            </Text>
-            <View>{action}</View>
+            <TextGrowthLimit value={FIXED_BAR_GROWTH}>
+              <Text role="heading" variant={hasBack ? 'heading' : 'title'} className="flex-1">
+                {title}
+              </Text>
+              <View>{action}</View>
+            </TextGrowthLimit>
           </View>
         </View>
         <OfflineBanner />
         <View className="flex-1 bg-canvas">{children}</View>
-        {footer ? <View className="gap-2 border-t border-line px-4 py-3">{footer}</View> : null}
+        {footer ? (
+          <View className="gap-2 border-t border-line px-4 py-3">
+            <TextGrowthLimit value={FIXED_BAR_GROWTH}>{footer}</TextGrowthLimit>
+          </View>
+        ) : null}
       </View>
     </AboveKeyboard>
   );

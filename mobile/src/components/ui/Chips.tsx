@@ -18,7 +18,7 @@ export function Chips<Value extends string>({
             key={choice}
             role="radio"
             aria-checked={isChosen}
-            className="min-h-12 max-w-full justify-center"
+            className="min-h-12 max-w-full justify-center py-0.5"
             onPress={() => onChange(choice)}
           >
             <View

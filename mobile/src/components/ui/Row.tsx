@@ -4,6 +4,7 @@ import { colors } from '../../theme/theme';
 import { Card } from './Card';
 import { IconDisc } from './IconDisc';
 import { ChevronRightIcon, type LucideIcon } from './icons';
+import { TextGrowthLimit } from './large-text';
 import { Text } from './Text';
 import type { PressHandler } from './use-press';
 
@@ -29,7 +30,11 @@ export function Row({ title, caption, icon, lead, tail, children }: RowProps): R
         {caption ? <Text variant="caption">{caption}</Text> : null}
         {children ? <View className="mt-1 gap-1.5">{children}</View> : null}
       </View>
-      {tail ? <View>{tail}</View> : null}
+      {tail ? (
+        <View className="max-w-[50%]">
+          <TextGrowthLimit value={1.3}>{tail}</TextGrowthLimit>
+        </View>
+      ) : null}
     </View>
   );
 }

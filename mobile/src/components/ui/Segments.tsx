@@ -22,9 +22,16 @@ export function Segments<Value extends string>({
             onPress={() => onChange(choice)}
           >
             <View
-              className={`grow justify-center rounded-sm px-1 ${isCurrent ? 'bg-card' : 'bg-well'}`}
+              className={`grow justify-center rounded-sm px-0.5 ${isCurrent ? 'bg-card' : 'bg-well'}`}
             >
-              <Text variant="label" color={isCurrent ? 'brand' : 'muted'} className="text-center">
+              <Text
+                variant="label"
+                color={isCurrent ? 'brand' : 'muted'}
+                className="text-center"
+                maxFontSizeMultiplier={1.2}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
                 {label}
               </Text>
             </View>

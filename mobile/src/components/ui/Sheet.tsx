@@ -5,6 +5,7 @@ import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './Button';
 import { isSecondTap } from './double-tap';
 import { XIcon } from './icons';
+import { TextGrowthLimit } from './large-text';
 import { ScrollArea } from './ScrollArea';
 import { Text } from './Text';
 import { Toasts } from './toast';
@@ -26,27 +27,33 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
       animationType="fade"
       onRequestClose={onClose}
     >
-      <AboveKeyboard>
-        <View className="flex-1 bg-ink/50" style={{ paddingTop: insets.top }}>
-          <Pressable
-            accessible={false}
-            className="min-h-6 flex-1"
-            testID="backdrop"
-            onPress={(event) => {
-              if (!isSecondTap(event)) onClose();
-            }}
-          />
-          <View className="shrink rounded-t-xl bg-canvas" style={{ paddingBottom: insets.bottom }}>
-            <View className="flex-row items-center pl-4 pr-1 pt-2">
-              <Text role="heading" variant="heading" className="flex-1">
-                {title}
-              </Text>
-              <IconButton label="Close" icon={XIcon} onPress={onClose} />
+      {/* A sheet has room, even if the footer that opened it has none. */}
+      <TextGrowthLimit value={undefined}>
+        <AboveKeyboard>
+          <View className="flex-1 bg-ink/50" style={{ paddingTop: insets.top }}>
+            <Pressable
+              accessible={false}
+              className="min-h-6 flex-1"
+              testID="backdrop"
+              onPress={(event) => {
+                if (!isSecondTap(event)) onClose();
+              }}
+            />
+            <View
+              className="shrink rounded-t-xl bg-canvas"
+              style={{ paddingBottom: insets.bottom }}
+            >
+              <View className="flex-row items-center pl-4 pr-1 pt-2">
+                <Text role="heading" variant="heading" className="flex-1">
+                  {title}
+                </Text>
+                <IconButton label="Close" icon={XIcon} onPress={onClose} />
+              </View>
+              <ScrollArea className="gap-3 p-4 pt-1">{children}</ScrollArea>
             </View>
-            <ScrollArea className="gap-3 p-4 pt-1">{children}</ScrollArea>
           </View>
-        </View>
-      </AboveKeyboard>
+        </AboveKeyboard>
+      </TextGrowthLimit>
       {/* A modal covers the app's own toasts. */}
       <Toasts />
     </Modal>

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { colors, type Color } from '../../theme/theme';
+import { TextGrowthLimit } from './large-text';
 
 /** The display face lacks ṣ and ṅ, so it is only for our own headings and for numbers. */
 const VARIANTS = {
@@ -16,8 +17,19 @@ const VARIANTS = {
   tiny: 'font-strong text-[12px] leading-[16px]',
 };
 
+type Variant = keyof typeof VARIANTS;
+
+/** Type that starts big grows less, to about 40 points. Android does this itself only from version 14. */
+const MOST_GROWTH: Partial<Record<Variant, number>> = {
+  hero: 1.2,
+  figure: 1.4,
+  title: 1.6,
+  headline: 1.6,
+  heading: 1.8,
+};
+
 interface Props extends TextProps {
-  variant?: keyof typeof VARIANTS;
+  variant?: Variant;
   color?: Color;
 }
 
@@ -27,10 +39,12 @@ export function Text({
   className = '',
   ...props
 }: Props): ReactNode {
+  const growthLimit = use(TextGrowthLimit);
   return (
     <NativeText
       className={`${VARIANTS[variant]} ${className}`}
       style={{ color: colors[color] }}
+      maxFontSizeMultiplier={growthLimit ?? MOST_GROWTH[variant]}
       {...props}
     />
   );

@@ -7,6 +7,7 @@ import {
   SirenIcon,
   VoteIcon,
 } from '../../components/ui/icons';
+import { TextGrowthLimit } from '../../components/ui/large-text';
 import { shadows } from '../../theme/theme';
 
 const ACTIONS: ShortcutProps[] = [
@@ -21,7 +22,9 @@ export function QuickActions(): ReactNode {
     <View className="flex-row gap-2">
       {ACTIONS.map((action) => (
         <View key={action.screen} className="flex-1 rounded-lg bg-card py-0.5" style={shadows.card}>
-          <Shortcut {...action} maxFontSizeMultiplier={1.2} />
+          <TextGrowthLimit value={1.2}>
+            <Shortcut {...action} />
+          </TextGrowthLimit>
         </View>
       ))}
     </View>

@@ -1,5 +1,5 @@
 import { Fragment, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useMe } from '../../api/accounts';
 import { Body } from '../../components/layout/Body';
 import { Screen } from '../../components/layout/Screen';
@@ -8,6 +8,7 @@ import { Shortcut, type ShortcutProps } from '../../components/Shortcut';
 import { SignOutButton } from '../../components/SignOutButton';
 import { Avatar } from '../../components/ui/Avatar';
 import { Heading } from '../../components/ui/Heading';
+import { useIsTextLarge } from '../../components/ui/large-text';
 import { Chevron, RowCard } from '../../components/ui/Row';
 import { labelOf } from '../../format/labels';
 import { dotted } from '../../format/words';
@@ -15,12 +16,8 @@ import { useAppNavigation } from '../../routing/routes';
 import { shadows } from '../../theme/theme';
 import { FOR_EVERYONE, toolsOf } from './menu';
 
-/** The least width of screen, at ordinary text size, on which three tiles hold their longest words. */
-const THREE_TILES_WIDE = 320;
-
 function Tiles({ entries }: { entries: ShortcutProps[] }): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const tileWidth = width / fontScale >= THREE_TILES_WIDE ? 'w-[33%]' : 'w-[49%]';
+  const tileWidth = useIsTextLarge() ? 'w-[49%]' : 'w-[33%]';
   return (
     <View className="flex-row flex-wrap rounded-lg bg-card py-1" style={shadows.card}>
       {entries.map((entry) => (
