@@ -134,7 +134,7 @@ export async function connect(url: string, log: Logger, queryTimeout = MINUTE): 
     query_timeout: queryTimeout,
     statement_timeout: queryTimeout / 2,
     // At the default, which suits spinning disks, a state's list walks the whole nation's rows.
-    options: '-c random_page_cost=1.1',
+    options: `-c random_page_cost=1.1 ${process.env.PGOPTIONS ?? ''}`,
   });
   const noteLoss = (err: Error): void => log.warn({ err }, 'database connection lost');
   pool.on('error', noteLoss);
