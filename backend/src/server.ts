@@ -109,12 +109,12 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   const jobs = DOMAINS.flatMap((domain) => domain.jobs ?? []);
   const timers = DOMAINS.flatMap((domain) => domain.timers ?? []);
   const timerStops = timers.map((timer) => startTimer(services, timer));
-  const runner = scheduleJobs ? await startJobs(services, jobs) : undefined;
+  const stopJobs = scheduleJobs ? await startJobs(services, jobs) : undefined;
 
   async function stop(graceMs: number): Promise<void> {
     await closeApp(app, graceMs);
     for (const stopTimer of timerStops) await stopTimer();
-    await runner?.stop();
+    await stopJobs?.();
     await services.live.relay.stop();
     await services.db.pool.end();
   }

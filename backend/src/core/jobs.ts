@@ -1,8 +1,11 @@
+import { SECOND } from '@townbell/contract/time';
 import { parseCronItems, run, Logger as WorkerLogger, type Runner } from 'graphile-worker';
+import type pg from 'pg';
 import { z } from 'zod';
 import { connect } from './database.ts';
 import type { Logger } from './log.ts';
 import type { Services } from './services.ts';
+import { startTimer } from './timers.ts';
 
 /** Scheduled work. However many server processes there are, one of them runs each turn. */
 export interface Job {
@@ -26,10 +29,8 @@ function runTurn(services: Services, job: Job, payload: unknown): Promise<void> 
   return job.run(services);
 }
 
-export async function startJobs(services: Services, jobs: Job[]): Promise<Runner> {
-  // The runner stops for good if it cannot record a job's end, so it never queues behind requests.
-  const { pool } = await connect(services.settings.DATABASE_URL, services.log);
-  const runner = await run({
+const startRunner = (services: Services, jobs: Job[], pool: pg.Pool): Promise<Runner> =>
+  run({
     pgPool: pool,
     concurrency: 2,
     noHandleSignals: true,
@@ -48,5 +49,25 @@ export async function startJobs(services: Services, jobs: Job[]): Promise<Runner
       })),
     ),
   });
-  return { ...runner, stop: () => runner.stop().finally(() => pool.end()) };
+
+/** Gives the function that stops them. */
+export async function startJobs(services: Services, jobs: Job[]): Promise<() => Promise<void>> {
+  // With connections of its own, the runner never queues behind requests.
+  const { pool } = await connect(services.settings.DATABASE_URL, services.log);
+  let runner: Runner | undefined;
+
+  /** A runner stops for good if the database is away when a job ends. */
+  async function keepRunning(): Promise<void> {
+    if (runner) return;
+    runner = await startRunner(services, jobs, pool);
+    runner.events.once('stop', () => (runner = undefined));
+  }
+  await keepRunning();
+  const stopTimer = startTimer(services, { name: 'jobs', everyMs: 5 * SECOND, run: keepRunning });
+
+  return async () => {
+    await stopTimer();
+    await runner?.stop();
+    await pool.end();
+  };
 }
