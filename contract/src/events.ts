@@ -66,7 +66,7 @@ export type NewEvent = z.infer<typeof NewEvent>;
 export const EventsQuery = PageQuery.extend({
   /**
    * `nearby`: the home unit and above. `managed`: a coordinator's scope and below, with events
-   * that ended in the last week. `all`: what is still to come in both.
+   * that ended in the last six hours. `all`: what is still to come in both.
    * `soon`: up to ten in a coordinator's scope that are on or start within a day, their own first.
    * `past`: those that have ended, nearby or answered, latest first.
    * `managedPast`: those in a coordinator's scope that have ended or were cancelled, latest first.

@@ -1,4 +1,4 @@
-import { DAY } from '@townbell/contract/time';
+import { DAY, HOUR } from '@townbell/contract/time';
 import { givenEvent, rsvp } from '@townbell/tests/events';
 import { givenVolunteer, givenVolunteers, IN_OTHER_WARD, LGA, WARD } from '@townbell/tests/users';
 import { ok, passTime, readAllPages, times, world } from '@townbell/tests/world';
@@ -31,6 +31,23 @@ test("a coordinator's list gives each event's turnout", async () => {
   expect(await listed(coordinator, 'managed')).toMatchObject([
     { turnout: { rsvps: 2, checkedIn: 1 } },
   ]);
+});
+
+test("an event that has just ended is still among a coordinator's current ones", async () => {
+  const { event, coordinator } = await givenEvent();
+
+  passTime(3 * HOUR);
+
+  expect(await listed(coordinator, 'managed')).toMatchObject([{ id: event.id }]);
+});
+
+test("yesterday's event does not stand above today's in a coordinator's list", async () => {
+  const { coordinator } = await givenEvent({ title: 'Yesterday' });
+  await givenEvent({ title: 'Today', startsIn: DAY });
+
+  passTime(DAY);
+
+  expect(await listed(coordinator, 'managed')).toMatchObject([{ title: 'Today' }]);
 });
 
 test.each(['managed', 'managedPast'])('the %s view is empty for a volunteer', async (view) => {

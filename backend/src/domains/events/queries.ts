@@ -6,13 +6,16 @@ import {
   type EventsQuery,
   type NewEvent,
 } from '@townbell/contract/events';
-import { DAY } from '@townbell/contract/time';
+import { HOUR } from '@townbell/contract/time';
 import { type Actor } from '../../core/access.ts';
 import type { Sql, Transaction } from '../../core/database.ts';
 import { PAGE_LIMIT } from '../../core/paging.ts';
 
 /** A phone keeps the code and attendance list of each, and a state may have hundreds. */
 const MOST_TO_RUN_SOON = 10;
+
+/** An event stays current this long after its end, while its attendance is put in order. */
+const JUST_ENDED_MS = 6 * HOUR;
 
 /** Events as user $1 sees them. */
 const EVENTS = `
@@ -72,8 +75,8 @@ export function listEvents(
   if (view === 'managedPast')
     return sql.unpreparedRows(PAST_EVENTS_IN_SCOPE, [actor.id, now, cursor, scope]);
   if (view === 'managed') {
-    const weekAgo = new Date(now.getTime() - 7 * DAY);
-    return sql.unpreparedRows(EVENTS_NEARBY_OR_IN_SCOPE, [actor.id, weekAgo, cursor, [], scope]);
+    const since = new Date(now.getTime() - JUST_ENDED_MS);
+    return sql.unpreparedRows(EVENTS_NEARBY_OR_IN_SCOPE, [actor.id, since, cursor, [], scope]);
   }
   const nearby = [actor.id, now, cursor, actor.homePath];
   if (view === 'nearby' || scope === undefined) return sql.rows(NEARBY_EVENTS, nearby);
