@@ -11,14 +11,12 @@ import { Chevron, RowCard } from '../../components/ui/Row';
 import { ConfirmButton } from '../../components/ui/SheetButton';
 import { useAppNavigation } from '../../routing/routes';
 
-function RunningTools({ event: { id, endsAt } }: { event: CivicEvent }): ReactNode {
+/** What a coordinator needs at the door. */
+export function DoorTools({ event: { id } }: { event: CivicEvent }): ReactNode {
   const navigation = useAppNavigation();
-  const cancel = useCancelEvent(id);
-  const hasEnded = useHasPassed(endsAt);
   const turnout = useTurnout(id);
   return (
     <>
-      <Heading title="Run this event" />
       <RowCard
         icon={QrCodeIcon}
         title="Show check-in code"
@@ -32,34 +30,54 @@ function RunningTools({ event: { id, endsAt } }: { event: CivicEvent }): ReactNo
         tail={<Chevron />}
         onPress={() => navigation.navigate('Attendance', { id })}
       />
-      <ButtonRow>
-        <Button
-          grow
-          title="Edit event"
-          variant="outline"
-          icon={PencilIcon}
-          onPress={() => navigation.navigate('EditEvent', { id })}
-        />
-        {!hasEnded && (
-          <ConfirmButton
-            grow
-            title="Cancel event"
-            question="Cancel this event?"
-            consequence="Those who are going will see that it is off. This cannot be undone."
-            answer="Yes, cancel it"
-            onPress={cancel}
-          />
-        )}
-      </ButtonRow>
     </>
   );
 }
 
-export function CoordinatorTools({ event }: { event: CivicEvent }): ReactNode {
+function EditButtons({ event: { id, endsAt } }: { event: CivicEvent }): ReactNode {
+  const navigation = useAppNavigation();
+  const cancel = useCancelEvent(id);
+  const hasEnded = useHasPassed(endsAt);
+  return (
+    <ButtonRow>
+      <Button
+        grow
+        title="Edit event"
+        variant="outline"
+        icon={PencilIcon}
+        onPress={() => navigation.navigate('EditEvent', { id })}
+      />
+      {!hasEnded && (
+        <ConfirmButton
+          grow
+          title="Cancel event"
+          question="Cancel this event?"
+          consequence="Those who are going will see that it is off. This cannot be undone."
+          answer="Yes, cancel it"
+          onPress={cancel}
+        />
+      )}
+    </ButtonRow>
+  );
+}
+
+export function CoordinatorTools({
+  event,
+  children,
+}: {
+  event: CivicEvent;
+  children: ReactNode;
+}): ReactNode {
   const navigation = useAppNavigation();
   return (
     <>
-      {!event.cancelledAt && <RunningTools event={event} />}
+      {!event.cancelledAt && (
+        <>
+          <Heading title="Run this event" />
+          {children}
+          <EditButtons event={event} />
+        </>
+      )}
       <Button
         title="Copy to a new event"
         variant="outline"

@@ -1,9 +1,10 @@
 import { isInScope } from '@townbell/contract/accounts';
-import { pointsForCheckIn, type CivicEvent } from '@townbell/contract/events';
+import { checkInOpensAt, pointsForCheckIn, type CivicEvent } from '@townbell/contract/events';
 import { lagosDay } from '@townbell/contract/time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useMe } from '../../api/accounts';
+import { useHasPassed } from '../../api/clock';
 import { eventSubject, useCivicEvent } from '../../api/events';
 import { useQueuedFor } from '../../api/queued';
 import { DateTile, EventPills } from '../../components/events/EventCard';
@@ -19,7 +20,7 @@ import { fullNameOf } from '../../format/units';
 import { dotted } from '../../format/words';
 import type { RouteProps } from '../../routing/routes';
 import { useDevice } from '../../session/context';
-import { CoordinatorTools } from './CoordinatorTools';
+import { CoordinatorTools, DoorTools } from './CoordinatorTools';
 import { EventActions, ReminderControl } from './EventActions';
 
 function formatSpan({ startsAt, endsAt }: CivicEvent): string {
@@ -32,6 +33,10 @@ function About({ event }: { event: CivicEvent }): ReactNode {
   const { title, venue, lat, lng } = event;
   const me = useMe();
   const points = pointsForCheckIn(event, me.id);
+  const mayRun = isInScope(me, event.unit);
+  // Once people are arriving, the code and the list come before the description.
+  const hasOpened = useHasPassed(checkInOpensAt(event).toISOString());
+  const doorTools = mayRun && !event.cancelledAt && <DoorTools event={event} />;
   return (
     <>
       <View className="flex-row items-center gap-3">
@@ -42,6 +47,7 @@ function About({ event }: { event: CivicEvent }): ReactNode {
       </View>
       <EventPills event={event} />
       <QueuedCards items={useQueuedFor(eventSubject(event.id))} />
+      {hasOpened && doorTools}
       {event.description ? <Text selectable>{event.description}</Text> : null}
       <Facts
         facts={{
@@ -68,7 +74,7 @@ function About({ event }: { event: CivicEvent }): ReactNode {
         />
       </ButtonRow>
       <ReminderControl event={event} />
-      {isInScope(me, event.unit) && <CoordinatorTools event={event} />}
+      {mayRun && <CoordinatorTools event={event}>{!hasOpened && doorTools}</CoordinatorTools>}
     </>
   );
 }
