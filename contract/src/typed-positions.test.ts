@@ -54,3 +54,7 @@ test.each([
 test.each(['', 'Ikeja', '6.6018', 'N 06 09.108 E 003 07.090'])('"%s" is no position', (typed) => {
   expect(refusalOf(typed)).toMatch(/^Use your location/);
 });
+
+test.each(['6.6, 3.35', '6.6018 3.35'])('%s is too rough', (typed) => {
+  expect(refusalOf(typed)).toMatch(/^That is too rough/);
+});

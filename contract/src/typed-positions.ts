@@ -3,6 +3,7 @@ import { isInNigeria, NOT_IN_NIGERIA, type Position } from './positions.ts';
 
 const UNREADABLE = 'Use your location, or paste coordinates like 6.6018, 3.3515.';
 const SEVERAL_PLACES = 'That holds more than one place. Paste the coordinates of the venue alone.';
+const TOO_ROUGH = 'That is too rough to check in by. Give more decimals, like 6.6018, 3.3515.';
 const NO_PIN =
   'That link has no pin in it. In your maps app, hold the venue and copy its coordinates.';
 
@@ -35,6 +36,8 @@ function readLink(link: string): Reading {
 /** Decimal degrees (`6.6018`), or else degrees and minutes with any seconds (`6°36'06.5`). */
 const ANGLE =
   /(-?\d{1,3}[.,]\d{3,})|(\d{1,3})[°º]\s*([0-5]?\d(?:[.,]\d+)?)(?:['′’]\s*([0-5]?\d(?:[.,]\d+)?)(?![\d°º]))?/g;
+/** Two plain decimals, such as `6.6, 3.35`. With under three places, one can be a kilometre out. */
+const DECIMAL_PAIR = /^\s*\d{1,2}\.\d+[\s,;]+\d{1,2}\.\d+\s*$/;
 const COMPASS_LETTER = /(?<![a-z])[NSEW](?![a-z])/gi;
 
 const toNumber = (digits = '0'): number => Number(digits.replace(',', '.'));
@@ -47,7 +50,8 @@ function readCoordinates(text: string): Reading {
   const [first, second] = angles;
   if (angles.length > 2) return SEVERAL_PLACES;
   const hasUnreadDigits = /\d/.test(text.replace(ANGLE, ''));
-  if (first === undefined || second === undefined || hasUnreadDigits) return UNREADABLE;
+  if (first === undefined || second === undefined || hasUnreadDigits)
+    return DECIMAL_PAIR.test(text) ? TOO_ROUGH : UNREADABLE;
 
   const compass = (text.match(COMPASS_LETTER) ?? []).join('').toUpperCase();
   if (/[SW]/.test(compass)) return NOT_IN_NIGERIA;

@@ -86,3 +86,17 @@ test('a check-in that is made and undone with no signal leaves the user going, w
   await see('Going');
   expect(await pointsOf(user)).toBe(pointsBefore);
 });
+
+test('an event is postponed by picking its start alone', async () => {
+  const { event, coordinator } = await givenEvent({ startsIn: DAY });
+  await openAppAs(coordinator);
+  for (const name of ['Events', 'Ward town hall', 'Edit event']) await tap(name);
+
+  await pickTime('Starts', '2040-01-14T15:00:00+01:00');
+  await tap('Save changes');
+
+  await see('Sat 14 Jan 2040, 15:00 to 17:00');
+  expect((await ok(coordinator.get(`/events/${event.id}`))).endsAt).toBe(
+    '2040-01-14T16:00:00.000Z',
+  );
+});

@@ -10,11 +10,18 @@ import { useField, type FieldProps } from './field';
 
 const thisHourTomorrow = (): Date => new Date(Math.ceil(Date.now() / HOUR) * HOUR + DAY);
 
+interface Props<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
+  mode?: DatePickerProps['mode'];
+  /** Called while the form still holds the value from before. */
+  onPick?: (value: string) => void;
+}
+
 /** Holds an ISO time, or with `mode="date"` a day such as 2027-01-16. Empty until chosen. */
 export function DateField<Values extends FieldValues, Output>({
   mode = 'datetime',
+  onPick,
   ...props
-}: FieldProps<Values, Output> & { mode?: DatePickerProps['mode'] }): ReactNode {
+}: Props<Values, Output>): ReactNode {
   const { DatePicker } = useDevice();
   const { value, onChange, error } = useField<string, Values, Output>(props);
   const [openedAt, setOpenedAt] = useState<Date>();
@@ -22,7 +29,10 @@ export function DateField<Values extends FieldValues, Output>({
 
   function close(picked?: Date): void {
     setOpenedAt(undefined);
-    if (picked) onChange(mode === 'date' ? lagosDay(picked) : picked.toISOString());
+    if (!picked) return;
+    const newValue = mode === 'date' ? lagosDay(picked) : picked.toISOString();
+    onPick?.(newValue);
+    onChange(newValue);
   }
 
   return (

@@ -28,6 +28,7 @@ import { formatMoment } from '../../format/times';
 import { formatPosition } from '../../format/units';
 import { useAppNavigation, type RouteProps } from '../../routing/routes';
 import { useDevice, useUserSession } from '../../session/context';
+import { endFor } from './event-times';
 
 const EventForm = EventFields.extend({
   unit: requiredUnit('Choose an area.'),
@@ -44,8 +45,13 @@ function useEventForm(): typeof EventForm {
 }
 
 function Fields({ form }: Pick<DraftOf<typeof EventForm>, 'form'>): ReactNode {
-  const { control, getValues, setValue, trigger } = form;
+  const { clearErrors, control, getValues, setValue, trigger } = form;
   const { handoff } = useDevice();
+
+  function moveEnd(newStart: string): void {
+    setValue('endsAt', endFor(newStart, getValues()), { shouldDirty: true });
+    clearErrors('endsAt');
+  }
 
   async function showOnMap(): Promise<void> {
     if (await trigger('position'))
@@ -56,7 +62,13 @@ function Fields({ form }: Pick<DraftOf<typeof EventForm>, 'form'>): ReactNode {
     <>
       <TextField control={control} name="title" label="Title" />
       <ChoiceField control={control} name="type" label="Type" choices={EVENT_TYPES} />
-      <DateField control={control} name="startsAt" label="Starts" hint="Lagos time." />
+      <DateField
+        control={control}
+        name="startsAt"
+        label="Starts"
+        hint="Lagos time."
+        onPick={moveEnd}
+      />
       <DateField control={control} name="endsAt" label="Ends" />
       <TextField control={control} name="venue" label="Venue" />
       <TextField
