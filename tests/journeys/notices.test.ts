@@ -200,8 +200,7 @@ test("a ward's announcement reaches that ward alone", async () => {
   await openAppAs(await givenCoordinator());
   await openMenu('Announce');
   await fill({ Title: title, Article: 'Bring a pen.' });
-  await tap('Urgent');
-  await tap('Publish');
+  for (const name of ['Urgent', 'Publish', 'Yes, send it']) await tap(name);
   await see(title);
 
   await openAppAs(neighbour);

@@ -4,8 +4,9 @@ import { useAppNavigation } from '../../routing/routes';
 import { useUserSession } from '../../session/context';
 import { Body } from '../layout/Body';
 import { Screen } from '../layout/Screen';
+import { ConfirmButton, type Confirmation } from '../ui/SheetButton';
 import { DraftNotices } from './DraftNotices';
-import { SubmitButton } from './SubmitButton';
+import { SubmitButton, SubmitProblem } from './SubmitButton';
 import type { DraftForm } from './use-draft-form';
 import { useSubmit, type Submission } from './use-submit';
 
@@ -59,10 +60,27 @@ export function FormBody<Values extends FieldValues, Output>({
 }
 
 export function FormScreen<Values extends FieldValues, Output>(
-  props: FormScreenProps<Values, Output> & { children: ReactNode },
+  props: FormScreenProps<Values, Output> & {
+    /** Asked before the form is sent. */
+    confirmation?: Confirmation;
+    children: ReactNode;
+  },
 ): ReactNode {
-  const { title, draft, submitTitle, children } = props;
-  const footer = <SubmitButton title={submitTitle} submission={useFinish(props)} />;
+  const { title, draft, submitTitle, confirmation, children } = props;
+  const submission = useFinish(props);
+  const footer = confirmation ? (
+    <>
+      <SubmitProblem submission={submission} />
+      <ConfirmButton
+        title={submitTitle}
+        variant="primary"
+        {...confirmation}
+        onPress={submission.submit}
+      />
+    </>
+  ) : (
+    <SubmitButton title={submitTitle} submission={submission} />
+  );
   return (
     <Screen title={title} footer={footer}>
       <FormBody draft={draft}>{children}</FormBody>

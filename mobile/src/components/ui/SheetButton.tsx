@@ -24,7 +24,7 @@ export function SheetButton({ sheetTitle, children, ...button }: SheetButtonProp
   );
 }
 
-interface ConfirmButtonProps extends ButtonProps {
+export interface Confirmation {
   question: string;
   consequence: string;
   answer: string;
@@ -38,7 +38,7 @@ export function ConfirmButton({
   onPress,
   variant = 'danger',
   ...button
-}: ConfirmButtonProps): ReactNode {
+}: ButtonProps & Confirmation): ReactNode {
   return (
     <SheetButton {...button} variant={variant} sheetTitle={question}>
       {(close) => (

@@ -1,7 +1,8 @@
 import { scopeOf } from '@townbell/contract/accounts';
 import { ArticleEdit, NewArticle, type Article, type Priority } from '@townbell/contract/news';
-import { isWithin, NATION } from '@townbell/contract/units';
+import { isWithin, NATION, type UnitRef } from '@townbell/contract/units';
 import type { ReactNode } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { useMe } from '../../api/accounts';
 import { publishArticle, useArticle, useArticleApi, useSetPicture } from '../../api/news';
@@ -18,6 +19,8 @@ import { WithRecord } from '../../components/layout/WithRecord';
 import { MarkdownField } from '../../components/markdown/MarkdownField';
 import { PhotoTile } from '../../components/photos/PhotoTile';
 import { Notice } from '../../components/ui/Notice';
+import type { Confirmation } from '../../components/ui/SheetButton';
+import { nameOf } from '../../format/units';
 import { useAppNavigation, type RouteProps } from '../../routing/routes';
 
 const ArticleFields = ArticleEdit.omit({ clientId: true, version: true }).extend({
@@ -72,16 +75,25 @@ function Fields({
   );
 }
 
+const askBeforeAlerting = (area: UnitRef): Confirmation => ({
+  question: 'Send this as urgent?',
+  consequence: `It goes to the inbox of every member in ${nameOf(area)}. Its area and priority cannot be changed afterwards.`,
+  answer: 'Yes, send it',
+});
+
 export function ComposeScreen(): ReactNode {
   const navigation = useAppNavigation();
   const me = useMe();
   const widest = scopeOf(me) ?? NATION;
   const draft = useDraftForm(ArticleFields, { ...valuesOf(), unit: widest });
-  const { control, getValues } = draft.form;
+  const { control } = draft.form;
+  const area = useWatch({ control, name: 'unit' }) ?? widest;
+  const isUrgent = useWatch({ control, name: 'priority' }) === 'urgent';
+  const { isValid } = useFormState({ control });
 
   /** An article for a place where its author does not live is only in the wider list. */
   function showInNews(): void {
-    const isForHome = me.homeUnit && isWithin(me.homeUnit, getValues('unit') ?? widest);
+    const isForHome = me.homeUnit && isWithin(me.homeUnit, area);
     navigation.popTo('News', { view: isForHome ? 'home' : 'managed' });
   }
 
@@ -90,6 +102,7 @@ export function ComposeScreen(): ReactNode {
       title="Compose"
       draft={draft}
       submitTitle="Publish"
+      confirmation={isUrgent && isValid ? askBeforeAlerting(area) : undefined}
       onSubmit={({ image, unit, ...article }) =>
         draft.enqueue(publishArticle({ ...article, unitId: unit.id }, image))
       }
