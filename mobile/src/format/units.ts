@@ -1,4 +1,4 @@
-import type { Level, UnitRef } from '@townbell/contract/units';
+import { CODE_LENGTH, type Level, type UnitRef } from '@townbell/contract/units';
 import { dotted } from './words';
 
 export const LEVEL_LABELS: Record<Level, string> = {
@@ -27,6 +27,14 @@ export const whereIs = ({ level, code, trail }: UnitRef): string =>
 
 /** `Anifowoshe · Ikeja · Lagos` */
 export const fullNameOf = (unit: UnitRef): string => dotted(nameOf(unit), whereIs(unit));
+
+/** Tells a place from the others in an area: `Unit 003, Anifowoshe, Ikeja` in Lagos. Empty for the area itself. */
+export function placeWithin(unit: UnitRef, area: UnitRef): string {
+  const own = unit.level === 'pu' ? `Unit ${unit.code.slice(CODE_LENGTH.ward + 1)}` : nameOf(unit);
+  const names = [own, ...unit.trail.map(readableName)];
+  const namesOfArea = area.level === 'national' ? 0 : area.trail.length + 1;
+  return names.slice(0, names.length - namesOfArea).join(', ');
+}
 
 export const formatPosition = ({ lat, lng }: { lat: number; lng: number }): string =>
   `${lat.toFixed(5)}, ${lng.toFixed(5)}`;

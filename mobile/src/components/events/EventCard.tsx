@@ -59,7 +59,15 @@ export function EventPills({
   );
 }
 
-export function EventCard({ event, turnout }: { event: CivicEvent; turnout?: Turnout }): ReactNode {
+export function EventCard({
+  event,
+  turnout,
+  children,
+}: {
+  event: CivicEvent;
+  turnout?: Turnout;
+  children?: ReactNode;
+}): ReactNode {
   const navigation = useAppNavigation();
   const queued = useQueuedFor(eventSubject(event.id)).at(-1);
   const distance = useDistanceTo(event);
@@ -74,6 +82,7 @@ export function EventCard({ event, turnout }: { event: CivicEvent; turnout?: Tur
       caption={dotted(start, event.venue)}
       onPress={() => navigation.navigate('EventDetail', { id: event.id })}
     >
+      {children}
       {turnout && (
         <Text variant="label" color="brand">
           {describeTurnout(turnout)}

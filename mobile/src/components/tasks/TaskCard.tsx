@@ -19,7 +19,13 @@ function pillFor({ status, deadline }: TaskSummary): PillProps | undefined {
   return daysFromToday(deadline) === 0 ? { tone: 'caution', label: 'Due today' } : undefined;
 }
 
-export function TaskCard({ task }: { task: TaskSummary }): ReactNode {
+export function TaskCard({
+  task,
+  children,
+}: {
+  task: TaskSummary;
+  children?: ReactNode;
+}): ReactNode {
   const navigation = useAppNavigation();
   const queued = useQueuedFor(taskSubject(task.id)).at(-1);
   const pill = assignmentPill(task) ?? pillFor(task);
@@ -41,6 +47,7 @@ export function TaskCard({ task }: { task: TaskSummary }): ReactNode {
         </Text>
         {queued ? <QueuedPill item={queued} /> : pill && <Pill {...pill} />}
       </View>
+      {children}
     </Card>
   );
 }

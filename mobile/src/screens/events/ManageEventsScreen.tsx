@@ -8,6 +8,7 @@ import { QueuedCards } from '../../components/outbox/QueuedCard';
 import { Button } from '../../components/ui/Button';
 import { CalendarDaysIcon, PlusIcon } from '../../components/ui/icons';
 import { Segments } from '../../components/ui/Segments';
+import { PlaceInScope } from '../../components/units/PlaceInScope';
 import { useAppNavigation, type RouteProps } from '../../routing/routes';
 
 const PERIODS = { current: 'Current', past: 'Past and cancelled' };
@@ -44,7 +45,11 @@ export function ManageEventsScreen({ route }: RouteProps<'ManageEvents'>): React
         read={useManagedEvents(period === 'past' ? 'managedPast' : 'managed')}
         header={header}
         empty={{ icon: CalendarDaysIcon, ...EMPTY[period] }}
-        renderItem={(event) => <EventCard event={event} turnout={event.turnout} />}
+        renderItem={(event) => (
+          <EventCard event={event} turnout={event.turnout}>
+            <PlaceInScope unit={event.unit} />
+          </EventCard>
+        )}
       />
     </Screen>
   );

@@ -4,13 +4,14 @@ import type {
   GroupStatus,
   SupportGroup,
 } from '@townbell/contract/groups';
+import { NATION } from '@townbell/contract/units';
 import type { ReactNode } from 'react';
 import { UsersIcon } from '../../components/ui/icons';
 import { Pill, pillOf, PillRow, type PillProps } from '../../components/ui/Pill';
 import { RowCard } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { labelOf } from '../../format/labels';
-import { nameOf } from '../../format/units';
+import { nameOf, placeWithin } from '../../format/units';
 import { countOf, dotted } from '../../format/words';
 import { useAppNavigation } from '../../routing/routes';
 
@@ -28,8 +29,10 @@ export const GROUP_PILLS: Record<GroupStatus, PillProps> = {
   rejected: { tone: 'bad', label: 'Rejected' },
 };
 
-export const describeGroup = ({ category, unit, memberCount }: GroupListing): string =>
-  dotted(labelOf(GROUP_CATEGORIES, category), nameOf(unit), countOf(memberCount, 'member'));
+export const describeGroup = (
+  { category, unit, memberCount }: GroupListing,
+  place = nameOf(unit),
+): string => dotted(labelOf(GROUP_CATEGORIES, category), place, countOf(memberCount, 'member'));
 
 export function GroupPills({ group }: { group: SupportGroup }): ReactNode {
   if (group.isWithdrawn) return <Pill tone="bad" label="Withdrawn" />;
@@ -48,7 +51,7 @@ export function GroupCard({ group }: { group: SupportGroup }): ReactNode {
     <RowCard
       icon={UsersIcon}
       title={group.name}
-      caption={describeGroup(group)}
+      caption={describeGroup(group, placeWithin(group.unit, NATION))}
       onPress={() => navigation.navigate('GroupDetail', { id: group.id })}
     >
       <GroupPills group={group} />

@@ -1,12 +1,7 @@
 import type { Person } from '@townbell/contract/people';
-import { CODE_LENGTH, type UnitRef } from '@townbell/contract/units';
-import { nameOf, readableName } from '../../format/units';
+import type { UnitRef } from '@townbell/contract/units';
+import { nameOf, placeWithin } from '../../format/units';
 import { dotted } from '../../format/words';
-
-function homeWithin({ code, trail: [ward = ''] }: UnitRef, area: UnitRef): string {
-  const unit = `Unit ${code.slice(CODE_LENGTH.ward + 1)}`;
-  return area.level === 'ward' ? unit : `${unit}, ${readableName(ward)}`;
-}
 
 function trainingOf({ modulesDone, modulesInAll }: Person): string {
   if (modulesDone === 0) return 'Not trained';
@@ -18,7 +13,7 @@ export function describePerson(person: Person, area: UnitRef): string {
   const { scopeUnit, homeUnit, isNew, isActive } = person;
   const where = scopeUnit
     ? `Coordinates ${nameOf(scopeUnit)}`
-    : homeUnit && homeWithin(homeUnit, area);
+    : homeUnit && placeWithin(homeUnit, area);
   const progress = dotted(trainingOf(person), isNew && 'New', !isActive && 'Inactive');
   return where ? `${where}\n${progress}` : progress;
 }

@@ -2,6 +2,7 @@ import type { Task, TasksQuery, TaskStatus } from '@townbell/contract/tasks';
 import type { Level } from '@townbell/contract/units';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useMe } from '../../api/accounts';
 import type { PagedRead } from '../../api/reading';
 import { useMyTasks, useTasks } from '../../api/tasks';
 import { List } from '../../components/layout/List';
@@ -12,6 +13,7 @@ import { unlessAll, type Choices } from '../../components/ui/choices';
 import type { EmptyStateProps } from '../../components/ui/EmptyState';
 import { ListChecksIcon } from '../../components/ui/icons';
 import { Text } from '../../components/ui/Text';
+import { PlaceInScope } from '../../components/units/PlaceInScope';
 
 const LEVELS: Choices<Level | 'all'> = {
   all: 'All',
@@ -19,6 +21,11 @@ const LEVELS: Choices<Level | 'all'> = {
   lga: 'LGA',
   ward: 'Ward',
   pu: 'PU',
+};
+/** A coordinator manages nothing above their own area. */
+const LEVELS_WITHIN: Partial<Record<Level, typeof LEVELS>> = {
+  lga: { all: 'All', lga: 'LGA', ward: 'Ward', pu: 'PU' },
+  ward: { all: 'All', ward: 'Ward', pu: 'PU' },
 };
 const STATUSES: Record<TaskStatus | 'all', string> = {
   all: 'Open and full',
@@ -50,6 +57,9 @@ export function TaskList({ view, onlyClosed, empty, children }: Props): ReactNod
   const [level, setLevel] = useState<Level | 'all'>('all');
   const [status, setStatus] = useState<TaskStatus | 'all'>('all');
   const [isChoosingStatus, setChoosingStatus] = useState(false);
+  const { scopeUnit } = useMe();
+  const levelsInScope =
+    view === 'managed' && scopeUnit ? LEVELS_WITHIN[scopeUnit.level] : undefined;
   const hasStatusFilter = !onlyClosed && (view === 'nearby' || view === 'managed');
   const filters = {
     level: unlessAll(level),
@@ -63,7 +73,7 @@ export function TaskList({ view, onlyClosed, empty, children }: Props): ReactNod
   const header = (
     <>
       {children}
-      <Chips choices={LEVELS} value={level} onChange={setLevel} />
+      <Chips choices={levelsInScope ?? LEVELS} value={level} onChange={setLevel} />
       {hasStatusFilter &&
         (isChoosingStatus ? (
           <Chips choices={STATUSES} value={status} onChange={setStatus} />
@@ -81,7 +91,9 @@ export function TaskList({ view, onlyClosed, empty, children }: Props): ReactNod
       read={useFilteredTasks({ view, ...filters, ...(onlyClosed && { status: 'closed' }) })}
       header={header}
       empty={{ icon: ListChecksIcon, ...nothing }}
-      renderItem={(task) => <TaskCard task={task} />}
+      renderItem={(task) => (
+        <TaskCard task={task}>{view === 'managed' && <PlaceInScope unit={task.unit} />}</TaskCard>
+      )}
     />
   );
 }
