@@ -100,3 +100,28 @@ test('an event is postponed by picking its start alone', async () => {
     '2040-01-14T16:00:00.000Z',
   );
 });
+
+test('a check-in by hand is counted while it waits for a signal', async () => {
+  const { event, coordinator } = await givenEvent();
+  await ok(rsvp(await givenVolunteer(), event));
+  await openAppAs(coordinator);
+  for (const name of ['Events', 'Ward town hall', 'Attendance']) await tap(name);
+  await see('Amina Bello');
+  phone.setSignal(false);
+
+  await tap('Check in');
+
+  await see('1 RSVP · 1 checked in');
+});
+
+test('a review that waits for a signal says what was decided', async () => {
+  await givenCompletion(await givenVolunteer(), await givenTask());
+  await openAppAs(await givenCoordinator());
+  await openMenu('Review completions');
+  await see('Amina B.');
+  phone.setSignal(false);
+
+  for (const name of ['Approve', 'Yes, approve']) await tap(name);
+
+  await see('Approve: Amina B.');
+});

@@ -2,9 +2,10 @@ import type { UseQueryOptions } from '@tanstack/react-query';
 import type { Page } from '@townbell/contract/common';
 import type { Attendee, CheckInCode, Turnout } from '@townbell/contract/events';
 import type { Api } from '../network/client';
-import type { Write } from '../outbox/item';
+import { isRefused, type OutboxItem, type Write } from '../outbox/item';
 import { useUserSession } from '../session/context';
 import { useSearchBeyond, type NameSearch } from './name-search';
+import { useQueued } from './queued';
 import { keyOf, queryFor, useRead, type Read, type Source } from './reading';
 import { useSend } from './sending';
 
@@ -51,23 +52,41 @@ export function attendanceQuery(api: Api, eventId: string): UseQueryOptions<Page
   };
 }
 
+export const rsvpSubject = (id: string): string => `rsvp:${id}`;
+
+/** How things will be once the latest item queued for this attendee has arrived. */
+export const willBeCheckedIn = (attendee: Attendee, queued: OutboxItem | undefined): boolean =>
+  queued ? queued.kind === 'rsvp.checkIn' : attendee.checkedInAt !== null;
+
+/** Counted on the phone, so that it agrees with the ticks when there is no signal. */
+function useTurnoutOf(attendees: Attendee[] | undefined): Turnout | undefined {
+  const queued = useQueued((item) => !isRefused(item));
+  if (!attendees) return undefined;
+  const latest = new Map(queued.map((item) => [item.subject, item]));
+  const present = attendees.filter((each) =>
+    willBeCheckedIn(each, latest.get(rsvpSubject(each.id))),
+  );
+  return { rsvps: attendees.length, checkedIn: present.length };
+}
+
 export function useAttendees(
   eventId: string,
   search: string,
-): NameSearch<Attendee> & { isWhole: boolean } {
+): NameSearch<Attendee> & { isWhole: boolean; turnout: Turnout | undefined } {
   const { api } = useUserSession();
   const source = attendeesOf(eventId);
   const read = useRead(source, { ...attendanceQuery(api, eventId), staleTime: 0 });
   const isWhole = !read.data?.nextCursor;
   const held = { ...read, data: read.data?.items, hasMore: false, loadMore: read.refetch };
-  return { ...useSearchBeyond(held, isWhole, source, search), isWhole };
+  const countedHere = useTurnoutOf(held.data);
+  const countedByServer = useTurnout(eventId);
+  const turnout = isWhole ? countedHere : countedByServer;
+  return { ...useSearchBeyond(held, isWhole, source, search), isWhole, turnout };
 }
 
 export const useTurnout = (eventId: string): Turnout | undefined =>
   useRead<Turnout>({ topic: 'attendance', path: `/events/${eventId}/turnout` }, { staleTime: 0 })
     .data;
-
-export const rsvpSubject = (id: string): string => `rsvp:${id}`;
 
 export const checkInByHand = ({ id, fullName }: Attendee): Write => ({
   kind: 'rsvp.checkIn',

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useAttendees, useTurnout } from '../../api/attendance';
+import { useAttendees } from '../../api/attendance';
 import { describeTurnout } from '../../components/events/EventCard';
 import { List } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
@@ -14,7 +14,7 @@ import { AttendeeCard } from './AttendeeCard';
 export function AttendanceScreen({ route }: RouteProps<'Attendance'>): ReactNode {
   const [search, setSearch] = useState('');
   const attendees = useAttendees(route.params.id, search);
-  const turnout = useTurnout(route.params.id);
+  const { turnout } = attendees;
   return (
     <Screen title="Attendance">
       <List

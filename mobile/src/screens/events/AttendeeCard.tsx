@@ -1,6 +1,6 @@
 import type { Attendee } from '@townbell/contract/events';
 import type { ReactNode } from 'react';
-import { checkInByHand, rsvpSubject, undoCheckIn } from '../../api/attendance';
+import { checkInByHand, rsvpSubject, undoCheckIn, willBeCheckedIn } from '../../api/attendance';
 import { useEnqueue, useQueuedFor } from '../../api/queued';
 import { QueuedCard } from '../../components/outbox/QueuedCard';
 import { QueuedPill } from '../../components/outbox/QueuedPill';
@@ -51,8 +51,7 @@ export function AttendeeCard({ attendee }: { attendee: Attendee }): ReactNode {
   const queued = useQueuedFor(rsvpSubject(attendee.id)).at(-1);
   if (queued && isRefused(queued)) return <QueuedCard item={queued} />;
 
-  // The card shows how things will be once what is queued has arrived.
-  const isCheckedIn = queued ? queued.kind === 'rsvp.checkIn' : attendee.checkedInAt !== null;
+  const isCheckedIn = willBeCheckedIn(attendee, queued);
   const canUndo = queued ? isCheckedIn : attendee.byHand;
   return (
     <RowCard

@@ -5,8 +5,7 @@ import { useEnqueue, usePendingAction, useQueued } from '../../api/queued';
 import { assignmentSubject, reviewCompletion, useReviewQueue } from '../../api/tasks';
 import { List } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
-import { QueuedCards } from '../../components/outbox/QueuedCard';
-import { QueuedPill } from '../../components/outbox/QueuedPill';
+import { QueuedCard, QueuedCards } from '../../components/outbox/QueuedCard';
 import { PhotoStrip } from '../../components/photos/PhotoStrip';
 import { ReviewButtons } from '../../components/ReviewButtons';
 import { Avatar } from '../../components/ui/Avatar';
@@ -29,6 +28,7 @@ function CompletionCard({ completion }: { completion: WaitingCompletion }): Reac
   const { volunteerName, taskTitle, points, updatedAt, arrivedLate, timeIsDoubtful } = completion;
   const openTask = (): void => navigation.navigate('TaskDetail', { id: completion.taskId });
 
+  if (decided) return <QueuedCard item={decided} />;
   return (
     <Card className="gap-3">
       <Row
@@ -57,15 +57,11 @@ function CompletionCard({ completion }: { completion: WaitingCompletion }): Reac
       )}
       <Text>{completion.note}</Text>
       <PhotoStrip {...completion} />
-      {decided ? (
-        <QueuedPill item={decided} />
-      ) : (
-        <ReviewButtons
-          noun="completion"
-          consequence={`${volunteerName} gets ${countOf(points, 'point')}.`}
-          onDecide={decide}
-        />
-      )}
+      <ReviewButtons
+        noun="completion"
+        consequence={`${volunteerName} gets ${countOf(points, 'point')}.`}
+        onDecide={decide}
+      />
     </Card>
   );
 }
