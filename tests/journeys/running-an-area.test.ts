@@ -1,5 +1,6 @@
 import { DAY, HOUR } from '@townbell/contract/time';
 import { givenEvent, rsvp } from '../support/events.ts';
+import { givenCivicReport } from '../support/reports.ts';
 import { givenCompletion, givenTask } from '../support/tasks.ts';
 import { givenCoordinator, givenVolunteer, pointsOf } from '../support/users.ts';
 import { fromNow, ok, passTime } from '../support/world.ts';
@@ -124,4 +125,16 @@ test('a review that waits for a signal says what was decided', async () => {
   for (const name of ['Approve', 'Yes, approve']) await tap(name);
 
   await see('Approve: Amina B.');
+});
+
+test('a civic report that was only listed opens with no signal', async () => {
+  await givenCivicReport();
+  await openAppAs(await givenCoordinator());
+  await openMenu('Incidents in my area');
+  await see('Flooding');
+  phone.setSignal(false);
+
+  await tap('Flooding');
+
+  await see('Start review');
 });

@@ -1,14 +1,11 @@
 import type { Incident, IncidentsQuery, SeriousWaiting } from '@townbell/contract/incidents';
 import type { ReportSummary } from '@townbell/contract/reports';
 import { SECOND } from '@townbell/contract/time';
-import { usePagedRead, useRead, type PagedRead, type Read } from './reading';
+import { usePagedRead, useRead, useRecordRead, type PagedRead, type Read } from './reading';
 import { useRefetchOn, useRefetchOnChangeTo } from './reports';
 
 export function useIncident(id: string): Read<Incident> {
-  const read = useRead<Incident>(
-    { topic: 'incidents', path: `/incidents/${id}` },
-    { staleTime: 0 },
-  );
+  const read = useRecordRead<Incident>('incidents', '/incidents', id, { staleTime: 0 });
   useRefetchOnChangeTo([id], read);
   return read;
 }

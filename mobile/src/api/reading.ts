@@ -108,10 +108,11 @@ export function useRecordRead<Item extends { id: string }>(
   topic: Topic,
   path: string,
   id: string,
+  options?: { staleTime: number },
 ): Read<Item> {
   const { queryClient } = useUserSession();
   const source = { topic, path: `${path}/${id}` };
-  const read = useRead<Item>(source);
+  const read = useRead<Item>(source, options);
   const readAt = queryClient.getQueryState(keyOf(source))?.dataUpdatedAt ?? 0;
   const listed = newestRow(queryClient, path, id);
   return listed && listed.readAt > readAt ? { ...read, data: listed.row as Item } : read;

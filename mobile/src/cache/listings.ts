@@ -11,6 +11,8 @@ type List<Item> = Page<Item> | InfiniteData<Page<Item>>;
 interface Listing {
   /** The paths of the lists that have a row for such a record. */
   lists: string[];
+  /** Those of them whose rows are whole records, where some hold only summaries. */
+  wholeIn?: string[];
   /** What changes on Home when the record is gone. */
   leaveHome?: (home: Home, id: string) => Partial<Home>;
 }
@@ -25,7 +27,7 @@ const LISTINGS: Partial<Record<string, Listing>> = {
     leaveHome: ({ nextEvent }, id) => ({ nextEvent: nextEvent?.id === id ? null : nextEvent }),
   },
   '/groups': { lists: ['/me/groups', '/group-applications'] },
-  '/incidents': { lists: ['/incidents', '/reports', '/me/reports'] },
+  '/incidents': { lists: ['/incidents', '/reports', '/me/reports'], wholeIn: ['/incidents'] },
   '/listed-groups': { lists: ['/groups'] },
   '/modules': { lists: ['/modules'] },
   '/news': {
@@ -60,7 +62,8 @@ export function newestRow(
   path: string,
   id: string,
 ): { row: Row; readAt: number } | undefined {
-  const lists = repliesTo(queryClient, LISTINGS[path]?.lists ?? [path]);
+  const listing = LISTINGS[path];
+  const lists = repliesTo(queryClient, listing?.wholeIn ?? listing?.lists ?? [path]);
   for (const { state } of lists.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)) {
     const row = rowsOf(state.data as List<Row>).find((each) => each.id === id);
     if (row) return { row, readAt: state.dataUpdatedAt };

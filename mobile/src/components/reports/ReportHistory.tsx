@@ -36,7 +36,7 @@ export function ReportHistory({
             timeDoubtful && "uncertain, as the phone's clock was wrong",
           ),
           Received: !dayOnly && formatMoment(createdAt),
-          Reviewer: !decisions && reason,
+          'Review note': !decisions && reason,
         }}
       />
       {role === 'officer' && !isMine && <ShowReporter key={id} reportId={id} />}

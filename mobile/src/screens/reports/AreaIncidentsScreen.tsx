@@ -17,6 +17,7 @@ const STATUSES: Choices<CivicStatus | 'all'> = {
   open: 'Open',
   inReview: 'In review',
   resolved: 'Resolved',
+  dismissed: 'Dismissed',
 };
 
 export function AreaIncidentsScreen(): ReactNode {
