@@ -8,17 +8,17 @@ import { Loaded } from '../../components/layout/Loaded';
 import { Screen } from '../../components/layout/Screen';
 import { PointsRow } from '../../components/PointsRow';
 import { ROLE_LABELS } from '../../components/roles';
+import { TakeBackButton } from '../../components/TakeBackButton';
 import { Avatar } from '../../components/ui/Avatar';
 import { Card } from '../../components/ui/Card';
 import { Facts } from '../../components/ui/Facts';
 import { Heading } from '../../components/ui/Heading';
 import { Pill } from '../../components/ui/Pill';
 import { Row } from '../../components/ui/Row';
-import { ConfirmButton } from '../../components/ui/SheetButton';
 import { labelOf } from '../../format/labels';
 import { formatDay } from '../../format/times';
 import { nameOf } from '../../format/units';
-import { countOf, dotted } from '../../format/words';
+import { dotted } from '../../format/words';
 import type { RouteProps } from '../../routing/routes';
 import { MemberControls } from './MemberControls';
 
@@ -71,16 +71,7 @@ export function MemberDetailScreen({ route }: RouteProps<'MemberDetail'>): React
         renderItem={(entry) => (
           <Card>
             <PointsRow entry={entry} />
-            {isReversible(entry) && (
-              <ConfirmButton
-                title={`Take back ${countOf(entry.amount, 'point')}`}
-                variant="quiet"
-                question="Take these points back?"
-                consequence="They cannot be earned again for the same thing."
-                answer="Yes, take them back"
-                onPress={() => tools.reverse(entry.id)}
-              />
-            )}
+            {isReversible(entry) && <TakeBackButton award={entry} onTakeBack={tools.reverse} />}
           </Card>
         )}
       />

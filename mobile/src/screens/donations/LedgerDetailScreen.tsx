@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useLedgerDetail, useLedgerTools } from '../../api/donations';
 import { DetailScreen } from '../../components/layout/DetailScreen';
 import { PointsRow } from '../../components/PointsRow';
+import { TakeBackButton } from '../../components/TakeBackButton';
 import { Avatar } from '../../components/ui/Avatar';
 import { Card } from '../../components/ui/Card';
 import { Facts } from '../../components/ui/Facts';
@@ -14,7 +15,7 @@ import { ConfirmButton } from '../../components/ui/SheetButton';
 import { Text } from '../../components/ui/Text';
 import { labelOf } from '../../format/labels';
 import { formatMoment } from '../../format/times';
-import { countOf, dotted } from '../../format/words';
+import { dotted } from '../../format/words';
 import { useAppNavigation, type RouteProps } from '../../routing/routes';
 import { DELETED_DONOR, FlagPill, StatusPill } from './DonationCard';
 
@@ -41,14 +42,7 @@ function Award({ entry }: { entry: LedgerDetail }): ReactNode {
       {reversal ? (
         <PointsRow entry={reversal} />
       ) : (
-        <ConfirmButton
-          title={`Take back ${countOf(award.amount, 'point')}`}
-          variant="quiet"
-          question="Take these points back?"
-          consequence="They cannot be earned again for this donation."
-          answer="Yes, take them back"
-          onPress={() => takeBack(award.id)}
-        />
+        <TakeBackButton award={award} onTakeBack={takeBack} />
       )}
     </Card>
   );
