@@ -161,7 +161,7 @@ test('a user downloads their data', async () => {
 test('an admin makes a volunteer the coordinator of a state', async () => {
   await openMemberAsAdmin(await givenVolunteer());
 
-  for (const name of ['Set role', 'Coordinator', 'Scope']) await tap(name);
+  for (const name of ['Set role', 'Coordinator', 'Area']) await tap(name);
   await fill({ State: 'kan' });
   for (const name of ['Kano', 'Use all of Kano', 'Save role']) await tap(name);
 

@@ -1,5 +1,6 @@
 import type { ContactCard } from '@townbell/contract/people';
 import type { ReactNode } from 'react';
+import { useMe } from '../api/accounts';
 import { useDevice } from '../session/context';
 import { Avatar } from './ui/Avatar';
 import { IconButton } from './ui/Button';
@@ -10,10 +11,11 @@ interface Props extends Pick<RowProps, 'caption'> {
   contact: ContactCard;
 }
 
-/** Another user, with a button to call them if they have agreed to it. */
-export function ContactRow({ contact: { name, phone }, caption }: Props): ReactNode {
+/** A user, with a button for others to call them if they have agreed to it. */
+export function ContactRow({ contact: { id, name, phone }, caption }: Props): ReactNode {
   const { handoff } = useDevice();
-  const call = phone && (
+  const isMe = useMe().id === id;
+  const call = !isMe && phone && (
     <IconButton
       label={`Call ${name}`}
       icon={PhoneIcon}

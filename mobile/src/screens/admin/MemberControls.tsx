@@ -35,7 +35,7 @@ function RoleForm({ user, tools, onDone }: Props & { onDone: () => void }): Reac
     <SheetForm form={form} submitTitle="Save role" onSubmit={tools.setRole} onDone={onDone}>
       <ChoiceField control={form.control} name="role" label="Role" choices={ROLE_LABELS} />
       {role === 'coordinator' && (
-        <UnitField control={form.control} name="scopeUnitId" label="Scope" levels={SCOPE_LEVELS} />
+        <UnitField control={form.control} name="scopeUnitId" label="Area" levels={SCOPE_LEVELS} />
       )}
       {role === 'officer' && (
         <Notice

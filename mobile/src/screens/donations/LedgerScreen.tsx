@@ -23,7 +23,13 @@ function TotalsCard({
       <Text variant="caption" color="brand-soft">
         Received, before fees and refunds
       </Text>
-      <Text variant="figure" color="accent">
+      <Text
+        variant="figure"
+        color="accent"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
+      >
         {formatNaira(paidKobo)}
       </Text>
       <Text variant="caption" color="brand-soft">

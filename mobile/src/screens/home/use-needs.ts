@@ -19,7 +19,7 @@ import {
 } from '../../components/ui/icons';
 import type { Tone } from '../../components/ui/tones';
 import { wordsOf, type NoticeWords } from '../../format/notices';
-import { formatDay } from '../../format/times';
+import { formatRecent } from '../../format/times';
 import { countOf } from '../../format/words';
 import { isRefused } from '../../outbox/item';
 import { useAppNavigation, useOpenScreen, type PlainRoute } from '../../routing/routes';
@@ -110,7 +110,7 @@ function useReviews(): Need[] {
       return {
         key: kind,
         title: `${isAll ? '' : 'At least '}${countOf(count, noun)} to review`,
-        detail: isAll && oldestAt ? `The oldest came on ${formatDay(oldestAt)}` : undefined,
+        detail: isAll && oldestAt ? `Oldest: ${formatRecent(oldestAt)}` : undefined,
         icon,
         open: () => openScreen(screen),
       };
