@@ -13,11 +13,11 @@ export type Member = Person & { id: string };
 
 /** Everyone has the demo password. It is hashed once, since thousands of hashes would take a minute. */
 export async function openAccounts(
-  { db, vault }: Services,
+  { db, vault, hashCost }: Services,
   calendar: Calendar,
   people: Person[],
 ): Promise<Member[]> {
-  const passwordHash = await hashPassword(DEMO_PASSWORD);
+  const passwordHash = await hashPassword(DEMO_PASSWORD, hashCost);
 
   return insertInOrder(db, 'users', people, (person) => {
     const { role, daysAgo } = person;

@@ -34,13 +34,13 @@ export function listUnits(
        and ($5 in ('notHeldWaiting', 'notHeld') or not exists (
          select from results r join contests c on c.id = r.contest_id
          where r.pu_id = u.id and c.poll_date = $1 and r.status <> 'rejected'
-       )
+       ))
      order by u.code limit ${PAGE_LIMIT}`,
     [pollDate, areaCode, cursor, COUNTS[list], list],
   );
 }
 
-/** It starts from the first ward that is not wholly covered. */
+/** It starts from the first ward that is not wholly covered, or from past the last code. */
 function listUncovered(
   sql: Sql,
   pollDate: string,
@@ -50,12 +50,11 @@ function listUncovered(
   return sql.unpreparedRows(
     `select u.id, u.level, u.name, u.code, u.trail from units u
      where u.level = 'pu' and starts_with(u.code, $2)
-       and u.code > coalesce((select code from units where id = $3), '')
-       and u.code > (
+       and u.code > coalesce((select code from units where id = $3), (
          select min(ward.code) from units ward left join day_counts on unit_id = ward.id and poll_date = $1
          where ward.level = 'ward' and starts_with(ward.code, left($2, ${CODE_LENGTH.ward}))
            and coalesce((counts -> 'covered')::int, 0) < ward.pu_count
-       )
+       ), '~')
        and exists (select from contests c where c.poll_date = $1 and u.path && c.unit_ids)
        and not exists (
          select from day_counts where poll_date = $1 and unit_id = u.id and counts @> '{"covered": 1}'
