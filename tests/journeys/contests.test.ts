@@ -58,3 +58,12 @@ test('an admin deletes a contest before its polling day', async () => {
 
   await see('No contests yet');
 });
+
+test('an admin is asked before a contest is closed', async () => {
+  await givenContest({ name: 'Senate: Kano North' });
+  await openContests();
+
+  for (const name of ['Senate: Kano North', 'Close contest', 'Yes, close it']) await tap(name);
+
+  await see('Reopen contest');
+});

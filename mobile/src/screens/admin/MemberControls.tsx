@@ -43,6 +43,12 @@ function RoleForm({ user, tools, onDone }: Props & { onDone: () => void }): Reac
           text="An officer can ask for the name and phone number behind any report. The other officers see this appointment, and each time they ask."
         />
       )}
+      {role === 'admin' && (
+        <Notice
+          tone="caution"
+          text="An administrator sees every member's phone number, and can change anyone else's role, yours too."
+        />
+      )}
     </SheetForm>
   );
 }

@@ -70,18 +70,21 @@ function AreasField({ form: { control } }: Pick<DraftOf<typeof ContestFields>, '
 
 function StatusButton({ contest }: { contest: Contest }): ReactNode {
   const setStatus = useSetContestStatus(contest.id);
-  const isOpen = contest.status === 'open';
   return (
     <>
-      <Button
-        title={isOpen ? 'Close contest' : 'Reopen contest'}
-        variant="outline"
-        onPress={() => setStatus(isOpen ? 'closed' : 'open')}
-      />
-      <Text variant="caption">
-        Closing takes it off the result form. Queued results still arrive. To export evidence, give
-        the operator its number: {contest.id}.
-      </Text>
+      {contest.status === 'open' ? (
+        <ConfirmButton
+          title="Close contest"
+          variant="outline"
+          question={`Close ${contestTitle(contest.name)}?`}
+          consequence="It leaves every observer's result form until you reopen it. Queued results still arrive."
+          answer="Yes, close it"
+          onPress={() => setStatus('closed')}
+        />
+      ) : (
+        <Button title="Reopen contest" variant="outline" onPress={() => setStatus('open')} />
+      )}
+      <Text variant="caption">To export evidence, give the operator its number: {contest.id}.</Text>
     </>
   );
 }

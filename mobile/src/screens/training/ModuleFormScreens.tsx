@@ -13,6 +13,7 @@ import { WithRecord } from '../../components/layout/WithRecord';
 import { MarkdownField } from '../../components/markdown/MarkdownField';
 import { Button, ButtonRow } from '../../components/ui/Button';
 import { ImageIcon } from '../../components/ui/icons';
+import { ConfirmButton } from '../../components/ui/SheetButton';
 import { Text } from '../../components/ui/Text';
 import type { RouteProps } from '../../routing/routes';
 import { useDevice } from '../../session/context';
@@ -52,12 +53,19 @@ function ModuleTools({
   return (
     <ButtonRow>
       <Button grow title="Add a picture" variant="outline" icon={ImageIcon} onPress={addPicture} />
-      <Button
-        grow
-        title={retired ? 'List it again' : 'Retire module'}
-        variant="outline"
-        onPress={() => retire(id, !retired)}
-      />
+      {retired ? (
+        <Button grow title="List it again" variant="outline" onPress={() => retire(id, false)} />
+      ) : (
+        <ConfirmButton
+          grow
+          title="Retire module"
+          variant="outline"
+          question="Retire this module?"
+          consequence="It leaves every member's training until you list it again."
+          answer="Yes, retire it"
+          onPress={() => retire(id, true)}
+        />
+      )}
     </ButtonRow>
   );
 }
