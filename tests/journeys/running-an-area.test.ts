@@ -2,7 +2,7 @@ import { DAY, HOUR } from '@townbell/contract/time';
 import { givenEvent, rsvp } from '../support/events.ts';
 import { givenCivicReport } from '../support/reports.ts';
 import { givenCompletion, givenTask } from '../support/tasks.ts';
-import { givenCoordinator, givenVolunteer, pointsOf } from '../support/users.ts';
+import { givenAdmin, givenCoordinator, givenVolunteer, pointsOf } from '../support/users.ts';
 import { fromNow, ok, passTime } from '../support/world.ts';
 import { openAppAs, openMenu, phone, pickTime, see, seeNoMore, tap } from './app.tsx';
 
@@ -137,4 +137,15 @@ test('a civic report that was only listed opens with no signal', async () => {
   await tap('Flooding');
 
   await see('Start review');
+});
+
+test('a coordinator who is stood down is taken out of the tool that they had open', async () => {
+  const coordinator = await openAppAs(await givenCoordinator());
+  await openMenu('Manage tasks');
+  await see('Post the first one for your volunteers.');
+
+  await ok((await givenAdmin()).put(`/users/${coordinator.id}/role`, { role: 'volunteer' }));
+
+  await seeNoMore('Manage tasks');
+  await see('Account and privacy');
 });

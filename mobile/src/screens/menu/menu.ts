@@ -101,3 +101,10 @@ const TOOLS: RoleTools[] = [
 
 export const toolsOf = (role: Role): RoleTools[] =>
   TOOLS.filter(({ roles }) => roles.includes(role));
+
+const opens = (tools: RoleTools[], screen: string): boolean =>
+  tools.some(({ entries }) => entries.some((entry) => entry.screen === screen));
+
+/** Whether a screen is in the menu of other roles, and not in this one's. */
+export const isToolOfOthers = (screen: string, role: Role): boolean =>
+  opens(TOOLS, screen) && !opens(toolsOf(role), screen);
