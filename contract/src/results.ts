@@ -40,7 +40,6 @@ export const Flag = z.object({
     'severalLgas',
     'partiesNotTyped',
     'partiesOffBallot',
-    'reporterSuspended',
   ]),
   label: z.string(),
 });

@@ -1,5 +1,6 @@
+import { suspend } from '@townbell/tests/people';
 import { changeParties, givenContest, givenResult, resultAs } from '@townbell/tests/reports';
-import { givenOfficer, givenVolunteer, IN_OTHER_LGA } from '@townbell/tests/users';
+import { givenAdmin, givenOfficer, givenVolunteer, IN_OTHER_LGA } from '@townbell/tests/users';
 import { expect, test } from 'vitest';
 
 async function flagsOn(result) {
@@ -48,4 +49,13 @@ test('a result that was typed for an earlier ballot is flagged with the differen
     'Not typed: ASH',
     'Not on the ballot: FIG',
   ]);
+});
+
+test('suspending a user marks none of their results, which would show whose they are', async () => {
+  const by = await givenVolunteer();
+  const result = await givenResult(await givenContest(), { by });
+
+  await suspend(await givenAdmin(), by);
+
+  expect(await flagsOn(result)).toEqual([]);
 });

@@ -35,7 +35,5 @@ export function flagsOf(result: Figures & ResultContext & { parties: string[] })
       kind: 'partiesOffBallot',
       label: `Not on the ballot: ${offBallot.join(', ')}`,
     });
-  if (result.reporterSuspended)
-    flags.push({ kind: 'reporterSuspended', label: 'Observer is suspended' });
   return flags;
 }

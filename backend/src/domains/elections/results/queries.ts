@@ -75,7 +75,6 @@ export interface ResultContext {
   /** Registered voters on the unit's sheets for other contests, where that figure is different. */
   otherRegistered: number[];
   reporterLgas: number;
-  reporterSuspended: boolean;
   /** The unit's irregular sheets in this contest that have not been rejected. */
   irregularIds: string[];
 }
@@ -83,7 +82,7 @@ export interface ResultContext {
 /** Every result for the same unit and contest as that one, oldest first. */
 export const listResultsBeside = (sql: Sql, id: string): Promise<(ResultRow & ResultContext)[]> =>
   sql.rows(
-    `select ${COLUMNS}, reporter.suspended_at is not null as "reporterSuspended",
+    `select ${COLUMNS},
        array(
          select distinct other.registered
          from results other join contests on contests.id = other.contest_id
@@ -100,7 +99,6 @@ export const listResultsBeside = (sql: Sql, id: string): Promise<(ResultRow & Re
      from results r
      join units u on u.id = r.pu_id
      join contests c on c.id = r.contest_id
-     left join users reporter on reporter.id = r.reporter_id
      where (r.contest_id, r.pu_id) = (select contest_id, pu_id from results where id = $1)
      order by r.id`,
     [id],
