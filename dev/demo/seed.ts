@@ -18,8 +18,8 @@ import { seedReports } from './reports.ts';
 import { seedTasks } from './tasks.ts';
 
 /** With either register, this one leaves the volunteer less than 50 points behind a neighbour. */
-const HISTORY_SEED = 19_601_025;
-const ELECTION_SEED = 19_990_529;
+const HISTORY_SEED = 19_601_024;
+const ELECTION_SEED = 19_990_528;
 
 /** Thousands of members and what they have done. Over HTTP it would take minutes, and be dated now. */
 async function seedInBulk(services: Services): Promise<void> {

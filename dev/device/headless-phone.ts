@@ -45,7 +45,7 @@ export async function openHeadlessPhone({
     storage,
     clock,
     files,
-    userId: userId,
+    userId,
     transport: httpTransport(api, files),
     onAnswered: () => Promise.resolve(undefined),
   });

@@ -1,4 +1,5 @@
 import type { AxiosAdapter, AxiosResponse, InternalAxiosRequestConfig } from 'axios';
+import { seededRandom } from '../seeded-random.ts';
 
 export interface Roughness {
   /** The same seed gives the same run of delays. */
@@ -23,16 +24,6 @@ const matches = (request: RequestName, name: string): boolean =>
   typeof request === 'string' ? request === name : request.test(name);
 
 const sleep = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
-
-/** Park and Miller's generator: numbers between 0 and 1 that depend on the seed alone. */
-function seededRandom(seed: number): () => number {
-  const modulus = 2 ** 31 - 1;
-  let state = (Math.abs(seed) % (modulus - 1)) + 1;
-  return () => {
-    state = (state * 48_271) % modulus;
-    return state / modulus;
-  };
-}
 
 /**
  * A poor mobile link, as a wrapper round an axios adapter. Requests and replies each wait a random

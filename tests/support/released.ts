@@ -3,18 +3,11 @@ import { world } from './world.ts';
 
 /** Ids in `fixtures/0.1.0`, whose README says what each record is. */
 export const RELEASED = {
-  governor: '1',
-  president: '2',
-  council: '3',
   verifiedResult: '1',
-  agreeingResult: '2',
   resultWithZero: '3',
-  differingResult: '4',
   rejectedResult: '5',
   resultWithQueuedReview: '6',
-  resultWithoutSheet: '11',
   incident: '12',
-  civicReport: '13',
   irregularSheet: '14',
   group: '1',
 };

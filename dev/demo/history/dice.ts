@@ -1,15 +1,16 @@
+import { seededRandom } from '../../seeded-random.ts';
 import { nth } from '../cast.ts';
 
-const MODULUS = 2 ** 31 - 1;
-const MULTIPLIER = 48_271;
-
-/** Park and Miller's generator. One seed always gives the same throws, and so the same demo. */
+/** One seed always gives the same throws, and so the same demo. */
 export class Dice {
-  constructor(private state: number) {}
+  private readonly random: () => number;
+
+  constructor(seed: number) {
+    this.random = seededRandom(seed);
+  }
 
   between(from: number, to: number): number {
-    this.state = (this.state * MULTIPLIER) % MODULUS;
-    return from + ((to - from) * this.state) / MODULUS;
+    return from + (to - from) * this.random();
   }
 
   /** Either end can come up. */

@@ -3,7 +3,7 @@ import type { Device, KeptFile } from '@townbell/mobile/device/device';
 import { logError } from '@townbell/mobile/device/log';
 import { getDocumentAsync } from 'expo-document-picker';
 import { newFileName } from '../../device/stand-in-phone.ts';
-import { openShelf } from './shelf.ts';
+import { openIndexedDbStore } from './indexed-db.ts';
 import type { PhoneStore } from './state.ts';
 
 function drawPhoto(): string {
@@ -32,8 +32,8 @@ export async function openFiles(
   phoneNumber: number,
   state: PhoneStore,
 ): Promise<Pick<Device, 'files' | 'photoCache' | 'camera' | 'pickDocument'>> {
-  const kept = await openShelf<string>(`phone-${phoneNumber}-files`);
-  const viewed = await openShelf<Uint8Array>(`phone-${phoneNumber}-viewed-photos`);
+  const kept = await openIndexedDbStore<string>(`phone-${phoneNumber}-files`);
+  const viewed = await openIndexedDbStore<Uint8Array>(`phone-${phoneNumber}-viewed-photos`);
   const names = new Set(await kept.names());
 
   async function keep(uri: string, type: string): Promise<KeptFile> {

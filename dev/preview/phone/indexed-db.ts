@@ -1,7 +1,7 @@
 const STORE = 'values';
 
 /** Named values in IndexedDB, for what is too large for `localStorage`. */
-export interface Shelf<Value> {
+interface IndexedDbStore<Value> {
   get: (name: string) => Promise<Value | undefined>;
   names: () => Promise<string[]>;
   put: (name: string, value: Value) => Promise<void>;
@@ -18,8 +18,10 @@ function openDatabase(name: string): Promise<IDBDatabase> {
   });
 }
 
-export async function openShelf<Value>(shelfName: string): Promise<Shelf<Value>> {
-  const database = await openDatabase(shelfName);
+export async function openIndexedDbStore<Value>(
+  databaseName: string,
+): Promise<IndexedDbStore<Value>> {
+  const database = await openDatabase(databaseName);
 
   function transact<Result>(ask: (store: IDBObjectStore) => IDBRequest<Result>): Promise<Result> {
     return new Promise((resolve, reject) => {
@@ -27,7 +29,7 @@ export async function openShelf<Value>(shelfName: string): Promise<Shelf<Value>>
       const request = ask(transaction.objectStore(STORE));
       transaction.oncomplete = () => resolve(request.result);
       transaction.onabort = () =>
-        reject(new Error(`${shelfName} could not be used.`, { cause: transaction.error }));
+        reject(new Error(`${databaseName} could not be used.`, { cause: transaction.error }));
     });
   }
 
