@@ -1,6 +1,6 @@
 import type { DayCounts } from '@townbell/contract/overview';
 import type { UnitListName, UnitListQuery } from '@townbell/contract/postings';
-import { CODE_LENGTH, type UnitRef } from '@townbell/contract/units';
+import type { UnitRef } from '@townbell/contract/units';
 import type { Sql } from '../../core/database.ts';
 import { PAGE_LIMIT } from '../../core/paging.ts';
 
@@ -40,7 +40,6 @@ export function listUnits(
   );
 }
 
-/** It starts from the first ward that is not wholly covered, or from past the last code. */
 function listUncovered(
   sql: Sql,
   pollDate: string,
@@ -50,11 +49,7 @@ function listUncovered(
   return sql.unpreparedRows(
     `select u.id, u.level, u.name, u.code, u.trail from units u
      where u.level = 'pu' and starts_with(u.code, $2)
-       and u.code > coalesce((select code from units where id = $3), (
-         select min(ward.code) from units ward left join day_counts on unit_id = ward.id and poll_date = $1
-         where ward.level = 'ward' and starts_with(ward.code, left($2, ${CODE_LENGTH.ward}))
-           and coalesce((counts -> 'covered')::int, 0) < ward.pu_count
-       ), '~')
+       and u.code > coalesce((select code from units where id = $3), '')
        and exists (select from contests c where c.poll_date = $1 and u.path && c.unit_ids)
        and not exists (
          select from day_counts where poll_date = $1 and unit_id = u.id and counts @> '{"covered": 1}'
