@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { giveBack, RESET_PASSWORD, resetByAdmin } from '@townbell/tests/officers';
 import {
   answer,
@@ -41,6 +42,35 @@ test.each([
 
 test('choosing the unit of a hidden posting shows none of its answers', async () => {
   expect((await ok(post(await givenHiddenPosting()))).answers).toEqual({});
+});
+
+test('a choice repeated after a reset is accepted, and shows no hidden answer', async () => {
+  const [observer, clientId] = [await givenObserver({ answers: ARRIVED }), randomUUID()];
+  await ok(post(observer, { clientId }));
+
+  const repeat = await ok(post(await resetByAdmin(observer), { clientId }));
+
+  expect(repeat.answers).toEqual({});
+});
+
+test('an answer repeated after a reset is told only what it sent', async () => {
+  const [observer, clientId] = [await givenObserver({ answers: ARRIVED }), randomUUID()];
+  await ok(answer(observer, NOT_HELD, { clientId }));
+  const account = await resetByAdmin(observer);
+
+  const { unit, answers } = await ok(answer(account, COUNTED, { clientId, at: NEXT_DOOR }));
+
+  expect([unit.code, answers]).toEqual([NEXT_DOOR, COUNTED]);
+});
+
+test('a repeat after a reset leaves its posting hidden', async () => {
+  const [observer, clientId] = [await givenObserver(), randomUUID()];
+  await ok(answer(observer, ARRIVED, { clientId }));
+  const account = await resetByAdmin(observer);
+
+  await ok(answer(account, ARRIVED, { clientId }));
+
+  expect(await postingsOf(account)).toEqual([]);
 });
 
 test('nothing that the account does touches its hidden posting', async () => {

@@ -8,7 +8,7 @@ import { conflict, invalid } from '../../core/errors.ts';
 import { idempotentTransaction } from '../../core/idempotency.ts';
 import type { Timing } from '../../core/queued.ts';
 import type { Services } from '../../core/services.ts';
-import { later, lockOwnDay, postingAt, readOwnPosting, whenMade } from './choosing.ts';
+import { later, lockOwnDay, postingAt, replyFor, whenMade } from './choosing.ts';
 import { changeUnits } from './counting.ts';
 import { savePosting, type NewPosting } from './queries.ts';
 import { deleteRejection } from './unit-queries.ts';
@@ -65,5 +65,5 @@ export async function saveAnswers(
       return savePosting(tx, after);
     });
   });
-  return readOwnPosting(services.db, userId, id);
+  return replyFor(services.db, userId, { id, pollDate, unitId, answers, changedAt: at });
 }

@@ -5,7 +5,7 @@ import {
   type Withdrawal,
 } from '@townbell/contract/postings';
 import type { Sql, Transaction } from '../../core/database.ts';
-import { conflict, found } from '../../core/errors.ts';
+import { conflict } from '../../core/errors.ts';
 import { idempotentTransaction } from '../../core/idempotency.ts';
 import type { Timing } from '../../core/queued.ts';
 import type { Services } from '../../core/services.ts';
@@ -31,9 +31,17 @@ export async function lockOwnDay(
   return (await listOwnPostings(tx, userId)).filter((posting) => posting.pollDate === pollDate);
 }
 
-export async function readOwnPosting(sql: Sql, userId: string, id: string): Promise<Posting> {
-  const own = (await listOwnPostings(sql, userId)).find((posting) => posting.id === id);
-  return found(own, 'posting');
+/**
+ * The reply to a write. A repeat may find its posting hidden since. It was saved, so it is not
+ * refused, but it is told only what it sent.
+ */
+export async function replyFor(
+  sql: Sql,
+  userId: string,
+  sent: Omit<Posting, 'unit' | 'status'>,
+): Promise<Posting> {
+  const own = (await listOwnPostings(sql, userId)).find(({ id }) => id === sent.id);
+  return own ?? { ...sent, unit: await chosenPollingUnit(sql, sent.unitId), status: 'posted' };
 }
 
 /**
@@ -108,7 +116,7 @@ export async function choosePosting(
       return savePosting(tx, chosen(next, 'posted', at));
     });
   });
-  return readOwnPosting(services.db, userId, id);
+  return replyFor(services.db, userId, { id, pollDate, unitId, answers: {}, changedAt: at });
 }
 
 export async function withdrawPosting(
