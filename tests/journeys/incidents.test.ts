@@ -114,6 +114,17 @@ test('the form is empty again after a report is sent', async () => {
   expect(await seeLabel('Description')).toHaveDisplayValue('');
 });
 
+test('adding a photo clears the error that asked for words or a photo', async () => {
+  await openAppAs(await givenVolunteer());
+  await tap('Report');
+  await tap('Send report');
+  await see('Enter a description, or add a photo.');
+
+  await takePhotos(1);
+
+  await seeNoMore('Enter a description, or add a photo.');
+});
+
 test('a refused camera falls back to the gallery', async () => {
   phone.isCameraAllowed = false;
   await openAppAs(await givenVolunteer());

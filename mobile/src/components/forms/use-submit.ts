@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   get,
   useForm,
@@ -40,6 +40,25 @@ export interface Submission {
 /** A list is one field, so a refusal of `parties.3` belongs to `parties`. */
 const fieldAt = (path: string): string => path.replace(/\.\d+(\..*)?$/, '');
 
+/**
+ * The form itself rechecks only the field that changed. But an error from a rule that spans fields,
+ * such as "a description or a photo", can be put right in another.
+ */
+function useRecheckAcrossFields<Values extends FieldValues, Output>({
+  subscribe,
+  getFieldState,
+  trigger,
+}: Form<Values, Output>): void {
+  useEffect(() => {
+    function recheck({ values }: { values: Values }): void {
+      const fields = Object.keys(values) as Path<Values>[];
+      const atFault = fields.filter((name) => getFieldState(name).error?.type === 'custom');
+      if (atFault.length > 0) void trigger(atFault);
+    }
+    return subscribe({ formState: { values: true }, callback: recheck });
+  }, [getFieldState, subscribe, trigger]);
+}
+
 /** Checks a form and sends it. The server's refusals land on the fields that they name. */
 export function useSubmit<Values extends FieldValues, Output>(
   form: Form<Values, Output>,
@@ -50,6 +69,7 @@ export function useSubmit<Values extends FieldValues, Output>(
   const unshownError = useUnshownMessage(messagesIn(errors));
   // The return key and the button are two ways in, so the button's own guard is not enough.
   const isSending = useRef(false);
+  useRecheckAcrossFields(form);
 
   function showFailure(error: unknown): void {
     if (!(error instanceof ApiError)) logError(error);
