@@ -121,6 +121,31 @@ test('an officer corrects a typo against the photo, for a second officer to veri
   });
 });
 
+test('a correction that changes nothing stays on its form', async () => {
+  await givenResult(await givenContest());
+  await reviewNext();
+  await tap('Correct');
+
+  await tap('Send to a second officer');
+
+  await see('You have changed no figure.');
+});
+
+test('a refused correction opens again as it was typed', async () => {
+  const result = await givenResult(await givenContest());
+  await reviewNext();
+  await tap('Correct');
+  await fill({ OAK: '114' });
+  await reject(await givenOfficer(), result);
+  await tap('Send to a second officer');
+  await see(/Your decision on this unit was not accepted/);
+
+  await tap('Back');
+  await tap('Edit and send again');
+
+  await screen.findByDisplayValue('114');
+});
+
 test('an officer overrules a decision, and both stay on the record', async () => {
   await givenVerifiedResult(await givenContest());
   await openSituationRoom('Feed');

@@ -132,7 +132,8 @@ export class Line<Report> {
       const id = decidedId(this.kind.topic, item);
       if (!id) continue;
       const before = earlier.find(({ clientId }) => clientId === item.clientId);
-      if (!before) this.applyDecision(id, item);
+      const isResubmitted = before?.words === 'refused' && item.words === 'waiting';
+      if (!before || isResubmitted) this.applyDecision(id, item);
       else if (before.words !== item.words) void this.fill();
     }
   }
@@ -155,7 +156,7 @@ export class Line<Report> {
 
   private moveOnFrom(entry: Held<Report>): void {
     this.state.setState({ held: this.held.filter((each) => each !== entry) });
-    if (entry.refused && this.outbox.queue.find(entry.refused.clientId))
+    if (entry.refused && this.outbox.queue.find(entry.refused.clientId)?.words === 'refused')
       this.outbox.discard(entry.refused.clientId).catch(logError);
     void this.fill();
   }

@@ -69,7 +69,7 @@ export type SignedInRoutes = {
   SituationRoom: undefined;
   ReviewResult: { unitId: string; office?: string } | undefined;
   TriageIncident: { unitId?: string } | undefined;
-  CorrectResult: ById;
+  CorrectResult: ById & { mending?: string };
   Tally: { contestId: string; unitId: string; party?: string };
   DeclaredResult: { contestId: string; unitId: string };
   ImportDeclared: { contestId: string };

@@ -1,8 +1,7 @@
-import { requireArithmetic, type Figures } from '@townbell/contract/figures';
+import { requireArithmetic, sameFigures, type Figures } from '@townbell/contract/figures';
 import type { Result } from '@townbell/contract/results';
 import type { ReactNode } from 'react';
 import type { z } from 'zod';
-import { useEnqueue } from '../../api/queued';
 import { correctResult } from '../../api/report-writes';
 import { useResult } from '../../api/results';
 import { FormBody, useFinish } from '../../components/forms/FormScreen';
@@ -23,23 +22,24 @@ import {
   type TypedFigures,
 } from './typed-figures';
 
-const correctionForm = (parties: string[]): z.ZodType<Figures, TypedFigures> =>
+const correctionForm = (original: Figures, parties: string[]): z.ZodType<Figures, TypedFigures> =>
   FigureBoxes.transform((typed, context) => {
     const figures = readFigures(typed, parties);
     requireCounts(figures, context);
     requireArithmetic(figures, context);
+    if (sameFigures(figures, original))
+      context.addIssue({ code: 'custom', path: ['votes'], message: 'You have changed no figure.' });
     return figures;
   });
 
 function CorrectionForm({ result }: { result: Result }): ReactNode {
-  const enqueue = useEnqueue();
   const parties = [...new Set([...result.parties, ...Object.keys(result.votes)])];
-  const draft = useDraftForm(correctionForm(parties), typedFigures(result));
+  const draft = useDraftForm(correctionForm(result, parties), typedFigures(result));
   const title = resultTitle(result.contestName, result.unit);
 
   const submission = useFinish({
     draft,
-    onSubmit: (figures) => enqueue(correctResult(result.id, title, figures)),
+    onSubmit: (figures) => draft.enqueue(correctResult(result.id, title, figures)),
   });
 
   return (

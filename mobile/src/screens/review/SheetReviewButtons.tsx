@@ -1,8 +1,8 @@
 import type { ReportReview } from '@townbell/contract/reports';
 import type { Result } from '@townbell/contract/results';
 import type { ReactNode } from 'react';
-import { useEnqueue } from '../../api/queued';
-import { reviewReport } from '../../api/report-writes';
+import { useEnqueue, useQueuedFor } from '../../api/queued';
+import { reportSubject, reviewReport } from '../../api/report-writes';
 import { ReasonButton } from '../../components/forms/ReasonButton';
 import { resultTitle } from '../../components/reports/labels';
 import { OverruleButton } from '../../components/reports/OverruleButton';
@@ -28,6 +28,9 @@ interface Props {
 export function SheetReviewButtons({ result, sheets, chosen, verifyTitle }: Props): ReactNode {
   const navigation = useAppNavigation();
   const enqueue = useEnqueue();
+  const refusedCorrection = useQueuedFor(reportSubject(chosen.id)).find(
+    ({ kind, words }) => kind === 'report.correct' && words === 'refused',
+  );
   const title = resultTitle(result.contestName, result.unit);
   const decide = (review: ReportReview): Promise<void> =>
     enqueue(reviewReport('results', chosen.id, title, withWhatWasSeen(review, chosen, sheets)));
@@ -78,7 +81,12 @@ export function SheetReviewButtons({ result, sheets, chosen, verifyTitle }: Prop
         title="Correct"
         variant="outline"
         disabled={!chosen.sheetPhotoUrl}
-        onPress={() => navigation.navigate('CorrectResult', { id: chosen.id })}
+        onPress={() =>
+          navigation.navigate('CorrectResult', {
+            id: chosen.id,
+            mending: refusedCorrection?.clientId,
+          })
+        }
       />
       {verify}
     </ButtonRow>

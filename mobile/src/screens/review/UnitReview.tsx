@@ -13,16 +13,23 @@ import { contestTitle } from '../../format/contests';
 import { nameOf, readableName } from '../../format/units';
 import { dotted } from '../../format/words';
 import { useAppNavigation } from '../../routing/routes';
-import { nameSheets, sheetsToShow, type NamedSheet } from './comparing';
+import { firstToReview, nameSheets, rivalsOf, sheetsToShow, type NamedSheet } from './comparing';
 import { ComparisonTable } from './ComparisonTable';
 import { SheetReviewButtons } from './SheetReviewButtons';
 
-function SheetPills({ sheet }: { sheet: NamedSheet }): ReactNode {
+interface SheetPillsProps {
+  sheet: NamedSheet;
+  /** Sheets that differ from it, beyond the one that fits beside it. */
+  unseenRivals: NamedSheet[];
+}
+
+function SheetPills({ sheet, unseenRivals }: SheetPillsProps): ReactNode {
   const { status, corrected, correctsId, observers, flags } = sheet;
   const pills: (PillProps | false)[] = [
     status !== 'pending' && !corrected && pillOf(REPORT_PILLS, status),
     correctsId !== null && { tone: 'note', label: "An officer's correction" },
     observers > 1 && { tone: 'good', label: `${observers} observers agree` },
+    ...unseenRivals.map(({ name }): PillProps => ({ tone: 'bad', label: `${name} differs too` })),
     ...flags.map(({ label }): PillProps => ({ tone: 'caution', label })),
   ];
   const shown = pills.filter((pill) => pill !== false);
@@ -71,13 +78,11 @@ export function UnitReview({
   const navigation = useAppNavigation();
   const { unit, parties, irregularIds = [] } = result;
   const sheets = nameSheets(result.submissions ?? []).filter(({ id }) => !hiddenIds.includes(id));
-  const chosen =
-    sheets.find(({ id }) => id === chosenId) ??
-    sheets.find(({ needsReview }) => needsReview) ??
-    sheets[0];
+  const chosen = sheets.find(({ id }) => id === chosenId) ?? firstToReview(sheets);
   if (!chosen) return null;
   const shown = sheetsToShow(chosen, sheets);
   const [left, right] = shown;
+  const rivals = chosen.needsReview ? rivalsOf(chosen, sheets) : [];
 
   const buttons = (
     <SheetReviewButtons
@@ -107,13 +112,16 @@ export function UnitReview({
             onChange={onChoose}
           />
         )}
-        <SheetPills sheet={chosen} />
+        <SheetPills
+          sheet={chosen}
+          unseenRivals={rivals.filter((rival) => !shown.includes(rival))}
+        />
         {left && right ? (
           <ComparisonTable left={left} right={right} />
         ) : (
           <FiguresTable figures={chosen} parties={parties} />
         )}
-        {right && chosen.needsReview && (
+        {rivals.length > 0 && (
           <Text variant="caption">Verifying one sheet rejects those that differ from it.</Text>
         )}
         {irregularIds.map((id) => (
