@@ -1,13 +1,16 @@
-import type {
-  Answers,
-  NewAnswers,
-  NotHeldReview,
-  Posting,
-  PostingChoice,
-  Withdrawal,
+import {
+  QUESTIONS,
+  type Answers,
+  type NewAnswers,
+  type NotHeldReview,
+  type Posting,
+  type PostingChoice,
+  type Withdrawal,
 } from '@townbell/contract/postings';
+import { QUESTION_TITLES } from '../format/answers';
 import { formatDay } from '../format/times';
 import { nameOf } from '../format/units';
+import { dotted } from '../format/words';
 import type { OutboxItem, Write } from '../outbox/item';
 
 /* What is queued about postings. Nothing here needs React, so the benchmark sends the same. */
@@ -42,17 +45,25 @@ export const withdrawPosting = (pollDate: string, madeAt: string): Write => ({
   payload: { pollDate, madeAt } satisfies Withdrawal,
 });
 
-export const sendAnswers = (
+export function sendAnswers(
   { pollDate, unit }: UnitOnDay,
   answers: Answers,
   madeAt: string,
-): Write => ({
-  ...aboutDay(pollDate),
-  kind: 'posting.answer',
-  title: `Polling day answer: ${nameOf(unit)}`,
-  path: '/me/posting/answers',
-  payload: { pollDate, unitId: unit.id, answers, madeAt } satisfies NewAnswers,
-});
+): Write {
+  const questions = QUESTIONS.filter((question) => answers[question] !== undefined);
+  const titles = questions.map(
+    (question) =>
+      `${answers[question] ? 'Answer' : 'Answer taken back'}: ${QUESTION_TITLES[question]}`,
+  );
+  return {
+    ...aboutDay(pollDate),
+    kind: 'posting.answer',
+    part: `${unit.id}:${questions.join()}`,
+    title: dotted(...titles, unit.code),
+    path: '/me/posting/answers',
+    payload: { pollDate, unitId: unit.id, answers, madeAt } satisfies NewAnswers,
+  };
+}
 
 export const notHeldSubject = ({ pollDate, unit }: UnitOnDay): string =>
   `notHeld:${pollDate}:${unit.id}`;
@@ -70,6 +81,13 @@ export const isPostingChange = (item: OutboxItem): boolean => item.kind.startsWi
 
 export const changeIn = (item: OutboxItem): Withdrawal & Partial<NewAnswers> =>
   item.payload as Withdrawal;
+
+/** The answers that this item gives about that unit on that day. */
+export function answersIn(item: OutboxItem, { pollDate, unit }: UnitOnDay): Answers {
+  if (item.kind !== 'posting.answer') return {};
+  const change = changeIn(item);
+  return change.pollDate === pollDate && change.unitId === unit.id ? (change.answers ?? {}) : {};
+}
 
 /** The user's postings as they will be once the server has this item. */
 export function afterChange(postings: OwnPosting[], item: OutboxItem): OwnPosting[] {

@@ -65,6 +65,7 @@ export const correctResult = (id: string, title: string, figures: Figures): Writ
 export const noteIncident = (id: string, title: string, note: NewNote): Write => ({
   kind: 'incident.note',
   subject: notesSubject(id),
+  part: note.passedTo ?? note.text,
   title,
   path: `/incidents/${id}/notes`,
   payload: note,

@@ -12,6 +12,8 @@ export interface Write {
   kind: `${string}.${string}`;
   /** The record that it acts on, such as `task:12`. That record's screen shows it waiting. */
   subject?: string;
+  /** Tells apart writes of one kind that do not replace each other, such as two notes on a record. */
+  part?: string;
   /** What the user sees in the list of all that waits. */
   title: string;
   /** POST unless given. */
@@ -56,6 +58,9 @@ export interface OutboxItem extends Omit<Write, 'attach'> {
   /** Whether the last failed try got no answer at all. */
   wasUnreachable?: boolean;
 }
+
+export const isSameAction = (one: Write, other: Write): boolean =>
+  one.kind === other.kind && one.subject === other.subject && one.part === other.part;
 
 export const wordsToSend = (item: OutboxItem): boolean => item.words === 'waiting';
 

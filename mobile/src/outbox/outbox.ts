@@ -2,7 +2,7 @@ import uuid from 'react-native-uuid';
 import type { Files, KeptFile, Storage } from '../device/device';
 import { logError } from '../device/log';
 import type { ServerClock } from '../storage/server-clock';
-import { isDelivered, type OutboxItem, type QueuedFile, type Write } from './item';
+import { isDelivered, isSameAction, type OutboxItem, type QueuedFile, type Write } from './item';
 import { Queue } from './queue';
 import { FRESH_START, Sender, swapFile } from './sender';
 import type { Transport } from './transport';
@@ -63,8 +63,7 @@ export class Outbox {
   async add(write: Write): Promise<void> {
     // Trying a simple action again, such as a check-in, clears the refusal of the last try.
     const superseded = this.queue.items.filter(
-      ({ kind, subject, words, form }) =>
-        words === 'refused' && !form && kind === write.kind && subject === write.subject,
+      (item) => item.words === 'refused' && !item.form && isSameAction(item, write),
     );
     const { lastContact } = this.options.clock;
     await this.enqueue(write, { clientId: uuid.v4(), madeAt: Date.now(), lastContact });

@@ -2,7 +2,7 @@ import type { Answers, Question } from '@townbell/contract/postings';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useUnitContests } from '../../api/contests';
-import { changeIn, isPostingChange, type OwnPosting } from '../../api/posting-writes';
+import { answersIn, isPostingChange, type OwnPosting } from '../../api/posting-writes';
 import { usePostingActions, useTodaysPosting } from '../../api/postings';
 import { useQueued } from '../../api/queued';
 import { Loaded } from '../../components/layout/Loaded';
@@ -17,13 +17,13 @@ import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
 import type { PressHandler } from '../../components/ui/use-press';
+import { describeAnswers, QUESTION_TITLES } from '../../format/answers';
 import { nameOf, whereIs } from '../../format/units';
 import { isRefused } from '../../outbox/item';
 import { useAppNavigation } from '../../routing/routes';
 import { useUserSession } from '../../session/context';
 import { colors } from '../../theme/theme';
 import { DaySheets } from '../results/SheetsScreen';
-import { describeAnswers, QUESTION_TITLES } from './answer-words';
 import { QUESTION_FORMS } from './QuestionForms';
 
 interface QuestionProps {
@@ -37,9 +37,7 @@ function QuestionRow({
   onPress,
 }: QuestionProps & { onPress: PressHandler }): ReactNode {
   const words = describeAnswers(posting.answers)[question];
-  const queued = useQueued(
-    (item) => isPostingChange(item) && changeIn(item).answers?.[question] !== undefined,
-  ).at(-1);
+  const queued = useQueued((item) => answersIn(item, posting)[question] !== undefined).at(-1);
   const mark = words ? (
     <CircleCheckIcon size={24} color={colors.good} />
   ) : (

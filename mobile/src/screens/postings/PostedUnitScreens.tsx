@@ -15,12 +15,12 @@ import { MapPinIcon, UsersIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
 import { RowCard } from '../../components/ui/Row';
 import { ConfirmButton } from '../../components/ui/SheetButton';
+import { describeAnswers, doubtAboutNotHeld } from '../../format/answers';
 import { labelOf } from '../../format/labels';
 import { formatDay, formatRecent } from '../../format/times';
 import { nameOf, whereIs } from '../../format/units';
 import { dotted } from '../../format/words';
 import type { RouteProps } from '../../routing/routes';
-import { describeAnswers } from './answer-words';
 
 /* What officers see of postings. */
 
@@ -32,10 +32,12 @@ const NOT_HELD_WORDS: Record<VerificationStatus, string> = {
 
 function NotHeldDecision({
   status,
+  postings,
   ...day
-}: UnitOnDay & { status: VerificationStatus }): ReactNode {
+}: UnitOnDay & { status: VerificationStatus; postings: Posting[] }): ReactNode {
   const enqueue = useEnqueue();
   const isDecided = usePendingAction(notHeldSubject(day)) !== undefined;
+  const doubt = status !== 'rejected' && doubtAboutNotHeld(postings.map(({ answers }) => answers));
   const decide = (to: NotHeldReview['status']): Promise<void> =>
     enqueue(reviewNotHeld(day, { from: status, status: to }));
 
@@ -45,6 +47,7 @@ function NotHeldDecision({
         tone={status === 'pending' ? 'caution' : 'note'}
         text={labelOf(NOT_HELD_WORDS, status)}
       />
+      {doubt ? <Notice tone="bad" text={doubt} /> : null}
       <QueuedCards items={useQueuedFor(notHeldSubject(day))} />
       {!isDecided && (
         <ButtonRow>
@@ -111,7 +114,9 @@ export function PostedUnitScreen({ route }: RouteProps<'PostedUnit'>): ReactNode
       {({ unit, postings, notHeld }) => (
         <>
           <UnitCard unit={unit} pollDate={pollDate} />
-          {notHeld && <NotHeldDecision unit={unit} pollDate={pollDate} status={notHeld} />}
+          {notHeld && (
+            <NotHeldDecision unit={unit} pollDate={pollDate} status={notHeld} postings={postings} />
+          )}
           {postings.map((posting, index) => (
             <Fragment key={posting.id}>
               <Heading title={postings.length > 1 ? `Observer ${index + 1}` : 'Observer'} />

@@ -6,9 +6,9 @@ import { Chips } from '../../components/ui/Chips';
 import { listChoices, type Choices } from '../../components/ui/choices';
 import { Labelled } from '../../components/ui/Labelled';
 import { Text } from '../../components/ui/Text';
+import { describeCount, NOT_HELD_REASONS } from '../../format/answers';
 import { formatClock } from '../../format/times';
 import { useUserSession } from '../../session/context';
-import { describeCount, NOT_HELD_REASONS } from './answer-words';
 
 /* No form has a Save button: the last choice sends it, so that no answer takes over four taps. */
 

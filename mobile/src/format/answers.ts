@@ -1,7 +1,7 @@
 import type { Answers, NotHeldReason, Question } from '@townbell/contract/postings';
-import { labelOf } from '../../format/labels';
-import { formatClock } from '../../format/times';
-import { dotted } from '../../format/words';
+import { labelOf } from './labels';
+import { formatClock } from './times';
+import { dotted } from './words';
 
 export const QUESTION_TITLES: Record<Question, string> = {
   arrived: 'I have arrived',
@@ -40,3 +40,11 @@ export const describeAnswers = ({
   counted: counted && describeCount(counted.resultPosted),
   notHeld: notHeld && labelOf(NOT_HELD_REASONS, notHeld.reason),
 });
+
+/** What a unit's observers have said that goes against "no election was held", if anything. */
+export function doubtAboutNotHeld(answers: Answers[]): string | undefined {
+  if (answers.some(({ counted }) => counted))
+    return 'But an observer says that votes were counted here.';
+  if (!answers.some(({ notHeld }) => notHeld)) return 'But the observer has since taken that back.';
+  return undefined;
+}
