@@ -31,6 +31,10 @@ function EntryCard({ entry }: { entry: OfficerLogEntry }): ReactNode {
     const deed = `Gave back any reports to ${memberName ?? 'a former member'}`;
     return <RowCard icon={KeyRoundIcon} title={officer} caption={dotted(deed, when)} />;
   }
+  // A later server may log a kind of record that this release cannot open.
+  if (!(subject.kind in SUBJECTS))
+    return <RowCard icon={EyeIcon} title={officer} caption={dotted('Saw who reported', when)} />;
+
   const { deed, screen } = SUBJECTS[subject.kind];
   return (
     <RowCard
