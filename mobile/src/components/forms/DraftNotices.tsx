@@ -51,8 +51,8 @@ export function DraftNotices({
         </Problem>
       )}
       {wasRestored && (
-        <View className="flex-row items-center rounded-md bg-brand-soft pl-3">
-          <Text variant="caption" color="brand" className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-end rounded-md bg-brand-soft pl-3">
+          <Text variant="caption" color="brand" className="max-w-full grow py-1">
             This is your saved draft.
           </Text>
           <ConfirmButton

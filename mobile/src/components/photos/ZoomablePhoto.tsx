@@ -89,7 +89,7 @@ export function ZoomablePhoto({ source, label }: Props): ReactNode {
           </Animated.View>
         </View>
       </GestureDetector>
-      <View className="absolute right-0 top-0 flex-col-reverse">
+      <View className="absolute right-0 top-0 flex-row">
         <ZoomButton label="Zoom out" icon={ZoomOutIcon} onPress={() => zoomBy(0.5)} />
         <ZoomButton label="Zoom in" icon={ZoomInIcon} onPress={() => zoomBy(2)} />
       </View>

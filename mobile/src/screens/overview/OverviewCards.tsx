@@ -10,8 +10,10 @@ import type { ComponentType, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/ui/Card';
 import { Gradient } from '../../components/ui/Gradient';
+import { TABLE_GROWTH } from '../../components/ui/large-text';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Row } from '../../components/ui/Row';
+import { ShareLine } from '../../components/ui/ShareLine';
 import { Text } from '../../components/ui/Text';
 import { labelOf } from '../../format/labels';
 import { formatDay } from '../../format/times';
@@ -28,7 +30,7 @@ function Headline({ figure, caption }: { figure: string; caption: string }): Rea
       <Text variant="title" color="card" numberOfLines={1} adjustsFontSizeToFit>
         {figure}
       </Text>
-      <Text variant="caption" color="brand-soft">
+      <Text variant="caption" color="brand-soft" maxFontSizeMultiplier={TABLE_GROWTH}>
         {caption}
       </Text>
     </View>
@@ -78,13 +80,7 @@ function Bars({ title, base, whole, parts }: BarsProps): ReactNode {
           aria-label={`${label}: ${count} of ${whole}`}
           className="gap-1"
         >
-          <View className="flex-row items-center gap-3">
-            <Text className="flex-1">{label}</Text>
-            <Text variant="strong">{formatNumber(count)}</Text>
-            <Text variant="caption" className="min-w-10 text-right">
-              {shareOf(count, whole)}
-            </Text>
-          </View>
+          <ShareLine label={label} figure={formatNumber(count)} share={shareOf(count, whole)} />
           <ProgressBar label={label} fraction={count / whole} />
         </View>
       ))}

@@ -8,6 +8,7 @@ import { isSheet } from '../../api/report-writes';
 import { useSentSheets } from '../../api/results';
 import { QueuedPill } from '../../components/outbox/QueuedPill';
 import { REPORT_PILLS, SENT_PILL } from '../../components/reports/labels';
+import { useIsTextLarge } from '../../components/ui/large-text';
 import { Pill, pillOf, type PillProps } from '../../components/ui/Pill';
 import { RowCard } from '../../components/ui/Row';
 import type { PressHandler } from '../../components/ui/use-press';
@@ -62,12 +63,15 @@ function useProgress({ contest, unit }: Props): { mark: ReactNode; onPress: Pres
 
 export function SheetRow({ contest, unit }: Props): ReactNode {
   const { mark, onPress } = useProgress({ contest, unit });
+  const isStacked = useIsTextLarge();
   return (
     <RowCard
       title={contest.office ?? contestTitle(contest.name)}
       caption={seatOf(contest)}
-      tail={<View className="max-w-32">{mark}</View>}
+      tail={!isStacked && <View className="max-w-32">{mark}</View>}
       onPress={onPress}
-    />
+    >
+      {isStacked && mark}
+    </RowCard>
   );
 }

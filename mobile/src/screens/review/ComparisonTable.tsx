@@ -2,6 +2,7 @@ import type { Figures } from '@townbell/contract/figures';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { figureText } from '../../components/reports/FiguresTable';
+import { TABLE_GROWTH, TextGrowthLimit } from '../../components/ui/large-text';
 import { Text } from '../../components/ui/Text';
 import { shadows } from '../../theme/theme';
 import type { NamedSheet } from './comparing';
@@ -32,35 +33,37 @@ export function ComparisonTable({ left, right }: Props): ReactNode {
     .sort((one, other) => Number(one.a === one.b) - Number(other.a === other.b));
 
   return (
-    <View className="gap-0.5 rounded-lg bg-card p-2" style={shadows.card}>
-      <View className="flex-row justify-end px-2">
-        {[left, right].map(({ name }) => (
-          <Text key={name} variant="caption" className="min-w-20 text-right">
-            {name}
-          </Text>
-        ))}
+    <TextGrowthLimit value={TABLE_GROWTH}>
+      <View className="gap-0.5 rounded-lg bg-card p-2" style={shadows.card}>
+        <View className="flex-row justify-end px-2">
+          {[left, right].map(({ name }) => (
+            <Text key={name} variant="caption" className="min-w-20 text-right">
+              {name}
+            </Text>
+          ))}
+        </View>
+        {lines.map(({ label, a, b }) => {
+          const color = a === b ? 'ink' : 'bad';
+          return (
+            <View
+              key={label}
+              accessible
+              aria-label={a === b ? `${label}: ${a} on both` : `${label}: ${a} against ${b}`}
+              className={`flex-row items-baseline rounded-sm px-2 ${a === b ? 'bg-card' : 'bg-bad-soft'}`}
+            >
+              <Text variant="caption" color={color} className="flex-1">
+                {a === b ? label : `${label} differs`}
+              </Text>
+              <Text variant="strong" color={color} className="min-w-20 text-right">
+                {a}
+              </Text>
+              <Text variant="strong" color={color} className="min-w-20 text-right">
+                {b}
+              </Text>
+            </View>
+          );
+        })}
       </View>
-      {lines.map(({ label, a, b }) => {
-        const color = a === b ? 'ink' : 'bad';
-        return (
-          <View
-            key={label}
-            accessible
-            aria-label={a === b ? `${label}: ${a} on both` : `${label}: ${a} against ${b}`}
-            className={`flex-row items-baseline rounded-sm px-2 ${a === b ? 'bg-card' : 'bg-bad-soft'}`}
-          >
-            <Text variant="caption" color={color} className="flex-1">
-              {a === b ? label : `${label} differs`}
-            </Text>
-            <Text variant="strong" color={color} className="min-w-20 text-right">
-              {a}
-            </Text>
-            <Text variant="strong" color={color} className="min-w-20 text-right">
-              {b}
-            </Text>
-          </View>
-        );
-      })}
-    </View>
+    </TextGrowthLimit>
   );
 }

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { TriangleAlertIcon } from '../../components/ui/icons';
+import { TABLE_GROWTH } from '../../components/ui/large-text';
 import { Pill } from '../../components/ui/Pill';
 import { Text } from '../../components/ui/Text';
 import { colors } from '../../theme/theme';
@@ -44,7 +45,7 @@ interface BarProps {
 function Bar({ label, votes, most, fill }: BarProps): ReactNode {
   return (
     <View accessible className="flex-row items-center gap-2">
-      <Text variant="caption" className="w-[27%]">
+      <Text variant="caption" className="w-[31%]" maxFontSizeMultiplier={TABLE_GROWTH}>
         {label}
       </Text>
       <View className="h-2 flex-1 overflow-hidden rounded-full bg-well">
@@ -53,7 +54,11 @@ function Bar({ label, votes, most, fill }: BarProps): ReactNode {
           style={{ width: `${(100 * (votes ?? 0)) / most}%` }}
         />
       </View>
-      <Text variant={votes === undefined ? 'caption' : 'body'} className="min-w-[27%] text-right">
+      <Text
+        variant={votes === undefined ? 'caption' : 'body'}
+        className="min-w-[27%] text-right"
+        maxFontSizeMultiplier={TABLE_GROWTH}
+      >
         {votes === undefined ? 'Not known' : formatNumber(votes)}
       </Text>
     </View>

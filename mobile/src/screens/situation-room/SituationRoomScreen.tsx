@@ -26,7 +26,7 @@ export function SituationRoomScreen(): ReactNode {
       action={<LivePill />}
       footer={tab === 'overview' && day.pollDate && <BriefingButton pollDate={day.pollDate} />}
     >
-      <View className="px-4 pt-4">
+      <View className="px-4 pb-1 pt-3">
         <Segments choices={TABS} value={tab} onChange={setTab} />
       </View>
       {tab === 'overview' &&

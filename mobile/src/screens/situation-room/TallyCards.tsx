@@ -17,6 +17,7 @@ import { HourglassIcon } from '../../components/ui/icons';
 import { Pill, PillRow, type PillProps } from '../../components/ui/Pill';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Row, RowCard } from '../../components/ui/Row';
+import { ShareLine } from '../../components/ui/ShareLine';
 import { Text } from '../../components/ui/Text';
 import { contestTitle } from '../../format/contests';
 import { nameOf } from '../../format/units';
@@ -76,15 +77,7 @@ export function PartiesCard({ tally }: { tally: Tally }): ReactNode {
       />
       {parties.slice(0, showsAll ? undefined : PARTIES_AT_FIRST).map(([party, votes]) => (
         <View key={party} className="gap-1">
-          <View className="flex-row items-center gap-3">
-            <Text variant="strong" className="flex-1">
-              {party}
-            </Text>
-            <Text>{formatNumber(votes)}</Text>
-            <Text variant="caption" className="min-w-12 text-right">
-              {formatShare(votes, cast)}
-            </Text>
-          </View>
+          <ShareLine label={party} figure={formatNumber(votes)} share={formatShare(votes, cast)} />
           <ProgressBar label={`${party}'s share`} fraction={votes / cast} />
           {tally.quarterStates && (
             <Text variant="caption">
