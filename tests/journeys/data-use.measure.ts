@@ -91,7 +91,7 @@ test("an observer's day of three visits, three answers and three sheets costs un
   await day.comeBack();
   await answer('Voting opened', '10:00', 'Complete', 'Working');
   await day.comeBack();
-  await answer('Votes counted and posted', 'Counted, and the result posted');
+  await answer('Votes counted', 'Counted, and the result posted');
   for (const contest of ['President', 'Senate', 'Governor']) await sendSheet(contest);
   await waitFor(async () => expect(await countRows('media')).toBe(3));
 

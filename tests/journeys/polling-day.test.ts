@@ -79,7 +79,7 @@ test('a posted observer gets through the day with no signal, and the Overview th
   await answer('Voting opened', '10:00', 'Complete', 'Working');
   await answer('Voting opened', '09:00', 'Some missing', 'Working');
   await see('09:00 · materials missing · BVAS working');
-  await answer('Votes counted and posted', 'Counted, and the result posted');
+  await answer('Votes counted', 'Counted, and the result posted');
   await sendSheet('President');
   restartApp();
   await tap('Report incident');

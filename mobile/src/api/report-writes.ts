@@ -3,6 +3,8 @@ import type { NewCivicIncident, NewElectionIncident, NewNote } from '@townbell/c
 import type { ReportReview } from '@townbell/contract/reports';
 import type { NewResult } from '@townbell/contract/results';
 import type { KeptFile } from '../device/device';
+import { plainWords } from '../format/labels';
+import { dotted } from '../format/words';
 import type { OutboxItem, Write } from '../outbox/item';
 
 /* What observers and officers queue. Nothing here needs React, so the benchmark sends the same. */
@@ -47,7 +49,7 @@ export const reviewReport = (
 ): Write => ({
   kind: 'report.review',
   subject: reportSubject(id),
-  title: `Decision: ${title}`,
+  title: dotted(`Mark as ${plainWords(review.status).toLowerCase()}`, title),
   path: `/${topic}/${id}/review`,
   payload: review,
   topics: [topic],
@@ -65,7 +67,7 @@ export const correctResult = (id: string, title: string, figures: Figures): Writ
 export const noteIncident = (id: string, title: string, note: NewNote): Write => ({
   kind: 'incident.note',
   subject: notesSubject(id),
-  part: note.passedTo ?? note.text,
+  part: dotted(note.passedTo, note.text),
   title,
   path: `/incidents/${id}/notes`,
   payload: note,

@@ -41,7 +41,7 @@ test('a refused answer stays when another question is answered', async () => {
 
   expect(rig.items.map(({ title }) => title)).toEqual([
     'Answer: I have arrived · 24/11/01/001',
-    'Answer: Votes counted and posted · 24/11/01/001',
+    'Answer: Votes counted · 24/11/01/001',
   ]);
 });
 

@@ -6,7 +6,7 @@ import { dotted } from './words';
 export const QUESTION_TITLES: Record<Question, string> = {
   arrived: 'I have arrived',
   opened: 'Voting opened',
-  counted: 'Votes counted and posted',
+  counted: 'Votes counted',
   notHeld: 'No election was held here',
 };
 
