@@ -1,11 +1,11 @@
-import { useState, type ComponentType, type ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { useMe } from '../../api/accounts';
 import { useOnInvitation } from '../../api/inviting';
 import { useAccountTools } from '../../api/own-account';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
-import { Sheet } from '../../components/ui/Sheet';
 import { toast } from '../../components/ui/toast';
+import { WithSheet } from '../../components/ui/WithSheet';
 import { RecoveryCodeForm, type AccountFormProps } from './AccountForms';
 import { NewNoticePrompt } from './Consent';
 import { CONTACT_QUESTIONS, CoordinatorCallsForm, MemberCallsForm } from './ContactForms';
@@ -20,19 +20,15 @@ interface PromptProps {
 
 /** The sheet outlasts the question, since a recovery code is shown after it stops being due. */
 function Prompt({ isDue, text, linkTitle, sheetTitle, form: Form }: PromptProps): ReactNode {
-  const [isOpen, setOpen] = useState(false);
-  const close = (): void => setOpen(false);
   return (
-    <>
-      {isDue && (
-        <Notice tone="note" text={text} link={{ title: linkTitle, onPress: () => setOpen(true) }} />
-      )}
-      {isOpen && (
-        <Sheet title={sheetTitle} onClose={close}>
-          <Form onDone={close} />
-        </Sheet>
-      )}
-    </>
+    <WithSheet
+      title={sheetTitle}
+      opener={(open) =>
+        isDue && <Notice tone="note" text={text} link={{ title: linkTitle, onPress: open }} />
+      }
+    >
+      {(close) => <Form onDone={close} />}
+    </WithSheet>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useState, type ComponentType, type ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { useMe } from '../../api/accounts';
 import { useAccountTools } from '../../api/own-account';
 import { Body } from '../../components/layout/Body';
@@ -16,9 +16,9 @@ import {
   UsersIcon,
 } from '../../components/ui/icons';
 import { Chevron, RowCard, type RowProps } from '../../components/ui/Row';
-import { Sheet } from '../../components/ui/Sheet';
 import { ConfirmButton } from '../../components/ui/SheetButton';
-import { dotted } from '../../format/words';
+import { WithSheet } from '../../components/ui/WithSheet';
+import { dotted, formatPhone } from '../../format/words';
 import { useAppNavigation } from '../../routing/routes';
 import {
   DeletionForm,
@@ -35,17 +35,13 @@ function FormRow({
 }: Pick<RowProps, 'icon' | 'title' | 'caption'> & {
   form: ComponentType<AccountFormProps>;
 }): ReactNode {
-  const [isOpen, setOpen] = useState(false);
-  const close = (): void => setOpen(false);
   return (
-    <>
-      <RowCard {...row} tail={<Chevron />} onPress={() => setOpen(true)} />
-      {isOpen && (
-        <Sheet title={row.title} onClose={close}>
-          <Form onDone={close} />
-        </Sheet>
-      )}
-    </>
+    <WithSheet
+      title={row.title}
+      opener={(open) => <RowCard {...row} tail={<Chevron />} onPress={open} />}
+    >
+      {(close) => <Form onDone={close} />}
+    </WithSheet>
   );
 }
 
@@ -59,7 +55,7 @@ export function AccountScreen(): ReactNode {
         <FormRow
           icon={UserIcon}
           title="Name, phone and email"
-          caption={dotted(phone ?? 'No phone number', email)}
+          caption={dotted(phone ? formatPhone(phone) : 'No phone number', email)}
           form={DetailsForm}
         />
         <FormRow icon={LockIcon} title="Change password" form={PasswordForm} />

@@ -52,21 +52,24 @@ export function FlagPill({ flag, isDealtWith }: PaymentState): ReactNode {
   );
 }
 
-export function DonationCard({
-  donation,
-  onPress,
-}: {
-  donation: Donation;
-  onPress?: () => void;
-}): ReactNode {
+interface DonationCardProps {
+  donation: Donation | LedgerEntry;
+  /** Who gave it, unless that is the reader. */
+  donor?: string | null;
+  onPress: () => void;
+}
+
+export function DonationCard({ donation, donor, onPress }: DonationCardProps): ReactNode {
   const { amountKobo, processor, createdAt, reference } = donation;
   return (
     <Card onPress={onPress} className="gap-1">
       <Row
-        title={formatNaira(amountKobo)}
-        caption={dotted(formatRecent(createdAt), labelOf(PROCESSOR_LABELS, processor))}
+        title={dotted(formatNaira(amountKobo), donor)}
         tail={<StatusPill donation={donation} />}
       />
+      <Text variant="caption">
+        {dotted(formatRecent(createdAt), labelOf(PROCESSOR_LABELS, processor))}
+      </Text>
       <Text variant="caption">{reference}</Text>
       <FlagPill {...donation} />
     </Card>
@@ -75,16 +78,11 @@ export function DonationCard({
 
 export function LedgerCard({ entry }: { entry: LedgerEntry }): ReactNode {
   const navigation = useAppNavigation();
-  const { id, amountKobo, userId, donorName, processor, createdAt, reference } = entry;
   return (
-    <Card onPress={() => navigation.navigate('LedgerDetail', { id })} className="gap-1">
-      <Row
-        title={dotted(formatNaira(amountKobo), userId ? donorName : DELETED_DONOR)}
-        caption={dotted(formatRecent(createdAt), labelOf(PROCESSOR_LABELS, processor))}
-        tail={<StatusPill donation={entry} />}
-      />
-      <Text variant="caption">{reference}</Text>
-      <FlagPill {...entry} />
-    </Card>
+    <DonationCard
+      donation={entry}
+      donor={entry.userId ? entry.donorName : DELETED_DONOR}
+      onPress={() => navigation.navigate('LedgerDetail', { id: entry.id })}
+    />
   );
 }
