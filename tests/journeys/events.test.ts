@@ -23,8 +23,8 @@ async function openEvent(user = undefined) {
   await see('When');
 }
 
-async function scan(code) {
-  await tap('Check in');
+async function scan(code, button = 'Check in') {
+  await tap(button);
   await see('Stand-in camera');
   phone.codesInView.emit(code);
 }
@@ -57,7 +57,7 @@ test('check 4: a scan two hours early is refused, and at the start it earns 10 p
   await scan(code);
   await see(/^Check-in opens at/);
   world().setTime(event.startsAt);
-  await scan(code);
+  await scan(code, 'Scan again');
 
   await see('You are checked in, and earned 10 points.');
   await user.post(`/events/${event.id}/checkin`, { code });
@@ -88,6 +88,30 @@ test('with the camera refused, the code can be typed', async () => {
   await tap('Send code');
 
   await see('Checked in');
+});
+
+test('a mistyped code stays in its field, to be corrected', async () => {
+  const { code } = await givenEvent();
+  await openEvent();
+  await tap('Check in');
+  await fill({ 'Check-in code': 'WRONG0' });
+  await tap('Send code');
+  await see("That is not this event's check-in code.");
+  expect(screen.getByLabelText('Check-in code').props.value).toBe('WRONG0');
+
+  await fill({ 'Check-in code': code });
+  await tap('Send code');
+
+  await see('Checked in');
+});
+
+test('an event two hours off promises only the reminder that is still to come', async () => {
+  await givenEvent({ startsIn: 2 * HOUR });
+  await openEvent();
+
+  await tap('RSVP');
+
+  await see('1 hour before the start');
 });
 
 test('a user at the venue checks in by location', async () => {

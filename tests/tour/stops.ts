@@ -63,7 +63,7 @@ export const STOPS = {
     ['EventDetail', ...EVENT],
     ['CheckIn', ...EVENT, 'Check in'],
     ['CheckIn.offline', ...EVENT, GO_OFFLINE, 'Check in'],
-    ['EventDetail.refused', ...EVENT, 'Check in', { 'Check-in code': 'ABC234' }, 'Send code'],
+    ['CheckIn.refused', ...EVENT, 'Check in', { 'Check-in code': 'ABC234' }, 'Send code'],
     ['ElectionMonitoring', 'Menu', 'Election monitoring'],
     ['ReportIncident', ...INCIDENT],
     ['ReportIncident.errors', 'Report', 'Take photo', 'Use my location', 'Send report'],

@@ -4,7 +4,6 @@ import type { Notifier, Reminder } from '../device/device';
 import { formatMoment } from '../format/times';
 import { dotted } from '../format/words';
 
-const LEAD_TIMES = [DAY, HOUR];
 /** iOS keeps 64 pending notifications at most. */
 const MOST_REMINDERS = 60;
 
@@ -13,13 +12,18 @@ type Going = Pick<CivicEvent, 'id' | 'title' | 'venue' | 'startsAt'>;
 export const stillGoing = (events: CivicEvent[]): Going[] =>
   events.filter(({ myStatus, cancelledAt }) => myStatus === 'going' && !cancelledAt);
 
+export function reminderTimes(startsAt: string): [dayBefore: Date, hourBefore: Date] {
+  const start = Date.parse(startsAt);
+  return [new Date(start - DAY), new Date(start - HOUR)];
+}
+
 /** Android may deliver a reminder late, so it gives the start time and not "in an hour". */
 function remindersFor(events: Going[]): Reminder[] {
   return events
     .flatMap(({ id, title, venue, startsAt }) =>
-      LEAD_TIMES.map((lead) => ({
+      reminderTimes(startsAt).map((at) => ({
         eventId: id,
-        at: new Date(Date.parse(startsAt) - lead),
+        at,
         title,
         body: dotted(formatMoment(startsAt), venue),
       })),

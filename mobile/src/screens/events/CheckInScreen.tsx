@@ -6,14 +6,14 @@ import {
   type CheckIn,
   type CivicEvent,
 } from '@townbell/contract/events';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { checkInAt, useCivicEvent } from '../../api/events';
-import { useEnqueue } from '../../api/queued';
-import { SheetForm } from '../../components/forms/SheetForm';
+import { checkInAt, eventSubject, useCivicEvent } from '../../api/events';
+import { useEnqueue, useHeldUpFor, useQueuedFor } from '../../api/queued';
+import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
-import { usePlainForm } from '../../components/forms/use-submit';
+import { usePlainForm, useSubmit } from '../../components/forms/use-submit';
 import { Body } from '../../components/layout/Body';
 import { Screen } from '../../components/layout/Screen';
 import { WithRecord } from '../../components/layout/WithRecord';
@@ -42,35 +42,72 @@ const CodeForm = z.object({
     ),
 });
 
-function Ways({ event }: { event: CivicEvent }): ReactNode {
+interface CheckingIn {
+  send: (proof: CheckIn) => Promise<void>;
+  isAwaitingAnswer: boolean;
+  refusal: string | undefined;
+}
+
+/**
+ * Leaves the screen once the check-in is accepted, or has to wait for signal. After a refusal the
+ * user stays, to correct the code or try another way.
+ */
+function useCheckingIn(event: CivicEvent): CheckingIn {
   const leave = useLeave();
   const enqueue = useEnqueue();
-  const { Scanner } = useDevice();
-  const isFocused = useIsFocused();
-  const [camera, setCamera] = useState<'scanning' | 'stopped' | 'refused'>('scanning');
-  const [problem, setProblem] = useState<string>();
-  const form = usePlainForm(CodeForm, { code: '' });
+  const [hasTried, setTried] = useState(false);
+  const subject = eventSubject(event.id);
+  const lastTry = useQueuedFor(subject)
+    .filter(({ kind }) => kind === 'event.checkIn')
+    .at(-1);
+  const isHeldUp = useHeldUpFor(subject).length > 0;
+  const isAwaitingAnswer = lastTry?.words === 'waiting' && !isHeldUp;
+  const isRefused = lastTry?.words === 'refused';
 
-  /** The event's screen shows what becomes of it. */
+  const isDone = hasTried && !isAwaitingAnswer && !isRefused;
+  useEffect(() => {
+    if (isDone) leave();
+  }, [isDone, leave]);
+
   async function send(proof: CheckIn): Promise<void> {
     await enqueue(checkInAt(event, proof));
-    leave();
+    setTried(true);
+  }
+
+  return { send, isAwaitingAnswer, refusal: hasTried && isRefused ? lastTry.lastError : undefined };
+}
+
+function Ways({ event }: { event: CivicEvent }): ReactNode {
+  const { Scanner } = useDevice();
+  const isFocused = useIsFocused();
+  const checkingIn = useCheckingIn(event);
+  const [camera, setCamera] = useState<'scanning' | 'stopped' | 'refused'>('scanning');
+  const [whyNotSent, setWhyNotSent] = useState<string>();
+  const form = usePlainForm(CodeForm, { code: '' });
+  const submission = useSubmit(form, send);
+  const problem = whyNotSent ?? checkingIn.refusal;
+
+  function send(proof: CheckIn): Promise<void> {
+    setWhyNotSent(undefined);
+    return checkingIn.send(proof);
   }
 
   function sendScanned(code: string): void {
     setCamera('stopped');
-    if (!CodeForm.safeParse({ code }).success) setProblem('That QR code is not a check-in code.');
+    if (!CodeForm.safeParse({ code }).success)
+      setWhyNotSent('That QR code is not a check-in code.');
     else send({ code }).catch((error: unknown) => toast(messageOf(error)));
   }
 
   async function sendPosition(fix: Fix): Promise<void> {
     const fault = presenceFault(event, fix);
-    if (fault) setProblem(fault.message);
+    if (fault) setWhyNotSent(fault.message);
     else await send(fix);
   }
 
   const footer = (
     <>
+      {checkingIn.isAwaitingAnswer && <Notice tone="note" text="Sending your check-in…" />}
       {problem ? <Notice tone="bad" text={problem} /> : null}
       <LocateButton
         title="Check in by location"
@@ -103,9 +140,14 @@ function Ways({ event }: { event: CivicEvent }): ReactNode {
             </View>
           </>
         )}
-        <SheetForm form={form} submitTitle="Send code" variant="outline" onSubmit={send}>
-          <TextField control={form.control} name="code" label="Check-in code" kind="code" />
-        </SheetForm>
+        <TextField
+          control={form.control}
+          name="code"
+          label="Check-in code"
+          kind="code"
+          onDone={() => void submission.submit()}
+        />
+        <SubmitButton title="Send code" variant="outline" submission={submission} />
       </Body>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { pointsForCheckIn, type CivicEvent } from '@townbell/contract/events';
+import { checkInOpensAt, pointsForCheckIn, type CivicEvent } from '@townbell/contract/events';
 import type { ReactNode } from 'react';
 import { useMe } from '../../api/accounts';
 import { useHasPassed } from '../../api/clock';
@@ -8,6 +8,7 @@ import { Button, ButtonRow } from '../../components/ui/Button';
 import { BellIcon, BellRingIcon, QrCodeIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
 import { Chevron, RowCard } from '../../components/ui/Row';
+import { reminderTimes } from '../../reminders/sync';
 import { useReminderPermission } from '../../reminders/use-reminders';
 import { useAppNavigation } from '../../routing/routes';
 import { useIsOnline } from '../../session/context';
@@ -48,6 +49,7 @@ export function EventActions({ event }: { event: CivicEvent }): ReactNode {
   const navigation = useAppNavigation();
   const { isGoing, go, cancel } = useRsvp(event);
   const hasEnded = useHasPassed(event.endsAt);
+  const isCheckInOpen = useHasPassed(checkInOpensAt(event).toISOString());
   const isOnline = useIsOnline();
   const points = pointsForCheckIn(event, useMe().id);
   const openCheckIn = (): void => navigation.navigate('CheckIn', { id: event.id });
@@ -69,13 +71,13 @@ export function EventActions({ event }: { event: CivicEvent }): ReactNode {
         {isGoing ? (
           <Button grow title="Cancel RSVP" variant="outline" onPress={cancel} />
         ) : (
-          <Button grow title="RSVP" onPress={go} />
+          <Button grow title="RSVP" variant={isCheckInOpen ? 'outline' : 'primary'} onPress={go} />
         )}
         <Button
           grow
           title="Check in"
           icon={QrCodeIcon}
-          variant={isGoing ? 'primary' : 'outline'}
+          variant={isCheckInOpen ? 'primary' : 'outline'}
           onPress={openCheckIn}
         />
       </ButtonRow>
@@ -86,15 +88,17 @@ export function EventActions({ event }: { event: CivicEvent }): ReactNode {
 export function ReminderControl({ event }: { event: CivicEvent }): ReactNode {
   const { isGoing, go } = useRsvp(event);
   const { permission } = useReminderPermission();
-  const hasEnded = useHasPassed(event.endsAt);
-  if (event.cancelledAt !== null || event.myStatus === 'checkedIn' || hasEnded) return null;
+  const [dayBefore, hourBefore] = reminderTimes(event.startsAt);
+  const isWithinDay = useHasPassed(dayBefore.toISOString());
+  const isTooLate = useHasPassed(hourBefore.toISOString());
+  if (event.cancelledAt !== null || event.myStatus === 'checkedIn' || isTooLate) return null;
   if (permission === 'refused') return <RemindersOffHint />;
   if (isGoing && permission === 'granted')
     return (
       <RowCard
         icon={BellRingIcon}
         title="Reminders are on"
-        caption="24 hours and 1 hour before the start"
+        caption={isWithinDay ? '1 hour before the start' : '24 hours and 1 hour before the start'}
       />
     );
   return (
