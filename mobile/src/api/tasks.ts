@@ -11,6 +11,7 @@ import type {
 import type { KeptFile } from '../device/device';
 import type { Write } from '../outbox/item';
 import { useUserSession } from '../session/context';
+import { useHasPassed } from './clock';
 import { useQueued } from './queued';
 import { usePagedRead, useRecordRead, type PagedRead, type Read, type Source } from './reading';
 import { useRecordApi, type RecordApi } from './records';
@@ -57,6 +58,14 @@ export function useMyTasks(): PagedRead<Task> {
     if (task) bySubject.set(subject, { ...task, myStatus: STATUS_AFTER[kind] ?? null });
   }
   return { ...confirmed, data: [...bySubject.values()].filter(({ myStatus }) => myStatus) };
+}
+
+/** A saved copy does not know that its deadline has passed since. This is what the server would say. */
+export function useTaskAsOfNow(task: TaskSummary): TaskSummary {
+  const isOverdue = useHasPassed(task.deadline);
+  if (!isOverdue) return task;
+  const myStatus = task.myStatus === 'accepted' ? 'expired' : task.myStatus;
+  return { ...task, status: 'closed', myStatus };
 }
 
 /** How many tasks count toward the user's limit. */

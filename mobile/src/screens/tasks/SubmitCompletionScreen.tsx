@@ -8,8 +8,8 @@ import { TextField } from '../../components/forms/TextField';
 import { useDraftForm } from '../../components/forms/use-draft-form';
 import { WithRecord } from '../../components/layout/WithRecord';
 import { pointsOf } from '../../components/tasks/labels';
+import { MayNotCountNotice } from '../../components/tasks/MayNotCountNotice';
 import { ReviewerNotice } from '../../components/tasks/ReviewerNotice';
-import { UnconfirmedSlotNotice } from '../../components/tasks/UnconfirmedSlotNotice';
 import { ListChecksIcon } from '../../components/ui/icons';
 import { RowCard } from '../../components/ui/Row';
 import { countOf } from '../../format/words';
@@ -33,7 +33,7 @@ function CompletionForm({ task }: { task: Task }): ReactNode {
         caption={`${countOf(pointsOf(task), 'point')} once approved`}
       />
       <ReviewerNotice task={task} />
-      <UnconfirmedSlotNotice taskId={task.id} />
+      <MayNotCountNotice task={task} />
       <TextField control={control} name="note" label="What did you do?" kind="paragraph" />
       <PhotoField control={control} name="photos" label="Photos" max={MAX_COMPLETION_PHOTOS} />
     </FormScreen>

@@ -11,7 +11,6 @@ import {
   useAcceptedCount,
   withdrawFromTask,
 } from '../../api/tasks';
-import { UnconfirmedSlotNotice } from '../../components/tasks/UnconfirmedSlotNotice';
 import { Button, ButtonRow } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { ConfirmButton } from '../../components/ui/SheetButton';
@@ -52,22 +51,20 @@ export function TaskActions({ task }: { task: Task }): ReactNode {
       />
     );
   return (
-    <>
-      <UnconfirmedSlotNotice taskId={task.id} />
-      <ButtonRow>
-        <ConfirmButton
-          title="Withdraw"
-          question="Withdraw from this task?"
-          consequence="Your slot goes to whoever takes it next."
-          answer="Yes, withdraw"
-          onPress={() => enqueue(withdrawFromTask(task))}
-        />
-        <Button
-          grow
-          title="Submit completion"
-          onPress={() => navigation.navigate('SubmitCompletion', { id: task.id })}
-        />
-      </ButtonRow>
-    </>
+    <ButtonRow>
+      <ConfirmButton
+        grow
+        title="Withdraw"
+        question="Withdraw from this task?"
+        consequence="Your slot goes to whoever takes it next."
+        answer="Yes, withdraw"
+        onPress={() => enqueue(withdrawFromTask(task))}
+      />
+      <Button
+        grow
+        title="Submit completion"
+        onPress={() => navigation.navigate('SubmitCompletion', { id: task.id })}
+      />
+    </ButtonRow>
   );
 }

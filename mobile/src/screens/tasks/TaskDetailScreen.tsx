@@ -3,11 +3,12 @@ import { formatNumber } from '@townbell/contract/common';
 import type { Task } from '@townbell/contract/tasks';
 import type { ReactNode } from 'react';
 import { useMe } from '../../api/accounts';
-import { useQueuedFor } from '../../api/queued';
-import { taskSubject, useCloseTask, useTask } from '../../api/tasks';
+import { usePendingAction, useQueuedFor } from '../../api/queued';
+import { taskSubject, useCloseTask, useTask, useTaskAsOfNow } from '../../api/tasks';
 import { DetailScreen } from '../../components/layout/DetailScreen';
 import { QueuedCards } from '../../components/outbox/QueuedCard';
 import { assignmentPill, pointsOf, slotsLeft, TASK_PILLS } from '../../components/tasks/labels';
+import { MayNotCountNotice } from '../../components/tasks/MayNotCountNotice';
 import { ReviewerNotice } from '../../components/tasks/ReviewerNotice';
 import { Button, ButtonRow } from '../../components/ui/Button';
 import { Facts } from '../../components/ui/Facts';
@@ -22,8 +23,10 @@ import { countOf } from '../../format/words';
 import { useAppNavigation, type RouteProps } from '../../routing/routes';
 import { TaskActions } from './TaskActions';
 
-function Pills({ task }: { task: Task }): ReactNode {
-  const mine = assignmentPill(task);
+function Pills({ task: saved }: { task: Task }): ReactNode {
+  const task = useTaskAsOfNow(saved);
+  // While an action waits to be sent, its own card says where the user stands.
+  const mine = usePendingAction(taskSubject(task.id)) ? undefined : assignmentPill(task);
   return (
     <PillRow>
       <Pill tone="accent" label={countOf(pointsOf(task), 'point')} />
@@ -91,6 +94,7 @@ export function TaskDetailScreen({ route }: RouteProps<'TaskDetail'>): ReactNode
           <Text role="heading" variant="headline">
             {task.title}
           </Text>
+          <MayNotCountNotice task={task} />
           <QueuedCards items={queued} />
           <ReviewerNotice task={task} />
           <Text selectable>{task.description}</Text>
