@@ -3,6 +3,7 @@ import { aCompletion, givenCompletion, givenTask } from '../support/tasks.ts';
 import { givenCoordinator, givenVolunteer } from '../support/users.ts';
 import { fromNow, ok, queuedFor, times } from '../support/world.ts';
 import { fill, openAppAs, openMenu, phone, pickTime, screen, see, tap } from './app.tsx';
+import { withPhoneClockAhead } from './phone-clock.ts';
 import { loseSignalAfter, phoneHasSaved } from './saved-replies.ts';
 
 async function openTask(task) {
@@ -124,6 +125,37 @@ test('an accept with no signal says that the slot is not yet held', async () => 
   await tap('Accept');
 
   await see(/^The slot is not yours until your accept is sent/);
+});
+
+test('a task whose deadline passes with no signal warns that work will not count', async () => {
+  const [task, volunteer] = [await givenTask({ deadline: fromNow(DAY) }), await givenVolunteer()];
+  await ok(volunteer.post(`/tasks/${task.id}/accept`));
+  await openAppAs(volunteer);
+  await phoneHasSaved('"nearby"', task.title);
+  phone.setSignal(false);
+
+  await withPhoneClockAhead(2 * DAY, async () => {
+    await openTask(task);
+
+    await see(/^The deadline has passed/);
+  });
+});
+
+test('an outbox that holds only a refusal does not offer to send it', async () => {
+  const [task, rival] = [await givenTask({ slots: 1 }), await givenVolunteer()];
+  await openAppAs(await givenVolunteer());
+  await openTask(task);
+  phone.setSignal(false);
+  await tap('Accept');
+  await ok(rival.post(`/tasks/${task.id}/accept`));
+  await tap('Back');
+  await openMenu('Outbox');
+  await see('Send now');
+
+  phone.setSignal(true);
+
+  await see('This task is full.');
+  expect(screen.queryByText('Send now')).toBeNull();
 });
 
 test('with four tasks in hand and a fifth waiting to send, a sixth cannot be accepted', async () => {

@@ -69,6 +69,9 @@ export const fileToSend = (item: OutboxItem): QueuedFile | undefined =>
     ? item.files.find(({ state }) => state === 'waiting' || state === 'dropped')
     : undefined;
 
+export const hasMoreToSend = (item: OutboxItem): boolean =>
+  wordsToSend(item) || fileToSend(item) !== undefined;
+
 export const isRefused = (item: OutboxItem): boolean =>
   item.words === 'refused' || item.files.some(({ state }) => state === 'refused');
 

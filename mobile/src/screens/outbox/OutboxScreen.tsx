@@ -7,6 +7,7 @@ import { Button } from '../../components/ui/Button';
 import { CircleCheckIcon, SendIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
 import { countOf } from '../../format/words';
+import { hasMoreToSend } from '../../outbox/item';
 import { useUserSession } from '../../session/context';
 
 const ALL_SENT = {
@@ -19,7 +20,7 @@ export function OutboxScreen(): ReactNode {
   const { wake, outbox } = useUserSession();
   const { unreadableCount } = outbox.queue;
   const items = useQueued().map((item) => ({ ...item, id: item.clientId }));
-  const hasItems = items.length > 0;
+  const isAnyWaiting = items.some(hasMoreToSend);
 
   function sendNow(): Promise<void> {
     wake();
@@ -34,10 +35,10 @@ export function OutboxScreen(): ReactNode {
           text={`${countOf(unreadableCount, 'item')} saved on this phone cannot be read, and may not have been sent. If something of yours is missing, send it again.`}
         />
       )}
-      {hasItems && (
+      {isAnyWaiting && (
         <Notice
           tone="note"
-          text="Keep Townbell open. It sends these by itself when there is signal."
+          text="Keep Townbell open. What is waiting goes by itself when there is signal."
         />
       )}
     </>
@@ -46,11 +47,11 @@ export function OutboxScreen(): ReactNode {
   return (
     <Screen
       title="Outbox"
-      footer={hasItems && <Button title="Send now" icon={SendIcon} onPress={sendNow} />}
+      footer={isAnyWaiting && <Button title="Send now" icon={SendIcon} onPress={sendNow} />}
     >
       <List
         read={{ data: items, error: null, refetch: sendNow }}
-        header={(hasItems || unreadableCount > 0) && notices}
+        header={(isAnyWaiting || unreadableCount > 0) && notices}
         empty={unreadableCount > 0 ? undefined : ALL_SENT}
         renderItem={(item) => <QueuedCard item={item} />}
       />

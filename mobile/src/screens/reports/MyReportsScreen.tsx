@@ -11,6 +11,7 @@ import { ReportCard } from '../../components/reports/ReportCard';
 import { LinkButton } from '../../components/ui/Button';
 import { FileTextIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
+import { hasMoreToSend } from '../../outbox/item';
 import { useUserSession } from '../../session/context';
 
 const UNDECIDED: ReportStatus[] = ['pending', 'open'];
@@ -18,7 +19,7 @@ const UNDECIDED: ReportStatus[] = ['pending', 'open'];
 const EMPTY = {
   icon: FileTextIcon,
   title: 'You have no reports',
-  hint: 'Incidents and results that you send appear here, with their status.',
+  hint: 'Send an incident or a result from the Menu, and follow its status here.',
 };
 
 const AFTER_RESET =
@@ -47,7 +48,10 @@ export function MyReportsScreen(): ReactNode {
   const hasHeader = reportsHidden || hasQueued;
 
   return (
-    <Screen title="My reports" action={hasQueued && <LinkButton title="Send now" onPress={wake} />}>
+    <Screen
+      title="My reports"
+      action={queued.some(hasMoreToSend) && <LinkButton title="Send now" onPress={wake} />}
+    >
       <List
         read={{ ...read, data: arrived }}
         header={hasHeader && header}
