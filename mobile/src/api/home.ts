@@ -3,6 +3,7 @@ import type { Home, WaitingReviews } from '@townbell/contract/home';
 import type { LiveEvent, Topic } from '@townbell/contract/live';
 import { SECOND } from '@townbell/contract/time';
 import { useEffect, useState } from 'react';
+import { daysFromToday } from '../format/times';
 import { useUserSession } from '../session/context';
 import { useMe } from './accounts';
 import { useLiveEvents } from './live';
@@ -11,9 +12,14 @@ import { keyOf, useListRead, useRead, type Read, type Source } from './reading';
 export const HOME: Source = { topic: 'home', path: '/home', essential: true };
 
 export function useHome(): Read<Home> {
+  const { queryClient } = useUserSession();
   // A reply that version 0.1.0 saved has no `pinned`.
   const read = useRead<Omit<Home, 'pinned'> & Partial<Home>>(HOME);
-  return { ...read, data: read.data && { pinned: [], ...read.data } };
+  if (!read.data) return { ...read, data: undefined };
+  // With no signal the reply may be days old, and its "today" long gone.
+  const readAt = queryClient.getQueryState(keyOf(HOME))?.dataUpdatedAt ?? 0;
+  const pointsToday = daysFromToday(readAt) === 0 ? read.data.pointsToday : 0;
+  return { ...read, data: { pinned: [], ...read.data, pointsToday } };
 }
 
 const REVIEWS: Source = { topic: 'home', path: '/home/reviews' };

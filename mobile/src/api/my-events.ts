@@ -15,3 +15,11 @@ export function withQueuedAnswers(confirmed: CivicEvent[], outbox: OutboxItem[])
     .filter(({ myStatus }) => myStatus !== 'cancelled')
     .sort((a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt));
 }
+
+/** The soonest that the user has yet to attend or, failing that, the one that they are at. */
+export function nextEventOf(mine: CivicEvent[], now: number): CivicEvent | undefined {
+  const current = mine.filter(
+    ({ endsAt, cancelledAt }) => Date.parse(endsAt) >= now && !cancelledAt,
+  );
+  return current.find(({ myStatus }) => myStatus === 'going') ?? current[0];
+}

@@ -16,7 +16,7 @@ export function NewsPills({ official, pinned, priority, unread }: Headline): Rea
     priority === 'important' && <Pill key="important" tone="caution" label="Important" />,
     pinned && <Pill key="pinned" tone="accent" label="Pinned" />,
     official && <Pill key="official" tone="brand" label="Official" />,
-    unread && <Pill key="unread" tone="note" label="New" />,
+    unread && <Pill key="unread" tone="note" label="Unread" />,
   ].filter(Boolean);
   return pills.length > 0 && <PillRow>{pills}</PillRow>;
 }

@@ -49,7 +49,7 @@ function Sections({ home }: { home: Home }): ReactNode {
       {home.tasks.length === 0 && (
         <RowCard
           icon={ListChecksIcon}
-          title="No tasks in your area yet"
+          title={myTasks?.length ? 'No more tasks to take' : 'No tasks in your area yet'}
           caption="New ones that you can take appear here."
         />
       )}

@@ -1,6 +1,7 @@
 import type { CivicEvent } from '@townbell/contract/events';
 import type { ReactNode } from 'react';
 import { useMyEvents } from '../../api/events';
+import { nextEventOf } from '../../api/my-events';
 import { EventCard } from '../../components/events/EventCard';
 import { CalendarDaysIcon } from '../../components/ui/icons';
 import { RowCard } from '../../components/ui/Row';
@@ -12,13 +13,13 @@ export function NextEvent({ fromHome }: { fromHome: CivicEvent | null }): ReactN
   const navigation = useAppNavigation();
   const { clock } = useUserSession();
   const mine = useMyEvents() ?? (fromHome ? [fromHome] : []);
-  const next = mine.find(({ endsAt, cancelledAt }) => !clock.hasPassed(endsAt) && !cancelledAt);
+  const next = nextEventOf(mine, clock.now());
   if (next) return <EventCard event={next} />;
   return (
     <RowCard
       icon={CalendarDaysIcon}
-      title="No upcoming events"
-      caption="RSVP to one, and it appears here."
+      title="Nothing planned yet"
+      caption="RSVP to an event, and it appears here."
       onPress={() => navigation.navigate('Tabs', { screen: 'Events' })}
     />
   );

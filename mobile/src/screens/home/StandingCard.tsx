@@ -29,7 +29,7 @@ export function StandingCard({ home }: { home: Home }): ReactNode {
           <Text variant="caption">in your ward</Text>
         </View>
         <View>
-          <Pill tone="accent" label={`${formatSigned(pointsToday)} today`} />
+          {pointsToday !== 0 && <Pill tone="accent" label={`${formatSigned(pointsToday)} today`} />}
         </View>
       </View>
       <View className="flex-row items-center gap-1.5">
