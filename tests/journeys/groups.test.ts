@@ -31,9 +31,7 @@ test('check 10: a draft survives a restart with no signal, is submitted, and rea
   await fill({ 'Group name': 'Harbour Tailors' });
   await tap('Artisan');
   await tap('Area');
-  await fill({ State: 'lag' });
-  for (const name of ['Lagos', 'Use all of Lagos', 'Next: leader', 'Next: members'])
-    await tap(name);
+  for (const name of ['Use all of Bell Square', 'Next: leader', 'Next: members']) await tap(name);
   await fill({ 'Number of members': '40', Description: 'Tailors of the market.' });
   await tap('Save draft');
   await see('Draft');

@@ -194,3 +194,12 @@ test("check 12: a volunteer's menu has no Situation Room and no New task", async
   await see('Outbox');
   expect(screen.queryAllByText(/Situation Room|New task/)).toHaveLength(0);
 });
+
+test('Forgot password starts with the number that was typed to sign in', async () => {
+  openApp();
+  await fill({ 'Phone number': '0801 234 5678' });
+
+  await tap('Forgot password?');
+
+  expect((await seeLabel('Phone number or email')).props.value).toBe('0801 234 5678');
+});

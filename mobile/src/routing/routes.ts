@@ -21,7 +21,7 @@ export type TabRoutes = {
 export type GuestRoutes = {
   Welcome: undefined;
   Register: { referralCode: string } | undefined;
-  ForgotPassword: undefined;
+  ForgotPassword: { contact: string };
   Privacy: undefined;
 };
 

@@ -61,6 +61,7 @@ export function LevelPicker({ label, places, chosen, onChoose }: Props): ReactNo
   const matches = units.filter((unit) =>
     matchesUnitSearch({ name: listedName(unit), code: unit.code }, search),
   );
+  const showsEveryMatch = search !== '' && matches.length <= MATCHES_SHOWN;
   return (
     <View className="gap-2">
       <Input
@@ -77,11 +78,13 @@ export function LevelPicker({ label, places, chosen, onChoose }: Props): ReactNo
           .map((unit) => (
             <RowCard key={unit.id} title={listedName(unit)} onPress={() => choose(unit)} />
           ))}
-      <SystemList
-        label={label}
-        items={matches.map((unit) => ({ id: unit.id, label: listedName(unit) }))}
-        onChoose={(id) => choose(units.find((unit) => unit.id === id))}
-      />
+      {!showsEveryMatch && (
+        <SystemList
+          label={label}
+          items={matches.map((unit) => ({ id: unit.id, label: listedName(unit) }))}
+          onChoose={(id) => choose(units.find((unit) => unit.id === id))}
+        />
+      )}
     </View>
   );
 }

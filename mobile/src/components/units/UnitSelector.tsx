@@ -15,6 +15,8 @@ export interface UnitLimits {
   within?: UnitRef;
   /** The levels that may be chosen, widest first. Any, unless given. */
   levels?: readonly Level[];
+  /** The code of the place at which the lists open, until one is chosen. */
+  startCode?: string;
 }
 
 interface Props extends UnitLimits, LabelProps {
@@ -25,11 +27,12 @@ interface Props extends UnitLimits, LabelProps {
 function UnitSheetContent({
   within = NATION,
   levels = Level.options,
+  startCode,
   value,
   onChange,
 }: Props): ReactNode {
   const deepest = levels.at(-1) ?? 'pu';
-  const choice = useUnitChoice(within, deepest, value?.code);
+  const choice = useUnitChoice(within, deepest, value?.code ?? startCode);
   const isAllowed = levels.includes(choice.unit.level);
   return (
     <>

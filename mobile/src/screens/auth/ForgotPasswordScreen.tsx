@@ -8,10 +8,12 @@ import { usePlainForm, useSubmit } from '../../components/forms/use-submit';
 import { Body } from '../../components/layout/Body';
 import { Screen } from '../../components/layout/Screen';
 import { Text } from '../../components/ui/Text';
+import type { RouteProps } from '../../routing/routes';
 import { LeaveGuard } from './LeaveGuard';
 
-export function ForgotPasswordScreen(): ReactNode {
-  const form = usePlainForm(PasswordReset, { contact: '', code: '', password: '' });
+export function ForgotPasswordScreen({ route }: RouteProps<'ForgotPassword'>): ReactNode {
+  const { contact } = route.params;
+  const form = usePlainForm(PasswordReset, { contact, code: '', password: '' });
   const submission = useSubmit(form, useResetPassword());
   const { control, setFocus, formState } = form;
   const help = useOperator()?.email;
@@ -22,7 +24,7 @@ export function ForgotPasswordScreen(): ReactNode {
       footer={<SubmitButton title="Set new password" submission={submission} />}
     >
       <Body>
-        <Text>
+        <Text selectable>
           Use the recovery code that you made earlier. If you have none, ask an administrator for a
           reset code{help ? `: ${help}` : '.'}
         </Text>

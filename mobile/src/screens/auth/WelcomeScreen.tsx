@@ -48,10 +48,15 @@ export function WelcomeScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const form = usePlainForm(Credentials, { phone: '', email: '', password: '' });
   const submission = useSubmit(form, useSignIn());
-  const { control, setFocus } = form;
+  const { control, getValues, setFocus } = form;
   useOnInvitation((referralCode) =>
     navigation.navigate('Register', { referralCode }, { pop: true }),
   );
+
+  function openForgotPassword(): void {
+    const contact = getValues(['phone', 'email']).find(Boolean) ?? '';
+    navigation.navigate('ForgotPassword', { contact });
+  }
 
   return (
     <Gradient className="flex-1" style={{ paddingTop: insets.top }}>
@@ -84,10 +89,7 @@ export function WelcomeScreen(): ReactNode {
               onDone={() => void submission.submit()}
             />
             <View className="-mt-3 items-end">
-              <LinkButton
-                title="Forgot password?"
-                onPress={() => navigation.navigate('ForgotPassword')}
-              />
+              <LinkButton title="Forgot password?" onPress={openForgotPassword} />
             </View>
           </View>
         </ScrollArea>

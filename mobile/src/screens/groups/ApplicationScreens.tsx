@@ -1,5 +1,7 @@
 import { MAX_GROUP_DOCUMENTS, type SupportGroup } from '@townbell/contract/groups';
+import { CODE_LENGTH } from '@townbell/contract/units';
 import type { ReactNode } from 'react';
+import { useMe } from '../../api/accounts';
 import { applyForGroup, useGroup } from '../../api/groups';
 import { CheckField } from '../../components/forms/CheckField';
 import { ChoiceField } from '../../components/forms/ChoiceField';
@@ -19,6 +21,11 @@ import {
   type ApplicationValues,
 } from './use-application-form';
 
+function AreaField({ control }: Pick<ApplicationDraft['form'], 'control'>): ReactNode {
+  const ownWard = useMe().homeUnit?.code.slice(0, CODE_LENGTH.ward);
+  return <UnitField control={control} {...FIELDS.unit} levels={GROUP_LEVELS} startCode={ownWard} />;
+}
+
 function stepsOf(
   { form: { control } }: ApplicationDraft,
   rejected: SupportGroup | undefined,
@@ -27,7 +34,7 @@ function stepsOf(
     <>
       <TextField control={control} {...FIELDS.name} />
       <ChoiceField control={control} {...FIELDS.category} />
-      <UnitField control={control} {...FIELDS.unit} levels={GROUP_LEVELS} />
+      <AreaField control={control} />
     </>
   );
   const leader = (
