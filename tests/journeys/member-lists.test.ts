@@ -40,10 +40,10 @@ test('the preview says when a cell has a second number', async () => {
 test('a leader changes the column that was guessed', async () => {
   const { listed } = await openMemberList();
   await chooseFile('Name,Shop phone,Own line\nBisi Ajayi,08051110000,08031112222');
-  await see('Bisi Ajayi, +2348051110000');
+  await see('Bisi Ajayi, +234 805 111 0000');
 
   for (const name of ['Change columns', 'Own line', 'Use these columns']) await tap(name);
-  await see('Bisi Ajayi, +2348031112222');
+  await see('Bisi Ajayi, +234 803 111 2222');
   await tap('Import 1 member');
 
   await see('1 member added.');

@@ -15,7 +15,7 @@ export function MyDonationsScreen(): ReactNode {
         empty={{
           icon: HeartHandshakeIcon,
           title: 'No donations yet',
-          hint: 'Each one that you make is listed here, with its reference.',
+          hint: 'Choose Donate in the Menu. Each gift is listed here, with its reference.',
         }}
         renderItem={(donation) => (
           <DonationCard

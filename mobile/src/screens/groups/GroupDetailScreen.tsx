@@ -12,6 +12,7 @@ import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { labelOf } from '../../format/labels';
 import { fullNameOf } from '../../format/units';
+import { formatPhone } from '../../format/words';
 import { useAppNavigation, type RouteProps } from '../../routing/routes';
 import { Documents } from './Documents';
 import { GroupReviewButtons, LeaderButtons, WithdrawButton } from './GroupActions';
@@ -76,7 +77,7 @@ export function GroupDetailScreen({ route }: RouteProps<'GroupDetail'>): ReactNo
               Area: fullNameOf(group.unit),
               Members: formatNumber(group.memberCount),
               Leader: group.leaderName,
-              Phone: group.leaderPhone,
+              Phone: group.leaderPhone && formatPhone(group.leaderPhone),
               Calls: group.sharesPhone
                 ? 'Members in the area may call'
                 : 'Members do not see the number',

@@ -10,7 +10,7 @@ import { UsersIcon } from '../../components/ui/icons';
 import { Input } from '../../components/ui/Input';
 import { Chevron, RowCard } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
-import { countOf } from '../../format/words';
+import { countOf, formatPhone } from '../../format/words';
 import { useAppNavigation, type RouteProps } from '../../routing/routes';
 import { MemberSheet } from './MemberSheet';
 
@@ -61,7 +61,7 @@ export function GroupMembersScreen({ route }: RouteProps<'GroupMembers'>): React
           <RowCard
             lead={<Avatar name={member.fullName} />}
             title={member.fullName}
-            caption={member.phone}
+            caption={formatPhone(member.phone)}
             tail={<Chevron />}
             onPress={() => setEditing({ member })}
           />

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Facts } from '../../components/ui/Facts';
 import { Notice } from '../../components/ui/Notice';
 import { SheetButton } from '../../components/ui/SheetButton';
-import { countOf } from '../../format/words';
+import { countOf, formatPhone } from '../../format/words';
 import { ColumnChooser } from './ColumnChooser';
 
 interface Props {
@@ -24,7 +24,7 @@ export function ImportPreview({ fileName, report, onChangeColumns }: Props): Rea
           File: fileName,
           Names: nameColumns.map(labelAt).join(' + '),
           Phones: labelAt(phoneColumn),
-          'Starts with': sample && `${sample.fullName}, ${sample.phone}`,
+          'Starts with': sample && `${sample.fullName}, ${formatPhone(sample.phone)}`,
           New: countOf(report.added, 'member'),
           Skipped: `${countOf(report.repeats, 'repeat')} and ${countOf(report.badRows.length, 'bad row')}`,
         }}

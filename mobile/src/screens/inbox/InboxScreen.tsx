@@ -11,7 +11,7 @@ import { IconDisc } from '../../components/ui/IconDisc';
 import { BellIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
 import { Pill } from '../../components/ui/Pill';
-import { Chevron, RowCard } from '../../components/ui/Row';
+import { RowCard } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { wordsOf } from '../../format/notices';
 import { daysFromToday, formatClock, formatDay } from '../../format/times';
@@ -37,14 +37,13 @@ function NoticeCard({ notice }: { notice: InboxNotice }): ReactNode {
       lead={<IconDisc icon={icon} tone={tone} />}
       title={title}
       caption={detail ?? undefined}
-      tail={
-        <View className="items-end gap-1">
-          <Text variant="caption">{time}</Text>
-          <View>{readAt ? <Chevron /> : <Pill tone="note" label="New" />}</View>
-        </View>
-      }
       onPress={() => open(notice)}
-    />
+    >
+      <View className="flex-row flex-wrap items-center justify-between gap-1.5">
+        <Text variant="caption">{time}</Text>
+        {!readAt && <Pill tone="note" label="New" />}
+      </View>
+    </RowCard>
   );
 }
 

@@ -6,6 +6,7 @@ import { completeModule, moduleSubject, useModule } from '../../api/training';
 import { DetailScreen } from '../../components/layout/DetailScreen';
 import { Markdown } from '../../components/markdown/Markdown';
 import { QueuedCard } from '../../components/outbox/QueuedCard';
+import { QueuedPill } from '../../components/outbox/QueuedPill';
 import { Button } from '../../components/ui/Button';
 import { CheckIcon, ExternalLinkIcon, PlayIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
@@ -14,6 +15,7 @@ import { RowCard } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { formatDay } from '../../format/times';
 import { formatSigned } from '../../format/words';
+import { isRefused } from '../../outbox/item';
 import type { RouteProps } from '../../routing/routes';
 import { useDevice } from '../../session/context';
 
@@ -54,7 +56,14 @@ export function ModuleScreen({ route }: RouteProps<'Module'>): ReactNode {
   function footer(module: TrainingModule): ReactNode {
     if (module.completedAt)
       return <Notice tone="good" text={`Completed on ${formatDay(module.completedAt)}.`} />;
-    if (queued) return <QueuedCard item={queued} />;
+    if (queued && isRefused(queued)) return <QueuedCard item={queued} />;
+    if (queued)
+      return (
+        <View className="min-h-12 flex-row flex-wrap content-center items-center justify-between gap-1.5">
+          <Text variant="strong">Marked complete</Text>
+          <QueuedPill item={queued} />
+        </View>
+      );
     return (
       <Button
         title="Mark complete"
