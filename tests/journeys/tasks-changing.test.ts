@@ -2,7 +2,17 @@ import { DAY } from '@townbell/contract/time';
 import { aCompletion, givenCompletion, givenTask } from '../support/tasks.ts';
 import { givenCoordinator, givenVolunteer } from '../support/users.ts';
 import { fromNow, ok, queuedFor, times } from '../support/world.ts';
-import { fill, openAppAs, openMenu, phone, pickTime, screen, see, tap } from './app.tsx';
+import {
+  fill,
+  openAppAs,
+  openMenu,
+  phone,
+  pickTime,
+  restartApp,
+  screen,
+  see,
+  tap,
+} from './app.tsx';
 import { withPhoneClockAhead } from './phone-clock.ts';
 import { loseSignalAfter, phoneHasSaved } from './saved-replies.ts';
 
@@ -135,6 +145,7 @@ test('a task whose deadline passes with no signal warns that work will not count
   phone.setSignal(false);
 
   await withPhoneClockAhead(2 * DAY, async () => {
+    restartApp();
     await openTask(task);
 
     await see(/^The deadline has passed/);

@@ -45,11 +45,13 @@ export function EventPills({
   event: CivicEvent;
   children?: ReactNode;
 }): ReactNode {
+  const hasStarted = useHasPassed(event.startsAt);
   const hasEnded = useHasPassed(event.endsAt);
   if (event.cancelledAt) return <Pill tone="bad" label="Cancelled" />;
   return (
     <PillRow>
       <Pill tone="plain" label={labelOf(EVENT_TYPES, event.type)} />
+      {hasStarted && !hasEnded && <Pill tone="accent" label="On now" />}
       {hasEnded && <Pill tone="plain" label="Ended" />}
       {!hasEnded && event.myStatus === 'going' && <Pill tone="good" label="Going" />}
       {event.myStatus === 'checkedIn' && <Pill tone="good" label="Checked in" />}
@@ -71,8 +73,9 @@ export function EventCard({
   const navigation = useAppNavigation();
   const queued = useQueuedFor(eventSubject(event.id)).at(-1);
   const distance = useDistanceTo(event);
+  const hasEnded = useHasPassed(event.endsAt);
   // The tile has no year, and a past event may be from any.
-  const start = useHasPassed(event.endsAt)
+  const start = hasEnded
     ? formatMoment(event.startsAt)
     : formatInLagos(event.startsAt, 'EEE HH:mm');
   return (
@@ -89,7 +92,7 @@ export function EventCard({
         </Text>
       )}
       <EventPills event={event}>
-        {distance ? <Pill tone="plain" label={distance} /> : null}
+        {distance && !hasEnded ? <Pill tone="plain" label={distance} /> : null}
         {queued && <QueuedPill item={queued} />}
       </EventPills>
     </RowCard>

@@ -2,7 +2,7 @@ import type { TaskSummary } from '@townbell/contract/tasks';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useQueuedFor } from '../../api/queued';
-import { taskSubject } from '../../api/tasks';
+import { taskSubject, useTaskAsOfNow } from '../../api/tasks';
 import { labelOf } from '../../format/labels';
 import { daysFromToday, formatSoon } from '../../format/times';
 import { LEVEL_LABELS } from '../../format/units';
@@ -20,12 +20,13 @@ function pillFor({ status, deadline }: TaskSummary): PillProps | undefined {
 }
 
 export function TaskCard({
-  task,
+  task: saved,
   children,
 }: {
   task: TaskSummary;
   children?: ReactNode;
 }): ReactNode {
+  const task = useTaskAsOfNow(saved);
   const navigation = useAppNavigation();
   const queued = useQueuedFor(taskSubject(task.id)).at(-1);
   const pill = assignmentPill(task) ?? pillFor(task);
@@ -37,8 +38,8 @@ export function TaskCard({
         </Text>
         <Pill tone="accent" label={formatSigned(pointsOf(task))} />
       </View>
-      <View className="flex-row items-center gap-3">
-        <Text variant="caption" className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-1.5">
+        <Text variant="caption" className="max-w-full">
           {dotted(
             labelOf(LEVEL_LABELS, task.level),
             task.status === 'open' && slotsLeft(task),

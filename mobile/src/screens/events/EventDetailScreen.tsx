@@ -28,21 +28,49 @@ function formatSpan({ startsAt, endsAt }: CivicEvent): string {
   return `${formatMoment(startsAt)} to ${end}`;
 }
 
-function About({ event }: { event: CivicEvent }): ReactNode {
+function DirectionsAndShare({ event }: { event: CivicEvent }): ReactNode {
   const { handoff } = useDevice();
   const { title, venue, lat, lng } = event;
+  return (
+    <ButtonRow>
+      <Button
+        grow
+        title="Directions"
+        variant="outline"
+        icon={NavigationIcon}
+        onPress={() => handoff.openDirections({ lat, lng })}
+      />
+      <Button
+        grow
+        title="Share"
+        variant="outline"
+        icon={Share2Icon}
+        onPress={() => handoff.shareText(`${title}\n${formatSpan(event)}\n${venue}`)}
+      />
+    </ButtonRow>
+  );
+}
+
+function describePoints(event: CivicEvent, userId: string): string {
+  const points = pointsForCheckIn(event, userId);
+  if (points === 0) return 'None for you, as you made this event';
+  return `${points} for checking in`;
+}
+
+function About({ event }: { event: CivicEvent }): ReactNode {
   const me = useMe();
-  const points = pointsForCheckIn(event, me.id);
+  const opensAt = checkInOpensAt(event).toISOString();
   const mayRun = isInScope(me, event.unit);
   // Once people are arriving, the code and the list come before the description.
-  const hasOpened = useHasPassed(checkInOpensAt(event).toISOString());
+  const hasOpened = useHasPassed(opensAt);
   const doorTools = mayRun && !event.cancelledAt && <DoorTools event={event} />;
+  const hasEnded = useHasPassed(event.endsAt);
   return (
     <>
       <View className="flex-row items-center gap-3">
         <DateTile time={event.startsAt} />
         <Text role="heading" variant="headline" className="flex-1">
-          {title}
+          {event.title}
         </Text>
       </View>
       <EventPills event={event} />
@@ -52,27 +80,13 @@ function About({ event }: { event: CivicEvent }): ReactNode {
       <Facts
         facts={{
           When: formatSpan(event),
-          Venue: dotted(venue, useDistanceTo(event)),
+          'Check-in': !hasOpened && !event.cancelledAt && `From ${formatClock(opensAt)}`,
+          Venue: dotted(event.venue, useDistanceTo(event)),
           For: fullNameOf(event.unit),
-          Points: points > 0 ? `${points} for checking in` : 'None for you, as you made this event',
+          Points: !event.cancelledAt && describePoints(event, me.id),
         }}
       />
-      <ButtonRow>
-        <Button
-          grow
-          title="Directions"
-          variant="outline"
-          icon={NavigationIcon}
-          onPress={() => handoff.openDirections({ lat, lng })}
-        />
-        <Button
-          grow
-          title="Share"
-          variant="outline"
-          icon={Share2Icon}
-          onPress={() => handoff.shareText(`${title}\n${formatSpan(event)}\n${venue}`)}
-        />
-      </ButtonRow>
+      {!event.cancelledAt && !hasEnded && <DirectionsAndShare event={event} />}
       <ReminderControl event={event} />
       {mayRun && <CoordinatorTools event={event}>{!hasOpened && doorTools}</CoordinatorTools>}
     </>
