@@ -96,7 +96,7 @@ test('a leader adds a member by hand, and removes them', async () => {
   await tap('Save member');
   await seeNoMore('Save member');
 
-  for (const name of ['+2348031112222', 'Remove from the list', 'Yes, remove them'])
+  for (const name of ['+234 803 111 2222', 'Remove from the list', 'Yes, remove them'])
     await tap(name);
 
   await see('No members listed yet');

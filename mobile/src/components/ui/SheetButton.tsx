@@ -1,7 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button, type ButtonProps } from './Button';
-import { Sheet } from './Sheet';
 import { Text } from './Text';
+import { WithSheet } from './WithSheet';
 
 interface SheetButtonProps extends Omit<ButtonProps, 'onPress'> {
   sheetTitle?: string;
@@ -10,17 +10,13 @@ interface SheetButtonProps extends Omit<ButtonProps, 'onPress'> {
 
 /** A button that opens a bottom sheet. */
 export function SheetButton({ sheetTitle, children, ...button }: SheetButtonProps): ReactNode {
-  const [isOpen, setOpen] = useState(false);
-  const close = (): void => setOpen(false);
   return (
-    <>
-      <Button variant="outline" {...button} onPress={() => setOpen(true)} />
-      {isOpen && (
-        <Sheet title={sheetTitle ?? button.title} onClose={close}>
-          {children(close)}
-        </Sheet>
-      )}
-    </>
+    <WithSheet
+      title={sheetTitle ?? button.title}
+      opener={(open) => <Button variant="outline" {...button} onPress={open} />}
+    >
+      {children}
+    </WithSheet>
   );
 }
 

@@ -46,7 +46,7 @@ function useRefusedWork(): Need[] {
     {
       key: 'refused',
       title: `${countOf(count, 'item')} not accepted`,
-      detail: 'See why, and send it again',
+      detail: 'See why, and what you can do',
       icon: CircleAlertIcon,
       tone: 'bad',
       open: () => navigation.navigate('Outbox'),

@@ -7,6 +7,7 @@ import { Loaded } from '../../components/layout/Loaded';
 import { Card } from '../../components/ui/Card';
 import { IconDisc } from '../../components/ui/IconDisc';
 import { AwardIcon, LockIcon } from '../../components/ui/icons';
+import { useIsTextLarge } from '../../components/ui/large-text';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Row } from '../../components/ui/Row';
 import { Sheet } from '../../components/ui/Sheet';
@@ -20,10 +21,11 @@ const progressOf = ({ count, threshold }: BadgeProgress): string =>
 
 function BadgeTile({ badge, onPress }: { badge: BadgeProgress; onPress: () => void }): ReactNode {
   const standing = badge.earnedAt ? 'Earned' : progressOf(badge);
+  const width = useIsTextLarge() ? 'w-[49%]' : 'w-[33%]';
   return (
     <Touch
       aria-label={`${badge.name}: ${standing}`}
-      className="w-1/3 items-center gap-1 px-1"
+      className={`items-center gap-1 px-1 ${width}`}
       onPress={onPress}
     >
       <IconDisc
