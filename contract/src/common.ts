@@ -100,7 +100,7 @@ export const RefusalBody = z.object({
 });
 export type RefusalBody = z.infer<typeof RefusalBody>;
 
-/** On every reply, so that the phone can tell ours from a carrier's or a proxy's page. */
+/** On replies and refusals, so that the phone can tell ours from a carrier's or a proxy's page. */
 export const SERVER_HEADER = 'townbell-api';
 
 /** On a queued request: the seconds it waited. Phone clocks are too often wrong to send a time. */

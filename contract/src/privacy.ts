@@ -37,7 +37,7 @@ export const privacyNotice = (
   {
     heading: 'Who sees it',
     text:
-      'Other members see your first name, initial and points on the leaderboards of your area. Whoever invited you sees only how many joined, and the author of an article only how many read it. ' +
+      'Other members see your first name, initial and points on the leaderboards of your area. Whoever invited you sees only how many joined and the points that they brought, and the author of an article only how many read it. ' +
       'If you are a coordinator or lead a group, members in its area can call you only if you agree. ' +
       'Administrators see your details, points, donations and group applications. Their audit log names you when someone reviews your work, checks you in or changes your account, and when you use the tools of a role. ' +
       'If you donate, Paystack or Flutterwave is given your email and the amount.',
@@ -47,14 +47,16 @@ export const privacyNotice = (
     text:
       'The coordinators of your ward, LGA and state see your first name, initial and ward, the tasks that you accept and your completions, how much training you have done, and whether you are new or have lately taken part. ' +
       'When you RSVP or check in, they also see your full name and the month in which you joined. ' +
-      'They see your phone number and polling unit only if you agree to be called. You can change that answer under Account and privacy.',
+      'They see your phone number and polling unit only if you agree to be called. You can change that answer under Account and privacy. ' +
+      'Taking part in a task or event for one polling unit also shows them that it is yours.',
   },
   {
     heading: 'Who sees your reports',
     text:
-      'Situation Room officers see them whole. Coordinators and administrators see the words, type, ward and day of an incident, and also the address, position and photos of a civic one. ' +
+      'Situation Room officers see them whole. Coordinators and administrators see the words, type, severity, ward and day of an incident, and also the address, position and photos of a civic one. ' +
       'They are not shown which reports are yours, though your own words or photos could give you away. ' +
       'If you choose a unit to observe, they see only how many units in each ward have an observer. Officers may publish totals for a state or the nation. ' +
+      'Election reports and their photos may be passed on as evidence, without your name. ' +
       'An officer can ask for the name and phone number behind a report or a posting. Administrators appoint officers; the other officers can see each appointment and each request.',
   },
   {

@@ -28,7 +28,10 @@ async function settleUnit(
     await queries.addToTotals(tx, unit, changeInTotals(before, after, results));
 }
 
-/** Every change to a unit's results or irregular sheets runs inside this, which locks and then settles it. */
+/**
+ * Locks a unit, and settles it after a change to its results or irregular sheets. Only
+ * `insertUnitsFirstResult` goes without it.
+ */
 export async function changeUnit<Outcome>(
   tx: Transaction,
   unit: queries.ContestUnit,
