@@ -15,6 +15,7 @@ import {
   seeLabel,
   tap,
 } from './app.tsx';
+import { phoneHasSaved } from './saved-replies.ts';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -43,6 +44,13 @@ test('the outbox says so when an item cannot be read', async () => {
 
   await openMenu('Outbox');
   await see(/^1 item saved on this phone cannot be read/);
+});
+
+test("a member's own tasks and reports are among the last replies to be evicted", async () => {
+  await openAppAs(await givenVolunteer());
+
+  await phoneHasSaved('"mine"', '"essential":true');
+  await phoneHasSaved('/me/reports', '"essential":true');
 });
 
 /** Reads an article, and then opens it again after it was retracted with the phone out of signal. */

@@ -37,12 +37,15 @@ export interface PagedRead<Item> extends Read<Item[]> {
 
 export const keyOf = ({ topic, path, params = {} }: Source): QueryKey => [topic, path, params];
 
+const keepOf = ({ essential }: Source): 'essential' | 'ordinary' =>
+  essential ? 'essential' : 'ordinary';
+
 type ReadOptions<Data> = Partial<UseQueryOptions<Data>>;
 
 export const queryFor = <Data>(api: Api, source: Source): UseQueryOptions<Data> => ({
   queryKey: keyOf(source),
   queryFn: () => api.get<Data>(source.path, source.params),
-  meta: { keep: source.essential ? 'essential' : 'ordinary' },
+  meta: { keep: keepOf(source) },
 });
 
 /** A screen that is out of sight does not refetch, since the user pays for each byte. */
@@ -77,7 +80,7 @@ export const pagesFor = <Item>(api: Api, source: Source): PagesQuery<Item> => ({
     api.get<Page<Item>>(source.path, { ...source.params, cursor: pageParam }),
   initialPageParam: null,
   getNextPageParam: (page) => page.nextCursor,
-  meta: { keep: 'ordinary' },
+  meta: { keep: keepOf(source) },
 });
 
 export function usePagedRead<Item>(

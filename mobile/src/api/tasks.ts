@@ -17,7 +17,12 @@ import { usePagedRead, useRecordRead, type PagedRead, type Read, type Source } f
 import { useRecordApi, type RecordApi } from './records';
 import { useSend } from './sending';
 
-export const tasksIn = (params: TasksQuery): Source => ({ topic: 'tasks', path: '/tasks', params });
+export const tasksIn = (params: TasksQuery): Source => ({
+  topic: 'tasks',
+  path: '/tasks',
+  params,
+  essential: params.view === 'mine',
+});
 
 export const useTasks = (params: TasksQuery): PagedRead<Task> => usePagedRead(tasksIn(params));
 
