@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { Topic } from '@townbell/contract/live';
 import type { LiveLink } from '../network/live-link';
-import { refreshTopics } from './topics';
+import { refreshTopics, repeatReadsUnderWay } from './topics';
 
 /** Refetches what the server says has changed. Gives the function that stops. */
 export function followChanges(
@@ -13,8 +13,7 @@ export function followChanges(
   /** The reads are marked stale at once, so that one refetch answers several notices. */
   function refreshLater(topic: Topic, delay: number): void {
     const queryKey = [topic];
-    // A reply already on its way may be from before the change, and would clear the mark.
-    void queryClient.invalidateQueries({ queryKey, fetchStatus: 'fetching' });
+    void repeatReadsUnderWay(queryClient, queryKey);
     void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
     const timer = setTimeout(() => {
       timers.delete(timer);
