@@ -52,7 +52,7 @@ function EditButtons({ task }: { task: Task }): ReactNode {
         grow
         title="Close task"
         question="Close this task?"
-        consequence="Nobody can accept or finish it after this. You can still review completions that are already in."
+        consequence="Nobody can accept or finish it after this, and it cannot be reopened. You can still review completions that are already in."
         answer="Yes, close it"
         onPress={closeTask}
       />
