@@ -3,15 +3,16 @@ import { NATION } from '@townbell/contract/units';
 import type { Sql } from '../../../core/database.ts';
 import type { Hold, Line } from '../../reports/service.ts';
 
-/** Whether a unit needs a review, in area $1 and for office $2. */
-const isWaiting = ({ unitCode, office }: Line): string => `review_ids <> '{}'
-  and (${unitCode === NATION.code} or (left(unit_code, 2) = left($1, 2) and starts_with(unit_code, $1)))
+/** Whether a unit is in area $1, and its contest for office $2. */
+const isInLine = ({ unitCode, office }: Line): string => `
+  (${unitCode === NATION.code} or (left(unit_code, 2) = left($1, 2) and starts_with(unit_code, $1)))
   and (${office === undefined} or contest_id = any(array(select id from contests where office = $2)))`;
 
 export async function countWaiting(sql: Sql, line: Line): Promise<number> {
   const { count } = await sql.one<{ count: number }>(
     `select count(*)::int from (
-       select from contest_units where ${isWaiting(line)} limit ${MOST_WAITING_COUNTED}
+       select from contest_units where review_ids <> '{}' and ${isInLine(line)}
+       limit ${MOST_WAITING_COUNTED}
      ) waiting`,
     [line.unitCode, line.office],
   );
@@ -30,12 +31,12 @@ export const holdNextUnit = (
   sql.first(
     `with held as (
        select contest_id, pu_id from contest_units
-       where ${isWaiting(line)} and not review_ids && $4 and held_by = $3
+       where held_by = $3 and ${isInLine(line)} and not review_ids && $4
        limit 1 for no key update
      ), free as (
        select contest_id, pu_id from contest_units
-       where ${isWaiting(line)} and not review_ids && $4 and (held_by is null or held_until <= $5)
-         and not exists (select from held)
+       where review_ids <> '{}' and ${isInLine(line)} and not review_ids && $4
+         and (held_by is null or held_until <= $5) and not exists (select from held)
          and (
            select bool_and((r.reporter_id is distinct from $3 or r.hidden) and r.corrected_by is distinct from $3)
              and ($7 or bool_or(reporter.suspended_at is null))

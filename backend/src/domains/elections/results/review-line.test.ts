@@ -18,8 +18,9 @@ import {
   IN_OTHER_WARD,
   NEXT_DOOR,
 } from '@townbell/tests/users';
-import { ok, passTime, times } from '@townbell/tests/world';
+import { ok, passTime, times, world } from '@townbell/tests/world';
 import { expect, test } from 'vitest';
+import { holdNextUnit } from './review-line-queries.ts';
 
 const nextFor = async (officer, request = {}) =>
   (await ok(officer.post('/results/next', request))).result?.id;
@@ -180,4 +181,31 @@ test('a unit that an officer has corrected goes at once to a second officer', as
   await nextFor(officer);
 
   expect(await nextFor(await givenOfficer())).toBe(original.id);
+});
+
+test('a line that has filled since it was last analysed is not read whole for each sheet', async () => {
+  const [{ id }, officer] = [await givenResult(await givenContest()), await givenOfficer()];
+  const { db, now } = world().services;
+  await db.run(
+    `with c as (
+       insert into contests (name, poll_date, unit_ids, unit_codes, parties)
+       select n, poll_date, unit_ids, unit_codes, parties from contests, generate_series(1, 2000) n returning id
+     )
+     insert into contest_units (contest_id, pu_id, unit_code) select c.id, pu_id, unit_code from c, results`,
+  );
+  const line = { unitCode: '', officerId: officer.id, skipIds: [] };
+
+  const lookUps = await db.transaction(async (tx) => {
+    const countLookUps = () =>
+      tx.one(
+        `select (seq_scan + idx_scan)::int as count from pg_stat_xact_user_tables where relname = 'results'`,
+      );
+    await tx.run('analyze contest_units');
+    await tx.run('update contest_units set review_ids = $1', [[id]]);
+    const before = await countLookUps();
+    await holdNextUnit(tx, line, { now: now(), until: now(), evenSuspended: false });
+    return (await countLookUps()).count - before.count;
+  });
+
+  expect(lookUps).toBe(1);
 });
