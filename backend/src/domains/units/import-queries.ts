@@ -68,6 +68,8 @@ export async function beginRecoding(tx: Transaction): Promise<number> {
 
 /** From this until the commit, any write that names one of these units waits. */
 export async function recodeUnits(tx: Transaction): Promise<void> {
+  // What follows touches few rows, and compiling it would take longer than running it.
+  await tx.run('set local jit = off');
   await tx.run('update units u set code = r.code from recoding r where r.id = u.id');
 }
 

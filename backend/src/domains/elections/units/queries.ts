@@ -131,7 +131,7 @@ export async function rebuildTotals(tx: Transaction, lgaIds?: string[]): Promise
   await tx.run('lock table area_tallies in exclusive mode');
   await tx.unpreparedRows(
     `delete from area_tallies using units area
-     where area.id = area_id and ($1::bigint[] is null or lga_of(area) = any($1))`,
+     where area.id = area_id and ($1::bigint[] is null or area.id = any($1) or area.parent_id = any($1))`,
     [lgaIds],
   );
   await tx.unpreparedRows(
@@ -139,7 +139,7 @@ export async function rebuildTotals(tx: Transaction, lgaIds?: string[]): Promise
        select cu.contest_id, unnest(array[lga_of(u), ward_of(u)]) as area_id, cu.status,
          r.registered, r.accredited, r.rejected, r.votes
        from contest_units cu join units u on u.id = cu.pu_id left join results r on r.id = cu.verified_id
-       where $1::bigint[] is null or lga_of(u) = any($1)
+       where $1::bigint[] is null or u.parent_id = any(array(select id from units where parent_id = any($1)))
      ),
      counts as (
        select contest_id, area_id,
