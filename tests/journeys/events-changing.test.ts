@@ -1,5 +1,5 @@
 import { DAY, HOUR } from '@townbell/contract/time';
-import { givenEvent } from '../support/events.ts';
+import { givenEvent, rsvp } from '../support/events.ts';
 import { givenCoordinator, givenVolunteer } from '../support/users.ts';
 import { fromNow, ok, passTime } from '../support/world.ts';
 import {
@@ -66,6 +66,38 @@ test('an event that has ended offers no RSVP and cannot be cancelled', async () 
 
   await see('This event has ended.');
   expect(screen.queryAllByText(/^(RSVP|Cancel event)$/)).toHaveLength(0);
+});
+
+describe('an event that was cancelled after a check-in', () => {
+  beforeEach(async () => {
+    const { event, code, coordinator } = await givenEvent();
+    await ok((await givenVolunteer()).post(`/events/${event.id}/checkin`, { code }));
+    await ok(rsvp(await givenVolunteer({ fullName: 'Musa Yaro' }), event));
+    await ok(coordinator.post(`/events/${event.id}/cancel`));
+    await openAppAs(coordinator);
+    await openMenu('Manage events');
+    await tap('Past and cancelled');
+    await tap('Ward town hall');
+  });
+
+  test('still shows who came', async () => {
+    await tap('Attendance');
+
+    await see(/^Checked in at/);
+  });
+
+  test('offers no check-in for those who did not come', async () => {
+    await tap('Attendance');
+
+    await see('Was going');
+    expect(screen.queryByText('Check in')).toBeNull();
+  });
+
+  test('has no code to show', async () => {
+    await see('Attendance');
+
+    expect(screen.queryByText('Show check-in code')).toBeNull();
+  });
 });
 
 test('whoever made an event is not told that they earned points at it', async () => {

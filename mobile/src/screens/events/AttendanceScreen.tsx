@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useAttendees } from '../../api/attendance';
+import { useCivicEvent } from '../../api/events';
 import { describeTurnout } from '../../components/events/EventCard';
 import { List } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
@@ -15,6 +16,7 @@ export function AttendanceScreen({ route }: RouteProps<'Attendance'>): ReactNode
   const [search, setSearch] = useState('');
   const attendees = useAttendees(route.params.id, search);
   const { turnout } = attendees;
+  const isCancelled = Boolean(useCivicEvent(route.params.id).data?.cancelledAt);
   return (
     <Screen title="Attendance">
       <List
@@ -41,7 +43,7 @@ export function AttendanceScreen({ route }: RouteProps<'Attendance'>): ReactNode
           title: search ? 'Nobody by that name' : 'No RSVPs yet',
           hint: 'Members can scan the check-in code without an RSVP.',
         }}
-        renderItem={(attendee) => <AttendeeCard attendee={attendee} />}
+        renderItem={(attendee) => <AttendeeCard attendee={attendee} isCancelled={isCancelled} />}
       />
     </Screen>
   );

@@ -5,7 +5,7 @@ import { useEnqueue, useQueuedFor } from '../../api/queued';
 import { QueuedCard } from '../../components/outbox/QueuedCard';
 import { QueuedPill } from '../../components/outbox/QueuedPill';
 import { Avatar } from '../../components/ui/Avatar';
-import { LinkButton } from '../../components/ui/Button';
+import { Button } from '../../components/ui/Button';
 import { IconDisc } from '../../components/ui/IconDisc';
 import { CheckIcon } from '../../components/ui/icons';
 import { RowCard } from '../../components/ui/Row';
@@ -22,8 +22,11 @@ function describePerson({ ward, joinedMonth }: Attendee): string {
   return [ward && readableName(ward), joined].filter(Boolean).join('\n');
 }
 
-function describeStatus({ checkedInAt, arrivedLate, timeIsDoubtful, byHand }: Attendee): string {
-  if (!checkedInAt) return 'Going';
+function describeStatus(
+  { checkedInAt, arrivedLate, timeIsDoubtful, byHand }: Attendee,
+  isCancelled: boolean,
+): string {
+  if (!checkedInAt) return isCancelled ? 'Was going' : 'Going';
   return dotted(
     timeIsDoubtful ? 'Checked in, time uncertain' : `Checked in at ${formatClock(checkedInAt)}`,
     byHand && 'by hand',
@@ -46,7 +49,13 @@ function UndoButton({ attendee }: { attendee: Attendee }): ReactNode {
   );
 }
 
-export function AttendeeCard({ attendee }: { attendee: Attendee }): ReactNode {
+interface Props {
+  attendee: Attendee;
+  /** Nobody can be checked in to a cancelled event. */
+  isCancelled: boolean;
+}
+
+export function AttendeeCard({ attendee, isCancelled }: Props): ReactNode {
   const enqueue = useEnqueue();
   const queued = useQueuedFor(rsvpSubject(attendee.id)).at(-1);
   if (queued && isRefused(queued)) return <QueuedCard item={queued} />;
@@ -65,18 +74,23 @@ export function AttendeeCard({ attendee }: { attendee: Attendee }): ReactNode {
       title={attendee.fullName}
       caption={describePerson(attendee)}
       tail={
-        isCheckedIn ? (
-          canUndo && <UndoButton attendee={attendee} />
-        ) : (
-          <LinkButton title="Check in" onPress={() => enqueue(checkInByHand(attendee))} />
-        )
+        isCheckedIn
+          ? canUndo && <UndoButton attendee={attendee} />
+          : !isCancelled && (
+              <Button
+                compact
+                title="Check in"
+                variant="quiet"
+                onPress={() => enqueue(checkInByHand(attendee))}
+              />
+            )
       }
     >
       {queued ? (
         <QueuedPill item={queued} />
       ) : (
         <Text variant="tiny" color={isCheckedIn ? 'good' : 'muted'}>
-          {describeStatus(attendee)}
+          {describeStatus(attendee, isCancelled)}
         </Text>
       )}
     </RowCard>

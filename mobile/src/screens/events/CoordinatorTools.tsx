@@ -11,18 +11,21 @@ import { Chevron, RowCard } from '../../components/ui/Row';
 import { ConfirmButton } from '../../components/ui/SheetButton';
 import { useAppNavigation } from '../../routing/routes';
 
-/** What a coordinator needs at the door. */
-export function DoorTools({ event: { id } }: { event: CivicEvent }): ReactNode {
+/** What a coordinator needs at the door. A cancelled event keeps only its list of who came. */
+export function DoorTools({ event: { id, cancelledAt } }: { event: CivicEvent }): ReactNode {
   const navigation = useAppNavigation();
   const turnout = useTurnout(id);
+  if (cancelledAt && !turnout?.checkedIn) return null;
   return (
     <>
-      <RowCard
-        icon={QrCodeIcon}
-        title="Show check-in code"
-        tail={<Chevron />}
-        onPress={() => navigation.navigate('CheckInCode', { id })}
-      />
+      {!cancelledAt && (
+        <RowCard
+          icon={QrCodeIcon}
+          title="Show check-in code"
+          tail={<Chevron />}
+          onPress={() => navigation.navigate('CheckInCode', { id })}
+        />
+      )}
       <RowCard
         icon={UsersIcon}
         title="Attendance"

@@ -63,7 +63,7 @@ function About({ event }: { event: CivicEvent }): ReactNode {
   const mayRun = isInScope(me, event.unit);
   // Once people are arriving, the code and the list come before the description.
   const hasOpened = useHasPassed(opensAt);
-  const doorTools = mayRun && !event.cancelledAt && <DoorTools event={event} />;
+  const doorTools = mayRun && <DoorTools event={event} />;
   const hasEnded = useHasPassed(event.endsAt);
   return (
     <>
