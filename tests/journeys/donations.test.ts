@@ -120,11 +120,12 @@ test('when the app is ended during a checkout, its next start asks how the payme
   await see('Your donation of ₦5,000 went through.');
 });
 
-test('the history lists a donation with its reference', async () => {
+test('the start of a reference in the history leads to all of it', async () => {
   const { user, reference } = await givenDonation('paystack');
   await openAppAs(user);
 
   await openMenu('My donations');
+  await tap(`Reference ${reference.slice(0, 12)}…`);
 
   await see(reference);
 });

@@ -52,6 +52,9 @@ export function FlagPill({ flag, isDealtWith }: PaymentState): ReactNode {
   );
 }
 
+/** `don-8cdba7a4…` tells rows apart. The donation's own screen has all of it. */
+const startOf = (reference: string): string => `${reference.slice(0, 12)}…`;
+
 interface DonationCardProps {
   donation: Donation | LedgerEntry;
   /** Who gave it, unless that is the reader. */
@@ -70,7 +73,7 @@ export function DonationCard({ donation, donor, onPress }: DonationCardProps): R
       <Text variant="caption">
         {dotted(formatRecent(createdAt), labelOf(PROCESSOR_LABELS, processor))}
       </Text>
-      <Text variant="caption">{reference}</Text>
+      <Text variant="caption">Reference {startOf(reference)}</Text>
       <FlagPill {...donation} />
     </Card>
   );

@@ -15,7 +15,6 @@ import { ConfirmButton } from '../../components/ui/SheetButton';
 import { Text } from '../../components/ui/Text';
 import { labelOf } from '../../format/labels';
 import { formatMoment } from '../../format/times';
-import { dotted } from '../../format/words';
 import { useAppNavigation, type RouteProps } from '../../routing/routes';
 import { DELETED_DONOR, FlagPill, StatusPill } from './DonationCard';
 
@@ -78,10 +77,8 @@ export function LedgerDetailScreen({ route }: RouteProps<'LedgerDetail'>): React
           {entry.userId !== null && <Award entry={entry} />}
           <Facts
             facts={{
-              Started: dotted(
-                formatMoment(entry.createdAt),
-                labelOf(PROCESSOR_LABELS, entry.processor),
-              ),
+              Through: labelOf(PROCESSOR_LABELS, entry.processor),
+              Started: formatMoment(entry.createdAt),
               Reference: entry.reference,
             }}
           />
