@@ -1,26 +1,42 @@
 import { randomUUID } from 'node:crypto';
-import type { GroupCategory, SupportGroup } from '@townbell/contract/groups';
+import type { SupportGroup } from '@townbell/contract/groups';
 import { ok, type SignedInCaller } from '../server/caller.ts';
 import { nth, type Cast } from './cast.ts';
 import { attachScenes } from './pictures.ts';
 import { DEMO_WARD } from './sample-register.ts';
 
-async function apply(
-  leader: SignedInCaller,
-  name: string,
-  category: GroupCategory,
-): Promise<SupportGroup> {
+type Application = Pick<SupportGroup, 'name' | 'category' | 'memberCount' | 'description'>;
+
+const FOOD_BANK: Application = {
+  name: 'Sample Food Bank',
+  category: 'humanitarian',
+  memberCount: 22,
+  description: 'We share out food parcels every Friday, with a voter guide in each.',
+};
+
+const TAILORS: Application = {
+  name: 'Sample Tailors Guild',
+  category: 'artisan',
+  memberCount: 64,
+  description:
+    'We meet on the first Saturday of each month, and help one another collect voter cards.',
+};
+
+const NURSES: Application = {
+  name: 'Sample Nurses Forum',
+  category: 'professional',
+  memberCount: 38,
+  description: 'We are nurses from three clinics, and give first aid at town halls and rallies.',
+};
+
+async function apply(leader: SignedInCaller, application: Application): Promise<SupportGroup> {
   const group = await ok(
     leader.post<SupportGroup>('/groups', {
       clientId: randomUUID(),
-      name,
-      category,
+      ...application,
       unitId: (await leader.unit(DEMO_WARD)).id,
       leaderName: leader.user.fullName,
       leaderPhone: leader.user.phone,
-      memberCount: 64,
-      description:
-        'We meet on the first Saturday of each month, and help one another collect voter cards.',
       documentCount: 1,
     }),
   );
@@ -29,7 +45,7 @@ async function apply(
 }
 
 export async function seedGroups({ groupLeader, admin, neighbours }: Cast): Promise<void> {
-  const rejected = await apply(groupLeader, 'Sample Food Bank', 'humanitarian');
+  const rejected = await apply(groupLeader, FOOD_BANK);
   await ok(
     admin.post(`/groups/${rejected.id}/review`, {
       status: 'rejected',
@@ -37,7 +53,7 @@ export async function seedGroups({ groupLeader, admin, neighbours }: Cast): Prom
     }),
   );
 
-  const { id, ...guild } = await apply(groupLeader, 'Sample Tailors Guild', 'artisan');
+  const { id, ...guild } = await apply(groupLeader, TAILORS);
   await ok(admin.post(`/groups/${id}/review`, { status: 'approved' }));
   const renamed = { ...guild, name: 'Sample Tailors and Weavers Guild', sharesPhone: true };
   await ok(groupLeader.put(`/groups/${id}/details`, renamed));
@@ -47,5 +63,5 @@ export async function seedGroups({ groupLeader, admin, neighbours }: Cast): Prom
     );
   }
 
-  await apply(nth(neighbours, 0), 'Sample Nurses Forum', 'professional');
+  await apply(nth(neighbours, 0), NURSES);
 }

@@ -19,6 +19,13 @@ const KINDS: { title: string; category: GroupCategory }[] = [
   { title: 'Widows Welfare Society', category: 'humanitarian' },
 ];
 
+const DESCRIPTIONS: Record<GroupCategory, string> = {
+  professional: 'We give free civics talks in schools and at work.',
+  artisan: 'Our workshops display voter guides, and we lend tools for clean-ups.',
+  religious: 'We preach a peaceful vote, and open our halls for meetings.',
+  humanitarian: 'We help elderly and disabled voters to reach their polling units.',
+};
+
 /** An approved group for each group leader. */
 export async function addGroups(movement: Movement, dice: Dice): Promise<void> {
   const { services, placeAt, members, journal } = movement;
@@ -39,7 +46,7 @@ export async function addGroups(movement: Movement, dice: Dice): Promise<void> {
     sealed_leader_name: bytea(services.vault.seal(leader.fullName)),
     sealed_leader_phone: bytea(services.vault.seal(leader.phone)),
     member_count: dice.whole(15, 240),
-    description: 'We meet each month, and give one Saturday in four to the neighbourhood.',
+    description: DESCRIPTIONS[group.category],
     document_count: 0,
     status: 'approved',
     reviewer_id: loginOf(movement, 'admin').id,
