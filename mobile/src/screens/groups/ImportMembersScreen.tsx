@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSendMemberFile } from '../../api/groups';
 import { Screen } from '../../components/layout/Screen';
+import { OfflineImportNotice } from '../../components/OfflineImportNotice';
 import { Button } from '../../components/ui/Button';
 import { FileUpIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
@@ -37,42 +38,46 @@ export function ImportMembersScreen({ route }: RouteProps<'ImportMembers'>): Rea
 
   const header = (
     <View className="gap-3">
-      {preview ? (
-        <ImportPreview
-          fileName={preview.file.label}
-          report={preview}
-          onChangeColumns={(columns) => changeColumns(preview.file, columns)}
-        />
-      ) : (
-        <Text>
-          Choose a CSV or an Excel (.xlsx) file with up to {formatNumber(MAX_IMPORT_ROWS)} names and
-          phone numbers. Only a workbook’s first sheet is read. Nothing is saved until you have seen
-          what it holds.
-        </Text>
-      )}
-      <Button
-        title={preview ? 'Choose another file' : 'Choose a file'}
-        variant="outline"
-        icon={FileUpIcon}
-        onPress={choose}
-      />
+      <OfflineImportNotice />
       {problem ? <Notice tone="bad" text={problem} /> : null}
+      {preview ? (
+        <>
+          <ImportPreview
+            fileName={preview.file.label}
+            report={preview}
+            onChangeColumns={(columns) => changeColumns(preview.file, columns)}
+          />
+          <Button
+            title="Choose another file"
+            variant="outline"
+            icon={FileUpIcon}
+            onPress={choose}
+          />
+        </>
+      ) : (
+        <>
+          <Text>
+            Choose a CSV or an Excel (.xlsx) file with up to {formatNumber(MAX_IMPORT_ROWS)} names
+            and phone numbers. Only a workbook’s first sheet is read.
+          </Text>
+          <Text color="muted">Nothing is saved until you have seen what the file holds.</Text>
+        </>
+      )}
     </View>
   );
 
+  const footer = preview ? (
+    <Button
+      title={`Import ${countOf(preview.added, 'member')}`}
+      disabled={preview.added === 0}
+      onPress={() => save(preview.file, preview)}
+    />
+  ) : (
+    <Button title="Choose a file" icon={FileUpIcon} onPress={choose} />
+  );
+
   return (
-    <Screen
-      title="Import members"
-      footer={
-        preview && (
-          <Button
-            title={`Import ${countOf(preview.added, 'member')}`}
-            disabled={preview.added === 0}
-            onPress={() => save(preview.file, preview)}
-          />
-        )
-      }
-    >
+    <Screen title="Import members" footer={footer}>
       <FlatList
         data={preview?.badRows}
         contentContainerStyle={{ gap: 12, padding: 16 }}
