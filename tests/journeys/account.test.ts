@@ -60,7 +60,7 @@ test('a change of email shows at once', async () => {
   await fill({ Email: 'amina@example.org', 'Your password': PASSWORD });
   await tap('Save details');
 
-  await see(/· amina@example.org$/);
+  await see(/amina@example.org$/);
 });
 
 describe('details saved over a change from another phone', () => {
@@ -78,7 +78,7 @@ describe('details saved over a change from another phone', () => {
   test('keep both changes when saved again', async () => {
     await tap('Save details');
 
-    await see(/· amina@example.org$/);
+    await see(/amina@example.org$/);
     expect((await ok(user.get('/me'))).fullName).toBe('Amina Yusuf');
   });
 

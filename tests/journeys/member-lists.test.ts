@@ -1,6 +1,17 @@
 import { aMemberCsv, givenApprovedGroup } from '../support/groups.ts';
 import { ok } from '../support/world.ts';
-import { dataUri, fill, link, openAppAs, openMenu, phone, see, seeNoMore, tap } from './app.tsx';
+import {
+  dataUri,
+  fill,
+  link,
+  openAppAs,
+  openMenu,
+  phone,
+  see,
+  seeLabel,
+  seeNoMore,
+  tap,
+} from './app.tsx';
 
 async function openMemberList(csv = undefined) {
   const { leader, members } = await givenApprovedGroup();
@@ -89,6 +100,26 @@ test.each([
   await see('Tailor 2');
 });
 
+test('with no signal, an import says that it is not kept for later', async () => {
+  await openMemberList();
+  await tap('Import CSV or Excel');
+
+  phone.setSignal(false);
+
+  await see('An import needs signal. It is not kept to send later.');
+});
+
+test('a name that was typed is still there after the sheet was closed', async () => {
+  await openMemberList();
+  await tap('Add member');
+  await fill({ 'Full name': 'Bisi Ajayi' });
+
+  await tap('Close');
+  await tap('Add member');
+
+  expect(await seeLabel('Full name')).toHaveDisplayValue('Bisi Ajayi');
+});
+
 test('a leader adds a member by hand, and removes them', async () => {
   await openMemberList();
   await tap('Add member');
@@ -110,7 +141,7 @@ test("an edit shows what the leader's other phone changed, and then keeps both",
   await ok(leader.put(`${members}/${member.id}`, { ...member, phone: '08031112222' }));
 
   await tap('Save member');
-  await see('Phone number is now: +2348031112222');
+  await see('Phone number is now: +234 803 111 2222');
   await tap('Save member');
 
   await seeNoMore('Save member');

@@ -79,10 +79,10 @@ test('an officer sees who the other officers are', async () => {
 });
 
 test('an officer gives back a reset account, which then leaves the list', async () => {
-  const account = await resetByAdmin(await givenVolunteer());
+  await resetByAdmin(await givenVolunteer({ phone: '+2348031112222' }));
   await openAppAs(await givenOfficer());
   await openMenu('Reset accounts');
-  await see(account.user.phone);
+  await see('+234 803 111 2222');
 
   await tap('Give back');
   await tap('Yes, give back');

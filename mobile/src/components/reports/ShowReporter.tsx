@@ -1,6 +1,7 @@
 import type { Reporter } from '@townbell/contract/reports';
 import { useState, type ReactNode } from 'react';
 import { useShowReporter } from '../../api/officers';
+import { formatPhone } from '../../format/words';
 import { CallButton } from '../CallButton';
 import { Button } from '../ui/Button';
 import { Facts } from '../ui/Facts';
@@ -15,7 +16,12 @@ export function ShowReporter({ reportId }: { reportId: string }): ReactNode {
   if (reporter)
     return (
       <>
-        <Facts facts={{ Reporter: reporter.fullName, Phone: reporter.phone ?? 'None on record' }} />
+        <Facts
+          facts={{
+            Reporter: reporter.fullName,
+            Phone: reporter.phone ? formatPhone(reporter.phone) : 'None on record',
+          }}
+        />
         {reporter.phone ? <CallButton phone={reporter.phone} /> : null}
       </>
     );

@@ -18,7 +18,7 @@ import {
 import { Chevron, RowCard, type RowProps } from '../../components/ui/Row';
 import { ConfirmButton } from '../../components/ui/SheetButton';
 import { WithSheet } from '../../components/ui/WithSheet';
-import { dotted, formatPhone } from '../../format/words';
+import { formatPhone } from '../../format/words';
 import { useAppNavigation } from '../../routing/routes';
 import {
   DeletionForm,
@@ -55,7 +55,7 @@ export function AccountScreen(): ReactNode {
         <FormRow
           icon={UserIcon}
           title="Name, phone and email"
-          caption={dotted(phone ? formatPhone(phone) : 'No phone number', email)}
+          caption={`${phone ? formatPhone(phone) : 'No phone number'}\n${email}`}
           form={DetailsForm}
         />
         <FormRow icon={LockIcon} title="Change password" form={PasswordForm} />

@@ -9,6 +9,7 @@ import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
 import { usePlainForm, useSubmit } from '../../components/forms/use-submit';
 import { Problem } from '../../components/ui/ScrollArea';
+import { formatPhone } from '../../format/words';
 import { codeOf } from '../../network/api-error';
 import type { AccountFormProps } from './AccountForms';
 
@@ -27,7 +28,7 @@ const valuesOf = ({
 
 const describe = ({ fullName, phone, email }: User): Description => ({
   'Full name': fullName,
-  'Phone number': phone ?? '',
+  'Phone number': formatPhone(phone ?? ''),
   Email: email,
 });
 

@@ -18,7 +18,7 @@ import { Row } from '../../components/ui/Row';
 import { labelOf } from '../../format/labels';
 import { formatDay } from '../../format/times';
 import { nameOf } from '../../format/units';
-import { dotted } from '../../format/words';
+import { dotted, formatPhone } from '../../format/words';
 import type { RouteProps } from '../../routing/routes';
 import { MemberControls } from './MemberControls';
 
@@ -34,7 +34,7 @@ function Summary({ user }: { user: User }): ReactNode {
       />
       <Facts
         facts={{
-          Phone: phone ?? 'None',
+          Phone: phone ? formatPhone(phone) : 'None',
           Email: email,
           Points: formatNumber(points),
           Joined: formatDay(createdAt),

@@ -9,6 +9,7 @@ import { useRecordForm } from '../../components/forms/use-record-form';
 import { useSubmit } from '../../components/forms/use-submit';
 import { Button } from '../../components/ui/Button';
 import { Sheet } from '../../components/ui/Sheet';
+import { formatPhone } from '../../format/words';
 
 interface Props {
   groupId: string;
@@ -24,7 +25,7 @@ const valuesOf = (member: GroupMember | undefined): GroupMemberDetails => ({
 
 const describe = ({ fullName, phone }: GroupMember): Description => ({
   'Full name': fullName,
-  'Phone number': phone,
+  'Phone number': formatPhone(phone),
 });
 
 function MemberForm({ groupId, member, onClose }: Props): ReactNode {

@@ -4,6 +4,7 @@ import type { Level } from '@townbell/contract/units';
 import type { Description } from '../../components/forms/stale-edits';
 import { labelOf } from '../../format/labels';
 import { fullNameOf } from '../../format/units';
+import { formatPhone } from '../../format/words';
 import { GROUP_CATEGORIES } from './GroupCard';
 
 // What the application and the edit of an approved group have in common.
@@ -56,7 +57,7 @@ export const describeFields = (group: SupportGroup): Description => ({
   Category: labelOf(GROUP_CATEGORIES, group.category),
   Area: fullNameOf(group.unit),
   "Leader's full name": group.leaderName ?? '',
-  "Leader's phone number": group.leaderPhone ?? '',
+  "Leader's phone number": formatPhone(group.leaderPhone ?? ''),
   'Calling the leader': group.sharesPhone ? 'allowed' : 'not allowed',
   'Number of members': formatNumber(group.memberCount),
   Description: group.description,

@@ -12,6 +12,7 @@ import { Row } from '../../components/ui/Row';
 import { ConfirmButton } from '../../components/ui/SheetButton';
 import { Text } from '../../components/ui/Text';
 import { formatMoment } from '../../format/times';
+import { formatPhone } from '../../format/words';
 
 const ADVICE =
   "An administrator's code reset these accounts, which hides any earlier reports. Call each " +
@@ -34,7 +35,9 @@ function ResetCard({
     <Card className="gap-3">
       <Row icon={KeyRoundIcon} title={fullName} caption={`Reset ${formatMoment(createdAt)}`}>
         <Text selectable>
-          {phone ?? 'An administrator removed their number. Reach them another way.'}
+          {phone
+            ? formatPhone(phone)
+            : 'An administrator removed their number. Reach them another way.'}
         </Text>
       </Row>
       <ButtonRow>
