@@ -56,7 +56,7 @@ test('check 1: a new user picks a polling unit, and Home shows 2 points and thei
   await chooseBySearch('State', 'lag', 'Lagos');
   await chooseBySearch('LGA', 'har', 'Harbour');
   await chooseBySearch('Ward', 'bell', 'Bell Square');
-  await chooseBySearch('Polling Unit', 'hall', '002 · Town Hall II');
+  await chooseBySearch('Polling unit', 'hall', '002 · Town Hall II');
   await tap('Save Town Hall II (24/11/01/002)');
 
   await seeLabel('2 points');

@@ -261,7 +261,7 @@ describe('Needs you', () => {
 
     await openAppAs(user);
 
-    await see(`${task.title} is nearly due`);
+    await see(`“${task.title}” is nearly due`);
   });
 
   test('has work that the server refused', async () => {

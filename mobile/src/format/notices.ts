@@ -15,6 +15,10 @@ type Wording = (subject: Partial<NoticeSubject>) => NoticeWords;
 
 const earned = (points = 0): string => `You earned ${countOf(points, 'point')}`;
 
+/** A task's title is often a sentence of its own, such as "Clear the drains". */
+const quoted = (name: string | null | undefined): string | undefined =>
+  name ? `“${name}”` : undefined;
+
 const donation =
   (outcome: string): Wording =>
   ({ amountKobo = 0 }) => ({ title: `Your donation ${outcome}`, detail: formatNaira(amountKobo) });
@@ -23,23 +27,23 @@ const aboutReport: Wording = () => ({ title: 'One of your reports has news' });
 
 const WORDINGS: Record<NoticeKind, Wording> = {
   'work.approved': ({ name, points }) => ({
-    title: `${name ?? 'Your work'} was approved`,
+    title: `${quoted(name) ?? 'Your work'} was approved`,
     detail: earned(points),
   }),
   'work.rejected': ({ name, note }) => ({
-    title: `${name ?? 'Your work'} was not approved`,
+    title: `${quoted(name) ?? 'Your work'} was not approved`,
     detail: note,
   }),
   'task.edited': ({ name, at }) => ({
-    title: `${name ?? 'Your task'} has changed`,
+    title: `${quoted(name) ?? 'Your task'} has changed`,
     detail: at && `Due ${formatMoment(at)}`,
   }),
   'task.closed': ({ name }) => ({
-    title: `${name ?? 'Your task'} was closed`,
+    title: `${quoted(name) ?? 'Your task'} was closed`,
     detail: 'There is no more to do',
   }),
   'task.due': ({ name, at }) => ({
-    title: `${name ?? 'Your task'} is nearly due`,
+    title: `${quoted(name) ?? 'Your task'} is nearly due`,
     detail: at && `Send it in by ${formatMoment(at)}`,
   }),
   'event.moved': ({ name, at, note }) => ({

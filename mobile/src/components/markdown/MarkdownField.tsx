@@ -20,7 +20,7 @@ export function MarkdownField<Values extends FieldValues, Output>(
         <TextField
           {...props}
           kind="paragraph"
-          hint="Start a line with ## for a heading or - for a list. Put **stars** round bold words."
+          hint="Start a line with ## for a heading or - for a list. Put **stars** around bold words."
         />
       ) : (
         <Card>

@@ -17,7 +17,7 @@ export function UnitChooser({ choice, byCode }: Props): ReactNode {
           label="Polling unit code"
           kind="code"
           keyboardType="phone-pad"
-          placeholder="24-11-01-002"
+          placeholder="Like 24-11-01-002"
           hint="The 9 digits on your voter's card. Or choose below."
           error={choice.codeError}
           value={choice.typedCode}

@@ -15,7 +15,7 @@ const NEXT_LEVEL: Partial<Record<Level, string>> = {
   national: 'State',
   state: 'LGA',
   lga: 'Ward',
-  ward: 'Polling Unit',
+  ward: 'Polling unit',
 };
 
 interface Step {

@@ -26,7 +26,7 @@ export function ForgotPasswordScreen({ route }: RouteProps<'ForgotPassword'>): R
       <Body>
         <Text selectable>
           Use the recovery code that you made earlier. If you have none, ask an administrator for a
-          reset code{help ? `: ${help}` : '.'}
+          reset code.{help ? ` Contact: ${help}` : ''}
         </Text>
         <TextField
           control={control}

@@ -84,7 +84,9 @@ function StatusButton({ contest }: { contest: Contest }): ReactNode {
       ) : (
         <Button title="Reopen contest" variant="outline" onPress={() => setStatus('open')} />
       )}
-      <Text variant="caption">To export evidence, give the operator its number: {contest.id}.</Text>
+      <Text variant="caption">
+        This contest’s ID is {contest.id}. The operator needs it to export its evidence.
+      </Text>
     </>
   );
 }

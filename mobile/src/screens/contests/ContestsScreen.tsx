@@ -73,7 +73,7 @@ export function ContestsScreen(): ReactNode {
         onChangeText={setTyped}
       />
       <Chips
-        choices={{ all: 'Every day', ...dayChoices(days) }}
+        choices={{ all: 'All days', ...dayChoices(days) }}
         value={day?.pollDate ?? 'all'}
         onChange={setPollDate}
       />

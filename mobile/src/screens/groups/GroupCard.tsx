@@ -29,10 +29,13 @@ export const GROUP_PILLS: Record<GroupStatus, PillProps> = {
   rejected: { tone: 'bad', label: 'Rejected' },
 };
 
-export const describeGroup = (
+export function describeGroup(
   { category, unit, memberCount }: GroupListing,
   place = nameOf(unit),
-): string => dotted(labelOf(GROUP_CATEGORIES, category), place, countOf(memberCount, 'member'));
+): string {
+  const sizeOnOneLine = countOf(memberCount, 'member').replace(' ', '\u00a0');
+  return dotted(labelOf(GROUP_CATEGORIES, category), place, sizeOnOneLine);
+}
 
 export function GroupPills({ group }: { group: SupportGroup }): ReactNode {
   if (group.isWithdrawn) return <Pill tone="bad" label="Withdrawn" />;

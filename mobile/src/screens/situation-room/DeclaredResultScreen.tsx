@@ -6,9 +6,10 @@ import { TextField } from '../../components/forms/TextField';
 import { useRecordForm } from '../../components/forms/use-record-form';
 import { WithRecord } from '../../components/layout/WithRecord';
 import { PartyGrid } from '../../components/reports/PartyGrid';
+import { Card } from '../../components/ui/Card';
 import { Heading } from '../../components/ui/Heading';
 import { Pill } from '../../components/ui/Pill';
-import { Row, RowCard } from '../../components/ui/Row';
+import { Row } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { contestTitle } from '../../format/contests';
 import { formatRecent } from '../../format/times';
@@ -21,15 +22,16 @@ const TITLE = 'Declared result';
 
 function EntryCard({ entry, isCurrent }: { entry: DeclaredEntry; isCurrent: boolean }): ReactNode {
   return (
-    <RowCard
-      title={entry.source}
-      caption={dotted(entry.officerName ?? 'A former member', formatRecent(entry.createdAt))}
-      tail={
-        <Pill tone={isCurrent ? 'good' : 'plain'} label={isCurrent ? 'Current' : 'Corrected'} />
-      }
-    >
+    <Card>
+      <Row
+        title={entry.source}
+        caption={dotted(entry.officerName ?? 'A former member', formatRecent(entry.createdAt))}
+        tail={
+          <Pill tone={isCurrent ? 'good' : 'plain'} label={isCurrent ? 'Current' : 'Corrected'} />
+        }
+      />
       <Text>{votesText(entry.votes)}</Text>
-    </RowCard>
+    </Card>
   );
 }
 
