@@ -2,7 +2,7 @@ import { givenDonation } from '../support/donations.ts';
 import { givenTask } from '../support/tasks.ts';
 import { givenAdmin, givenVolunteer, PASSWORD } from '../support/users.ts';
 import { ok } from '../support/world.ts';
-import { openAppAs, openMenu, see, seeNoMore, tap } from './app.tsx';
+import { openAppAs, openMenu, see, seeLabel, seeNoMore, tap } from './app.tsx';
 
 test('the audit log is narrowed to one admin, and says that their subject is deleted', async () => {
   const [admin, user] = [await givenAdmin(), await givenVolunteer()];
@@ -35,4 +35,13 @@ test("an admin takes back a refunded donation's points, and marks its flag as de
   await tap('Back');
 
   await see('Flagged (0)');
+});
+
+test('the Overview charts how many joined each day, up to today', async () => {
+  await givenVolunteer();
+  await openAppAs(await givenAdmin());
+
+  await openMenu('Overview');
+
+  await seeLabel(/^Joined each day: .*day 0, \w+day 2$/);
 });

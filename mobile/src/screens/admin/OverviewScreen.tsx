@@ -1,10 +1,14 @@
 import { Role } from '@townbell/contract/accounts';
+import type { Overview } from '@townbell/contract/administration';
 import { formatNumber } from '@townbell/contract/common';
+import { formatInLagos } from '@townbell/contract/time';
 import type { ReactNode } from 'react';
 import { useOverview } from '../../api/administration';
+import { GrowthChart } from '../../components/GrowthChart';
 import { DetailScreen } from '../../components/layout/DetailScreen';
 import { ROLE_LABELS } from '../../components/roles';
 import { Card } from '../../components/ui/Card';
+import { Gradient } from '../../components/ui/Gradient';
 import { Heading } from '../../components/ui/Heading';
 import {
   ClipboardCheckIcon,
@@ -18,12 +22,35 @@ import { labelOf } from '../../format/labels';
 import { countOf } from '../../format/words';
 import { useAppNavigation } from '../../routing/routes';
 
+function GrowthCard({
+  members,
+  joinedByDay,
+}: Pick<Overview, 'members' | 'joinedByDay'>): ReactNode {
+  const days = joinedByDay.map(({ day, count }) => ({
+    name: formatInLagos(day, 'EEEE'),
+    joined: count,
+  }));
+  const total = days.reduce((sum, { joined }) => sum + joined, 0);
+  return (
+    <Gradient className="gap-2 rounded-lg p-4">
+      <Text variant="title" color="card">
+        {countOf(members, 'member')}
+      </Text>
+      <GrowthChart label="Joined each day" periods={days} />
+      <Text variant="caption" color="brand-soft">
+        Joined each day · {formatNumber(total)} in {countOf(days.length, 'day')}
+      </Text>
+    </Gradient>
+  );
+}
+
 export function OverviewScreen(): ReactNode {
   const navigation = useAppNavigation();
   return (
     <DetailScreen title="Overview" read={useOverview()}>
-      {({ roles, waiting }) => (
+      {({ members, joinedByDay, roles, waiting }) => (
         <>
+          <GrowthCard members={members} joinedByDay={joinedByDay} />
           <RowCard
             icon={MapPinIcon}
             title="How each area is doing"

@@ -2,6 +2,7 @@ import type { Area } from '@townbell/contract/areas';
 import { formatNumber } from '@townbell/contract/common';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { GrowthChart } from '../../components/GrowthChart';
 import { Card } from '../../components/ui/Card';
 import { Gradient } from '../../components/ui/Gradient';
 import { Text } from '../../components/ui/Text';
@@ -28,34 +29,11 @@ function Figure({ value, plural, singular = plural, onGreen }: FigureProps): Rea
   );
 }
 
-function GrowthChart({ growth }: Pick<Area, 'growth'>): ReactNode {
-  const most = Math.max(1, ...growth.map(({ joined }) => joined));
-  const inWords = growth.map(({ month, joined }) => `${formatMonth(month, 'MMMM')} ${joined}`);
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={`Joined each month: ${inWords.join(', ')}`}
-      className="flex-row gap-1"
-    >
-      {growth.map(({ month, joined }) => (
-        <View key={month} className="flex-1 gap-1">
-          <View className="h-14 justify-end">
-            <View
-              className="min-h-0.5 rounded-[3px] bg-accent"
-              style={{ height: `${(100 * joined) / most}%` }}
-            />
-          </View>
-          <Text variant="tiny" color="brand-soft" className="text-center" allowFontScaling={false}>
-            {formatMonth(month, 'MMMMM')}
-          </Text>
-        </View>
-      ))}
-    </View>
-  );
-}
-
 export function AreaFigures({ area }: { area: Area }): ReactNode {
+  const months = area.growth.map(({ month, joined }) => ({
+    name: formatMonth(month, 'MMMM'),
+    joined,
+  }));
   return (
     <>
       <Gradient className="gap-2 rounded-lg p-4">
@@ -64,7 +42,7 @@ export function AreaFigures({ area }: { area: Area }): ReactNode {
           <Figure onGreen value={area.active} plural="active" />
           <Figure onGreen value={area.trained} plural="trained" />
         </View>
-        <GrowthChart growth={area.growth} />
+        <GrowthChart label="Joined each month" periods={months} />
         <Text variant="caption" color="brand-soft">
           Joined each month · {formatNumber(area.joined)} in {formatMonth(area.month, 'MMMM')}
         </Text>
