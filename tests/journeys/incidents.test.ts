@@ -149,6 +149,15 @@ test("with no signal, another polling unit in the user's own LGA can be picked",
   await see('Yam Stalls');
 });
 
+test("Home's Report leads on to a civic report", async () => {
+  await openAppAs(await givenVolunteer());
+  await tap('Report');
+
+  await tap(/Make a civic report/);
+
+  await see('Flooding');
+});
+
 test('with location refused, a civic report goes with a typed address', async () => {
   phone.position = 'refused';
   await openAppAs(await givenVolunteer());

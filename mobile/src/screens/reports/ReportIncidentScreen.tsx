@@ -7,6 +7,7 @@ import { ChoiceField } from '../../components/forms/ChoiceField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useDraftForm } from '../../components/forms/use-draft-form';
 import { incidentTitle, SEVERITIES } from '../../components/reports/labels';
+import { Notice } from '../../components/ui/Notice';
 import { useAppNavigation } from '../../routing/routes';
 import { blankIncident, EmergencyNotice, IncidentFields, IncidentForm } from './IncidentFields';
 
@@ -36,6 +37,11 @@ export function ReportIncidentScreen(): ReactNode {
       onDone={() => navigation.popTo('MyReports')}
     >
       <EmergencyNotice />
+      <Notice
+        tone="note"
+        text="Not about an election?"
+        link={{ title: 'Make a civic report', onPress: () => navigation.replace('CivicReport') }}
+      />
       <ChoiceField control={control} name="type" label="What happened?" choices={INCIDENT_TYPES} />
       <ChoiceField control={control} name="severity" label="Severity" choices={SEVERITIES} />
       <IncidentFields control={control} />
