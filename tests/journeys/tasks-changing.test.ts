@@ -120,10 +120,21 @@ test('a task is in hand though the signal went as its accept was confirmed', asy
   await see('Sent');
 
   await tap('Back');
-  await tap('Mine (1 of 5)');
+  await tap('Mine (1)');
 
-  await screen.findByRole('tab', { name: 'Mine (1 of 5)', selected: true });
+  await screen.findByRole('tab', { name: 'Mine (1)', selected: true });
   await see(task.title);
+});
+
+test('the count on Mine includes the work in review that it lists', async () => {
+  const volunteer = await givenVolunteer();
+  await givenCompletion(volunteer, await givenTask());
+  await ok(volunteer.post(`/tasks/${(await givenTask()).id}/accept`));
+  await openAppAs(volunteer);
+
+  await tap('Tasks');
+
+  await see('Mine (2)');
 });
 
 test('an accept with no signal says that the slot is not yet held', async () => {

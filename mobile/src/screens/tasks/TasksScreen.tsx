@@ -3,7 +3,7 @@ import { MAX_ACCEPTED_TASKS } from '@townbell/contract/tasks';
 import { useState, type ReactNode } from 'react';
 import { useMe } from '../../api/accounts';
 import { useQueued } from '../../api/queued';
-import { useAcceptedCount } from '../../api/tasks';
+import { useMyTasks } from '../../api/tasks';
 import { Screen } from '../../components/layout/Screen';
 import { QueuedCards } from '../../components/outbox/QueuedCard';
 import { LinkButton } from '../../components/ui/Button';
@@ -32,7 +32,7 @@ export function TasksScreen(): ReactNode {
   const navigation = useAppNavigation();
   const [view, setView] = useState<keyof typeof VIEWS>('nearby');
   const isCoordinating = scopeOf(useMe()) !== null;
-  const held = useAcceptedCount();
+  const inHand = useMyTasks().data?.length;
   const newTasks = useQueued((item) => item.kind === 'task.create');
 
   return (
@@ -47,7 +47,7 @@ export function TasksScreen(): ReactNode {
     >
       <TaskList view={view} empty={EMPTY[view]}>
         <Segments
-          choices={held ? { ...VIEWS, mine: `Mine (${held} of ${MAX_ACCEPTED_TASKS})` } : VIEWS}
+          choices={inHand ? { ...VIEWS, mine: `Mine (${inHand})` } : VIEWS}
           value={view}
           onChange={setView}
         />
