@@ -95,7 +95,7 @@ test('a posted observer gets through the day with no signal, and the Overview th
   expect(await plainCounts()).toEqual({ posted: 3, arrived: 2, reporting: 2, open: 1, sheets: 1 });
   await openOverview();
   await see('1 serious report has no officer');
-  await seeLabel('2 of 3 observers there');
+  await seeLabel('2 of 3 observers arrived');
   await seeLabel('1 sheet waiting');
   await tap('Opened');
   await seeLabel('Open by 09:30: 1 of 2');

@@ -46,7 +46,7 @@ export function Headlines({
       <View className="flex-row gap-2">
         <Headline
           figure={formatNumber(counts.arrived)}
-          caption={`of ${countOf(counts.observers, 'observer')} there`}
+          caption={`of ${countOf(counts.observers, 'observer')} arrived`}
         />
         <Headline figure={shareOf(counts.openBy0930, counts.reporting)} caption="open by 09:30" />
         <Headline

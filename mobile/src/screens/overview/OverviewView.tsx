@@ -9,12 +9,12 @@ import { usableData } from '../../components/layout/Loaded';
 import { Screen } from '../../components/layout/Screen';
 import { LivePill } from '../../components/LivePill';
 import { Button, ButtonRow } from '../../components/ui/Button';
-import { Chips } from '../../components/ui/Chips';
 import { Heading } from '../../components/ui/Heading';
 import { Share2Icon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
 import { Pill } from '../../components/ui/Pill';
 import { RowCard } from '../../components/ui/Row';
+import { Segments } from '../../components/ui/Segments';
 import { useRemembered } from '../../components/use-remembered';
 import { nameOf } from '../../format/units';
 import { countOf, dotted } from '../../format/words';
@@ -50,7 +50,7 @@ function OverviewView({ pollDate, read, children }: Props): ReactNode {
     <>
       <SeriousNotice {...overview} />
       <Headlines overview={overview} pollDate={pollDate} />
-      <Chips choices={MEASURE_NAMES} value={measure} onChange={setMeasure} />
+      <Segments choices={MEASURE_NAMES} value={measure} onChange={setMeasure} />
       {isNation ? (
         <StateTiles states={overview.children} measure={measure} onOpen={open} />
       ) : (

@@ -25,7 +25,7 @@ export function SeriousNotice({ serious: { count, oldestAt }, unit }: DayOvervie
         <Text variant="strong" color="bad">
           {seriousWaitingText(count)}
         </Text>
-        <Text variant="caption">The oldest: {formatRecent(oldestAt)}</Text>
+        <Text variant="caption">Oldest: {formatRecent(oldestAt)}</Text>
       </View>
       <Chevron />
     </Touch>

@@ -93,10 +93,10 @@ export function DeclaredCard({ tally, declared }: Props): ReactNode {
 
   return (
     <Card className="gap-3">
-      {shown.map((party) => {
+      {shown.map((party, index) => {
         const [ours, shortfall] = [oursFor(party), declared.shortfalls[party]];
         return (
-          <View key={party} className="gap-1 border-b border-line pb-3">
+          <View key={party} className={`gap-1 ${index > 0 ? 'border-t border-line pt-3' : ''}`}>
             <View className="flex-row items-center justify-between gap-3">
               <Text variant="strong">{party}</Text>
               {shortfall ? <Pill tone="bad" label={shortfallLabel(shortfall)} /> : null}

@@ -19,12 +19,38 @@ import { useRemembered } from '../../components/use-remembered';
 import { officeChoices } from '../../format/contests';
 import { useAppNavigation } from '../../routing/routes';
 
-export function ReviewTab(): ReactNode {
-  const navigation = useAppNavigation();
+/** Which reports an officer has chosen to be handed. */
+interface ReviewChoice {
+  unit: UnitRef;
+  setUnit: (unit: UnitRef) => void;
+  offices: Record<string, string>;
+  /** Empty for any office. */
+  office: string;
+  setOffice: (office: string) => void;
+}
+
+export function useReviewChoice(): ReviewChoice {
   const [unit = NATION, setUnit] = useRemembered<UnitRef>('ReviewArea');
   const [chosenOffice = '', setOffice] = useRemembered<string>('ReviewOffice');
   const offices = officeChoices(usePollingDays().data ?? []);
   const office = chosenOffice in offices ? chosenOffice : '';
+  return { unit, setUnit, offices, office, setOffice };
+}
+
+export function ReviewNextButton({ unit, office }: ReviewChoice): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <Button
+      title="Review next"
+      onPress={() =>
+        navigation.navigate('ReviewResult', { unitId: unit.id, office: office || undefined })
+      }
+    />
+  );
+}
+
+export function ReviewTab({ unit, setUnit, offices, office, setOffice }: ReviewChoice): ReactNode {
+  const navigation = useAppNavigation();
   const seriousCount = useSeriousWaiting(unit.id).data?.count;
 
   return (
@@ -49,12 +75,6 @@ export function ReviewTab(): ReactNode {
       <Labelled label="Office">
         <Chips choices={offices} value={office} onChange={setOffice} />
       </Labelled>
-      <Button
-        title="Review next"
-        onPress={() =>
-          navigation.navigate('ReviewResult', { unitId: unit.id, office: office || undefined })
-        }
-      />
       <QueuedCards items={useQueued(isDecision)} />
     </Body>
   );

@@ -81,7 +81,7 @@ export function PartiesCard({ tally }: { tally: Tally }): ReactNode {
           <ProgressBar label={`${party}'s share`} fraction={votes / cast} />
           {tally.quarterStates && (
             <Text variant="caption">
-              A quarter of the votes in {countOf(tally.quarterStates[party] ?? 0, 'state')}
+              25% or more in {countOf(tally.quarterStates[party] ?? 0, 'state')}
             </Text>
           )}
         </View>
