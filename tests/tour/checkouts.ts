@@ -1,6 +1,7 @@
 import { PROCESSOR_LABELS } from '@townbell/contract/donations';
 import { LOGINS } from '@townbell/dev/demo/logins';
 import { register } from '@townbell/dev/server/caller';
+import { openApp } from './stage.ts';
 
 // Each button of a checkout page, with what the page and the app must then show. The donor is new,
 // and so starts with the 2 points of a first visit.
@@ -58,11 +59,7 @@ export async function tryCheckout({ browser, appUrl, serverUrl }, checkout) {
   const context = await browser.newContext({ viewport: { width: 360, height: 640 } });
   try {
     const app = await context.newPage();
-    await app.addInitScript(
-      (json) => localStorage.setItem('session:current', json),
-      JSON.stringify(await newDonor(serverUrl)),
-    );
-    await app.goto(appUrl);
+    await openApp(app, appUrl, await newDonor(serverUrl));
     await donate(app, checkout);
     return [];
   } catch (error) {

@@ -47,3 +47,13 @@ export async function setStage() {
   }
   return { browser, serverUrl: server.url, appUrl: `${previewUrl}/?server=${server.url}`, strike };
 }
+
+/** Opens the app on a phone that already holds this sign-in, or none. */
+export async function openApp(page, appUrl, signedIn) {
+  if (signedIn)
+    await page.addInitScript(
+      (json) => localStorage.setItem('session:current', json),
+      JSON.stringify(signedIn),
+    );
+  await page.goto(appUrl);
+}

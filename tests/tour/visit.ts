@@ -1,4 +1,5 @@
 import { findOutOfView } from './in-view.ts';
+import { openApp } from './stage.ts';
 import { GO_OFFLINE } from './stops.ts';
 
 const CONTROLS =
@@ -53,12 +54,7 @@ export async function visit({ browser, appUrl }, signedIn, [name, ...steps]) {
   );
 
   try {
-    if (signedIn)
-      await page.addInitScript(
-        (json) => localStorage.setItem('session:current', json),
-        JSON.stringify(signedIn),
-      );
-    await page.goto(appUrl);
+    await openApp(page, appUrl, signedIn);
     await page.locator(CONTROLS).first().waitFor();
     await settle(page);
     for (const step of steps) {
