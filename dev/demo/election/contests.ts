@@ -10,7 +10,7 @@ export const PARTIES = ['ALPHA', 'BETA', 'GAMMA', 'SIGMA'];
 export const ANNOUNCED_DAYS_AGO = 13.6;
 
 const CONTESTS = [
-  { name: 'President: practice', office: 'President', area: NATION.code, inDays: 0 },
+  { name: 'President: Practice', office: 'President', area: NATION.code, inDays: 0 },
   { name: 'Senate: Lagos practice seat', office: 'Senate', area: DEMO_STATE, inDays: 0 },
   {
     name: 'Reps: Ikeja practice seat',

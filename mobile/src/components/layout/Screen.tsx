@@ -64,7 +64,7 @@ export function Screen({ title, action, footer, isTab, onBack, children }: Scree
               />
             )}
             <TextGrowthLimit value={FIXED_BAR_GROWTH}>
-              <Text role="heading" variant={hasBack ? 'heading' : 'title'} className="flex-1">
+              <Text role="heading" variant={hasBack ? 'heading' : 'title'} className="flex-1 py-2">
                 {title}
               </Text>
               <View>{action}</View>

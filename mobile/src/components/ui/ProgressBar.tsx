@@ -13,7 +13,10 @@ export function ProgressBar({ fraction, label }: { fraction: number; label: stri
       aria-valuenow={percent}
       className="h-2 overflow-hidden rounded-full bg-well"
     >
-      <View className="h-full rounded-full bg-brand-bright" style={{ width: `${percent}%` }} />
+      <View
+        className={`h-full rounded-full bg-brand-bright ${fraction > 0 ? 'min-w-1' : ''}`}
+        style={{ width: `${percent}%` }}
+      />
     </View>
   );
 }

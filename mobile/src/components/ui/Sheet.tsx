@@ -44,7 +44,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
               style={{ paddingBottom: insets.bottom }}
             >
               <View className="flex-row items-center pl-4 pr-1 pt-2">
-                <Text role="heading" variant="heading" className="flex-1">
+                <Text role="heading" variant="heading" className="flex-1 py-3">
                   {title}
                 </Text>
                 <IconButton label="Close" icon={XIcon} onPress={onClose} />

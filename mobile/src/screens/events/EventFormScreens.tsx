@@ -92,9 +92,9 @@ function Fields({ form }: Pick<DraftOf<typeof EventForm>, 'form'>): ReactNode {
       <TextField
         control={control}
         name="description"
-        label="Description"
+        label="Description (optional)"
         kind="paragraph"
-        hint="Optional. Say what will happen, and what to bring."
+        hint="Say what will happen, and what to bring."
       />
     </>
   );
