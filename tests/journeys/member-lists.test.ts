@@ -106,7 +106,7 @@ test('with no signal, an import says that it is not kept for later', async () =>
 
   phone.setSignal(false);
 
-  await see('An import needs signal. It is not kept to send later.');
+  await see('Offline. You need signal to go on.');
 });
 
 test('a name that was typed is still there after the sheet was closed', async () => {

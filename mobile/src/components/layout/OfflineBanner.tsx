@@ -5,7 +5,7 @@ import { colors } from '../../theme/theme';
 import { WifiOffIcon } from '../ui/icons';
 import { Text } from '../ui/Text';
 
-export function OfflineBanner(): ReactNode {
+export function OfflineBanner({ needsSignal }: { needsSignal?: boolean }): ReactNode {
   // Drafts and the outbox belong to a sign-in, so before one nothing is saved.
   const isSignedIn = use(UserSessionContext) !== undefined;
   if (useIsOnline()) return null;
@@ -16,7 +16,7 @@ export function OfflineBanner(): ReactNode {
     >
       <WifiOffIcon size={16} color={colors.card} />
       <Text variant="caption" color="card" className="flex-1" maxFontSizeMultiplier={1.3}>
-        {isSignedIn
+        {isSignedIn && !needsSignal
           ? 'Offline. Your work is saved on this phone.'
           : 'Offline. You need signal to go on.'}
       </Text>

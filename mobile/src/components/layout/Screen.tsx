@@ -18,6 +18,8 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** One of the five tabs: there is no way back, and the tab bar is below. */
   isTab?: boolean;
+  /** Its work cannot wait on the phone, so the offline banner does not say that it is saved. */
+  needsSignal?: boolean;
   /** Takes over the back arrow and Android's back button. */
   onBack?: () => void;
   children: ReactNode;
@@ -40,7 +42,15 @@ function useBackButton(onBack: (() => void) | undefined): void {
 }
 
 /** A screen's frame: title bar, offline banner, safe areas and room for the keyboard. */
-export function Screen({ title, action, footer, isTab, onBack, children }: ScreenProps): ReactNode {
+export function Screen({
+  title,
+  action,
+  footer,
+  isTab,
+  needsSignal,
+  onBack,
+  children,
+}: ScreenProps): ReactNode {
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   useBackButton(onBack);
@@ -71,7 +81,7 @@ export function Screen({ title, action, footer, isTab, onBack, children }: Scree
             </TextGrowthLimit>
           </View>
         </View>
-        <OfflineBanner />
+        <OfflineBanner needsSignal={needsSignal} />
         <View className="flex-1 bg-canvas">{children}</View>
         {footer ? (
           <View className="gap-2 border-t border-line px-4 py-3">

@@ -34,7 +34,7 @@ export function ShowReporter({ reportId }: { reportId: string }): ReactNode {
         onPress={() => showReporter().then(setReporter)}
       />
       <Text variant="caption" className="text-center">
-        The other officers can see that you asked.
+        The other officers will see that you asked.
       </Text>
     </>
   );

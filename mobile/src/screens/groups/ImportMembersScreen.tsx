@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSendMemberFile } from '../../api/groups';
 import { Screen } from '../../components/layout/Screen';
-import { OfflineImportNotice } from '../../components/OfflineImportNotice';
 import { Button } from '../../components/ui/Button';
 import { FileUpIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
@@ -38,7 +37,6 @@ export function ImportMembersScreen({ route }: RouteProps<'ImportMembers'>): Rea
 
   const header = (
     <View className="gap-3">
-      <OfflineImportNotice />
       {problem ? <Notice tone="bad" text={problem} /> : null}
       {preview ? (
         <>
@@ -77,7 +75,7 @@ export function ImportMembersScreen({ route }: RouteProps<'ImportMembers'>): Rea
   );
 
   return (
-    <Screen title="Import members" footer={footer}>
+    <Screen title="Import members" needsSignal footer={footer}>
       <FlatList
         data={preview?.badRows}
         contentContainerStyle={{ gap: 12, padding: 16 }}

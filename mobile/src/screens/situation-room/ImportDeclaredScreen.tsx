@@ -7,7 +7,6 @@ import { TextField } from '../../components/forms/TextField';
 import { usePlainForm, useSubmit } from '../../components/forms/use-submit';
 import { Body } from '../../components/layout/Body';
 import { Screen } from '../../components/layout/Screen';
-import { OfflineImportNotice } from '../../components/OfflineImportNotice';
 import { Button } from '../../components/ui/Button';
 import { FileTextIcon, FileUpIcon } from '../../components/ui/icons';
 import { Notice } from '../../components/ui/Notice';
@@ -51,9 +50,8 @@ export function ImportDeclaredScreen({ route }: RouteProps<'ImportDeclared'>): R
     );
 
   return (
-    <Screen title="Import declared results" footer={footer}>
+    <Screen title="Import declared results" needsSignal footer={footer}>
       <Body>
-        <OfflineImportNotice />
         {contest && <Text variant="strong">{contestTitle(contest.name)}</Text>}
         {problem ? <Notice tone="bad" text={problem} /> : null}
         {preview ? (
