@@ -1,7 +1,19 @@
-import { world } from './world.ts';
+import { newClientId, world } from './world.ts';
+
+/** Signals arrive in order, so this sends one about a board that nobody is on, and waits for it. */
+function earlierSignalsArrive() {
+  const { live } = world().services;
+  const change = { unitId: newClientId(), points: 0 };
+  return new Promise((resolve) => {
+    live.onBoardChanged(({ unitId }) => unitId === change.unitId && resolve());
+    live.relay.send({ kind: 'boardChanged', change });
+  });
+}
 
 /** Opens the live socket as that user, and gathers what it hears. */
 export async function listenAs(user, url = world().url) {
+  // One that closes this user's sockets may be on its way. A phone would connect again.
+  await earlierSignalsArrive();
   const socket = new (world().WebSocket)(`${url.replace('http', 'ws')}/live`, {
     headers: { authorization: `Bearer ${user.tokens.accessToken}` },
   });
